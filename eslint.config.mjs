@@ -1,0 +1,73 @@
+import js from '@eslint/js'
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript'
+import { importX } from 'eslint-plugin-import-x'
+import reactHooks from 'eslint-plugin-react-hooks'
+import { defineConfig, globalIgnores } from 'eslint/config'
+import globals from 'globals'
+import tseslint from 'typescript-eslint'
+
+const resolveLayers = (...layers) => layers.map(layer => `./mobile/${layer}`)
+
+// Imports point one way: ui → api → db → domain. Only the entry files import a service's `native/` directory.
+const importZones = [
+  { target: './mobile', from: ['./dev', './test', './scripts'] },
+  { target: resolveLayers('domain'), from: resolveLayers('db', 'api', 'ui', 'services', 'theme', 'widgets') },
+  { target: resolveLayers('db'), from: resolveLayers('api', 'ui', 'theme', 'widgets') },
+  { target: resolveLayers('api'), from: resolveLayers('ui', 'theme', 'widgets') },
+  { target: resolveLayers('ui'), from: resolveLayers('db', 'widgets') },
+  { target: resolveLayers('services', 'widgets', 'theme', 'text'), from: resolveLayers('ui', 'api', 'db') },
+  {
+    target: ['./mobile/{api,db,ui}/**/*', './mobile/app.ts*'],
+    from: './mobile/services/*/native/**/*',
+    message: 'Depend on the service interface; only entry files import adapters.',
+  },
+]
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'dev/public', 'drizzle', 'ios', 'android', 'test-results']),
+  js.configs.recommended,
+  tseslint.configs.strict,
+  {
+    languageOptions: { globals: globals.node },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+    },
+    rules: {
+      eqeqeq: 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': ['error', { zones: importZones }],
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['{mobile,dev,scripts}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'max-lines': ['error', 300],
+    },
+  },
+  { files: ['{mobile,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  { files: ['mobile/**'], rules: { 'no-restricted-globals': ['error', '__DEV__'], 'no-console': 'error' } },
+  {
+    files: ['mobile/domain/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*'] }],
+      'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: 'Pass the time in.' }],
+    },
+  },
+  {
+    files: ['mobile/ui/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Use a palette token.' },
+      ],
+    },
+  }
+)

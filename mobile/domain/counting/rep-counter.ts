@@ -1,0 +1,12 @@
+export const MAX_REPS_PER_SET = 300
+
+export const COUNT_MODES = ['tap', 'voice', 'camera', 'motion'] as const
+export type CountMode = (typeof COUNT_MODES)[number]
+
+/** A streaming counter: constant memory, no I/O, and no clock other than the timestamps of its inputs. */
+export type RepCounter<Input> = {
+  /** Consumes the next input and returns the count, from 0 to `MAX_REPS_PER_SET`. */
+  processInput: (input: Input) => number
+  /** Continues from `repCount` after an undo or a tap. Inputs already consumed are never counted again. */
+  setRepCount: (repCount: number) => void
+}

@@ -1,0 +1,18 @@
+import { format, parseISO } from 'date-fns'
+import { daysInWeek, millisecondsInDay } from 'date-fns/constants'
+
+/** A calendar date as `yyyy-MM-dd`. It has no time zone, and sorts chronologically as text. */
+export type LocalDate = string
+
+/** 1 January 1970 was a Thursday, three days after the Monday that starts week 0. */
+const EPOCH_WEEKDAY_OFFSET = 3
+
+/** The date of `time` in the device's current time zone. */
+export const toLocalDate = (time: number | Date): LocalDate => format(time, 'yyyy-MM-dd')
+
+/** The start of `localDate` in the device's current time zone. */
+export const parseLocalDate = (localDate: LocalDate): Date => parseISO(localDate)
+
+/** Numbers Monday-to-Sunday weeks consecutively, independent of locale and time zone. */
+export const getWeekIndex = (localDate: LocalDate): number =>
+  Math.floor((Date.parse(localDate) / millisecondsInDay + EPOCH_WEEKDAY_OFFSET) / daysInWeek)

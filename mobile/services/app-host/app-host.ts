@@ -1,0 +1,7 @@
+export type AppHost = {
+  version: string
+  generateUuid: () => string
+  /** Opens the app's page in the system settings, where a refused permission can be granted. */
+  openSystemSettings: () => void
+  hideSplashScreen: () => void
+}

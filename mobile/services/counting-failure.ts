@@ -1,0 +1,12 @@
+/** Why a hands-free source stopped for good. The source has released its hardware when it reports one. */
+export type CountingFailure =
+  | 'microphoneDenied'
+  | 'recognizerUnavailable'
+  | 'languageUnavailable'
+  | 'microphoneInterrupted'
+  | 'recognizerFailed'
+  | 'cameraDenied'
+  | 'cameraUnavailable'
+  | 'cameraInUse'
+  | 'modelLoadFailed'
+  | 'sensorUnavailable'

@@ -1,0 +1,6 @@
+export type HapticCue = 'rep' | 'targetReached' | 'restEnded' | 'warning'
+
+export type Haptics = {
+  /** Returns at once and never throws. */
+  playHaptic: (cue: HapticCue) => void
+}

@@ -1,0 +1,25 @@
+export type HealthWorkout = {
+  sessionId: string
+  /** Starts at 1 and increases with each correction of the session. */
+  version: number
+  startedAt: number
+  /** Never before `startedAt`; it can be equal. */
+  endedAt: number
+  totalReps: number
+  setReps: number[]
+}
+
+export type HealthAccess = 'granted' | 'denied' | 'unavailable'
+
+export type HealthStore = {
+  /** The store's name as users know it. */
+  displayName: string
+  /** Prompts where the system allows it. */
+  requestAccess: () => Promise<HealthAccess>
+  /** Opens the system page where a refused access can be granted. */
+  openSettings: () => Promise<void>
+  /** Upserts by `sessionId` and resolves to the sample id. Never prompts; rejects when access is missing. */
+  writeWorkout: (workout: HealthWorkout) => Promise<string>
+  /** Resolves also when the store has no sample for `sessionId`. Never prompts. */
+  removeWorkout: (sessionId: string) => Promise<void>
+}

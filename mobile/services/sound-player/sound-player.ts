@@ -1,0 +1,8 @@
+export type SoundCue = 'rep' | 'targetReached' | 'restEnded' | 'warning'
+
+/** Both functions return at once and never throw. Sounds mix with the trainee's music. */
+export type SoundPlayer = {
+  /** Configures the audio session and loads the sounds. Must not be called while the microphone listens. */
+  prepareAudio: () => void
+  playSound: (cue: SoundCue) => void
+}

@@ -1,0 +1,17 @@
+import { defineConfig } from 'vitest/config'
+
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  plugins: [
+    {
+      name: 'inline-sql',
+      transform: (source, id) => (id.endsWith('.sql') ? `export default ${JSON.stringify(source)}` : undefined),
+    },
+  ],
+  test: {
+    include: ['{mobile,dev,scripts,test}/**/*.test.{ts,tsx}'],
+    env: { TZ: 'UTC' },
+    unstubEnvs: true,
+    testTimeout: 60_000,
+  },
+})
