@@ -1,0 +1,58 @@
+import { addDays, startOfDay } from 'date-fns'
+
+import { countStreakWeeks, SESSIONS_PER_STREAK_WEEK } from '../progress/streak'
+import { getWeekIndex, toLocalDate } from '../time/local-date'
+import type { WidgetSnapshot } from './widget-snapshot'
+
+/** What the widgets show from `startsAt` until the next entry starts. */
+export type WidgetEntry = {
+  startsAt: number
+  status: 'done' | 'restDay' | 'ready'
+  /** Null when no lock is running at `startsAt`. */
+  lockEndsAt: number | null
+  streakWeeks: number
+  weekReps: number
+  weekSessionCount: number
+}
+
+/** Covers two Mondays. The streak is 0 from the second, so the last entry stays correct indefinitely. */
+const TIMELINE_DAY_COUNT = 15
+
+const getFullWeekIndexes = (snapshot: WidgetSnapshot, snapshotWeekIndex: number): number[] => {
+  const lastFullWeekIndex = snapshotWeekIndex - (snapshot.weekSessionCount >= SESSIONS_PER_STREAK_WEEK ? 0 : 1)
+  return Array.from({ length: snapshot.streakWeeks }, (_, offset) => lastFullWeekIndex - offset)
+}
+
+/** Projects `snapshot` to `time`, given that no session took place in between. */
+export const getWidgetEntry = (snapshot: WidgetSnapshot, time: number): WidgetEntry => {
+  const snapshotDate = toLocalDate(snapshot.updatedAt)
+  const snapshotWeekIndex = getWeekIndex(snapshotDate)
+  const date = toLocalDate(time)
+  // A clock that was set back must not break the streak.
+  const weekIndex = Math.max(getWeekIndex(date), snapshotWeekIndex)
+  const isSnapshotWeek = weekIndex === snapshotWeekIndex
+  const isLocked = snapshot.lockEndsAt !== null && time < snapshot.lockEndsAt
+  // On a 25-hour day the lock can end on the date on which it started.
+  const hasLockEnded = snapshot.lockEndsAt !== null && !isLocked
+  const isDone = snapshot.todayDone && date === snapshotDate && !hasLockEnded
+
+  return {
+    startsAt: time,
+    status: isDone ? 'done' : isLocked ? 'restDay' : 'ready',
+    lockEndsAt: isLocked ? snapshot.lockEndsAt : null,
+    streakWeeks: countStreakWeeks(getFullWeekIndexes(snapshot, snapshotWeekIndex), weekIndex),
+    weekReps: isSnapshotWeek ? snapshot.weekReps : 0,
+    weekSessionCount: isSnapshotWeek ? snapshot.weekSessionCount : 0,
+  }
+}
+
+/** Returns entries in ascending order for `updatedAt`, the end of the lock and each following local midnight. */
+export const buildWidgetEntries = (snapshot: WidgetSnapshot): WidgetEntry[] => {
+  const { updatedAt, lockEndsAt } = snapshot
+  const startTimes = new Set([updatedAt])
+  if (lockEndsAt !== null && lockEndsAt > updatedAt) startTimes.add(lockEndsAt)
+  for (let dayOffset = 1; dayOffset <= TIMELINE_DAY_COUNT; dayOffset += 1) {
+    startTimes.add(startOfDay(addDays(updatedAt, dayOffset)).getTime())
+  }
+  return [...startTimes].sort((left, right) => left - right).map(time => getWidgetEntry(snapshot, time))
+}

@@ -1,0 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+import type { FlagStore } from '../flag-store'
+
+const KEY_PREFIX = 'upfold.flag.'
+
+export const asyncStorageFlagStore: FlagStore = {
+  getFlag: async name => (await AsyncStorage.getItem(KEY_PREFIX + name)) !== null,
+  setFlag: name => AsyncStorage.setItem(KEY_PREFIX + name, 'true'),
+  clearFlags: async () => {
+    const keys = await AsyncStorage.getAllKeys()
+    await AsyncStorage.multiRemove(keys.filter(key => key.startsWith(KEY_PREFIX)))
+  },
+}

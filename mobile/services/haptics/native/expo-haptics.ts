@@ -1,0 +1,22 @@
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics'
+import { Vibration } from 'react-native'
+
+import { runBestEffort } from '../../best-effort'
+import { isAwaitingUserActivation } from '../../user-activation'
+import type { HapticCue, Haptics } from '../haptics'
+
+const REST_END_VIBRATION_MS = 500
+
+const EFFECTS: Record<HapticCue, () => unknown> = {
+  rep: () => impactAsync(ImpactFeedbackStyle.Medium),
+  targetReached: () => notificationAsync(NotificationFeedbackType.Success),
+  // A haptic pulse is too weak to notice while the phone lies on the floor.
+  restEnded: () => Vibration.vibrate(REST_END_VIBRATION_MS),
+  warning: () => notificationAsync(NotificationFeedbackType.Warning),
+}
+
+export const expoHaptics: Haptics = {
+  playHaptic: cue => {
+    if (!isAwaitingUserActivation()) runBestEffort(EFFECTS[cue])
+  },
+}
