@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react'
+import { G } from 'react-native-svg'
+
+import { IllustrationCanvas } from './canvas'
+import { Figure } from './figure'
+import { createSitUpPose } from './poses'
+import { DottedPath, FilledRect, Label } from './primitives'
+
+const POSE = createSitUpPose(58, 'reaching')
+const FLOOR_Y = 182
+const STEP_HEIGHTS = [20, 44, 76, 120]
+
+export const GoalIllustration = (): ReactElement => (
+  <IllustrationCanvas>
+    {STEP_HEIGHTS.map((height, index) => (
+      <FilledRect
+        key={height}
+        x={176 + index * 30}
+        y={FLOOR_Y - height}
+        width={26}
+        height={height}
+        radius={4}
+        color={index === STEP_HEIGHTS.length - 1 ? 'accent' : 'track'}
+      />
+    ))}
+    <DottedPath path="M136 104Q200 96 234 48" color="accentGraphic" />
+    <Label text="200" x={279} y={52} fontSize={48} color="text" />
+    <G transform="translate(78 167.6) scale(1.2)">
+      <Figure pose={POSE} color="text" />
+    </G>
+    <FilledRect x={12} y={FLOOR_Y + 2} width={296} height={6} radius={3} color="accent" />
+  </IllustrationCanvas>
+)
