@@ -1,6 +1,6 @@
 import type { BadgeCode } from '@/mobile/domain/progress/badges'
 
-import { createStarPath } from './geometry'
+import { createCirclePath, createStarPath } from './geometry'
 
 export const BADGE_VIEW_BOX_SIZE = 96
 
@@ -8,7 +8,7 @@ export const BADGE_VIEW_BOX_SIZE = 96
 type BadgeDesign = { platePath: string; emblemPath: string; caption: string }
 
 // The plate identifies the badge's category, and the emblem identifies the badge.
-const CIRCLE_PLATE = 'M-42 0A42 42 0 0 1 42 0A42 42 0 0 1 -42 0Z'
+const CIRCLE_PLATE = createCirclePath([0, 0, 42])
 const HEXAGON_PLATE = createStarPath([0, 0, 45], 3, 0)
 const SHIELD_PLATE = 'M0 -44L36 -35V4Q36 32 0 45Q-36 32 -36 4V-35Z'
 const SQUARE_PLATE = 'M-28 -39H28Q39 -39 39 -28V28Q39 39 28 39H-28Q-39 39 -39 28V-28Q-39 -39 -28 -39Z'
@@ -41,7 +41,8 @@ export const BADGE_DESIGNS: Record<BadgeCode, BadgeDesign> = {
   },
   streak4: {
     platePath: SQUARE_PLATE,
-    emblemPath: 'M-17 -24H-11V-28H-7V-24H7V-28H11V-24H17V2H-17ZM-9 -11L-2 -4L10 -16L7 -19L-2 -10L-6 -14Z',
+    emblemPath:
+      'M-17 -24H-11V-28H-7V-24H7V-28H11V-24H17V-19H-17ZM-17 -17H17V3H-17ZM-8 -7L-2 -1L8 -11L5 -14L-2 -7L-5 -10Z',
     caption: '4',
   },
   goal200: {

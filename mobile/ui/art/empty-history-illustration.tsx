@@ -2,16 +2,24 @@ import type { ReactElement } from 'react'
 
 import { IllustrationCanvas } from './canvas'
 import { createSectorPath } from './geometry'
-import { FilledPath, FilledRect, StrokedPath } from './primitives'
+import { FilledDisc, FilledPath, FilledRect, StrokedPath } from './primitives'
 
-const MAT_PATH =
-  'M24 163H258A25 25 0 0 0 258 113A20 20 0 0 0 258 153A15 15 0 0 0 258 123A10 10 0 0 0 258 143A5 5 0 0 0 258 133'
+const SUN_PATH = createSectorPath([160, 118, 88], 180, 360)
+const MAT_PATH = 'M66 124H240L274 176H22Q16 176 20 171L58 128Q61 124 66 124Z'
+const ROLL_PATH = 'M226 120A15 15 0 0 1 248 100L289 138L257 168Z'
+const ROLL_SPIRAL_PATH =
+  'M274 171A17 17 0 0 0 274 137A14 14 0 0 0 274 165A11 11 0 0 0 274 143A8 8 0 0 0 274 159A5 5 0 0 0 274 149'
+const BOTTLE_PATH = 'M106 74H116Q122 78 122 84V114Q122 118 118 118H104Q100 118 100 114V84Q100 78 106 74Z'
 
 export const EmptyHistoryIllustration = (): ReactElement => (
   <IllustrationCanvas>
-    <FilledPath path={createSectorPath([150, 158, 110], 180, 360)} color="accentSurface" />
-    <StrokedPath path={MAT_PATH} color="accent" width={6} />
-    <FilledRect x={50} y={110} width={22} height={48} radius={6} color="text" />
-    <FilledRect x={55} y={100} width={12} height={8} radius={2} color="text" />
+    <FilledPath path={SUN_PATH} color="accentSurface" />
+    <FilledPath path={MAT_PATH} color="accent" />
+    <FilledPath path={ROLL_PATH} color="accent" />
+    <FilledDisc disc={[274, 154, 22]} color="accent" />
+    <StrokedPath path={`M230 125L260 163Q266 171 274 171${ROLL_SPIRAL_PATH}`} color="onAccent" width={2} />
+    <FilledPath path={BOTTLE_PATH} color="text" />
+    <FilledRect x={105} y={64} width={12} height={8} radius={2} color="text" />
+    <FilledRect x={100} y={92} width={22} height={12} radius={0} color="accent" />
   </IllustrationCanvas>
 )

@@ -33,8 +33,10 @@ const Cutout = ({ path, children }: { path: string; children: ReactElement }): R
   )
 }
 
+type FigureProps = { pose: Pose; color: ColorToken; foregroundArmColor?: ColorToken }
+
 /** The pictogram athlete, with its hip at the origin. */
-export const Figure = ({ pose, color }: { pose: Pose; color: ColorToken }): ReactElement => {
+export const Figure = ({ pose, color, foregroundArmColor = color }: FigureProps): ReactElement => {
   const armJoints: readonly Disc[] = pose.foregroundArm ?? []
   const bodyPath = [pose.torso, ...pose.legs, ...pose.arms].flatMap(createSegmentPaths).join('')
   // The gap closes towards the shoulder (index 0), which keeps the arm attached.
@@ -47,7 +49,7 @@ export const Figure = ({ pose, color }: { pose: Pose; color: ColorToken }): Reac
         ),
         <FilledPath path={bodyPath} color={color} />
       )}
-      {pose.foregroundArm && <FilledPath path={createSegmentPaths(armJoints).join('')} color={color} />}
+      {pose.foregroundArm && <FilledPath path={createSegmentPaths(armJoints).join('')} color={foregroundArmColor} />}
       <FilledDisc disc={pose.head} color={color} />
     </>
   )

@@ -1,4 +1,4 @@
-export type Point = readonly [x: number, y: number]
+type Point = readonly [x: number, y: number]
 export type Disc = readonly [x: number, y: number, radius: number]
 
 const RADIANS_PER_DEGREE = Math.PI / 180
@@ -30,6 +30,10 @@ const formatArc = (disc: Disc, startAngle: number, endAngle: number): string => 
 
 export const createArcPath = (disc: Disc, startAngle: number, endAngle: number): string =>
   `M${formatArc(disc, startAngle, endAngle)}`
+
+export const createCirclePath = (disc: Disc): string => `M${formatArc(disc, 0, 180)}L${formatArc(disc, 180, 360)}Z`
+
+export const createPolylinePath = (discs: readonly Disc[]): string => `M${discs.map(([x, y]) => `${x} ${y}`).join('L')}`
 
 export const createSectorPath = (disc: Disc, startAngle: number, endAngle: number): string =>
   `${createArcPath(disc, startAngle, endAngle)}L${disc[0]} ${disc[1]}Z`

@@ -4,9 +4,9 @@ import { G } from 'react-native-svg'
 import { IllustrationCanvas } from './canvas'
 import { Figure } from './figure'
 import { createSitUpPose } from './poses'
-import { DottedPath, FilledRect, Label } from './primitives'
+import { FilledRect, Label, StrokedPath } from './primitives'
 
-const POSE = createSitUpPose(58, 'reaching')
+const POSE = createSitUpPose(54, 'reaching')
 const FLOOR_Y = 182
 const STEP_HEIGHTS = [20, 44, 76, 120]
 
@@ -23,9 +23,9 @@ export const GoalIllustration = (): ReactElement => (
         color={index === STEP_HEIGHTS.length - 1 ? 'accent' : 'track'}
       />
     ))}
-    <DottedPath path="M136 104Q200 96 234 48" color="accentGraphic" />
-    <Label text="200" x={279} y={52} fontSize={48} color="text" />
-    <G transform="translate(78 167.6) scale(1.2)">
+    <StrokedPath path="M178 134Q222 112 243 66M233 71L243 66L246 77" color="accentGraphic" />
+    <Label text="200" x={279} y={51} fontSize={44} color="text" />
+    <G transform="translate(80 167.6) scale(1.2)">
       <Figure pose={POSE} color="text" />
     </G>
     <FilledRect x={12} y={FLOOR_Y + 2} width={296} height={6} radius={3} color="accent" />

@@ -9,9 +9,9 @@ import { DottedPath, FilledPath, Label } from './primitives'
 const TICKET_PATH = 'M8 0H86Q94 0 94 8V76A6 6 0 0 0 94 88V128Q94 136 86 136H8Q0 136 0 128V88A6 6 0 0 0 0 76V8Q0 0 8 0Z'
 
 const TICKETS = [
-  { pose: createSitUpPose(20, 'reaching'), hipX: 51 },
-  { pose: createSitUpPose(45, 'reaching'), hipX: 45 },
-  { pose: createSitUpPose(70, 'reaching'), hipX: 38 },
+  { pose: createSitUpPose(18, 'reaching'), hipX: 50 },
+  { pose: createSitUpPose(36, 'reaching'), hipX: 46 },
+  { pose: createSitUpPose(54, 'reaching'), hipX: 42 },
 ]
 
 export const TrialIllustration = (): ReactElement => (
