@@ -1,0 +1,31 @@
+import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor, type CompiledModel } from '@litertjs/core'
+
+import {
+  findOutputIndex,
+  OUTPUT_NAMES,
+  type InputTensor,
+  type ModelOutputs,
+} from '@/mobile/services/pose-camera/blazepose/model-io'
+
+/** Filled by `copyLiteRtRuntime`. */
+const RUNTIME_PATH = '/litert/'
+
+export const loadLiteRtModel = async (uri: string): Promise<CompiledModel> => {
+  await (getGlobalLiteRtPromise() ?? loadLiteRt(RUNTIME_PATH))
+  return loadAndCompile(uri, { accelerator: 'wasm' })
+}
+
+/** Copies `input` into WebAssembly memory. The caller must `delete` the result. */
+export const createLiteRtTensor = ({ values, size }: InputTensor): Tensor => new Tensor(values, [1, size, size, 3])
+
+export const runLiteRtModel = async (model: CompiledModel, input: InputTensor): Promise<ModelOutputs> => {
+  const inputTensor = createLiteRtTensor(input)
+  const outputTensors = await model.run(inputTensor).finally(() => inputTensor.delete())
+  const readOutput = (name: string): Float32Array =>
+    outputTensors[findOutputIndex(model.getOutputDetails(), name)]?.toTypedArray() as Float32Array
+  try {
+    return { coordinates: readOutput(OUTPUT_NAMES.coordinates), scores: readOutput(OUTPUT_NAMES.scores) }
+  } finally {
+    for (const tensor of outputTensors) tensor.delete()
+  }
+}

@@ -1,0 +1,2 @@
+/** The target interval between processed frames. A shorter one costs battery and counts no better. */
+export const FRAME_INTERVAL_MS = 100
