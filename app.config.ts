@@ -1,9 +1,110 @@
-import type { ExpoConfig } from 'expo/config'
+// Expo transpiles this file only; tsx loads the TypeScript files that it imports.
+import 'tsx/cjs'
 
-export default (): ExpoConfig => ({
-  name: 'Upfold',
-  slug: 'upfold',
-  scheme: 'upfold',
-  version: '1.0.0',
-  userInterfaceStyle: 'automatic',
-})
+import path from 'node:path'
+import type { ConfigContext, ExpoConfig } from 'expo/config'
+
+import { ANDROID_PERMISSIONS, BLOCKED_ANDROID_PERMISSIONS } from './config/android-permissions'
+import { FIREBASE_FILES, isFirebaseConfigured } from './config/firebase-files'
+import { getWidgetPlugins } from './config/widget-plugins'
+import { withLocalNotificationsOnly } from './config/with-local-notifications-only'
+import { withWidgetFonts } from './config/with-widget-fonts'
+import { PALETTES } from './mobile/theme/palettes'
+import { version } from './package.json'
+
+const IS_DEVELOPMENT = process.env.APP_VARIANT === 'development'
+const APP_ID = IS_DEVELOPMENT ? 'com.upfold.app.dev' : 'com.upfold.app'
+
+const USAGE_TEXTS = {
+  camera: 'Upfold uses the camera to count your sit-ups. The picture stays on your phone and is never saved.',
+  microphone: 'Upfold listens while you count your sit-ups out loud. It saves no recording.',
+  speechRecognition: 'Upfold turns the numbers you say into reps. Your phone’s speech service may process the audio.',
+  healthUpdate: 'Upfold adds your finished sit-up workouts to Apple Health.',
+  healthShare: 'Upfold only looks for its own workouts, to remove one when you delete its session.',
+}
+
+const WIDGET_FONT_PATHS = [
+  require.resolve('@expo-google-fonts/saira/600SemiBold/Saira_600SemiBold.ttf'),
+  require.resolve('@expo-google-fonts/saira-condensed/700Bold/SairaCondensed_700Bold.ttf'),
+]
+
+const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+]
+
+export default ({ projectRoot }: ConfigContext): ExpoConfig => {
+  /** Expo resolves paths from `projectRoot`, which is `dev/` for the dev entry. */
+  const resolvePath = (filePath: string): `./${string}` =>
+    `./${path.relative(projectRoot, path.resolve(__dirname, filePath))}`
+  const resolveImage = (name: string): `./${string}` => resolvePath(`assets/images/${name}.png`)
+  const widgetFonts = WIDGET_FONT_PATHS.map(resolvePath)
+  const { accent, background } = PALETTES.dark
+
+  const config: ExpoConfig = {
+    name: IS_DEVELOPMENT ? 'Upfold Dev' : 'Upfold',
+    slug: 'upfold',
+    scheme: 'upfold',
+    version,
+    orientation: 'default',
+    userInterfaceStyle: 'automatic',
+    icon: resolveImage('icon'),
+    ios: {
+      bundleIdentifier: APP_ID,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { NSCameraUsageDescription: USAGE_TEXTS.camera },
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+      ...(isFirebaseConfigured && { googleServicesFile: resolvePath(FIREBASE_FILES.ios) }),
+    },
+    android: {
+      package: APP_ID,
+      adaptiveIcon: {
+        foregroundImage: resolveImage('adaptive-icon'),
+        monochromeImage: resolveImage('monochrome-icon'),
+        backgroundColor: background,
+      },
+      permissions: ANDROID_PERMISSIONS,
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+      ...(isFirebaseConfigured && { googleServicesFile: resolvePath(FIREBASE_FILES.android) }),
+    },
+    web: { favicon: resolveImage('favicon') },
+    extra: { isFirebaseConfigured },
+    plugins: [
+      [
+        'expo-build-properties',
+        {
+          // Health Connect and the camera's frame resizer need API level 26.
+          android: { minSdkVersion: 26 },
+          ios: isFirebaseConfigured
+            ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }
+            : {},
+        },
+      ],
+      ['expo-dev-client', { addGeneratedScheme: IS_DEVELOPMENT }],
+      ['expo-splash-screen', { image: resolveImage('splash-icon'), imageWidth: 180, backgroundColor: background }],
+      ['expo-notifications', { icon: resolveImage('notification-icon'), color: accent }],
+      ['expo-audio', { microphonePermission: USAGE_TEXTS.microphone, enableBackgroundPlayback: false }],
+      [
+        'expo-speech-recognition',
+        { microphonePermission: USAGE_TEXTS.microphone, speechRecognitionPermission: USAGE_TEXTS.speechRecognition },
+      ],
+      // The accelerometer needs no permission; only the pedometer does.
+      ['expo-sensors', { motionPermission: false }],
+      [
+        '@kingstinct/react-native-healthkit',
+        {
+          background: false,
+          NSHealthUpdateUsageDescription: USAGE_TEXTS.healthUpdate,
+          NSHealthShareUsageDescription: USAGE_TEXTS.healthShare,
+        },
+      ],
+      'react-native-health-connect',
+      ...getWidgetPlugins(APP_ID, widgetFonts),
+      ...(isFirebaseConfigured ? FIREBASE_PLUGINS : []),
+    ],
+  }
+
+  // Mods run in reverse order of registration, so these two see the output of every entry in `plugins`.
+  return withWidgetFonts(withLocalNotificationsOnly(config), widgetFonts)
+}

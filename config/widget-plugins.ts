@@ -1,0 +1,57 @@
+import type { ExpoConfig } from 'expo/config'
+import type { Widget, WithAndroidWidgetsParams } from 'react-native-android-widget'
+
+import widgetNames from '../mobile/widgets/widget-names.json'
+
+const ANDROID_WIDGET_DEFAULTS = {
+  minHeight: '110dp',
+  targetCellHeight: 2,
+  resizeMode: 'horizontal|vertical',
+  // The shortest period that Android allows.
+  updatePeriodMillis: 30 * 60_000,
+} satisfies Partial<Widget>
+
+export const getWidgetPlugins = (
+  appId: string,
+  fonts: WithAndroidWidgetsParams['fonts']
+): NonNullable<ExpoConfig['plugins']> => [
+  [
+    'expo-widgets',
+    {
+      bundleIdentifier: `${appId}.widgets`,
+      groupIdentifier: `group.${appId}`,
+      widgets: [
+        {
+          name: widgetNames.ios,
+          displayName: 'Today',
+          description: 'Today’s session, your streak and this week’s reps.',
+          ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+        },
+      ],
+    },
+  ],
+  [
+    'react-native-android-widget',
+    {
+      fonts,
+      widgets: [
+        {
+          ...ANDROID_WIDGET_DEFAULTS,
+          name: widgetNames.android.small,
+          label: 'Today',
+          description: 'Today’s session and your streak.',
+          minWidth: '110dp',
+          targetCellWidth: 2,
+        },
+        {
+          ...ANDROID_WIDGET_DEFAULTS,
+          name: widgetNames.android.medium,
+          label: 'This week',
+          description: 'Today’s session, your streak and this week’s reps.',
+          minWidth: '250dp',
+          targetCellWidth: 4,
+        },
+      ],
+    } satisfies WithAndroidWidgetsParams,
+  ],
+]

@@ -1,0 +1,50 @@
+import { registerRootComponent } from 'expo'
+import { preventAutoHideAsync } from 'expo-splash-screen'
+import { createElement } from 'react'
+
+import { App } from '@/mobile/app'
+
+import { expoAccelerometer } from './services/accelerometer/native/expo-accelerometer'
+import { expoAppHost } from './services/app-host/native/expo-app-host'
+import { runBestEffort } from './services/best-effort'
+import { unavailableBilling } from './services/billing/native/unavailable-billing'
+import { systemClock } from './services/clock/native/system-clock'
+import { createFirebaseCrashReporter } from './services/crash-reporter/native/firebase-crash-reporter'
+import { createExpoFileExchange } from './services/file-exchange/native/expo-file-exchange'
+import { asyncStorageFlagStore } from './services/flag-store/native/async-storage-flag-store'
+import { expoHaptics } from './services/haptics/native/expo-haptics'
+import { createExpoNotifier } from './services/notifier/native/expo-notifier'
+import { currentPlatform } from './services/platform/native/current-platform'
+import { visionPoseCamera } from './services/pose-camera/native/vision-pose-camera'
+import { createSystemScreenReader } from './services/screen-reader/native/system-screen-reader'
+import type { Services } from './services/services'
+import { expoSoundPlayer } from './services/sound-player/native/expo-sound-player'
+import { expoSpeaker } from './services/speaker/native/expo-speaker'
+import { expoSpeechRecognizer } from './services/speech-recognizer/native/expo-speech-recognizer'
+import { expoSqlDriver } from './services/sql-driver/native/expo-sql-driver'
+import { expoWakeLock } from './services/wake-lock/native/expo-wake-lock'
+
+runBestEffort(preventAutoHideAsync)
+
+const services: Services = {
+  ...currentPlatform.createServices(),
+  accelerometer: expoAccelerometer,
+  appHost: expoAppHost,
+  billing: unavailableBilling,
+  clock: systemClock,
+  crashReporter: createFirebaseCrashReporter(),
+  fileExchange: createExpoFileExchange(),
+  flagStore: asyncStorageFlagStore,
+  haptics: expoHaptics,
+  notifier: createExpoNotifier(),
+  poseCamera: visionPoseCamera,
+  screenReader: createSystemScreenReader(),
+  soundPlayer: expoSoundPlayer,
+  speaker: expoSpeaker,
+  speechRecognizer: expoSpeechRecognizer,
+  sqlDriver: expoSqlDriver,
+  wakeLock: expoWakeLock,
+}
+
+currentPlatform.registerHeadlessTasks()
+registerRootComponent(() => createElement(App, { services }))

@@ -1,0 +1,49 @@
+import {
+  AuthorizationStatus,
+  authorizationStatusFor,
+  deleteObjects,
+  isHealthDataAvailable,
+  requestAuthorization,
+  saveWorkoutSample,
+  WorkoutActivityType,
+} from '@kingstinct/react-native-healthkit'
+import { Linking } from 'react-native'
+
+import type { HealthStore } from '../health-store'
+
+const WORKOUT_TYPE = 'HKWorkoutTypeIdentifier'
+const HEALTH_APP_URL = 'x-apple-health://'
+/** `HKError.errorNoData`. The library passes an `NSError` on as its description only. */
+const NO_DATA_ERROR_PATTERN = /com\.apple\.healthkit Code=11\b/
+
+export const healthKitStore: HealthStore = {
+  displayName: 'Apple Health',
+  requestAccess: async () => {
+    if (!isHealthDataAvailable()) return 'unavailable'
+    // The result says that the request finished, not that it was granted.
+    await requestAuthorization({ toShare: [WORKOUT_TYPE] })
+    return authorizationStatusFor(WORKOUT_TYPE) === AuthorizationStatus.sharingAuthorized ? 'granted' : 'denied'
+  },
+  openSettings: () => Linking.openURL(HEALTH_APP_URL),
+  writeWorkout: async ({ sessionId, version, startedAt, endedAt, totalReps, setReps }) => {
+    const sample = await saveWorkoutSample(
+      WorkoutActivityType.coreTraining,
+      [],
+      new Date(startedAt),
+      new Date(endedAt),
+      undefined,
+      // HealthKit has no repetition type, so reps are custom metadata.
+      { HKSyncIdentifier: sessionId, HKSyncVersion: version, TotalReps: totalReps, SetReps: setReps.join('-') }
+    )
+    return sample.uuid
+  },
+  removeWorkout: async sessionId => {
+    // Without a value, the filter matches every workout that has the key.
+    if (!sessionId) throw new Error('sessionId must be a non-empty string')
+    try {
+      await deleteObjects(WORKOUT_TYPE, { metadata: { withMetadataKey: 'HKSyncIdentifier', value: sessionId } })
+    } catch (error) {
+      if (!NO_DATA_ERROR_PATTERN.test(String(error))) throw error
+    }
+  },
+}
