@@ -1,0 +1,58 @@
+import type { AccelerationSample } from '@/mobile/domain/counting/counter-inputs'
+
+const GRAVITY_METRES_PER_SECOND_SQUARED = 9.81
+const HIP_TO_PHONE_METRES = 0.3
+
+/** The torso moves to `tiltDegrees` above the floor while the hips rise by `liftMetres`, both with cosine easing. */
+export type MotionSegment = { durationMs: number; tiltDegrees: number; liftMetres?: number }
+
+type SitUpOptions = { movementMs?: number; amplitudeDegrees?: number; topPauseMs?: number; bottomPauseMs?: number }
+
+export const createLyingSegment = (durationMs: number): MotionSegment => ({ durationMs, tiltDegrees: 0 })
+
+export const createSitUpSegments = (
+  repCount: number,
+  { movementMs = 2000, amplitudeDegrees = 80, topPauseMs = 0, bottomPauseMs = 400 }: SitUpOptions = {}
+): MotionSegment[] =>
+  Array.from({ length: repCount }).flatMap(() => [
+    { durationMs: movementMs / 2, tiltDegrees: amplitudeDegrees },
+    { durationMs: topPauseMs, tiltDegrees: amplitudeDegrees },
+    createLyingSegment(movementMs / 2),
+    createLyingSegment(bottomPauseMs),
+  ])
+
+const convertToRadians = (degrees: number): number => (degrees * Math.PI) / 180
+
+/**
+ * The readings of a phone on the chest, screen up and top toward the head: gravity plus the tangential, centripetal
+ * and vertical acceleration of a rigid torso. The torso starts at the tilt of the first segment.
+ */
+export const generateMotionSamples = (
+  segments: readonly MotionSegment[],
+  { startTimestampMs = 0, sampleRateHz = 25 } = {}
+): AccelerationSample[] => {
+  const samples: AccelerationSample[] = []
+  let startTilt = convertToRadians(segments[0]?.tiltDegrees ?? 0)
+  let segmentStartMs = startTimestampMs
+  let timestampMs = startTimestampMs + 1000 / sampleRateHz
+  for (const { durationMs, tiltDegrees, liftMetres = 0 } of segments) {
+    const tiltChange = convertToRadians(tiltDegrees) - startTilt
+    const phaseRate = (Math.PI * 1000) / durationMs
+    for (; timestampMs <= segmentStartMs + durationMs; timestampMs += 1000 / sampleRateHz) {
+      const phase = (Math.PI * (timestampMs - segmentStartMs)) / durationMs
+      const tilt = startTilt + (tiltChange * (1 - Math.cos(phase))) / 2
+      const tiltRate = (tiltChange * phaseRate * Math.sin(phase)) / 2
+      const easingAcceleration = (phaseRate ** 2 * Math.cos(phase)) / 2 / GRAVITY_METRES_PER_SECOND_SQUARED
+      const verticalG = 1 + liftMetres * easingAcceleration
+      samples.push({
+        timestampMs,
+        x: 0,
+        y: verticalG * Math.sin(tilt) - (HIP_TO_PHONE_METRES * tiltRate ** 2) / GRAVITY_METRES_PER_SECOND_SQUARED,
+        z: verticalG * Math.cos(tilt) + HIP_TO_PHONE_METRES * tiltChange * easingAcceleration,
+      })
+    }
+    startTilt += tiltChange
+    segmentStartMs += durationMs
+  }
+  return samples
+}

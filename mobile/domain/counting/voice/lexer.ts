@@ -1,0 +1,72 @@
+import { MAX_REPS_PER_SET } from '../rep-counter'
+import { getWordMeaning, OTHER_WORD, type WordMeaning } from './vocabulary'
+
+/** One word, or one number out of a digit string. `offset` is the index of its first character in the transcript. */
+export type Lexeme = { text: string; offset: number; meaning: WordMeaning }
+
+// Recognisers format consecutive numbers as times, phone numbers and amounts, so such punctuation separates nothing.
+const LEXEME_PATTERN = /(\d(?:[-:,./]?\d)*)(?:st|nd|rd|th)?|[a-z]+(?:['’][a-z]+)?/gi
+const MAX_DIGIT_COUNT = String(MAX_REPS_PER_SET).length
+/** An ascending run of this many digits is taken as counting, whatever follows it. */
+const CONCLUSIVE_RUN_DIGIT_COUNT = 4
+const RUN_STEPS = [1, 0, 2]
+
+/** The number at `index` that repeats `value` or exceeds it by at most `maxStep`. */
+const findSuccessor = (digits: string, index: number, value: number, maxStep: number): number | null => {
+  const step = RUN_STEPS.find(candidate => candidate <= maxStep && digits.startsWith(String(value + candidate), index))
+  return step === undefined ? null : value + step
+}
+
+const isAscendingRun = (digits: string, firstDigitCount: number, maxStep: number): boolean => {
+  let value: number | null = Number(digits.slice(0, firstDigitCount))
+  for (let index = firstDigitCount; index < Math.min(digits.length, CONCLUSIVE_RUN_DIGIT_COUNT);) {
+    value = findSuccessor(digits, index, value, maxStep)
+    if (value === null) return false
+    index += String(value).length
+  }
+  return true
+}
+
+/** The first number in `digits`: "123" starts with 1 when `referenceValue` is 0, and is 123 when it is 122. */
+const findLeadingNumber = (digits: string, referenceValue: number): number | null => {
+  const wholeValue = Number(digits)
+  if (wholeValue === referenceValue + 1) return wholeValue
+  const isValidCount = wholeValue <= MAX_REPS_PER_SET
+  let bestValue = isValidCount ? wholeValue : null
+  for (let digitCount = 1; digitCount <= MAX_DIGIT_COUNT && digitCount * 2 <= digits.length; digitCount++) {
+    const value = Number(digits.slice(0, digitCount))
+    if (value === 0 || (isValidCount && value > referenceValue + 1)) continue
+    const isNearer = bestValue === null || Math.abs(value - referenceValue) < Math.abs(bestValue - referenceValue)
+    if (isNearer && isAscendingRun(digits, digitCount, isValidCount ? 1 : 2)) bestValue = value
+  }
+  return bestValue
+}
+
+const splitDigitString = (text: string, offset: number, referenceValue: number, lexemes: Lexeme[]): void => {
+  let digits = text.replace(/\D/g, '')
+  let previousValue = referenceValue
+  for (let index = 0; digits !== '';) {
+    const successor = index > 0 ? findSuccessor(digits, 0, previousValue, 1) : null
+    const value = successor ?? findLeadingNumber(digits, previousValue)
+    const part = !value || value === Number(digits) ? digits : String(value)
+    const meaning: WordMeaning = value ? { kind: 'number', value, isHomophone: false } : OTHER_WORD
+    lexemes.push({ text: part, offset: offset + index, meaning })
+    previousValue = meaning.value
+    digits = digits.slice(part.length)
+    if (digits !== '') for (const digit of part) index = text.indexOf(digit, index) + 1
+  }
+}
+
+/** Splits `transcript` from `startOffset` on. `referenceValue` is the number that precedes that offset. */
+export const readLexemes = (transcript: string, startOffset: number, referenceValue: number): Lexeme[] => {
+  const lexemes: Lexeme[] = []
+  let previousValue = referenceValue
+  LEXEME_PATTERN.lastIndex = startOffset
+  for (let match = LEXEME_PATTERN.exec(transcript); match; match = LEXEME_PATTERN.exec(transcript)) {
+    const text = match[0].toLowerCase()
+    if (match[1] === undefined) lexemes.push({ text, offset: match.index, meaning: getWordMeaning(text) })
+    else splitDigitString(match[1], match.index, previousValue, lexemes)
+    previousValue = lexemes.at(-1)?.meaning.value || previousValue
+  }
+  return lexemes
+}

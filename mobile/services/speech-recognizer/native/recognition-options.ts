@@ -1,0 +1,21 @@
+import type { ExpoSpeechRecognitionOptions } from 'expo-speech-recognition'
+
+import { COUNTING_WORDS } from '@/mobile/domain/counting/voice/vocabulary'
+
+export const createRecognitionOptions = (isOnDevice: boolean): ExpoSpeechRecognitionOptions => ({
+  lang: 'en-US',
+  continuous: true,
+  interimResults: true,
+  // The web module concatenates all alternatives of a partial result into one transcript.
+  maxAlternatives: 1,
+  requiresOnDeviceRecognition: isOnDevice,
+  addsPunctuation: false,
+  contextualStrings: [...COUNTING_WORDS],
+  androidIntentOptions: { EXTRA_LANGUAGE_MODEL: 'web_search' },
+  // The default category stops the trainee's music, and the default mode lowers the volume of playback.
+  iosCategory: {
+    category: 'playAndRecord',
+    categoryOptions: ['defaultToSpeaker', 'mixWithOthers', 'allowBluetoothA2DP'],
+    mode: 'default',
+  },
+})
