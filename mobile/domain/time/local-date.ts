@@ -1,5 +1,6 @@
-import { format, parseISO } from 'date-fns'
 import { daysInWeek, millisecondsInDay } from 'date-fns/constants'
+import { lightFormat } from 'date-fns/lightFormat'
+import { parseISO } from 'date-fns/parseISO'
 
 /** A calendar date as `yyyy-MM-dd`. It has no time zone, and sorts chronologically as text. */
 export type LocalDate = string
@@ -8,7 +9,7 @@ export type LocalDate = string
 const EPOCH_WEEKDAY_OFFSET = 3
 
 /** The date of `time` in the device's current time zone. */
-export const toLocalDate = (time: number | Date): LocalDate => format(time, 'yyyy-MM-dd')
+export const toLocalDate = (time: number | Date): LocalDate => lightFormat(time, 'yyyy-MM-dd')
 
 /** The start of `localDate` in the device's current time zone. */
 export const parseLocalDate = (localDate: LocalDate): Date => parseISO(localDate)

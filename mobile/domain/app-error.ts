@@ -1,0 +1,55 @@
+export type ErrorCode =
+  | 'invalidInput'
+  | 'testRequired'
+  | 'testNotDue'
+  | 'planLocked'
+  | 'planComplete'
+  | 'proRequired'
+  | 'sessionInProgress'
+  | 'sessionNotFound'
+  | 'sessionEmpty'
+  | 'offerExpired'
+  | 'storeUnreachable'
+  | 'healthDenied'
+  | 'healthUnavailable'
+  | 'notificationsDenied'
+  | 'fileUnreadable'
+  | 'shareFailed'
+  | 'backupTooLarge'
+  | 'backupEmpty'
+  | 'backupTruncated'
+  | 'backupForeign'
+  | 'backupNewer'
+  | 'backupInconsistent'
+  | 'databaseInUse'
+  | 'databaseNewer'
+  | 'databaseCorrupt'
+  | 'storageFull'
+  | 'storageFailed'
+  | 'unexpected'
+
+/** A failure whose cause the UI can name. `userDetail` is shown to the trainee after the text for `code`. */
+export class AppError extends Error {
+  override readonly name = 'AppError'
+  readonly code: ErrorCode
+  readonly userDetail: string | undefined
+
+  constructor(code: ErrorCode, message: string, { cause, userDetail }: { cause?: unknown; userDetail?: string } = {}) {
+    super(message, { cause })
+    this.code = code
+    this.userDetail = userDetail
+  }
+}
+
+/** The first `AppError` in the `cause` chain of `error`. */
+export const findAppError = (error: unknown): AppError | null => {
+  if (error instanceof AppError) return error
+  return error instanceof Error ? findAppError(error.cause) : null
+}
+
+/** A rejection handler that wraps the failure of a device service. */
+export const rethrowAs =
+  (code: ErrorCode) =>
+  (cause: unknown): never => {
+    throw new AppError(code, `service call failed with "${code}"`, { cause })
+  }

@@ -1,0 +1,53 @@
+import { millisecondsInDay } from 'date-fns/constants'
+
+import { getUnscaledSets } from '../plan/advancement'
+import { getSessionType, isPassedPlanSession, type Session } from '../session/session'
+import type { Backup } from './backup-format'
+
+/** No time zone puts a local date's UTC midnight further than this from an instant on that date. */
+const MAX_DATE_DISTANCE_MS = 2 * millisecondsInDay
+
+const hasValidSetCount = (session: Session): boolean => {
+  const expectedCount = session.type === 'test' ? 1 : getUnscaledSets(session).length
+  const { length } = session.sets
+  return (
+    session.currentSetIndex < length &&
+    (session.status === 'abandoned' ? length <= expectedCount : length === expectedCount)
+  )
+}
+
+const hasValidRest = ({ rest, status, currentSetIndex }: Session): boolean =>
+  rest === null || (status === 'inProgress' && currentSetIndex > 0 && rest.startedAt < rest.endsAt)
+
+const findSessionConflict = (session: Session): string | null => {
+  if (session.type !== getSessionType(session.kind)) return 'is marked as both a test and a workout'
+  if ((session.status === 'inProgress') !== (session.endedAt === null))
+    return 'is marked as both finished and unfinished'
+  if (session.endedAt !== null && session.endedAt < session.startedAt) return 'ends before it starts'
+  if (Math.abs(Date.parse(session.localDate) - session.startedAt) > MAX_DATE_DISTANCE_MS) {
+    return 'has a date that does not match its start time'
+  }
+  if (!hasValidSetCount(session)) return 'has the wrong number of sets'
+  if (!hasValidRest(session)) return 'has an impossible rest'
+  if (session.passed !== isPassedPlanSession(session)) return 'has a result that does not match its sets'
+  return null
+}
+
+/** The first contradiction in a well-formed `backup`, in the trainee's words, or null. */
+export const findBackupConflict = ({ sessions, badges }: Backup): string | null => {
+  const sessionIds = new Set<string>()
+  for (const [index, session] of sessions.entries()) {
+    const conflict = sessionIds.has(session.id) ? 'appears twice' : findSessionConflict(session)
+    if (conflict) return `Session ${index + 1} ${conflict}.`
+    if (session.status !== 'completed' && session.health.state !== 'off') {
+      return `Session ${index + 1} is unfinished but marked for health sync.`
+    }
+    sessionIds.add(session.id)
+  }
+  if (sessions.filter(({ status }) => status === 'inProgress').length > 1) return 'Two sessions are still running.'
+  if (new Set(badges.map(({ badgeCode }) => badgeCode)).size < badges.length) return 'A badge appears twice.'
+  if (badges.some(({ sessionId }) => sessionId !== null && !sessionIds.has(sessionId))) {
+    return 'A badge belongs to a session that is missing.'
+  }
+  return null
+}

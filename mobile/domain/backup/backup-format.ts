@@ -1,0 +1,32 @@
+import { z } from 'zod'
+
+import { FREE_WORKOUT_LIMIT } from '../entitlement/entitlement'
+import { planStateSchema } from '../plan/plan-state'
+import { badgeAwardSchema } from '../progress/badges'
+import { timeSchema } from '../schemas'
+import { storedSessionSchema } from '../session/stored-session'
+import { settingsSchema } from '../settings/settings'
+
+export const BACKUP_FORMAT = 'upfold-backup'
+export const BACKUP_VERSION = 1
+export const MAX_BACKUP_MEGABYTES = 50
+
+export const backupSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.literal(BACKUP_VERSION),
+  exportedAt: timeSchema,
+  plan: planStateSchema,
+  settings: settingsSchema,
+  freeWorkoutsUsed: z.int().min(0).max(FREE_WORKOUT_LIMIT),
+  badges: z.array(badgeAwardSchema),
+  /** In the order in which they were started. */
+  sessions: z.array(storedSessionSchema),
+})
+
+export type Backup = z.infer<typeof backupSchema>
+
+/** A restore never lowers the free count, even from an edited file. */
+export const getRestoredFreeCount = (backup: Backup, localFreeWorkoutsUsed: number): number => {
+  const completedCount = backup.sessions.filter(({ type, status }) => type === 'plan' && status === 'completed').length
+  return Math.max(localFreeWorkoutsUsed, backup.freeWorkoutsUsed, Math.min(FREE_WORKOUT_LIMIT, completedCount))
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod'
+
+import { GOAL_REPS } from '../plan/plan'
+import { idSchema, timeSchema } from '../schemas'
+
+export type BadgeMetrics = { planSessionCount: number; totalReps: number; bestSetReps: number; streakWeeks: number }
+
+/** A badge is earned when its metric reaches its threshold. The order is the display order. */
+export const BADGE_RULES = [
+  { code: 'firstSession', metric: 'planSessionCount', threshold: 1 },
+  { code: 'total100', metric: 'totalReps', threshold: 100 },
+  { code: 'total1000', metric: 'totalReps', threshold: 1000 },
+  { code: 'streak4', metric: 'streakWeeks', threshold: 4 },
+  { code: 'bestSet50', metric: 'bestSetReps', threshold: 50 },
+  { code: 'bestSet100', metric: 'bestSetReps', threshold: 100 },
+  { code: 'bestSet150', metric: 'bestSetReps', threshold: 150 },
+  { code: 'goal200', metric: 'bestSetReps', threshold: GOAL_REPS },
+] as const satisfies { code: string; metric: keyof BadgeMetrics; threshold: number }[]
+
+export type BadgeCode = (typeof BADGE_RULES)[number]['code']
+
+export const badgeAwardSchema = z.object({
+  badgeCode: z.enum(BADGE_RULES.map(({ code }) => code)),
+  earnedAt: timeSchema,
+  /** Null once the session is deleted; the badge stays. */
+  sessionId: idSchema.nullable(),
+})
+
+export type BadgeAward = z.infer<typeof badgeAwardSchema>
+
+export const listQualifiedBadges = (metrics: BadgeMetrics): BadgeCode[] =>
+  BADGE_RULES.filter(({ metric, threshold }) => metrics[metric] >= threshold).map(({ code }) => code)
+
+/** The badges that rested on a count which has since been corrected downwards. */
+export const listInvalidatedBadges = (before: BadgeMetrics, after: BadgeMetrics): BadgeCode[] => {
+  const qualifiedBadges = listQualifiedBadges(after)
+  return listQualifiedBadges(before).filter(code => !qualifiedBadges.includes(code))
+}

@@ -1,0 +1,21 @@
+import { millisecondsInMinute } from 'date-fns/constants'
+import { endOfISOWeek } from 'date-fns/endOfISOWeek'
+
+import { LOCK_DURATION_MS } from '../plan/lock'
+import { SESSIONS_PER_STREAK_WEEK } from './streak'
+
+const SESSION_ALLOWANCE_MS = 30 * millisecondsInMinute
+
+type WeekState = { weekSessionCount: number; streakWeeks: number; lockEndsAt: number | null; now: number }
+
+/**
+ * The latest start of the next session that still leaves room for the week's third one, when the locks leave less
+ * than a day to spare. Null when there is more time, no chance, or nothing at stake.
+ */
+export const getStreakDeadline = ({ weekSessionCount, streakWeeks, lockEndsAt, now }: WeekState): number | null => {
+  const remainingCount = SESSIONS_PER_STREAK_WEEK - weekSessionCount
+  if (remainingCount <= 0 || (weekSessionCount === 0 && streakWeeks === 0)) return null
+  const deadline = endOfISOWeek(now).getTime() - (remainingCount - 1) * (LOCK_DURATION_MS + SESSION_ALLOWANCE_MS)
+  const slackMs = deadline - (lockEndsAt ?? now)
+  return slackMs > 0 && slackMs < LOCK_DURATION_MS ? deadline : null
+}

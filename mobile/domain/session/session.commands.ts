@@ -1,0 +1,112 @@
+import { millisecondsInSecond, secondsInHour } from 'date-fns/constants'
+import { match } from 'ts-pattern'
+import { z } from 'zod'
+
+import { AppError } from '../app-error'
+import { countModeSchema, repCountSchema } from '../schemas'
+import { settingsSchema } from '../settings/settings'
+import { getCurrentSet, getExpiryTime, getTotalReps, isOnLastSet, setIndexSchema, type Session } from './session'
+import { applySessionEvents, type SessionEvent } from './session.events'
+
+export const REST_EXTENSION_SECONDS = 15
+export const MAX_EXTENDED_REST_SECONDS = secondsInHour
+
+/** Commands name their set and carry absolute values, so a repeated or stale command changes nothing. */
+export const sessionCommandSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('recordCount'),
+    setIndex: setIndexSchema,
+    reps: repCountSchema,
+    countMode: countModeSchema,
+  }),
+  z.object({ type: z.literal('finishSet'), setIndex: setIndexSchema, restSeconds: settingsSchema.shape.restSeconds }),
+  z.object({ type: z.literal('reopenSet'), setIndex: setIndexSchema }),
+  z.object({ type: z.literal('correctSet'), setIndex: setIndexSchema, reps: repCountSchema }),
+  z.object({
+    type: z.literal('extendRest'),
+    setIndex: setIndexSchema,
+    restSeconds: z.int().positive().max(MAX_EXTENDED_REST_SECONDS),
+  }),
+  z.object({ type: z.literal('skipRest'), setIndex: setIndexSchema }),
+  z.object({ type: z.literal('resume') }),
+  z.object({ type: z.literal('quit') }),
+  z.object({ type: z.literal('checkDeadlines') }),
+])
+
+export type SessionCommand = z.infer<typeof sessionCommandSchema>
+
+/** What the passage of time alone has done to a session in progress. */
+const decideTimeEvents = (session: Session, now: number): SessionEvent[] => {
+  if (session.status !== 'inProgress') return []
+  if (now < session.lastActivityAt) return [{ type: 'ClockRewound', occurredAt: now }]
+  if (now > getExpiryTime(session)) return [{ type: 'SessionExpired', occurredAt: now }]
+  if (session.rest && now >= session.rest.endsAt) return [{ type: 'RestElapsed', occurredAt: session.rest.endsAt }]
+  return []
+}
+
+const decideCorrection = (session: Session, setIndex: number, reps: number, now: number): SessionEvent | null => {
+  const set = session.sets[setIndex]
+  const isInProgress = session.status === 'inProgress'
+  if (!set || (isInProgress && setIndex >= session.currentSetIndex)) {
+    throw new AppError('invalidInput', `setIndex ${setIndex} is not a finished set`)
+  }
+  if (set.actualReps === reps) return null
+  if (
+    session.type === 'plan' &&
+    session.status === 'completed' &&
+    getTotalReps(session) - set.actualReps + reps === 0
+  ) {
+    throw new AppError('sessionEmpty', 'a completed plan session must keep at least 1 rep')
+  }
+  return { type: 'SetCorrected', occurredAt: now, setIndex, reps }
+}
+
+const decideFinish = (session: Session, restSeconds: number, occurredAt: number): SessionEvent => {
+  if (!isOnLastSet(session)) {
+    return { type: 'SetFinished', occurredAt, restEndsAt: occurredAt + restSeconds * millisecondsInSecond }
+  }
+  const isEmpty = session.type === 'plan' && getTotalReps(session) === 0
+  return { type: isEmpty ? 'SessionAbandoned' : 'SessionCompleted', occurredAt }
+}
+
+const decideCommandEvent = (session: Session, command: SessionCommand, occurredAt: number): SessionEvent | null => {
+  if (command.type === 'correctSet') return decideCorrection(session, command.setIndex, command.reps, occurredAt)
+  if (session.status !== 'inProgress') return null
+  const { rest, currentSetIndex } = session
+  const currentSet = getCurrentSet(session)
+  const expectedSetIndex = command.type === 'reopenSet' ? currentSetIndex - 1 : currentSetIndex
+  if ('setIndex' in command && command.setIndex !== expectedSetIndex) return null
+  return match(command)
+    .returnType<SessionEvent | null>()
+    .with({ type: 'recordCount' }, ({ reps, countMode }) =>
+      rest || (reps === currentSet.actualReps && countMode === currentSet.countMode)
+        ? null
+        : { type: 'CountRecorded', occurredAt, reps, countMode }
+    )
+    .with({ type: 'finishSet' }, ({ restSeconds }) => (rest ? null : decideFinish(session, restSeconds, occurredAt)))
+    .with({ type: 'reopenSet' }, () => (currentSet.actualReps === 0 ? { type: 'SetReopened', occurredAt } : null))
+    .with({ type: 'extendRest' }, ({ restSeconds }) => {
+      if (!rest) return null
+      const restEndsAt = rest.startedAt + restSeconds * millisecondsInSecond
+      return restEndsAt > rest.endsAt ? { type: 'RestExtended', occurredAt, restEndsAt } : null
+    })
+    .with({ type: 'skipRest' }, () => rest && { type: 'RestSkipped', occurredAt })
+    .with({ type: 'resume' }, () => ({ type: 'SessionResumed', occurredAt }))
+    .with({ type: 'quit' }, () => ({ type: 'SessionAbandoned', occurredAt }))
+    .with({ type: 'checkDeadlines' }, () => null)
+    .exhaustive()
+}
+
+/** The session aggregate's only entry point. The workout screen and the API run the same commands through it. */
+export const executeSessionCommand = (
+  session: Session,
+  command: SessionCommand,
+  now: number
+): { session: Session; events: SessionEvent[] } => {
+  const timeEvents = decideTimeEvents(session, now)
+  const currentSession = applySessionEvents(session, timeEvents)
+  const commandEvent = decideCommandEvent(currentSession, command, now)
+  return commandEvent
+    ? { session: applySessionEvents(currentSession, [commandEvent]), events: [...timeEvents, commandEvent] }
+    : { session: currentSession, events: timeEvents }
+}

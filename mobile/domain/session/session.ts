@@ -1,0 +1,113 @@
+import { millisecondsInHour } from 'date-fns/constants'
+import { z } from 'zod'
+
+import { getElementAt, sumValues } from '../arrays'
+import type { CountMode } from '../counting/rep-counter'
+import { SETS_PER_DAY } from '../plan/plan'
+import { assignmentSchema, getAssignedSets, pickAssignment, type PlanState } from '../plan/plan-state'
+import { countModeSchema, idSchema, repCountSchema, timeSchema } from '../schemas'
+import { toLocalDate } from '../time/local-date'
+
+const RESUME_WINDOW_MS = 2 * millisecondsInHour
+
+export const TEST_KINDS = ['initialTest', 'weekEndTest', 'retest'] as const
+
+export const setIndexSchema = z.int().min(0).lt(SETS_PER_DAY)
+
+const setRecordSchema = z.object({
+  id: idSchema,
+  /** The minimum of a max set, and 0 in a test. */
+  targetReps: repCountSchema,
+  actualReps: repCountSchema,
+  countMode: countModeSchema,
+  /** The rest after this set. */
+  restTakenSeconds: z.int().min(0),
+})
+
+/** The assignment and `positionId` are those of the plan at `startedAt`. */
+export const sessionSchema = assignmentSchema.extend({
+  id: idSchema,
+  type: z.enum(['plan', 'test']),
+  kind: z.enum(['day', 'maintenance', ...TEST_KINDS]),
+  status: z.enum(['inProgress', 'completed', 'abandoned']),
+  passed: z.boolean(),
+  positionId: idSchema,
+  /** The local date at `startedAt`. It never changes with the time zone. */
+  localDate: z.iso.date(),
+  startedAt: timeSchema,
+  endedAt: timeSchema.nullable(),
+  lastActivityAt: timeSchema,
+  /** Duration without time away. */
+  activeMs: z.int().min(0),
+  /** During a rest, the set that follows it. */
+  currentSetIndex: setIndexSchema,
+  rest: z.object({ startedAt: timeSchema, endsAt: timeSchema }).nullable(),
+  sets: z.array(setRecordSchema).min(1).max(SETS_PER_DAY),
+})
+
+export type Session = z.infer<typeof sessionSchema>
+export type SetRecord = z.infer<typeof setRecordSchema>
+export type Rest = NonNullable<Session['rest']>
+export type SessionKind = Session['kind']
+export type TestKind = (typeof TEST_KINDS)[number]
+
+export const getSessionType = (kind: SessionKind): Session['type'] =>
+  kind === 'day' || kind === 'maintenance' ? 'plan' : 'test'
+
+type SessionOptions = { kind: SessionKind; countMode: CountMode; now: number; generateUuid: () => string }
+
+export const createSession = (plan: PlanState, { kind, countMode, now, generateUuid }: SessionOptions): Session => {
+  const type = getSessionType(kind)
+  const targets = type === 'plan' ? getAssignedSets(plan) : [0]
+  return {
+    ...pickAssignment(plan),
+    id: generateUuid(),
+    type,
+    kind,
+    status: 'inProgress',
+    passed: false,
+    positionId: plan.positionId,
+    localDate: toLocalDate(now),
+    startedAt: now,
+    endedAt: null,
+    lastActivityAt: now,
+    activeMs: 0,
+    currentSetIndex: 0,
+    rest: null,
+    sets: targets.map(targetReps => ({
+      id: generateUuid(),
+      targetReps,
+      actualReps: 0,
+      countMode,
+      restTakenSeconds: 0,
+    })),
+  }
+}
+
+export const getSetReps = (session: Session): number[] => session.sets.map(({ actualReps }) => actualReps)
+
+export const getTotalReps = (session: Session): number => sumValues(getSetReps(session))
+
+export const getBestSetReps = (session: Session): number => Math.max(...getSetReps(session))
+
+export const getCurrentSet = (session: Session): SetRecord => getElementAt(session.sets, session.currentSetIndex)
+
+export const isOnLastSet = (session: Session): boolean => session.currentSetIndex === session.sets.length - 1
+
+export const hasReachedTarget = ({ actualReps, targetReps }: SetRecord): boolean => actualReps >= targetReps
+
+/** A completed plan session is passed when every set reached its target. A test is never passed or failed. */
+export const isPassedPlanSession = (session: Session): boolean =>
+  session.type === 'plan' && session.status === 'completed' && session.sets.every(hasReachedTarget)
+
+/** The last time at which an unfinished session can be resumed. */
+export const getExpiryTime = (session: Session): number => session.lastActivityAt + RESUME_WINDOW_MS
+
+export const getEndTime = (session: Session): number => {
+  if (session.endedAt === null) throw new Error(`endedAt is null for a session with status "${session.status}"`)
+  return session.endedAt
+}
+
+/** Never more than the length of `rest`, even when the clock was set back. */
+export const getRemainingRestMs = (rest: Rest, now: number): number =>
+  Math.max(0, rest.endsAt - Math.max(now, rest.startedAt))

@@ -1,0 +1,33 @@
+import { minutesInDay } from 'date-fns/constants'
+import { z } from 'zod'
+
+import { countModeSchema } from '../schemas'
+
+export const MIN_REST_SECONDS = 30
+export const MAX_REST_SECONDS = 180
+
+/** The preferences that travel in a backup. Health sync is not one: it depends on this device's permission. */
+export const settingsSchema = z.object({
+  restSeconds: z.int().min(MIN_REST_SECONDS).max(MAX_REST_SECONDS),
+  defaultCountMode: countModeSchema,
+  soundEnabled: z.boolean(),
+  voiceEnabled: z.boolean(),
+  theme: z.enum(['system', 'light', 'dark']),
+  remindersEnabled: z.boolean(),
+  /** ISO weekdays: 1 is Monday. */
+  reminderWeekdays: z.array(z.int().min(1).max(7)).max(7),
+  reminderMinuteOfDay: z.int().min(0).lt(minutesInDay),
+})
+
+export type Settings = z.infer<typeof settingsSchema>
+
+export const DEFAULT_SETTINGS: Settings = {
+  restSeconds: 60,
+  defaultCountMode: 'tap',
+  soundEnabled: true,
+  voiceEnabled: true,
+  theme: 'system',
+  remindersEnabled: false,
+  reminderWeekdays: [1, 3, 5],
+  reminderMinuteOfDay: 18 * 60,
+}

@@ -1,0 +1,27 @@
+import { match } from 'ts-pattern'
+
+import type { Position } from '@/mobile/domain/plan/plan'
+import { getCurrentSet, isOnLastSet, type Session } from '@/mobile/domain/session/session'
+
+import { formatCount } from './locale-format'
+
+export const formatPlanDay = ({ week, day }: Omit<Position, 'column'>): string => `Week ${week} · Day ${day}`
+
+export const formatSessionTitle = (session: Pick<Session, 'kind' | 'week' | 'day'>): string =>
+  match(session.kind)
+    .with('day', () => formatPlanDay(session))
+    .with('maintenance', () => 'Maintenance')
+    .with('initialTest', () => 'First test')
+    .with('weekEndTest', () => 'End-of-week test')
+    .with('retest', () => 'Retest')
+    .exhaustive()
+
+/** "Set 2 of 5: 14 reps". */
+export const describeCurrentSet = (session: Session): string => {
+  if (session.type === 'test') return 'As many as you can'
+  const { targetReps } = getCurrentSet(session)
+  if (session.sets.length === 1) return `One set: ${formatCount(targetReps, 'rep')}`
+  return isOnLastSet(session)
+    ? `Last set: as many as you can, at least ${targetReps}`
+    : `Set ${session.currentSetIndex + 1} of ${session.sets.length}: ${formatCount(targetReps, 'rep')}`
+}
