@@ -1,0 +1,77 @@
+import { between, count, gte, lt, sql, type SQL } from 'drizzle-orm'
+
+import { getElementAt } from '@/mobile/domain/arrays'
+import { BUCKET_KEY_LENGTHS, type DateRange, type Period } from '@/mobile/domain/progress/periods'
+import { SESSIONS_PER_STREAK_WEEK } from '@/mobile/domain/progress/streak'
+import type { LocalDate } from '@/mobile/domain/time/local-date'
+
+import type { Transaction } from './database'
+import { IS_COMPLETED, IS_COMPLETED_PLAN, sessions } from './schema'
+
+// Reps and the best set include every stored rep; the counts include completed sessions only.
+const TOTALS_COLUMNS = {
+  totalReps: sql<number>`coalesce(sum(${sessions.totalReps}), 0)`,
+  bestSetReps: sql<number>`coalesce(max(${sessions.bestSetReps}), 0)`,
+  sessionCount: sql<number>`count(*) filter (where ${IS_COMPLETED})`,
+  planSessionCount: sql<number>`count(*) filter (where ${IS_COMPLETED_PLAN})`,
+  averageReps: sql<number>`coalesce(round(avg(${sessions.totalReps}) filter (where ${IS_COMPLETED})), 0)`,
+}
+
+export type Totals = Record<keyof typeof TOTALS_COLUMNS, number>
+export type DatedReps = { date: LocalDate; reps: number }
+
+const isWithinRange = ({ startDate, endDate }: DateRange): SQL => between(sessions.localDate, startDate, endDate)
+
+const selectTotals = async (transaction: Transaction, condition?: SQL): Promise<Totals> =>
+  getElementAt(await transaction.select(TOTALS_COLUMNS).from(sessions).where(condition), 0)
+
+export const getAllTimeTotals = (transaction: Transaction): Promise<Totals> => selectTotals(transaction)
+
+export const getRangeTotals = (transaction: Transaction, range: DateRange): Promise<Totals> =>
+  selectTotals(transaction, isWithinRange(range))
+
+export const getTotalsBeforeSession = (transaction: Transaction, sessionId: string): Promise<Totals> =>
+  selectTotals(transaction, lt(sessions.sequence, sql`(select sequence from sessions where id = ${sessionId})`))
+
+/** One entry for each bucket of `period`, dated at the bucket's start. */
+export const listBucketReps = async (transaction: Transaction, period: Period): Promise<DatedReps[]> => {
+  const keyLength = BUCKET_KEY_LENGTHS[period.bucketUnit]
+  const bucketKeys = period.bucketStartDates.map(date => date.slice(0, keyLength))
+  // One index range for each bucket, which needs no sort. "~" sorts after every character of a date.
+  const rows = await transaction.values<[number]>(sql`
+    select (select coalesce(sum(total_reps), 0) from sessions where local_date between value and value || '~')
+    from json_each(${JSON.stringify(bucketKeys)}) order by key`)
+  return period.bucketStartDates.map((date, index) => ({ date, reps: getElementAt(rows, index)[0] }))
+}
+
+/** The best set of each range that holds a rep, dated at that set's session. */
+export const listBestSets = async (transaction: Transaction, ranges: readonly DateRange[]): Promise<DatedReps[]> => {
+  // With `max`, SQLite takes the bare column `local_date` from the row that holds the maximum.
+  const rows = await transaction.values<[string]>(sql`
+    select (
+      select json_object('date', local_date, 'reps', coalesce(max(best_set_reps), 0)) from sessions
+      where local_date between value ->> 'startDate' and value ->> 'endDate'
+    ) from json_each(${JSON.stringify(ranges)}) order by key`)
+  return rows.map(([json]) => JSON.parse(json) as DatedReps).filter(({ reps }) => reps > 0)
+}
+
+/** The dates of the first and the last session, or null without any. */
+export const findHistoryRange = async (transaction: Transaction): Promise<DateRange | null> => {
+  const rows = await transaction.values<[LocalDate | null, LocalDate | null]>(
+    sql`select (select min(local_date) from sessions), (select max(local_date) from sessions)`
+  )
+  const [startDate, endDate] = getElementAt(rows, 0)
+  return startDate === null || endDate === null ? null : { startDate, endDate }
+}
+
+export const listFullWeekIndexes = async (transaction: Transaction): Promise<number[]> => {
+  const fullWeeks = transaction
+    .select({ weekIndex: sessions.weekIndex })
+    .from(sessions)
+    .where(IS_COMPLETED_PLAN)
+    .groupBy(sessions.weekIndex)
+    .having(gte(count(), SESSIONS_PER_STREAK_WEEK))
+  // One JSON value crosses the native bridge faster than a row per week.
+  const rows = await transaction.values<[string]>(sql`select json_group_array(week_index) from ${fullWeeks}`)
+  return JSON.parse(getElementAt(rows, 0)[0]) as number[]
+}
