@@ -1,0 +1,111 @@
+import { addMonths } from 'date-fns/addMonths'
+
+import type { ProductId, StoreEntitlement } from '@/mobile/domain/entitlement/entitlement'
+import type { Billing, Product } from '@/mobile/services/billing/billing'
+import type { Clock } from '@/mobile/services/clock/clock'
+
+import { SLOW_DELAY_MS } from './fault-injector'
+import { createMemoryCell, type StorageCell } from './storage-cell'
+
+export const BILLING_MODES = ['success', 'cancel', 'slow', 'unreachable', 'refused', 'pending'] as const
+type BillingMode = (typeof BILLING_MODES)[number]
+
+type Purchase = { product: ProductId; purchasedAt: number; isExpired: boolean }
+
+export type StoreAccount = { mode: BillingMode; purchase: Purchase | null; pendingProduct: ProductId | null }
+
+export const EMPTY_STORE_ACCOUNT: StoreAccount = { mode: 'success', purchase: null, pendingProduct: null }
+
+export type FakeBilling = Billing & {
+  getAccount: () => StoreAccount
+  getPurchaseCallCount: () => number
+  setMode: (mode: BillingMode) => void
+  /** Records a purchase made outside the app. */
+  grantProduct: (product: ProductId) => void
+  approvePendingPurchase: () => void
+  expireSubscription: () => void
+}
+
+const PERIOD_MONTHS = { monthly: 1, yearly: 12 }
+
+const PRODUCTS: Product[] = [
+  { id: 'monthly', formattedPrice: '$2.99' },
+  { id: 'yearly', formattedPrice: '$14.99' },
+  { id: 'lifetime', formattedPrice: '$29.99' },
+]
+
+/** A subscription renews until `expireSubscription` is called. */
+const getRenewalTime = ({ product, purchasedAt }: Purchase, now: number): number | null => {
+  if (product === 'lifetime') return null
+  let renewalTime = purchasedAt
+  do renewalTime = addMonths(renewalTime, PERIOD_MONTHS[product]).getTime()
+  while (renewalTime <= now)
+  return renewalTime
+}
+
+/** The store's side of billing. `accountCell` outlives the app's own data, as a store account does. */
+export const createFakeBilling = (
+  clock: Clock,
+  accountCell: StorageCell<StoreAccount> = createMemoryCell(EMPTY_STORE_ACCOUNT)
+): FakeBilling => {
+  let purchaseCallCount = 0
+  const getAccount = accountCell.getValue
+  const updateAccount = (changes: Partial<StoreAccount>): void => accountCell.setValue({ ...getAccount(), ...changes })
+
+  const grantProduct = (product: ProductId): void =>
+    updateAccount({ purchase: { product, purchasedAt: clock.getTime(), isExpired: false }, pendingProduct: null })
+
+  const connectToStore = async (): Promise<void> => {
+    const { mode } = getAccount()
+    if (mode === 'unreachable') throw new Error('billing mode is "unreachable"')
+    if (mode === 'slow') await new Promise(resolve => setTimeout(resolve, SLOW_DELAY_MS))
+  }
+
+  const readEntitlement = (): StoreEntitlement => {
+    const { purchase } = getAccount()
+    if (!purchase) return { product: 'none', active: false, expiresAt: null, originalTransactionId: null }
+    return {
+      product: purchase.product,
+      active: !purchase.isExpired,
+      expiresAt: purchase.isExpired ? clock.getTime() : getRenewalTime(purchase, clock.getTime()),
+      originalTransactionId: String(purchase.purchasedAt),
+    }
+  }
+
+  const getEntitlement = async (): Promise<StoreEntitlement> => {
+    await connectToStore()
+    return readEntitlement()
+  }
+
+  return {
+    getProducts: async () => {
+      await connectToStore()
+      return PRODUCTS
+    },
+    purchase: async product => {
+      purchaseCallCount += 1
+      await connectToStore()
+      const { mode } = getAccount()
+      if (mode === 'cancel') return { status: 'cancelled' }
+      if (mode === 'pending') updateAccount({ pendingProduct: product })
+      if (mode === 'pending' || mode === 'refused') return { status: mode }
+      grantProduct(product)
+      return { status: 'success', entitlement: readEntitlement() }
+    },
+    restore: getEntitlement,
+    getEntitlement,
+    openSubscriptionSettings: connectToStore,
+    getAccount,
+    getPurchaseCallCount: () => purchaseCallCount,
+    setMode: mode => updateAccount({ mode }),
+    grantProduct,
+    approvePendingPurchase: () => {
+      const { pendingProduct } = getAccount()
+      if (pendingProduct) grantProduct(pendingProduct)
+    },
+    expireSubscription: () => {
+      const { purchase } = getAccount()
+      if (purchase && purchase.product !== 'lifetime') updateAccount({ purchase: { ...purchase, isExpired: true } })
+    },
+  }
+}

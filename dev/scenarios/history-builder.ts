@@ -1,0 +1,116 @@
+import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from '@/mobile/domain/backup/backup-format'
+import { FREE_WORKOUT_LIMIT } from '@/mobile/domain/entitlement/entitlement'
+import { UNSYNCED_HEALTH } from '@/mobile/domain/health/health-sync'
+import { decideResultEvents } from '@/mobile/domain/plan/advancement'
+import { createPlanState, type PlanState } from '@/mobile/domain/plan/plan-state'
+import { applyPlanEvents } from '@/mobile/domain/plan/plan.events'
+import { listQualifiedBadges, type BadgeAward, type BadgeCode } from '@/mobile/domain/progress/badges'
+import { countStreakWeeks, SESSIONS_PER_STREAK_WEEK } from '@/mobile/domain/progress/streak'
+import {
+  createSession,
+  getBestSetReps,
+  getEndTime,
+  getTotalReps,
+  type Session,
+  type SessionKind,
+} from '@/mobile/domain/session/session'
+import { executeSessionCommand, type SessionCommand } from '@/mobile/domain/session/session.commands'
+import { DEFAULT_SETTINGS, type Settings } from '@/mobile/domain/settings/settings'
+import { getWeekIndex } from '@/mobile/domain/time/local-date'
+
+const REP_DURATION_MS = 2400
+
+type SessionScript = {
+  kind: SessionKind
+  startedAt: number
+  /** Maps the targets to the reps done. By default every target is met exactly. */
+  getSetReps?: (targets: number[]) => number[]
+  /** What follows the last entry of `getSetReps`. By default its set is finished. */
+  ending?: 'finishSet' | 'quit' | 'none'
+}
+
+export type HistoryBuilder = {
+  getPlan: () => PlanState
+  updatePlan: (changes: Partial<PlanState>) => void
+  updateSettings: (changes: Partial<Settings>) => void
+  addSession: (script: SessionScript) => Session
+  createBackup: (exportedAt: number) => Backup
+}
+
+const runScript = (newSession: Session, script: SessionScript, settings: Settings): Session => {
+  const { getSetReps = targets => targets, ending = 'finishSet' } = script
+  const { restSeconds, defaultCountMode: countMode } = settings
+  let session = newSession
+  const runCommand = (command: SessionCommand, delayMs: number): void => {
+    session = executeSessionCommand(
+      session,
+      command,
+      (session.rest?.endsAt ?? session.lastActivityAt) + delayMs
+    ).session
+  }
+  const setReps = getSetReps(session.sets.map(({ targetReps }) => targetReps))
+  for (const [setIndex, reps] of setReps.entries()) {
+    runCommand({ type: 'recordCount', setIndex, reps, countMode }, Math.min(reps, 120) * REP_DURATION_MS)
+    const type = setIndex < setReps.length - 1 ? 'finishSet' : ending
+    if (type !== 'none') runCommand({ type, setIndex, restSeconds }, 0)
+  }
+  return session
+}
+
+/** Builds sample data by running scripted sessions through the real domain. It does not enforce the lock. */
+export const createHistoryBuilder = (generateUuid: () => string): HistoryBuilder => {
+  let plan = createPlanState(generateUuid())
+  let settings = DEFAULT_SETTINGS
+  const sessions: Backup['sessions'] = []
+  const awards = new Map<BadgeCode, BadgeAward>()
+  const metrics = { planSessionCount: 0, totalReps: 0, bestSetReps: 0, streakWeeks: 0 }
+  const weekSessionCounts = new Map<number, number>()
+  const fullWeekIndexes: number[] = []
+
+  const awardBadges = (session: Session): void => {
+    metrics.totalReps += getTotalReps(session)
+    metrics.bestSetReps = Math.max(metrics.bestSetReps, getBestSetReps(session))
+    if (session.type === 'plan' && session.status === 'completed') {
+      const weekIndex = getWeekIndex(session.localDate)
+      metrics.planSessionCount += 1
+      weekSessionCounts.set(weekIndex, (weekSessionCounts.get(weekIndex) ?? 0) + 1)
+      if (weekSessionCounts.get(weekIndex) === SESSIONS_PER_STREAK_WEEK) {
+        fullWeekIndexes.push(weekIndex)
+        metrics.streakWeeks = countStreakWeeks(fullWeekIndexes, weekIndex)
+      }
+    }
+    for (const badgeCode of listQualifiedBadges(metrics).filter(code => !awards.has(code))) {
+      awards.set(badgeCode, { badgeCode, earnedAt: getEndTime(session), sessionId: session.id })
+    }
+  }
+
+  return {
+    getPlan: () => plan,
+    updatePlan: changes => {
+      plan = { ...plan, positionId: generateUuid(), ...changes }
+    },
+    updateSettings: changes => {
+      settings = { ...settings, ...changes }
+    },
+    addSession: script => {
+      const options = { kind: script.kind, countMode: settings.defaultCountMode, now: script.startedAt, generateUuid }
+      const session = runScript(createSession(plan, options), script, settings)
+      sessions.push({ ...session, health: UNSYNCED_HEALTH })
+      if (session.status !== 'inProgress') {
+        plan = applyPlanEvents(plan, decideResultEvents(plan, session))
+        awardBadges(session)
+      }
+      return session
+    },
+    createBackup: exportedAt => ({
+      format: BACKUP_FORMAT,
+      version: BACKUP_VERSION,
+      exportedAt,
+      plan,
+      settings,
+      freeWorkoutsUsed: Math.min(FREE_WORKOUT_LIMIT, metrics.planSessionCount),
+      badges: [...awards.values()],
+      sessions,
+    }),
+  }
+}

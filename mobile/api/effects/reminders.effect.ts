@@ -1,0 +1,36 @@
+import { findLastPlanSession } from '@/mobile/db/session.dao'
+import { getLock } from '@/mobile/domain/plan/lock'
+import { listReminderTimes, REMINDER_HORIZON_DAYS } from '@/mobile/domain/reminders/reminder-times'
+
+import type { ApiRuntime, UnitOfWork } from '../unit-of-work'
+import { loadProfile } from '../use-cases/loaders'
+
+const REMINDER_TEXT = { title: 'Time for your sit-ups', body: 'Today’s sets are ready. They only take a few minutes.' }
+
+const loadReminderTimes = async (work: UnitOfWork): Promise<number[]> => {
+  const { plan, settings } = await loadProfile(work)
+  if (!settings.remindersEnabled) return []
+  return listReminderTimes(settings, {
+    lockEndsAt: getLock(plan.lockEndsAt, work.now)?.endsAt ?? null,
+    lastSessionDate: (await findLastPlanSession(work.transaction))?.localDate ?? null,
+    now: work.now,
+  })
+}
+
+/** Reminders occupy fixed notification ids, so a new process replaces those of an earlier one. */
+export const createReminderSync = ({ services: { notifier }, runUnitOfWork }: ApiRuntime): (() => Promise<void>) => {
+  let appliedKey: string | null = null
+  return async () => {
+    const times = await runUnitOfWork(loadReminderTimes)
+    const key = times.length === 0 ? '' : [await notifier.getPermissionStatus(), ...times].join()
+    if (key === appliedKey) return
+    appliedKey = null
+    await Promise.all(
+      Array.from({ length: REMINDER_HORIZON_DAYS }, (_, index) => {
+        const [id, time] = [`reminder-${index}`, times[index]]
+        return time ? notifier.schedule(time, REMINDER_TEXT, { id, channel: 'reminder' }) : notifier.cancel(id)
+      })
+    )
+    appliedKey = key
+  }
+}

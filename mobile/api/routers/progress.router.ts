@@ -1,0 +1,56 @@
+import { z } from 'zod'
+
+import { listBadgeAwards } from '@/mobile/db/badge.dao'
+import { findHistoryRange, getRangeTotals, listBestSets, listBucketReps } from '@/mobile/db/statistics.dao'
+import { BADGE_RULES } from '@/mobile/domain/progress/badges'
+import { getLevelProgress } from '@/mobile/domain/progress/level'
+import { getAllTimePeriod, getCalendarPeriod, PERIOD_TYPES, splitDateRange } from '@/mobile/domain/progress/periods'
+import { toLocalDate } from '@/mobile/domain/time/local-date'
+
+import { createRouter, transactionProcedure } from '../trpc'
+import { loadBadgeMetrics } from '../use-cases/loaders'
+
+const MAX_BEST_SET_POINTS = 30
+/** About 190 years of weeks. */
+const MAX_PERIODS_AGO = 10_000
+
+export const progressRouter = createRouter({
+  getPeriod: transactionProcedure
+    .input(z.object({ type: z.enum(PERIOD_TYPES), periodsAgo: z.int().min(0).max(MAX_PERIODS_AGO) }))
+    .query(async ({ ctx, input }) => {
+      const { transaction, now } = ctx.work
+      const today = toLocalDate(now)
+      const historyRange = (await findHistoryRange(transaction)) ?? { startDate: today, endDate: today }
+      const period =
+        input.type === 'allTime'
+          ? getAllTimePeriod(historyRange, now)
+          : getCalendarPeriod(input.type, input.periodsAgo, now)
+      const { bucketStartDates, ...bounds } = period
+      return {
+        ...input,
+        ...bounds,
+        today,
+        hasEarlierPeriod: historyRange.startDate < period.startDate,
+        totals: await getRangeTotals(transaction, period),
+        buckets: await listBucketReps(transaction, period),
+      }
+    }),
+
+  getAchievements: transactionProcedure.query(async ({ ctx: { work } }) => {
+    const { transaction } = work
+    const metrics = await loadBadgeMetrics(work)
+    const awards = await listBadgeAwards(transaction)
+    const historyRange = await findHistoryRange(transaction)
+    return {
+      metrics,
+      level: getLevelProgress(metrics.totalReps),
+      bestSets: historyRange ? await listBestSets(transaction, splitDateRange(historyRange, MAX_BEST_SET_POINTS)) : [],
+      badges: BADGE_RULES.map(({ code, metric, threshold }) => ({
+        code,
+        threshold,
+        progress: Math.min(metrics[metric], threshold),
+        earnedAt: awards.find(({ badgeCode }) => badgeCode === code)?.earnedAt ?? null,
+      })),
+    }
+  }),
+})

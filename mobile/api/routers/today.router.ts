@@ -1,0 +1,45 @@
+import { getAllTimeTotals } from '@/mobile/db/statistics.dao'
+import { getLock } from '@/mobile/domain/plan/lock'
+import { estimateMinutes } from '@/mobile/domain/plan/plan'
+import { getAssignedSets } from '@/mobile/domain/plan/plan-state'
+import { getLevel } from '@/mobile/domain/progress/level'
+import { getStreakDeadline } from '@/mobile/domain/progress/streak-deadline'
+import { recommendOffer } from '@/mobile/domain/recommendation/recommend-offer'
+
+import { createRouter, transactionProcedure } from '../trpc'
+import {
+  loadAccess,
+  loadProfile,
+  loadRecommendationContext,
+  loadResumableSession,
+  loadWeekProgress,
+} from '../use-cases/loaders'
+
+export const todayRouter = createRouter({
+  getOverview: transactionProcedure.query(async ({ ctx: { work } }) => {
+    const { now } = work
+    const profile = await loadProfile(work)
+    const { plan } = profile
+    const activeSession = await loadResumableSession(work)
+    const recommendationContext = await loadRecommendationContext(work, profile)
+    const weekProgress = await loadWeekProgress(work)
+    const { totalReps, bestSetReps } = await getAllTimeTotals(work.transaction)
+    const lock = getLock(plan.lockEndsAt, now)
+    const sets = getAssignedSets(plan)
+    return {
+      ...weekProgress,
+      computedAt: now,
+      plan,
+      sets,
+      estimatedMinutes: estimateMinutes(sets, profile.settings.restSeconds),
+      lock,
+      activeSession,
+      failureCount: recommendationContext.failureCount,
+      offer: activeSession ? null : recommendOffer(recommendationContext),
+      access: await loadAccess(work, profile),
+      level: getLevel(totalReps),
+      bestSetReps,
+      streakDeadline: getStreakDeadline({ ...weekProgress, lockEndsAt: lock?.endsAt ?? null, now }),
+    }
+  }),
+})

@@ -1,0 +1,54 @@
+import { z } from 'zod'
+
+import { findSessionById } from '@/mobile/db/session.dao'
+import { countModeSchema, idSchema, repCountSchema, timeSchema } from '@/mobile/domain/schemas'
+import { setIndexSchema, TEST_KINDS } from '@/mobile/domain/session/session'
+import { sessionCommandSchema, type SessionCommand } from '@/mobile/domain/session/session.commands'
+
+import { createRouter, transactionProcedure } from '../trpc'
+import type { UnitOfWork } from '../unit-of-work'
+import { commitSessionCommand } from '../use-cases/commit-session-command'
+import { loadProfile, loadSession } from '../use-cases/loaders'
+import { startSession } from '../use-cases/start-session'
+
+/** `occurredAt` is when the trainee acted. A write that is retried later therefore has the same result. */
+const commandTargetSchema = z.object({ sessionId: idSchema, occurredAt: timeSchema })
+
+const commitCommand = async (
+  work: UnitOfWork,
+  { sessionId, occurredAt }: z.infer<typeof commandTargetSchema>,
+  command: SessionCommand
+): Promise<void> => {
+  await commitSessionCommand(work, await loadSession(work, sessionId), command, occurredAt)
+}
+
+export const workoutRouter = createRouter({
+  startSession: transactionProcedure
+    .input(z.object({ request: z.enum(['plan', ...TEST_KINDS]) }))
+    .mutation(async ({ ctx, input }) => ({ sessionId: await startSession(ctx.work, input.request) })),
+
+  getSession: transactionProcedure
+    .input(z.object({ sessionId: idSchema }))
+    .query(({ ctx, input }) => loadSession(ctx.work, input.sessionId)),
+
+  recordCount: transactionProcedure
+    .meta({ isHighFrequency: true })
+    .input(commandTargetSchema.extend({ setIndex: setIndexSchema, reps: repCountSchema, countMode: countModeSchema }))
+    .mutation(({ ctx, input }) => commitCommand(ctx.work, input, { ...input, type: 'recordCount' })),
+
+  sendCommand: transactionProcedure
+    .input(commandTargetSchema.extend({ command: sessionCommandSchema }))
+    .mutation(({ ctx, input }) => commitCommand(ctx.work, input, input.command)),
+
+  /** `sessionId` is chosen by the caller, so that a double press stores one test. */
+  enterTestResult: transactionProcedure
+    .input(z.object({ sessionId: idSchema, kind: z.enum(TEST_KINDS), reps: repCountSchema }))
+    .mutation(async ({ ctx: { work }, input }) => {
+      if (await findSessionById(work.transaction, input.sessionId)) return { sessionId: input.sessionId }
+      const target = { sessionId: await startSession(work, input.kind, input.sessionId), occurredAt: work.now }
+      const { restSeconds } = (await loadProfile(work)).settings
+      await commitCommand(work, target, { type: 'recordCount', setIndex: 0, reps: input.reps, countMode: 'tap' })
+      await commitCommand(work, target, { type: 'finishSet', setIndex: 0, restSeconds })
+      return { sessionId: target.sessionId }
+    }),
+})

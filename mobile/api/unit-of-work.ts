@@ -1,0 +1,33 @@
+import type { Database, Transaction } from '@/mobile/db/database'
+import type { Services } from '@/mobile/services/services'
+
+export type ApiServices = Pick<
+  Services,
+  | 'appHost'
+  | 'billing'
+  | 'clock'
+  | 'crashReporter'
+  | 'fileExchange'
+  | 'flagStore'
+  | 'healthStore'
+  | 'liveActivity'
+  | 'notifier'
+  | 'sqlDriver'
+  | 'widgetPublisher'
+>
+
+/** One transaction, and the one time at which all of it happens. */
+export type UnitOfWork = { transaction: Transaction; now: number; generateUuid: () => string }
+
+export type ApiRuntime = {
+  services: ApiServices
+  runUnitOfWork: <Result>(operation: (work: UnitOfWork) => Promise<Result>) => Promise<Result>
+}
+
+export const createApiRuntime = (database: Database, services: ApiServices): ApiRuntime => ({
+  services,
+  runUnitOfWork: operation =>
+    database.runTransaction(transaction =>
+      operation({ transaction, now: services.clock.getTime(), generateUuid: services.appHost.generateUuid })
+    ),
+})

@@ -1,0 +1,70 @@
+import { findEntitlement } from '@/mobile/db/entitlement.dao'
+import { findProfile } from '@/mobile/db/profile.dao'
+import {
+  countFailuresAtPosition,
+  findActiveSession,
+  findLastPlanSession,
+  findSessionById,
+  listRecentCompletedSessions,
+} from '@/mobile/db/session.dao'
+import { getAllTimeTotals, getRangeTotals, listFullWeekIndexes } from '@/mobile/db/statistics.dao'
+import { AppError } from '@/mobile/domain/app-error'
+import { getAccess, type Access } from '@/mobile/domain/entitlement/entitlement'
+import { createProfile, type Profile } from '@/mobile/domain/profile/profile'
+import type { BadgeMetrics } from '@/mobile/domain/progress/badges'
+import { getCalendarPeriod } from '@/mobile/domain/progress/periods'
+import { countStreakWeeks } from '@/mobile/domain/progress/streak'
+import { RECENT_SESSION_COUNT, type RecommendationContext } from '@/mobile/domain/recommendation/offer'
+import { getExpiryTime } from '@/mobile/domain/session/session'
+import type { StoredSession } from '@/mobile/domain/session/stored-session'
+import { getWeekIndex, toLocalDate } from '@/mobile/domain/time/local-date'
+
+import type { UnitOfWork } from '../unit-of-work'
+
+/** The stored profile, or a new one that the first write stores. */
+export const loadProfile = async ({ transaction, now, generateUuid }: UnitOfWork): Promise<Profile> =>
+  (await findProfile(transaction)) ?? createProfile(generateUuid(), now)
+
+export const loadSession = async ({ transaction }: UnitOfWork, sessionId: string): Promise<StoredSession> => {
+  const session = await findSessionById(transaction, sessionId)
+  if (!session) throw new AppError('sessionNotFound', 'sessionId matches no session')
+  return session
+}
+
+export const loadResumableSession = async ({ transaction, now }: UnitOfWork): Promise<StoredSession | null> => {
+  const session = await findActiveSession(transaction)
+  return session && now <= getExpiryTime(session) ? session : null
+}
+
+export const loadAccess = async ({ transaction, now }: UnitOfWork, profile: Profile): Promise<Access> =>
+  getAccess(await findEntitlement(transaction), profile.freeWorkoutsUsed, now)
+
+const loadStreakWeeks = async ({ transaction, now }: UnitOfWork): Promise<number> =>
+  countStreakWeeks(await listFullWeekIndexes(transaction), getWeekIndex(toLocalDate(now)))
+
+export const loadBadgeMetrics = async (work: UnitOfWork): Promise<BadgeMetrics> => ({
+  ...(await getAllTimeTotals(work.transaction)),
+  streakWeeks: await loadStreakWeeks(work),
+})
+
+type WeekProgress = { streakWeeks: number; weekReps: number; weekSessionCount: number }
+
+export const loadWeekProgress = async (work: UnitOfWork): Promise<WeekProgress> => {
+  const totals = await getRangeTotals(work.transaction, getCalendarPeriod('week', 0, work.now))
+  const streakWeeks = await loadStreakWeeks(work)
+  return { streakWeeks, weekReps: totals.totalReps, weekSessionCount: totals.planSessionCount }
+}
+
+export const loadRecommendationContext = async (
+  { transaction, now }: UnitOfWork,
+  { plan }: Profile
+): Promise<RecommendationContext> => {
+  const recentSessions = await listRecentCompletedSessions(transaction, RECENT_SESSION_COUNT)
+  return {
+    plan,
+    recentSessions,
+    lastPlanSession: recentSessions.find(({ type }) => type === 'plan') ?? (await findLastPlanSession(transaction)),
+    failureCount: await countFailuresAtPosition(transaction, plan.positionId),
+    now,
+  }
+}

@@ -1,0 +1,31 @@
+import { insertBadgeAwards } from '@/mobile/db/badge.dao'
+import { deleteTrainingHistory } from '@/mobile/db/erasure.dao'
+import { deleteObsoleteHealthRemovals, getHealthRecordsBySessionId } from '@/mobile/db/health.dao'
+import { saveProfile } from '@/mobile/db/profile.dao'
+import { insertSessions } from '@/mobile/db/session.dao'
+import { getRestoredFreeCount, type Backup } from '@/mobile/domain/backup/backup-format'
+import { getRestoredHealthSync } from '@/mobile/domain/health/health-sync'
+import { getTotalReps } from '@/mobile/domain/session/session'
+
+import type { UnitOfWork } from '../unit-of-work'
+import { applyDeadlines } from './apply-deadlines'
+import { loadProfile } from './loaders'
+
+/** Replaces the history, badges, plan and settings. The entitlement and the health opt-in stay this device's. */
+export const restoreBackup = async (work: UnitOfWork, backup: Backup): Promise<void> => {
+  const { transaction } = work
+  const profile = await loadProfile(work)
+  const localRecords = await getHealthRecordsBySessionId(transaction)
+  const sessions = backup.sessions.map(session => {
+    const record = localRecords.get(session.id)
+    const localRecord = record ? { ...record, hasSameReps: record.totalReps === getTotalReps(session) } : null
+    return { ...session, health: getRestoredHealthSync(session.health, localRecord, profile.healthSyncEnabled) }
+  })
+  await deleteTrainingHistory(transaction)
+  await insertSessions(transaction, sessions)
+  await insertBadgeAwards(transaction, backup.badges)
+  await deleteObsoleteHealthRemovals(transaction)
+  const freeWorkoutsUsed = getRestoredFreeCount(backup, profile.freeWorkoutsUsed)
+  await saveProfile(transaction, { ...profile, plan: backup.plan, settings: backup.settings, freeWorkoutsUsed })
+  await applyDeadlines(work)
+}
