@@ -1,36 +1,66 @@
 import type { AccelerationSample } from '../counter-inputs'
-import { blendVector, copyVector, getAngleDegrees, getMagnitude, type Vector } from './vector'
+import { blendVector, cloneVector, copyVector, getAngleDegrees, getDistance, getMagnitude, type Vector } from './vector'
 
 const TIME_CONSTANT_MS = 120
-const STILL_TOLERANCE_DEGREES = 7
-const STILL_TOLERANCE_G = 0.15
+const STILL_TOLERANCE_DEGREES = 13
+const STILL_TOLERANCE_G = 0.12
+const MIN_PAUSE_MS = 400
+const MIN_REST_MS = 1200
+/** A horizontal screen is itself evidence of lying, so a shorter and less steady pause suffices. */
+const MIN_HORIZONTAL_PAUSE_MS = 250
+const HORIZONTAL_STILL_TOLERANCE_G = 0.5
+/** The cosine of 30°, the largest slope at which the screen is taken as horizontal. */
+const MIN_HORIZONTAL_COSINE = 0.87
+/** A stalled sensor repeats its last reading, so identical samples show stillness only after this long. */
+const MAX_STALL_DURATION_MS = 800
 /** A longer interval between samples is a dropout, during which the phone may have moved. */
 const MAX_SAMPLE_INTERVAL_MS = 350
+
+export const isScreenHorizontal = (gravity: Vector): boolean =>
+  Math.abs(gravity.z) > MIN_HORIZONTAL_COSINE * getMagnitude(gravity)
+
+/** A pause can also be the turning point of a slow movement; a rest is a position that the trainee holds. */
+export type Stillness = 'pause' | 'rest'
 
 type GravityFilter = {
   /** The low-pass filtered acceleration, updated in place. */
   gravity: Vector
-  /** Returns how long the phone has been still, in milliseconds. */
-  processSample: (sample: AccelerationSample) => number
+  /** Returns a level of stillness at the sample that reaches it, and null at every other sample. */
+  processSample: (sample: AccelerationSample) => Stillness | null
 }
 
 export const createGravityFilter = (): GravityFilter => {
   const gravity = { x: 0, y: 0, z: 0 }
-  const stillDirection = { x: 0, y: 0, z: 0 }
+  const stillDirection = cloneVector(gravity)
+  const previousReading = cloneVector(gravity)
   let previousTimestampMs = -Infinity
   let stillDurationMs = 0
+  let stillness: Stillness | null = null
 
-  const processSample = (sample: AccelerationSample): number => {
+  const processSample = (sample: AccelerationSample): Stillness | null => {
     const intervalMs = Math.abs(sample.timestampMs - previousTimestampMs)
+    const isRepeatedReading = getDistance(sample, previousReading) === 0
     previousTimestampMs = sample.timestampMs
+    copyVector(previousReading, sample)
     blendVector(gravity, sample, 1 - Math.exp(-intervalMs / TIME_CONSTANT_MS))
-    const isStill =
-      intervalMs <= MAX_SAMPLE_INTERVAL_MS &&
-      Math.abs(getMagnitude(gravity) - 1) <= STILL_TOLERANCE_G &&
-      getAngleDegrees(gravity, stillDirection) <= STILL_TOLERANCE_DEGREES
-    stillDurationMs = isStill ? stillDurationMs + intervalMs : 0
-    if (!isStill) copyVector(stillDirection, gravity)
-    return stillDurationMs
+
+    const isHorizontal = isScreenHorizontal(gravity)
+    const hasMoved =
+      intervalMs > MAX_SAMPLE_INTERVAL_MS ||
+      Math.abs(getMagnitude(gravity) - 1) > (isHorizontal ? HORIZONTAL_STILL_TOLERANCE_G : STILL_TOLERANCE_G) ||
+      getAngleDegrees(gravity, stillDirection) > STILL_TOLERANCE_DEGREES
+    if (hasMoved) {
+      copyVector(stillDirection, gravity)
+      stillDurationMs = 0
+      stillness = null
+      return null
+    }
+    stillDurationMs += intervalMs
+    const minPauseMs = isHorizontal ? MIN_HORIZONTAL_PAUSE_MS : MIN_PAUSE_MS
+    const previousStillness = stillness
+    if (stillDurationMs >= MIN_REST_MS) stillness = 'rest'
+    else if (stillDurationMs >= (isRepeatedReading ? MAX_STALL_DURATION_MS : minPauseMs)) stillness = 'pause'
+    return stillness === previousStillness ? null : stillness
   }
 
   return { gravity, processSample }

@@ -10,11 +10,18 @@ export const blendVector = (target: Vector, source: Vector, weight: number): voi
   target.z += (source.z - target.z) * weight
 }
 
-export const copyVector = (target: Vector, source: Vector): void => blendVector(target, source, 1)
+export const copyVector = (target: Vector, source: Vector): void => {
+  target.x = source.x
+  target.y = source.y
+  target.z = source.z
+}
 
 const getDotProduct = (left: Vector, right: Vector): number => left.x * right.x + left.y * right.y + left.z * right.z
 
 export const getMagnitude = (vector: Vector): number => Math.sqrt(getDotProduct(vector, vector))
+
+export const getDistance = (left: Vector, right: Vector): number =>
+  Math.sqrt((left.x - right.x) ** 2 + (left.y - right.y) ** 2 + (left.z - right.z) ** 2)
 
 export const getCrossProduct = (left: Vector, right: Vector): Vector => ({
   x: left.y * right.z - left.z * right.y,
