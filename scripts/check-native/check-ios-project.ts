@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict'
+import { existsSync, readFileSync } from 'node:fs'
+import path from 'node:path'
+import plist from '@expo/plist'
+import { IOSConfig } from 'expo/config-plugins'
+
+import { LAYOUT_THEME } from '@/mobile/widgets/ios/layout-theme'
+import widgetNames from '@/mobile/widgets/widget-names.json'
+
+import { IOS_USAGE_TEXT_PATTERNS, type BuildVariant } from './expectations'
+import { checkLinkedModules, findLinkedModules } from './linked-modules'
+
+const WIDGET_TARGET_NAME = 'ExpoWidgetsTarget'
+
+const readText = (...segments: string[]): string => readFileSync(path.join(...segments), 'utf8')
+const readPlist = (...segments: string[]): Record<string, unknown> => ({ ...plist.parse(readText(...segments)) })
+
+const getAppGroupEntitlement = (appId: string): object => ({
+  'com.apple.security.application-groups': [`group.${appId}`],
+})
+
+const checkAppTarget = (appDirectory: string, { appId, hasFirebase }: BuildVariant): void => {
+  const infoPlist = readPlist(appDirectory, 'Info.plist')
+  const usageKeys = Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'))
+  assert.deepEqual(usageKeys.sort(), Object.keys(IOS_USAGE_TEXT_PATTERNS).sort())
+  for (const [key, pattern] of Object.entries(IOS_USAGE_TEXT_PATTERNS)) assert.match(String(infoPlist[key]), pattern)
+  assert.equal(infoPlist.UIBackgroundModes, undefined)
+  assert.equal(infoPlist.NSSupportsLiveActivities, true)
+  assert.match(JSON.stringify(infoPlist.CFBundleURLTypes), /"upfold"/)
+
+  assert.deepEqual(readPlist(appDirectory, `${path.basename(appDirectory)}.entitlements`), {
+    ...getAppGroupEntitlement(appId),
+    'com.apple.developer.healthkit': true,
+    'com.apple.developer.usernotifications.time-sensitive': true,
+  })
+  assert.equal(existsSync(path.join(appDirectory, 'GoogleService-Info.plist')), hasFirebase)
+  assert.equal(readText(appDirectory, 'AppDelegate.swift').includes('FirebaseApp.configure()'), hasFirebase)
+}
+
+const checkWidgetTarget = (projectDirectory: string, { appId }: BuildVariant): void => {
+  const targetDirectory = path.join(projectDirectory, 'ios', WIDGET_TARGET_NAME)
+  assert.deepEqual(readPlist(targetDirectory, `${WIDGET_TARGET_NAME}.entitlements`), getAppGroupEntitlement(appId))
+  assert.match(
+    readText(targetDirectory, `${widgetNames.ios}.swift`),
+    /supportedFamilies\(\[\.systemSmall, \.systemMedium\]\)/
+  )
+  assert.match(
+    readText(targetDirectory, 'index.swift'),
+    new RegExp(`${widgetNames.ios}\\(\\)\\s+WidgetLiveActivity\\(\\)`)
+  )
+
+  const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory)
+  const bundleIdentifiers = IOSConfig.Target.getNativeTargets(project).map(([, { name }]) =>
+    IOSConfig.BundleIdentifier.getBundleIdentifierFromPbxproj(projectDirectory, { targetName: name })
+  )
+  assert.deepEqual(bundleIdentifiers, [appId, `${appId}.widgets`])
+
+  const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, WIDGET_TARGET_NAME)
+  const fontFiles = readPlist(targetDirectory, 'Info.plist').UIAppFonts as string[]
+  assert.deepEqual(
+    project.pbxResourcesBuildPhaseObj(targetUuid).files.map(({ comment }: { comment: string }) => comment),
+    fontFiles.map(fileName => `${fileName} in Resources`)
+  )
+  const fontData = Buffer.concat(fontFiles.map(fileName => readFileSync(path.join(targetDirectory, fileName))))
+  for (const postScriptName of Object.values(LAYOUT_THEME.fonts)) {
+    // A font's name table is UTF-16 big-endian.
+    const encodedName = Buffer.from(postScriptName, 'utf16le').swap16()
+    assert.ok(fontData.includes(encodedName), `No font in the widget extension is named ${postScriptName}`)
+  }
+}
+
+export const checkIosProject = (projectDirectory: string, variant: BuildVariant): void => {
+  checkLinkedModules(findLinkedModules(projectDirectory, 'ios'), 'ios', variant)
+  checkAppTarget(IOSConfig.Paths.getSourceRoot(projectDirectory), variant)
+  checkWidgetTarget(projectDirectory, variant)
+  const podfileProperties = JSON.parse(readText(projectDirectory, 'ios/Podfile.properties.json'))
+  assert.equal(podfileProperties['ios.useFrameworks'], variant.hasFirebase ? 'static' : undefined)
+}
