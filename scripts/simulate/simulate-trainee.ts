@@ -1,0 +1,87 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInWeek } from 'date-fns/constants'
+
+import { getElementAt } from '@/mobile/domain/arrays'
+import { MAX_REPS_PER_SET } from '@/mobile/domain/counting/rep-counter'
+import type { SessionRequest } from '@/mobile/domain/plan/eligibility'
+import { getAssignedSets } from '@/mobile/domain/plan/plan-state'
+import { KEEP_CHOICE } from '@/mobile/domain/recommendation/offer'
+import type { Session } from '@/mobile/domain/session/session'
+
+import { createPlanDriver } from './plan-driver'
+import type { DailyVariation, Trainee } from './population'
+import { getDetrainedCapacity, getTrainedCapacity, performSets } from './trainee-model'
+
+export type Policy = 'declined' | 'accepted'
+
+export type Attempt = {
+  /** True also for a session with no reps, which the domain stores as abandoned. */
+  isFailed: boolean
+  /** True when the trainee would fail the session even at `maxDailyFactor`. */
+  isInfeasible: boolean
+  peakExertion: number
+}
+
+export type Outcome = {
+  trainee: Trainee
+  /** The plan sessions, in order. */
+  attempts: Attempt[]
+  offerCount: number
+  /** Null when the trainee did not reach 200. */
+  weeksToGoal: number | null
+}
+
+const START_TIME = Date.UTC(2027, 0, 4, 8)
+const SESSION_INTERVAL_MS = 2 * millisecondsInDay
+const MAX_OFFERS_PER_DAY = 5
+
+/** Runs `trainee` until one set of 200 or the end of `trainee.weeks`. */
+export const simulateTrainee = (trainee: Trainee, policy: Policy): Outcome => {
+  const driver = createPlanDriver()
+  const attempts: Attempt[] = []
+  let offerCount = 0
+  let now = START_TIME
+  // The midpoint of the capacities that round down to `initialTestReps`.
+  let capacity = trainee.initialTestReps + 0.5
+
+  const hasReachedGoal = (): boolean => driver.getPlan().phase === 'complete'
+
+  const runSession = (request: SessionRequest, setReps: number[]): Session => {
+    const countedReps = setReps.map(reps => Math.min(MAX_REPS_PER_SET, Math.floor(reps)))
+    const session = driver.runSession(request, countedReps, now)
+    now += millisecondsInHour
+    return session
+  }
+
+  const answerOffers = ({ testFactor }: DailyVariation): void => {
+    for (let index = 0; index <= MAX_OFFERS_PER_DAY; index += 1) {
+      const offer = driver.getOffer(now)
+      if (!offer || hasReachedGoal()) return
+      offerCount += 1
+      const choice = policy === 'accepted' ? getElementAt(offer.choices, 0) : KEEP_CHOICE
+      if (choice.type === 'test') runSession(choice.kind, [capacity * testFactor])
+      else driver.answerOffer(offer, choice)
+    }
+    throw new Error(`recommendOffer returned more than ${MAX_OFFERS_PER_DAY} offers between two plan sessions`)
+  }
+
+  const attemptAssignedSets = ({ sessionFactor }: DailyVariation): void => {
+    const targets = getAssignedSets(driver.getPlan())
+    const { setReps, peakExertion } = performSets(trainee, capacity * sessionFactor, targets)
+    const bestCase = performSets(trainee, capacity * trainee.maxDailyFactor, targets)
+    const isInfeasible = bestCase.setReps.some((reps, index) => reps < getElementAt(targets, index))
+    attempts.push({ isFailed: !runSession('plan', setReps).passed, isInfeasible, peakExertion })
+    capacity = getTrainedCapacity(trainee, capacity, peakExertion)
+  }
+
+  runSession('initialTest', [capacity])
+  for (const [weekIndex, days] of trainee.weeks.entries()) {
+    if (days.length === 0) capacity = getDetrainedCapacity(trainee, capacity)
+    for (const [dayIndex, variation] of days.entries()) {
+      now = Math.max(now, START_TIME + weekIndex * millisecondsInWeek + dayIndex * SESSION_INTERVAL_MS)
+      answerOffers(variation)
+      if (!hasReachedGoal()) attemptAssignedSets(variation)
+      if (hasReachedGoal()) return { trainee, attempts, offerCount, weeksToGoal: weekIndex + 1 }
+    }
+  }
+  return { trainee, attempts, offerCount, weeksToGoal: null }
+}

@@ -1,0 +1,31 @@
+import { parseArgs } from 'node:util'
+
+import { computeMetrics, listMissedTargets, type TargetMetrics } from './metrics'
+import { createPopulation, SIMULATED_WEEK_COUNT } from './population'
+import { createReportTable } from './report'
+import { simulateTrainee, type Outcome } from './simulate-trainee'
+
+const parseSeed = (): number => {
+  const { seed } = parseArgs({ options: { seed: { type: 'string', default: '1' } } }).values
+  if (!/^\d{1,9}$/.test(seed)) throw new Error(`--seed must be an integer from 0 to 999999999, received "${seed}"`)
+  return Number(seed)
+}
+
+const computeTargetMetrics = (outcomes: readonly Outcome[]): TargetMetrics => {
+  const { failedSessionRate, p95FailureRunLength, blockedTraineeCount } = computeMetrics(outcomes)
+  return { failedSessionRate, p95FailureRunLength, blockedTraineeCount }
+}
+
+const seed = parseSeed()
+const trainees = createPopulation(seed)
+const declined = trainees.map(trainee => simulateTrainee(trainee, 'declined'))
+const accepted = trainees.map(trainee => simulateTrainee(trainee, 'accepted'))
+const summary = { declined: computeTargetMetrics(declined), accepted: computeTargetMetrics(accepted) }
+const missedTargets = listMissedTargets(summary)
+
+console.log(`Seed ${seed}: ${trainees.length} model trainees, up to ${SIMULATED_WEEK_COUNT} weeks each.`)
+console.log('This is a simulation, not evidence about people.')
+console.table(createReportTable({ declined, accepted }))
+for (const message of missedTargets) console.error(`Target missed: ${message}`)
+console.log(JSON.stringify(summary))
+process.exitCode = missedTargets.length > 0 ? 1 : 0
