@@ -6,9 +6,9 @@ import { createSpikeFilter } from './spike-filter'
 
 /** In torso lengths, from where the body last lay. */
 const MAX_HIP_DISPLACEMENT = 1
-const MAX_SCALE_RATIO = 2
+const MAX_SCALE_RATIO = 1.8
 const ANCHOR_TIME_CONSTANT_MS = 500
-const OFF_FLOOR_TIMEOUT_MS = 1000
+const OFF_FLOOR_TIMEOUT_MS = 1500
 const OCCLUSION_TIMEOUT_MS = 10_000
 
 /** One person who was seen lying. The model reports one body a frame, and not always the same one. */

@@ -1,9 +1,11 @@
 import type { Keypoint, PoseFrame } from '../counter-inputs'
 
 /** COCO index of each left joint; the right joint has the next index. */
-export const LEFT_JOINT_INDEX = { shoulder: 5, elbow: 7, wrist: 9, hip: 11, knee: 13, ankle: 15 } as const
+const LEFT_JOINT_INDEX = { shoulder: 5, wrist: 9, hip: 11, knee: 13 } as const
 
 const MIN_JOINT_SCORE = 0.5
+/** The knee only classifies the posture, and the arms or the frame's edge often hide it. */
+const MIN_KNEE_SCORE = 0.3
 /** Relative to the frame's longer side. Smaller detections are usually objects that the model took for a body. */
 const MIN_TORSO_FRAME_RATIO = 0.04
 const MIN_THIGH_TORSO_RATIO = 0.25
@@ -15,13 +17,17 @@ export type Body = { timestampMs: number; joints: TrackedJoints; wrist: Keypoint
 
 export const getDistance = (from: Keypoint, to: Keypoint): number => Math.hypot(to[0] - from[0], to[1] - from[1])
 
-/** The score-weighted mean of a left and a right joint, or null when neither reaches `MIN_JOINT_SCORE`. */
-const mergeJointPair = (keypoints: readonly Keypoint[], leftIndex: number): Keypoint | null => {
+/** The score-weighted mean of a left and a right joint, or null when neither reaches `minScore`. */
+const mergeJointPair = (
+  keypoints: readonly Keypoint[],
+  leftIndex: number,
+  minScore = MIN_JOINT_SCORE
+): Keypoint | null => {
   const left = keypoints[leftIndex]
   const right = keypoints[leftIndex + 1]
   if (!left || !right) return null
   const score = Math.max(left[2], right[2])
-  if (score < MIN_JOINT_SCORE) return null
+  if (score < minScore) return null
   const rightWeight = right[2] ** 2 / (left[2] ** 2 + right[2] ** 2)
   return [left[0] + (right[0] - left[0]) * rightWeight, left[1] + (right[1] - left[1]) * rightWeight, score]
 }
@@ -31,7 +37,7 @@ export const extractBody = ({ timestampMs, width, height, keypoints }: PoseFrame
   if (!keypoints) return null
   const shoulder = mergeJointPair(keypoints, LEFT_JOINT_INDEX.shoulder)
   const hip = mergeJointPair(keypoints, LEFT_JOINT_INDEX.hip)
-  const knee = mergeJointPair(keypoints, LEFT_JOINT_INDEX.knee)
+  const knee = mergeJointPair(keypoints, LEFT_JOINT_INDEX.knee, MIN_KNEE_SCORE)
   if (!shoulder || !hip || !knee) return null
 
   const torsoLength = getDistance(hip, shoulder)

@@ -1,10 +1,10 @@
 import type { Keypoint } from '../counter-inputs'
 import type { Body } from './body'
 
-const MIN_TORSO_DEGREES = -40
+const MIN_TORSO_DEGREES = -50
 const MAX_TORSO_DEGREES = 160
 /** A raised camera at an angle sees a lying torso well above horizontal. */
-const MAX_LYING_TORSO_DEGREES = 60
+const MAX_LYING_TORSO_DEGREES = 65
 const MIN_THIGH_DEGREES = -35
 const MAX_THIGH_DEGREES = 125
 const MIN_LYING_HIP_DEGREES = 55
@@ -13,6 +13,8 @@ const MAX_RAISED_HIP_DEGREES = 160
 const SITTING_HIP_DEGREES = 60
 /** Distance of the wrists behind the torso's axis, in torso lengths, from which the arms carry the torso. */
 const MIN_SUPPORTING_WRIST_OFFSET = 0.6
+/** In torso lengths. */
+const MIN_SHOULDER_TRAVEL = 0.15
 const MIN_SHOULDER_TRAVEL_SHARE = 0.35
 
 const DEGREES_PER_RADIAN = 180 / Math.PI
@@ -79,5 +81,8 @@ export const isShoulderDriven = (start: Posture, end: Posture): boolean => {
   const getTravel = (joint: 'shoulder' | 'hip'): number =>
     projectOnNormal(start.body.joints[joint], end.body.joints[joint], end.headDirection, meanDegrees)
   const shoulderTravel = getTravel('shoulder')
-  return shoulderTravel >= MIN_SHOULDER_TRAVEL_SHARE * (shoulderTravel - getTravel('hip'))
+  return (
+    shoulderTravel >= MIN_SHOULDER_TRAVEL * start.body.torsoLength &&
+    shoulderTravel >= MIN_SHOULDER_TRAVEL_SHARE * (shoulderTravel - getTravel('hip'))
+  )
 }

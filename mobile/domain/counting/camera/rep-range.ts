@@ -1,10 +1,11 @@
 /** The smallest rise of the torso that can be a crunch. */
-export const MIN_REP_DEGREES = 13
-/** Half of the 70° between the hip angles 130° and 60°, so a torso that makes that movement always counts. */
-const CERTAIN_REP_DEGREES = 35
+export const MIN_REP_DEGREES = 12
+/** Under half of the 70° between the hip angles 130° and 60°, so a torso that makes that movement always counts. */
+const CERTAIN_REP_DEGREES = 30
 const MIN_RANGE_SHARE = 0.5
-const TOP_RANGE_SHARE = 0.85
+const TOP_RANGE_SHARE = 0.8
 const RANGE_SMOOTHING = 0.4
+const MAX_TWITCH_DEGREES = 25
 const TWITCH_RANGE_SHARE = 0.35
 const STEADY_RISE_COUNT = 3
 const MIN_STEADY_SIMILARITY = 0.65
@@ -39,7 +40,7 @@ export const createRepRange = (): RepRange => {
     addRep: amplitude => {
       const isFirstRep = rangeDegrees === 0 || replacesFirstRep(amplitude)
       rangeDegrees = isFirstRep ? amplitude : rangeDegrees + RANGE_SMOOTHING * (amplitude - rangeDegrees)
-      isProvisional = isFirstRep && amplitude < 2 * MIN_REP_DEGREES
+      isProvisional = isFirstRep && amplitude < MAX_TWITCH_DEGREES
       series.riseCount = 0
     },
     addShortRise: (amplitude, timestampMs) => {

@@ -2,7 +2,7 @@ import { isCurledUp, isLying, isShoulderDriven, type Posture } from './posture'
 import { MIN_REP_DEGREES, type RepRange } from './rep-range'
 
 /** The torso is at rest while it stays within this angle of its baseline. */
-const REST_BAND_DEGREES = 6
+const REST_BAND_DEGREES = 5
 const BASELINE_TIME_CONSTANT_MS = 2000
 const MIN_RISE_DURATION_MS = 350
 /** The torso has stopped when it gains less than `MIN_PROGRESS_DEGREES` in `STALL_DURATION_MS`. */
@@ -10,6 +10,8 @@ const MIN_PROGRESS_DEGREES = 2
 const STALL_DURATION_MS = 250
 /** The share of its amplitude by which the torso must descend to end a cycle. */
 const DESCENT_SHARE = 0.5
+/** After this time at the top, `MIN_REP_DEGREES` suffices: a glitch or a moved phone can leave the baseline too low. */
+const DESCENT_TIMEOUT_MS = 2500
 /** No hip movement rotates a lying torso this far, so such a rise counts even when the camera moves. */
 const MAX_BRIDGE_DEGREES = 50
 
@@ -76,9 +78,12 @@ export const createRiseDetector = (range: RepRange): ((posture: Posture) => numb
       return 0
     }
 
-    const hasDescended = posture.torsoDegrees <= peakDegrees - DESCENT_SHARE * amplitude
-    const hasReachedTop =
-      hasDescended || timestampMs - cycle.progressAtMs >= STALL_DURATION_MS || range.isAtTop(curlAmplitude)
+    const stalledMs = timestampMs - cycle.progressAtMs
+    const descentDegrees = peakDegrees - posture.torsoDegrees
+    const hasDescended =
+      descentDegrees >= DESCENT_SHARE * amplitude ||
+      (stalledMs >= DESCENT_TIMEOUT_MS && descentDegrees >= MIN_REP_DEGREES)
+    const hasReachedTop = hasDescended || stalledMs >= STALL_DURATION_MS || range.isAtTop(curlAmplitude)
     const isRise =
       curlAmplitude >= MIN_REP_DEGREES && timestampMs - cycle.restPosture.body.timestampMs >= MIN_RISE_DURATION_MS
 
