@@ -13,8 +13,11 @@ export const createScaledMove = (plan: PlanState, testReps: number): MoveChoice 
 const getFittingDays = (column: number, maxRequiredReps: number): PlanDay[] =>
   getColumnDays(column).filter(planDay => !isGoalDay(planDay) && getRequiredReps(planDay.sets) <= maxRequiredReps)
 
-export const findLatestFittingDay = (column: number, testReps: number): PlanDay | undefined =>
-  getFittingDays(column, testReps).at(-1)
+/** The latest day of `column` that needs at most `testReps`, or its first day scaled when there is none. */
+export const createFittingMove = (plan: PlanState, column: number, testReps: number): MoveChoice => {
+  const fittingDay = getFittingDays(column, testReps).at(-1)
+  return fittingDay ? createDayMove(plan, fittingDay) : createScaledMove({ ...plan, column, week: 1, day: 1 }, testReps)
+}
 
 /** The first day of the latest week that `testReps` can start comfortably. */
 export const findLatestFittingWeek = (column: number, testReps: number): PlanDay | undefined =>

@@ -29,6 +29,9 @@ export type RecommendationContext = {
   now: number
 }
 
+/** Returns null when the rule does not apply. */
+export type OfferRule = (context: RecommendationContext) => Offer | null
+
 export const RECENT_SESSION_COUNT = 3
 
 export const KEEP_CHOICE: OfferChoice = { type: 'keep' }
@@ -37,6 +40,8 @@ export const createMoveChoice = (plan: PlanState, changes: Partial<Assignment>):
   const assignment = pickAssignment({ ...plan, ...changes })
   return { type: 'move', assignment, sets: getAssignedSets({ ...plan, ...assignment }) }
 }
+
+export const isOfferAnswered = (plan: PlanState, offer: Offer): boolean => plan.answeredOfferKeys.includes(offer.key)
 
 /** A `test` choice is never answered: its offer stands until the test is completed. */
 export const decideAnswerEvents = (offer: Offer, choice: OfferChoice, positionId: string): PlanEvent[] => {

@@ -2,13 +2,20 @@ import { differenceInDays } from 'date-fns/differenceInDays'
 
 import { sumValues } from '../arrays'
 import { hasEndedPlanWeek } from '../plan/advancement'
-import { COLUMN_COUNT, GOAL_REPS, isGoalDay } from '../plan/plan'
+import { getColumnForTest, GOAL_REPS, isGoalDay } from '../plan/plan'
 import { getAssignedSets } from '../plan/plan-state'
 import { estimateTestReps, FULL_SCALE, getComfortableReps } from '../plan/scaling'
-import { getBestSetReps, getEndTime, getSetReps } from '../session/session'
-import { createDayMove, createScaledMove, findLatestFittingDay } from './fitting-moves'
-import { KEEP_CHOICE, type Offer, type OfferChoice, type RecommendationContext } from './offer'
-import { listTestOffers } from './test-offers'
+import { getBestSetReps, getEndTime, getSetReps, type Session } from '../session/session'
+import { createFittingMove, createScaledMove } from './fitting-moves'
+import {
+  createMoveChoice,
+  isOfferAnswered,
+  KEEP_CHOICE,
+  type OfferChoice,
+  type OfferRule,
+  type RecommendationContext,
+} from './offer'
+import { findCurrentTest, offerColumnChange, offerMoveWithinColumn } from './test-offers'
 
 const LONG_ABSENCE_DAYS = 14
 const RETEST_FAILURE_COUNT = 2
@@ -16,15 +23,24 @@ const SCALING_FAILURE_COUNT = 3
 
 const RETEST_CHOICE: OfferChoice = { type: 'test', kind: 'retest' }
 
-type OfferRule = (context: RecommendationContext) => Offer | null
+/** Changes at every `SCALING_FAILURE_COUNT` failures, so a declined offer returns only after that many more. */
+const getFailureCycleId = ({ plan, failureCount }: RecommendationContext): string =>
+  `${plan.positionId}:${Math.floor(failureCount / SCALING_FAILURE_COUNT)}`
 
-/** The earlier week is one plan week back for every `LONG_ABSENCE_DAYS` away. */
+/** A test supersedes the sessions before it. */
+const getRecentBestReps = (recentSessions: readonly Session[]): number => {
+  const testIndex = recentSessions.findIndex(({ type }) => type === 'test')
+  const sessions = testIndex === -1 ? recentSessions : recentSessions.slice(0, testIndex + 1)
+  return Math.max(...sessions.map(getBestSetReps))
+}
+
+/** The earlier week is one plan week back for every `LONG_ABSENCE_DAYS` away, at the current scale. */
 const offerAfterAbsence: OfferRule = ({ plan, recentSessions: [lastSession], now }) => {
   if (!lastSession) return null
   const dayCount = differenceInDays(now, getEndTime(lastSession))
   if (dayCount < LONG_ABSENCE_DAYS) return null
   const week = Math.max(1, plan.week - Math.floor(dayCount / LONG_ABSENCE_DAYS))
-  const moves = plan.phase === 'training' && week < plan.week ? [createDayMove(plan, { ...plan, week, day: 1 })] : []
+  const moves = plan.phase === 'training' && week < plan.week ? [createMoveChoice(plan, { week, day: 1 })] : []
   return {
     key: `longAbsence:${lastSession.id}`,
     reason: { type: 'longAbsence', dayCount },
@@ -32,23 +48,25 @@ const offerAfterAbsence: OfferRule = ({ plan, recentSessions: [lastSession], now
   }
 }
 
-/** The last column has no successor, so it offers one of its own earlier days. */
-const offerBeforeGoalDay: OfferRule = ({ plan, recentSessions, failureCount }) => {
+/** Offers the next column, or the column of `recentBestReps` when that is lower or there is no next one. */
+const offerBeforeGoalDay: OfferRule = context => {
+  const { plan, recentSessions } = context
   if (plan.phase !== 'training' || !isGoalDay(plan) || plan.scalePercent !== FULL_SCALE) return null
-  const recentBestReps = Math.max(0, ...recentSessions.map(getBestSetReps))
+  if (recentSessions.length === 0) return null
+  const recentBestReps = getRecentBestReps(recentSessions)
   if (recentBestReps >= getComfortableReps(GOAL_REPS)) return null
-  const fittingDay =
-    findLatestFittingDay(Math.min(COLUMN_COUNT, plan.column + 1), recentBestReps) ??
-    findLatestFittingDay(1, recentBestReps)
-  if (!fittingDay) return null
   return {
-    key: `goalOutOfRange:${plan.positionId}:${failureCount}`,
+    key: `goalOutOfRange:${findCurrentTest(context)?.id ?? getFailureCycleId(context)}`,
     reason: { type: 'goalOutOfRange', recentBestReps },
-    choices: [createDayMove(plan, fittingDay), KEEP_CHOICE],
+    choices: [
+      createFittingMove(plan, Math.min(plan.column + 1, getColumnForTest(recentBestReps)), recentBestReps),
+      KEEP_CHOICE,
+    ],
   }
 }
 
-const offerScaledDay: OfferRule = ({ plan, lastPlanSession, failureCount }) => {
+const offerScaledDay: OfferRule = context => {
+  const { plan, lastPlanSession, failureCount } = context
   if (failureCount < SCALING_FAILURE_COUNT || !lastPlanSession) return null
   const assignedSets = getAssignedSets(plan)
   // A strong max set after a missed earlier set must not produce a harder day.
@@ -56,7 +74,7 @@ const offerScaledDay: OfferRule = ({ plan, lastPlanSession, failureCount }) => {
   const move = createScaledMove(plan, testReps)
   if (sumValues(move.sets) >= sumValues(assignedSets)) return null
   return {
-    key: `repeatedFailure:${plan.positionId}:${failureCount}`,
+    key: `repeatedFailure:${getFailureCycleId(context)}`,
     reason: { type: 'repeatedFailure', failureCount },
     choices: [move, KEEP_CHOICE],
   }
@@ -80,22 +98,29 @@ const offerWeekEndTest: OfferRule = ({ plan, recentSessions: [lastSession] }) =>
       }
     : null
 
-/** The one offer to show now: the most urgent that the trainee has not answered. It never changes the plan. */
+const RULES_BY_PRIORITY = [
+  offerAfterAbsence,
+  offerRetest,
+  offerColumnChange,
+  offerBeforeGoalDay,
+  offerMoveWithinColumn,
+  offerScaledDay,
+  offerWeekEndTest,
+]
+
+/**
+ * The one offer to show now: that of the first rule that applies. Once it is declined the result is null, not the offer
+ * of the next rule. It never changes the plan.
+ */
 export const recommendOffer: OfferRule = context => {
   const { plan } = context
   if (plan.initialTestReps === null) return null
   if (plan.phase === 'complete') {
     return { key: `goalReached:${plan.positionId}`, reason: { type: 'goalReached' }, choices: [{ type: 'maintain' }] }
   }
-  const testOffers = listTestOffers(context)
-  const offersByUrgency = [
-    offerAfterAbsence(context),
-    testOffers.position,
-    offerBeforeGoalDay(context),
-    testOffers.level,
-    offerScaledDay(context),
-    offerRetest(context),
-    offerWeekEndTest(context),
-  ]
-  return offersByUrgency.find(offer => offer && !plan.answeredOfferKeys.includes(offer.key)) ?? null
+  for (const rule of RULES_BY_PRIORITY) {
+    const offer = rule(context)
+    if (offer) return isOfferAnswered(plan, offer) ? null : offer
+  }
+  return null
 }

@@ -2,8 +2,8 @@ import { sumValues } from '../arrays'
 import { getColumnForTest, getRequiredReps, isGoalDay } from '../plan/plan'
 import { getAssignedSets, type PlanState } from '../plan/plan-state'
 import { getBestSetReps, type Session } from '../session/session'
-import { createDayMove, createScaledMove, findLatestFittingDay, findLatestFittingWeek } from './fitting-moves'
-import { KEEP_CHOICE, type MoveChoice, type Offer, type RecommendationContext } from './offer'
+import { createDayMove, createFittingMove, createScaledMove, findLatestFittingWeek } from './fitting-moves'
+import { isOfferAnswered, KEEP_CHOICE, type Offer, type OfferRule, type RecommendationContext } from './offer'
 
 type Proposal = Omit<Offer, 'key'>
 
@@ -21,25 +21,19 @@ const proposeLaterWeek = (plan: PlanState, column: number, testReps: number): Pr
   return { reason: { type: 'testAboveDay', testReps }, choices: [createDayMove(plan, firstDay), KEEP_CHOICE] }
 }
 
-/** The hardest session of `column` that `testReps` can pass. */
-const createFittingMove = (plan: PlanState, column: number, testReps: number): MoveChoice => {
-  const fittingDay = findLatestFittingDay(column, testReps)
-  return fittingDay ? createDayMove(plan, fittingDay) : createScaledMove({ ...plan, column, week: 1, day: 1 }, testReps)
-}
-
 const proposeColumn = (plan: PlanState, column: number, testReps: number): Proposal | null => {
   if (plan.phase !== 'training' || column === plan.column) return null
-  const isPromotion = column > plan.column
   const sameDayMove = createDayMove(plan, { ...plan, column })
   const requiredReps = getRequiredReps(sameDayMove.sets)
-  if (isPromotion && requiredReps > testReps) {
-    // The goal day is the same in every column, so a promotion there would change nothing.
-    if (isGoalDay(plan)) return null
-    return { reason: { type: 'promotionOutOfRange', testReps, requiredReps }, choices: [KEEP_CHOICE, sameDayMove] }
+  const reason = { type: 'columnChange', testReps } as const
+  if (requiredReps <= testReps) {
+    const laterWeek = column > plan.column ? proposeLaterWeek(plan, column, testReps) : null
+    return laterWeek ?? { reason, choices: [sameDayMove, KEEP_CHOICE] }
   }
-  const laterWeek = isPromotion ? proposeLaterWeek(plan, column, testReps) : null
-  const move = requiredReps > testReps ? createFittingMove(plan, column, testReps) : sameDayMove
-  return laterWeek ?? { reason: { type: 'columnChange', testReps }, choices: [move, KEEP_CHOICE] }
+  if (column < plan.column) return { reason, choices: [createFittingMove(plan, column, testReps), KEEP_CHOICE] }
+  // The goal day is the same in every column, so a promotion there would change nothing.
+  if (isGoalDay(plan)) return null
+  return { reason: { type: 'promotionOutOfRange', testReps, requiredReps }, choices: [KEEP_CHOICE, sameDayMove] }
 }
 
 const proposeScale = (plan: PlanState, testReps: number): Proposal | null => {
@@ -53,20 +47,27 @@ const proposeScale = (plan: PlanState, testReps: number): Proposal | null => {
   return { reason: { type: 'testBelowDay', testReps, requiredReps }, choices }
 }
 
-/** The offers that follow from a test, while it is the newest session and the position is unchanged. */
-export const listTestOffers = ({
-  plan,
-  recentSessions: [test],
-  lastPlanSession,
-}: RecommendationContext): { position: Offer | null; level: Offer | null } => {
-  if (test?.type !== 'test' || ![test.id, test.positionId].includes(plan.positionId)) {
-    return { position: null, level: null }
-  }
+/** A test produces offers while it is the newest session and the position is unchanged. */
+export const findCurrentTest = ({ plan, recentSessions: [session] }: RecommendationContext): Session | null =>
+  session?.type === 'test' && [session.id, session.positionId].includes(plan.positionId) ? session : null
+
+/** The key contains the result, so a corrected count produces a new offer. */
+const createTestOffer = (test: Session, proposal: Proposal | null): Offer | null =>
+  proposal && { ...proposal, key: `${proposal.reason.type}:${test.id}:${getBestSetReps(test)}` }
+
+export const offerColumnChange: OfferRule = context => {
+  const test = findCurrentTest(context)
+  if (!test) return null
+  const { plan, lastPlanSession } = context
+  const offer = createTestOffer(test, proposeColumn(plan, getTargetColumn(test, lastPlanSession), getBestSetReps(test)))
+  // Staying is the recommended answer to this offer, so it must not suppress the offers within the column.
+  return offer?.reason.type === 'promotionOutOfRange' && isOfferAnswered(plan, offer) ? null : offer
+}
+
+export const offerMoveWithinColumn: OfferRule = context => {
+  const test = findCurrentTest(context)
+  if (!test) return null
+  const { plan } = context
   const testReps = getBestSetReps(test)
-  const addKey = (proposal: Proposal | null): Offer | null =>
-    proposal && { ...proposal, key: `${proposal.reason.type}:${test.id}:${testReps}` }
-  return {
-    position: addKey(proposeColumn(plan, getTargetColumn(test, lastPlanSession), testReps)),
-    level: addKey(proposeLaterWeek(plan, plan.column, testReps) ?? proposeScale(plan, testReps)),
-  }
+  return createTestOffer(test, proposeLaterWeek(plan, plan.column, testReps) ?? proposeScale(plan, testReps))
 }
