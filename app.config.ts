@@ -68,7 +68,8 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
       ...(isFirebaseConfigured && { googleServicesFile: resolvePath(FIREBASE_FILES.android) }),
     },
-    web: { favicon: resolveImage('favicon') },
+    // Expo resolves the favicon from both `projectRoot` and the working directory, so its path is absolute.
+    web: { favicon: path.resolve(projectRoot, resolveImage('favicon')) },
     extra: { isFirebaseConfigured },
     plugins: [
       [
@@ -100,7 +101,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
         },
       ],
       'react-native-health-connect',
-      ...getWidgetPlugins(APP_ID, widgetFonts),
+      ...getWidgetPlugins(APP_ID, widgetFonts, resolvePath('assets/widget-previews')),
       ...(isFirebaseConfigured ? FIREBASE_PLUGINS : []),
     ],
   }

@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
-import type { Widget, WithAndroidWidgetsParams } from 'react-native-android-widget'
+import type { ResourcePath, Widget, WithAndroidWidgetsParams } from 'react-native-android-widget'
 
 import widgetNames from '../mobile/widgets/widget-names.json'
 
@@ -13,7 +13,8 @@ const ANDROID_WIDGET_DEFAULTS = {
 
 export const getWidgetPlugins = (
   appId: string,
-  fonts: WithAndroidWidgetsParams['fonts']
+  fonts: ResourcePath[],
+  previewDirectory: ResourcePath
 ): NonNullable<ExpoConfig['plugins']> => [
   [
     'expo-widgets',
@@ -42,6 +43,7 @@ export const getWidgetPlugins = (
           description: 'Today’s session and your streak.',
           minWidth: '110dp',
           targetCellWidth: 2,
+          previewImage: `${previewDirectory}/small.png`,
         },
         {
           ...ANDROID_WIDGET_DEFAULTS,
@@ -50,6 +52,7 @@ export const getWidgetPlugins = (
           description: 'Today’s session, your streak and this week’s reps.',
           minWidth: '250dp',
           targetCellWidth: 4,
+          previewImage: `${previewDirectory}/medium.png`,
         },
       ],
     } satisfies WithAndroidWidgetsParams,

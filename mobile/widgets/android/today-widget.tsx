@@ -17,13 +17,17 @@ type TodayWidgetProps = {
   height: number
 }
 
+type CaptionProps = { text: string; color: ColorProp; letterSpacing?: number; maxLines?: number }
+
 type HeadingProps = {
   section: { title: string; headline: string; detail: string }
   headlineColor: ColorProp
   fontSize: number
+  maxLines: number
   colors: Colors
 }
 
+const COMPACT_SIZE_LIMIT = 150
 const CORNER_RADIUS = 20
 const ACCENT_BAR_WIDTH = 3
 const CAPTION_FONT_SIZE = 12
@@ -37,18 +41,10 @@ const DISPLAY_LEADING = 0.25
 const COLUMN_STYLE: FlexWidgetStyle = { flex: 1, width: 0, height: 'match_parent', justifyContent: 'space-between' }
 const ROW_STYLE: FlexWidgetStyle = { flexDirection: 'row', width: 'match_parent', alignItems: 'center' }
 
-const Caption = ({
-  text,
-  color,
-  letterSpacing = 0,
-}: {
-  text: string
-  color: ColorProp
-  letterSpacing?: number
-}): JSX.Element => (
+const Caption = ({ text, color, letterSpacing = 0, maxLines = 1 }: CaptionProps): JSX.Element => (
   <TextWidget
     text={text}
-    maxLines={2}
+    maxLines={maxLines}
     truncate="END"
     style={{ fontFamily: FONT_FAMILIES.strong, fontSize: CAPTION_FONT_SIZE, letterSpacing, color }}
   />
@@ -69,7 +65,7 @@ const Figure = ({ text, color, fontSize }: { text: string; color: ColorProp; fon
   />
 )
 
-const Heading = ({ section, headlineColor, fontSize, colors }: HeadingProps): JSX.Element => (
+const Heading = ({ section, headlineColor, fontSize, maxLines, colors }: HeadingProps): JSX.Element => (
   <FlexWidget style={{ width: 'match_parent' }}>
     <FlexWidget style={ROW_STYLE}>
       <FlexWidget
@@ -80,7 +76,7 @@ const Heading = ({ section, headlineColor, fontSize, colors }: HeadingProps): JS
         <Figure text={section.headline} color={headlineColor} fontSize={fontSize} />
       </FlexWidget>
     </FlexWidget>
-    <Caption text={section.detail} color={colors.textMuted} />
+    <Caption text={section.detail} color={colors.textMuted} maxLines={maxLines} />
   </FlexWidget>
 )
 
@@ -89,7 +85,7 @@ export const TodayWidget = ({ content, size, colorScheme, width, height }: Today
   const { status, streak, week } = content
   const colors = PALETTES[colorScheme] as Colors
   const sections = size === 'medium' ? [status, week] : [status]
-  const padding = Math.min(width, height) < 150 ? SPACING.sm : SPACING.lg
+  const padding = Math.min(width, height) < COMPACT_SIZE_LIMIT ? SPACING.sm : SPACING.lg
   const headlineWidth = (width - padding) / sections.length - padding - ACCENT_BAR_WIDTH - SPACING.sm
   const glyphCount = Math.max(...sections.map(({ headline }) => headline.length))
   const fittingFontSize = Math.min(
@@ -98,6 +94,8 @@ export const TodayWidget = ({ content, size, colorScheme, width, height }: Today
     MAX_HEADLINE_FONT_SIZE
   )
   const fontSize = Math.max(Math.floor(fittingFontSize), MIN_HEADLINE_FONT_SIZE)
+  const maxLines = height < COMPACT_SIZE_LIMIT ? 1 : 2
+  const headingProps = { fontSize, maxLines, colors }
 
   return (
     <FlexWidget
@@ -113,23 +111,18 @@ export const TodayWidget = ({ content, size, colorScheme, width, height }: Today
       }}
     >
       <FlexWidget style={COLUMN_STYLE}>
-        <Heading
-          section={status}
-          headlineColor={status.isDone ? colors.success : colors.text}
-          fontSize={fontSize}
-          colors={colors}
-        />
+        <Heading section={status} headlineColor={status.isDone ? colors.success : colors.text} {...headingProps} />
         <FlexWidget style={{ width: 'match_parent' }}>
           <FlexWidget style={{ width: 'match_parent', height: 1, backgroundColor: colors.accentGraphic }} />
           <FlexWidget style={{ ...ROW_STYLE, marginTop: padding / 2, flexGap: SPACING.sm }}>
             <Figure text={streak.figure} color={colors.accentText} fontSize={Math.min(fontSize, 30)} />
-            <Caption text={streak.caption} color={colors.textMuted} />
+            <Caption text={streak.caption} color={colors.textMuted} maxLines={maxLines} />
           </FlexWidget>
         </FlexWidget>
       </FlexWidget>
       {size === 'medium' && (
         <FlexWidget style={{ ...COLUMN_STYLE, marginLeft: padding }}>
-          <Heading section={week} headlineColor={colors.text} fontSize={fontSize} colors={colors} />
+          <Heading section={week} headlineColor={colors.text} {...headingProps} />
           <FlexWidget style={{ ...ROW_STYLE, flexGap: SPACING.xs, marginBottom: SPACING.xs }}>
             {week.completedSessions.map((isCompleted, index) => (
               <FlexWidget
