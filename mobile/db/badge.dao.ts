@@ -18,6 +18,7 @@ export const deleteBadgeAwards = async (
   sessionId: string,
   badgeCodes: BadgeCode[]
 ): Promise<void> => {
+  if (badgeCodes.length === 0) return
   await transaction
     .delete(badgeAwards)
     .where(and(eq(badgeAwards.sessionId, sessionId), inArray(badgeAwards.badgeCode, badgeCodes)))

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm'
+import { eq, inArray, ne, sql } from 'drizzle-orm'
 
 import type { HealthSync } from '@/mobile/domain/health/health-sync'
 
@@ -6,7 +6,8 @@ import type { Transaction } from './database'
 import { healthRemovals, sessions } from './schema'
 import { toHealthColumns, toHealthSync } from './session-rows'
 
-export type HealthRecord = { health: HealthSync; totalReps: number }
+/** `setRepsKey` is the reps of each set, joined by commas. */
+type HealthRecord = { health: HealthSync; setRepsKey: string }
 
 export const saveHealthSync = async (
   transaction: Transaction,
@@ -16,12 +17,17 @@ export const saveHealthSync = async (
   await transaction.update(sessions).set(toHealthColumns(health)).where(eq(sessions.id, sessionId))
 }
 
+/** Holds only the sessions that have or await a sample. */
 export const getHealthRecordsBySessionId = async (transaction: Transaction): Promise<Map<string, HealthRecord>> => {
-  const { id, totalReps, healthSyncState, healthSampleId, healthVersion } = sessions
+  const { id, healthSyncState, healthSampleId, healthVersion } = sessions
+  const setRepsKey = sql<string>`(
+    select group_concat(actual_reps)
+    from (select actual_reps from set_records where session_id = sessions.id order by set_index))`
   const rows = await transaction
-    .select({ id, totalReps, healthSyncState, healthSampleId, healthVersion })
+    .select({ id, setRepsKey, healthSyncState, healthSampleId, healthVersion })
     .from(sessions)
-  return new Map(rows.map(row => [row.id, { health: toHealthSync(row), totalReps: row.totalReps }]))
+    .where(ne(healthSyncState, 'off'))
+  return new Map(rows.map(row => [row.id, { health: toHealthSync(row), setRepsKey: row.setRepsKey }]))
 }
 
 export const listHealthRemovals = async (transaction: Transaction): Promise<string[]> =>

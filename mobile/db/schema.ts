@@ -72,7 +72,7 @@ export const sessions = sqliteTable(
     healthVersion: integer('health_version').notNull(),
   },
   table => [
-    // Covers every statistics query and orders the history.
+    // Covers the statistics of a date range and orders the history.
     index('sessions_by_date').on(
       table.localDate,
       table.startedAt,
@@ -82,6 +82,8 @@ export const sessions = sqliteTable(
       table.totalReps,
       table.bestSetReps
     ),
+    // Covers the all-time sums, at a fraction of the size of `sessions_by_date`.
+    index('sessions_by_reps').on(table.bestSetReps, table.totalReps),
     index('sessions_by_week').on(table.weekIndex).where(IS_COMPLETED_PLAN),
     index('sessions_by_position').on(table.positionId),
     index('sessions_passed_days').on(table.column, table.week, table.day).where(IS_PASSED_DAY),

@@ -79,6 +79,9 @@ export const listAllSessions = async (transaction: Transaction): Promise<StoredS
   return allSessions
 }
 
+export const listSessionIds = async (transaction: Transaction): Promise<string[]> =>
+  (await transaction.select({ id: sessions.id }).from(sessions)).map(({ id }) => id)
+
 export const countFailuresAtPosition = async (transaction: Transaction, positionId: string): Promise<number> => {
   const [row] = await transaction
     .select({ failureCount: count() })

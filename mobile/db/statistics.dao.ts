@@ -1,4 +1,4 @@
-import { between, count, gte, lt, sql, type SQL } from 'drizzle-orm'
+import { between, count, gte, sql, type SQL } from 'drizzle-orm'
 
 import { getElementAt } from '@/mobile/domain/arrays'
 import { BUCKET_KEY_LENGTHS, type DateRange, type Period } from '@/mobile/domain/progress/periods'
@@ -18,20 +18,35 @@ const TOTALS_COLUMNS = {
 }
 
 export type Totals = Record<keyof typeof TOTALS_COLUMNS, number>
+type RepTotals = Pick<Totals, 'totalReps' | 'bestSetReps'>
 export type DatedReps = { date: LocalDate; reps: number }
 
-const isWithinRange = ({ startDate, endDate }: DateRange): SQL => between(sessions.localDate, startDate, endDate)
+export const getRangeTotals = async (transaction: Transaction, { startDate, endDate }: DateRange): Promise<Totals> =>
+  getElementAt(
+    await transaction
+      .select(TOTALS_COLUMNS)
+      .from(sessions)
+      .where(between(sessions.localDate, startDate, endDate)),
+    0
+  )
 
-const selectTotals = async (transaction: Transaction, condition?: SQL): Promise<Totals> =>
-  getElementAt(await transaction.select(TOTALS_COLUMNS).from(sessions).where(condition), 0)
+/** As a subquery of its own, `max` reads only the end of the index. */
+const selectRepTotals = async (transaction: Transaction, whereClause?: SQL): Promise<RepTotals> => {
+  const source = sql`from sessions indexed by sessions_by_reps ${whereClause}`
+  const rows = await transaction.values<[number | null, number | null]>(
+    sql`select (select sum(total_reps) ${source}), (select max(best_set_reps) ${source})`
+  )
+  const [totalReps, bestSetReps] = getElementAt(rows, 0)
+  return { totalReps: totalReps ?? 0, bestSetReps: bestSetReps ?? 0 }
+}
 
-export const getAllTimeTotals = (transaction: Transaction): Promise<Totals> => selectTotals(transaction)
+export const getAllTimeTotals = (transaction: Transaction): Promise<RepTotals> => selectRepTotals(transaction)
 
-export const getRangeTotals = (transaction: Transaction, range: DateRange): Promise<Totals> =>
-  selectTotals(transaction, isWithinRange(range))
+export const getTotalsBeforeSession = (transaction: Transaction, sessionId: string): Promise<RepTotals> =>
+  selectRepTotals(transaction, sql`where sequence < (select sequence from sessions where id = ${sessionId})`)
 
-export const getTotalsBeforeSession = (transaction: Transaction, sessionId: string): Promise<Totals> =>
-  selectTotals(transaction, lt(sessions.sequence, sql`(select sequence from sessions where id = ${sessionId})`))
+export const countPlanSessions = (transaction: Transaction): Promise<number> =>
+  transaction.$count(sessions, IS_COMPLETED_PLAN)
 
 /** One entry for each bucket of `period`, dated at the bucket's start. */
 export const listBucketReps = async (transaction: Transaction, period: Period): Promise<DatedReps[]> => {

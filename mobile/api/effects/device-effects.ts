@@ -1,14 +1,11 @@
-import pTimeout from 'p-timeout'
-
 import type { ApiRuntime } from '../unit-of-work'
 import { createEffectRunner, type EffectRunner } from './effect-runner'
-import { syncHealthStore } from './health.effect'
+import { createHealthSync } from './health.effect'
 import { syncLiveActivity } from './live-activity.effect'
 import { createReminderSync } from './reminders.effect'
 import { syncRestAlert } from './rest-alert.effect'
 import { syncWidgets } from './widgets.effect'
 
-/** After this, a call that hangs no longer holds up later runs of its effect. */
 const EFFECT_TIMEOUT_MS = 10_000
 const ACTIVITY_UPDATE_DELAY_MS = 2000
 
@@ -22,21 +19,14 @@ export type DeviceEffects = {
 
 /** Each effect has its own queue, so one that fails or hangs delays neither the others nor a commit. */
 export const createDeviceEffects = (runtime: ApiRuntime): DeviceEffects => {
-  const createRunner = (
-    operation: string,
-    effect: () => Promise<void>,
-    milliseconds = EFFECT_TIMEOUT_MS
-  ): EffectRunner =>
-    createEffectRunner(
-      () => pTimeout(effect(), { milliseconds }),
-      error => runtime.services.crashReporter.reportError(error, operation)
-    )
+  const createRunner = (operation: string, effect: () => Promise<void>, timeoutMs = EFFECT_TIMEOUT_MS): EffectRunner =>
+    createEffectRunner(effect, timeoutMs, error => runtime.services.crashReporter.reportError(error, operation))
 
   const liveActivity = createRunner('effect.liveActivity', () => syncLiveActivity(runtime))
   // The health queue can be long, so it limits each store call instead of the run.
   const health: EffectRunner = createRunner(
     'effect.health',
-    () => syncHealthStore(runtime, health.requestRun),
+    createHealthSync(runtime, () => health.requestRun()),
     Infinity
   )
   const runners = [

@@ -6,9 +6,10 @@ import { loadResumableSession } from '../use-cases/loaders'
 const REST_ALERT_ID = 'rest-end'
 
 /** The alert is scheduled for every rest. The system shows it only when the app is not in the foreground. */
-export const syncRestAlert = async ({ services: { notifier }, runUnitOfWork }: ApiRuntime): Promise<void> => {
+export const syncRestAlert = async ({ services: { clock, notifier }, runUnitOfWork }: ApiRuntime): Promise<void> => {
   const session = await runUnitOfWork(loadResumableSession)
-  if (!session?.rest) return notifier.cancel(REST_ALERT_ID)
+  // An alert for a time in the past would fire at once.
+  if (!session?.rest || session.rest.endsAt <= clock.getTime()) return notifier.cancel(REST_ALERT_ID)
   const text = { title: 'Rest is over', body: `${describeCurrentSet(session)}.` }
   await notifier.schedule(session.rest.endsAt, text, { id: REST_ALERT_ID, channel: 'rest' })
 }

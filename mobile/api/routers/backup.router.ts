@@ -1,8 +1,7 @@
 import { z } from 'zod'
 
 import { listBadgeAwards } from '@/mobile/db/badge.dao'
-import { getHealthRecordsBySessionId } from '@/mobile/db/health.dao'
-import { listAllSessions } from '@/mobile/db/session.dao'
+import { listAllSessions, listSessionIds } from '@/mobile/db/session.dao'
 import { AppError, rethrowAs } from '@/mobile/domain/app-error'
 import { sumValues } from '@/mobile/domain/arrays'
 import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_MEGABYTES, type Backup } from '@/mobile/domain/backup/backup-format'
@@ -24,11 +23,20 @@ const pickedFileSchema = z.object({
   readText: z.custom<PickedFile['readText']>(value => typeof value === 'function'),
 })
 
+/** A picked file may be readable only once, and a restore must apply exactly what its preview showed. */
+const backupsByReader = new WeakMap<PickedFile['readText'], Promise<Backup>>()
+
 const readBackup = async (file: PickedFile): Promise<Backup> => {
   if (file.sizeBytes > MAX_BACKUP_BYTES) {
     throw new AppError('backupTooLarge', `sizeBytes ${file.sizeBytes} is above ${MAX_BACKUP_BYTES}`)
   }
-  return parseBackup(await file.readText().catch(rethrowAs('fileUnreadable')))
+  const handleReadError = (error: unknown): never => {
+    backupsByReader.delete(file.readText)
+    return rethrowAs('fileUnreadable')(error)
+  }
+  const backup = backupsByReader.get(file.readText) ?? file.readText().then(parseBackup, handleReadError)
+  backupsByReader.set(file.readText, backup)
+  return backup
 }
 
 const loadBackup = async (work: UnitOfWork): Promise<Backup> => {
@@ -65,15 +73,15 @@ export const backupRouter = createRouter({
   /** What a restore of the file would bring and what it would replace. Changes nothing. */
   previewRestore: baseProcedure.input(pickedFileSchema).query(async ({ ctx, input }) => {
     const { exportedAt, plan, sessions, badges } = await readBackup(input)
-    const localRecords = await ctx.runUnitOfWork(({ transaction }) => getHealthRecordsBySessionId(transaction))
+    const localIds = new Set(await ctx.runUnitOfWork(({ transaction }) => listSessionIds(transaction)))
     return {
       exportedAt,
       plan,
       sessionCount: sessions.length,
       totalReps: sumValues(sessions.map(getTotalReps)),
       badgeCount: badges.length,
-      localSessionCount: localRecords.size,
-      lostSessionCount: localRecords.size - sessions.filter(({ id }) => localRecords.has(id)).length,
+      localSessionCount: localIds.size,
+      lostSessionCount: localIds.size - sessions.filter(({ id }) => localIds.has(id)).length,
     }
   }),
 

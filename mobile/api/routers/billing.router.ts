@@ -25,8 +25,20 @@ const purchaseProduct = async (runtime: ApiRuntime, productId: ProductId): Promi
   return result.status
 }
 
-const serializeEntitlement = async ({ transaction }: UnitOfWork): Promise<string> =>
-  JSON.stringify(await findEntitlement(transaction))
+/** Caches the store's answer, unless it is older than an active entitlement that was stored in the meantime. */
+const syncEntitlement = async (
+  runtime: ApiRuntime,
+  request: () => Promise<StoreEntitlement>
+): Promise<StoreEntitlement> => {
+  const cachedAtRequest = await runtime.runUnitOfWork(({ transaction }) => findEntitlement(transaction))
+  const answer = await request()
+  return runtime.runUnitOfWork(async work => {
+    const cached = await findEntitlement(work.transaction)
+    if (cached?.active && JSON.stringify(cached) !== JSON.stringify(cachedAtRequest)) return cached
+    await saveStoreAnswer(work, answer)
+    return answer
+  })
+}
 
 export const billingRouter = createRouter({
   getAccess: transactionProcedure.query(async ({ ctx: { work } }) => loadAccess(work, await loadProfile(work))),
@@ -45,20 +57,14 @@ export const billingRouter = createRouter({
   }),
 
   restorePurchases: baseProcedure.mutation(async ({ ctx }) => {
-    const answer = await ctx.services.billing.restore().catch(rethrowAs('storeUnreachable'))
-    await ctx.runUnitOfWork(work => saveStoreAnswer(work, answer))
-    return { isRestored: answer.active }
+    const { active } = await syncEntitlement(ctx, () =>
+      ctx.services.billing.restore().catch(rethrowAs('storeUnreachable'))
+    )
+    return { isRestored: active }
   }),
 
   /** Rejects with `storeUnreachable` and keeps the cached state when the store does not answer. */
   refreshEntitlement: baseProcedure.mutation(async ({ ctx }) => {
-    const entitlementAtRequest = await ctx.runUnitOfWork(serializeEntitlement)
-    const answer = await queryStore(ctx.services.billing.getEntitlement())
-    await ctx.runUnitOfWork(async work => {
-      // A slow negative answer must not undo a purchase that completed in the meantime.
-      if (answer.active || (await serializeEntitlement(work)) === entitlementAtRequest) {
-        await saveStoreAnswer(work, answer)
-      }
-    })
+    await syncEntitlement(ctx, () => queryStore(ctx.services.billing.getEntitlement()))
   }),
 })

@@ -22,9 +22,9 @@ export const historyRouter = createRouter({
   listSessions: transactionProcedure
     .input(z.object({ cursor: cursorSchema.nullish() }))
     .query(async ({ ctx, input }) => {
-      const entries = await listHistoryEntries(ctx.work.transaction, input.cursor ?? null, PAGE_SIZE)
-      const lastEntry = entries[PAGE_SIZE - 1]
-      return { entries, nextCursor: lastEntry ? cursorSchema.parse(lastEntry) : null }
+      const rows = await listHistoryEntries(ctx.work.transaction, input.cursor ?? null, PAGE_SIZE + 1)
+      const entries = rows.slice(0, PAGE_SIZE)
+      return { entries, nextCursor: rows.length > PAGE_SIZE ? cursorSchema.parse(entries.at(-1)) : null }
     }),
 
   getReport: transactionProcedure.input(sessionInputSchema).query(async ({ ctx: { work }, input: { sessionId } }) => {

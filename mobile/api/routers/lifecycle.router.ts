@@ -1,4 +1,5 @@
 import { deleteAllRows } from '@/mobile/db/erasure.dao'
+import { rethrowAs } from '@/mobile/domain/app-error'
 
 import { baseProcedure, createRouter, transactionProcedure } from '../trpc'
 import { applyDeadlines } from '../use-cases/apply-deadlines'
@@ -9,7 +10,7 @@ export const lifecycleRouter = createRouter({
 
   /** The flags go first: clearing them alone loses nothing. */
   deleteAllData: baseProcedure.mutation(async ({ ctx }) => {
-    await ctx.services.flagStore.clearFlags()
+    await ctx.services.flagStore.clearFlags().catch(rethrowAs('storageFailed'))
     await ctx.runUnitOfWork(({ transaction }) => deleteAllRows(transaction))
   }),
 })

@@ -11,30 +11,32 @@ import { createRouter, transactionProcedure } from '../trpc'
 import { loadBadgeMetrics } from '../use-cases/loaders'
 
 const MAX_BEST_SET_POINTS = 30
-/** About 190 years of weeks. */
-const MAX_PERIODS_AGO = 10_000
+/** The bounds keep the year of every period positive. */
+const MAX_PERIODS_AGO = { week: 10_000, month: 10_000, year: 1000, allTime: 10_000 }
+
+const periodInputSchema = z
+  .object({ type: z.enum(PERIOD_TYPES), periodsAgo: z.int().min(0) })
+  .refine(({ type, periodsAgo }) => periodsAgo <= MAX_PERIODS_AGO[type])
 
 export const progressRouter = createRouter({
-  getPeriod: transactionProcedure
-    .input(z.object({ type: z.enum(PERIOD_TYPES), periodsAgo: z.int().min(0).max(MAX_PERIODS_AGO) }))
-    .query(async ({ ctx, input }) => {
-      const { transaction, now } = ctx.work
-      const today = toLocalDate(now)
-      const historyRange = (await findHistoryRange(transaction)) ?? { startDate: today, endDate: today }
-      const period =
-        input.type === 'allTime'
-          ? getAllTimePeriod(historyRange, now)
-          : getCalendarPeriod(input.type, input.periodsAgo, now)
-      const { bucketStartDates, ...bounds } = period
-      return {
-        ...input,
-        ...bounds,
-        today,
-        hasEarlierPeriod: historyRange.startDate < period.startDate,
-        totals: await getRangeTotals(transaction, period),
-        buckets: await listBucketReps(transaction, period),
-      }
-    }),
+  getPeriod: transactionProcedure.input(periodInputSchema).query(async ({ ctx, input }) => {
+    const { transaction, now } = ctx.work
+    const today = toLocalDate(now)
+    const historyRange = (await findHistoryRange(transaction)) ?? { startDate: today, endDate: today }
+    const period =
+      input.type === 'allTime'
+        ? getAllTimePeriod(historyRange, now)
+        : getCalendarPeriod(input.type, input.periodsAgo, now)
+    const { bucketStartDates, ...bounds } = period
+    return {
+      ...input,
+      ...bounds,
+      today,
+      hasEarlierPeriod: historyRange.startDate < period.startDate,
+      totals: await getRangeTotals(transaction, period),
+      buckets: await listBucketReps(transaction, period),
+    }
+  }),
 
   getAchievements: transactionProcedure.query(async ({ ctx: { work } }) => {
     const { transaction } = work

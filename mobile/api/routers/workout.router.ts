@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
-import { findSessionById } from '@/mobile/db/session.dao'
+import { deleteSession, findSessionById } from '@/mobile/db/session.dao'
+import { AppError } from '@/mobile/domain/app-error'
 import { countModeSchema, idSchema, repCountSchema, timeSchema } from '@/mobile/domain/schemas'
 import { setIndexSchema, TEST_KINDS } from '@/mobile/domain/session/session'
 import { sessionCommandSchema, type SessionCommand } from '@/mobile/domain/session/session.commands'
@@ -8,7 +9,7 @@ import { sessionCommandSchema, type SessionCommand } from '@/mobile/domain/sessi
 import { createRouter, transactionProcedure } from '../trpc'
 import type { UnitOfWork } from '../unit-of-work'
 import { commitSessionCommand } from '../use-cases/commit-session-command'
-import { loadProfile, loadSession } from '../use-cases/loaders'
+import { loadProfile, loadResumableSession, loadSession } from '../use-cases/loaders'
 import { startSession } from '../use-cases/start-session'
 
 /** `occurredAt` is when the trainee acted. A write that is retried later therefore has the same result. */
@@ -40,15 +41,23 @@ export const workoutRouter = createRouter({
     .input(commandTargetSchema.extend({ command: sessionCommandSchema }))
     .mutation(({ ctx, input }) => commitCommand(ctx.work, input, input.command)),
 
-  /** `sessionId` is chosen by the caller, so that a double press stores one test. */
+  /** `sessionId` is chosen by the caller, so that a double press stores one test. It replaces a running test of `kind`. */
   enterTestResult: transactionProcedure
     .input(z.object({ sessionId: idSchema, kind: z.enum(TEST_KINDS), reps: repCountSchema }))
     .mutation(async ({ ctx: { work }, input }) => {
-      if (await findSessionById(work.transaction, input.sessionId)) return { sessionId: input.sessionId }
-      const target = { sessionId: await startSession(work, input.kind, input.sessionId), occurredAt: work.now }
+      const { sessionId, kind } = input
+      const existingSession = await findSessionById(work.transaction, sessionId)
+      if (existingSession && existingSession.kind !== kind) {
+        throw new AppError('invalidInput', `sessionId belongs to a session of kind "${existingSession.kind}"`)
+      }
+      if (existingSession?.status === 'completed') return { sessionId }
+      for (const session of [existingSession, await loadResumableSession(work)]) {
+        if (session?.kind === kind) await deleteSession(work.transaction, session.id)
+      }
+      const target = { sessionId: await startSession(work, kind, sessionId), occurredAt: work.now }
       const { restSeconds } = (await loadProfile(work)).settings
       await commitCommand(work, target, { type: 'recordCount', setIndex: 0, reps: input.reps, countMode: 'tap' })
       await commitCommand(work, target, { type: 'finishSet', setIndex: 0, restSeconds })
-      return { sessionId: target.sessionId }
+      return { sessionId }
     }),
 })

@@ -4,7 +4,7 @@ import { findActiveSession, updateSession } from '@/mobile/db/session.dao'
 import { consumeFreeWorkout } from '@/mobile/domain/entitlement/entitlement'
 import { reviseHealthSync } from '@/mobile/domain/health/health-sync'
 import { decideCorrectionEvents, decideResultEvents } from '@/mobile/domain/plan/advancement'
-import { listInvalidatedBadges, listQualifiedBadges, type BadgeMetrics } from '@/mobile/domain/progress/badges'
+import { diffBadges, listQualifiedBadges, type BadgeCode } from '@/mobile/domain/progress/badges'
 import { getEndTime, type Session } from '@/mobile/domain/session/session'
 import { executeSessionCommand, type SessionCommand } from '@/mobile/domain/session/session.commands'
 import type { StoredSession } from '@/mobile/domain/session/stored-session'
@@ -13,10 +13,10 @@ import type { UnitOfWork } from '../unit-of-work'
 import { commitPlanEvents } from './commit-plan-events'
 import { loadBadgeMetrics, loadProfile } from './loaders'
 
-const awardBadges = (work: UnitOfWork, session: Session, metrics: BadgeMetrics): Promise<void> =>
+const awardBadges = (work: UnitOfWork, session: Session, badgeCodes: BadgeCode[]): Promise<void> =>
   insertBadgeAwards(
     work.transaction,
-    listQualifiedBadges(metrics).map(badgeCode => ({ badgeCode, earnedAt: getEndTime(session), sessionId: session.id }))
+    badgeCodes.map(badgeCode => ({ badgeCode, earnedAt: getEndTime(session), sessionId: session.id }))
   )
 
 const commitClosure = async (work: UnitOfWork, stored: StoredSession, closed: Session): Promise<void> => {
@@ -26,7 +26,7 @@ const commitClosure = async (work: UnitOfWork, stored: StoredSession, closed: Se
   const freeWorkoutsUsed =
     isCompleted && closed.type === 'plan' ? consumeFreeWorkout(profile.freeWorkoutsUsed) : profile.freeWorkoutsUsed
   await commitPlanEvents(work, { ...profile, freeWorkoutsUsed }, decideResultEvents(profile.plan, closed))
-  await awardBadges(work, closed, await loadBadgeMetrics(work))
+  await awardBadges(work, closed, listQualifiedBadges(await loadBadgeMetrics(work)))
   if (isCompleted && profile.healthSyncEnabled) {
     await saveHealthSync(work.transaction, stored.id, { ...stored.health, state: 'pending' })
   }
@@ -37,10 +37,10 @@ const commitCorrection = async (work: UnitOfWork, stored: StoredSession, correct
   await updateSession(work.transaction, stored, corrected)
   const profile = await loadProfile(work)
   await commitPlanEvents(work, profile, decideCorrectionEvents(profile.plan, stored, corrected))
-  const metrics = await loadBadgeMetrics(work)
-  await deleteBadgeAwards(work.transaction, stored.id, listInvalidatedBadges(previousMetrics, metrics))
-  await awardBadges(work, corrected, metrics)
-  await saveHealthSync(work.transaction, stored.id, reviseHealthSync(stored.health))
+  const { gained, lost } = diffBadges(previousMetrics, await loadBadgeMetrics(work))
+  await deleteBadgeAwards(work.transaction, stored.id, lost)
+  await awardBadges(work, corrected, gained)
+  await saveHealthSync(work.transaction, stored.id, reviseHealthSync(stored.health, work.now))
 }
 
 /** Runs `command` at `occurredAt` and stores its events with all that follows from them. */

@@ -7,7 +7,7 @@ import {
   findSessionById,
   listRecentCompletedSessions,
 } from '@/mobile/db/session.dao'
-import { getAllTimeTotals, getRangeTotals, listFullWeekIndexes } from '@/mobile/db/statistics.dao'
+import { countPlanSessions, getAllTimeTotals, getRangeTotals, listFullWeekIndexes } from '@/mobile/db/statistics.dao'
 import { AppError } from '@/mobile/domain/app-error'
 import { getAccess, type Access } from '@/mobile/domain/entitlement/entitlement'
 import { createProfile, type Profile } from '@/mobile/domain/profile/profile'
@@ -44,6 +44,7 @@ const loadStreakWeeks = async ({ transaction, now }: UnitOfWork): Promise<number
 
 export const loadBadgeMetrics = async (work: UnitOfWork): Promise<BadgeMetrics> => ({
   ...(await getAllTimeTotals(work.transaction)),
+  planSessionCount: await countPlanSessions(work.transaction),
   streakWeeks: await loadStreakWeeks(work),
 })
 

@@ -5,7 +5,7 @@ import { saveProfile } from '@/mobile/db/profile.dao'
 import { insertSessions } from '@/mobile/db/session.dao'
 import { getRestoredFreeCount, type Backup } from '@/mobile/domain/backup/backup-format'
 import { getRestoredHealthSync } from '@/mobile/domain/health/health-sync'
-import { getTotalReps } from '@/mobile/domain/session/session'
+import { getSetReps } from '@/mobile/domain/session/session'
 
 import type { UnitOfWork } from '../unit-of-work'
 import { applyDeadlines } from './apply-deadlines'
@@ -18,8 +18,9 @@ export const restoreBackup = async (work: UnitOfWork, backup: Backup): Promise<v
   const localRecords = await getHealthRecordsBySessionId(transaction)
   const sessions = backup.sessions.map(session => {
     const record = localRecords.get(session.id)
-    const localRecord = record ? { ...record, hasSameReps: record.totalReps === getTotalReps(session) } : null
-    return { ...session, health: getRestoredHealthSync(session.health, localRecord, profile.healthSyncEnabled) }
+    const localRecord = record ? { ...record, hasSameReps: record.setRepsKey === getSetReps(session).join() } : null
+    const context = { localRecord, isSyncEnabled: profile.healthSyncEnabled, now: work.now }
+    return { ...session, health: getRestoredHealthSync(session.health, context) }
   })
   await deleteTrainingHistory(transaction)
   await insertSessions(transaction, sessions)

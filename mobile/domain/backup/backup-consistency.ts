@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants'
 
 import { getUnscaledSets } from '../plan/advancement'
-import { getSessionType, isPassedPlanSession, type Session } from '../session/session'
+import { getSessionType, getTotalReps, isPassedPlanSession, type Session } from '../session/session'
 import type { Backup } from './backup-format'
 
 /** No time zone puts a local date's UTC midnight further than this from an instant on that date. */
@@ -28,13 +28,16 @@ const findSessionConflict = (session: Session): string | null => {
     return 'has a date that does not match its start time'
   }
   if (!hasValidSetCount(session)) return 'has the wrong number of sets'
+  if (session.type === 'plan' && session.status === 'completed' && getTotalReps(session) === 0) {
+    return 'is completed but has no reps'
+  }
   if (!hasValidRest(session)) return 'has an impossible rest'
   if (session.passed !== isPassedPlanSession(session)) return 'has a result that does not match its sets'
   return null
 }
 
 /** The first contradiction in a well-formed `backup`, in the trainee's words, or null. */
-export const findBackupConflict = ({ sessions, badges }: Backup): string | null => {
+export const findBackupConflict = ({ plan, sessions, badges }: Backup): string | null => {
   const sessionIds = new Set<string>()
   for (const [index, session] of sessions.entries()) {
     const conflict = sessionIds.has(session.id) ? 'appears twice' : findSessionConflict(session)
@@ -43,6 +46,12 @@ export const findBackupConflict = ({ sessions, badges }: Backup): string | null 
       return `Session ${index + 1} is unfinished but marked for health sync.`
     }
     sessionIds.add(session.id)
+  }
+  if (
+    plan.initialTestReps === null &&
+    (plan.phase !== 'training' || sessions.some(({ kind }) => kind !== 'initialTest'))
+  ) {
+    return 'The plan has started but has no first test result.'
   }
   if (sessions.filter(({ status }) => status === 'inProgress').length > 1) return 'Two sessions are still running.'
   if (new Set(badges.map(({ badgeCode }) => badgeCode)).size < badges.length) return 'A badge appears twice.'

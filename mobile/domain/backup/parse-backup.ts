@@ -7,6 +7,8 @@ import { BACKUP_FORMAT, BACKUP_VERSION, backupSchema, type Backup } from './back
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().catch(0) })
 
+const JSON_OBJECT_START_PATTERN = /^\{\s*("|$)/
+
 const ELEMENT_NAMES: Record<string, string> = { sessions: 'session', sets: 'set', badges: 'badge' }
 
 /** `['sessions', 2, 'sets', 0, 'actualReps']` becomes "session 3, set 1, actual reps". */
@@ -25,7 +27,7 @@ const parseJson = (text: string): unknown => {
     return JSON.parse(text)
   } catch {
     // The SyntaxError is dropped because its message quotes the file.
-    const isBackup = text.startsWith('{') && (text.includes(BACKUP_FORMAT) || !text.endsWith('}'))
+    const isBackup = JSON_OBJECT_START_PATTERN.test(text) && (text.includes(BACKUP_FORMAT) || !text.endsWith('}'))
     throw new AppError(isBackup ? 'backupTruncated' : 'backupForeign', 'backup text is not valid JSON')
   }
 }

@@ -1,3 +1,4 @@
+import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes'
 import { z } from 'zod'
 
 /** `pending` queues a write. The store upserts by session id, and replaces a sample only for a higher version. */
@@ -11,19 +12,31 @@ export type HealthSync = z.infer<typeof healthSyncSchema>
 
 export const UNSYNCED_HEALTH: HealthSync = { state: 'off', sampleId: null, version: 1 }
 
-/** Queues a replacement of the sample, if the session has or awaits one. */
-export const reviseHealthSync = (health: HealthSync): HealthSync =>
-  health.state === 'off' ? health : { ...health, state: 'pending', version: health.version + 1 }
+/**
+ * Queues a replacement of the sample, if the session has or awaits one. The version follows the clock, because a
+ * restored session can hold a lower version than the store does.
+ */
+export const reviseHealthSync = (health: HealthSync, now: number): HealthSync =>
+  health.state === 'off'
+    ? health
+    : { ...health, state: 'pending', version: Math.max(health.version + 1, millisecondsToMinutes(now)) }
+
+type RestoreContext = {
+  localRecord: { health: HealthSync; hasSameReps: boolean } | null
+  isSyncEnabled: boolean
+  now: number
+}
 
 /**
- * The sync state of a session from a backup. This device's own record of the same session wins. Otherwise the write
- * is repeated only when the trainee has opted in on this device; it cannot duplicate a sample.
+ * The sync state of a session from a backup. This device's own record of the sample wins. Otherwise the write is
+ * repeated only when the trainee has opted in on this device; it cannot duplicate a sample.
  */
 export const getRestoredHealthSync = (
   backupHealth: HealthSync,
-  localRecord: { health: HealthSync; hasSameReps: boolean } | null,
-  isSyncEnabled: boolean
+  { localRecord, isSyncEnabled, now }: RestoreContext
 ): HealthSync => {
-  if (localRecord) return localRecord.hasSameReps ? localRecord.health : reviseHealthSync(localRecord.health)
-  return backupHealth.state !== 'off' && isSyncEnabled ? { ...backupHealth, state: 'pending' } : backupHealth
+  if (localRecord && localRecord.health.state !== 'off') {
+    return localRecord.hasSameReps ? localRecord.health : reviseHealthSync(localRecord.health, now)
+  }
+  return isSyncEnabled ? reviseHealthSync(backupHealth, now) : backupHealth
 }

@@ -34,7 +34,9 @@ const decideGoalEvents = (plan: PlanState, session: Session): PlanEvent[] =>
 /** What a completed or abandoned `session` does to the plan. */
 export const decideResultEvents = (plan: PlanState, session: Session): PlanEvent[] => {
   const goalEvents = decideGoalEvents(plan, session)
-  if (session.kind === 'initialTest' && (session.status === 'completed' || goalEvents.length > 0)) {
+  // `initialTestReps` is already set when the test that placed the trainee is being corrected.
+  const hasResult = session.status === 'completed' || goalEvents.length > 0 || plan.initialTestReps !== null
+  if (session.kind === 'initialTest' && hasResult) {
     const payload = { testReps: getBestSetReps(session), positionId: session.id }
     return [{ type: 'TraineePlaced', payload }, ...goalEvents]
   }
@@ -60,7 +62,9 @@ export const decideDeletionEvents = (plan: PlanState, session: Session): PlanEve
 export const decideCorrectionEvents = (plan: PlanState, original: Session, corrected: Session): PlanEvent[] => {
   const revertEvents = decideRevertEvents(plan, original)
   const revertedPlan = applyPlanEvents(plan, revertEvents)
-  return revertedPlan.positionId === original.positionId
-    ? [...revertEvents, ...decideResultEvents(revertedPlan, corrected)]
-    : decideGoalEvents(plan, corrected)
+  if (revertedPlan.positionId === original.positionId) {
+    return [...revertEvents, ...decideResultEvents(revertedPlan, corrected)]
+  }
+  // A goal that `original` had already reached must not complete a plan that was reset since.
+  return getBestSetReps(original) < GOAL_REPS ? decideGoalEvents(plan, corrected) : []
 }

@@ -31,8 +31,11 @@ export type BadgeAward = z.infer<typeof badgeAwardSchema>
 export const listQualifiedBadges = (metrics: BadgeMetrics): BadgeCode[] =>
   BADGE_RULES.filter(({ metric, threshold }) => metrics[metric] >= threshold).map(({ code }) => code)
 
-/** The badges that rested on a count which has since been corrected downwards. */
-export const listInvalidatedBadges = (before: BadgeMetrics, after: BadgeMetrics): BadgeCode[] => {
-  const qualifiedBadges = listQualifiedBadges(after)
-  return listQualifiedBadges(before).filter(code => !qualifiedBadges.includes(code))
+/** The badges that a corrected count newly qualifies for, and those that rested on the earlier count. */
+export const diffBadges = (before: BadgeMetrics, after: BadgeMetrics): { gained: BadgeCode[]; lost: BadgeCode[] } => {
+  const [codesBefore, codesAfter] = [listQualifiedBadges(before), listQualifiedBadges(after)]
+  return {
+    gained: codesAfter.filter(code => !codesBefore.includes(code)),
+    lost: codesBefore.filter(code => !codesAfter.includes(code)),
+  }
 }

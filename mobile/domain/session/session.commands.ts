@@ -106,6 +106,9 @@ export const executeSessionCommand = (
   const timeEvents = decideTimeEvents(session, now)
   const currentSession = applySessionEvents(session, timeEvents)
   const commandEvent = decideCommandEvent(currentSession, command, now)
+  // A repeated command carries its original time, which is no evidence that the clock was set back.
+  const isRepeated = !commandEvent && command.type !== 'checkDeadlines' && now < session.lastActivityAt
+  if (isRepeated) return { session, events: [] }
   return commandEvent
     ? { session: applySessionEvents(currentSession, [commandEvent]), events: [...timeEvents, commandEvent] }
     : { session: currentSession, events: timeEvents }

@@ -1,0 +1,48 @@
+import { expect, it } from 'vitest'
+
+import { openDailyHistoryApp } from '@/test/support/daily-history-app'
+import { PROCEDURE_CASES } from '@/test/support/procedure-cases'
+
+/** A sort, or a pass over a table that grows with the history or over one of its indexes. */
+const UNBOUNDED_STEP_PATTERN = /TEMP B-TREE|AUTOMATIC|^SCAN (sessions|set_records)/
+
+/** Pairs of a query and the step that it may use. */
+const INTENDED_STEPS: [RegExp, RegExp][] = [
+  // These partial indexes hold only the matching rows.
+  [/./, /INDEX sessions_(in_progress|health_pending)/],
+  // These stop at their limit.
+  [/status = 'completed' order by "sessions"."sequence" desc limit/, /^SCAN sessions$/],
+  [/order by "sessions"."local_date" desc.* limit/, /INDEX sessions_by_date/],
+  // This sorts a chart's points, not sessions.
+  [/json_each\(\?\) order by key$/, /TEMP B-TREE FOR ORDER BY/],
+  // All-time aggregates read one narrow index.
+  [/sum\(total_reps\)/, /COVERING INDEX sessions_by_reps/],
+  [/count\(\*\)/, /COVERING INDEX sessions_by_week/],
+  [/^select distinct/, /COVERING INDEX sessions_passed_days/],
+]
+
+const WHOLE_HISTORY_PATHS = ['backup.previewRestore', 'backup.restoreBackup', 'lifecycle.deleteAllData']
+
+it.each(PROCEDURE_CASES)('$name and its effects use no unintended scan or sort', async ({ path, prepareCase }) => {
+  const app = await openDailyHistoryApp(70)
+  await app.client.health.enableSync.mutate({})
+  await app.client.settings.updateSettings.mutate({ remindersEnabled: true })
+  const sendRequest = await prepareCase(app)
+  await app.waitForEffects()
+  const steps: { query: string; detail: string }[] = []
+  app.sqlDriver.setStatementHook((query, params) => {
+    const statement = app.sqlDriver.connection.prepare<[unknown], { detail: string }>(`explain query plan ${query}`)
+    steps.push(...statement.all(params).map(({ detail }) => ({ query, detail })))
+  })
+  await sendRequest(app)
+  await app.waitForEffects()
+
+  const unintendedSteps = steps.filter(
+    ({ query, detail }) =>
+      UNBOUNDED_STEP_PATTERN.test(detail) &&
+      !(WHOLE_HISTORY_PATHS.includes(path) && detail.startsWith('SCAN')) &&
+      !INTENDED_STEPS.some(([queryPattern, stepPattern]) => queryPattern.test(query) && stepPattern.test(detail))
+  )
+  expect(unintendedSteps).toEqual([])
+  expect(app.crashReporter.getReports()).toEqual([])
+})
