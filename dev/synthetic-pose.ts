@@ -12,7 +12,16 @@ const JOINT_SCORE = 0.95
  * A stick figure seen from the side. Angles are directions in degrees, counterclockwise from the right. The hip's
  * position is in torso lengths from the middle of the floor, with y up.
  */
-export type Stance = { hipX: number; hipY: number; torso: number; thigh: number; shin: number; arm: number }
+export type Stance = {
+  hipX: number
+  hipY: number
+  torso: number
+  thigh: number
+  shin: number
+  arm: number
+  /** 1 when the face is counterclockwise from the torso's direction, -1 when it is clockwise. */
+  facing: number
+}
 
 /** Eases from the previous keyframe's stance to `stance`. The first keyframe holds its stance. */
 export type Keyframe = { stance: Stance; durationMs: number }
@@ -35,7 +44,7 @@ export type CaptureOptions = {
 
 export type SitUpOptions = { repDurationMs?: number; peakDegrees?: number; lyingStance?: Stance }
 
-export const LYING_STANCE: Stance = { hipX: 0, hipY: 0, torso: 0, thigh: 135, shin: 225, arm: 170 }
+export const LYING_STANCE: Stance = { hipX: 0, hipY: 0, torso: 0, thigh: 135, shin: 225, arm: 170, facing: 1 }
 
 type Point = readonly [x: number, y: number]
 
@@ -47,15 +56,17 @@ const translatePoint = ([x, y]: Point, degrees: number, distance: number): Point
 ]
 
 /** The 17 COCO points of `stance`, in torso lengths. */
-const getSkeleton = ({ hipX, hipY, torso, thigh, shin, arm }: Stance): Point[] => {
+const getSkeleton = ({ hipX, hipY, torso, thigh, shin, arm, facing }: Stance): Point[] => {
   const hip: Point = [hipX, hipY]
   const shoulder = translatePoint(hip, torso, 1)
   const knee = translatePoint(hip, thigh, 0.8)
   const elbow = translatePoint(shoulder, arm, 0.5)
   const wrist = translatePoint(shoulder, arm, 1)
   const ankle = translatePoint(knee, shin, 0.8)
-  const headPoints = Array<Point>(5).fill(translatePoint(hip, torso, 1.3))
-  return [...headPoints, ...[shoulder, elbow, wrist, hip, knee, ankle].flatMap(joint => [joint, joint])]
+  const ear = translatePoint(hip, torso, 1.3)
+  const eye = translatePoint(ear, torso + 90, 0.08 * facing)
+  const nose = translatePoint(ear, torso + 90, 0.15 * facing)
+  return [nose, ...[eye, ear, shoulder, elbow, wrist, hip, knee, ankle].flatMap(joint => [joint, joint])]
 }
 
 export const projectStance = (

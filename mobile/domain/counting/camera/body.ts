@@ -1,7 +1,8 @@
 import type { Keypoint, PoseFrame } from '../counter-inputs'
 
 /** COCO index of each left joint; the right joint has the next index. */
-const LEFT_JOINT_INDEX = { shoulder: 5, wrist: 9, hip: 11, knee: 13 } as const
+const LEFT_JOINT_INDEX = { ear: 3, shoulder: 5, wrist: 9, hip: 11, knee: 13 } as const
+const NOSE_INDEX = 0
 
 const MIN_JOINT_SCORE = 0.5
 /** The knee only classifies the posture, and the arms or the frame's edge often hide it. */
@@ -13,7 +14,13 @@ const MAX_THIGH_TORSO_RATIO = 2.5
 
 export type TrackedJoints = { shoulder: Keypoint; hip: Keypoint; knee: Keypoint }
 
-export type Body = { timestampMs: number; joints: TrackedJoints; wrist: Keypoint | null; torsoLength: number }
+export type Body = {
+  timestampMs: number
+  joints: TrackedJoints
+  torsoLength: number
+  wrist: Keypoint | null
+  face: { ear: Keypoint; nose: Keypoint } | null
+}
 
 export const getDistance = (from: Keypoint, to: Keypoint): number => Math.hypot(to[0] - from[0], to[1] - from[1])
 
@@ -49,5 +56,8 @@ export const extractBody = ({ timestampMs, width, height, keypoints }: PoseFrame
   if (!isPlausible) return null
 
   const wrist = mergeJointPair(keypoints, LEFT_JOINT_INDEX.wrist)
-  return { timestampMs, joints: { shoulder, hip, knee }, wrist, torsoLength }
+  const ear = mergeJointPair(keypoints, LEFT_JOINT_INDEX.ear)
+  const nose = keypoints[NOSE_INDEX]
+  const face = ear && nose && nose[2] >= MIN_JOINT_SCORE ? { ear, nose } : null
+  return { timestampMs, joints: { shoulder, hip, knee }, torsoLength, wrist, face }
 }

@@ -10,9 +10,12 @@ const MAX_THIGH_DEGREES = 125
 const MIN_LYING_HIP_DEGREES = 55
 /** A push-up or plank keeps the hip straighter than this, or bends it toward the floor. */
 const MAX_RAISED_HIP_DEGREES = 160
+const LYING_HIP_DEGREES = 130
 const SITTING_HIP_DEGREES = 60
 /** Distance of the wrists behind the torso's axis, in torso lengths, from which the arms carry the torso. */
-const MIN_SUPPORTING_WRIST_OFFSET = 0.6
+const MIN_SUPPORTING_WRIST_OFFSET = 0.45
+/** Distance of the nose behind the ears, in torso lengths, from which the body is prone. */
+const MIN_PRONE_NOSE_OFFSET = 0.07
 /** In torso lengths. */
 const MIN_SHOULDER_TRAVEL = 0.15
 const MIN_SHOULDER_TRAVEL_SHARE = 0.35
@@ -56,6 +59,10 @@ const isSupportedByArms = ({ body, headDirection, torsoDegrees }: Posture): bool
   projectOnNormal(body.wrist, body.joints.shoulder, headDirection, torsoDegrees) >
     MIN_SUPPORTING_WRIST_OFFSET * body.torsoLength
 
+const isProne = ({ body, headDirection, torsoDegrees }: Posture): boolean =>
+  body.face !== null &&
+  projectOnNormal(body.face.nose, body.face.ear, headDirection, torsoDegrees) > MIN_PRONE_NOSE_OFFSET * body.torsoLength
+
 /** True for every posture within a sit-up; false when standing, squatting, kneeling or lying the other way round. */
 export const isOnFloor = ({ torsoDegrees, thighDegrees }: Posture): boolean =>
   torsoDegrees >= MIN_TORSO_DEGREES &&
@@ -69,11 +76,18 @@ export const isLying = (posture: Posture): boolean =>
   getHipDegrees(posture) >= MIN_LYING_HIP_DEGREES &&
   !isSupportedByArms(posture)
 
-/** True when the trunk holds the torso up, as opposed to the arms in a push-up or in getting up. */
+/** True when the trunk holds a supine torso up, as opposed to the arms in a push-up or in getting up. */
 export const isCurledUp = (posture: Posture): boolean => {
   const hipDegrees = getHipDegrees(posture)
-  return hipDegrees < SITTING_HIP_DEGREES || (hipDegrees <= MAX_RAISED_HIP_DEGREES && !isSupportedByArms(posture))
+  return (
+    hipDegrees < SITTING_HIP_DEGREES ||
+    (hipDegrees <= MAX_RAISED_HIP_DEGREES && !isSupportedByArms(posture) && !isProne(posture))
+  )
 }
+
+/** True when the hip angle closed from above 130° to below 60°, which is a whole sit-up for anyone. */
+export const isFullSitUp = (start: Posture, end: Posture): boolean =>
+  getHipDegrees(start) > LYING_HIP_DEGREES && getHipDegrees(end) < SITTING_HIP_DEGREES
 
 /** False when the torso rotated because the hip dropped, as at the end of a glute bridge. */
 export const isShoulderDriven = (start: Posture, end: Posture): boolean => {

@@ -1,4 +1,4 @@
-import { isCurledUp, isLying, isShoulderDriven, type Posture } from './posture'
+import { isCurledUp, isFullSitUp, isLying, isShoulderDriven, type Posture } from './posture'
 import { MIN_REP_DEGREES, type RepRange } from './rep-range'
 
 /** The torso is at rest while it stays within this angle of its baseline. */
@@ -14,6 +14,8 @@ const DESCENT_SHARE = 0.5
 const DESCENT_TIMEOUT_MS = 2500
 /** No hip movement rotates a lying torso this far, so such a rise counts even when the camera moves. */
 const MAX_BRIDGE_DEGREES = 50
+const MIN_CURL_SHARE = 0.65
+const CERTAIN_CURL_DEGREES = 35
 
 /** One movement from lying, up, and back down. */
 type Cycle = {
@@ -58,6 +60,10 @@ const extendCycle = (cycle: Cycle, posture: Posture): void => {
   if (isHigherCurl) cycle.curlAmplitude = amplitude
 }
 
+/** False when the posture was that of a sit-up only at the start of the rise, before the arms took over. */
+const isCurl = (curlAmplitude: number, amplitude: number): boolean =>
+  curlAmplitude >= Math.max(MIN_REP_DEGREES, Math.min(MIN_CURL_SHARE * amplitude, CERTAIN_CURL_DEGREES))
+
 /** Returns a function that consumes one body's next posture and returns the number of reps that it completes. */
 export const createRiseDetector = (range: RepRange): ((posture: Posture) => number) => {
   let cycle: Cycle | null = null
@@ -83,9 +89,13 @@ export const createRiseDetector = (range: RepRange): ((posture: Posture) => numb
     const hasDescended =
       descentDegrees >= DESCENT_SHARE * amplitude ||
       (stalledMs >= DESCENT_TIMEOUT_MS && descentDegrees >= MIN_REP_DEGREES)
-    const hasReachedTop = hasDescended || stalledMs >= STALL_DURATION_MS || range.isAtTop(curlAmplitude)
+    const hasReachedTop =
+      hasDescended ||
+      stalledMs >= STALL_DURATION_MS ||
+      range.isAtTop(curlAmplitude) ||
+      isFullSitUp(cycle.restPosture, posture)
     const isRise =
-      curlAmplitude >= MIN_REP_DEGREES && timestampMs - cycle.restPosture.body.timestampMs >= MIN_RISE_DURATION_MS
+      isCurl(curlAmplitude, amplitude) && timestampMs - cycle.restPosture.body.timestampMs >= MIN_RISE_DURATION_MS
 
     let addedRepCount = 0
     if (!cycle.isCounted && isRise && hasReachedTop && range.isRep(curlAmplitude)) {

@@ -1,0 +1,254 @@
+import fc from 'fast-check'
+import { describe, expect, it } from 'vitest'
+
+import {
+  createSitUpKeyframes,
+  generatePoseFrames,
+  generateSitUpFrames,
+  LYING_STANCE,
+  projectStance,
+  type CaptureOptions,
+  type Keyframe,
+  type Stance,
+} from '@/dev/synthetic-pose'
+import { createCameraCounter } from '@/mobile/domain/counting/camera/camera-counter'
+import type { Keypoint, PoseFrame } from '@/mobile/domain/counting/counter-inputs'
+
+const SITTING: Stance = { ...LYING_STANCE, torso: 85 }
+const STANDING: Stance = { hipX: -0.8, hipY: 1.6, torso: 90, thigh: 270, shin: 270, arm: 270, facing: 1 }
+const SQUATTING: Stance = { hipX: -0.3, hipY: 0.7, torso: 135, thigh: 180, shin: 295, arm: 180, facing: 1 }
+const PRONE: Stance = { hipX: 0, hipY: 0.1, torso: 3, thigh: 183, shin: 183, arm: 190, facing: -1 }
+const HIGH_PLANK: Stance = { hipX: -0.1, hipY: 0.6, torso: 23, thigh: 203, shin: 203, arm: 270, facing: -1 }
+const SEATED_PARTNER: Stance = { hipX: -2.2, hipY: 0, torso: 85, thigh: 45, shin: -45, arm: -30, facing: -1 }
+const KNEELING_PARTNER: Stance = { hipX: -2, hipY: 0.5, torso: 40, thigh: -35, shin: 180, arm: -80, facing: -1 }
+
+const moveTo = (stance: Partial<Stance>, durationMs = 1000): Keyframe => ({
+  stance: { ...LYING_STANCE, ...stance },
+  durationMs,
+})
+const LYING = moveTo(LYING_STANCE)
+
+const repeatMovement = (from: Partial<Stance>, to: Partial<Stance>) => [
+  moveTo(from),
+  ...Array.from({ length: 5 }, () => [moveTo(to), moveTo(from)]).flat(),
+]
+
+const processFrames = (frames: PoseFrame[], counter = createCameraCounter(0)) => frames.map(counter.processInput).at(-1)
+
+const countReps = (keyframes: Keyframe[], options?: CaptureOptions) =>
+  processFrames(generatePoseFrames(keyframes, { noisePixels: 3, ...options }))
+
+const replaceKeypoints = (frames: PoseFrame[], isReplaced: (index: number) => boolean, keypoints: Keypoint[] | null) =>
+  frames.map((frame, index) => (isReplaced(index) ? { ...frame, keypoints } : frame))
+
+const mapKeypoints = (frames: PoseFrame[], transform: (keypoint: Keypoint, index: number) => Keypoint) =>
+  frames.map(frame => ({ ...frame, keypoints: frame.keypoints?.map(transform) ?? null }))
+
+const captureArbitrary = fc.record({
+  framesPerSecond: fc.integer({ min: 8, max: 30 }),
+  isMirrored: fc.boolean(),
+  rollDegrees: fc.integer({ min: -15, max: 15 }),
+  yawDegrees: fc.integer({ min: -40, max: 40 }),
+  pitchDegrees: fc.integer({ min: 0, max: 25 }),
+  noisePixels: fc.integer({ min: 0, max: 5 }),
+  dropoutRate: fc.constantFrom(0, 0.1, 0.2),
+  seed: fc.nat(),
+})
+
+const expectCountFromAnyView = (keyframes: Keyframe[], expectedRepCount: number) =>
+  fc.assert(
+    fc.property(captureArbitrary, options => {
+      expect(countReps(keyframes, options)).toBe(expectedRepCount)
+    }),
+    { seed: 1, numRuns: 15 }
+  )
+
+describe('reps', () => {
+  it.each([1200, 2000, 4000, 8000])('counts sit-ups of %i ms from any view', repDurationMs => {
+    expectCountFromAnyView([LYING, ...createSitUpKeyframes(6, { repDurationMs })], 6)
+  })
+
+  it.each([3, 5, 60])('counts at %i frames a second', framesPerSecond => {
+    expect(processFrames(generateSitUpFrames(20, { framesPerSecond, noisePixels: 3 }))).toBe(20)
+  })
+
+  it('counts when 40% of the frames have no body', () => {
+    expect(processFrames(generateSitUpFrames(30, { dropoutRate: 0.4 }))).toBe(30)
+  })
+
+  it('counts sit-ups with straight legs that fold past upright', () => {
+    const lyingStance = { ...LYING_STANCE, thigh: 178, shin: 182 }
+    expectCountFromAnyView([moveTo(lyingStance), ...createSitUpKeyframes(5, { lyingStance, peakDegrees: 125 })], 5)
+  })
+
+  it('counts steady crunches', () => {
+    expectCountFromAnyView([LYING, ...createSitUpKeyframes(8, { peakDegrees: 30 })], 8)
+  })
+
+  it('counts a hip angle from 131° to 59° after reps of a much larger range', () => {
+    const lyingStance = { ...LYING_STANCE, thigh: 170 }
+    const largeReps = createSitUpKeyframes(3, { lyingStance, peakDegrees: 140 })
+    const smallRep = [39, 111, 39].map(torso => moveTo({ ...lyingStance, torso }))
+    expect(countReps([moveTo(lyingStance), ...largeReps.slice(0, -2), ...smallRep])).toBe(4)
+  })
+
+  it('counts as soon as the hip angle has gone from above 130° to below 60°', () => {
+    const frames = generatePoseFrames([LYING, moveTo({ torso: 110 }, 2000)])
+    expect(processFrames(frames.slice(0, -8))).toBe(0)
+    expect(processFrames(frames.slice(0, -5))).toBe(1)
+  })
+
+  it('follows a range that shrinks with fatigue', () => {
+    const reps = Array.from({ length: 20 }, (_, index) =>
+      createSitUpKeyframes(1, { peakDegrees: 90 - 3.5 * index, repDurationMs: 1500 + 150 * index })
+    )
+    expect(countReps([LYING, ...reps.flat()])).toBe(20)
+  })
+
+  it('counts all crunches after full sit-ups once they are steady', () => {
+    expect(countReps([LYING, ...createSitUpKeyframes(4), ...createSitUpKeyframes(6, { peakDegrees: 23 })])).toBe(10)
+  })
+
+  it('counts near the top of the rise', () => {
+    const twoReps = [LYING, ...createSitUpKeyframes(2)]
+    const frames = generatePoseFrames([...twoReps, moveTo(SITTING, 2000)])
+    expect(processFrames(frames.slice(0, -8))).toBe(2)
+    expect(processFrames(frames)).toBe(3)
+  })
+
+  it('counts a rep with a pause halfway and rocking at the top once', () => {
+    const movement = [45, 45, 90, 90, 72, 95, 72, 95, 0].map(torso => moveTo({ torso }, 1500))
+    expect(countReps([LYING, ...movement])).toBe(1)
+  })
+
+  it('counts from one side of the body when the other is hidden', () => {
+    const frames = mapKeypoints(generateSitUpFrames(5), (keypoint, index) => (index % 2 ? keypoint : [0, 0, 0.05]))
+    expect(processFrames(frames)).toBe(5)
+  })
+
+  it('continues after a long rest, a turn to face the other way, and a clock reset', () => {
+    const frames = [
+      ...generatePoseFrames([LYING, ...createSitUpKeyframes(2), moveTo(LYING_STANCE, 60_000)], { noisePixels: 5 }),
+      ...generateSitUpFrames(3, { startMs: 70_000, isMirrored: true }),
+      ...generateSitUpFrames(4),
+    ]
+    expect(processFrames(frames)).toBe(9)
+  })
+
+  it('keeps counting crunches after the phone tips over by 30°', () => {
+    const before = generateSitUpFrames(4, { peakDegrees: 25, rollDegrees: -15 })
+    const after = generateSitUpFrames(10, { peakDegrees: 25, rollDegrees: 15, startMs: 9000 })
+    expect(processFrames([...before, ...after])).toBeOneOf([13, 14])
+  })
+})
+
+describe('movements that are not reps', () => {
+  it.each<[string, Keyframe[]]>([
+    ['lying still', [moveTo(LYING_STANCE, 20_000)]],
+    ['getting down', [moveTo(STANDING), moveTo(SQUATTING), moveTo(SITTING), LYING, LYING]],
+    ['squats', repeatMovement(STANDING, SQUATTING)],
+    ['toe touches', repeatMovement(STANDING, { ...STANDING, torso: 200 })],
+    ['push-ups', repeatMovement(PRONE, HIGH_PLANK)],
+    ['push-ups with the hips on the floor', repeatMovement(PRONE, { ...PRONE, torso: 45, arm: 300 })],
+    [
+      'getting up by the arms',
+      [PRONE, HIGH_PLANK, { ...HIGH_PLANK, thigh: 300 }, STANDING].map(stance => moveTo(stance)),
+    ],
+    ['leg raises', repeatMovement({ thigh: 180, shin: 180 }, { thigh: 55, shin: 55 })],
+    ['glute bridges', repeatMovement(LYING_STANCE, { hipX: 0.13, hipY: 0.5, torso: -30, thigh: 160 })],
+    ['someone walking past', repeatMovement({ ...STANDING, hipX: -2.5, thigh: 245 }, { ...STANDING, hipX: 2.5 })],
+  ])('ignores %s', (_, keyframes) => {
+    expectCountFromAnyView(keyframes, 0)
+  })
+
+  it('ignores back extensions, which differ from crunches only in the direction of the face', () => {
+    const countExtensions = (facing: number) =>
+      countReps(repeatMovement({ ...PRONE, facing }, { ...PRONE, torso: 25, thigh: 165, arm: 205, facing }))
+    expect([countExtensions(-1), countExtensions(1)]).toEqual([0, 5])
+  })
+
+  it('adds nothing for standing up from the last rep and lying down again', () => {
+    const gettingUpAndDown = [SITTING, SQUATTING, STANDING, STANDING, SQUATTING, SITTING].map(stance => moveTo(stance))
+    expectCountFromAnyView([LYING, ...createSitUpKeyframes(2), ...gettingUpAndDown, LYING], 3)
+  })
+
+  it.each([0, 3])('ends on the right count with a twitch after %i reps', precedingRepCount => {
+    const twitch = createSitUpKeyframes(1, { peakDegrees: 20, repDurationMs: 1000 })
+    const keyframes = [LYING, ...createSitUpKeyframes(precedingRepCount), ...twitch, ...createSitUpKeyframes(3)]
+    expect(countReps(keyframes)).toBe(precedingRepCount + 3)
+  })
+
+  it.each([85, -35])('ignores one-frame glitches to %i°', torso => {
+    const frames = generatePoseFrames([moveTo(LYING_STANCE, 20_000)], { dropoutRate: 0.2 })
+    const glitch = projectStance({ ...LYING_STANCE, torso })
+    expect(processFrames(replaceKeypoints(frames, index => index % 15 === 0, glitch))).toBe(0)
+  })
+
+  it('ignores a one-frame glitch to lying while the trainee sits', () => {
+    const frames = generatePoseFrames([LYING, moveTo(SITTING), moveTo(SITTING, 3000)])
+    expect(processFrames(replaceKeypoints(frames, index => index === 35, projectStance(LYING_STANCE)))).toBe(1)
+  })
+
+  it.each<[string, (keypoint: Keypoint) => Keypoint]>([
+    ['low confidence', ([x, y]) => [x, y, 0.3]],
+    ['non-finite coordinates', ([, y, score]) => [NaN, y, score]],
+    ['a body of a few pixels', ([x, y, score]) => [x / 10, y / 10, score]],
+  ])('ignores frames with %s', (_, transform) => {
+    expect(processFrames(mapKeypoints(generateSitUpFrames(3), transform))).toBe(0)
+  })
+})
+
+describe('other people', () => {
+  it.each<[string, Stance]>([
+    ['a seated partner', SEATED_PARTNER],
+    ['a partner who kneels on the feet', KNEELING_PARTNER],
+    ['a passer-by', STANDING],
+  ])('counts only the trainee when the model alternates with %s', (_, stance) => {
+    const addPerson = (frames: PoseFrame[]) => replaceKeypoints(frames, index => index % 9 < 4, projectStance(stance))
+    expect(processFrames(addPerson(generatePoseFrames([moveTo(LYING_STANCE, 20_000)])))).toBe(0)
+    expect(processFrames(addPerson(generateSitUpFrames(10)))).toBe(10)
+  })
+
+  it('counts one of two people who do sit-ups together', () => {
+    const frames = generateSitUpFrames(8)
+    const neighbourFrames = generateSitUpFrames(8, { lyingStance: { ...LYING_STANCE, hipX: 2 } })
+    expect(processFrames(frames.map((frame, index) => (index % 2 ? frame : neighbourFrames[index])))).toBe(8)
+  })
+})
+
+describe('state', () => {
+  it('continues from setRepCount without counting the current rep again', () => {
+    const frames = generatePoseFrames([LYING, moveTo(SITTING), moveTo(SITTING), LYING, ...createSitUpKeyframes(2)])
+    const counter = createCameraCounter(7)
+    expect(processFrames(frames.slice(0, 27), counter)).toBe(8)
+    counter.setRepCount(7)
+    expect(processFrames(frames.slice(27), counter)).toBe(9)
+  })
+
+  it('stops at 300', () => {
+    expect(processFrames(generateSitUpFrames(305))).toBe(300)
+  })
+
+  it('tracks from lying down until the trainee has been out of view for two seconds', () => {
+    const counter = createCameraCounter(0)
+    const isTrackingAfter = (stance: Stance, options: CaptureOptions) => {
+      processFrames(generatePoseFrames([moveTo(stance)], options), counter)
+      return counter.isTracking()
+    }
+    expect(isTrackingAfter(STANDING, { startMs: 0 })).toBe(false)
+    expect(isTrackingAfter(SITTING, { startMs: 1000 })).toBe(false)
+    expect(isTrackingAfter(LYING_STANCE, { startMs: 2000 })).toBe(true)
+    expect(isTrackingAfter(SITTING, { startMs: 3000 })).toBe(true)
+    expect(isTrackingAfter(SITTING, { startMs: 4000, dropoutRate: 1 })).toBe(true)
+    expect(isTrackingAfter(SEATED_PARTNER, { startMs: 5500 })).toBe(false)
+  })
+
+  it('exposes the joints of the last frame only', () => {
+    const counter = createCameraCounter(0)
+    const keypoints = projectStance(LYING_STANCE)
+    processFrames(generatePoseFrames([LYING]), counter)
+    expect(counter.getTrackedJoints()).toEqual({ shoulder: keypoints[5], hip: keypoints[11], knee: keypoints[13] })
+    processFrames(generatePoseFrames([LYING], { startMs: 1000, dropoutRate: 1 }), counter)
+    expect(counter.getTrackedJoints()).toBeNull()
+  })
+})
