@@ -1,10 +1,11 @@
 import type { CompiledModel } from '@litertjs/core'
 
 import type { PoseFrame } from '@/mobile/domain/counting/counter-inputs'
-import { decodeBodyRegion, writeDetectorInput } from '@/mobile/services/pose-camera/blazepose/detector'
+import { decodeBodyRegions, writeDetectorInput } from '@/mobile/services/pose-camera/blazepose/detector'
 import { decodeKeypoints } from '@/mobile/services/pose-camera/blazepose/landmarker'
 import { createInputTensors, type BlazePoseModels } from '@/mobile/services/pose-camera/blazepose/model-io'
 import { sampleRegion, type RgbImage } from '@/mobile/services/pose-camera/blazepose/sample-region'
+import { createTraineeSelection, selectTraineeRegion } from '@/mobile/services/pose-camera/blazepose/trainee-selection'
 
 import { runLiteRtModel } from './litert-models'
 
@@ -15,6 +16,7 @@ export type PoseEstimator = (video: HTMLVideoElement) => Promise<PoseFrame>
 
 export const createPoseEstimator = (models: BlazePoseModels<CompiledModel>): PoseEstimator => {
   const tensors = createInputTensors()
+  const selection = createTraineeSelection()
   let pixels = new Uint8Array(0)
 
   const readImage = async (video: HTMLVideoElement): Promise<RgbImage> => {
@@ -30,9 +32,10 @@ export const createPoseEstimator = (models: BlazePoseModels<CompiledModel>): Pos
     }
   }
 
-  const estimateKeypoints = async (image: RgbImage): Promise<PoseFrame['keypoints']> => {
+  const estimateKeypoints = async (image: RgbImage, timestampMs: number): Promise<PoseFrame['keypoints']> => {
     writeDetectorInput(image, tensors.detector)
-    const region = decodeBodyRegion(await runLiteRtModel(models.detector, tensors.detector), image)
+    const regions = decodeBodyRegions(await runLiteRtModel(models.detector, tensors.detector), image)
+    const region = selectTraineeRegion(regions, selection, timestampMs)
     if (!region) return null
     sampleRegion(image, region, tensors.landmarker)
     return decodeKeypoints(await runLiteRtModel(models.landmarker, tensors.landmarker), region)
@@ -41,6 +44,11 @@ export const createPoseEstimator = (models: BlazePoseModels<CompiledModel>): Pos
   return async video => {
     const timestampMs = performance.now()
     const image = await readImage(video)
-    return { timestampMs, width: image.width, height: image.height, keypoints: await estimateKeypoints(image) }
+    return {
+      timestampMs,
+      width: image.width,
+      height: image.height,
+      keypoints: await estimateKeypoints(image, timestampMs),
+    }
   }
 }

@@ -7,12 +7,16 @@ const ANCHOR_LAYERS = [
   { gridSize: 7, anchorsPerCell: 6 },
 ]
 const VALUES_PER_ANCHOR = 12
+const FACE_OFFSET = 0
+const FACE_SIZE_OFFSET = 2
 const HIP_OFFSET = 4
 const SCALE_POINT_OFFSET = 6
 /** A probability of 0.5. */
 const MIN_DETECTION_LOGIT = 0
 /** The side of the body's region, in distances from the hip to the scale point. */
 const REGION_SCALE = 2.5
+
+type Detection = { logit: number; faceX: number; faceY: number; faceSize: number; region: Region }
 
 /** The centre of an anchor's cell, from -0.5 to 0.5 across the detector's input. */
 const getAnchorCenter = (anchorIndex: number): { x: number; y: number } => {
@@ -34,27 +38,48 @@ export const writeDetectorInput = (image: RgbImage, tensor: InputTensor): void =
   sampleRegion(image, { centerX: width / 2, centerY: height / 2, edgeX: Math.max(width, height), edgeY: 0 }, tensor)
 }
 
-/** The region of the best detection, centred on the hip and rotated so that the head is up; null without a body. */
-export const decodeBodyRegion = ({ coordinates, scores }: ModelOutputs, { width, height }: RgbImage): Region | null => {
+const decodeDetection = (
+  { coordinates, scores }: ModelOutputs,
+  anchorIndex: number,
+  { width, height }: RgbImage
+): Detection => {
   'worklet'
-  let bestIndex = -1
-  let bestLogit = MIN_DETECTION_LOGIT
-  for (let index = 0, anchorCount = scores.length; index < anchorCount; index++) {
-    if ((scores[index] as number) > bestLogit) {
-      bestLogit = scores[index] as number
-      bestIndex = index
-    }
-  }
-  if (bestIndex === -1) return null
-
   const letterboxSize = Math.max(width, height)
   const readPixels = (offset: number): number =>
-    ((coordinates[bestIndex * VALUES_PER_ANCHOR + offset] as number) * letterboxSize) / DETECTOR_INPUT_SIZE
-  const anchor = getAnchorCenter(bestIndex)
+    ((coordinates[anchorIndex * VALUES_PER_ANCHOR + offset] as number) * letterboxSize) / DETECTOR_INPUT_SIZE
+  const anchor = getAnchorCenter(anchorIndex)
+  const anchorX = width / 2 + anchor.x * letterboxSize
+  const anchorY = height / 2 + anchor.y * letterboxSize
   return {
-    centerX: width / 2 + anchor.x * letterboxSize + readPixels(HIP_OFFSET),
-    centerY: height / 2 + anchor.y * letterboxSize + readPixels(HIP_OFFSET + 1),
-    edgeX: REGION_SCALE * (readPixels(HIP_OFFSET + 1) - readPixels(SCALE_POINT_OFFSET + 1)),
-    edgeY: REGION_SCALE * (readPixels(SCALE_POINT_OFFSET) - readPixels(HIP_OFFSET)),
+    logit: scores[anchorIndex] as number,
+    faceX: anchorX + readPixels(FACE_OFFSET),
+    faceY: anchorY + readPixels(FACE_OFFSET + 1),
+    faceSize: readPixels(FACE_SIZE_OFFSET),
+    region: {
+      centerX: anchorX + readPixels(HIP_OFFSET),
+      centerY: anchorY + readPixels(HIP_OFFSET + 1),
+      edgeX: REGION_SCALE * (readPixels(HIP_OFFSET + 1) - readPixels(SCALE_POINT_OFFSET + 1)),
+      edgeY: REGION_SCALE * (readPixels(SCALE_POINT_OFFSET) - readPixels(HIP_OFFSET)),
+    },
   }
+}
+
+/** One region for each person, best score first, centred on the hip and rotated so that the head is up. */
+export const decodeBodyRegions = (outputs: ModelOutputs, image: RgbImage): Region[] => {
+  'worklet'
+  const { scores } = outputs
+  const detections: Detection[] = []
+  for (let index = 0, anchorCount = scores.length; index < anchorCount; index++) {
+    if ((scores[index] as number) > MIN_DETECTION_LOGIT) detections.push(decodeDetection(outputs, index, image))
+  }
+  // Non-maximum suppression: several anchors detect each face.
+  const isSuppressed = ({ faceX, faceY }: Detection, rank: number): boolean =>
+    detections.some(
+      (other, otherRank) =>
+        otherRank < rank && Math.hypot(other.faceX - faceX, other.faceY - faceY) < other.faceSize / 2
+    )
+  return detections
+    .sort((left, right) => right.logit - left.logit)
+    .filter((detection, rank) => !isSuppressed(detection, rank))
+    .map(({ region }) => region)
 }

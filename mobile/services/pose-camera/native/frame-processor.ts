@@ -4,10 +4,11 @@ import { scheduleOnRN } from 'react-native-worklets'
 import type { PoseFrame } from '@/mobile/domain/counting/counter-inputs'
 
 import type { CountingFailure } from '../../counting-failure'
-import { decodeBodyRegion, writeDetectorInput } from '../blazepose/detector'
+import { decodeBodyRegions, writeDetectorInput } from '../blazepose/detector'
 import { decodeKeypoints } from '../blazepose/landmarker'
 import { createInputTensors, type BlazePoseModels, type InputTensor } from '../blazepose/model-io'
 import { sampleRegion, type RgbImage } from '../blazepose/sample-region'
+import { createTraineeSelection, selectTraineeRegion, type TraineeSelection } from '../blazepose/trainee-selection'
 import { FRAME_INTERVAL_MS } from '../frame-interval'
 import type { PosePreviewProps } from '../pose-camera'
 import { RESIZED_FRAME_SIZE, type CameraResources } from './camera-resources'
@@ -18,7 +19,12 @@ const FRAME_JITTER_MS = 10
 const MAX_CONSECUTIVE_ERROR_COUNT = 5
 const BYTES_PER_PIXEL = 3
 
-type ProcessorState = { tensors: BlazePoseModels<InputTensor>; processedAtMs: number; consecutiveErrorCount: number }
+type ProcessorState = {
+  tensors: BlazePoseModels<InputTensor>
+  selection: TraineeSelection
+  processedAtMs: number
+  consecutiveErrorCount: number
+}
 
 /** A worklet's closure is a copy, so mutable state belongs to the global object of the frame output's runtime. */
 const getProcessorState = (): ProcessorState => {
@@ -26,6 +32,7 @@ const getProcessorState = (): ProcessorState => {
   const runtimeGlobal = globalThis as { poseProcessorState?: ProcessorState }
   runtimeGlobal.poseProcessorState ??= {
     tensors: createInputTensors(),
+    selection: createTraineeSelection(),
     processedAtMs: -Infinity,
     consecutiveErrorCount: 0,
   }
@@ -49,11 +56,12 @@ const getUprightImage = (frame: Frame, pixelBuffer: ArrayBuffer): RgbImage => {
 const estimateKeypoints = (
   image: RgbImage,
   models: CameraResources['models'],
-  tensors: ProcessorState['tensors']
+  { tensors, selection, processedAtMs }: ProcessorState
 ): PoseFrame['keypoints'] => {
   'worklet'
   writeDetectorInput(image, tensors.detector)
-  const region = decodeBodyRegion(runNativeModel(models.detector, tensors.detector), image)
+  const regions = decodeBodyRegions(runNativeModel(models.detector, tensors.detector), image)
+  const region = selectTraineeRegion(regions, selection, processedAtMs)
   if (!region) return null
   sampleRegion(image, region, tensors.landmarker)
   return decodeKeypoints(runNativeModel(models.landmarker, tensors.landmarker), region)
@@ -72,7 +80,7 @@ export const createFrameProcessor =
       state.processedAtMs = timestampMs
       resizedFrame = resizer.resize(frame)
       const image = getUprightImage(frame, resizedFrame.getPixelBuffer())
-      const keypoints = estimateKeypoints(image, models, state.tensors)
+      const keypoints = estimateKeypoints(image, models, state)
       state.consecutiveErrorCount = 0
       scheduleOnRN(onFrame, { timestampMs, width: image.width, height: image.height, keypoints })
     } catch {

@@ -1,0 +1,55 @@
+import type { Region } from './sample-region'
+
+/** Relative to the best detection. A much smaller one is in the background or is not a person. */
+const MIN_SIZE_RATIO = 0.6
+/** Relative to the region's side; about one torso length. */
+const MAX_HIP_DISPLACEMENT = 0.25
+const SELECTION_TIMEOUT_MS = 10_000
+
+/** Where and when the selected body was last nearer to horizontal than to vertical. */
+export type TraineeSelection = { reclinedRegion: Region | null; reclinedAtMs: number }
+
+export const createTraineeSelection = (): TraineeSelection => {
+  'worklet'
+  return { reclinedRegion: null, reclinedAtMs: 0 }
+}
+
+const getSize = ({ edgeX, edgeY }: Region): number => {
+  'worklet'
+  return Math.hypot(edgeX, edgeY)
+}
+
+const isReclined = ({ edgeX, edgeY }: Region): boolean => {
+  'worklet'
+  return Math.abs(edgeY) > Math.abs(edgeX)
+}
+
+/**
+ * Chooses the region for the landmark model from `regions`, which are ordered by score, and updates `selection`.
+ * An upright partner usually scores higher than the trainee, so an upright best detection yields to a body where the
+ * trainee last lay, and then to any reclined body.
+ */
+export const selectTraineeRegion = (
+  regions: readonly Region[],
+  selection: TraineeSelection,
+  timestampMs: number
+): Region | null => {
+  'worklet'
+  const bestRegion = regions[0]
+  if (!bestRegion) return null
+
+  const previous = timestampMs - selection.reclinedAtMs <= SELECTION_TIMEOUT_MS ? selection.reclinedRegion : null
+  const isAtPrevious = ({ centerX, centerY }: Region): boolean =>
+    previous !== null &&
+    Math.hypot(centerX - previous.centerX, centerY - previous.centerY) <= MAX_HIP_DISPLACEMENT * getSize(previous)
+  const candidates = regions.filter(candidate => getSize(candidate) >= MIN_SIZE_RATIO * getSize(bestRegion))
+  const region = isReclined(bestRegion)
+    ? bestRegion
+    : (candidates.find(isAtPrevious) ?? candidates.find(isReclined) ?? bestRegion)
+
+  if (isReclined(region)) {
+    selection.reclinedRegion = region
+    selection.reclinedAtMs = timestampMs
+  }
+  return region
+}
