@@ -53,7 +53,7 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
   let weightSum = 0
   let pathLengthG = 0
   let hasRested = false
-  /** The largest angle from `peakDirection` since the previous cycle ended; null once the next has begun. */
+  /** The largest angle from `peakDirection` since the previous cycle ended; null once the descent is over. */
   let descentDegrees: number | null = null
 
   const resetCycle = (timestampMs: number): void => {
@@ -64,7 +64,8 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
   const followDescent = (gravity: Vector): void => {
     if (descentDegrees === null) return
     const angleDegrees = getAngleDegrees(gravity, peakDirection)
-    if (angleDegrees <= descentDegrees) return
+    // After a dropout, a sample can be far from the previous peak because it is above it.
+    if (angleDegrees <= descentDegrees || angleDegrees < getAngleDegrees(gravity, restDirection)) return
     descentDegrees = angleDegrees
     copyVector(restDirection, gravity)
   }
@@ -117,6 +118,7 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
   const recordRest = (gravity: Vector): void => {
     // The sample that completes a rest can already be part of a slow rise.
     blendVector(restDirection, gravity, 0.5)
+    descentDegrees = null
     hasRested = true
   }
 

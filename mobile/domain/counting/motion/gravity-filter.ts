@@ -7,10 +7,10 @@ const STILL_TOLERANCE_G = 0.12
 const MIN_PAUSE_MS = 400
 const MIN_REST_MS = 1200
 /** A horizontal screen is itself evidence of lying, so a shorter and less steady pause suffices. */
-const MIN_HORIZONTAL_PAUSE_MS = 250
-const HORIZONTAL_STILL_TOLERANCE_G = 0.5
-/** The cosine of 30°, the largest slope at which the screen is taken as horizontal. */
-const MIN_HORIZONTAL_COSINE = 0.87
+const MIN_HORIZONTAL_PAUSE_MS = 220
+const HORIZONTAL_STILL_TOLERANCE_G = 0.6
+/** The cosine of 26°, the largest slope at which the screen is taken as horizontal. */
+const MIN_HORIZONTAL_COSINE = 0.9
 /** A stalled sensor repeats its last reading, so identical samples show stillness only after this long. */
 const MAX_STALL_DURATION_MS = 800
 /** A longer interval between samples is a dropout, during which the phone may have moved. */
@@ -56,10 +56,10 @@ export const createGravityFilter = (): GravityFilter => {
       return null
     }
     stillDurationMs += intervalMs
-    const minPauseMs = isHorizontal ? MIN_HORIZONTAL_PAUSE_MS : MIN_PAUSE_MS
+    const minPauseMs = isRepeatedReading ? MAX_STALL_DURATION_MS : MIN_PAUSE_MS
     const previousStillness = stillness
     if (stillDurationMs >= MIN_REST_MS) stillness = 'rest'
-    else if (stillDurationMs >= (isRepeatedReading ? MAX_STALL_DURATION_MS : minPauseMs)) stillness = 'pause'
+    else if (stillDurationMs >= (isHorizontal ? MIN_HORIZONTAL_PAUSE_MS : minPauseMs)) stillness = 'pause'
     return stillness === previousStillness ? null : stillness
   }
 

@@ -85,7 +85,7 @@ export const createMotionCounter = (
     const { firstCycle, deferredCycle } = hypothesis
     const isHorizontal = isScreenHorizontal(hypothesis.detector.restDirection)
     // Measured from its lowest point, a squat looks like a crunch.
-    if (!isHorizontal && cycle.amplitudeDegrees < SIT_UP_DEGREES) {
+    if ((deferredCycle || !isHorizontal) && cycle.amplitudeDegrees < SIT_UP_DEGREES) {
       hypothesis.deferredCycle = null
       return
     }

@@ -45,9 +45,13 @@ const isFirstSitUp = (cycle: TiltCycle): boolean =>
   cycle.amplitudeDegrees >= SIT_UP_DEGREES &&
   getDuration(cycle) <= MAX_FIRST_DURATION_MS
 
+const isRepeatable = (cycle: TiltCycle): boolean =>
+  cycle.amplitudeDegrees > MAX_SQUAT_DEGREES ? cycle.pathRatio <= MAX_TIRED_PATH_RATIO : hasRepShape(cycle)
+
 const isRepetition = (cycle: TiltCycle, previousCycle: TiltCycle): boolean =>
   hasSameAxis(cycle, previousCycle) &&
-  [cycle, previousCycle].every(candidate => candidate.amplitudeDegrees > MAX_SQUAT_DEGREES || hasRepShape(candidate)) &&
+  isRepeatable(cycle) &&
+  isRepeatable(previousCycle) &&
   cycle.startedAtMs - previousCycle.endedAtMs <= MAX_REPEAT_INTERVAL_MS &&
   getRatio(cycle.amplitudeDegrees, previousCycle.amplitudeDegrees) >= MIN_REPEAT_AMPLITUDE_RATIO &&
   getRatio(getDuration(cycle), getDuration(previousCycle)) >= MIN_REPEAT_DURATION_RATIO

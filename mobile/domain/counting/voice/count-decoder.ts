@@ -10,6 +10,9 @@ const MIN_SEPARATION_MS = 500
 const CONCLUSIVE_RUN_LENGTH = 3
 /** Breath and noise are transcribed as up to this many consecutive words; more is talk. */
 const MAX_NOISE_WORD_COUNT = 2
+/** The interval after a count in which the next one is due. An echo of the count arrives earlier. */
+const MIN_DUE_INTERVAL_MS = 1600
+const MAX_DUE_INTERVAL_MS = 5000
 
 type HeardNumber = { value: number; timestampMs: number; runLength: number }
 
@@ -53,17 +56,32 @@ const precedesOtherWord = (tokens: readonly TimedToken[], index: number): boolea
   return next.token.kind === 'other' || (next.token.isHomophone && precedesOtherWord(tokens, index + 1))
 }
 
+const isTeen = (value: number): boolean => value >= 13 && value <= 19
+
 /** Maps 13 to 30, and so on up to 19 and 90, which recognisers confuse; the hundreds are kept. */
 const convertTeenToTens = (value: number): number => {
   const remainder = value % 100
-  return remainder >= 13 && remainder <= 19 ? value - remainder + (remainder - 10) * 10 : value
+  return isTeen(remainder) ? value - remainder + (remainder - 10) * 10 : value
 }
 
-/** Whether `value` is `expected` with its leading words omitted ("six" for 96) or its middle word misheard. */
+/** Whether `value` is `expected` with its leading words omitted ("six" for 96) or its "and" heard as a tens word. */
 const isFragmentOf = (value: number, expected: number): boolean => {
   if (expected <= 20 || value % 10 !== expected % 10) return false
   if (value < 100) return value < 10 || value === expected % 100
-  return value % 10 !== 0 && Math.floor(value / 100) === Math.floor(expected / 100)
+  const tens = Math.floor((value % 100) / 10) * 10
+  return value % 10 !== 0 && tens >= 20 && value - tens === expected
+}
+
+/** Whether a two-word utterance, spoken when a count was due, is half of it: "twenty <word>" or "<word> teen". */
+const isHalfRecognizedCount = (state: DecoderState, tokens: readonly TimedToken[]): boolean => {
+  const [first, second] = tokens
+  if (!first || !second || tokens.length > 2 || !state.previousNumber) return false
+  const intervalMs = first.timestampMs - state.countedAtMs
+  if (intervalMs < MIN_DUE_INTERVAL_MS || intervalMs > MAX_DUE_INTERVAL_MS) return false
+  const expected = state.repCount + 1
+  if (second.token.kind === 'other') return expected > 20 && first.token.value === expected - (expected % 10)
+  const { value } = second.token
+  return first.token.kind === 'other' && isTeen(expected) && isTeen(value) && value !== state.repCount
 }
 
 /** Resynchronises on a number that continues the one heard before it; otherwise records it as evidence. */
@@ -94,6 +112,8 @@ export const decodeToken = (
   if (!timedToken) throw new RangeError(`index ${index} is outside ${tokens.length} tokens`)
   const { token, position, timestampMs, startsPhrase } = timedToken
   const state = startsPhrase ? { ...previousState, otherWordCount: 0, followsOtherWord: false } : previousState
+  if (isFinal && index === 1 && isHalfRecognizedCount(state, tokens))
+    return acceptCount(state.repCount + 1, timestampMs)
   if (token.kind === 'other') return recordOtherWord(state)
 
   if (state.followsOtherWord || precedesOtherWord(tokens, index)) {
@@ -107,6 +127,8 @@ export const decodeToken = (
 
   // An inexact match waits while it may be the start of a sentence ("two hearts") or of a longer number.
   const isIncomplete = !isFinal && index === tokens.length - 1
+  // "two ninety two" is also the start of "two ninety, two ninety-one".
+  if (isIncomplete && value > 200 && value % 10 === 2) return state
   if (isIncomplete && position === 0) return token.isHomophone ? state : decodeSequence(state, timedToken, true)
   if (convertTeenToTens(value) === convertTeenToTens(expected)) return acceptCount(expected, timestampMs)
   if (!token.isHomophone) {

@@ -32,21 +32,25 @@ const findLeadingNumber = (digits: string, referenceValue: number): number | nul
   const wholeValue = Number(digits)
   if (wholeValue === referenceValue + 1) return wholeValue
   const isValidCount = wholeValue <= MAX_REPS_PER_SET
+  // Lost numbers make a count jump forward, so a reading behind `referenceValue` is the less likely one.
+  const getDistance = (value: number): number => Math.max(value - referenceValue, 3 * (referenceValue - value))
   let bestValue = isValidCount ? wholeValue : null
   for (let digitCount = 1; digitCount <= MAX_DIGIT_COUNT && digitCount * 2 <= digits.length; digitCount++) {
     const value = Number(digits.slice(0, digitCount))
     if (value === 0 || (isValidCount && value > referenceValue + 1)) continue
-    const isNearer = bestValue === null || Math.abs(value - referenceValue) < Math.abs(bestValue - referenceValue)
+    const isNearer = bestValue === null || getDistance(value) < getDistance(bestValue)
     if (isNearer && isAscendingRun(digits, digitCount, isValidCount ? 1 : 2)) bestValue = value
   }
   return bestValue
 }
 
-const splitDigitString = (text: string, offset: number, referenceValue: number, lexemes: Lexeme[]): void => {
+const splitDigitString = (match: RegExpExecArray, referenceValue: number, lexemes: Lexeme[]): void => {
+  const { 0: text, index: offset, input: transcript } = match
+  const startsInsideDigitString = /\d[-:,./]?$/.test(transcript.slice(Math.max(0, offset - 2), offset))
   let digits = text.replace(/\D/g, '')
   let previousValue = referenceValue
   for (let index = 0; digits !== '';) {
-    const successor = index > 0 ? findSuccessor(digits, 0, previousValue, 1) : null
+    const successor = index > 0 || startsInsideDigitString ? findSuccessor(digits, 0, previousValue, 1) : null
     const value = successor ?? findLeadingNumber(digits, previousValue)
     const part = !value || value === Number(digits) ? digits : String(value)
     const meaning: WordMeaning = value ? { kind: 'number', value, isHomophone: false } : OTHER_WORD
@@ -65,7 +69,7 @@ export const readLexemes = (transcript: string, startOffset: number, referenceVa
   for (let match = LEXEME_PATTERN.exec(transcript); match; match = LEXEME_PATTERN.exec(transcript)) {
     const text = match[0].toLowerCase()
     if (match[1] === undefined) lexemes.push({ text, offset: match.index, meaning: getWordMeaning(text) })
-    else splitDigitString(match[1], match.index, previousValue, lexemes)
+    else splitDigitString(match, previousValue, lexemes)
     previousValue = lexemes.at(-1)?.meaning.value || previousValue
   }
   return lexemes

@@ -1,5 +1,5 @@
 import { readLexemes, type Lexeme } from './lexer'
-import type { WordMeaning } from './vocabulary'
+import { OTHER_WORD, type WordMeaning } from './vocabulary'
 
 /** A whole number phrase, "next", or any other word. `offset` is the index of its first character. */
 export type Token = WordMeaning & { offset: number }
@@ -9,14 +9,18 @@ type NumberPhrase = { value: number; endIndex: number }
 
 const ZERO_WORDS = new Set(['oh', 'o', 'zero', '0'])
 const TEEN_SUFFIXES = new Set(['teen', 'team'])
+/** A number before one of these words is a quantity ("five more"), not a count. */
+const QUANTITY_WORDS = new Set(['more', 'left', 'second', 'seconds', 'minutes'])
 
 const getValue = (lexemes: readonly Lexeme[], index: number): number => lexemes[index]?.meaning.value ?? 0
 const getText = (lexemes: readonly Lexeme[], index: number): string => lexemes[index]?.text ?? ''
 
-/** False for the "one" of "one hundred", which starts a phrase, and for the "to" of "to the", which is talk. */
-const isTrailingUnit = (lexemes: readonly Lexeme[], index: number): boolean => {
+/** Whether the unit at `index` ends `phraseValue`: not the "one" of another "one hundred", nor the "to" of "to the". */
+const isTrailingUnit = (lexemes: readonly Lexeme[], index: number, phraseValue: number): boolean => {
   const value = getValue(lexemes, index)
-  if (value < 1 || value > 9 || getText(lexemes, index + 1) === 'hundred') return false
+  if (value < 1 || value > 9) return false
+  const nextText = getText(lexemes, index + 1)
+  if ((nextText === 'hundred' || ZERO_WORDS.has(nextText)) && value === Math.floor(phraseValue / 100)) return false
   return !(lexemes[index]?.meaning.isHomophone && lexemes[index + 1]?.meaning.kind === 'other')
 }
 
@@ -25,7 +29,7 @@ const appendUnit = (lexemes: readonly Lexeme[], index: number, value: number): N
   const unit = getValue(lexemes, index)
   // In "two twenty two twenty one", the second "two" starts 221.
   const startsNextPhrase = unit * 100 + getValue(lexemes, index + 1) === value
-  return value % 10 === 0 && value % 100 >= 20 && isTrailingUnit(lexemes, index) && !startsNextPhrase
+  return value % 10 === 0 && value % 100 >= 20 && isTrailingUnit(lexemes, index, value) && !startsNextPhrase
     ? { value: value + unit, endIndex: index + 1 }
     : { value, endIndex: index }
 }
@@ -34,7 +38,7 @@ const appendUnit = (lexemes: readonly Lexeme[], index: number, value: number): N
 const appendRemainder = (lexemes: readonly Lexeme[], index: number, hundreds: number): NumberPhrase => {
   const remainderIndex = getText(lexemes, index) === 'and' ? index + 1 : index
   const remainder = getValue(lexemes, remainderIndex)
-  return (remainder >= 10 && remainder < 100) || isTrailingUnit(lexemes, remainderIndex)
+  return (remainder >= 10 && remainder < 100) || isTrailingUnit(lexemes, remainderIndex, hundreds)
     ? appendUnit(lexemes, remainderIndex + 1, hundreds + remainder)
     : { value: hundreds, endIndex: index }
 }
@@ -52,7 +56,7 @@ const parseNumberPhrase = (lexemes: readonly Lexeme[], index: number): NumberPhr
   }
   // The short forms "one twenty-eight" and "one oh five".
   if (nextValue >= 10 && nextValue < 100) return appendRemainder(lexemes, index + 1, value * 100)
-  if (ZERO_WORDS.has(nextText) && isTrailingUnit(lexemes, index + 2)) {
+  if (ZERO_WORDS.has(nextText) && isTrailingUnit(lexemes, index + 2, value * 100)) {
     return appendRemainder(lexemes, index + 2, value * 100)
   }
   return { value, endIndex: index + 1 }
@@ -67,7 +71,8 @@ export const readTokens = (transcript: string, startOffset: number, referenceVal
     if (index < nextIndex || kind === 'filler') return
     const { value, endIndex } =
       kind === 'number' ? parseNumberPhrase(lexemes, index) : { value: 0, endIndex: index + 1 }
-    tokens.push({ kind, value, isHomophone: isHomophone && endIndex === index + 1, offset })
+    if (QUANTITY_WORDS.has(getText(lexemes, endIndex))) tokens.push({ ...OTHER_WORD, offset })
+    else tokens.push({ kind, value, isHomophone: isHomophone && endIndex === index + 1, offset })
     nextIndex = endIndex
   })
   return tokens

@@ -19,6 +19,7 @@ const HOMOPHONES: Readonly<Record<string, readonly string[]>> = {
   eight: ['ate', 'hate', 'eighth'],
   nine: ['nein', 'none', 'mine', 'ninth'],
   ten: ['tan', 'tin'],
+  thirteen: ['teen', 'team'],
   thirty: ['dirty'],
   forty: ['fourty'],
 }
