@@ -49,7 +49,7 @@ CREATE UNIQUE INDEX `sessions_id_unique` ON `sessions` (`id`);--> statement-brea
 CREATE INDEX `sessions_by_date` ON `sessions` (`local_date`,`started_at`,`sequence`,`type`,`status`,`total_reps`,`best_set_reps`);--> statement-breakpoint
 CREATE INDEX `sessions_by_reps` ON `sessions` (`best_set_reps`,`total_reps`);--> statement-breakpoint
 CREATE INDEX `sessions_by_week` ON `sessions` (`week_index`) WHERE type = 'plan' and status = 'completed';--> statement-breakpoint
-CREATE INDEX `sessions_by_position` ON `sessions` (`position_id`);--> statement-breakpoint
+CREATE INDEX `sessions_failed` ON `sessions` (`position_id`) WHERE type = 'plan' and status = 'completed' and passed = 0;--> statement-breakpoint
 CREATE INDEX `sessions_passed_days` ON `sessions` (`plan_column`,`week`,`day`) WHERE kind = 'day' and passed = 1;--> statement-breakpoint
 CREATE INDEX `sessions_health_pending` ON `sessions` (`health_sync_state`) WHERE health_sync_state = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX `sessions_in_progress` ON `sessions` (`status`) WHERE status = 'inProgress';--> statement-breakpoint

@@ -13,6 +13,7 @@ import type { Settings } from '@/mobile/domain/settings/settings'
 export const IS_IN_PROGRESS = sql`status = 'inProgress'`
 export const IS_COMPLETED = sql`status = 'completed'`
 export const IS_COMPLETED_PLAN = sql`type = 'plan' and status = 'completed'`
+export const IS_FAILED_PLAN = sql`${IS_COMPLETED_PLAN} and passed = 0`
 export const IS_PASSED_DAY = sql`kind = 'day' and passed = 1`
 export const IS_HEALTH_PENDING = sql`health_sync_state = 'pending'`
 
@@ -85,7 +86,7 @@ export const sessions = sqliteTable(
     // Covers the all-time sums, at a fraction of the size of `sessions_by_date`.
     index('sessions_by_reps').on(table.bestSetReps, table.totalReps),
     index('sessions_by_week').on(table.weekIndex).where(IS_COMPLETED_PLAN),
-    index('sessions_by_position').on(table.positionId),
+    index('sessions_failed').on(table.positionId).where(IS_FAILED_PLAN),
     index('sessions_passed_days').on(table.column, table.week, table.day).where(IS_PASSED_DAY),
     index('sessions_health_pending').on(table.healthSyncState).where(IS_HEALTH_PENDING),
     uniqueIndex('sessions_in_progress').on(table.status).where(IS_IN_PROGRESS),

@@ -50,8 +50,6 @@ export const toSessionColumns = (session: Session): SessionColumns => ({
 export const toSetRows = (session: Session): SetRow[] =>
   session.sets.map((set, index) => ({ ...set, sessionId: session.id, index }))
 
-export const toSetRecord = ({ sessionId, index, ...set }: SetRow): SetRecord => set
-
 export const toStoredSession = (row: SessionRow, sets: SetRecord[]): StoredSession => {
   const { sequence, totalReps, bestSetReps, weekIndex, restStartedAt, restEndsAt, ...columns } = row
   const { healthSyncState, healthSampleId, healthVersion, ...fields } = columns

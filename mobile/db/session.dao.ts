@@ -1,47 +1,50 @@
-import { and, asc, count, desc, eq, gt, gte, inArray, type SQL } from 'drizzle-orm'
+import { and, asc, count, desc, eq, getTableColumns, gt, gte, sql, type SQL } from 'drizzle-orm'
 
 import type { Position } from '@/mobile/domain/plan/plan'
-import type { Session, SetRecord } from '@/mobile/domain/session/session'
+import type { Session } from '@/mobile/domain/session/session'
 import type { StoredSession } from '@/mobile/domain/session/stored-session'
 
 import type { Transaction } from './database'
+import { buildJsonObject, insertJsonRows } from './json-rows'
 import {
   IS_COMPLETED,
   IS_COMPLETED_PLAN,
+  IS_FAILED_PLAN,
   IS_HEALTH_PENDING,
   IS_IN_PROGRESS,
   IS_PASSED_DAY,
   sessions,
   setRecords,
 } from './schema'
-import {
-  toHealthColumns,
-  toSessionColumns,
-  toSetRecord,
-  toSetRows,
-  toStoredSession,
-  type SessionRow,
-} from './session-rows'
+import { toHealthColumns, toSessionColumns, toSetRows, toStoredSession, type SessionRow } from './session-rows'
 
-/** Sessions per statement. Their sets stay below SQLite's limit of 32,766 parameters. */
+/** Sessions per statement, which bounds the size of a message to SQLite. */
 const BATCH_SIZE = 250
 
-const attachSets = async (transaction: Transaction, rows: SessionRow[]): Promise<StoredSession[]> => {
-  if (rows.length === 0) return []
-  const setsBySessionId = new Map<string, SetRecord[]>(rows.map(({ id }) => [id, []]))
-  const setRows = await transaction
-    .select()
-    .from(setRecords)
-    .where(inArray(setRecords.sessionId, [...setsBySessionId.keys()]))
-    .orderBy(setRecords.sessionId, setRecords.index)
-  for (const setRow of setRows) setsBySessionId.get(setRow.sessionId)?.push(toSetRecord(setRow))
-  return rows.map(row => toStoredSession(row, setsBySessionId.get(row.id) ?? []))
+const { sessionId: setSessionId, index: setIndex, ...setRecordColumns } = getTableColumns(setRecords)
+
+const SELECT_SESSIONS = sql`
+  select ${buildJsonObject(getTableColumns(sessions))}, (
+    select json_group_array(${buildJsonObject(setRecordColumns)})
+    from (select * from ${setRecords} where ${setSessionId} = ${sessions.id} order by ${setIndex})
+  ) from ${sessions}`
+
+const selectSessions = async (
+  transaction: Transaction,
+  { condition, order, limit }: { condition: SQL; order: SQL; limit: number }
+): Promise<{ sequence: number; session: StoredSession }[]> => {
+  const rows = await transaction.values<[string, string]>(
+    sql`${SELECT_SESSIONS} where ${condition} order by ${order} limit ${limit}`
+  )
+  return rows.map(([rowJson, setsJson]) => {
+    const row = JSON.parse(rowJson) as SessionRow
+    return { sequence: row.sequence, session: toStoredSession(row, JSON.parse(setsJson) as Session['sets']) }
+  })
 }
 
 const listNewestSessions = async (transaction: Transaction, condition: SQL, limit: number): Promise<StoredSession[]> =>
-  attachSets(
-    transaction,
-    await transaction.select().from(sessions).where(condition).orderBy(desc(sessions.sequence)).limit(limit)
+  (await selectSessions(transaction, { condition, order: desc(sessions.sequence), limit })).map(
+    ({ session }) => session
   )
 
 const findNewestSession = async (transaction: Transaction, condition: SQL): Promise<StoredSession | null> =>
@@ -67,13 +70,9 @@ export const listAllSessions = async (transaction: Transaction): Promise<StoredS
   const allSessions: StoredSession[] = []
   let lastSequence: number | undefined = 0
   while (lastSequence !== undefined) {
-    const rows: SessionRow[] = await transaction
-      .select()
-      .from(sessions)
-      .where(gt(sessions.sequence, lastSequence))
-      .orderBy(asc(sessions.sequence))
-      .limit(BATCH_SIZE)
-    allSessions.push(...(await attachSets(transaction, rows)))
+    const condition: SQL = gt(sessions.sequence, lastSequence)
+    const rows = await selectSessions(transaction, { condition, order: asc(sessions.sequence), limit: BATCH_SIZE })
+    allSessions.push(...rows.map(({ session }) => session))
     lastSequence = rows.at(-1)?.sequence
   }
   return allSessions
@@ -82,13 +81,8 @@ export const listAllSessions = async (transaction: Transaction): Promise<StoredS
 export const listSessionIds = async (transaction: Transaction): Promise<string[]> =>
   (await transaction.select({ id: sessions.id }).from(sessions)).map(({ id }) => id)
 
-export const countFailuresAtPosition = async (transaction: Transaction, positionId: string): Promise<number> => {
-  const [row] = await transaction
-    .select({ failureCount: count() })
-    .from(sessions)
-    .where(and(eq(sessions.positionId, positionId), IS_COMPLETED_PLAN, eq(sessions.passed, false)))
-  return row?.failureCount ?? 0
-}
+export const countFailuresAtPosition = (transaction: Transaction, positionId: string): Promise<number> =>
+  transaction.$count(sessions, and(eq(sessions.positionId, positionId), IS_FAILED_PLAN))
 
 export const listPassedPositions = (transaction: Transaction): Promise<Position[]> =>
   transaction
@@ -102,10 +96,9 @@ export const insertSessions = async (
 ): Promise<void> => {
   for (let offset = 0; offset < newSessions.length; offset += BATCH_SIZE) {
     const batch = newSessions.slice(offset, offset + BATCH_SIZE)
-    await transaction
-      .insert(sessions)
-      .values(batch.map(session => ({ ...toSessionColumns(session), ...toHealthColumns(session.health) })))
-    await transaction.insert(setRecords).values(batch.flatMap(toSetRows))
+    const sessionRows = batch.map(session => ({ ...toSessionColumns(session), ...toHealthColumns(session.health) }))
+    await insertJsonRows(transaction, sessions, sessionRows)
+    await insertJsonRows(transaction, setRecords, batch.flatMap(toSetRows))
   }
 }
 

@@ -1,11 +1,10 @@
 import type { Database } from 'better-sqlite3'
 import { describe, expect, it } from 'vitest'
 
-import { appRouter } from '@/mobile/api/app-router'
 import { openApi } from '@/mobile/api/open-api'
 import { expectRefusal } from '@/test/support/assertions'
 import { createDailyBackupText, openDailyHistoryApp } from '@/test/support/daily-history-app'
-import { PROCEDURE_CASES } from '@/test/support/procedure-cases'
+import { isMutation, PROCEDURE_CASES, ROUTER_PROCEDURES } from '@/test/support/procedure-cases'
 import type { TestSqlDriver } from '@/test/support/sqlite-driver'
 import { getErrorCode, openPlacedApp, openTestApp, type TestApp } from '@/test/support/test-app'
 import { createTestServices } from '@/test/support/test-services'
@@ -25,8 +24,6 @@ const FAULTS: Fault[] = [
 
 /** Between them, these cases reach every statement of the effects. The others stop at their commit. */
 const EFFECT_CASE_PATHS = ['health.enableSync', 'history.deleteSession', 'settings.updateSettings']
-
-const procedures = appRouter._def.procedures as unknown as Record<string, { _def: { type: string } }>
 
 /** Fails the statement at `failureIndex`. The returned function tells whether that statement was reached. */
 const injectFault = (sqlDriver: TestSqlDriver, fault: Fault, failureIndex: number) => {
@@ -54,11 +51,11 @@ const dumpSettledTables = async (app: TestApp) => {
 }
 
 it('has a case for every procedure of the router', () => {
-  expect(new Set(PROCEDURE_CASES.map(({ path }) => path))).toEqual(new Set(Object.keys(procedures)))
+  expect(new Set(PROCEDURE_CASES.map(({ path }) => path))).toEqual(new Set(Object.keys(ROUTER_PROCEDURES)))
 })
 
 describe('a failure at every statement of a mutation and its effects', () => {
-  it.each(PROCEDURE_CASES.filter(({ path }) => procedures[path]?._def.type === 'mutation'))(
+  it.each(PROCEDURE_CASES.filter(({ path }) => isMutation(path)))(
     'leaves $name undone or done, and a retry succeeds',
     async ({ path, prepareCase }) => {
       const preparedApp = await openDailyHistoryApp(1)

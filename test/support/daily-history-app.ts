@@ -6,7 +6,7 @@ import { createHistoryBuilder } from '@/dev/scenarios/history-builder'
 import { openTestApp } from './test-app'
 
 /** Late enough for a hundred years of daily sessions after 1970. */
-export const HISTORY_END_TIME = Date.parse('2077-01-07T12:00Z')
+const HISTORY_END_TIME = Date.parse('2077-01-07T12:00Z')
 
 export const createDailyBackupText = (sessionCount: number) => {
   const builder = createHistoryBuilder(randomUUID)

@@ -1,4 +1,4 @@
-import type { ApiOutputs } from '@/mobile/api/app-router'
+import { appRouter, type ApiOutputs } from '@/mobile/api/app-router'
 import { getElementAt } from '@/mobile/domain/arrays'
 import { PERIOD_TYPES } from '@/mobile/domain/progress/periods'
 
@@ -113,6 +113,10 @@ const CASES: Record<ProcedurePath, PrepareCase | Record<string, PrepareCase>> = 
   },
   'workout.startSession': () => app => app.startSession(),
 }
+
+export const ROUTER_PROCEDURES = appRouter._def.procedures as unknown as Record<string, { _def: { type: string } }>
+
+export const isMutation = (path: string) => ROUTER_PROCEDURES[path]?._def.type === 'mutation'
 
 /** At least one successful request for every procedure, for a trainee with Pro whose next day is unlocked. */
 export const PROCEDURE_CASES = Object.entries(CASES).flatMap(([path, variants]) =>

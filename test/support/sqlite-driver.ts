@@ -3,7 +3,7 @@ import Sqlite from 'better-sqlite3'
 import type { SqlDriver, SqlValue } from '@/mobile/services/sql-driver/sql-driver'
 
 /** Runs before each statement. An error that it throws becomes the statement's error. */
-export type StatementHook = (query: string, params: SqlValue[]) => void
+type StatementHook = (query: string, params: SqlValue[]) => void
 
 export type TestSqlDriver = SqlDriver & {
   connection: Sqlite.Database

@@ -6,7 +6,7 @@ import type { Clock } from '@/mobile/services/clock/clock'
 /** A Monday morning. */
 export const START_TIME = Date.parse('2027-01-04T09:00Z')
 
-export type TestClock = Clock & {
+type TestClock = Clock & {
   /** A string without an offset is a time in the current zone. */
   setTime: (time: number | string) => void
   advanceTime: (duration: Duration) => void

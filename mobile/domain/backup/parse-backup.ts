@@ -7,7 +7,8 @@ import { BACKUP_FORMAT, BACKUP_VERSION, backupSchema, type Backup } from './back
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().catch(0) })
 
-const JSON_OBJECT_START_PATTERN = /^\{\s*("|$)/
+/** Captures the first key of a JSON object with its quotes, or as much of it as there is. */
+const FIRST_KEY_PATTERN = /^\{\s*("[^"]*"?|$)/
 
 const ELEMENT_NAMES: Record<string, string> = { sessions: 'session', sets: 'set', badges: 'badge' }
 
@@ -22,13 +23,19 @@ const describePath = (path: readonly PropertyKey[]): string =>
     })
     .join(', ')
 
+/** An editor can reorder the keys, so a cut may have removed `format`. */
+const isBackupFragment = (text: string): boolean => {
+  if (text.includes(`"${BACKUP_FORMAT}"`)) return true
+  const firstKey = FIRST_KEY_PATTERN.exec(text)?.[1]
+  return firstKey !== undefined && Object.keys(backupSchema.shape).some(key => `"${key}"`.startsWith(firstKey))
+}
+
 const parseJson = (text: string): unknown => {
   try {
     return JSON.parse(text)
   } catch {
     // The SyntaxError is dropped because its message quotes the file.
-    const isBackup = JSON_OBJECT_START_PATTERN.test(text) && (text.includes(BACKUP_FORMAT) || !text.endsWith('}'))
-    throw new AppError(isBackup ? 'backupTruncated' : 'backupForeign', 'backup text is not valid JSON')
+    throw new AppError(isBackupFragment(text) ? 'backupTruncated' : 'backupForeign', 'backup text is not valid JSON')
   }
 }
 

@@ -1,0 +1,16 @@
+import { expect, it } from 'vitest'
+
+import { getWeekIndex } from '../time/local-date'
+import { countStreakWeeks } from './streak'
+
+const FULL_WEEKS = ['2026-12-07', '2026-12-21', '2026-12-28', '2027-01-04'].map(getWeekIndex)
+
+it.each([
+  ['2027-01-10', 3],
+  ['2027-01-11', 3],
+  ['2027-01-17', 3],
+  ['2027-01-18', 0],
+  ['2026-12-27', 1],
+])('on %s the streak is %i', (today, expectedWeeks) => {
+  expect(countStreakWeeks(FULL_WEEKS, getWeekIndex(today))).toBe(expectedWeeks)
+})

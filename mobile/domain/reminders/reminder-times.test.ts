@@ -1,0 +1,30 @@
+import { format } from 'date-fns/format'
+import { expect, it, vi } from 'vitest'
+
+import { DEFAULT_SETTINGS } from '../settings/settings'
+import { listReminderTimes } from './reminder-times'
+
+const listReminders = (reminderWeekdays: number[], now: string, state = {}) =>
+  listReminderTimes(
+    { ...DEFAULT_SETTINGS, reminderWeekdays, reminderMinuteOfDay: 18 * 60 + 30 },
+    { lockEndsAt: null, lastSessionDate: null, now: Date.parse(now), ...state }
+  ).map(time => format(time, 'EEE d HH:mm'))
+
+it('keeps the chosen days and wall-clock time across daylight saving', () => {
+  vi.stubEnv('TZ', 'America/New_York')
+  expect(listReminders([6, 7], '2027-03-13T09:00').slice(0, 3)).toEqual([
+    'Sat 13 18:30',
+    'Sun 14 18:30',
+    'Sat 20 18:30',
+  ])
+})
+
+it("has none in the past, during the lock, after that day's session or without a day", () => {
+  const weekdays = [1, 2, 3]
+  expect(listReminders(weekdays, '2027-01-04T18:30')[0]).toBe('Tue 5 18:30')
+  expect(listReminders(weekdays, '2027-01-04T19:00', { lockEndsAt: Date.parse('2027-01-05T19:00') })[0]).toBe(
+    'Wed 6 18:30'
+  )
+  expect(listReminders(weekdays, '2027-01-04T09:00', { lastSessionDate: '2027-01-04' })[0]).toBe('Tue 5 18:30')
+  expect(listReminders([], '2027-01-04T09:00')).toEqual([])
+})

@@ -1,0 +1,21 @@
+import { expect, it, vi } from 'vitest'
+
+import { parseLocalDate } from '@/mobile/domain/time/local-date'
+
+import { formatCount, formatTime, formatWeekday } from './locale-format'
+
+it("pluralises a count and groups its digits in the device's locale", () => {
+  const expectedTexts = ['0 reps', '1 rep', `${(12_000).toLocaleString()} reps`]
+  expect([0, 1, 12_000].map(count => formatCount(count, 'rep'))).toEqual(expectedTexts)
+})
+
+it.each(['America/Los_Angeles', 'Asia/Tokyo', 'Asia/Kathmandu'])('follows a change of zone to %s', timeZone => {
+  vi.stubEnv('TZ', timeZone)
+  for (const date of [new Date('2027-03-14T09:59Z'), new Date('2027-03-14T10:00Z')]) {
+    expect(formatTime(date)).toBe(
+      new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', timeZone }).format(date)
+    )
+  }
+  const sunday = new Date('2027-01-17T12:00Z').toLocaleDateString(undefined, { weekday: 'long', timeZone: 'UTC' })
+  expect(formatWeekday(parseLocalDate('2027-01-17'))).toBe(sunday)
+})

@@ -1,0 +1,88 @@
+import { expect, it } from 'vitest'
+
+import { findAppError } from '@/mobile/domain/app-error'
+import { getElementAt } from '@/mobile/domain/arrays'
+import type { Backup } from '@/mobile/domain/backup/backup-format'
+import { parseBackup } from '@/mobile/domain/backup/parse-backup'
+import { formatSetsCsv } from '@/mobile/domain/backup/sets-csv'
+import { readFixture } from '@/test/support/fixtures'
+
+const backup: Backup = JSON.parse(readFixture('backup-v1.json').toString())
+const text = JSON.stringify(backup)
+const passedSession = getElementAt(
+  backup.sessions.filter(({ passed }) => passed),
+  0
+)
+
+const getParseError = (fileText: string) => {
+  try {
+    parseBackup(fileText)
+    return null
+  } catch (error) {
+    return findAppError(error)
+  }
+}
+
+const reverseKeys = (_: string, value: unknown) =>
+  value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value
+
+const editSession = (changes: object) => ({
+  sessions: backup.sessions.map(session => (session === passedSession ? { ...session, ...changes } : session)),
+})
+const editReps = (actualReps: unknown) => ({ sets: passedSession.sets.map(set => ({ ...set, actualReps })) })
+
+it.each([
+  ['a byte order mark', `\uFEFF${text}`],
+  ['CRLF and tabs', `${JSON.stringify(backup, null, '\t')}\n`.replaceAll('\n', '\r\n')],
+  ['another key order', JSON.stringify(backup, reverseKeys, 4)],
+])('reads the same with %s', (_, fileText) => {
+  expect(parseBackup(fileText)).toEqual(backup)
+})
+
+it('calls a file truncated wherever it is cut', () => {
+  for (const fullText of [text, JSON.stringify(backup, reverseKeys, 2)]) {
+    for (let length = 1; length < fullText.length; length += 1) {
+      if (length > 100 && length % 97 !== 0 && fullText[length - 1] !== '}') continue
+      expect(getParseError(fullText.slice(0, length))?.code, `length ${length}`).toBe('backupTruncated')
+    }
+  }
+})
+
+it.each([
+  ['the CSV export', formatSetsCsv(backup.sessions)],
+  ['other JSON', '{"version":1,"sessions":[]}'],
+  ['other malformed JSON', '{"name":"other",}'],
+  ['a JSON array', '[1]'],
+  ['JSON null', 'null'],
+  ['a database', readFixture('database-v1.sqlite').toString()],
+  ['binary that starts with a brace', '{\u0000\uFFFD\u0007'],
+])('calls %s foreign', (_, fileText) => {
+  expect(getParseError(fileText)?.code).toBe('backupForeign')
+})
+
+it('calls a higher version newer, whatever else it holds', () => {
+  expect(getParseError('{"format":"upfold-backup","version":2}')?.code).toBe('backupNewer')
+})
+
+it.each<[string, object]>([
+  ['sessions', { sessions: undefined }],
+  ['version', { version: '1' }],
+  ['plan, week', { plan: { ...backup.plan, week: 9 } }],
+  ['no first test', { plan: { ...backup.plan, initialTestReps: null } }],
+  ['appears twice', { sessions: [...backup.sessions, passedSession] }],
+  ['badge appears twice', { badges: [...backup.badges, ...backup.badges] }],
+  ['session that is missing', { sessions: [] }],
+  ['Two sessions', editSession({ ...backup.sessions.at(-1), id: passedSession.id })],
+  ['set 1, actual reps', editSession(editReps(301))],
+  ['does not match its sets', editSession(editReps(1))],
+  ['has no reps', editSession({ ...editReps(0), passed: false })],
+  ['wrong number of sets', editSession({ sets: passedSession.sets.slice(1) })],
+  ['ends before it starts', editSession({ endedAt: 0 })],
+  ['finished and unfinished', editSession({ endedAt: null })],
+  ['a test and a workout', editSession({ type: 'test' })],
+  ['does not match its start time', editSession({ localDate: '2020-01-01' })],
+  ['impossible rest', editSession({ rest: { startedAt: 1, endsAt: 2 } })],
+])('calls a file inconsistent and names "%s"', (expectedDetail, changes) => {
+  const error = getParseError(JSON.stringify({ ...backup, ...changes }))
+  expect([error?.code, error?.userDetail]).toEqual(['backupInconsistent', expect.stringContaining(expectedDetail)])
+})

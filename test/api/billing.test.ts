@@ -1,0 +1,105 @@
+import { afterEach, beforeEach, expect, it, vi } from 'vitest'
+
+import { expectRefusal } from '@/test/support/assertions'
+import { suspendNextCall } from '@/test/support/suspend-call'
+import { getErrorCode, openPlacedApp, passDays, type TestApp } from '@/test/support/test-app'
+
+let app: TestApp
+
+const getProStatus = async () => (await app.client.billing.getAccess.query()).proStatus
+const refreshEntitlement = () => app.client.billing.refreshEntitlement.mutate()
+const restorePurchases = () => app.client.billing.restorePurchases.mutate()
+const listProducts = () => app.client.billing.listProducts.query()
+
+beforeEach(async () => {
+  vi.useFakeTimers()
+  app = await openPlacedApp()
+  await passDays(app, 3)
+})
+afterEach(() => void vi.useRealTimers())
+
+it('refuses a fourth workout without Pro, but not a test or the history', async () => {
+  await expectRefusal(app, 'proRequired', () => app.startSession())
+  await app.enterTest(30)
+  expect(await app.listHistory()).toHaveLength(5)
+  expect(await listProducts()).toEqual(await app.billing.getProducts())
+})
+
+it('buys once on a double press against a slow store, and unlocks the plan', async () => {
+  app.billing.setMode('slow')
+  const purchases = Promise.all([app.buyPro(), app.buyPro()])
+  expect(await getProStatus()).toBe('none')
+  await vi.advanceTimersByTimeAsync(3000)
+  expect(await purchases).toEqual(['success', 'success'])
+  expect(app.billing.getPurchaseCallCount()).toBe(1)
+  await app.performWorkout()
+  expect((await app.getOverview()).access).toMatchObject({ product: 'lifetime', freeWorkoutsLeft: 0 })
+})
+
+it.each([
+  ['cancel', 'cancelled'],
+  ['refused', 'refused'],
+  ['pending', 'pending'],
+] as const)('grants nothing in mode %s until a purchase is approved', async (mode, expectedStatus) => {
+  app.billing.setMode(mode)
+  expect(await app.buyPro()).toBe(expectedStatus)
+  await expectRefusal(app, 'proRequired', () => app.startSession())
+  app.billing.approvePendingPurchase()
+  await refreshEntitlement()
+  expect(await getProStatus()).toBe(mode === 'pending' ? 'active' : 'none')
+})
+
+it('keeps Pro on day 6 without the store, and asks to confirm it on day 8', async () => {
+  await app.buyPro()
+  app.billing.setMode('unreachable')
+  app.clock.advanceTime({ days: 6 })
+  for (const sendRequest of [refreshEntitlement, restorePurchases, listProducts, app.buyPro]) {
+    await expectRefusal(app, 'storeUnreachable', sendRequest)
+  }
+  expect(await getProStatus()).toBe('active')
+  app.clock.advanceTime({ days: 2 })
+  expect(await getProStatus()).toBe('unconfirmed')
+  await expectRefusal(app, 'proRequired', () => app.startSession())
+  app.billing.setMode('success')
+  await refreshEntitlement()
+  expect(await getProStatus()).toBe('active')
+})
+
+it('times out on a store that never answers', async () => {
+  suspendNextCall(app.billing, 'getProducts')
+  const errorCode = getErrorCode(listProducts())
+  await vi.advanceTimersByTimeAsync(60_000)
+  expect(await errorCode).toBe('storeUnreachable')
+})
+
+it('restores a purchase at once, and says when there is none', async () => {
+  expect(await restorePurchases()).toEqual({ isRestored: false })
+  app.billing.grantProduct('yearly')
+  expect(await restorePurchases()).toEqual({ isRestored: true })
+  expect(await getProStatus()).toBe('active')
+})
+
+it('lets a workout finish when the subscription expires during it', async () => {
+  await app.client.billing.purchaseProduct.mutate({ productId: 'monthly' })
+  const sessionId = await app.startSession()
+  app.billing.expireSubscription()
+  await refreshEntitlement()
+  expect(await passDays(app, 1)).toEqual([sessionId])
+  expect(await getProStatus()).toBe('expired')
+  await expectRefusal(app, 'proRequired', () => app.startSession())
+})
+
+it.each([
+  { method: 'getEntitlement', sendRequest: refreshEntitlement, isSubscribed: false },
+  { method: 'getEntitlement', sendRequest: refreshEntitlement, isSubscribed: true },
+  { method: 'restore', sendRequest: restorePurchases, isSubscribed: false },
+] as const)('keeps a purchase made before a late answer to $method', async ({ method, sendRequest, isSubscribed }) => {
+  if (isSubscribed) app.billing.grantProduct('monthly')
+  const { suspended, resumeCall } = suspendNextCall(app.billing, method, 'afterEffect')
+  const request = sendRequest()
+  await suspended
+  await app.buyPro()
+  resumeCall()
+  await request
+  expect(await app.client.billing.getAccess.query()).toMatchObject({ proStatus: 'active', product: 'lifetime' })
+})

@@ -1,0 +1,73 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import Sqlite from 'better-sqlite3'
+import { expect, it, onTestFinished } from 'vitest'
+
+import { openApi } from '@/mobile/api/open-api'
+import { readFixture } from '@/test/support/fixtures'
+import { getErrorCode, openTestApp, type TestApp } from '@/test/support/test-app'
+import { createTestServices } from '@/test/support/test-services'
+
+const databaseBytes = readFixture('database-v1.sqlite')
+const backupText = readFixture('backup-v1.json').toString()
+const { version, ...backupContent } = JSON.parse(backupText)
+
+const expectFixtureContent = async (app: TestApp) => {
+  expect(JSON.parse(await app.exportBackup())).toMatchObject(backupContent)
+  expect((await app.getAchievements()).metrics).toMatchObject({ totalReps: 780, planSessionCount: 5, streakWeeks: 1 })
+  expect(await app.getOverview()).toMatchObject({
+    plan: { phase: 'maintenance' },
+    activeSession: { currentSetIndex: 1 },
+  })
+  const kinds = new Set((await app.listHistory()).map(({ kind }) => kind))
+  expect(kinds).toEqual(new Set(['initialTest', 'day', 'weekEndTest', 'retest', 'maintenance']))
+}
+
+const createNewerDatabase = () =>
+  new Sqlite(databaseBytes)
+    .exec(`insert into __drizzle_migrations (hash, created_at) values ('', ${Date.UTC(2200, 0)})`)
+    .serialize()
+
+it('opens a version 1 database whole', async () => {
+  const app = await openTestApp({ databaseSource: databaseBytes })
+  app.clock.setTime(backupContent.exportedAt)
+  expect(await app.dumpTables()).toMatchObject({ health_removals: [{}], widget_snapshot: [{ streak_weeks: 1 }] })
+  expect((await app.getOverview()).access).toMatchObject({ proStatus: 'active', product: 'yearly' })
+  await expectFixtureContent(app)
+})
+
+it('restores a version 1 backup whole', async () => {
+  const app = await openTestApp()
+  app.clock.setTime(backupContent.exportedAt)
+  await app.restoreBackup(backupText)
+  await expectFixtureContent(app)
+})
+
+it.each([
+  ['a newer database', 'databaseNewer', createNewerDatabase()],
+  ['a damaged header', 'databaseCorrupt', Buffer.from(databaseBytes).fill(0xff, 0, 16)],
+  ['damaged pages', 'databaseCorrupt', Buffer.from(databaseBytes).fill(0xff, 1024)],
+  ['a truncated database', 'databaseCorrupt', databaseBytes.subarray(0, 5000)],
+  [
+    'an impossible profile',
+    'databaseCorrupt',
+    new Sqlite(databaseBytes).exec('update user_profile set current_week = 99').serialize(),
+  ],
+])('answers %s with %s and leaves every byte', async (_, expectedCode, bytes) => {
+  const directory = mkdtempSync(join(tmpdir(), 'upfold-'))
+  const filePath = join(directory, 'upfold.db')
+  writeFileSync(filePath, bytes)
+  const services = createTestServices({ databaseSource: filePath })
+  onTestFinished(() => rmSync(directory, { recursive: true }))
+  const launchApp = async () => (await openApi(services)).client.lifecycle.applyDeadlines.mutate()
+  expect([await getErrorCode(launchApp()), await getErrorCode(launchApp())]).toEqual([expectedCode, expectedCode])
+  services.sqlDriver.connection.close()
+  expect(readFileSync(filePath).equals(bytes)).toBe(true)
+  expect(readdirSync(directory)).toEqual(['upfold.db'])
+})
+
+it('names a database that another browser tab holds', async () => {
+  const openConnection = () => Promise.reject(new DOMException('handle is in use', 'NoModificationAllowedError'))
+  expect(await getErrorCode(openApi({ ...createTestServices(), sqlDriver: { openConnection } }))).toBe('databaseInUse')
+})

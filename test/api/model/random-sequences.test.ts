@@ -1,0 +1,102 @@
+import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand'
+import { expect, it } from 'vitest'
+
+import { parseBackup } from '@/mobile/domain/backup/parse-backup'
+import { openTestApp } from '@/test/support/test-app'
+
+import { drawElement, STEP_POOL, type RunState } from './random-steps'
+import { computeStatistics, createTraineeModel, findRunningSession, isPassed, sumReps } from './trainee-model'
+
+const STEP_COUNT = Number(process.env.FUZZ_STEP_COUNT ?? 200)
+const SEEDS = (process.env.FUZZ_SEEDS ?? '1,2').split(',').map(Number)
+/** Every state is exported and read back; a restore into a second database follows at this interval. */
+const RESTORE_INTERVAL = 10
+
+const expectStatisticsToMatch = async ({ app, model }: Pick<RunState, 'app' | 'model'>) => {
+  const { totalReps, planSessionCount, ...overview } = computeStatistics(model, app.clock.getTime())
+  expect(await app.getOverview()).toMatchObject({
+    ...overview,
+    access: { freeWorkoutsLeft: 3 - model.freeWorkoutsUsed },
+  })
+  const { metrics, badges } = await app.getAchievements()
+  expect(metrics).toMatchObject({ totalReps, planSessionCount })
+  const earnedCodes = badges.filter(({ earnedAt }) => earnedAt !== null).map(({ code }) => code)
+  expect(earnedCodes.sort()).toEqual([...model.sessionIdsByBadge.keys()].sort())
+  const completedSessions = model.sessions.filter(({ status }) => status === 'completed')
+  const sessionCount = completedSessions.length
+  const { totals, buckets } = await app.client.progress.getPeriod.query({ type: 'allTime', periodsAgo: 0 })
+  expect(totals).toMatchObject({
+    totalReps,
+    sessionCount,
+    averageReps: Math.round(sumReps(completedSessions) / (sessionCount || 1)),
+  })
+  expect(buckets.reduce((sum, { reps }) => sum + reps, 0)).toBe(totalReps)
+}
+
+const expectDeviceToMatch = ({ app, model, expectedSampleReps }: RunState) => {
+  if (app.liveActivity.getFaultMode() === 'none') {
+    expect(app.liveActivity.getActivity() !== null).toBe(findRunningSession(model) !== undefined)
+  }
+  const snapshot = app.widgetPublisher.getSnapshot()
+  if (snapshot && app.widgetPublisher.getFaultMode() === 'none') {
+    const { streakWeeks, weekReps } = computeStatistics(model, app.clock.getTime())
+    expect(snapshot).toMatchObject({ streakWeeks, weekReps })
+  }
+  if (app.healthStore.getFaultMode() === 'none') {
+    const query = `select id from sessions where health_sync_state = 'failed'`
+    const failedIds = app.sqlDriver.connection.prepare(query).pluck().all()
+    const sampleReps = new Map(app.healthStore.getSamples().map(sample => [sample.sessionId, sample.totalReps]))
+    expect(
+      [...expectedSampleReps].filter(([id, reps]) => sampleReps.get(id) !== reps && !failedIds.includes(id))
+    ).toEqual([])
+  }
+  expect(app.crashReporter.getReports().filter(({ operation }) => !operation.startsWith('effect.'))).toEqual([])
+}
+
+const expectBackupToMatch = async ({ app, model }: RunState, shouldRestore: boolean) => {
+  const text = await app.exportBackup()
+  const storedRows = parseBackup(text).sessions.map(({ id, status, localDate, passed, sets }) =>
+    [id, status, localDate, passed, sets.reduce((sum, { actualReps }) => sum + actualReps, 0)].join()
+  )
+  expect(storedRows).toEqual(
+    model.sessions.map(session =>
+      [session.id, session.status, session.localDate, isPassed(session), sumReps([session])].join()
+    )
+  )
+  if (!shouldRestore) return
+  const secondApp = await openTestApp()
+  secondApp.clock.setTime(app.clock.getTime())
+  await secondApp.restoreBackup(text)
+  await expectStatisticsToMatch({ app: secondApp, model })
+  await secondApp.waitForEffects()
+  secondApp.sqlDriver.connection.close()
+}
+
+it.each(SEEDS)(
+  `agrees with a plain recomputation over ${STEP_COUNT} random steps from seed %i`,
+  { timeout: Math.max(60_000, STEP_COUNT * 300) },
+  async seed => {
+    const generator = xoroshiro128plus(seed)
+    const app = await openTestApp()
+    await app.client.health.enableSync.mutate({})
+    const state: RunState = {
+      app,
+      model: createTraineeModel(),
+      backups: [],
+      expectedSampleReps: new Map(),
+      drawInteger: (min, max) => unsafeUniformIntDistribution(min, max, generator),
+    }
+    for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
+      const { name, runStep } = drawElement(state, STEP_POOL)
+      try {
+        await runStep(state)
+        await app.waitForEffects()
+        expectDeviceToMatch(state)
+        await expectBackupToMatch(state, stepIndex % RESTORE_INTERVAL === 0)
+        await expectStatisticsToMatch(state)
+      } catch (cause) {
+        throw new Error(`step ${stepIndex} (${name}) of seed ${seed} failed`, { cause })
+      }
+    }
+  }
+)

@@ -1,0 +1,105 @@
+// A plain restatement of the rules. It imports nothing from the app, so that it cannot share a fault with it.
+
+const HOUR_MS = 3_600_000
+const DAY_MS = 24 * HOUR_MS
+
+export type ModelSession = {
+  id: string
+  isPlan: boolean
+  status: 'inProgress' | 'completed' | 'abandoned'
+  localDate: string
+  lastActivityAt: number
+  targets: number[]
+  setReps: number[]
+}
+
+export type TraineeModel = {
+  sessions: ModelSession[]
+  freeWorkoutsUsed: number
+  sessionIdsByBadge: Map<string, string>
+}
+
+export const createTraineeModel = (): TraineeModel => ({
+  sessions: [],
+  freeWorkoutsUsed: 0,
+  sessionIdsByBadge: new Map(),
+})
+
+export const sumReps = (sessions: ModelSession[]) =>
+  sessions.flatMap(({ setReps }) => setReps).reduce((sum, reps) => sum + reps, 0)
+
+export const formatLocalDate = (time: number) =>
+  new Date(time - new Date(time).getTimezoneOffset() * 60_000).toISOString().slice(0, 10)
+
+const getMonday = (localDate: string) => Date.parse(localDate) - ((new Date(localDate).getUTCDay() + 6) % 7) * DAY_MS
+
+const isCompletedWorkout = ({ isPlan, status }: ModelSession) => isPlan && status === 'completed'
+
+export const isPassed = (session: ModelSession) =>
+  isCompletedWorkout(session) && session.targets.every((target, index) => (session.setReps[index] ?? 0) >= target)
+
+export const findRunningSession = (model: TraineeModel) => model.sessions.find(({ status }) => status === 'inProgress')
+
+export const computeStatistics = ({ sessions }: TraineeModel, now: number) => {
+  const currentMonday = getMonday(formatLocalDate(now))
+  const listWeekSessions = (weeksAgo: number) =>
+    sessions.filter(({ localDate }) => getMonday(localDate) === currentMonday - weeksAgo * 7 * DAY_MS)
+  const countWorkouts = (weeksAgo: number) => listWeekSessions(weeksAgo).filter(isCompletedWorkout).length
+  let streakWeeks = countWorkouts(0) >= 3 ? 1 : 0
+  for (let weeksAgo = 1; countWorkouts(weeksAgo) >= 3; weeksAgo += 1) streakWeeks += 1
+  return {
+    streakWeeks,
+    totalReps: sumReps(sessions),
+    level: Math.min(20, Math.floor(Math.sqrt(sumReps(sessions) / 50)) + 1),
+    bestSetReps: Math.max(0, ...sessions.flatMap(({ setReps }) => setReps)),
+    planSessionCount: sessions.filter(isCompletedWorkout).length,
+    weekReps: sumReps(listWeekSessions(0)),
+    weekSessionCount: countWorkouts(0),
+  }
+}
+
+const listQualifiedBadges = (model: TraineeModel, now: number) => {
+  const { planSessionCount, totalReps, bestSetReps, streakWeeks } = computeStatistics(model, now)
+  return Object.entries({
+    firstSession: planSessionCount > 0,
+    total100: totalReps >= 100,
+    total1000: totalReps >= 1000,
+    bestSet50: bestSetReps >= 50,
+    bestSet100: bestSetReps >= 100,
+    bestSet150: bestSetReps >= 150,
+    goal200: bestSetReps >= 200,
+    streak4: streakWeeks >= 4,
+  }).flatMap(([code, isQualified]) => (isQualified ? code : []))
+}
+
+const awardBadges = ({ sessionIdsByBadge }: TraineeModel, { id }: ModelSession, codes: string[]) => {
+  for (const code of codes) if (!sessionIdsByBadge.has(code)) sessionIdsByBadge.set(code, id)
+}
+
+export const closeSession = (model: TraineeModel, session: ModelSession, isFinished: boolean, now: number) => {
+  session.status = isFinished && (!session.isPlan || sumReps([session]) > 0) ? 'completed' : 'abandoned'
+  if (isCompletedWorkout(session)) model.freeWorkoutsUsed = Math.min(3, model.freeWorkoutsUsed + 1)
+  awardBadges(model, session, listQualifiedBadges(model, now))
+}
+
+export const correctSet = (model: TraineeModel, session: ModelSession, setIndex: number, reps: number, now: number) => {
+  const codesBefore = listQualifiedBadges(model, now)
+  session.setReps[setIndex] = reps
+  const codesAfter = listQualifiedBadges(model, now)
+  awardBadges(
+    model,
+    session,
+    codesAfter.filter(code => !codesBefore.includes(code))
+  )
+  for (const code of codesBefore) {
+    if (!codesAfter.includes(code) && model.sessionIdsByBadge.get(code) === session.id)
+      model.sessionIdsByBadge.delete(code)
+  }
+}
+
+export const applyExpiry = (model: TraineeModel, now: number) => {
+  const session = findRunningSession(model)
+  if (!session) return
+  session.lastActivityAt = Math.min(session.lastActivityAt, now)
+  if (now - session.lastActivityAt > 2 * HOUR_MS) closeSession(model, session, false, now)
+}
