@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, getTableColumns, gt, gte, sql, type SQL } from 'drizzle-orm'
+import { and, asc, desc, eq, getTableColumns, gt, gte, sql, type SQL } from 'drizzle-orm'
 
 import type { Position } from '@/mobile/domain/plan/plan'
 import type { Session } from '@/mobile/domain/session/session'
