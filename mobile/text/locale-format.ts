@@ -26,6 +26,7 @@ export const formatTime = createTimeFormatter({ hour: 'numeric', minute: '2-digi
 export const formatDate = createTimeFormatter({ day: 'numeric', month: 'short', year: 'numeric' })
 export const formatFullDate = createTimeFormatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' })
 export const formatDayAndMonth = createTimeFormatter({ day: 'numeric', month: 'short' })
+export const formatWeekdayAndDate = createTimeFormatter({ weekday: 'short', day: 'numeric', month: 'short' })
 export const formatDayOfMonth = createTimeFormatter({ day: 'numeric' })
 export const formatWeekday = createTimeFormatter({ weekday: 'long' })
 export const formatShortWeekday = createTimeFormatter({ weekday: 'short' })

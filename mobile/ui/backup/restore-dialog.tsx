@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+
+import type { ApiOutputs } from '@/mobile/api/app-router'
+import type { PickedFile } from '@/mobile/services/file-exchange/file-exchange'
+import { formatCount, formatDate } from '@/mobile/text/locale-format'
+import { formatPlanTitle } from '@/mobile/ui/components/plan-text'
+import { useApi } from '@/mobile/ui/data/api-context'
+import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
+import { MutationError } from '@/mobile/ui/data/query-gate'
+import { Stack } from '@/mobile/ui/ds/layout'
+import { DestructiveDialog } from '@/mobile/ui/ds/modals'
+import { showSuccessToast } from '@/mobile/ui/ds/surfaces'
+import { Emphasis, Overline, Paragraph } from '@/mobile/ui/ds/typography'
+
+type RestoreDialogProps = { file: PickedFile; preview: ApiOutputs['backup']['previewRestore']; onClose: () => void }
+
+export const RestoreDialog = ({ file, preview, onClose }: RestoreDialogProps): ReactElement => {
+  const sessionsText = formatCount(preview.sessionCount, 'session')
+  const restore = useMutation(
+    useApi().backup.restoreBackup.mutationOptions({
+      ...NO_ERROR_TOAST,
+      onSuccess: () => showSuccessToast(`Backup restored: ${sessionsText}.`),
+    })
+  )
+  return (
+    <DestructiveDialog
+      title="Restore this backup?"
+      confirmLabel="Restore"
+      isBusy={restore.isPending}
+      onConfirm={() => restore.mutate(file, { onSuccess: onClose })}
+      onCancel={onClose}
+    >
+      <Stack gap="xs">
+        <Overline color="accentText">Backup of {formatDate(preview.exportedAt)}</Overline>
+        <Emphasis>
+          Column {preview.plan.column} · {formatPlanTitle(preview.plan)}
+        </Emphasis>
+        <Paragraph>
+          {sessionsText}, {formatCount(preview.totalReps, 'rep')} and {formatCount(preview.badgeCount, 'badge')}.
+        </Paragraph>
+      </Stack>
+      <Stack gap="xs">
+        <Overline color="accentText">It replaces</Overline>
+        <Paragraph>
+          The {formatCount(preview.localSessionCount, 'session')}, badges, plan position and settings on this phone.
+        </Paragraph>
+        {preview.lostSessionCount > 0 && (
+          <Emphasis color="danger">
+            You’ll lose {formatCount(preview.lostSessionCount, 'session')} that the backup doesn’t have.
+          </Emphasis>
+        )}
+      </Stack>
+      <MutationError error={restore.error} />
+    </DestructiveDialog>
+  )
+}

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react'
+
+import { MAX_REPS_PER_SET } from '@/mobile/domain/counting/rep-counter'
+import { repCountSchema } from '@/mobile/domain/schemas'
+import { MutationError } from '@/mobile/ui/data/query-gate'
+import { FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
+import { NumberField, Stepper } from '@/mobile/ui/ds/controls'
+import { Dialog } from '@/mobile/ui/ds/modals'
+import { ErrorBanner } from '@/mobile/ui/ds/surfaces'
+import { Paragraph } from '@/mobile/ui/ds/typography'
+
+type RepEntryDialogProps = {
+  title: string
+  prompt: string
+  initialReps?: number
+  isBusy?: boolean
+  error?: unknown
+  onSave: (reps: number) => void
+  onCancel: () => void
+}
+
+const parseReps = (text: string): number | undefined =>
+  /^\s*\d+\s*$/.test(text) ? repCountSchema.safeParse(Number(text)).data : undefined
+
+export const RepEntryDialog = (props: RepEntryDialogProps): ReactElement => {
+  const [text, setText] = useState(String(props.initialReps ?? ''))
+  const [hasSubmitted, setHasSubmitted] = useState(false)
+  const reps = parseReps(text)
+
+  const stepReps = (direction: number): void =>
+    setText(String(Math.min(MAX_REPS_PER_SET, Math.max(0, (reps ?? 0) + direction))))
+
+  const submitReps = (): void => {
+    setHasSubmitted(true)
+    if (reps !== undefined) props.onSave(reps)
+  }
+
+  return (
+    <Dialog title={props.title} onClose={props.onCancel}>
+      <Paragraph>{props.prompt}</Paragraph>
+      <Stepper decrementLabel="One rep fewer" incrementLabel="One rep more" onStep={stepReps}>
+        <NumberField label="Reps" text={text} onChangeText={setText} onSubmit={submitReps} />
+      </Stepper>
+      {hasSubmitted && reps === undefined && (
+        <ErrorBanner message={`Enter a whole number from 0 to ${MAX_REPS_PER_SET}.`} />
+      )}
+      <MutationError error={props.error} />
+      <FilledButton label="Save" isBusy={props.isBusy} onPress={submitReps} />
+      <LinkButton label="Cancel" onPress={props.onCancel} />
+    </Dialog>
+  )
+}
+
+type SetCorrectionDialogProps = Omit<RepEntryDialogProps, 'title' | 'prompt'> & { setName: string }
+
+export const SetCorrectionDialog = ({ setName, ...dialogProps }: SetCorrectionDialogProps): ReactElement => (
+  <RepEntryDialog title={`Correct ${setName}`} prompt="How many reps did you do?" {...dialogProps} />
+)

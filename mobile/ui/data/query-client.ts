@@ -1,0 +1,34 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query'
+
+import { showErrorToast } from '@/mobile/ui/ds/surfaces'
+
+import { describeError } from './error-text'
+
+/** For a mutation whose caller shows the error itself, or whose failure the trainee need not see. */
+export const NO_ERROR_TOAST = { meta: { hasNoErrorToast: true } }
+
+/** For a query that a device service answers. It can hang, so no mutation waits for it to be refetched. */
+export const DEVICE_QUERY = { meta: { isDeviceQuery: true } }
+
+/** Resolves once the visible screens hold the database's current state. */
+export const refreshQueries = (queryClient: QueryClient): Promise<void> => {
+  void queryClient.invalidateQueries({ predicate: query => query.meta?.isDeviceQuery === true })
+  return queryClient.invalidateQueries({ predicate: query => !query.meta?.isDeviceQuery })
+}
+
+export const createQueryClient = (): QueryClient => {
+  const queryClient: QueryClient = new QueryClient({
+    defaultOptions: {
+      // The API is in-process: it needs no network, and its data changes only through a mutation.
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _context, mutation) => {
+        if (!mutation.meta?.hasNoErrorToast) showErrorToast(describeError(error))
+      },
+      onSettled: () => refreshQueries(queryClient),
+    }),
+  })
+  return queryClient
+}

@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react'
+
+import type { Services } from '@/mobile/services/services'
+
+export const ServicesContext = createContext<Services | null>(null)
+
+export const useServices = (): Services => {
+  const services = useContext(ServicesContext)
+  if (!services) throw new Error('useServices was called outside ServicesContext')
+  return services
+}

@@ -1,0 +1,5 @@
+export * from './number-field'
+export * from './option-group'
+export * from './rows'
+export * from './stepper'
+export * from './swipe-to-delete'

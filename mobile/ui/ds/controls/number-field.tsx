@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react'
+import { TextInput } from 'react-native'
+
+import { createStyleHook } from '@/mobile/theme/create-style-hook'
+import { FONT_FAMILIES, RADII } from '@/mobile/theme/tokens'
+
+type NumberFieldProps = { label: string; text: string; onChangeText: (text: string) => void; onSubmit: () => void }
+
+export const NumberField = ({ label, text, onChangeText, onSubmit }: NumberFieldProps): ReactElement => (
+  <TextInput
+    aria-label={label}
+    inputMode="numeric"
+    returnKeyType="done"
+    selectTextOnFocus
+    autoFocus={text === ''}
+    value={text}
+    onChangeText={onChangeText}
+    onSubmitEditing={onSubmit}
+    style={useStyles().field}
+  />
+)
+
+const useStyles = createStyleHook(palette => ({
+  field: {
+    width: '100%',
+    minHeight: 60,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.background,
+    color: palette.text,
+    fontFamily: FONT_FAMILIES.display,
+    fontSize: 34,
+    textAlign: 'center',
+  },
+}))

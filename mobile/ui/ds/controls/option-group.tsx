@@ -1,0 +1,95 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { createStyleHook } from '@/mobile/theme/create-style-hook'
+import { FONT_FAMILIES, RADII, SPACING } from '@/mobile/theme/tokens'
+
+import { Touchable } from '../buttons'
+import { Footnote, Icon } from '../typography'
+
+type Option<Value> = { value: Value; label: string; spokenLabel?: string; glyph?: LucideIcon }
+
+type GroupProps<Value, Selection> = {
+  label: string
+  options: readonly Option<Value>[]
+  value: Selection
+  onChange: (value: Selection) => void
+}
+
+type OptionChipProps = { option: Option<unknown>; role: 'radio' | 'checkbox'; isChecked: boolean; onPress: () => void }
+
+const OptionChip = ({ option, role, isChecked, onPress }: OptionChipProps): ReactElement => {
+  const styles = useStyles()
+  const color = isChecked ? 'accentText' : 'textMuted'
+  return (
+    <Touchable
+      role={role}
+      aria-label={option.spokenLabel ?? option.label}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[styles.chip, isChecked && styles.checkedChip]}
+    >
+      {option.glyph && <Icon glyph={option.glyph} color={color} />}
+      <Footnote color={color} style={styles.label}>
+        {option.label}
+      </Footnote>
+    </Touchable>
+  )
+}
+
+export const RadioGroup = <Value,>({ label, options, value, onChange }: GroupProps<Value, Value>): ReactElement => (
+  <View role="radiogroup" aria-label={label} style={useStyles().group}>
+    {options.map(option => (
+      <OptionChip
+        key={String(option.value)}
+        option={option}
+        role="radio"
+        isChecked={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    ))}
+  </View>
+)
+
+export const MultiSelectGroup = <Value,>({
+  label,
+  options,
+  value,
+  onChange,
+}: GroupProps<Value, Value[]>): ReactElement => {
+  const toggleOption = (toggled: Value): void =>
+    onChange(
+      options.map(option => option.value).filter(candidate => value.includes(candidate) !== (candidate === toggled))
+    )
+  return (
+    <View role="group" aria-label={label} style={useStyles().group}>
+      {options.map(option => (
+        <OptionChip
+          key={String(option.value)}
+          option={option}
+          role="checkbox"
+          isChecked={value.includes(option.value)}
+          onPress={() => toggleOption(option.value)}
+        />
+      ))}
+    </View>
+  )
+}
+
+const useStyles = createStyleHook(palette => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  chip: {
+    flexGrow: 1,
+    minWidth: '23%',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: palette.track,
+  },
+  checkedChip: { borderColor: palette.accentGraphic, backgroundColor: palette.accentSurface },
+  label: { fontFamily: FONT_FAMILIES.strong },
+}))

@@ -1,0 +1,61 @@
+import Trash from 'lucide-react-native/icons/trash'
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react'
+import { Animated, PanResponder, StyleSheet, View } from 'react-native'
+
+import { createStyleHook } from '@/mobile/theme/create-style-hook'
+import { RADII, SPACING } from '@/mobile/theme/tokens'
+
+import { useReducedMotion } from '../layout'
+import { Icon } from '../typography'
+
+const CAPTURE_DISTANCE = 12
+const TRIGGER_DISTANCE = 72
+
+/** Calls `onDelete` after a swipe to the left. `onDelete` must keep its identity during the gesture. */
+export const SwipeToDelete = ({ onDelete, children }: PropsWithChildren<{ onDelete: () => void }>): ReactElement => {
+  const styles = useStyles()
+  const isMotionReduced = useReducedMotion()
+  const [translateX] = useState(() => new Animated.Value(0))
+  const [isSwiping, setIsSwiping] = useState(false)
+
+  const { panHandlers } = useMemo(() => {
+    const resetPosition = (): void =>
+      Animated.timing(translateX, { toValue: 0, duration: isMotionReduced ? 0 : 160, useNativeDriver: false }).start(
+        () => setIsSwiping(false)
+      )
+    return PanResponder.create({
+      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => dx < -CAPTURE_DISTANCE && Math.abs(dx) > 2 * Math.abs(dy),
+      onPanResponderGrant: () => setIsSwiping(true),
+      onPanResponderMove: (_, { dx }) => translateX.setValue(Math.min(0, dx)),
+      onPanResponderTerminationRequest: () => false,
+      onPanResponderTerminate: resetPosition,
+      onPanResponderRelease: (_, { dx }) => {
+        resetPosition()
+        if (dx < -TRIGGER_DISTANCE) onDelete()
+      },
+    })
+  }, [isMotionReduced, onDelete, translateX])
+
+  return (
+    <View {...panHandlers}>
+      {isSwiping && (
+        <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+          <Icon glyph={Trash} color="danger" size={24} />
+        </View>
+      )}
+      <Animated.View style={{ transform: [{ translateX }] }}>{children}</Animated.View>
+      {/* Covers the row, so that releasing a pointer over it is not also a press. */}
+      {isSwiping && <View style={StyleSheet.absoluteFill} />}
+    </View>
+  )
+}
+
+const useStyles = createStyleHook(palette => ({
+  backdrop: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: SPACING.xxl,
+    borderRadius: RADII.card,
+    backgroundColor: palette.dangerSurface,
+  },
+}))

@@ -1,0 +1,4 @@
+export * from './flex'
+export * from './page'
+export * from './page-header'
+export * from './use-reduced-motion'

@@ -1,0 +1,52 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { createStyleHook } from '@/mobile/theme/create-style-hook'
+import { MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
+
+/** Fills the screen inside the safe area. Above a tab bar, the bar covers the bottom inset. */
+export const PageFrame = ({ children }: PropsWithChildren): ReactElement => {
+  const styles = useStyles()
+  const { top, right, bottom, left } = useSafeAreaInsets()
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined
+  const insetStyle = { paddingTop: top, paddingRight: right, paddingBottom: hasTabBar ? 0 : bottom, paddingLeft: left }
+  return (
+    <View role="main" style={[styles.frame, insetStyle]}>
+      {children}
+    </View>
+  )
+}
+
+/** A scrolling screen. `footer` stays in view below the content. */
+export const Page = ({ children, footer }: PropsWithChildren<{ footer?: ReactNode }>): ReactElement => {
+  const styles = useStyles()
+  return (
+    <PageFrame>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[pageStyles.column, styles.content]}
+      >
+        {children}
+      </ScrollView>
+      {footer && (
+        <View style={styles.footer}>
+          <View style={[pageStyles.column, styles.footerContent]}>{footer}</View>
+        </View>
+      )}
+    </PageFrame>
+  )
+}
+
+export const pageStyles = StyleSheet.create({
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', padding: SPACING.xl },
+})
+
+const useStyles = createStyleHook(palette => ({
+  frame: { flex: 1, backgroundColor: palette.background },
+  content: { flexGrow: 1, gap: SPACING.lg },
+  footer: { borderTopWidth: 1, borderTopColor: palette.border },
+  footerContent: { paddingVertical: SPACING.md, gap: SPACING.xs },
+}))

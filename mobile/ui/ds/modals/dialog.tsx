@@ -1,0 +1,60 @@
+import type { PropsWithChildren, ReactElement } from 'react'
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { createStyleHook } from '@/mobile/theme/create-style-hook'
+import { RADII, SPACING } from '@/mobile/theme/tokens'
+
+import { useReducedMotion } from '../layout'
+import { Heading } from '../typography'
+
+type DialogProps = PropsWithChildren<{ title: string; onClose: () => void }>
+
+/** Visible while mounted. `onClose` answers Android back, the screen reader's escape gesture and the Escape key. */
+export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement => {
+  const styles = useStyles()
+  const { top, bottom } = useSafeAreaInsets()
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, { marginTop: top + SPACING.lg, marginBottom: bottom + SPACING.lg }]}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Heading>{title}</Heading>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}
+
+const useStyles = createStyleHook(palette => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: palette.scrim,
+  },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 420,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  content: { gap: SPACING.md, padding: SPACING.xl },
+}))

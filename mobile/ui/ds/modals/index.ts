@@ -1,0 +1,2 @@
+export * from './destructive-dialog'
+export * from './dialog'

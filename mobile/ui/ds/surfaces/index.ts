@@ -1,0 +1,7 @@
+export * from './banners'
+export * from './card'
+export * from './progress-bar'
+export * from './segment-bar'
+export * from './statistic'
+export * from './status-views'
+export * from './toasts'

@@ -1,0 +1,32 @@
+import type { PropsWithChildren, ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import type { ColorToken } from '@/mobile/theme/palettes'
+import { SPACING } from '@/mobile/theme/tokens'
+
+import { Numeral, Overline } from '../typography'
+
+type StatisticProps = { label: string; value: string; color?: ColorToken; isHalfWidth?: boolean }
+
+/** Read as one item, such as "Streak, 3 weeks". */
+export const Statistic = ({ label, value, color, isHalfWidth }: StatisticProps): ReactElement => (
+  <View
+    accessible
+    role="group"
+    aria-label={`${label}, ${value}`}
+    style={[styles.statistic, isHalfWidth && styles.half]}
+  >
+    <Overline>{label}</Overline>
+    <Numeral color={color}>{value}</Numeral>
+  </View>
+)
+
+export const StatisticGrid = ({ children }: PropsWithChildren): ReactElement => (
+  <View style={styles.grid}>{children}</View>
+)
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  statistic: { flexGrow: 1, maxWidth: '100%' },
+  half: { flexGrow: 0, minWidth: '47%' },
+})

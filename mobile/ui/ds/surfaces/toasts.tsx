@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast, { type ToastConfig } from 'react-native-toast-message'
+
+import { MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
+
+import { useReducedMotion } from '../layout'
+import { ErrorBanner, SuccessBanner } from './banners'
+
+const createRenderer =
+  (Banner: typeof ErrorBanner): ToastConfig[string] =>
+  ({ isVisible, text1, hide }) =>
+    isVisible &&
+    text1 !== undefined && (
+      <View style={styles.toast}>
+        <Banner message={text1} onDismiss={() => hide()} />
+      </View>
+    )
+
+const TOAST_CONFIG: ToastConfig = { success: createRenderer(SuccessBanner), error: createRenderer(ErrorBanner) }
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const
+
+export const showSuccessToast = (message: string): void => Toast.show({ type: 'success', text1: message })
+
+export const showErrorToast = (message: string): void =>
+  Toast.show({ type: 'error', text1: message, visibilityTime: 8000 })
+
+export const ToastHost = (): ReactElement => (
+  <Toast
+    config={TOAST_CONFIG}
+    topOffset={useSafeAreaInsets().top + SPACING.sm}
+    animationConfig={useReducedMotion() ? NO_ANIMATION : undefined}
+  />
+)
+
+const styles = StyleSheet.create({
+  toast: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: SPACING.md },
+})

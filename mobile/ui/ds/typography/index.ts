@@ -1,0 +1,3 @@
+export * from './fitted-numeral'
+export * from './icon'
+export * from './text'

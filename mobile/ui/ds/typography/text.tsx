@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native'
+
+import { usePalette } from '@/mobile/theme/palette-context'
+import type { ColorToken } from '@/mobile/theme/palettes'
+import { FONT_FAMILIES } from '@/mobile/theme/tokens'
+
+type StyledTextProps = TextProps & { color?: ColorToken; isCentered?: boolean }
+type StyledText = (props: StyledTextProps) => ReactElement
+
+const createTextComponent = (baseStyle: TextStyle, defaultColor: ColorToken, headingLevel?: number): StyledText => {
+  const styles = StyleSheet.create({ base: { flexShrink: 1, ...baseStyle }, centered: { textAlign: 'center' } })
+  const headingProps = headingLevel ? ({ role: 'heading', 'aria-level': headingLevel } as const) : {}
+  return function StyledText({ color = defaultColor, isCentered, style, ...textProps }) {
+    const colorStyle = { color: usePalette()[color] }
+    return (
+      <Text {...headingProps} {...textProps} style={[styles.base, colorStyle, isCentered && styles.centered, style]} />
+    )
+  }
+}
+
+// Saira's descender is deep, so iOS clips capitals at a line height under 1.2 times the font size.
+const DISPLAY_STYLE: TextStyle = { fontFamily: FONT_FAMILIES.display, textTransform: 'uppercase' }
+const SPACED_STYLE: TextStyle = { fontFamily: FONT_FAMILIES.strong, textTransform: 'uppercase', letterSpacing: 1.4 }
+
+export const Title = createTextComponent({ ...DISPLAY_STYLE, fontSize: 28, lineHeight: 34 }, 'text', 1)
+export const Heading = createTextComponent({ ...DISPLAY_STYLE, fontSize: 22, lineHeight: 28 }, 'text', 2)
+export const LargeHeading = createTextComponent({ ...DISPLAY_STYLE, fontSize: 30, lineHeight: 36 }, 'text', 2)
+export const Numeral = createTextComponent({ ...DISPLAY_STYLE, fontSize: 26, lineHeight: 32 }, 'text')
+export const HeroNumeral = createTextComponent({ ...DISPLAY_STYLE, fontSize: 60, lineHeight: 72 }, 'text')
+export const Overline = createTextComponent({ ...SPACED_STYLE, fontSize: 12, lineHeight: 18 }, 'textMuted')
+export const ButtonLabel = createTextComponent({ ...SPACED_STYLE, fontSize: 15, lineHeight: 20 }, 'text')
+export const Paragraph = createTextComponent({ fontFamily: FONT_FAMILIES.body, fontSize: 16, lineHeight: 24 }, 'text')
+export const Emphasis = createTextComponent({ fontFamily: FONT_FAMILIES.strong, fontSize: 16, lineHeight: 24 }, 'text')
+export const Footnote = createTextComponent(
+  { fontFamily: FONT_FAMILIES.body, fontSize: 14, lineHeight: 20 },
+  'textMuted'
+)

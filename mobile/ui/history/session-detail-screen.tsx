@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react'
+
+import { parseLocalDate } from '@/mobile/domain/time/local-date'
+import { formatFullDate } from '@/mobile/text/locale-format'
+import { formatSessionTitle } from '@/mobile/text/session-text'
+import { QueryGate } from '@/mobile/ui/data/query-gate'
+import { DangerButton } from '@/mobile/ui/ds/buttons'
+import { Page, PageHeader } from '@/mobile/ui/ds/layout'
+import type { RootScreenProps } from '@/mobile/ui/root/routes'
+import { GainsCard } from '@/mobile/ui/summary/gains-card'
+import { HealthStatus } from '@/mobile/ui/summary/health-status'
+import { ResultCard } from '@/mobile/ui/summary/result-card'
+import { useSessionReport } from '@/mobile/ui/summary/use-session-report'
+
+import { DeleteSessionDialog } from './delete-session-dialog'
+
+export const SessionDetailScreen = ({ route, navigation }: RootScreenProps<'SessionDetail'>): ReactElement => {
+  const { sessionId } = route.params
+  const query = useSessionReport(sessionId)
+  const [isDeleting, setIsDeleting] = useState(false)
+  const session = query.data?.session
+  return (
+    <Page>
+      <PageHeader
+        title={session ? formatSessionTitle(session) : 'Session'}
+        subtitle={session ? formatFullDate(parseLocalDate(session.localDate)) : 'From your history'}
+        onBack={navigation.goBack}
+      />
+      <QueryGate query={query}>
+        {report => (
+          <>
+            <ResultCard session={report.session} />
+            <GainsCard report={report} />
+            <HealthStatus session={report.session} />
+            <DangerButton label="Delete session" onPress={() => setIsDeleting(true)} />
+          </>
+        )}
+      </QueryGate>
+      {isDeleting && (
+        <DeleteSessionDialog sessionId={sessionId} onClose={() => setIsDeleting(false)} onDeleted={navigation.goBack} />
+      )}
+    </Page>
+  )
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react'
+
+import { Page, PageHeader, Stack } from '@/mobile/ui/ds/layout'
+import { Heading, Paragraph } from '@/mobile/ui/ds/typography'
+import { useRootNavigation } from '@/mobile/ui/root/routes'
+
+import { PRIVACY_SECTIONS, TERMS_SECTIONS, type LegalSection } from './legal-text'
+
+type LegalPageProps = { title: string; subtitle: string; sections: LegalSection[] }
+
+const LegalPage = ({ title, subtitle, sections }: LegalPageProps): ReactElement => (
+  <Page>
+    <PageHeader title={title} subtitle={subtitle} onBack={useRootNavigation().goBack} />
+    {sections.map(({ heading, body }) => (
+      <Stack key={heading} gap="xs">
+        <Heading>{heading}</Heading>
+        <Paragraph>{body}</Paragraph>
+      </Stack>
+    ))}
+  </Page>
+)
+
+export const TermsScreen = (): ReactElement => (
+  <LegalPage title="Terms of use" subtitle="What we agree on" sections={TERMS_SECTIONS} />
+)
+
+export const PrivacyScreen = (): ReactElement => (
+  <LegalPage title="Privacy" subtitle="What happens to your data" sections={PRIVACY_SECTIONS} />
+)

@@ -1,0 +1,57 @@
+export type LegalSection = { heading: string; body: string }
+
+export const RENEWAL_TERMS =
+  'Monthly and Yearly are charged to your store account and renew automatically at the price shown, unless you ' +
+  'cancel at least 24 hours before the period ends. You can cancel in your store’s subscription settings. Lifetime is ' +
+  'one payment, and doesn’t cancel a subscription that is already running.'
+
+export const TERMS_SECTIONS: LegalSection[] = [
+  {
+    heading: 'Your health',
+    body: 'Upfold is a training aid, not medical advice. You decide whether an exercise is safe for you. People progress at different speeds, and no result is promised by any date. Hands-free counting can miscount; you can correct any set.',
+  },
+  {
+    heading: 'Free and Pro',
+    body: 'Your first three completed workouts are free. After that, plan workouts need Pro. Tests, history, statistics, backups and exports are always free.',
+  },
+  { heading: 'Renewal', body: RENEWAL_TERMS },
+  {
+    heading: 'Refunds',
+    body: 'Your app store handles payments and refunds under its own terms. Deleting Upfold or its data doesn’t cancel a subscription.',
+  },
+  {
+    heading: 'Your data',
+    body: 'Your training data is yours. We hold no copy and can’t recover it, so export a backup before you change phones.',
+  },
+]
+
+export const PRIVACY_SECTIONS: LegalSection[] = [
+  {
+    heading: 'Your training',
+    body: 'Sessions, badges and settings are stored on this phone. Upfold has no account, no server, no ads and no analytics. Your phone’s own backup may include the app’s data. A file you export goes only where you send it, and isn’t encrypted.',
+  },
+  {
+    heading: 'Camera and motion',
+    body: 'The camera and the motion sensor run only during a set and just before one. What they sense is analysed on this phone, and is never stored or sent.',
+  },
+  {
+    heading: 'Voice',
+    body: 'The microphone is on only during a set. Upfold asks your phone’s speech service to work on the phone. Where it can’t, that service may send the audio to its provider, such as Apple or Google. Upfold keeps no audio and none of your words, only the count.',
+  },
+  {
+    heading: 'Health',
+    body: 'If you turn health sync on, Upfold adds each completed session’s start, end and reps to Apple Health or Health Connect. It reads none of your other health data. Deleting a session removes its workout there, where that is allowed.',
+  },
+  {
+    heading: 'Crash reports',
+    body: 'If Upfold crashes or hits an error, a report may go to Google’s Firebase Crashlytics. It says where the app failed, with your phone’s model, system version and state, and when the app was running. It carries random installation ids that Crashlytics and Firebase create. It holds no reps, sessions or account details.',
+  },
+  {
+    heading: 'Purchases',
+    body: 'Your app store handles payment. Upfold keeps which plan you have, its renewal date and the store’s purchase reference on this phone.',
+  },
+  {
+    heading: 'Deleting your data',
+    body: '“Delete all data” in Settings erases everything Upfold stores about your training. Workouts already in your health app and files you exported stay where they are.',
+  },
+]

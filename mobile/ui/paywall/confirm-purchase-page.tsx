@@ -1,0 +1,23 @@
+import { useMutation } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+
+import { useApi } from '@/mobile/ui/data/api-context'
+import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
+import { MutationError } from '@/mobile/ui/data/query-gate'
+import { FilledButton } from '@/mobile/ui/ds/buttons'
+import { Page, PageHeader } from '@/mobile/ui/ds/layout'
+import { Paragraph } from '@/mobile/ui/ds/typography'
+
+/** Shown instead of the prices to a buyer whose cached entitlement has run out. */
+export const ConfirmPurchasePage = ({ onBack }: { onBack: () => void }): ReactElement => {
+  const refresh = useMutation(useApi().billing.refreshEntitlement.mutationOptions(NO_ERROR_TOAST))
+  return (
+    <Page footer={<FilledButton label="Check now" isBusy={refresh.isPending} onPress={refresh.mutate} />}>
+      <PageHeader title="Connect once to confirm your purchase" subtitle="Upfold Pro" onBack={onBack} />
+      <Paragraph>
+        Upfold hasn’t reached the store for over a week. Go online for a moment, and your plan carries on.
+      </Paragraph>
+      <MutationError error={refresh.error} />
+    </Page>
+  )
+}

@@ -1,0 +1,65 @@
+import Check from 'lucide-react-native/icons/check'
+import { useEffect, useEffectEvent, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { useStartSession } from '@/mobile/ui/components/use-start-session'
+import { useToday } from '@/mobile/ui/data/use-today'
+import { LinkButton } from '@/mobile/ui/ds/buttons'
+import { Page, PageHeader, Row, SpreadRow, Stack } from '@/mobile/ui/ds/layout'
+import { SuccessBanner } from '@/mobile/ui/ds/surfaces'
+import { Footnote, Icon, Paragraph } from '@/mobile/ui/ds/typography'
+import { RENEWAL_TERMS } from '@/mobile/ui/legal/legal-text'
+import type { RootScreenProps } from '@/mobile/ui/root/routes'
+
+import { ConfirmPurchasePage } from './confirm-purchase-page'
+import { PurchaseForm } from './purchase-form'
+import { useRestorePurchases } from './use-restore-purchases'
+
+const BENEFITS = [
+  'The whole plan, all the way to 200',
+  'Sets that adapt to your results',
+  'Hands-free counting in every workout',
+]
+
+export const PaywallScreen = ({ route, navigation }: RootScreenProps<'Paywall'>): ReactElement => {
+  const { proStatus } = useToday().access
+  const { startSession } = useStartSession()
+  const { restorePurchases, isRestoring, restoreBanner } = useRestorePurchases()
+
+  // Pro can arrive by a purchase, a restore or a later store check.
+  const leavePaywall = useEffectEvent(() =>
+    route.params.intent === 'workout' ? startSession('plan') : navigation.goBack()
+  )
+  useEffect(() => {
+    if (proStatus === 'active') leavePaywall()
+  }, [proStatus])
+
+  if (proStatus === 'unconfirmed') return <ConfirmPurchasePage onBack={navigation.goBack} />
+  return (
+    <Page>
+      <PageHeader
+        title="Upfold Pro"
+        subtitle={proStatus === 'expired' ? 'Your subscription has ended' : 'Keep the plan going'}
+        onBack={navigation.goBack}
+      />
+      <Stack gap="xs">
+        {BENEFITS.map(benefit => (
+          <Row key={benefit} gap="sm">
+            <Icon glyph={Check} color="success" />
+            <Paragraph>{benefit}</Paragraph>
+          </Row>
+        ))}
+      </Stack>
+      {proStatus === 'active' ? <SuccessBanner message="Pro is active." /> : <PurchaseForm />}
+      <LinkButton label="Restore purchases" isBusy={isRestoring} onPress={restorePurchases} />
+      {restoreBanner}
+      <Footnote>{RENEWAL_TERMS} History, stats and tests stay free.</Footnote>
+      <SpreadRow style={styles.links}>
+        <LinkButton label="Terms of use" onPress={() => navigation.navigate('Terms')} />
+        <LinkButton label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+      </SpreadRow>
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({ links: { justifyContent: 'space-evenly' } })

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import type { ApiOutputs } from '@/mobile/api/app-router'
+import { formatDate, formatNumber } from '@/mobile/text/locale-format'
+import { SPACING } from '@/mobile/theme/tokens'
+import { BadgeArt } from '@/mobile/ui/art/badge-art'
+import { BADGE_NAMES } from '@/mobile/ui/components/badge-names'
+import { SpreadRow } from '@/mobile/ui/ds/layout'
+import { Card } from '@/mobile/ui/ds/surfaces'
+import { Footnote, Heading } from '@/mobile/ui/ds/typography'
+
+type Badge = ApiOutputs['progress']['getAchievements']['badges'][number]
+
+const BadgeTile = ({ code, earnedAt, progress, threshold }: Badge): ReactElement => {
+  const isEarned = earnedAt !== null
+  const detail = isEarned ? formatDate(earnedAt) : `${formatNumber(progress)} of ${formatNumber(threshold)}`
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${BADGE_NAMES[code]}, ${isEarned ? 'earned' : 'locked'}, ${detail}`}
+      style={styles.tile}
+    >
+      <BadgeArt code={code} isEarned={isEarned} size={72} />
+      <Footnote isCentered color="text">
+        {BADGE_NAMES[code]}
+      </Footnote>
+      <Footnote isCentered color={isEarned ? 'accentText' : 'textMuted'}>
+        {detail}
+      </Footnote>
+    </View>
+  )
+}
+
+export const BadgeGrid = ({ badges }: { badges: Badge[] }): ReactElement => (
+  <Card>
+    <SpreadRow>
+      <Heading>Badges</Heading>
+      <Footnote>
+        {badges.filter(({ earnedAt }) => earnedAt !== null).length} of {badges.length} earned
+      </Footnote>
+    </SpreadRow>
+    <View style={styles.grid}>
+      {badges.map(badge => (
+        <BadgeTile key={badge.code} {...badge} />
+      ))}
+    </View>
+  </Card>
+)
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg },
+  tile: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', alignItems: 'center', gap: 2 },
+})

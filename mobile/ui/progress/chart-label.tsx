@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react'
+import { Text, type TextProps } from 'react-native-svg'
+
+import { usePalette } from '@/mobile/theme/palette-context'
+import type { ColorToken } from '@/mobile/theme/palettes'
+import { FONT_FAMILIES } from '@/mobile/theme/tokens'
+
+type ChartLabelProps = Pick<TextProps, 'x' | 'y' | 'textAnchor'> & { text: string; color?: ColorToken }
+
+export const ChartLabel = ({ text, color = 'textMuted', ...placement }: ChartLabelProps): ReactElement => (
+  <Text textAnchor="middle" {...placement} fill={usePalette()[color]} fontFamily={FONT_FAMILIES.strong} fontSize={12}>
+    {text}
+  </Text>
+)

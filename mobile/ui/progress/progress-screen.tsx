@@ -1,0 +1,31 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+
+import { useApi } from '@/mobile/ui/data/api-context'
+import { QueryGate } from '@/mobile/ui/data/query-gate'
+import { Page, PageHeader } from '@/mobile/ui/ds/layout'
+
+import { BadgeGrid } from './badge-grid'
+import { BestSetCard } from './best-set-card'
+import { LevelCard } from './level-card'
+import { PeriodSection } from './period-section'
+
+export const ProgressScreen = (): ReactElement => {
+  const query = useQuery({ ...useApi().progress.getAchievements.queryOptions(), subscribed: useIsFocused() })
+  return (
+    <Page>
+      <PageHeader title="Progress" subtitle="How far you’ve come" />
+      <PeriodSection />
+      <QueryGate query={query}>
+        {({ bestSets, metrics, level, badges }) => (
+          <>
+            <LevelCard {...level} />
+            <BestSetCard points={bestSets} bestSetReps={metrics.bestSetReps} />
+            <BadgeGrid badges={badges} />
+          </>
+        )}
+      </QueryGate>
+    </Page>
+  )
+}

@@ -1,0 +1,30 @@
+import { createNavigationContainerRef, type LinkingOptions } from '@react-navigation/native'
+
+import { TEST_KINDS } from '@/mobile/domain/session/session'
+
+import type { RootParamList } from './routes'
+
+export const navigationRef = createNavigationContainerRef<RootParamList>()
+
+export const linking: LinkingOptions<RootParamList> = {
+  prefixes: ['upfold://'],
+  // A press on the live activity or a widget returns to a running workout instead of leaving it.
+  filter: () => !navigationRef.isReady() || navigationRef.getCurrentRoute()?.name !== 'Workout',
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      Home: {
+        path: '',
+        screens: { Today: 'today', Plan: 'plan', Progress: 'progress', History: 'history', Settings: 'settings' },
+      },
+      TestBriefing: `test/:kind(${TEST_KINDS.join('|')})`,
+      Workout: 'workout/:sessionId',
+      Summary: 'summary/:sessionId',
+      SessionDetail: 'session/:sessionId',
+      Paywall: 'pro/:intent(workout|upgrade)',
+      FormGuide: 'form',
+      Terms: 'terms',
+      Privacy: 'privacy',
+    },
+  },
+}

@@ -1,0 +1,48 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useContext, type ReactElement } from 'react'
+
+import { ColorSchemeContext } from '@/mobile/theme/palette-context'
+import { PALETTES } from '@/mobile/theme/palettes'
+import { useServices } from '@/mobile/ui/data/services-context'
+import { useReducedMotion } from '@/mobile/ui/ds/layout'
+import { FormGuideScreen } from '@/mobile/ui/form-guide/form-guide-screen'
+import { SessionDetailScreen } from '@/mobile/ui/history/session-detail-screen'
+import { PrivacyScreen, TermsScreen } from '@/mobile/ui/legal/legal-screens'
+import { PaywallScreen } from '@/mobile/ui/paywall/paywall-screen'
+import { SummaryScreen } from '@/mobile/ui/summary/summary-screen'
+import { TestBriefingScreen } from '@/mobile/ui/test-briefing/test-briefing-screen'
+import { WorkoutScreen } from '@/mobile/ui/workout/workout-screen'
+
+import { HomeScreen } from './home-screen'
+import { linking, navigationRef } from './linking'
+import type { RootParamList } from './routes'
+
+const { Navigator, Screen } = createNativeStackNavigator<RootParamList>()
+
+const NAVIGATION_THEMES = {
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.background } },
+  light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTES.light.background } },
+}
+
+export const RootNavigator = (): ReactElement => (
+  <NavigationContainer
+    ref={navigationRef}
+    linking={linking}
+    theme={NAVIGATION_THEMES[useContext(ColorSchemeContext)]}
+    documentTitle={{ enabled: false }}
+    onReady={useServices().appHost.hideSplashScreen}
+  >
+    <Navigator screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }}>
+      <Screen name="Home" component={HomeScreen} />
+      <Screen name="TestBriefing" component={TestBriefingScreen} />
+      <Screen name="Workout" component={WorkoutScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Screen name="Summary" component={SummaryScreen} />
+      <Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Screen name="Paywall" component={PaywallScreen} />
+      <Screen name="FormGuide" component={FormGuideScreen} />
+      <Screen name="Terms" component={TermsScreen} />
+      <Screen name="Privacy" component={PrivacyScreen} />
+    </Navigator>
+  </NavigationContainer>
+)

@@ -1,0 +1,40 @@
+import {
+  CommonActions,
+  useNavigation,
+  type NavigationAction,
+  type NavigationState,
+  type NavigatorScreenParams,
+} from '@react-navigation/native'
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
+
+import type { TestKind } from '@/mobile/domain/session/session'
+
+export type TabParamList = Record<'Today' | 'Plan' | 'Progress' | 'History' | 'Settings', undefined>
+
+export type RootParamList = {
+  Home: NavigatorScreenParams<TabParamList> | undefined
+  TestBriefing: { kind: TestKind }
+  Workout: { sessionId: string }
+  Summary: { sessionId: string }
+  SessionDetail: { sessionId: string }
+  /** With `intent: 'workout'`, the plan session starts as soon as Pro is active. */
+  Paywall: { intent: 'workout' | 'upgrade' }
+  FormGuide: undefined
+  Terms: undefined
+  Privacy: undefined
+}
+
+export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<RootParamList, Name>
+
+export const useRootNavigation = (): NativeStackNavigationProp<RootParamList> =>
+  useNavigation<NativeStackNavigationProp<RootParamList>>()
+
+/** Leaves the tabs as they are and shows one screen above them. The key makes a repeated action change nothing. */
+export const showAboveHome =
+  (name: 'Workout' | 'Summary', params: { sessionId: string }) =>
+  (state: NavigationState): NavigationAction =>
+    CommonActions.reset({
+      ...state,
+      index: 1,
+      routes: [...state.routes.slice(0, 1), { key: `${name}-${params.sessionId}`, name, params }],
+    })

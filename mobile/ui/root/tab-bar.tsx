@@ -1,0 +1,73 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import type { LucideIcon } from 'lucide-react-native'
+import CalendarRange from 'lucide-react-native/icons/calendar-range'
+import ChartColumn from 'lucide-react-native/icons/chart-column'
+import House from 'lucide-react-native/icons/house'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import Settings from 'lucide-react-native/icons/settings'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { createStyleHook } from '@/mobile/theme/create-style-hook'
+import { FONT_FAMILIES, MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
+import { Touchable } from '@/mobile/ui/ds/buttons'
+import { Icon, Overline } from '@/mobile/ui/ds/typography'
+
+import type { TabParamList } from './routes'
+
+const TAB_GLYPHS: Record<keyof TabParamList, LucideIcon> = {
+  Today: House,
+  Plan: CalendarRange,
+  Progress: ChartColumn,
+  History: ListChecks,
+  Settings,
+}
+
+/** Five labels share 320 px, so they follow the system's text size only this far. */
+const MAX_LABEL_SCALE = 1.15
+
+export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
+  const styles = useStyles()
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const isSelected = index === state.index
+          const color = isSelected ? 'accentText' : 'textMuted'
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-label={name}
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={name}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Icon glyph={TAB_GLYPHS[name as keyof TabParamList]} color={color} size={22} />
+              <Overline color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE} numberOfLines={1} style={styles.label}>
+                {name}
+              </Overline>
+            </Touchable>
+          )
+        })}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = createStyleHook(palette => ({
+  bar: { borderTopWidth: 1, borderTopColor: palette.border, backgroundColor: palette.background },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 2,
+    borderTopColor: palette.background,
+  },
+  selectedTab: { borderTopColor: palette.accentGraphic },
+  label: { fontFamily: FONT_FAMILIES.display, fontSize: 13, letterSpacing: 0.4 },
+}))

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react'
+
+import { runBestEffort } from '@/mobile/services/best-effort'
+import { useServices } from '@/mobile/ui/data/services-context'
+import { useNotificationPermission } from '@/mobile/ui/data/use-notification-permission'
+import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
+import { ActionRow, ToggleRow } from '@/mobile/ui/ds/controls'
+
+import { ReminderSchedule } from './reminder-schedule'
+import { SettingsSection } from './settings-section'
+
+export const AlertsSection = (): ReactElement => {
+  const { appHost, notifier } = useServices()
+  const { openExactAlarmSettings } = notifier
+  const { remindersEnabled } = useSettings()
+  const updateSettings = useUpdateSettings()
+  const { status, requestPermission } = useNotificationPermission()
+  const setRemindersEnabled = (isEnabled: boolean): void =>
+    isEnabled
+      ? requestPermission(() => updateSettings({ remindersEnabled: true }))
+      : updateSettings({ remindersEnabled: false })
+  return (
+    <SettingsSection title="Alerts">
+      <ToggleRow
+        label="Reminders"
+        description="Only when a session is ready for you"
+        value={remindersEnabled}
+        onChange={setRemindersEnabled}
+      />
+      {remindersEnabled && <ReminderSchedule />}
+      {(status === 'denied' || status === 'undetermined') && (
+        <ActionRow
+          label="Allow notifications"
+          description="Needed for reminders, and for rest alerts while you’re in another app"
+          onPress={status === 'denied' ? appHost.openSystemSettings : requestPermission}
+        />
+      )}
+      {status === 'granted' && openExactAlarmSettings && (
+        <ActionRow
+          label="On-time rest alerts"
+          description="Allow “Alarms & reminders”, or alerts can come late"
+          onPress={() => runBestEffort(openExactAlarmSettings)}
+        />
+      )}
+    </SettingsSection>
+  )
+}

@@ -1,0 +1,58 @@
+import { useMutation } from '@tanstack/react-query'
+import { useState, type ReactElement } from 'react'
+
+import { useRestoreFlow } from '@/mobile/ui/backup/use-restore-flow'
+import { useHealthOptIn } from '@/mobile/ui/components/use-health-opt-in'
+import { useApi } from '@/mobile/ui/data/api-context'
+import { useServices } from '@/mobile/ui/data/services-context'
+import { useSettings } from '@/mobile/ui/data/use-settings'
+import { ActionRow, ToggleRow } from '@/mobile/ui/ds/controls'
+
+import { DeleteAllDialog } from './delete-all-dialog'
+import { SettingsSection } from './settings-section'
+
+const HealthSyncToggle = (): ReactElement => {
+  const { displayName } = useServices().healthStore
+  const { enableSync, refusalBanner } = useHealthOptIn()
+  const optOut = useMutation(useApi().health.disableSync.mutationOptions())
+  return (
+    <>
+      <ToggleRow
+        label="Health sync"
+        description={`Add finished sessions to ${displayName}`}
+        value={useSettings().healthSyncEnabled}
+        onChange={isEnabled => (isEnabled ? enableSync() : optOut.mutate())}
+      />
+      {refusalBanner}
+    </>
+  )
+}
+
+export const DataSection = (): ReactElement => {
+  const { backup } = useApi()
+  const backupExport = useMutation(backup.exportBackup.mutationOptions())
+  const csvExport = useMutation(backup.exportCsv.mutationOptions())
+  const { pickBackup, isReading, restoreDialog } = useRestoreFlow()
+  const [isDeleting, setIsDeleting] = useState(false)
+  return (
+    <SettingsSection title="Your data">
+      <HealthSyncToggle />
+      <ActionRow
+        label="Export backup"
+        description="One file with everything, to keep or move"
+        isBusy={backupExport.isPending}
+        onPress={backupExport.mutate}
+      />
+      <ActionRow label="Restore a backup" isBusy={isReading} onPress={pickBackup} />
+      <ActionRow
+        label="Export CSV"
+        description="A row for each set, for spreadsheets"
+        isBusy={csvExport.isPending}
+        onPress={csvExport.mutate}
+      />
+      <ActionRow label="Delete all data" color="danger" onPress={() => setIsDeleting(true)} />
+      {restoreDialog}
+      {isDeleting && <DeleteAllDialog onClose={() => setIsDeleting(false)} />}
+    </SettingsSection>
+  )
+}

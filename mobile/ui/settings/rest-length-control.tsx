@@ -1,0 +1,62 @@
+import Slider from '@react-native-community/slider'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { MAX_REST_SECONDS, MIN_REST_SECONDS } from '@/mobile/domain/settings/settings'
+import { usePalette } from '@/mobile/theme/palette-context'
+import { MIN_TARGET_SIZE } from '@/mobile/theme/tokens'
+import { formatMinutesAndSeconds } from '@/mobile/ui/components/duration-text'
+import { Stepper } from '@/mobile/ui/ds/controls'
+import { SpreadRow } from '@/mobile/ui/ds/layout'
+import { Emphasis, Numeral } from '@/mobile/ui/ds/typography'
+
+const STEP_SECONDS = 5
+
+export const RestLengthControl = ({
+  value,
+  onChange,
+}: {
+  value: number
+  onChange: (seconds: number) => void
+}): ReactElement => {
+  const palette = usePalette()
+  const [draggedSeconds, setDraggedSeconds] = useState<number | null>(null)
+  const seconds = draggedSeconds ?? value
+  const commitSeconds = (nextSeconds: number): void => {
+    onChange(Math.min(MAX_REST_SECONDS, Math.max(MIN_REST_SECONDS, Math.round(nextSeconds))))
+    setDraggedSeconds(null)
+  }
+  return (
+    <View>
+      <SpreadRow>
+        <Emphasis>Rest length</Emphasis>
+        <Numeral color="accentText">{formatMinutesAndSeconds(seconds)}</Numeral>
+      </SpreadRow>
+      <Stepper
+        decrementLabel="Shorter rest"
+        incrementLabel="Longer rest"
+        onStep={direction => commitSeconds(value + direction * STEP_SECONDS)}
+      >
+        <Slider
+          aria-label="Rest length"
+          aria-valuenow={seconds}
+          aria-valuetext={`${seconds} seconds`}
+          minimumValue={MIN_REST_SECONDS}
+          maximumValue={MAX_REST_SECONDS}
+          step={STEP_SECONDS}
+          value={value}
+          onSlidingStart={setDraggedSeconds}
+          // A screen reader changes the value without sliding.
+          onValueChange={draggedSeconds === null ? commitSeconds : setDraggedSeconds}
+          onSlidingComplete={commitSeconds}
+          minimumTrackTintColor={palette.accentGraphic}
+          maximumTrackTintColor={palette.outline}
+          thumbTintColor={palette.accentGraphic}
+          style={styles.slider}
+        />
+      </Stepper>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ slider: { minHeight: MIN_TARGET_SIZE } })

@@ -1,0 +1,73 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react'
+
+import type { TestKind } from '@/mobile/domain/session/session'
+import { FormIllustration } from '@/mobile/ui/art/form-illustration'
+import { DefaultCountModePicker } from '@/mobile/ui/components/count-mode-picker'
+import { useStartSession } from '@/mobile/ui/components/use-start-session'
+import { useToday } from '@/mobile/ui/data/use-today'
+import { FilledButton, usePressGuard } from '@/mobile/ui/ds/buttons'
+import { ActionRow } from '@/mobile/ui/ds/controls'
+import { Page, PageHeader } from '@/mobile/ui/ds/layout'
+import { Card, Divider, IllustrationFrame } from '@/mobile/ui/ds/surfaces'
+import { Paragraph } from '@/mobile/ui/ds/typography'
+import { useRootNavigation, type RootScreenProps } from '@/mobile/ui/root/routes'
+
+import { TypedResultDialog } from './typed-result-dialog'
+
+const HEADINGS: Record<TestKind, { title: string; subtitle: string }> = {
+  initialTest: { title: 'Your first test', subtitle: 'Find your starting point' },
+  weekEndTest: { title: 'End-of-week test', subtitle: 'See how far you’ve come' },
+  retest: { title: 'Retake the test', subtitle: 'Check that your plan fits' },
+}
+
+type TestBriefingProps = PropsWithChildren<{ kind: TestKind; onBack: () => void }>
+
+export const TestBriefing = ({ kind, onBack, children }: TestBriefingProps): ReactElement => {
+  const navigation = useRootNavigation()
+  const { startSession, isStarting } = useStartSession()
+  const isGuarded = usePressGuard()
+  const [isTyping, setIsTyping] = useState(false)
+  const startLabel = useToday().activeSession?.kind === kind && !isStarting ? 'Resume test' : 'Start test'
+  return (
+    <Page
+      footer={
+        <FilledButton
+          label={startLabel}
+          isDisabled={isGuarded}
+          isBusy={isStarting}
+          onPress={() => startSession(kind)}
+        />
+      }
+    >
+      <PageHeader {...HEADINGS[kind]} onBack={onBack} />
+      <IllustrationFrame maxWidth={200}>
+        <FormIllustration />
+      </IllustrationFrame>
+      <Paragraph>
+        Do as many sit-ups in a row as you can, and stop when your form slips. Any result is fine, even 0.
+      </Paragraph>
+      <Card>
+        <DefaultCountModePicker />
+      </Card>
+      <Card>
+        <ActionRow
+          label="Form and safety"
+          description="How to move, and when not to"
+          onPress={() => navigation.navigate('FormGuide')}
+        />
+        <Divider />
+        <ActionRow
+          label="Type my result"
+          description="If you already know your number"
+          onPress={() => setIsTyping(true)}
+        />
+      </Card>
+      {children}
+      {isTyping && <TypedResultDialog kind={kind} onClose={() => setIsTyping(false)} />}
+    </Page>
+  )
+}
+
+export const TestBriefingScreen = ({ route, navigation }: RootScreenProps<'TestBriefing'>): ReactElement => (
+  <TestBriefing kind={route.params.kind} onBack={navigation.goBack} />
+)

@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query'
+import { useState, type ReactElement } from 'react'
+
+import type { TestKind } from '@/mobile/domain/session/session'
+import { RepEntryDialog } from '@/mobile/ui/components/rep-entry-dialog'
+import { useApi } from '@/mobile/ui/data/api-context'
+import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
+import { useServices } from '@/mobile/ui/data/services-context'
+import { showAboveHome, useRootNavigation } from '@/mobile/ui/root/routes'
+
+export const TypedResultDialog = ({ kind, onClose }: { kind: TestKind; onClose: () => void }): ReactElement => {
+  const navigation = useRootNavigation()
+  const [sessionId] = useState(useServices().appHost.generateUuid)
+  const entry = useMutation(
+    useApi().workout.enterTestResult.mutationOptions({
+      ...NO_ERROR_TOAST,
+      onSuccess: params => {
+        onClose()
+        navigation.dispatch(showAboveHome('Summary', params))
+      },
+    })
+  )
+  return (
+    <RepEntryDialog
+      title="Your result"
+      prompt="How many sit-ups can you do in a row?"
+      isBusy={entry.isPending}
+      error={entry.error}
+      onSave={reps => entry.mutate({ sessionId, kind, reps })}
+      onCancel={onClose}
+    />
+  )
+}

@@ -1,0 +1,100 @@
+import { useCallback, useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Svg, { Circle, Polyline } from 'react-native-svg'
+
+import type { TrackedJoints } from '@/mobile/domain/counting/camera/body'
+import type { PoseFrame } from '@/mobile/domain/counting/counter-inputs'
+import { createStyleHook } from '@/mobile/theme/create-style-hook'
+import { usePalette } from '@/mobile/theme/palette-context'
+import { RADII, SPACING } from '@/mobile/theme/tokens'
+import { CameraSetupIllustration } from '@/mobile/ui/art/camera-setup-illustration'
+import { useServices } from '@/mobile/ui/data/services-context'
+
+import type { FrameProcessor } from './state/workout-store'
+import { useWorkoutController, useWorkoutState } from './workout-context'
+
+type Skeleton = { width: number; height: number; joints: TrackedJoints }
+
+/** The view box scales as the preview does; `x` is mirrored to match it. */
+const SkeletonOverlay = ({ width, height, joints }: Skeleton): ReactElement => {
+  const palette = usePalette()
+  const points = [joints.shoulder, joints.hip, joints.knee].map(([x, y]) => ({ x: width - x, y }))
+  const strokeWidth = Math.max(width, height) / 70
+  return (
+    <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+      <Polyline
+        points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
+        fill="none"
+        stroke={palette.accent}
+        strokeWidth={strokeWidth}
+      />
+      {points.map(({ x, y }, index) => (
+        <Circle
+          key={index}
+          cx={x}
+          cy={y}
+          r={strokeWidth * 1.5}
+          fill={palette.accent}
+          stroke={palette.onAccent}
+          strokeWidth={strokeWidth / 2}
+        />
+      ))}
+    </Svg>
+  )
+}
+
+const ActivePanel = ({ processFrame }: { processFrame: FrameProcessor }): ReactElement => {
+  const styles = useStyles()
+  const { Preview } = useServices().poseCamera
+  const { reportCountingFailure } = useWorkoutController()
+  const isTracking = useWorkoutState(state => state.isTracking)
+  const [skeleton, setSkeleton] = useState<Skeleton | null>(null)
+  const handleFrame = useCallback(
+    (frame: PoseFrame) => {
+      const joints = processFrame(frame)
+      setSkeleton(joints && { width: frame.width, height: frame.height, joints })
+    },
+    [processFrame]
+  )
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Camera preview, ${isTracking ? 'in view' : 'not in view'}`}
+      style={styles.panel}
+    >
+      <Preview onFrame={handleFrame} onFailure={reportCountingFailure} />
+      {skeleton && <SkeletonOverlay {...skeleton} />}
+      {!isTracking && (
+        <View style={styles.setup}>
+          <CameraSetupIllustration />
+        </View>
+      )}
+    </View>
+  )
+}
+
+export const CameraPanel = (): ReactElement | null => {
+  const processFrame = useWorkoutState(state => state.processFrame)
+  return processFrame && <ActivePanel processFrame={processFrame} />
+}
+
+const useStyles = createStyleHook(palette => ({
+  panel: {
+    flexBasis: '34%',
+    flexShrink: 2,
+    overflow: 'hidden',
+    marginHorizontal: SPACING.xl,
+    marginVertical: SPACING.xs,
+    borderRadius: RADII.card,
+    backgroundColor: palette.card,
+  },
+  setup: {
+    position: 'absolute',
+    right: SPACING.sm,
+    bottom: SPACING.sm,
+    width: 128,
+    borderRadius: RADII.control,
+    backgroundColor: palette.background,
+  },
+}))

@@ -1,0 +1,25 @@
+import { createVoiceCounter } from '@/mobile/domain/counting/voice/voice-counter'
+
+import { selectIsSetRunning, selectRepCount } from '../state/workout-store'
+import { connectCounter, type CountingSource } from './counting-source'
+
+export const voiceSource: CountingSource = {
+  // The rest countdown and the set's announcement hold numbers, so the microphone opens after both.
+  isNeeded: state => selectIsSetRunning(state) && !state.isAnnouncing,
+  readyText: null,
+  startCounting: ({ controller, services, reportTracking }) => {
+    const { store } = controller
+    const countTranscript = connectCounter(createVoiceCounter(0), controller)
+    return services.speechRecognizer.startListening({
+      onTranscript: event => {
+        const repCount = countTranscript(event)
+        if (event.isFinal || repCount !== selectRepCount(store.getState())) {
+          store.setState({ isProvisional: !event.isFinal })
+        }
+        controller.recordCount(repCount)
+      },
+      onListeningChange: reportTracking,
+      onFailure: controller.reportCountingFailure,
+    })
+  },
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react'
+
+import { BorderedButton, FilledButton, usePressGuard } from '@/mobile/ui/ds/buttons'
+
+import { RepCounter } from './rep-counter'
+import { selectRepCount } from './state/workout-store'
+import { useWorkoutController, useWorkoutState } from './workout-context'
+import { WorkoutStage } from './workout-stage'
+
+const UndoButton = (): ReactElement => (
+  <BorderedButton
+    label="Undo"
+    isDisabled={useWorkoutState(state => selectRepCount(state) === 0)}
+    onPress={useWorkoutController().undoRep}
+  />
+)
+
+const FinishButton = (): ReactElement => (
+  <FilledButton
+    label={useWorkoutState(({ session }) => (session.type === 'test' ? 'Finish test' : 'Finish set'))}
+    isDisabled={usePressGuard()}
+    isBusy={useWorkoutState(({ session }) => session.status !== 'inProgress')}
+    onPress={useWorkoutController().finishSet}
+  />
+)
+
+export const SetView = (): ReactElement => (
+  <WorkoutStage leftButton={<UndoButton />} rightButton={<FinishButton />}>
+    <RepCounter />
+  </WorkoutStage>
+)

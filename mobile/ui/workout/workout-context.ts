@@ -1,0 +1,44 @@
+import { createContext, useContext, useEffect, useState } from 'react'
+import { AppState } from 'react-native'
+import { useStore } from 'zustand'
+
+import type { Session } from '@/mobile/domain/session/session'
+import { useApiClient } from '@/mobile/ui/data/api-context'
+import { useServices } from '@/mobile/ui/data/services-context'
+import { useSettings } from '@/mobile/ui/data/use-settings'
+
+import { startWorkout } from './state/start-workout'
+import { createWorkoutController, type WorkoutController } from './state/workout-controller'
+import type { WorkoutState } from './state/workout-store'
+
+export const WorkoutContext = createContext<WorkoutController | null>(null)
+
+/** Creates the controller for `session` and runs it while the caller is mounted. */
+export const useRunningWorkout = (session: Session): WorkoutController => {
+  const services = useServices()
+  const settings = useSettings()
+  const client = useApiClient()
+  const [controller] = useState(() => createWorkoutController({ session, settings, services, client }))
+  useEffect(() => {
+    const stopWorkout = startWorkout(controller, services)
+    const subscription = AppState.addEventListener('change', appState => {
+      // iOS is "inactive" under the control centre or a permission dialog, where it still shows no notification.
+      const isInForeground = appState !== 'background'
+      if (isInForeground !== controller.store.getState().isInForeground) controller.setForeground(isInForeground)
+    })
+    return () => {
+      subscription.remove()
+      stopWorkout()
+    }
+  }, [controller, services])
+  return controller
+}
+
+export const useWorkoutController = (): WorkoutController => {
+  const controller = useContext(WorkoutContext)
+  if (!controller) throw new Error('useWorkoutController was called outside WorkoutContext')
+  return controller
+}
+
+export const useWorkoutState = <Slice>(selectSlice: (state: WorkoutState) => Slice): Slice =>
+  useStore(useWorkoutController().store, selectSlice)

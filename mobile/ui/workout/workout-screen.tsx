@@ -1,0 +1,88 @@
+import { useQuery } from '@tanstack/react-query'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import type { Session } from '@/mobile/domain/session/session'
+import { SetCorrectionDialog } from '@/mobile/ui/components/rep-entry-dialog'
+import { useApi } from '@/mobile/ui/data/api-context'
+import { QueryGate } from '@/mobile/ui/data/query-gate'
+import { Page, PageFrame, PageHeader } from '@/mobile/ui/ds/layout'
+import { DestructiveDialog } from '@/mobile/ui/ds/modals'
+import { Paragraph } from '@/mobile/ui/ds/typography'
+import type { RootScreenProps } from '@/mobile/ui/root/routes'
+
+import { CameraPanel } from './camera-panel'
+import { RestView } from './rest-view'
+import { SetView } from './set-view'
+import { TouchLock } from './touch-lock'
+import { useWorkoutExit } from './use-workout-exit'
+import { useRunningWorkout, useWorkoutController, useWorkoutState, WorkoutContext } from './workout-context'
+import { WorkoutNotices } from './workout-notices'
+import { WorkoutTopBar } from './workout-top-bar'
+
+const MAX_PHONE_LANDSCAPE_HEIGHT = 500
+
+const WorkoutLayout = (): ReactElement => {
+  const { store, quitSession, correctSet } = useWorkoutController()
+  const [correctedSetIndex, setCorrectedSetIndex] = useState<number | null>(null)
+  const { isQuitRequested, setQuitRequested } = useWorkoutExit()
+  const isResting = useWorkoutState(({ session }) => session.rest !== null)
+  const { width, height } = useWindowDimensions()
+  return (
+    <PageFrame>
+      <WorkoutTopBar onQuit={() => setQuitRequested(true)} />
+      <View style={[styles.body, width > height && height < MAX_PHONE_LANDSCAPE_HEIGHT && styles.landscapeBody]}>
+        <WorkoutNotices />
+        <CameraPanel />
+        {isResting ? <RestView onCorrectSet={setCorrectedSetIndex} /> : <SetView />}
+      </View>
+      <TouchLock />
+      {/* Outside the rest view, so that the end of the rest does not discard what is being typed. */}
+      {correctedSetIndex !== null && (
+        <SetCorrectionDialog
+          setName={`set ${correctedSetIndex + 1}`}
+          initialReps={store.getState().session.sets[correctedSetIndex]?.actualReps}
+          onSave={reps => {
+            correctSet(correctedSetIndex, reps)
+            setCorrectedSetIndex(null)
+          }}
+          onCancel={() => setCorrectedSetIndex(null)}
+        />
+      )}
+      {isQuitRequested && (
+        <DestructiveDialog
+          title="Quit this session?"
+          confirmLabel="Quit"
+          onConfirm={quitSession}
+          onCancel={() => setQuitRequested(false)}
+        >
+          <Paragraph>Your reps so far are kept in your history, but the session won’t count as completed.</Paragraph>
+        </DestructiveDialog>
+      )}
+    </PageFrame>
+  )
+}
+
+const RunningWorkout = ({ session }: { session: Session }): ReactElement => (
+  <WorkoutContext value={useRunningWorkout(session)}>
+    <WorkoutLayout />
+  </WorkoutContext>
+)
+
+export const WorkoutScreen = ({ route, navigation }: RootScreenProps<'Workout'>): ReactElement => {
+  const { sessionId } = route.params
+  // The session is read once; from then on the workout store is ahead of the database.
+  const query = useQuery(useApi().workout.getSession.queryOptions({ sessionId }, { staleTime: 'static', gcTime: 0 }))
+  if (query.data) return <RunningWorkout key={sessionId} session={query.data} />
+  return (
+    <Page>
+      {query.isError && <PageHeader title="Workout" subtitle="Upfold" onBack={navigation.goBack} />}
+      <QueryGate query={query}>{() => null}</QueryGate>
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  landscapeBody: { flexDirection: 'row' },
+})
