@@ -24,6 +24,7 @@ export type FakeBilling = Billing & {
   grantProduct: (product: ProductId) => void
   approvePendingPurchase: () => void
   expireSubscription: () => void
+  resetAccount: () => void
 }
 
 const PERIOD_MONTHS = { monthly: 1, yearly: 12 }
@@ -99,6 +100,7 @@ export const createFakeBilling = (
     getPurchaseCallCount: () => purchaseCallCount,
     setMode: mode => updateAccount({ mode }),
     grantProduct,
+    resetAccount: () => updateAccount(EMPTY_STORE_ACCOUNT),
     approvePendingPurchase: () => {
       const { pendingProduct } = getAccount()
       if (pendingProduct) grantProduct(pendingProduct)

@@ -1,0 +1,14 @@
+import { useState, type ReactElement } from 'react'
+import { Pressable, StyleSheet, Text } from 'react-native'
+
+/** The baseline of the tap benchmark. */
+export const BareButtonPage = (): ReactElement => {
+  const [count, setCount] = useState(0)
+  return (
+    <Pressable testID="rep-counter" onPress={() => setCount(count + 1)} style={styles.button}>
+      <Text testID="rep-count">{count}</Text>
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({ button: { flex: 1, alignItems: 'center', justifyContent: 'center' } })

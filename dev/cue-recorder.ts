@@ -1,0 +1,37 @@
+import { expoHaptics } from '@/mobile/services/haptics/native/expo-haptics'
+import type { Services } from '@/mobile/services/services'
+import { expoSoundPlayer } from '@/mobile/services/sound-player/native/expo-sound-player'
+import { expoSpeaker } from '@/mobile/services/speaker/native/expo-speaker'
+
+import { createMemoryCell, type StorageCell } from './storage-cell'
+
+type Cue = { channel: 'haptic' | 'sound' | 'speech' | 'screenReader'; value: string }
+
+export type CueRecorder = {
+  services: Pick<Services, 'haptics' | 'screenReader' | 'soundPlayer' | 'speaker'>
+  getCues: () => readonly Cue[]
+  /** A page cannot detect a screen reader, so this stands in for the system's answer. */
+  isScreenReaderEnabled: StorageCell<boolean>
+}
+
+/** Wraps the real feedback adapters and logs what they play. */
+export const createCueRecorder = (): CueRecorder => {
+  const cues: Cue[] = []
+  const isScreenReaderEnabled = createMemoryCell(false)
+  const recordCalls =
+    <Value extends string, Result>(channel: Cue['channel'], playCue: (value: Value) => Result) =>
+    (value: Value): Result => {
+      cues.push({ channel, value })
+      return playCue(value)
+    }
+  return {
+    getCues: () => cues,
+    isScreenReaderEnabled,
+    services: {
+      haptics: { playHaptic: recordCalls('haptic', expoHaptics.playHaptic) },
+      screenReader: { isEnabled: isScreenReaderEnabled.getValue, announceText: recordCalls('screenReader', () => {}) },
+      soundPlayer: { ...expoSoundPlayer, playSound: recordCalls('sound', expoSoundPlayer.playSound) },
+      speaker: { ...expoSpeaker, speakText: recordCalls('speech', expoSpeaker.speakText) },
+    },
+  }
+}

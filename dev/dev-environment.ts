@@ -1,0 +1,91 @@
+import { createElement } from 'react'
+
+import { expoAppHost } from '@/mobile/services/app-host/native/expo-app-host'
+import { asyncStorageFlagStore } from '@/mobile/services/flag-store/native/async-storage-flag-store'
+import type { Services } from '@/mobile/services/services'
+import { expoSpeechRecognizer } from '@/mobile/services/speech-recognizer/native/expo-speech-recognizer'
+import { expoWakeLock } from '@/mobile/services/wake-lock/native/expo-wake-lock'
+import { createFakeNotifier } from '@/test/fakeNotifier'
+
+import { browserPoseCamera } from './browser-camera/browser-pose-camera'
+import { browserFileExchange } from './browser-file-exchange'
+import { createBrowserSqlDriver, type BrowserSqlDriver } from './browser-sql-driver'
+import { createCueRecorder, type CueRecorder } from './cue-recorder'
+import { createDevClock, type DevClock } from './dev-clock'
+import { createFakeAccelerometer, type FakeAccelerometer } from './fakeAccelerometer'
+import { createFakeBilling, EMPTY_STORE_ACCOUNT, type FakeBilling } from './fakeBilling'
+import { createFakeCrashReporter } from './fakeCrashReporter'
+import { createFakeHealthStore } from './fakeHealthStore'
+import { createFakeLiveActivity } from './fakeLiveActivity'
+import { createFakePoseCamera, type FakePoseCamera } from './fakePoseCamera'
+import { createFakeSpeechRecognizer, type FakeSpeechRecognizer } from './fakeSpeechRecognizer'
+import { createFakeWidgetPublisher } from './fakeWidgetPublisher'
+import { createBrowserCell, type StorageCell } from './storage-cell'
+
+type StandIns = {
+  accelerometer: FakeAccelerometer
+  billing: FakeBilling
+  clock: DevClock
+  crashReporter: ReturnType<typeof createFakeCrashReporter>
+  healthStore: ReturnType<typeof createFakeHealthStore>
+  liveActivity: ReturnType<typeof createFakeLiveActivity>
+  notifier: ReturnType<typeof createFakeNotifier>
+  sqlDriver: BrowserSqlDriver
+  widgetPublisher: ReturnType<typeof createFakeWidgetPublisher>
+}
+
+export const INPUT_SOURCES = ['browser', 'simulated'] as const
+type InputSource = (typeof INPUT_SOURCES)[number]
+
+export type DevEnvironment = {
+  services: Services & StandIns
+  cueRecorder: CueRecorder
+  /** Whether voice and camera use the browser's microphone and webcam, or the two stand-ins below. */
+  inputSource: StorageCell<InputSource>
+  simulatedRecognizer: FakeSpeechRecognizer
+  simulatedCamera: FakePoseCamera
+}
+
+declare global {
+  interface Window {
+    upfoldDev: DevEnvironment
+  }
+}
+
+export const createDevEnvironment = (): DevEnvironment => {
+  const clock = createDevClock()
+  const cueRecorder = createCueRecorder()
+  const inputSource = createBrowserCell<InputSource>('inputSource', 'browser')
+  const simulatedRecognizer = createFakeSpeechRecognizer()
+  const simulatedCamera = createFakePoseCamera()
+  const isSimulated = (): boolean => inputSource.getValue() === 'simulated'
+  return {
+    cueRecorder,
+    inputSource,
+    simulatedRecognizer,
+    simulatedCamera,
+    services: {
+      ...cueRecorder.services,
+      accelerometer: createFakeAccelerometer(),
+      appHost: expoAppHost,
+      billing: createFakeBilling(clock, createBrowserCell('storeAccount', EMPTY_STORE_ACCOUNT)),
+      clock,
+      crashReporter: createFakeCrashReporter(),
+      fileExchange: browserFileExchange,
+      flagStore: asyncStorageFlagStore,
+      healthStore: createFakeHealthStore(),
+      liveActivity: createFakeLiveActivity(),
+      notifier: createFakeNotifier(),
+      poseCamera: {
+        Preview: props => createElement((isSimulated() ? simulatedCamera : browserPoseCamera).Preview, props),
+      },
+      speechRecognizer: {
+        startListening: listener =>
+          (isSimulated() ? simulatedRecognizer : expoSpeechRecognizer).startListening(listener),
+      },
+      sqlDriver: createBrowserSqlDriver(),
+      wakeLock: expoWakeLock,
+      widgetPublisher: createFakeWidgetPublisher(),
+    },
+  }
+}

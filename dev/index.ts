@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo'
+import { createElement } from 'react'
+
+import { App } from '@/mobile/app'
+
+import { BareButtonPage } from './bare-button-page'
+import { createDevEnvironment } from './dev-environment'
+import { mountDevPanel } from './panel/dev-panel'
+import { loadScenario } from './scenarios/load-scenario'
+
+const startApp = async (): Promise<void> => {
+  const url = new URL(location.href)
+  if (url.searchParams.has('bare-button')) return registerRootComponent(BareButtonPage)
+
+  const environment = createDevEnvironment()
+  // The end-to-end tests and the benchmarks drive the stand-ins through this global.
+  window.upfoldDev = environment
+  mountDevPanel(environment)
+
+  const scenarioName = url.searchParams.get('scenario')
+  if (scenarioName !== null) {
+    // A reload must keep the data instead of loading the scenario again.
+    url.searchParams.delete('scenario')
+    history.replaceState(null, '', url)
+    await loadScenario(scenarioName, environment).catch(error => alert(`The scenario was not loaded: ${error}`))
+  }
+  registerRootComponent(() => createElement(App, { services: environment.services }))
+}
+
+void startApp()

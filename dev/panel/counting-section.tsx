@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react'
+
+import type { CountingFailure } from '@/mobile/services/counting-failure'
+
+import { INPUT_SOURCES, type DevEnvironment } from '../dev-environment'
+import { Choice, Lines, PanelSection } from './panel-controls'
+
+type FailureChoiceProps = {
+  label: string
+  failures: CountingFailure[]
+  onChange: (failure: CountingFailure | null) => void
+}
+
+const FailureChoice = ({ label, failures, onChange }: FailureChoiceProps): ReactElement => {
+  const [value, setValue] = useState<CountingFailure | 'none'>('none')
+  const selectFailure = (failure: typeof value): void => {
+    setValue(failure)
+    onChange(failure === 'none' ? null : failure)
+  }
+  return <Choice label={label} values={['none', ...failures]} value={value} onChange={selectFailure} />
+}
+
+export const CountingSection = (environment: DevEnvironment): ReactElement => {
+  const { inputSource, simulatedCamera, simulatedRecognizer, cueRecorder } = environment
+  const { accelerometer } = environment.services
+  const simulateRep = (): void => {
+    simulatedRecognizer.emitTranscript('next')
+    simulatedCamera.performSitUps(1)
+    accelerometer.performSitUps(1)
+  }
+  return (
+    <PanelSection title="Hands-free input">
+      <Choice
+        label="Microphone and webcam"
+        values={INPUT_SOURCES}
+        value={inputSource.getValue()}
+        onChange={inputSource.setValue}
+      />
+      <button onClick={simulateRep}>Simulate one rep</button>
+      <FailureChoice label="Sensor fault" failures={['sensorUnavailable']} onChange={accelerometer.setFailure} />
+      {inputSource.getValue() === 'simulated' && (
+        <>
+          <form action={formData => simulatedRecognizer.emitTranscript(String(formData.get('transcript')))}>
+            <input name="transcript" aria-label="Transcript" placeholder="Transcript, then Enter" />
+          </form>
+          <FailureChoice
+            label="Recogniser fault"
+            failures={[
+              'microphoneDenied',
+              'recognizerUnavailable',
+              'languageUnavailable',
+              'microphoneInterrupted',
+              'recognizerFailed',
+            ]}
+            onChange={simulatedRecognizer.setFailure}
+          />
+          <FailureChoice
+            label="Webcam fault"
+            failures={['cameraDenied', 'cameraUnavailable', 'cameraInUse', 'modelLoadFailed']}
+            onChange={simulatedCamera.setFailure}
+          />
+          <label>
+            Body in frame
+            <input
+              type="checkbox"
+              defaultChecked
+              onChange={event => simulatedCamera.setBodyVisible(event.target.checked)}
+            />
+          </label>
+        </>
+      )}
+      <Lines
+        lines={cueRecorder
+          .getCues()
+          .slice(-4)
+          .map(({ channel, value }) => `${channel}: ${value}`)}
+      />
+    </PanelSection>
+  )
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react'
+
+import type { DevEnvironment } from '../dev-environment'
+import { FAULT_MODES, type FaultControls } from '../fault-injector'
+import { Choice, formatTimestamp, Lines, PanelSection } from './panel-controls'
+
+type IntegrationProps = { title: string; service: FaultControls; lines: string[] }
+
+const Integration = ({ title, service, lines }: IntegrationProps): ReactElement => (
+  <PanelSection title={title}>
+    <Choice
+      label={`${title} fault`}
+      values={FAULT_MODES}
+      value={service.getFaultMode()}
+      onChange={service.setFaultMode}
+    />
+    <Lines lines={lines} />
+  </PanelSection>
+)
+
+export const IntegrationSections = ({ services }: DevEnvironment): ReactElement => {
+  const { healthStore, widgetPublisher, liveActivity, notifier, crashReporter } = services
+  const activity = liveActivity.getActivity()
+  const restText = activity?.rest ? `, rest until ${new Date(activity.rest.endsAt).toLocaleTimeString()}` : ''
+  return (
+    <>
+      <Integration
+        title="Health store"
+        service={healthStore}
+        lines={healthStore
+          .getSamples()
+          .map(sample => `${formatTimestamp(sample.startedAt)}: reps ${sample.totalReps}, v${sample.version}`)}
+      />
+      <Integration
+        title="Widgets"
+        service={widgetPublisher}
+        lines={widgetPublisher
+          .getEntries()
+          .map(
+            entry =>
+              `${formatTimestamp(entry.startsAt)}: ${entry.status}, streak ${entry.streakWeeks}, reps ${entry.weekReps}`
+          )}
+      />
+      <Integration
+        title="Live activity"
+        service={liveActivity}
+        lines={
+          activity ? [`set ${activity.setNumber}/${activity.setCount}, reps ${activity.totalReps}${restText}`] : []
+        }
+      />
+      <Integration
+        title="Alerts"
+        service={notifier}
+        lines={notifier.getPending().map(({ at, id }) => `${formatTimestamp(at)}: ${id}`)}
+      />
+      <PanelSection title="Crash reports">
+        <Lines lines={crashReporter.getReports().map(report => JSON.stringify(report))} />
+      </PanelSection>
+    </>
+  )
+}

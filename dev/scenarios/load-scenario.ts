@@ -1,0 +1,40 @@
+import { setHours } from 'date-fns/setHours'
+import { setISODay } from 'date-fns/setISODay'
+import { startOfDay } from 'date-fns/startOfDay'
+
+import { createApiRuntime } from '@/mobile/api/unit-of-work'
+import { restoreBackup } from '@/mobile/api/use-cases/restore-backup'
+import { openDatabase } from '@/mobile/db/database'
+import { deleteAllRows } from '@/mobile/db/erasure.dao'
+import { getElementAt } from '@/mobile/domain/arrays'
+
+import type { DevEnvironment } from '../dev-environment'
+import { createHistoryBuilder } from './history-builder'
+import { SCENARIOS } from './scenarios'
+
+const THURSDAY = 4
+
+/**
+ * Replaces all data by the scenario `name`. A scenario with a history also sets the clock to this week's Thursday at
+ * 18:00, so that its streak and its lock do not depend on when it is loaded.
+ */
+export const loadScenario = async (name: string, { services }: DevEnvironment): Promise<void> => {
+  const scenario = SCENARIOS[name]
+  if (!scenario) throw new Error(`scenario "${name}" is not one of ${Object.keys(SCENARIOS).join(', ')}`)
+  const { runUnitOfWork } = createApiRuntime(await openDatabase(services.sqlDriver), services)
+  const hasHistory = scenario.steps.length > 0
+  const now = hasHistory ? setHours(setISODay(startOfDay(Date.now()), THURSDAY), 18).getTime() : Date.now()
+  const builder = createHistoryBuilder(services.appHost.generateUuid)
+  for (const runStep of scenario.steps) runStep(builder, now)
+  const backup = builder.createBackup(now)
+
+  services.clock.setTime(now)
+  services.billing.resetAccount()
+  if (scenario.product) services.billing.grantProduct(scenario.product)
+  await services.flagStore.clearFlags()
+  await runUnitOfWork(async work => {
+    await deleteAllRows(work.transaction)
+    if (hasHistory) await restoreBackup(work, backup)
+  })
+  if (scenario.opensWorkout) history.replaceState(null, '', `/workout/${getElementAt(backup.sessions, -1).id}`)
+}

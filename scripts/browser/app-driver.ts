@@ -1,0 +1,79 @@
+import type { Locator, Page } from '@playwright/test'
+
+import type {} from '@/dev/dev-environment'
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 }
+export const WEB_BUILD_DIRECTORY = process.env.WEB_BUILD_DIRECTORY ?? 'dev/dist'
+
+const REP_INTERVAL_MS = 2000
+
+export const getButton = (page: Page | Locator, name: string | RegExp): Locator =>
+  page.getByRole('button', { name, exact: true })
+
+export const pressButton = (page: Page | Locator, name: string | RegExp): Promise<void> => getButton(page, name).click()
+
+export const pressDialogButton = (page: Page, name: string): Promise<void> =>
+  pressButton(page.getByRole('dialog'), name)
+
+export const selectOption = (page: Page | Locator, name: string | RegExp): Promise<void> =>
+  page.getByRole('radio', { name, exact: true }).click()
+
+export const openTab = (page: Page, name: string): Promise<void> => page.getByRole('tab', { name }).click()
+
+export const getHeading = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('heading', { name, exact: true })
+
+export const openScenario = async (page: Page, name: string): Promise<void> => {
+  await page.goto(`/?scenario=${name}`)
+  await page.getByRole('heading', { level: 1 }).waitFor({ timeout: 300_000 })
+}
+
+export const advanceClock = (page: Page, durationMs: number): Promise<void> =>
+  page.evaluate(duration => window.upfoldDev.services.clock.advanceTime(duration), durationMs)
+
+export const enableSimulatedInput = (page: Page): Promise<void> =>
+  page.evaluate(() => window.upfoldDev.inputSource.setValue('simulated'))
+
+/** Real clicks on the counter. The dev clock supplies the time between them. */
+export const tapReps = async (page: Page, repCount: number): Promise<void> => {
+  for (let tapIndex = 0; tapIndex < repCount; tapIndex += 1) {
+    await advanceClock(page, REP_INTERVAL_MS)
+    await page.getByTestId('rep-counter').click({ force: tapIndex > 0 })
+  }
+}
+
+/** Taps and finishes each set, and skips the rests between them. */
+export const tapSets = async (page: Page, setReps: readonly number[]): Promise<void> => {
+  for (const [setIndex, repCount] of setReps.entries()) {
+    if (setIndex > 0) await pressButton(page, 'Skip')
+    await tapReps(page, repCount)
+    await pressButton(page, 'Finish set')
+  }
+}
+
+export const switchCountMode = async (page: Page, label: string): Promise<void> => {
+  await pressButton(page, /^Counting mode/)
+  await selectOption(page.getByRole('dialog'), label)
+}
+
+export const enterReps = async (page: Page, reps: number | string): Promise<void> => {
+  await page.getByRole('textbox', { name: 'Reps' }).fill(String(reps))
+  await pressDialogButton(page, 'Save')
+}
+
+export const passIntroCards = async (page: Page, cardCount = 3): Promise<void> => {
+  for (let cardIndex = 0; cardIndex < cardCount; cardIndex += 1) await pressButton(page, 'Next')
+}
+
+export const pickBackupFile = async (page: Page, file: string | Buffer): Promise<void> => {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Restore a backup')])
+  await chooser.setFiles(
+    typeof file === 'string' ? file : { name: 'backup.json', mimeType: 'application/json', buffer: file }
+  )
+}
+
+/** Presses the export button `name` and resolves to the path of the downloaded file. */
+export const downloadExport = async (page: Page, name: string): Promise<string> => {
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, name)])
+  return download.path()
+}

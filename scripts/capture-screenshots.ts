@@ -1,0 +1,56 @@
+import { join } from 'node:path'
+import { parseArgs } from 'node:util'
+
+import { PHONE_VIEWPORT, WEB_BUILD_DIRECTORY } from './browser/app-driver'
+import { launchChromium } from './browser/chromium'
+import { SCREEN_STATES, showScreenState } from './browser/screen-states'
+import { startStaticServer } from './browser/static-server'
+
+const README_FILE_NAMES = [
+  'today-ready-dark',
+  'workout-dark',
+  'rest-dark',
+  'summary-dark',
+  'plan-light',
+  'progress-light',
+  'history-light',
+  'settings-light',
+]
+/** Outlasts the double-press guard and a dialog's fade. */
+const SETTLE_DELAY_MS = 700
+
+/** Without `--output-dir`, rewrites the README's screenshots. With it, captures the named states, or all, in both themes. */
+const captureScreenshots = async (): Promise<void> => {
+  const { values, positionals } = parseArgs({ options: { 'output-dir': { type: 'string' } }, allowPositionals: true })
+  const outputDirectory = values['output-dir']
+  const server = await startStaticServer(WEB_BUILD_DIRECTORY)
+  const browser = await launchChromium()
+  try {
+    for (const [stateName, state] of Object.entries(SCREEN_STATES)) {
+      const colorSchemes = (['dark', 'light'] as const).filter(colorScheme =>
+        outputDirectory
+          ? positionals.length === 0 || positionals.includes(stateName)
+          : README_FILE_NAMES.includes(`${stateName}-${colorScheme}`)
+      )
+      if (colorSchemes.length === 0) continue
+      const page = await browser.newPage({
+        baseURL: server.origin,
+        viewport: PHONE_VIEWPORT,
+        deviceScaleFactor: 2,
+        locale: 'en-US',
+      })
+      await showScreenState(page, state)
+      for (const colorScheme of colorSchemes) {
+        await page.emulateMedia({ colorScheme })
+        await page.waitForTimeout(SETTLE_DELAY_MS)
+        await page.screenshot({ path: join(outputDirectory ?? 'docs/screenshots', `${stateName}-${colorScheme}.png`) })
+      }
+      await page.close()
+    }
+  } finally {
+    await browser.close()
+    server.close()
+  }
+}
+
+void captureScreenshots()
