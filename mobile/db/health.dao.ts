@@ -9,12 +9,16 @@ import { toHealthColumns, toHealthSync } from './session-rows'
 /** `setRepsKey` is the reps of each set, joined by commas. */
 type HealthRecord = { health: HealthSync; setRepsKey: string }
 
+const HAS_SAMPLE = ne(sessions.healthSyncState, 'off')
+
 export const saveHealthSync = async (
   transaction: Transaction,
   sessionId: string,
   health: HealthSync
 ): Promise<void> => {
   await transaction.update(sessions).set(toHealthColumns(health)).where(eq(sessions.id, sessionId))
+  // A removal that a restore has left queued would delete the new sample.
+  if (health.state === 'pending') await deleteHealthRemoval(transaction, sessionId)
 }
 
 /** Holds only the sessions that have or await a sample. */
@@ -26,7 +30,7 @@ export const getHealthRecordsBySessionId = async (transaction: Transaction): Pro
   const rows = await transaction
     .select({ id, setRepsKey, healthSyncState, healthSampleId, healthVersion })
     .from(sessions)
-    .where(ne(healthSyncState, 'off'))
+    .where(HAS_SAMPLE)
   return new Map(rows.map(row => [row.id, { health: toHealthSync(row), setRepsKey: row.setRepsKey }]))
 }
 
@@ -41,9 +45,9 @@ export const deleteHealthRemoval = async (transaction: Transaction, sessionId: s
   await transaction.delete(healthRemovals).where(eq(healthRemovals.sessionId, sessionId))
 }
 
-/** Cancels the removals of sessions that a restore has brought back. */
+/** Cancels the removals of sessions that a restore has brought back with a sample. */
 export const deleteObsoleteHealthRemovals = async (transaction: Transaction): Promise<void> => {
   await transaction
     .delete(healthRemovals)
-    .where(inArray(healthRemovals.sessionId, transaction.select({ id: sessions.id }).from(sessions)))
+    .where(inArray(healthRemovals.sessionId, transaction.select({ id: sessions.id }).from(sessions).where(HAS_SAMPLE)))
 }

@@ -107,7 +107,7 @@ it('exports every batch in order, at a size that keeps a hundred years 20% under
   const dates = backup.sessions.map(({ localDate }) => localDate)
   expect([...new Set(dates)].sort()).toEqual(dates)
   expect(dates).toHaveLength(sessionCount)
-  for (const session of backup.sessions) session.health = { state: 'synced', sampleId: session.id, version: 1 }
+  for (const session of backup.sessions) session.health = { state: 'synced', sampleId: session.id, version: 50_000_000 }
   expect((Buffer.byteLength(JSON.stringify(backup)) / sessionCount) * 36_500).toBeLessThan(40_000_000)
 })
 

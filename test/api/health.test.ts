@@ -111,6 +111,22 @@ describe('with sync on', () => {
     expect(await listSamples()).toEqual([])
   })
 
+  it.each(['none', 'failing'] as const)('follows a session that a restore makes unfinished, in mode %s', async mode => {
+    await app.startSession()
+    const text = await app.exportBackup()
+    await app.performWorkout()
+    await app.waitForEffects()
+    app.healthStore.setFaultMode(mode)
+    await app.restoreBackup(text)
+    await app.restoreBackup(await app.exportBackup())
+    expect(await listSamples()).toHaveLength(mode === 'none' ? 0 : 1)
+    await app.performWorkout([20, 20, 20, 20, 20])
+    await app.waitForEffects()
+    app.healthStore.setFaultMode('none')
+    await enableSync((await app.listHistory())[0]?.id)
+    expect(await listSamples()).toMatchObject([{ totalReps: 100 }])
+  })
+
   it.each(['nothing', 'the session', 'all data'])('matches a backup restored after deleting %s', async deleted => {
     const sessionId = await app.performWorkout()
     await app.waitForEffects()

@@ -3,6 +3,7 @@ import { z } from 'zod'
 import { saveHealthSync } from '@/mobile/db/health.dao'
 import { saveProfile } from '@/mobile/db/profile.dao'
 import { AppError, rethrowAs } from '@/mobile/domain/app-error'
+import { queueHealthWrite } from '@/mobile/domain/health/health-sync'
 import { idSchema } from '@/mobile/domain/schemas'
 
 import { baseProcedure, createRouter, transactionProcedure } from '../trpc'
@@ -24,7 +25,11 @@ export const healthRouter = createRouter({
       if (!input.sessionId) return
       const { id, status, health } = await loadSession(work, input.sessionId)
       if (status === 'completed' && health.state !== 'synced') {
-        await saveHealthSync(work.transaction, id, { ...health, state: 'pending' })
+        await saveHealthSync(
+          work.transaction,
+          id,
+          health.state === 'off' ? queueHealthWrite(health, work.now) : { ...health, state: 'pending' }
+        )
       }
     })
   }),

@@ -2,7 +2,7 @@ import { deleteBadgeAwards, insertBadgeAwards } from '@/mobile/db/badge.dao'
 import { saveHealthSync } from '@/mobile/db/health.dao'
 import { findActiveSession, updateSession } from '@/mobile/db/session.dao'
 import { consumeFreeWorkout } from '@/mobile/domain/entitlement/entitlement'
-import { reviseHealthSync } from '@/mobile/domain/health/health-sync'
+import { queueHealthWrite, reviseHealthSync } from '@/mobile/domain/health/health-sync'
 import { decideCorrectionEvents, decideResultEvents } from '@/mobile/domain/plan/advancement'
 import { diffBadges, listQualifiedBadges, type BadgeCode } from '@/mobile/domain/progress/badges'
 import { getEndTime, type Session } from '@/mobile/domain/session/session'
@@ -28,7 +28,7 @@ const commitClosure = async (work: UnitOfWork, stored: StoredSession, closed: Se
   await commitPlanEvents(work, { ...profile, freeWorkoutsUsed }, decideResultEvents(profile.plan, closed))
   await awardBadges(work, closed, listQualifiedBadges(await loadBadgeMetrics(work)))
   if (isCompleted && profile.healthSyncEnabled) {
-    await saveHealthSync(work.transaction, stored.id, { ...stored.health, state: 'pending' })
+    await saveHealthSync(work.transaction, stored.id, queueHealthWrite(stored.health, work.now))
   }
 }
 

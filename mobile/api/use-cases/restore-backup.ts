@@ -1,6 +1,6 @@
 import { insertBadgeAwards } from '@/mobile/db/badge.dao'
 import { deleteTrainingHistory } from '@/mobile/db/erasure.dao'
-import { deleteObsoleteHealthRemovals, getHealthRecordsBySessionId } from '@/mobile/db/health.dao'
+import { deleteObsoleteHealthRemovals, getHealthRecordsBySessionId, insertHealthRemoval } from '@/mobile/db/health.dao'
 import { saveProfile } from '@/mobile/db/profile.dao'
 import { insertSessions } from '@/mobile/db/session.dao'
 import { getRestoredFreeCount, type Backup } from '@/mobile/domain/backup/backup-format'
@@ -17,6 +17,7 @@ export const restoreBackup = async (work: UnitOfWork, backup: Backup): Promise<v
   const profile = await loadProfile(work)
   const localRecords = await getHealthRecordsBySessionId(transaction)
   const sessions = backup.sessions.map(session => {
+    if (session.status !== 'completed') return session
     const record = localRecords.get(session.id)
     const localRecord = record ? { ...record, hasSameReps: record.setRepsKey === getSetReps(session).join() } : null
     const context = { localRecord, isSyncEnabled: profile.healthSyncEnabled, now: work.now }
@@ -26,6 +27,10 @@ export const restoreBackup = async (work: UnitOfWork, backup: Backup): Promise<v
   await insertSessions(transaction, sessions)
   await insertBadgeAwards(transaction, backup.badges)
   await deleteObsoleteHealthRemovals(transaction)
+  // A session that was completed only after the export is unfinished again, and loses its sample.
+  for (const { id, status } of sessions) {
+    if (status !== 'completed' && localRecords.has(id)) await insertHealthRemoval(transaction, id)
+  }
   const freeWorkoutsUsed = getRestoredFreeCount(backup, profile.freeWorkoutsUsed)
   await saveProfile(transaction, { ...profile, plan: backup.plan, settings: backup.settings, freeWorkoutsUsed })
   await applyDeadlines(work)

@@ -12,14 +12,16 @@ export type HealthSync = z.infer<typeof healthSyncSchema>
 
 export const UNSYNCED_HEALTH: HealthSync = { state: 'off', sampleId: null, version: 1 }
 
-/**
- * Queues a replacement of the sample, if the session has or awaits one. The version follows the clock, because a
- * restored session can hold a lower version than the store does.
- */
+/** The version follows the clock, because a restored session can hold a lower version than the store does. */
+export const queueHealthWrite = (health: HealthSync, now: number): HealthSync => ({
+  ...health,
+  state: 'pending',
+  version: Math.max(health.version + 1, millisecondsToMinutes(now)),
+})
+
+/** Queues a replacement of the sample, if the session has or awaits one. */
 export const reviseHealthSync = (health: HealthSync, now: number): HealthSync =>
-  health.state === 'off'
-    ? health
-    : { ...health, state: 'pending', version: Math.max(health.version + 1, millisecondsToMinutes(now)) }
+  health.state === 'off' ? health : queueHealthWrite(health, now)
 
 type RestoreContext = {
   localRecord: { health: HealthSync; hasSameReps: boolean } | null

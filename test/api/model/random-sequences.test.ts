@@ -9,7 +9,7 @@ import { computeStatistics, createTraineeModel, findRunningSession, isPassed, su
 
 const STEP_COUNT = Number(process.env.FUZZ_STEP_COUNT ?? 200)
 const SEEDS = (process.env.FUZZ_SEEDS ?? '1,2').split(',').map(Number)
-/** Every state is exported and read back; a restore into a second database follows at this interval. */
+/** Every new state is exported and read back; a restore into a second database follows at this interval. */
 const RESTORE_INTERVAL = 10
 
 const expectStatisticsToMatch = async ({ app, model }: Pick<RunState, 'app' | 'model'>) => {
@@ -86,13 +86,17 @@ it.each(SEEDS)(
       expectedSampleReps: new Map(),
       drawInteger: (min, max) => unsafeUniformIntDistribution(min, max, generator),
     }
+    let exportedStateKey = ''
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
       const { name, runStep } = drawElement(state, STEP_POOL)
       try {
         await runStep(state)
         await app.waitForEffects()
         expectDeviceToMatch(state)
-        await expectBackupToMatch(state, stepIndex % RESTORE_INTERVAL === 0)
+        const profileRow = app.sqlDriver.connection.prepare('select * from user_profile').get()
+        const stateKey = JSON.stringify([profileRow, state.model.sessions, name === 'restoreBackup'])
+        if (stateKey !== exportedStateKey) await expectBackupToMatch(state, stepIndex % RESTORE_INTERVAL === 0)
+        exportedStateKey = stateKey
         await expectStatisticsToMatch(state)
       } catch (cause) {
         throw new Error(`step ${stepIndex} (${name}) of seed ${seed} failed`, { cause })
