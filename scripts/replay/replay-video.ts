@@ -17,8 +17,9 @@ const PLAYBACK_TIMEOUT_MS = 20 * 60_000
 const VIDEO_FILTERS = [
   'fps=30',
   'scale=640:640:force_original_aspect_ratio=decrease:force_divisible_by=2',
-  'tpad=start_duration=10:color=black',
+  // In the other order, ffmpeg 5 gives the blue frames past timestamps and drops them.
   'tpad=stop_duration=10:color=blue',
+  'tpad=start_duration=10:color=black',
 ]
 
 const convertVideo = (inputPath: string, outputPath: string): void => {
