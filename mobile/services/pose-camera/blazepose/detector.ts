@@ -11,10 +11,13 @@ const FACE_OFFSET = 0
 const FACE_SIZE_OFFSET = 2
 const HIP_OFFSET = 4
 const SCALE_POINT_OFFSET = 6
-/** A probability of 0.5. */
-const MIN_DETECTION_LOGIT = 0
+/** Probabilities of 0.2 and 0.5. */
+const MIN_DETECTION_LOGIT = -1.4
+const MIN_CONFIDENT_LOGIT = 0
 /** The side of the body's region, in distances from the hip to the scale point. */
 const REGION_SCALE = 2.5
+
+export type BodyRegion = Region & { isConfident: boolean }
 
 type Detection = { logit: number; faceX: number; faceY: number; faceSize: number; region: Region }
 
@@ -65,7 +68,7 @@ const decodeDetection = (
 }
 
 /** One region for each person, best score first, centred on the hip and rotated so that the head is up. */
-export const decodeBodyRegions = (outputs: ModelOutputs, image: RgbImage): Region[] => {
+export const decodeBodyRegions = (outputs: ModelOutputs, image: RgbImage): BodyRegion[] => {
   'worklet'
   const { scores } = outputs
   const detections: Detection[] = []
@@ -81,5 +84,5 @@ export const decodeBodyRegions = (outputs: ModelOutputs, image: RgbImage): Regio
   return detections
     .sort((left, right) => right.logit - left.logit)
     .filter((detection, rank) => !isSuppressed(detection, rank))
-    .map(({ region }) => region)
+    .map(({ region, logit }) => ({ ...region, isConfident: logit > MIN_CONFIDENT_LOGIT }))
 }

@@ -2,9 +2,9 @@ import { describe, expect, it } from 'vitest'
 
 import { createTraineeSelection, selectTraineeRegion } from './trainee-selection'
 
-const PARTNER = { centerX: 80, centerY: 300, edgeX: 450, edgeY: 0 }
-const LYING_TRAINEE = { centerX: 380, centerY: 260, edgeX: 30, edgeY: 450 }
-const SITTING_TRAINEE = { centerX: 360, centerY: 270, edgeX: 420, edgeY: 50 }
+const PARTNER = { centerX: 80, centerY: 300, edgeX: 450, edgeY: 0, isConfident: true }
+const LYING_TRAINEE = { centerX: 380, centerY: 260, edgeX: 30, edgeY: 450, isConfident: true }
+const SITTING_TRAINEE = { centerX: 360, centerY: 270, edgeX: 420, edgeY: 50, isConfident: true }
 
 describe('selectTraineeRegion', () => {
   it.each([
@@ -22,6 +22,16 @@ describe('selectTraineeRegion', () => {
     expect(selectTraineeRegion([PARTNER], selection, 500)).toBe(PARTNER)
     expect(selectTraineeRegion([PARTNER, SITTING_TRAINEE], selection, 10_000)).toBe(SITTING_TRAINEE)
     expect(selectTraineeRegion([PARTNER, SITTING_TRAINEE], selection, 10_001)).toBe(PARTNER)
+  })
+
+  it('accepts a low-confidence detection only where the trainee lay', () => {
+    const selection = createTraineeSelection()
+    const occludedTrainee = { ...LYING_TRAINEE, isConfident: false }
+    expect(selectTraineeRegion([occludedTrainee], selection, 0)).toBeNull()
+    expect(selectTraineeRegion([PARTNER, occludedTrainee], selection, 100)).toBe(PARTNER)
+    selectTraineeRegion([LYING_TRAINEE], selection, 200)
+    expect(selectTraineeRegion([PARTNER, occludedTrainee], selection, 9000)).toBe(occludedTrainee)
+    expect(selectTraineeRegion([occludedTrainee], selection, 11_000)).toBeNull()
   })
 
   it('leaves a false detection for a reclined body with a better score', () => {

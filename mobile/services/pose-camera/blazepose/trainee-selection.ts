@@ -1,3 +1,4 @@
+import type { BodyRegion } from './detector'
 import type { Region } from './sample-region'
 
 /** Relative to the best detection. A much smaller one is in the background or is not a person. */
@@ -27,27 +28,30 @@ const isReclined = ({ edgeX, edgeY }: Region): boolean => {
 /**
  * Chooses the region for the landmark model from `regions`, which are ordered by score, and updates `selection`.
  * An upright partner usually scores higher than the trainee, so an upright best detection yields to a body where the
- * trainee last lay, and then to any reclined body.
+ * trainee last lay, and then to any reclined body. The detector looks for faces, which hands and knees hide in a
+ * sit-up, so a low-confidence detection is accepted, but only where the trainee last lay.
  */
 export const selectTraineeRegion = (
-  regions: readonly Region[],
+  regions: readonly BodyRegion[],
   selection: TraineeSelection,
   timestampMs: number
 ): Region | null => {
   'worklet'
-  const bestRegion = regions[0]
-  if (!bestRegion) return null
-
   const previous = timestampMs - selection.reclinedAtMs <= SELECTION_TIMEOUT_MS ? selection.reclinedRegion : null
   const isAtPrevious = ({ centerX, centerY }: Region): boolean =>
     previous !== null &&
     Math.hypot(centerX - previous.centerX, centerY - previous.centerY) <= MAX_HIP_DISPLACEMENT * getSize(previous)
-  const candidates = regions.filter(candidate => getSize(candidate) >= MIN_SIZE_RATIO * getSize(bestRegion))
+  const previousRegion = regions.find(isAtPrevious)
+  const bestRegion = regions[0]
+  if (!bestRegion?.isConfident) return previousRegion ?? null
+
+  const isReclinedCandidate = (candidate: BodyRegion): boolean =>
+    candidate.isConfident && isReclined(candidate) && getSize(candidate) >= MIN_SIZE_RATIO * getSize(bestRegion)
   const region = isReclined(bestRegion)
     ? bestRegion
-    : (candidates.find(isAtPrevious) ?? candidates.find(isReclined) ?? bestRegion)
+    : (previousRegion ?? regions.find(isReclinedCandidate) ?? bestRegion)
 
-  if (isReclined(region)) {
+  if (region.isConfident && isReclined(region)) {
     selection.reclinedRegion = region
     selection.reclinedAtMs = timestampMs
   }
