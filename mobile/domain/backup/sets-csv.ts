@@ -2,6 +2,8 @@ import Papa from 'papaparse'
 
 import type { Session } from '../session/session'
 
+const LINE_SEPARATOR = '\r\n'
+
 const CSV_FIELDS = [
   'date',
   'started_at_utc',
@@ -40,6 +42,10 @@ const createSessionRows = (session: Session): unknown[][] => {
   ])
 }
 
+/** Papa concatenates cell by cell. Joining its lines releases those fragments, which would otherwise fill the heap. */
+const formatRows = (rows: unknown[][]): string =>
+  rows.map(row => Papa.unparse([row], { escapeFormulae: true })).join(LINE_SEPARATOR)
+
 /** One row per set. */
 export const formatSetsCsv = (sessions: readonly Session[]): string =>
-  Papa.unparse([CSV_FIELDS, ...sessions.flatMap(createSessionRows)], { escapeFormulae: true })
+  [formatRows([CSV_FIELDS]), ...sessions.map(session => formatRows(createSessionRows(session)))].join(LINE_SEPARATOR)
