@@ -10,8 +10,15 @@ import {
 /** Filled by `copyLiteRtRuntime`. */
 const RUNTIME_PATH = '/litert/'
 
+/** LiteRT writes every log level to stderr, which Emscripten sends to `console.error` unless `Module` redirects it. */
+const loadRuntime = (): Promise<unknown> => {
+  const printErr = (line: string): void => (/^(INFO|WARNING):/.test(line) ? console.debug(line) : console.error(line))
+  Object.assign(globalThis, { Module: { printErr } })
+  return loadLiteRt(RUNTIME_PATH)
+}
+
 export const loadLiteRtModel = async (uri: string): Promise<CompiledModel> => {
-  await (getGlobalLiteRtPromise() ?? loadLiteRt(RUNTIME_PATH))
+  await (getGlobalLiteRtPromise() ?? loadRuntime())
   return loadAndCompile(uri, { accelerator: 'wasm' })
 }
 
