@@ -5,6 +5,7 @@ import { startOfDay } from 'date-fns/startOfDay'
 import { createApiRuntime } from '@/mobile/api/unit-of-work'
 import { restoreBackup } from '@/mobile/api/use-cases/restore-backup'
 import { openDatabase } from '@/mobile/db/database'
+import { saveEntitlement } from '@/mobile/db/entitlement.dao'
 import { deleteAllRows } from '@/mobile/db/erasure.dao'
 import { getElementAt } from '@/mobile/domain/arrays'
 
@@ -31,10 +32,12 @@ export const loadScenario = async (name: string, { services }: DevEnvironment): 
   services.clock.setTime(now)
   services.billing.resetAccount()
   if (scenario.product) services.billing.grantProduct(scenario.product)
+  const entitlement = await services.billing.getEntitlement()
   await services.flagStore.clearFlags()
   await runUnitOfWork(async work => {
     await deleteAllRows(work.transaction)
     if (hasHistory) await restoreBackup(work, backup)
+    await saveEntitlement(work.transaction, { ...entitlement, lastCheckedAt: now })
   })
   if (scenario.opensWorkout) history.replaceState(null, '', `/workout/${getElementAt(backup.sessions, -1).id}`)
 }

@@ -101,7 +101,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   ),
   summary: defineState('last-set', 'Turn on sync', tap(3), press('Finish set')),
   'summary-failed': defineState('last-set', 'Not passed', press('Undo'), press('Finish set')),
-  plan: defineState('week-3', 'Days to go', showTab('Plan')),
+  plan: defineState('week-3', 'Sessions left', showTab('Plan')),
   progress: defineState('week-3', 'Last week', showTab('Progress'), press('Previous week')),
   'progress-month': defineState('week-4', 'Badges', showTab('Progress'), select('Month')),
   'progress-year': defineState('week-4', 'Badges', showTab('Progress'), select('Year')),

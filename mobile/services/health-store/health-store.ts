@@ -1,6 +1,6 @@
 export type HealthWorkout = {
   sessionId: string
-  /** Starts at 1 and increases with each correction of the session. */
+  /** Increases with each correction of the session. */
   version: number
   startedAt: number
   /** Never before `startedAt`; it can be equal. */

@@ -7,9 +7,11 @@ import { formatPlanDay } from '@/mobile/text/session-text'
 export const formatPlanTitle = (plan: PlanState): string =>
   ({ training: formatPlanDay(plan), complete: 'Plan complete', maintenance: 'Maintenance' })[plan.phase]
 
-/** The last of several sets is "max 14+". */
+/** The last of several sets. Its target is a minimum. */
+export const isMaxSet = (setIndex: number, setCount: number): boolean => setIndex > 0 && setIndex === setCount - 1
+
 export const formatSetTargets = (sets: readonly number[]): string[] =>
-  sets.map((reps, index) => (index > 0 && index === sets.length - 1 ? `max ${reps}+` : String(reps)))
+  sets.map((reps, index) => (isMaxSet(index, sets.length) ? `max ${reps}+` : String(reps)))
 
 export const formatSetsTotal = (sets: readonly number[]): string =>
   sets.length === 1 ? `${formatCount(sumValues(sets), 'rep')} in a row` : `${sumValues(sets)}+ reps`

@@ -13,7 +13,7 @@ export const useStartSession = (): { startSession: (request: SessionRequest) => 
   const { mutate, isPending } = useMutation(
     useApi().workout.startSession.mutationOptions({
       ...NO_ERROR_TOAST,
-      onSuccess: params => navigation.dispatch(showAboveHome('Workout', params)),
+      onSuccess: params => showAboveHome('Workout', params),
       onError: error => {
         if (getErrorCode(error) === 'proRequired') navigation.navigate('Paywall', { intent: 'workout' })
         else showErrorToast(describeError(error))

@@ -21,7 +21,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   backupTooLarge: `That file is larger than ${MAX_BACKUP_MEGABYTES} MB, the most that Upfold can restore.`,
   backupEmpty: 'That file is empty.',
   backupTruncated: 'That backup is cut off or damaged. Try another copy of it.',
-  backupForeign: 'That file isn’t an Upfold backup. Look for one named like upfold-backup-….json.',
+  backupForeign: 'That file isn’t an Upfold backup. Look for one whose name starts with “upfold-backup”.',
   backupNewer: 'That backup comes from a newer version of Upfold. Update the app, then restore it.',
   backupInconsistent: 'That backup doesn’t add up.',
   databaseInUse: 'Upfold is already open in another tab or window. Close that one, then retry.',

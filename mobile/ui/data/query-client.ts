@@ -12,6 +12,8 @@ export const DEVICE_QUERY = { meta: { isDeviceQuery: true } }
 
 /** Resolves once the visible screens hold the database's current state. */
 export const refreshQueries = (queryClient: QueryClient): Promise<void> => {
+  // Invalidation alone would keep the result of a first fetch that began before the change.
+  void queryClient.cancelQueries({ predicate: query => query.state.data === undefined && !query.isStatic() })
   void queryClient.invalidateQueries({ predicate: query => query.meta?.isDeviceQuery === true })
   return queryClient.invalidateQueries({ predicate: query => !query.meta?.isDeviceQuery })
 }

@@ -43,7 +43,7 @@ export const PlanOverviewCard = ({ plan }: { plan: PlanState }): ReactElement =>
         <StatisticGrid>
           <Statistic label="Week" value={`${plan.week} of ${WEEK_COUNT}`} color="accentText" />
           <Statistic label="Day" value={`${plan.day} of ${DAYS_PER_WEEK}`} />
-          <Statistic label="Days to go" value={String(dayCount - finishedCount)} />
+          <Statistic label="Sessions left" value={String(dayCount - finishedCount)} />
         </StatisticGrid>
       )}
       <Stack gap="xs" accessible role="img" aria-label={`${finishedCount} of ${dayCount} plan days behind you`}>

@@ -16,7 +16,7 @@ export const ProgressScreen = (): ReactElement => {
   return (
     <Page>
       <PageHeader title="Progress" subtitle="How far you’ve come" />
-      <PeriodSection />
+      {!query.isLoadingError && <PeriodSection />}
       <QueryGate query={query}>
         {({ bestSets, metrics, level, badges }) => (
           <>

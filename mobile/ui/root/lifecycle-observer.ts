@@ -11,36 +11,45 @@ import { useToday, type TodayOverview } from '@/mobile/ui/data/use-today'
 
 const CLOCK_POLL_INTERVAL_MS = 1000
 
+type Observation = { time: number; today: TodayOverview }
+
 /** A new hour covers midnight, the end of the entitlement cache and the start of a long absence. */
-const isOutdated = ({ computedAt, lock, activeSession, streakDeadline }: TodayOverview, now: number): boolean =>
-  now < computedAt ||
-  !isSameHour(now, computedAt) ||
-  [lock?.endsAt, streakDeadline, activeSession && getExpiryTime(activeSession)].some(time => time && now >= time)
+const hasPassedDeadline = (
+  { time, today: { lock, activeSession, streakDeadline } }: Observation,
+  now: number
+): boolean =>
+  now < time ||
+  !isSameHour(now, time) ||
+  [lock?.endsAt, streakDeadline, activeSession && getExpiryTime(activeSession)].some(
+    deadline => deadline && now > deadline
+  )
 
 /** Keeps the screens and the device in step with time: at launch, on return to the foreground and at each deadline. */
 export const LifecycleObserver = (): null => {
   const api = useApi()
   const { clock } = useServices()
   const today = useToday()
-  const deadlines = useMutation(api.lifecycle.applyDeadlines.mutationOptions(NO_ERROR_TOAST))
-  const entitlement = useMutation(api.billing.refreshEntitlement.mutationOptions(NO_ERROR_TOAST))
-
-  const synchronizeState = useEffectEvent(() => {
-    deadlines.mutate()
-    entitlement.mutate()
-  })
-  const checkClock = useEffectEvent(() => {
-    if (!deadlines.isPending && isOutdated(today, clock.getTime())) synchronizeState()
-  })
+  const { mutate: applyDeadlines } = useMutation(api.lifecycle.applyDeadlines.mutationOptions(NO_ERROR_TOAST))
+  const { mutate: refreshEntitlement } = useMutation(api.billing.refreshEntitlement.mutationOptions(NO_ERROR_TOAST))
+  const observeState = useEffectEvent((): Observation => ({ time: clock.getTime(), today }))
 
   useEffect(() => {
-    synchronizeState()
-    const timer = setInterval(checkClock, CLOCK_POLL_INTERVAL_MS)
+    const synchronizeState = (): void => {
+      applyDeadlines()
+      refreshEntitlement()
+    }
+    let previous = observeState()
+    const timer = setInterval(() => {
+      const current = observeState()
+      if (hasPassedDeadline(previous, current.time)) synchronizeState()
+      previous = current
+    }, CLOCK_POLL_INTERVAL_MS)
     const subscription = AppState.addEventListener('change', state => state === 'active' && synchronizeState())
+    synchronizeState()
     return () => {
       clearInterval(timer)
       subscription.remove()
     }
-  }, [])
+  }, [applyDeadlines, refreshEntitlement])
   return null
 }

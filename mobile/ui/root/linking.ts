@@ -1,10 +1,8 @@
-import { createNavigationContainerRef, type LinkingOptions } from '@react-navigation/native'
+import type { LinkingOptions } from '@react-navigation/native'
 
 import { TEST_KINDS } from '@/mobile/domain/session/session'
 
-import type { RootParamList } from './routes'
-
-export const navigationRef = createNavigationContainerRef<RootParamList>()
+import { navigationRef, type RootParamList } from './routes'
 
 export const linking: LinkingOptions<RootParamList> = {
   prefixes: ['upfold://'],

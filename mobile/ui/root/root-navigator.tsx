@@ -15,8 +15,8 @@ import { TestBriefingScreen } from '@/mobile/ui/test-briefing/test-briefing-scre
 import { WorkoutScreen } from '@/mobile/ui/workout/workout-screen'
 
 import { HomeScreen } from './home-screen'
-import { linking, navigationRef } from './linking'
-import type { RootParamList } from './routes'
+import { linking } from './linking'
+import { navigationRef, type RootParamList } from './routes'
 
 const { Navigator, Screen } = createNativeStackNavigator<RootParamList>()
 

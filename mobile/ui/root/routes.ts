@@ -1,10 +1,4 @@
-import {
-  CommonActions,
-  useNavigation,
-  type NavigationAction,
-  type NavigationState,
-  type NavigatorScreenParams,
-} from '@react-navigation/native'
+import { createNavigationContainerRef, useNavigation, type NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
 
 import type { TestKind } from '@/mobile/domain/session/session'
@@ -29,12 +23,12 @@ export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScree
 export const useRootNavigation = (): NativeStackNavigationProp<RootParamList> =>
   useNavigation<NativeStackNavigationProp<RootParamList>>()
 
-/** Leaves the tabs as they are and shows one screen above them. The key makes a repeated action change nothing. */
-export const showAboveHome =
-  (name: 'Workout' | 'Summary', params: { sessionId: string }) =>
-  (state: NavigationState): NavigationAction =>
-    CommonActions.reset({
-      ...state,
-      index: 1,
-      routes: [...state.routes.slice(0, 1), { key: `${name}-${params.sessionId}`, name, params }],
-    })
+export const navigationRef = createNavigationContainerRef<RootParamList>()
+
+/** Leaves the tabs as they are and shows one screen above them. The key makes a repeated call change nothing. */
+export const showAboveHome = (name: 'Workout' | 'Summary', params: { sessionId: string }): void => {
+  const state = navigationRef.getRootState()
+  if (!state) throw new Error(`showAboveHome("${name}") was called before the navigator was ready`)
+  const routes = [...state.routes.slice(0, 1), { key: `${name}-${params.sessionId}`, name, params }]
+  navigationRef.resetRoot({ ...state, index: 1, routes })
+}

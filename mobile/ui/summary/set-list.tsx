@@ -8,6 +8,7 @@ import { hasReachedTarget, type Session } from '@/mobile/domain/session/session'
 import { formatCount } from '@/mobile/text/locale-format'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII } from '@/mobile/theme/tokens'
+import { isMaxSet } from '@/mobile/ui/components/plan-text'
 import { SetCorrectionDialog } from '@/mobile/ui/components/rep-entry-dialog'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
@@ -50,7 +51,9 @@ export const SetList = ({ session }: { session: Session }): ReactElement => {
       {session.sets.map((set, index) => {
         const setName = getSetName(session, index)
         const repsText =
-          session.type === 'test' ? formatCount(set.actualReps, 'rep') : `${set.actualReps} of ${set.targetReps}`
+          session.type === 'test'
+            ? formatCount(set.actualReps, 'rep')
+            : `${set.actualReps} of ${set.targetReps}${isMaxSet(index, session.sets.length) ? '+' : ''}`
         return (
           <Touchable
             key={set.id}

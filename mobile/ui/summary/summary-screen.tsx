@@ -20,15 +20,19 @@ export const SummaryScreen = ({ route, navigation }: RootScreenProps<'Summary'>)
     <Page footer={<FilledButton label="Done" isDisabled={isGuarded} onPress={showToday} />}>
       <PageHeader title="Summary" subtitle={query.data ? formatSessionTitle(query.data.session) : 'Your session'} />
       <QueryGate query={query}>
-        {report => (
-          <>
-            <ResultCard session={report.session} />
-            <TestOutcome session={report.session} />
-            <GainsCard report={report} />
-            <HealthStatus session={report.session} />
-            <HealthOffer session={report.session} />
-          </>
-        )}
+        {report => {
+          const hasReachedGoal = report.badgeCodes.includes('goal200')
+          return (
+            <>
+              {hasReachedGoal && <GainsCard report={report} />}
+              <ResultCard session={report.session} />
+              <TestOutcome session={report.session} />
+              {!hasReachedGoal && <GainsCard report={report} />}
+              <HealthStatus session={report.session} />
+              <HealthOffer session={report.session} />
+            </>
+          )
+        }}
       </QueryGate>
     </Page>
   )

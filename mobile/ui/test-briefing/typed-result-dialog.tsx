@@ -6,17 +6,16 @@ import { RepEntryDialog } from '@/mobile/ui/components/rep-entry-dialog'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
-import { showAboveHome, useRootNavigation } from '@/mobile/ui/root/routes'
+import { showAboveHome } from '@/mobile/ui/root/routes'
 
 export const TypedResultDialog = ({ kind, onClose }: { kind: TestKind; onClose: () => void }): ReactElement => {
-  const navigation = useRootNavigation()
   const [sessionId] = useState(useServices().appHost.generateUuid)
   const entry = useMutation(
     useApi().workout.enterTestResult.mutationOptions({
       ...NO_ERROR_TOAST,
       onSuccess: params => {
         onClose()
-        navigation.dispatch(showAboveHome('Summary', params))
+        showAboveHome('Summary', params)
       },
     })
   )

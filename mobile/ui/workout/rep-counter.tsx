@@ -4,6 +4,7 @@ import { AccessibilityInfo, Platform, Pressable, StyleSheet, type View } from 'r
 import { getCurrentSet, isOnLastSet } from '@/mobile/domain/session/session'
 import { SPACING } from '@/mobile/theme/tokens'
 import { COUNT_MODE_CONTENT } from '@/mobile/ui/components/count-modes'
+import { isMaxSet } from '@/mobile/ui/components/plan-text'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { FillBar } from '@/mobile/ui/ds/surfaces'
 import { FittedNumeral, Footnote, Numeral } from '@/mobile/ui/ds/typography'
@@ -16,7 +17,7 @@ const selectIsTargetReached = (state: WorkoutState): boolean => selectRepCount(s
 const selectTargetText = ({ session }: WorkoutState): string => {
   if (session.type === 'test') return 'Your max'
   const { targetReps } = getCurrentSet(session)
-  return session.sets.length > 1 && isOnLastSet(session) ? `Max ${targetReps}+` : `Target ${targetReps}`
+  return isMaxSet(session.currentSetIndex, session.sets.length) ? `Max ${targetReps}+` : `Target ${targetReps}`
 }
 
 const selectHint = (state: WorkoutState): string => {
@@ -91,7 +92,7 @@ export const RepCounter = (): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  counter: { flex: 1, paddingHorizontal: SPACING.xl, userSelect: 'none' },
+  counter: { flex: 1, paddingHorizontal: SPACING.xl, userSelect: 'none', outlineStyle: 'solid', outlineWidth: 0 },
   target: { flexShrink: 0, marginTop: SPACING.sm, fontSize: 32, lineHeight: 39 },
   hint: { flexShrink: 0 },
 })

@@ -27,7 +27,7 @@ export const useWorkoutExit = (): WorkoutExit => {
     await refreshQueries(queryClient)
     if (!navigation.isFocused()) return
     const { session } = store.getState()
-    if (session.status === 'completed') return navigation.dispatch(showAboveHome('Summary', { sessionId: session.id }))
+    if (session.status === 'completed') return showAboveHome('Summary', { sessionId: session.id })
     navigation.popToTop()
     const totalReps = getTotalReps(session)
     if (totalReps > 0) showSuccessToast(`Session ended early. ${formatCount(totalReps, 'rep')} saved to your history.`)

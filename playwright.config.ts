@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test'
+
+import { PHONE_VIEWPORT } from './scripts/browser/app-driver'
+import { getLaunchOptions } from './scripts/browser/chromium'
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '75%',
+  timeout: 240_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: getLaunchOptions(),
+    viewport: PHONE_VIEWPORT,
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+})

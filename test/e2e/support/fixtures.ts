@@ -1,0 +1,30 @@
+import { test as base, expect } from '@playwright/test'
+
+import { WEB_BUILD_DIRECTORY } from '@/scripts/browser/app-driver'
+import { startStaticServer } from '@/scripts/browser/static-server'
+
+export { expect }
+
+/** The browser's pose runtime writes its informational log to `console.error`. */
+const LITERT_LOG_PATTERN = /^(INFO|WARNING): /
+
+/** Serves the web build, and fails any test whose page logs an error. */
+export const test = base.extend({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, use) => {
+      const server = await startStaticServer(WEB_BUILD_DIRECTORY)
+      await use(server)
+      server.close()
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ server }, use) => use(server.origin),
+  page: async ({ page }, use) => {
+    const errors = []
+    page.on('pageerror', error => errors.push(error.stack))
+    page.on('console', message => message.type() === 'error' && errors.push(message.text()))
+    await use(page)
+    expect(errors.filter(text => !LITERT_LOG_PATTERN.test(text))).toEqual([])
+  },
+})

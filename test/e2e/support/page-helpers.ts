@@ -1,0 +1,61 @@
+import { expect } from '@playwright/test'
+
+import { getHeading } from '@/scripts/browser/app-driver'
+
+export const DAY_ONE_SETS = [12, 14, 10, 10, 14]
+
+/** Covered screens stay in the DOM, so text is looked up outside them. */
+export const getText = (page, text) => page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)'))
+
+export const expectText = (page, text) => expect(getText(page, text).first()).toBeVisible()
+
+export const expectHeading = (page, name) => expect(getHeading(page, name)).toBeVisible()
+
+export const expectGroup = (page, name) => expect(page.getByRole('group', { name, exact: true })).toBeVisible()
+
+export const expectImage = (page, name) => expect(page.getByRole('img', { name })).toBeAttached()
+
+export const expectRepCount = (page, repCount) => expect(page.getByTestId('rep-count')).toHaveText(String(repCount))
+
+/** Polls `readValue` in the page. */
+export const pollPage = (page, readValue) => expect.poll(() => page.evaluate(readValue))
+
+export const getCues = (page, channel) =>
+  page.evaluate(
+    expectedChannel =>
+      window.upfoldDev.cueRecorder
+        .getCues()
+        .filter(cue => cue.channel === expectedChannel)
+        .map(cue => cue.value),
+    channel
+  )
+
+export const setVisibility = (page, visibilityState) =>
+  page.evaluate(value => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true })
+    document.dispatchEvent(new Event('visibilitychange'))
+  }, visibilityState)
+
+export const returnToForeground = async page => {
+  await setVisibility(page, 'hidden')
+  await setVisibility(page, 'visible')
+}
+
+export const setBillingMode = (page, mode) =>
+  page.evaluate(value => window.upfoldDev.services.billing.setMode(value), mode)
+
+export const setStorageFault = (page, fault) =>
+  page.evaluate(value => window.upfoldDev.services.sqlDriver.fault.setValue(value), fault)
+
+export const setServiceFault = (page, serviceName, mode) =>
+  page.evaluate(([name, value]) => window.upfoldDev.services[name].setFaultMode(value), [serviceName, mode])
+
+export const toggleSwitch = (page, name) => page.getByRole('switch', { name }).click()
+
+export const swipeLeft = async (page, locator) => {
+  const { x, y, width, height } = await locator.boundingBox()
+  await page.mouse.move(x + width - 30, y + height / 2)
+  await page.mouse.down()
+  await page.mouse.move(x + width - 200, y + height / 2, { steps: 8 })
+  await page.mouse.up()
+}
