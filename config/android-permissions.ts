@@ -1,6 +1,7 @@
 /** Permissions that Upfold uses and that no library or plugin declares. */
 export const ANDROID_PERMISSIONS = [
   'android.permission.CAMERA',
+  'android.permission.HIGH_SAMPLING_RATE_SENSORS',
   'android.permission.SCHEDULE_EXACT_ALARM',
   'android.permission.health.WRITE_EXERCISE',
 ]

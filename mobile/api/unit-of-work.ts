@@ -1,9 +1,8 @@
 import type { Database, Transaction } from '@/mobile/db/database'
 import type { Services } from '@/mobile/services/services'
 
-export type ApiServices = Pick<
+export type ApiServices = { appHost: Pick<Services['appHost'], 'generateUuid'> } & Pick<
   Services,
-  | 'appHost'
   | 'billing'
   | 'clock'
   | 'crashReporter'

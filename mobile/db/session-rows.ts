@@ -6,7 +6,7 @@ import { getWeekIndex } from '@/mobile/domain/time/local-date'
 import type { sessions, setRecords } from './schema'
 
 export type SessionRow = typeof sessions.$inferSelect
-export type SetRow = typeof setRecords.$inferSelect
+export type SetRecordRow = typeof setRecords.$inferSelect
 
 type HealthColumns = Pick<SessionRow, 'healthSyncState' | 'healthSampleId' | 'healthVersion'>
 type SessionColumns = Omit<SessionRow, 'sequence' | keyof HealthColumns>
@@ -47,7 +47,7 @@ export const toSessionColumns = (session: Session): SessionColumns => ({
   restEndsAt: session.rest?.endsAt ?? null,
 })
 
-export const toSetRows = (session: Session): SetRow[] =>
+export const toSetRows = (session: Session): SetRecordRow[] =>
   session.sets.map((set, index) => ({ ...set, sessionId: session.id, index }))
 
 export const toStoredSession = (row: SessionRow, sets: SetRecord[]): StoredSession => {

@@ -17,6 +17,7 @@ export const ANDROID_PERMISSION_USES = {
   'android.permission.MODIFY_AUDIO_SETTINGS': 'the audio mode for sound cues',
   'android.permission.POST_NOTIFICATIONS': 'rest alerts, reminders and the ongoing notification',
   'android.permission.RECEIVE_BOOT_COMPLETED': 'reminders after a restart',
+  'android.permission.HIGH_SAMPLING_RATE_SENSORS': 'motion counting above 5 Hz',
   'android.permission.RECORD_AUDIO': 'voice counting',
   'android.permission.SCHEDULE_EXACT_ALARM': 'rest alerts on time',
   'android.permission.VIBRATE': 'haptic cues',

@@ -23,6 +23,10 @@ const SMALL_PHONE = { width: 320, height: 568 }
 const expectWholeLayout = async (page, viewport, textScale = 1) => {
   await page.setViewportSize(viewport)
   if (textScale > 1) await page.evaluate(scaleText, textScale)
+  // React Native applies a new size over several frames, and the layout in between can pass by accident.
+  await page.evaluate(async () => {
+    for (let frameIndex = 0; frameIndex < 8; frameIndex += 1) await new Promise(requestAnimationFrame)
+  })
   const message = `${viewport.width} × ${viewport.height} with text at ${textScale}×`
   await expect
     .configure({ soft: true })

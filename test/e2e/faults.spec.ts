@@ -1,4 +1,5 @@
 import {
+  advanceClock,
   getButton,
   openScenario,
   openTab,
@@ -16,6 +17,7 @@ import {
   expectRepCount,
   expectText,
   pollPage,
+  returnToForeground,
   setBillingMode,
   setServiceFault,
   setStorageFault,
@@ -37,6 +39,30 @@ test('a full disk keeps the count through the end of the workout, and saves it o
   await expectHeading(page, 'Passed')
   await page.reload()
   await expectGroup(page, 'Total reps, 61')
+})
+
+test('a workout that could not be saved for over two hours is still saved whole', async ({ page }) => {
+  await page.clock.install()
+  await openScenario(page, 'last-set')
+  await setStorageFault(page, 'full')
+  await tapSets(page, [2])
+  await expect(page.getByRole('alert')).toContainText('Not saved yet')
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000)
+  await advanceClock(page, 3 * 3_600_000)
+  await setStorageFault(page, 'none')
+  await returnToForeground(page)
+  await page.clock.resume()
+  await expectHeading(page, 'Passed')
+  await expectGroup(page, 'Total reps, 62')
+})
+
+test('a workout that cannot be saved can be left, and resumes from its last stored rep', async ({ page }) => {
+  await openScenario(page, 'last-set')
+  await setStorageFault(page, 'full')
+  await tapSets(page, [2])
+  await pressButton(page, 'Quit')
+  await pressDialogButton(page, 'Leave')
+  await expectText(page, 'You stopped at set 5, rep 14')
 })
 
 test('a failed settings write shows its cause and restores the control', async ({ page }) => {

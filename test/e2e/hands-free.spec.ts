@@ -193,9 +193,10 @@ test('on the chest, the screen ignores everything but a long press', async ({ pa
   await page.clock.runFor(1000)
   await page.mouse.up()
   await pressButton(page, 'Undo')
+  await page.clock.runFor(6100)
+  await expectText(page, 'Press and hold to unlock')
   await REP_PERFORMERS.Chest(page, 2)
   await expectRepCount(page, 8)
-  await expectText(page, 'Press and hold to unlock')
 })
 
 test('every failure names its cause, falls back to tap and keeps the count', async ({ page }) => {

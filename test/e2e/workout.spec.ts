@@ -64,6 +64,17 @@ test('a reload at set 3, rep 7 resumes there, and Today says done after the work
   await pollPage(page, () => window.upfoldDev.services.liveActivity.getActivity()).toBeNull()
 })
 
+test('each rep is spoken, and the target has its own cue', async ({ page }) => {
+  await openScenario(page, 'resume')
+  await pressButton(page, 'Resume')
+  for (const repCount of ['8', '9', '10']) {
+    await tapReps(page, 1)
+    await expect.poll(() => getCues(page, 'speech')).toContain(repCount)
+  }
+  expect(await getCues(page, 'haptic')).toEqual(['rep', 'rep', 'targetReached'])
+  expect(await getCues(page, 'sound')).toEqual(['targetReached'])
+})
+
 test('a counted test of 0 is a valid result', async ({ page }) => {
   await page.goto('/')
   await passIntroCards(page)

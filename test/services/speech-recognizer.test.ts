@@ -19,6 +19,7 @@ const { emitter, library, platform } = await vi.hoisted(async () => {
     }),
     isRecognitionAvailable: vi.fn(() => true),
     supportsOnDeviceRecognition: vi.fn(() => false),
+    getPermissionsAsync: vi.fn(async () => ({ granted: false })),
     requestPermissionsAsync: vi.fn(async () => ({ granted: true })),
     getAudioSessionCategoryAndOptionsIOS: () => ({ category: 'playback' }),
     setCategoryIOS: vi.fn(),
@@ -278,4 +279,13 @@ describe('expoSpeechRecognizer lifecycle', () => {
     await advanceTime()
     expect(library.setCategoryIOS.mock.calls).toEqual(expectedCalls)
   })
+})
+
+it('listens without a new request when the permission is already granted', async () => {
+  library.getPermissionsAsync.mockResolvedValue({ granted: true })
+  const stopListening = expoSpeechRecognizer.startListening({ onListeningChange: vi.fn() })
+  await vi.advanceTimersByTimeAsync(0)
+  expect(library.start).toHaveBeenCalledOnce()
+  expect(library.requestPermissionsAsync).not.toHaveBeenCalled()
+  stopListening()
 })

@@ -17,6 +17,7 @@ vi.mock(
 )
 vi.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: vi.fn(), deactivateKeepAwake: vi.fn() }))
 vi.mock('expo-constants', () => ({ default: { expoConfig: { version: '1.2.3' } } }))
+vi.mock('expo', () => ({ reloadAppAsync: vi.fn() }))
 vi.mock('expo-crypto', () => ({ randomUUID: vi.fn() }))
 vi.mock('expo-splash-screen', () => ({ hide: vi.fn() }))
 
@@ -65,6 +66,15 @@ describe('asyncStorageFlagStore', () => {
 })
 
 describe('expoAppHost', () => {
+  it('reloads only after the time zone has changed', async () => {
+    const { reloadAppAsync } = await import('expo')
+    expoAppHost.applyTimeZoneChange()
+    expect(reloadAppAsync).not.toHaveBeenCalled()
+    vi.stubEnv('TZ', 'Asia/Tokyo')
+    expoAppHost.applyTimeZoneChange()
+    expect(reloadAppAsync).toHaveBeenCalledOnce()
+  })
+
   it('reads the version from the app config', () => {
     expect(expoAppHost.version).toBe('1.2.3')
   })

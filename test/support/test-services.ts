@@ -24,7 +24,7 @@ export const createTestServices = ({ databaseSource, generateUuid = randomUUID }
   const flags = new Set<FlagName>()
   const sharedFiles: ExportFile[] = []
   return {
-    appHost: { version: '1.0.0', generateUuid, openSystemSettings: () => {}, hideSplashScreen: () => {} },
+    appHost: { generateUuid },
     billing: createFakeBilling(clock),
     clock,
     crashReporter: createFakeCrashReporter(),

@@ -1,4 +1,4 @@
-import { getCurrentSet, hasReachedTarget, isOnLastSet, type Session } from './session'
+import { getCurrentSet, hasReachedTarget, isOnLastSet, isSetRunning, type Session } from './session'
 
 /** Long enough for a recogniser to revise a partial result. */
 const PROVISIONAL_DELAY_MS = 2000
@@ -19,8 +19,7 @@ type AutoFinishDelays = { finishDelayMs: number; warningDelayMs: number | null }
 
 /** When a hands-free set ends by itself, or null while only the trainee can end it. */
 export const getAutoFinishDelays = (session: Session, source: SourceState): AutoFinishDelays | null => {
-  const isSetRunning = session.status === 'inProgress' && session.rest === null
-  if (!isSetRunning || session.type === 'test' || !hasReachedTarget(getCurrentSet(session))) return null
+  if (!isSetRunning(session) || session.type === 'test' || !hasReachedTarget(getCurrentSet(session))) return null
   if (isOnLastSet(session)) {
     return source.isTracking ? { finishDelayMs: MAX_SET_IDLE_MS, warningDelayMs: MAX_SET_WARNING_MS } : null
   }

@@ -92,6 +92,8 @@ export const getBestSetReps = (session: Session): number => Math.max(...getSetRe
 
 export const getCurrentSet = (session: Session): SetRecord => getElementAt(session.sets, session.currentSetIndex)
 
+export const isSetRunning = ({ status, rest }: Session): boolean => status === 'inProgress' && rest === null
+
 export const isOnLastSet = (session: Session): boolean => session.currentSetIndex === session.sets.length - 1
 
 export const hasReachedTarget = ({ actualReps, targetReps }: SetRecord): boolean => actualReps >= targetReps

@@ -4,4 +4,6 @@ export type AppHost = {
   /** Opens the app's page in the system settings, where a refused permission can be granted. */
   openSystemSettings: () => void
   hideSplashScreen: () => void
+  /** Restarts the app if the device's time zone has changed since launch. */
+  applyTimeZoneChange: () => void
 }

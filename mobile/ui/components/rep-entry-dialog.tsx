@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 
-import { MAX_REPS_PER_SET } from '@/mobile/domain/counting/rep-counter'
+import { clampRepCount, MAX_REPS_PER_SET } from '@/mobile/domain/counting/rep-counter'
 import { repCountSchema } from '@/mobile/domain/schemas'
 import { MutationError } from '@/mobile/ui/data/query-gate'
 import { FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
@@ -27,8 +27,7 @@ export const RepEntryDialog = (props: RepEntryDialogProps): ReactElement => {
   const [hasSubmitted, setHasSubmitted] = useState(false)
   const reps = parseReps(text)
 
-  const stepReps = (direction: number): void =>
-    setText(String(Math.min(MAX_REPS_PER_SET, Math.max(0, (reps ?? 0) + direction))))
+  const stepReps = (direction: number): void => setText(String(clampRepCount((reps ?? 0) + direction)))
 
   const submitReps = (): void => {
     setHasSubmitted(true)

@@ -16,7 +16,7 @@ import { Emphasis, Heading, Overline, Paragraph } from '@/mobile/ui/ds/typograph
 
 type MarkedDay = PlanDay & { status: DayStatus }
 
-const STATUS_LOOKS: Record<DayStatus, { label: string; textColor: ColorToken; markerColor: ColorToken }> = {
+const STATUS_STYLES: Record<DayStatus, { label: string; textColor: ColorToken; markerColor: ColorToken }> = {
   passed: { label: 'Passed', textColor: 'success', markerColor: 'success' },
   skipped: { label: 'Skipped', textColor: 'textMuted', markerColor: 'outline' },
   current: { label: 'Current', textColor: 'accentText', markerColor: 'accentGraphic' },
@@ -28,7 +28,7 @@ const WEEK_STATUS_ORDER: DayStatus[] = ['current', 'ahead', 'passed']
 
 const DayRow = ({ planDay }: { planDay: MarkedDay }): ReactElement => {
   const styles = useStyles()
-  const { label, textColor, markerColor } = STATUS_LOOKS[planDay.status]
+  const { label, textColor, markerColor } = STATUS_STYLES[planDay.status]
   const targets = formatSetTargets(planDay.sets)
   return (
     <View
@@ -51,7 +51,7 @@ const DayRow = ({ planDay }: { planDay: MarkedDay }): ReactElement => {
 const WeekSection = ({ week, days }: { week: number; days: MarkedDay[] }): ReactElement => {
   const styles = useStyles()
   const status = WEEK_STATUS_ORDER.find(candidate => days.some(day => day.status === candidate)) ?? 'skipped'
-  const { textColor, markerColor } = STATUS_LOOKS[status]
+  const { textColor, markerColor } = STATUS_STYLES[status]
   const color = usePalette()[markerColor]
   return (
     <View style={styles.week}>

@@ -41,7 +41,7 @@ const PeriodCard = ({ report, onShowPeriod }: PeriodCardProps): ReactElement => 
           />
         )}
         <Fill>
-          <Emphasis isCentered aria-live="polite">
+          <Emphasis isCentered accessibilityLiveRegion="polite">
             {formatPeriodTitle(report)}
           </Emphasis>
         </Fill>

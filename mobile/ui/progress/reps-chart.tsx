@@ -13,7 +13,7 @@ const CHART_HEIGHT = 160
 const BASELINE_Y = 138
 const MAX_BAR_HEIGHT = 118
 const MIN_BAR_HEIGHT = 3
-const BAR_WIDTH_SHARE = 0.64
+const BAR_WIDTH_FRACTION = 0.64
 /** A label centred nearer than this to an edge, in percent of the width, is aligned to that edge instead. */
 const EDGE_MARGIN_PER_CHARACTER = 1.5
 
@@ -49,9 +49,9 @@ export const RepsChart = ({ report }: { report: PeriodReport }): ReactElement =>
             return (
               <Fragment key={date}>
                 <Rect
-                  x={`${center - (slotPercent * BAR_WIDTH_SHARE) / 2}%`}
+                  x={`${center - (slotPercent * BAR_WIDTH_FRACTION) / 2}%`}
                   y={BASELINE_Y - height}
-                  width={`${slotPercent * BAR_WIDTH_SHARE}%`}
+                  width={`${slotPercent * BAR_WIDTH_FRACTION}%`}
                   height={height}
                   rx={2}
                   fill={reps > 0 ? palette.accentGraphic : palette.track}

@@ -14,7 +14,7 @@ import { TabBar } from './tab-bar'
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParamList>()
 
-const TabNavigator = memo(() => (
+const HomeTabs = memo(() => (
   <Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
     <Screen name="Today" component={TodayScreen} />
     <Screen name="Plan" component={PlanScreen} />
@@ -26,4 +26,4 @@ const TabNavigator = memo(() => (
 
 /** Onboarding follows from the database, so a restore ends it and "Delete all data" brings it back. */
 export const HomeScreen = (): ReactElement =>
-  useToday().plan.initialTestReps === null ? <OnboardingScreen /> : <TabNavigator />
+  useToday().plan.initialTestReps === null ? <OnboardingScreen /> : <HomeTabs />

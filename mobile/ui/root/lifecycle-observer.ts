@@ -9,6 +9,8 @@ import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useToday, type TodayOverview } from '@/mobile/ui/data/use-today'
 
+import { isWorkoutOpen } from './routes'
+
 const CLOCK_POLL_INTERVAL_MS = 1000
 
 type Observation = { time: number; today: TodayOverview }
@@ -27,7 +29,7 @@ const hasPassedDeadline = (
 /** Keeps the screens and the device in step with time: at launch, on return to the foreground and at each deadline. */
 export const LifecycleObserver = (): null => {
   const api = useApi()
-  const { clock } = useServices()
+  const { appHost, clock } = useServices()
   const today = useToday()
   const { mutate: applyDeadlines } = useMutation(api.lifecycle.applyDeadlines.mutationOptions(NO_ERROR_TOAST))
   const { mutate: refreshEntitlement } = useMutation(api.billing.refreshEntitlement.mutationOptions(NO_ERROR_TOAST))
@@ -35,8 +37,11 @@ export const LifecycleObserver = (): null => {
 
   useEffect(() => {
     const synchronizeState = (): void => {
-      applyDeadlines()
       refreshEntitlement()
+      // A workout applies its own deadlines, in order with the reps that it has yet to store.
+      if (isWorkoutOpen()) return
+      applyDeadlines()
+      appHost.applyTimeZoneChange()
     }
     let previous = observeState()
     const timer = setInterval(() => {
@@ -50,6 +55,6 @@ export const LifecycleObserver = (): null => {
       clearInterval(timer)
       subscription.remove()
     }
-  }, [applyDeadlines, refreshEntitlement])
+  }, [appHost, applyDeadlines, refreshEntitlement])
   return null
 }

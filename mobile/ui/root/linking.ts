@@ -2,12 +2,12 @@ import type { LinkingOptions } from '@react-navigation/native'
 
 import { TEST_KINDS } from '@/mobile/domain/session/session'
 
-import { navigationRef, type RootParamList } from './routes'
+import { isWorkoutOpen, type RootParamList } from './routes'
 
 export const linking: LinkingOptions<RootParamList> = {
   prefixes: ['upfold://'],
   // A press on the live activity or a widget returns to a running workout instead of leaving it.
-  filter: () => !navigationRef.isReady() || navigationRef.getCurrentRoute()?.name !== 'Workout',
+  filter: () => !isWorkoutOpen(),
   config: {
     initialRouteName: 'Home',
     screens: {

@@ -25,6 +25,9 @@ export const useRootNavigation = (): NativeStackNavigationProp<RootParamList> =>
 
 export const navigationRef = createNavigationContainerRef<RootParamList>()
 
+export const isWorkoutOpen = (): boolean =>
+  navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Workout'
+
 /** Leaves the tabs as they are and shows one screen above them. The key makes a repeated call change nothing. */
 export const showAboveHome = (name: 'Workout' | 'Summary', params: { sessionId: string }): void => {
   const state = navigationRef.getRootState()

@@ -6,7 +6,7 @@ import House from 'lucide-react-native/icons/house'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Settings from 'lucide-react-native/icons/settings'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { FONT_FAMILIES, MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
@@ -37,7 +37,8 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={key}
-              role="tab"
+              // VoiceOver has no trait for `tab`.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-label={name}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer

@@ -37,7 +37,7 @@ export const ReminderSchedule = (): ReactElement => {
       <View>
         <SpreadRow>
           <Emphasis>Remind me at</Emphasis>
-          <Numeral aria-live="polite" color="accentText">
+          <Numeral accessibilityLiveRegion="polite" color="accentText">
             {formatTime(createSampleDate(1, reminderMinuteOfDay))}
           </Numeral>
         </SpreadRow>

@@ -38,9 +38,9 @@ export const RestLengthControl = ({
         onStep={direction => commitSeconds(value + direction * STEP_SECONDS)}
       >
         <Slider
-          aria-label="Rest length"
+          accessibilityLabel="Rest length"
+          accessibilityValue={{ text: `${seconds} seconds` }}
           aria-valuenow={seconds}
-          aria-valuetext={`${seconds} seconds`}
           minimumValue={MIN_REST_SECONDS}
           maximumValue={MAX_REST_SECONDS}
           step={STEP_SECONDS}

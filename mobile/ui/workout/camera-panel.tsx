@@ -10,8 +10,8 @@ import { RADII, SPACING } from '@/mobile/theme/tokens'
 import { CameraSetupIllustration } from '@/mobile/ui/art/camera-setup-illustration'
 import { useServices } from '@/mobile/ui/data/services-context'
 
+import { useWorkoutController, useWorkoutState } from './controller-context'
 import type { FrameProcessor } from './state/workout-store'
-import { useWorkoutController, useWorkoutState } from './workout-context'
 
 type Skeleton = { width: number; height: number; joints: TrackedJoints }
 
@@ -81,7 +81,7 @@ export const CameraPanel = (): ReactElement | null => {
 
 const useStyles = createStyleHook(palette => ({
   panel: {
-    flexBasis: '34%',
+    flexBasis: 260,
     flexShrink: 2,
     overflow: 'hidden',
     marginHorizontal: SPACING.xl,

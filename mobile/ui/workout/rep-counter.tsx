@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { AccessibilityInfo, Platform, Pressable, StyleSheet, type View } from 'react-native'
 
 import { getCurrentSet, isOnLastSet } from '@/mobile/domain/session/session'
@@ -9,8 +9,12 @@ import { useServices } from '@/mobile/ui/data/services-context'
 import { FillBar } from '@/mobile/ui/ds/surfaces'
 import { FittedNumeral, Footnote, Numeral } from '@/mobile/ui/ds/typography'
 
+import { useWorkoutController, useWorkoutState } from './controller-context'
+import { runAfterFrame } from './state/run-after-frame'
 import { selectRepCount, selectTargetReps, type WorkoutState } from './state/workout-store'
-import { useWorkoutController, useWorkoutState } from './workout-context'
+
+/** The native view is mounted after this component's effects, and a focus event sent before that is dropped. */
+const NATIVE_MOUNT_DELAY_MS = 300
 
 const selectIsTargetReached = (state: WorkoutState): boolean => selectRepCount(state) >= selectTargetReps(state)
 
@@ -27,22 +31,20 @@ const selectHint = (state: WorkoutState): string => {
   return state.isTracking ? trackingHint : waitingHint
 }
 
-/** The only component that renders on every rep. */
-const CountFigure = (): ReactElement => {
-  const repCount = useWorkoutState(selectRepCount)
-  const targetReps = useWorkoutState(selectTargetReps)
-  const isReached = repCount >= targetReps
-  return (
-    <>
-      <FittedNumeral
-        testID="rep-count"
-        aria-live="polite"
-        text={String(repCount)}
-        color={isReached ? 'success' : 'text'}
-      />
-      <FillBar fraction={repCount / targetReps} color={isReached ? 'success' : 'accentGraphic'} height={20} />
-    </>
+const selectTargetFraction = (state: WorkoutState): number =>
+  Math.min(1, selectRepCount(state) / selectTargetReps(state))
+
+/** The only component that renders in a rep's frame. `TargetBar` follows in the next. */
+const CountDigits = (): string => String(useWorkoutState(selectRepCount))
+
+const TargetBar = (): ReactElement => {
+  const { store } = useWorkoutController()
+  const [fraction, setFraction] = useState(() => selectTargetFraction(store.getState()))
+  useEffect(
+    () => store.subscribe(() => runAfterFrame(() => setFraction(selectTargetFraction(store.getState())))),
+    [store]
   )
+  return <FillBar fraction={fraction} color={fraction < 1 ? 'accentGraphic' : 'success'} height={20} />
 }
 
 /** iOS has no live regions, so each rep is announced explicitly there. */
@@ -65,12 +67,15 @@ export const RepCounter = (): ReactElement => {
   const { recordTap } = useWorkoutController()
   const isHeldOnChest = useWorkoutState(({ countMode }) => countMode === 'motion')
   const isTargetReached = useWorkoutState(selectIsTargetReached)
+  const countPattern = useWorkoutState(state => '0'.repeat(String(selectRepCount(state)).length))
   const counterRef = useRef<View>(null)
   useRepAnnouncements()
   useEffect(() => {
-    if (!counterRef.current) return
-    if (Platform.OS === 'web') counterRef.current.focus()
-    else AccessibilityInfo.sendAccessibilityEvent(counterRef.current, 'focus')
+    const counter = counterRef.current
+    if (!counter) return
+    if (Platform.OS === 'web') return counter.focus()
+    const timer = setTimeout(() => AccessibilityInfo.sendAccessibilityEvent(counter, 'focus'), NATIVE_MOUNT_DELAY_MS)
+    return () => clearTimeout(timer)
   }, [])
   return (
     <Pressable
@@ -80,7 +85,15 @@ export const RepCounter = (): ReactElement => {
       onPress={isHeldOnChest ? null : recordTap}
       style={styles.counter}
     >
-      <CountFigure />
+      <FittedNumeral
+        testID="rep-count"
+        accessibilityLiveRegion="polite"
+        pattern={countPattern}
+        color={isTargetReached ? 'success' : 'text'}
+      >
+        <CountDigits />
+      </FittedNumeral>
+      <TargetBar />
       <Numeral isCentered color={isTargetReached ? 'success' : 'accentText'} style={styles.target}>
         {useWorkoutState(selectTargetText)}
       </Numeral>

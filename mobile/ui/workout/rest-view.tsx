@@ -12,22 +12,25 @@ import { SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { Divider, FillBar } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, FittedNumeral, Numeral } from '@/mobile/ui/ds/typography'
 
+import { useWorkoutController, useWorkoutState } from './controller-context'
 import { RestAlertOffer } from './rest-alert-offer'
-import { useWorkoutController, useWorkoutState } from './workout-context'
 import { WorkoutStage } from './workout-stage'
 
 const Countdown = (): ReactElement | null => {
   const secondsLeft = useWorkoutState(state => state.restSecondsLeft)
   const rest = useWorkoutState(({ session }) => session.rest)
   if (secondsLeft === null || !rest) return null
+  const timeText = formatMinutesAndSeconds(secondsLeft)
   return (
     <View style={styles.countdown}>
       <FittedNumeral
         role="timer"
         aria-label={`Rest, ${formatCount(secondsLeft, 'second')} left`}
-        text={formatMinutesAndSeconds(secondsLeft)}
+        pattern={timeText}
         color="accentText"
-      />
+      >
+        {timeText}
+      </FittedNumeral>
       <FillBar fraction={(secondsLeft * 1000) / (rest.endsAt - rest.startedAt)} height={20} />
     </View>
   )

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react'
 
 import { BorderedButton, FilledButton, usePressGuard } from '@/mobile/ui/ds/buttons'
 
+import { useWorkoutController, useWorkoutState } from './controller-context'
 import { RepCounter } from './rep-counter'
 import { selectRepCount } from './state/workout-store'
-import { useWorkoutController, useWorkoutState } from './workout-context'
 import { WorkoutStage } from './workout-stage'
 
 const UndoButton = (): ReactElement => (

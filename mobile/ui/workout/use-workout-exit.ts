@@ -8,7 +8,8 @@ import { refreshQueries } from '@/mobile/ui/data/query-client'
 import { showSuccessToast } from '@/mobile/ui/ds/surfaces'
 import { showAboveHome, useRootNavigation } from '@/mobile/ui/root/routes'
 
-import { useWorkoutController, useWorkoutState } from './workout-context'
+import { useWorkoutController, useWorkoutState } from './controller-context'
+import { selectIsTouchLocked } from './state/workout-store'
 
 type WorkoutExit = { isQuitRequested: boolean; setQuitRequested: (isRequested: boolean) => void }
 
@@ -17,24 +18,25 @@ export const useWorkoutExit = (): WorkoutExit => {
   const navigation = useRootNavigation()
   const queryClient = useQueryClient()
   const { store } = useWorkoutController()
-  const isSaved = useWorkoutState(state => state.isSaved)
-  const isInProgress = useWorkoutState(({ session }) => session.status === 'inProgress')
+  const exitReason = useWorkoutState(state => state.exitReason)
   const [isQuitRequested, setQuitRequested] = useState(false)
 
-  usePreventRemove(!isSaved, () => setQuitRequested(true))
+  usePreventRemove(exitReason === null, () => setQuitRequested(!selectIsTouchLocked(store.getState())))
 
   const leaveWorkout = useEffectEvent(async () => {
     await refreshQueries(queryClient)
     if (!navigation.isFocused()) return
     const { session } = store.getState()
-    if (session.status === 'completed') return showAboveHome('Summary', { sessionId: session.id })
+    if (exitReason === 'completed') return showAboveHome('Summary', { sessionId: session.id })
     navigation.popToTop()
     const totalReps = getTotalReps(session)
-    if (totalReps > 0) showSuccessToast(`Session ended early. ${formatCount(totalReps, 'rep')} saved to your history.`)
+    if (exitReason === 'abandoned' && totalReps > 0) {
+      showSuccessToast(`Session ended early. ${formatCount(totalReps, 'rep')} saved to your history.`)
+    }
   })
   useEffect(() => {
-    if (isSaved) void leaveWorkout()
-  }, [isSaved])
+    if (exitReason) void leaveWorkout()
+  }, [exitReason])
 
-  return { isQuitRequested: isQuitRequested && isInProgress, setQuitRequested }
+  return { isQuitRequested, setQuitRequested }
 }

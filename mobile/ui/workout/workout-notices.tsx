@@ -6,8 +6,8 @@ import { describeError } from '@/mobile/ui/data/error-text'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { ErrorBanner, InfoBanner } from '@/mobile/ui/ds/surfaces'
 
+import { useWorkoutController, useWorkoutState } from './controller-context'
 import { FAILURE_TEXTS } from './failure-text'
-import { useWorkoutController, useWorkoutState } from './workout-context'
 
 export const WorkoutNotices = (): ReactElement | null => {
   const { appHost } = useServices()

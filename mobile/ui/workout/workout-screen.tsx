@@ -1,37 +1,35 @@
 import { useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { Session } from '@/mobile/domain/session/session'
 import { SetCorrectionDialog } from '@/mobile/ui/components/rep-entry-dialog'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { QueryGate } from '@/mobile/ui/data/query-gate'
 import { Page, PageFrame, PageHeader } from '@/mobile/ui/ds/layout'
-import { DestructiveDialog } from '@/mobile/ui/ds/modals'
-import { Paragraph } from '@/mobile/ui/ds/typography'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
 
 import { CameraPanel } from './camera-panel'
+import { ControllerContext, useRunningWorkout, useWorkoutController, useWorkoutState } from './controller-context'
+import { ExitDialog } from './exit-dialog'
 import { RestView } from './rest-view'
 import { SetView } from './set-view'
 import { TouchLock } from './touch-lock'
+import { useFigureWidth } from './use-figure-width'
 import { useWorkoutExit } from './use-workout-exit'
-import { useRunningWorkout, useWorkoutController, useWorkoutState, WorkoutContext } from './workout-context'
 import { WorkoutNotices } from './workout-notices'
 import { WorkoutTopBar } from './workout-top-bar'
 
-const MAX_PHONE_LANDSCAPE_HEIGHT = 500
-
 const WorkoutLayout = (): ReactElement => {
-  const { store, quitSession, correctSet } = useWorkoutController()
+  const { store, correctSet } = useWorkoutController()
   const [correctedSetIndex, setCorrectedSetIndex] = useState<number | null>(null)
   const { isQuitRequested, setQuitRequested } = useWorkoutExit()
   const isResting = useWorkoutState(({ session }) => session.rest !== null)
-  const { width, height } = useWindowDimensions()
+  const figureWidth = useFigureWidth()
   return (
     <PageFrame>
-      <WorkoutTopBar onQuit={() => setQuitRequested(true)} />
-      <View style={[styles.body, width > height && height < MAX_PHONE_LANDSCAPE_HEIGHT && styles.landscapeBody]}>
+      <View style={[styles.body, { paddingLeft: figureWidth }]}>
+        <WorkoutTopBar onQuit={() => setQuitRequested(true)} />
         <WorkoutNotices />
         <CameraPanel />
         {isResting ? <RestView onCorrectSet={setCorrectedSetIndex} /> : <SetView />}
@@ -49,24 +47,15 @@ const WorkoutLayout = (): ReactElement => {
           onCancel={() => setCorrectedSetIndex(null)}
         />
       )}
-      {isQuitRequested && (
-        <DestructiveDialog
-          title="Quit this session?"
-          confirmLabel="Quit"
-          onConfirm={quitSession}
-          onCancel={() => setQuitRequested(false)}
-        >
-          <Paragraph>Your reps so far are kept in your history, but the session won’t count as completed.</Paragraph>
-        </DestructiveDialog>
-      )}
+      {isQuitRequested && <ExitDialog onCancel={() => setQuitRequested(false)} />}
     </PageFrame>
   )
 }
 
 const RunningWorkout = ({ session }: { session: Session }): ReactElement => (
-  <WorkoutContext value={useRunningWorkout(session)}>
+  <ControllerContext value={useRunningWorkout(session)}>
     <WorkoutLayout />
-  </WorkoutContext>
+  </ControllerContext>
 )
 
 export const WorkoutScreen = ({ route, navigation }: RootScreenProps<'Workout'>): ReactElement => {
@@ -84,5 +73,4 @@ export const WorkoutScreen = ({ route, navigation }: RootScreenProps<'Workout'>)
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  landscapeBody: { flexDirection: 'row' },
 })

@@ -7,8 +7,9 @@ import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/mobile/theme/tokens'
 import { EqualColumns, Row } from '@/mobile/ui/ds/layout'
 import { Footnote, Icon } from '@/mobile/ui/ds/typography'
 
+import { useWorkoutState } from './controller-context'
 import { selectIsTouchLocked } from './state/workout-store'
-import { useWorkoutState } from './workout-context'
+import { useFigureWidth } from './use-figure-width'
 
 type WorkoutStageProps = PropsWithChildren<{ leftButton: ReactElement; rightButton: ReactElement }>
 
@@ -18,10 +19,11 @@ type WorkoutStageProps = PropsWithChildren<{ leftButton: ReactElement; rightButt
  */
 export const WorkoutStage = ({ leftButton, rightButton, children }: WorkoutStageProps): ReactElement => {
   const styles = useStyles()
+  const width = useFigureWidth()
   const isTouchLocked = useWorkoutState(selectIsTouchLocked)
   return (
-    <View style={styles.stage}>
-      {children}
+    <>
+      <View style={width === null ? styles.figure : [styles.landscapeFigure, { width }]}>{children}</View>
       <View style={styles.controls}>
         {isTouchLocked ? (
           <Row gap="sm" style={styles.lockNotice}>
@@ -35,13 +37,16 @@ export const WorkoutStage = ({ leftButton, rightButton, children }: WorkoutStage
           </EqualColumns>
         )}
       </View>
-    </View>
+    </>
   )
 }
 
 const useStyles = createStyleHook(palette => ({
-  stage: { flexGrow: 1, flexBasis: '62%' },
+  // Tall enough for the target and a two-line hint at 200% text; notices and the camera preview shrink first.
+  figure: { flex: 1, minHeight: 264 },
+  landscapeFigure: { position: 'absolute', top: SPACING.md, bottom: SPACING.md, left: 0 },
   controls: {
+    marginTop: 'auto',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',

@@ -11,8 +11,8 @@ import { Dialog } from '@/mobile/ui/ds/modals'
 import { SegmentBar } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Icon, Title } from '@/mobile/ui/ds/typography'
 
+import { useWorkoutController, useWorkoutState } from './controller-context'
 import type { WorkoutState } from './state/workout-store'
-import { useWorkoutController, useWorkoutState } from './workout-context'
 
 const selectTitle = ({ session }: WorkoutState): string => {
   if (session.type === 'test') return 'Max test'

@@ -26,7 +26,8 @@ export const findLayoutFaults = () => {
     let isInScrollView = false
     for (let ancestor = element; ancestor !== document.body; ancestor = ancestor.parentElement) {
       const bounds = ancestor === root ? new DOMRect(0, 0, innerWidth, innerHeight) : ancestor.getBoundingClientRect()
-      if (ancestor !== root && getComputedStyle(ancestor).overflowX === 'visible') continue
+      const isBoundary = ancestor === root || ancestor.matches('button')
+      if (!isBoundary && getComputedStyle(ancestor).overflowX === 'visible') continue
       if (box.left < bounds.left - 1 || box.right > bounds.right + 1) return true
       if (isScrollable(ancestor) && (bounds.height < 48 || bounds.bottom > innerHeight + 1)) return true
       isInScrollView ||= isScrollable(ancestor)

@@ -1,5 +1,5 @@
 import type { PoseFrame } from '../counter-inputs'
-import { MAX_REPS_PER_SET, type RepCounter } from '../rep-counter'
+import { clampRepCount, type RepCounter } from '../rep-counter'
 import { extractBody, type Body, type TrackedJoints } from './body'
 import { startBodyTrack, type BodyTrack } from './body-track'
 import { createRepRange } from './rep-range'
@@ -27,7 +27,7 @@ export const createCameraCounter = (startRepCount: number): CameraCounter => {
   let repCount = 0
 
   const setRepCount = (nextRepCount: number): void => {
-    repCount = Math.min(Math.max(nextRepCount, 0), MAX_REPS_PER_SET)
+    repCount = clampRepCount(nextRepCount)
   }
 
   const addReps = (track: BodyTrack, addedRepCount: number): void => {

@@ -18,7 +18,7 @@ const MIN_SUPPORTING_WRIST_OFFSET = 0.45
 const MIN_PRONE_NOSE_OFFSET = 0.07
 /** In torso lengths. */
 const MIN_SHOULDER_TRAVEL = 0.15
-const MIN_SHOULDER_TRAVEL_SHARE = 0.35
+const MIN_SHOULDER_TRAVEL_FRACTION = 0.35
 
 const DEGREES_PER_RADIAN = 180 / Math.PI
 
@@ -97,6 +97,6 @@ export const isShoulderDriven = (start: Posture, end: Posture): boolean => {
   const shoulderTravel = getTravel('shoulder')
   return (
     shoulderTravel >= MIN_SHOULDER_TRAVEL * start.body.torsoLength &&
-    shoulderTravel >= MIN_SHOULDER_TRAVEL_SHARE * (shoulderTravel - getTravel('hip'))
+    shoulderTravel >= MIN_SHOULDER_TRAVEL_FRACTION * (shoulderTravel - getTravel('hip'))
   )
 }

@@ -2,11 +2,11 @@
 export const MIN_REP_DEGREES = 12
 /** Under half of the 70° between the hip angles 130° and 60°, so a torso that makes that movement always counts. */
 const CERTAIN_REP_DEGREES = 30
-const MIN_RANGE_SHARE = 0.5
-const TOP_RANGE_SHARE = 0.8
+const MIN_RANGE_FRACTION = 0.5
+const TOP_RANGE_FRACTION = 0.8
 const RANGE_SMOOTHING = 0.4
 const MAX_TWITCH_DEGREES = 25
-const TWITCH_RANGE_SHARE = 0.35
+const TWITCH_RANGE_FRACTION = 0.35
 const STEADY_RISE_COUNT = 3
 const MIN_STEADY_SIMILARITY = 0.65
 const MAX_STEADY_INTERVAL_MS = 6000
@@ -30,12 +30,12 @@ export const createRepRange = (): RepRange => {
   let series = { riseCount: 0, amplitude: 0, timestampMs: 0 }
 
   const replacesFirstRep = (amplitude: number): boolean =>
-    isProvisional && rangeDegrees < TWITCH_RANGE_SHARE * amplitude
+    isProvisional && rangeDegrees < TWITCH_RANGE_FRACTION * amplitude
 
   return {
     isRep: amplitude =>
-      amplitude >= Math.min(Math.max(MIN_REP_DEGREES, MIN_RANGE_SHARE * rangeDegrees), CERTAIN_REP_DEGREES),
-    isAtTop: amplitude => rangeDegrees > 0 && !isProvisional && amplitude >= TOP_RANGE_SHARE * rangeDegrees,
+      amplitude >= Math.min(Math.max(MIN_REP_DEGREES, MIN_RANGE_FRACTION * rangeDegrees), CERTAIN_REP_DEGREES),
+    isAtTop: amplitude => rangeDegrees > 0 && !isProvisional && amplitude >= TOP_RANGE_FRACTION * rangeDegrees,
     replacesFirstRep,
     addRep: amplitude => {
       const isFirstRep = rangeDegrees === 0 || replacesFirstRep(amplitude)

@@ -9,12 +9,12 @@ const MIN_RISE_DURATION_MS = 350
 const MIN_PROGRESS_DEGREES = 2
 const STALL_DURATION_MS = 250
 /** The share of its amplitude by which the torso must descend to end a cycle. */
-const DESCENT_SHARE = 0.5
+const DESCENT_FRACTION = 0.5
 /** After this time at the top, `MIN_REP_DEGREES` suffices: a glitch or a moved phone can leave the baseline too low. */
 const DESCENT_TIMEOUT_MS = 2500
 /** No hip movement rotates a lying torso this far, so such a rise counts even when the camera moves. */
 const MAX_BRIDGE_DEGREES = 50
-const MIN_CURL_SHARE = 0.65
+const MIN_CURL_FRACTION = 0.65
 const CERTAIN_CURL_DEGREES = 35
 
 /** One movement from lying, up, and back down. */
@@ -62,7 +62,7 @@ const extendCycle = (cycle: Cycle, posture: Posture): void => {
 
 /** False when the posture was that of a sit-up only at the start of the rise, before the arms took over. */
 const isCurl = (curlAmplitude: number, amplitude: number): boolean =>
-  curlAmplitude >= Math.max(MIN_REP_DEGREES, Math.min(MIN_CURL_SHARE * amplitude, CERTAIN_CURL_DEGREES))
+  curlAmplitude >= Math.max(MIN_REP_DEGREES, Math.min(MIN_CURL_FRACTION * amplitude, CERTAIN_CURL_DEGREES))
 
 /** Returns a function that consumes one body's next posture and returns the number of reps that it completes. */
 export const createRiseDetector = (range: RepRange): ((posture: Posture) => number) => {
@@ -87,7 +87,7 @@ export const createRiseDetector = (range: RepRange): ((posture: Posture) => numb
     const stalledMs = timestampMs - cycle.progressAtMs
     const descentDegrees = peakDegrees - posture.torsoDegrees
     const hasDescended =
-      descentDegrees >= DESCENT_SHARE * amplitude ||
+      descentDegrees >= DESCENT_FRACTION * amplitude ||
       (stalledMs >= DESCENT_TIMEOUT_MS && descentDegrees >= MIN_REP_DEGREES)
     const hasReachedTop =
       hasDescended ||

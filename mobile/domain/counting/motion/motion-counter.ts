@@ -1,5 +1,5 @@
 import type { AccelerationSample } from '../counter-inputs'
-import { MAX_REPS_PER_SET, type RepCounter } from '../rep-counter'
+import { clampRepCount, type RepCounter } from '../rep-counter'
 import { createCycleDetector, type CycleDetector, type TiltCycle } from './cycle-detector'
 import { createGravityFilter, isScreenHorizontal, type Stillness } from './gravity-filter'
 import { createRepClassifier, hasRepShape, MAX_REP_DURATION_MS, SIT_UP_DEGREES } from './rep-classifier'
@@ -38,7 +38,7 @@ export const createMotionCounter = (
   let alternative: Alternative | null = null
 
   const completeCycle = (cycle: TiltCycle): void => {
-    repCount = Math.min(repCount + classifyCycle(cycle), MAX_REPS_PER_SET)
+    repCount = clampRepCount(repCount + classifyCycle(cycle))
     alternative = null
   }
 

@@ -1,4 +1,4 @@
-import { MAX_REPS_PER_SET } from '../rep-counter'
+import { clampRepCount } from '../rep-counter'
 import type { TimedToken } from './utterance-window'
 
 /** A number may exceed its predecessor by 2, which recovers one lost number. */
@@ -36,7 +36,7 @@ export const createDecoderState = (repCount: number, countedAtMs: number): Decod
 })
 
 const acceptCount = (value: number, timestampMs: number): DecoderState => ({
-  repCount: Math.min(value, MAX_REPS_PER_SET),
+  repCount: clampRepCount(value),
   countedAtMs: timestampMs,
   previousNumber: { value, timestampMs, runLength: 1 },
   otherWordCount: 0,

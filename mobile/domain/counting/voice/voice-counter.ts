@@ -1,5 +1,5 @@
 import type { TranscriptEvent } from '../counter-inputs'
-import { MAX_REPS_PER_SET, type RepCounter } from '../rep-counter'
+import { clampRepCount, type RepCounter } from '../rep-counter'
 import { createDecoderState, decodeToken, type DecoderState } from './count-decoder'
 import { isRepeatedResult, isTranscriptReset } from './utterance-boundary'
 import {
@@ -80,7 +80,7 @@ export const createVoiceCounter = (startRepCount: number): RepCounter<Transcript
     // A later number recovers a lost number, but nothing recovers a lost "next": it survives a one-word revision.
     hasHeardLoneNext ||= committedPosition === 0 && hasSingleToken(window, 'next')
     if (hasHeardLoneNext && event.isFinal && hasSingleToken(window, 'other')) {
-      commitState(createDecoderState(Math.min(repCount + 1, MAX_REPS_PER_SET), event.timestampMs))
+      commitState(createDecoderState(clampRepCount(repCount + 1), event.timestampMs))
     }
     return repCount
   }

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo'
 import Constants from 'expo-constants'
 import { randomUUID } from 'expo-crypto'
 import { hide } from 'expo-splash-screen'
@@ -9,9 +10,16 @@ import type { AppHost } from '../app-host'
 const version = Constants.expoConfig?.version
 if (version === undefined) throw new Error('The embedded app config has no `version`')
 
+const getTimeZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone
+const launchTimeZone = getTimeZone()
+
 export const expoAppHost: AppHost = {
   version,
   generateUuid: randomUUID,
   openSystemSettings: () => runBestEffort(() => Linking.openSettings()),
   hideSplashScreen: hide,
+  applyTimeZoneChange: () => {
+    // Hermes caches the zone of `Date` for the life of the runtime, and React Native never resets that cache.
+    if (getTimeZone() !== launchTimeZone) runBestEffort(() => reloadAppAsync('The time zone changed'))
+  },
 }

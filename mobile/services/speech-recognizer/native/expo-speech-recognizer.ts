@@ -8,7 +8,7 @@ import { createRestartPolicy, getPermanentFailure } from './restart-policy'
 
 // Shared by all sessions: the native recogniser is a singleton, and a counter outlives a trip to the background.
 let utteranceIndex = 0
-let previousSession: { release: () => void; completion: Promise<unknown> } | null = null
+let previousSession: { releaseRecognizer: () => void; completion: Promise<unknown> } | null = null
 
 /** Returns a function that restores the current iOS audio category, which the library leaves set to recording. */
 const saveAudioCategory = (): (() => void) => {
@@ -23,13 +23,18 @@ const saveAudioCategory = (): (() => void) => {
   }
 }
 
+/** Android pauses the activity for every request, even a granted one, and the workout would restart listening. */
+const ensurePermission = async (): Promise<boolean> =>
+  (await ExpoSpeechRecognitionModule.getPermissionsAsync()).granted ||
+  (await ExpoSpeechRecognitionModule.requestPermissionsAsync()).granted
+
 const startListening = (listener: SpeechListener): (() => void) => {
   let isReleased = false
   let isListening = false
   let task: RecognitionTask | null = null
   let cancelDelay: (() => void) | null = null
 
-  const release = (): void => {
+  const releaseRecognizer = (): void => {
     isReleased = true
     task?.abortTask()
     cancelDelay?.()
@@ -88,18 +93,18 @@ const startListening = (listener: SpeechListener): (() => void) => {
     await previousCompletion
     if (isReleased) return null
     if (!ExpoSpeechRecognitionModule.isRecognitionAvailable()) return 'recognizerUnavailable'
-    if (!(await ExpoSpeechRecognitionModule.requestPermissionsAsync()).granted) return 'microphoneDenied'
+    if (!(await ensurePermission())) return 'microphoneDenied'
     const restoreAudioCategory = saveAudioCategory()
     return runTasks().finally(restoreAudioCategory)
   }
 
-  previousSession?.release()
+  previousSession?.releaseRecognizer()
   const completion = runSession(previousSession?.completion).catch((): CountingFailure => 'recognizerFailed')
-  previousSession = { release, completion }
+  previousSession = { releaseRecognizer, completion }
   void completion.then(failure => {
     if (failure && !isReleased) listener.onFailure(failure)
   })
-  return release
+  return releaseRecognizer
 }
 
 export const expoSpeechRecognizer: SpeechRecognizer = { startListening }

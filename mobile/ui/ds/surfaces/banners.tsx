@@ -3,8 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Info from 'lucide-react-native/icons/info'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import X from 'lucide-react-native/icons/x'
-import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useEffect, type ReactElement } from 'react'
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
 
 import { usePalette } from '@/mobile/theme/palette-context'
 import type { ColorToken } from '@/mobile/theme/palettes'
@@ -23,10 +23,17 @@ type BannerProps = {
 
 type Banner = (props: BannerProps) => ReactElement
 
-type BannerLook = { role: 'alert' | 'status'; glyph: LucideIcon; iconColor: ColorToken; surfaceColor: ColorToken }
+type BannerStyle = { role: 'alert' | 'status'; glyph: LucideIcon; iconColor: ColorToken; surfaceColor: ColorToken }
 
-const createBanner = ({ role, glyph, iconColor, surfaceColor }: BannerLook): Banner =>
+const createBanner = ({ role, glyph, iconColor, surfaceColor }: BannerStyle): Banner =>
   function Banner({ title, message, action, onDismiss }) {
+    useEffect(() => {
+      // iOS has no live regions.
+      if (Platform.OS === 'ios')
+        AccessibilityInfo.announceForAccessibilityWithOptions([title, message].filter(Boolean).join('. '), {
+          queue: true,
+        })
+    }, [title, message])
     return (
       <View role={role} aria-live="polite" style={[styles.banner, { backgroundColor: usePalette()[surfaceColor] }]}>
         <View style={title !== undefined && styles.titleIcon}>

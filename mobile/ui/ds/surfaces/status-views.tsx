@@ -5,7 +5,13 @@ import { usePalette } from '@/mobile/theme/palette-context'
 import { SPACING } from '@/mobile/theme/tokens'
 
 export const Spinner = ({ label }: { label: string }): ReactElement => (
-  <ActivityIndicator aria-label={label} size="large" color={usePalette().accentGraphic} style={styles.spinner} />
+  <ActivityIndicator
+    accessible
+    accessibilityLabel={label}
+    size="large"
+    color={usePalette().accentGraphic}
+    style={styles.spinner}
+  />
 )
 
 /** Centres an illustration and stops it from growing with a wide screen. */

@@ -13,27 +13,29 @@ const LINE_HEIGHT = 1.58
 /** A single digit is sized like two, so that the figure does not jump at 10. */
 const MIN_TEXT_WIDTH = 2 * DIGIT_WIDTH
 
-type FittedNumeralProps = Omit<TextProps, 'children' | 'style'> & { text: string; color: ColorToken }
+type FittedNumeralProps = Omit<TextProps, 'style'> & {
+  /** The shape of `children`, such as "00" or "0:00". With it, the digits can change without this rendering. */
+  pattern: string
+  color: ColorToken
+}
 
 /** Digits as large as the available space allows. They ignore the system's text size, which could only clip them. */
-export const FittedNumeral = ({ text, color, ...textProps }: FittedNumeralProps): ReactElement => {
+export const FittedNumeral = ({ pattern, color, ...textProps }: FittedNumeralProps): ReactElement => {
   const palette = usePalette()
   const [{ width, height }, setSize] = useState({ width: 160, height: 120 })
-  const textWidth = text.length * DIGIT_WIDTH - (text.includes(':') ? DIGIT_WIDTH - COLON_WIDTH : 0)
+  const textWidth = pattern.length * DIGIT_WIDTH - (pattern.includes(':') ? DIGIT_WIDTH - COLON_WIDTH : 0)
   const fontSize = Math.max(1, Math.floor(Math.min(width / Math.max(textWidth, MIN_TEXT_WIDTH), height / DIGIT_HEIGHT)))
   const lineHeight = Math.ceil(fontSize * LINE_HEIGHT)
   const textStyle = { color: palette[color], fontSize, lineHeight, height: lineHeight, marginTop: -lineHeight / 2 }
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      <Text {...textProps} allowFontScaling={false} numberOfLines={1} style={[styles.text, textStyle]}>
-        {text}
-      </Text>
+      <Text {...textProps} allowFontScaling={false} numberOfLines={1} style={[styles.text, textStyle]} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, alignSelf: 'stretch', minHeight: 72, overflow: 'hidden' },
+  container: { flex: 1, alignSelf: 'stretch', overflow: 'hidden' },
   text: {
     position: 'absolute',
     top: '50%',

@@ -9,13 +9,14 @@ export type SourceServices = Pick<Services, 'accelerometer' | 'speechRecognizer'
 export type SourceContext = {
   controller: WorkoutController
   services: SourceServices
-  /** Called with every sign of life from the hardware. */
+  /** Called whenever the hardware reports, also with an unchanged value. */
   reportTracking: (isTracking: boolean) => void
 }
 
 /** One hands-free mode: it connects a device service to its counter for the length of one set. */
 export type CountingSource = {
-  isNeeded: (state: WorkoutState) => boolean
+  /** `isAwaitingPermission` is true from the first start until the hardware reports. */
+  isNeeded: (state: WorkoutState, isAwaitingPermission: boolean) => boolean
   /** Spoken when counting first becomes possible. */
   readyText: string | null
   /** Returns a function that releases the hardware. */

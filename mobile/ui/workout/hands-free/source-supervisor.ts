@@ -43,15 +43,20 @@ export const startSourceSupervisor = (controller: WorkoutController, services: S
     const state = store.getState()
     if (state.countMode !== mode.name) mode = { name: state.countMode, hasReported: false, isReadyAnnounced: false }
     const source = COUNTING_SOURCES[state.countMode]
+    const currentKey = `${state.countMode}:${state.session.currentSetIndex}`
     // Android reports its permission dialog as the background. Stopping then would ask again on return, endlessly.
-    const neededSource = source?.isNeeded(state) && (state.isInForeground || !mode.hasReported) ? source : null
-    const neededKey = neededSource && `${state.countMode}:${state.session.currentSetIndex}`
+    const isAwaitingPermission = runKey === currentKey && !mode.hasReported
+    const neededSource =
+      source?.isNeeded(state, isAwaitingPermission) && (state.isInForeground || isAwaitingPermission) ? source : null
+    const neededKey = neededSource && currentKey
     if (neededKey === runKey) {
       if (neededSource?.readyText) announceReadiness(neededSource.readyText)
       return
     }
     isSwitching = true
     runKey = neededKey
+    // With no rest to start in, the source needs a moment, and the trainee must hear when it counts.
+    if (selectIsSetRunning(state)) mode.isReadyAnnounced = false
     stopSource?.()
     store.setState({ isTracking: false, isProvisional: false })
     stopSource = neededSource?.startCounting({ controller, services, reportTracking })

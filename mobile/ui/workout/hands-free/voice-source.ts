@@ -5,7 +5,8 @@ import { connectCounter, type CountingSource } from './counting-source'
 
 export const voiceSource: CountingSource = {
   // The rest countdown and the set's announcement hold numbers, so the microphone opens after both.
-  isNeeded: state => selectIsSetRunning(state) && !state.isAnnouncing,
+  // Leaving a permission dialog repeats the announcement, which must not cancel the request and lose a refusal.
+  isNeeded: (state, isAwaitingPermission) => selectIsSetRunning(state) && (!state.isAnnouncing || isAwaitingPermission),
   readyText: null,
   startCounting: ({ controller, services, reportTracking }) => {
     const { store } = controller

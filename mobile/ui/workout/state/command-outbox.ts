@@ -1,6 +1,8 @@
 import type { ErrorCode } from '@/mobile/domain/app-error'
 import { getErrorCode } from '@/mobile/ui/data/error-text'
 
+import { runAfterFrame } from './run-after-frame'
+
 const RETRY_DELAY_MS = 2000
 
 /** Refusals that no retry can change. */
@@ -10,6 +12,7 @@ export type CommandOutbox = {
   enqueueWrite: (write: () => Promise<unknown>) => void
   /** Sends the queue now instead of after the retry delay. */
   flushWrites: () => Promise<void>
+  discardWrites: () => void
 }
 
 type OutboxListener = { onError: (error: unknown) => void; onDrained: () => void }
@@ -45,7 +48,12 @@ export const createCommandOutbox = ({ onError, onDrained }: OutboxListener): Com
     flushWrites,
     enqueueWrite: write => {
       writes.push(write)
-      timer ??= setTimeout(flushWrites, 0)
+      // While a retry is scheduled, it sends this write too.
+      if (timer === undefined) runAfterFrame(flushWrites)
+    },
+    discardWrites: () => {
+      clearTimeout(timer)
+      writes.length = 0
     },
   }
 }

@@ -1,9 +1,9 @@
 import { millisecondsInSecond } from 'date-fns/constants'
 
 import type { ApiClient } from '@/mobile/api/open-api'
-import type { CountMode } from '@/mobile/domain/counting/rep-counter'
+import { clampRepCount, type CountMode } from '@/mobile/domain/counting/rep-counter'
 import { createTapCounter } from '@/mobile/domain/counting/tap-counter'
-import { getRemainingRestMs, type Session } from '@/mobile/domain/session/session'
+import { getRemainingRestMs, isSetRunning, type Session } from '@/mobile/domain/session/session'
 import {
   executeSessionCommand,
   MAX_EXTENDED_REST_SECONDS,
@@ -16,7 +16,13 @@ import type { Services } from '@/mobile/services/services'
 
 import { createCommandOutbox } from './command-outbox'
 import { createWorkoutFeedback, type FeedbackServices, type WorkoutFeedback } from './workout-feedback'
-import { createWorkoutStore, selectIsSetRunning, selectRepCount, type WorkoutStore } from './workout-store'
+import {
+  createWorkoutStore,
+  getExitReason,
+  selectIsSetRunning,
+  selectRepCount,
+  type WorkoutStore,
+} from './workout-store'
 
 type WorkoutDependencies = {
   session: Session
@@ -44,6 +50,7 @@ export type WorkoutController = {
   /** Falls back to tap and keeps the count. */
   reportCountingFailure: (failure: CountingFailure) => void
   retrySave: () => void
+  discardWrites: () => void
 }
 
 /** Runs each command on the local session first, so that the screen and the cues never wait for the database. */
@@ -54,8 +61,11 @@ export const createWorkoutController = (dependencies: WorkoutDependencies): Work
   const tapCounter = createTapCounter(0)
   const getSession = (): Session => store.getState().session
   const outbox = createCommandOutbox({
-    onError: saveError => store.setState({ saveError }),
-    onDrained: () => store.setState({ saveError: null, isSaved: getSession().status !== 'inProgress' }),
+    onError: saveError => {
+      if (store.getState().saveError === null) feedback.playCue('warning')
+      store.setState({ saveError })
+    },
+    onDrained: () => store.setState({ saveError: null, exitReason: getExitReason(getSession()) }),
   })
 
   const sendCommand = (command: SessionCommand, occurredAt: number): Promise<unknown> => {
@@ -72,8 +82,7 @@ export const createWorkoutController = (dependencies: WorkoutDependencies): Work
     const restSecondsLeft = session.rest && Math.ceil(getRemainingRestMs(session.rest, now) / millisecondsInSecond)
     if (events.length === 0 && restSecondsLeft === previousSecondsLeft) return
 
-    const isSetRunning = session.status === 'inProgress' && session.rest === null
-    const isSetStarting = isSetRunning && (previous.rest !== null || command.type === 'resume')
+    const isSetStarting = isSetRunning(session) && (previous.rest !== null || command.type === 'resume')
     if (events.length > 0) outbox.enqueueWrite(() => sendCommand(command, now))
     store.setState({ session, restSecondsLeft, ...(isSetStarting && { isAnnouncing: true, isTouchUnlocked: false }) })
 
@@ -105,7 +114,7 @@ export const createWorkoutController = (dependencies: WorkoutDependencies): Work
     feedback,
     recordCount,
     recordTap: () => recordCount(processTap()),
-    undoRep: () => recordCount(Math.max(0, selectRepCount(store.getState()) - 1)),
+    undoRep: () => recordCount(clampRepCount(selectRepCount(store.getState()) - 1)),
     finishSet: () =>
       dispatchCommand({ type: 'finishSet', setIndex: getSession().currentSetIndex, restSeconds: settings.restSeconds }),
     reopenSet: () => {
@@ -144,5 +153,9 @@ export const createWorkoutController = (dependencies: WorkoutDependencies): Work
       void feedback.speakText('Hands-free counting stopped. Tap the screen for each rep.')
     },
     retrySave: () => void outbox.flushWrites(),
+    discardWrites: () => {
+      outbox.discardWrites()
+      store.setState({ saveError: null, exitReason: 'discarded' })
+    },
   }
 }

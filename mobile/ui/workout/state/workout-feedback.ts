@@ -8,6 +8,7 @@ import type { SoundCue } from '@/mobile/services/sound-player/sound-player'
 import { formatCount } from '@/mobile/text/locale-format'
 import { describeCurrentSet } from '@/mobile/text/session-text'
 
+import { runAfterFrame } from './run-after-frame'
 import { selectTargetReps, type WorkoutStore } from './workout-store'
 
 const REST_NOTICE_SECONDS = 10
@@ -70,7 +71,14 @@ export const createWorkoutFeedback = (
     if (previousCount < cueReps && repCount >= cueReps) playCue('targetReached')
     else if (isSpoken || repCount < previousCount) haptics.playHaptic('rep')
     else playCue('rep')
-    if (isSpoken) void speaker.speakText(String(repCount))
+    if (!isSpoken) return
+    const countedState = store.getState()
+    // Starting an utterance is the slowest part of a rep. Whatever happens within that frame supersedes the number.
+    runAfterFrame(() => {
+      const { session, countMode } = store.getState()
+      if (session === countedState.session && countMode === countedState.countMode)
+        void speaker.speakText(String(repCount))
+    })
   }
 
   return {

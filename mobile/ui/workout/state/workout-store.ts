@@ -4,7 +4,7 @@ import type { TrackedJoints } from '@/mobile/domain/counting/camera/body'
 import type { PoseFrame } from '@/mobile/domain/counting/counter-inputs'
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
 import { GOAL_REPS } from '@/mobile/domain/plan/plan'
-import { getCurrentSet, type Session } from '@/mobile/domain/session/session'
+import { getCurrentSet, isSetRunning, type Session } from '@/mobile/domain/session/session'
 import type { CountingFailure } from '@/mobile/services/counting-failure'
 
 /** Counts a camera frame and returns the joints to draw on it. */
@@ -28,15 +28,18 @@ export type WorkoutState = {
   isOutOfView: boolean
   /** The max set is about to end by itself. */
   isFinishImminent: boolean
-  /** A long press has lifted the touch lock of motion mode until the next rep. */
+  /** A long press has lifted the touch lock of motion mode for the moment. */
   isTouchUnlocked: boolean
   countingFailure: CountingFailure | null
   saveError: unknown
-  /** The session is closed and every write is stored. */
-  isSaved: boolean
+  /** Set once the session is closed and the outbox is empty. */
+  exitReason: 'completed' | 'abandoned' | 'discarded' | null
 }
 
 export type WorkoutStore = StoreApi<WorkoutState>
+
+export const getExitReason = ({ status }: Session): WorkoutState['exitReason'] =>
+  status === 'inProgress' ? null : status
 
 export const createWorkoutStore = (session: Session): WorkoutStore =>
   createStore<WorkoutState>(() => ({
@@ -53,7 +56,7 @@ export const createWorkoutStore = (session: Session): WorkoutStore =>
     isTouchUnlocked: false,
     countingFailure: null,
     saveError: null,
-    isSaved: session.status !== 'inProgress',
+    exitReason: getExitReason(session),
   }))
 
 /** The camera and the accelerometer start this long before a set, so that they are tracking at its first rep. */
@@ -65,8 +68,7 @@ export const selectRepCount = ({ session }: WorkoutState): number => getCurrentS
 export const selectTargetReps = ({ session }: WorkoutState): number =>
   session.type === 'test' ? GOAL_REPS : getCurrentSet(session).targetReps
 
-export const selectIsSetRunning = ({ session }: WorkoutState): boolean =>
-  session.status === 'inProgress' && session.rest === null
+export const selectIsSetRunning = ({ session }: WorkoutState): boolean => isSetRunning(session)
 
 export const selectIsSetImminent = ({ restSecondsLeft }: WorkoutState): boolean =>
   restSecondsLeft !== null && restSecondsLeft <= SOURCE_LEAD_SECONDS

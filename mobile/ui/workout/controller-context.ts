@@ -7,11 +7,11 @@ import { useApiClient } from '@/mobile/ui/data/api-context'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useSettings } from '@/mobile/ui/data/use-settings'
 
-import { startWorkout } from './state/start-workout'
 import { createWorkoutController, type WorkoutController } from './state/workout-controller'
+import { startWorkoutRuntime } from './state/workout-runtime'
 import type { WorkoutState } from './state/workout-store'
 
-export const WorkoutContext = createContext<WorkoutController | null>(null)
+export const ControllerContext = createContext<WorkoutController | null>(null)
 
 /** Creates the controller for `session` and runs it while the caller is mounted. */
 export const useRunningWorkout = (session: Session): WorkoutController => {
@@ -20,7 +20,7 @@ export const useRunningWorkout = (session: Session): WorkoutController => {
   const client = useApiClient()
   const [controller] = useState(() => createWorkoutController({ session, settings, services, client }))
   useEffect(() => {
-    const stopWorkout = startWorkout(controller, services)
+    const stopRuntime = startWorkoutRuntime(controller, services)
     const subscription = AppState.addEventListener('change', appState => {
       // iOS is "inactive" under the control centre or a permission dialog, where it still shows no notification.
       const isInForeground = appState !== 'background'
@@ -28,15 +28,15 @@ export const useRunningWorkout = (session: Session): WorkoutController => {
     })
     return () => {
       subscription.remove()
-      stopWorkout()
+      stopRuntime()
     }
   }, [controller, services])
   return controller
 }
 
 export const useWorkoutController = (): WorkoutController => {
-  const controller = useContext(WorkoutContext)
-  if (!controller) throw new Error('useWorkoutController was called outside WorkoutContext')
+  const controller = useContext(ControllerContext)
+  if (!controller) throw new Error('useWorkoutController was called outside ControllerContext')
   return controller
 }
 

@@ -10,7 +10,7 @@ const DEADLINE_POLL_INTERVAL_MS = 100
 type RunServices = SourceServices & Pick<Services, 'soundPlayer' | 'speaker' | 'wakeLock'>
 
 /** Starts the timers, the audio and the hands-free source of a workout. Returns a function that releases them. */
-export const startWorkout = (controller: WorkoutController, services: RunServices): (() => void) => {
+export const startWorkoutRuntime = (controller: WorkoutController, services: RunServices): (() => void) => {
   services.soundPlayer.prepareAudio()
   services.speaker.prepareEngine()
   controller.setForeground(true)
