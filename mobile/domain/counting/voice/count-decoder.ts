@@ -10,6 +10,8 @@ const MIN_SEPARATION_MS = 500
 const CONCLUSIVE_RUN_LENGTH = 3
 /** Breath and noise are transcribed as up to this many consecutive words; more is talk. */
 const MAX_NOISE_WORD_COUNT = 2
+/** The smallest expected number that counts directly after talk. Sentences often end in a smaller one ("at eight"). */
+const MIN_COUNT_AFTER_TALK = 13
 /** The interval after a count in which the next one is due. An echo of the count arrives earlier. */
 const MIN_DUE_INTERVAL_MS = 1600
 const MAX_DUE_INTERVAL_MS = 5000
@@ -56,6 +58,9 @@ const precedesOtherWord = (tokens: readonly TimedToken[], index: number): boolea
   return next.token.kind === 'other' || (next.token.isHomophone && precedesOtherWord(tokens, index + 1))
 }
 
+const isCountDue = ({ countedAtMs }: DecoderState, timestampMs: number): boolean =>
+  timestampMs - countedAtMs >= MIN_DUE_INTERVAL_MS && timestampMs - countedAtMs <= MAX_DUE_INTERVAL_MS
+
 const isTeen = (value: number): boolean => value >= 13 && value <= 19
 
 /** Maps 13 to 30, and so on up to 19 and 90, which recognisers confuse; the hundreds are kept. */
@@ -76,8 +81,7 @@ const isFragmentOf = (value: number, expected: number): boolean => {
 const isHalfRecognizedCount = (state: DecoderState, tokens: readonly TimedToken[]): boolean => {
   const [first, second] = tokens
   if (!first || !second || tokens.length > 2 || !state.previousNumber) return false
-  const intervalMs = first.timestampMs - state.countedAtMs
-  if (intervalMs < MIN_DUE_INTERVAL_MS || intervalMs > MAX_DUE_INTERVAL_MS) return false
+  if (!isCountDue(state, first.timestampMs)) return false
   const expected = state.repCount + 1
   if (second.token.kind === 'other') return expected > 20 && first.token.value === expected - (expected % 10)
   const { value } = second.token
@@ -116,12 +120,16 @@ export const decodeToken = (
     return acceptCount(state.repCount + 1, timestampMs)
   if (token.kind === 'other') return recordOtherWord(state)
 
-  if (state.followsOtherWord || precedesOtherWord(tokens, index)) {
-    const isOrdinaryWord = token.kind === 'next' || token.isHomophone
-    return isOrdinaryWord ? recordOtherWord(state) : decodeSequence(state, timedToken, false)
+  const expected = state.repCount + 1
+  const isBeforeOtherWord = precedesOtherWord(tokens, index)
+  if (state.followsOtherWord || isBeforeOtherWord) {
+    if (token.kind === 'next' || token.isHomophone) return recordOtherWord(state)
+    const isCountAfterTalk = !isBeforeOtherWord && token.value === expected && expected >= MIN_COUNT_AFTER_TALK
+    return isCountAfterTalk && isCountDue(state, timestampMs)
+      ? acceptCount(expected, timestampMs)
+      : decodeSequence(state, timedToken, false)
   }
 
-  const expected = state.repCount + 1
   const value = token.kind === 'next' ? expected : token.value
   if (value === expected && !token.isHomophone) return acceptCount(expected, timestampMs)
 

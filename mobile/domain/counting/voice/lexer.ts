@@ -5,7 +5,7 @@ import { getWordMeaning, OTHER_WORD, type WordMeaning } from './vocabulary'
 export type Lexeme = { text: string; offset: number; meaning: WordMeaning }
 
 // Recognisers format consecutive numbers as times, phone numbers and amounts, so such punctuation separates nothing.
-const LEXEME_PATTERN = /(\d(?:[-:,./]?\d)*)(?:st|nd|rd|th)?|[a-z]+(?:['’][a-z]+)?/gi
+const LEXEME_PATTERN = /(\d(?:(?:[-:,./]|\) ?)?\d)*)(?:st|nd|rd|th)?|[a-z]+(?:['’][a-z]+)?/gi
 const MAX_DIGIT_COUNT = String(MAX_REPS_PER_SET).length
 /** An ascending run of this many digits is taken as counting, whatever follows it. */
 const CONCLUSIVE_RUN_DIGIT_COUNT = 4
@@ -44,18 +44,35 @@ const findLeadingNumber = (digits: string, referenceValue: number): number | nul
   return bestValue
 }
 
+/** The digits of `text`. "2:03" is 2 and 3 with a padded minute, unless `referenceValue` is nearer to 203. */
+const extractDigits = (text: string, referenceValue: number): string => {
+  const digits = text.replace(/\D/g, '')
+  const isPaddedPair = /^\d:0\d$/.test(text) && Number(digits[2]) === Number(digits[0]) + 1
+  return isPaddedPair && referenceValue < Number(digits) / 2 ? text.replace(':0', '') : digits
+}
+
+/** The length of a misrecognised number at the start of `digits`, if the count resumes after it; otherwise 0. */
+const findMisrecognizedLength = (digits: string, referenceValue: number): number => {
+  let run = ''
+  for (let value = referenceValue + 2; run.length < CONCLUSIVE_RUN_DIGIT_COUNT; value++) run += value
+  return Math.max(0, digits.lastIndexOf(run, MAX_DIGIT_COUNT))
+}
+
 const splitDigitString = (match: RegExpExecArray, referenceValue: number, lexemes: Lexeme[]): void => {
   const { 0: text, index: offset, input: transcript } = match
-  const startsInsideDigitString = /\d[-:,./]?$/.test(transcript.slice(Math.max(0, offset - 2), offset))
-  let digits = text.replace(/\D/g, '')
+  const startsInsideDigitString = /\d(?:[-:,./]|\) ?)?$/.test(transcript.slice(Math.max(0, offset - 3), offset))
+  let digits = extractDigits(text, referenceValue)
   let previousValue = referenceValue
   for (let index = 0; digits !== '';) {
     const successor = index > 0 || startsInsideDigitString ? findSuccessor(digits, 0, previousValue, 1) : null
     const value = successor ?? findLeadingNumber(digits, previousValue)
-    const part = !value || value === Number(digits) ? digits : String(value)
-    const meaning: WordMeaning = value ? { kind: 'number', value, isHomophone: false } : OTHER_WORD
-    lexemes.push({ text: part, offset: offset + index, meaning })
-    previousValue = meaning.value
+    const skippedDigits = value ? '' : digits.slice(0, findMisrecognizedLength(digits, previousValue))
+    const part = skippedDigits || (!value || value === Number(digits) ? digits : String(value))
+    if (skippedDigits === '') {
+      const meaning: WordMeaning = value ? { kind: 'number', value, isHomophone: false } : OTHER_WORD
+      lexemes.push({ text: part, offset: offset + index, meaning })
+      previousValue = meaning.value
+    }
     digits = digits.slice(part.length)
     if (digits !== '') for (const digit of part) index = text.indexOf(digit, index) + 1
   }

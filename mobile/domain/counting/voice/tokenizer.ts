@@ -15,6 +15,11 @@ const QUANTITY_WORDS = new Set(['more', 'left', 'second', 'seconds', 'minutes'])
 const getValue = (lexemes: readonly Lexeme[], index: number): number => lexemes[index]?.meaning.value ?? 0
 const getText = (lexemes: readonly Lexeme[], index: number): string => lexemes[index]?.text ?? ''
 
+const isQuantitySuffix = (lexemes: readonly Lexeme[], index: number): boolean => {
+  const text = getText(lexemes, index)
+  return QUANTITY_WORDS.has(text) || (text === 'to' && getText(lexemes, index + 1) === 'go')
+}
+
 /** Whether the unit at `index` ends `phraseValue`: not the "one" of another "one hundred", nor the "to" of "to the". */
 const isTrailingUnit = (lexemes: readonly Lexeme[], index: number, phraseValue: number): boolean => {
   const value = getValue(lexemes, index)
@@ -71,7 +76,7 @@ export const readTokens = (transcript: string, startOffset: number, referenceVal
     if (index < nextIndex || kind === 'filler') return
     const { value, endIndex } =
       kind === 'number' ? parseNumberPhrase(lexemes, index) : { value: 0, endIndex: index + 1 }
-    if (QUANTITY_WORDS.has(getText(lexemes, endIndex))) tokens.push({ ...OTHER_WORD, offset })
+    if (isQuantitySuffix(lexemes, endIndex)) tokens.push({ ...OTHER_WORD, offset })
     else tokens.push({ kind, value, isHomophone: isHomophone && endIndex === index + 1, offset })
     nextIndex = endIndex
   })

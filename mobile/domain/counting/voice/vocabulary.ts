@@ -8,7 +8,7 @@ const TENS_WORDS = ['twenty', 'thirty', 'forty', 'fifty', 'sixty', 'seventy', 'e
 export const COUNTING_WORDS: readonly string[] = ['next', ...SMALL_NUMBER_WORDS, ...TENS_WORDS, 'hundred']
 
 const HOMOPHONES: Readonly<Record<string, readonly string[]>> = {
-  next: ['neck', 'necks', 'nex', 'nest', 'text'],
+  next: ['neck', 'necks', 'nex', 'nest', 'net', 'text'],
   one: ['won', 'juan'],
   two: ['to', 'too', 'tu'],
   three: ['tree', 'free'],
@@ -19,6 +19,7 @@ const HOMOPHONES: Readonly<Record<string, readonly string[]>> = {
   eight: ['ate', 'hate', 'eighth'],
   nine: ['nein', 'none', 'mine', 'ninth'],
   ten: ['tan', 'tin'],
+  twelve: ['well'],
   thirteen: ['teen', 'team'],
   thirty: ['dirty'],
   forty: ['fourty'],

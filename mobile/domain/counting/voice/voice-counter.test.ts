@@ -57,7 +57,12 @@ describe('the expected number', () => {
     [20, '2122', 22],
     [10, '1112', 12],
     [0, '123-4567', 7],
+    [16, '(171) 819-2021', 21],
     [8, '9:10', 10],
+    [4, '5:06', 6],
+    [1, '2:03', 3],
+    [202, '2:03', 203],
+    [200, '2:03', 200],
     [99, 'one hundred one hundred one', 101],
     [101, 'a hundred and two hundred three', 103],
     [219, 'two twenty two twenty one', 221],
@@ -65,6 +70,9 @@ describe('the expected number', () => {
     [89, 'nineteen', 90],
     [15, 'six team', 16],
     [3, 'for', 4],
+    [11, 'well', 12],
+    [11, 'well done', 11],
+    [3, 'net', 4],
     [3, '4th', 4],
     [5, 'okay and six', 6],
     [0, 'one hundred', 0],
@@ -91,6 +99,12 @@ describe('resynchronisation', () => {
     expect(countFinals(5, ['eight', 'nine'])).toEqual([5, 9])
     expect(countPartials(6, ['9', '910'])).toEqual([6, 10])
     expect(countPartials(5, ['eight', 'eight nine'])).toEqual([5, 9])
+  })
+
+  it('resumes after a misrecognised number in joined digits', () => {
+    expect(countFinals(13, ['141560171819'])).toEqual([19])
+    expect(countPartials(15, ['601718', '60171819', '60171819702122'])).toEqual([18, 19, 22])
+    expect(countFinals(15, ['2017'])).toEqual([15])
   })
 
   it('ignores two numbers in one result, and numbers that do not ascend', () => {
@@ -178,6 +192,23 @@ describe('talk', () => {
   it('counts no quantity, and goes on counting after talk', () => {
     const transcripts = ['four', 'five more', 'this is really very hard', 'five', 'come on six']
     expect(countFinals(3, transcripts)).toEqual([4, 4, 4, 5, 6])
+  })
+
+  it('counts no remaining quantity that equals the expected number', () => {
+    expect(countFinals(3, ['four', 'five to go', 'five'])).toEqual([4, 4, 5])
+  })
+
+  it.each([
+    [19, 'this is so hard twenty', 2000, 20],
+    [12, 'this is so hard 13', 2000, 13],
+    [11, 'we have lunch at twelve', 2000, 11],
+    [19, 'I think that twenty is enough', 2000, 19],
+    [19, 'this is so hard twenty one', 2000, 19],
+    [19, 'the target is twenty', 1000, 19],
+    [19, 'the target is twenty', 6000, 19],
+  ])('after a spoken %i, "%s" %i ms later gives %i', (spokenCount, transcript, intervalMs, expected) => {
+    const counts = countFinals(spokenCount - 1, [String(spokenCount), transcript], intervalMs)
+    expect(counts).toEqual([spokenCount, expected])
   })
 
   it('separates talk from counting at pauses within one utterance', () => {
