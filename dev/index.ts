@@ -19,10 +19,9 @@ const startApp = async (): Promise<void> => {
 
   const scenarioName = url.searchParams.get('scenario')
   if (scenarioName !== null) {
-    // A reload must keep the data instead of loading the scenario again.
-    url.searchParams.delete('scenario')
-    history.replaceState(null, '', url)
     await loadScenario(scenarioName, environment).catch(error => alert(`The scenario was not loaded: ${error}`))
+    // A reload must keep the data instead of loading the scenario again.
+    history.replaceState(null, '', location.pathname)
   }
   registerRootComponent(() => createElement(App, { services: environment.services }))
 }

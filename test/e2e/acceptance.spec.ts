@@ -1,5 +1,4 @@
 import {
-  advanceClock,
   getButton,
   openScenario,
   openTab,

@@ -11,7 +11,7 @@ import {
 } from '@/scripts/browser/app-driver'
 
 import { expect, test } from './support/fixtures'
-import { expectGroup, expectHeading, expectText, getText } from './support/page-helpers'
+import { expectGroup, expectHeading, getText } from './support/page-helpers'
 
 const typeTestResult = async (page, testReps) => {
   await pressButton(page, 'Type my result')

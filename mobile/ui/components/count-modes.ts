@@ -32,7 +32,7 @@ export const COUNT_MODE_CONTENT: Record<CountMode, CountModeContent> = {
   voice: {
     label: 'Voice',
     glyph: Mic,
-    instructions: 'Count your reps out loud in English, or say “next” for each one.',
+    instructions: 'Count your reps out loud in English. Saying “next” works too, but numbers are more reliable.',
     waitingHint: 'Getting ready to listen…',
     trackingHint: 'Listening. Count out loud',
   },

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import type { Session } from '@/mobile/domain/session/session'
 import { SetCorrectionDialog } from '@/mobile/ui/components/rep-entry-dialog'
@@ -15,8 +14,8 @@ import { ExitDialog } from './exit-dialog'
 import { RestView } from './rest-view'
 import { SetView } from './set-view'
 import { TouchLock } from './touch-lock'
-import { useFigureWidth } from './use-figure-width'
 import { useWorkoutExit } from './use-workout-exit'
+import { WorkoutFrame } from './workout-frame'
 import { WorkoutNotices } from './workout-notices'
 import { WorkoutTopBar } from './workout-top-bar'
 
@@ -25,15 +24,14 @@ const WorkoutLayout = (): ReactElement => {
   const [correctedSetIndex, setCorrectedSetIndex] = useState<number | null>(null)
   const { isQuitRequested, setQuitRequested } = useWorkoutExit()
   const isResting = useWorkoutState(({ session }) => session.rest !== null)
-  const figureWidth = useFigureWidth()
   return (
     <PageFrame>
-      <View style={[styles.body, { paddingLeft: figureWidth }]}>
+      <WorkoutFrame>
         <WorkoutTopBar onQuit={() => setQuitRequested(true)} />
         <WorkoutNotices />
         <CameraPanel />
         {isResting ? <RestView onCorrectSet={setCorrectedSetIndex} /> : <SetView />}
-      </View>
+      </WorkoutFrame>
       <TouchLock />
       {/* Outside the rest view, so that the end of the rest does not discard what is being typed. */}
       {correctedSetIndex !== null && (
@@ -70,7 +68,3 @@ export const WorkoutScreen = ({ route, navigation }: RootScreenProps<'Workout'>)
     </Page>
   )
 }
-
-const styles = StyleSheet.create({
-  body: { flex: 1 },
-})

@@ -9,7 +9,7 @@ import { Footnote, Icon } from '@/mobile/ui/ds/typography'
 
 import { useWorkoutState } from './controller-context'
 import { selectIsTouchLocked } from './state/workout-store'
-import { useFigureWidth } from './use-figure-width'
+import { FigureArea } from './workout-frame'
 
 type WorkoutStageProps = PropsWithChildren<{ leftButton: ReactElement; rightButton: ReactElement }>
 
@@ -19,11 +19,10 @@ type WorkoutStageProps = PropsWithChildren<{ leftButton: ReactElement; rightButt
  */
 export const WorkoutStage = ({ leftButton, rightButton, children }: WorkoutStageProps): ReactElement => {
   const styles = useStyles()
-  const width = useFigureWidth()
   const isTouchLocked = useWorkoutState(selectIsTouchLocked)
   return (
     <>
-      <View style={width === null ? styles.figure : [styles.landscapeFigure, { width }]}>{children}</View>
+      <FigureArea>{children}</FigureArea>
       <View style={styles.controls}>
         {isTouchLocked ? (
           <Row gap="sm" style={styles.lockNotice}>
@@ -42,9 +41,6 @@ export const WorkoutStage = ({ leftButton, rightButton, children }: WorkoutStage
 }
 
 const useStyles = createStyleHook(palette => ({
-  // Tall enough for the target and a two-line hint at 200% text; notices and the camera preview shrink first.
-  figure: { flex: 1, minHeight: 264 },
-  landscapeFigure: { position: 'absolute', top: SPACING.md, bottom: SPACING.md, left: 0 },
   controls: {
     marginTop: 'auto',
     width: '100%',

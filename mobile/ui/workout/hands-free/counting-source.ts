@@ -6,7 +6,7 @@ import { selectIsSetRunning, selectRepCount, type WorkoutState } from '../state/
 
 export type SourceServices = Pick<Services, 'accelerometer' | 'speechRecognizer'>
 
-export type SourceContext = {
+type SourceContext = {
   controller: WorkoutController
   services: SourceServices
   /** Called whenever the hardware reports, also with an unchanged value. */
