@@ -55,6 +55,18 @@ export default defineConfig(
   { files: ['{mobile,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   { files: ['mobile/**'], rules: { 'no-restricted-globals': ['error', '__DEV__'], 'no-console': 'error' } },
   {
+    files: ['mobile/**'],
+    rules: {
+      // Metro does not shake trees, so these entry points would add every locale, function or icon to the bundles.
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { name: 'zod', message: 'Import zod/v3.' },
+        { name: 'date-fns', message: 'Import date-fns/<function>.' },
+        { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<icon>.', allowTypeImports: true },
+      ],
+    },
+  },
+  {
     files: ['mobile/domain/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', 'expo*'] }],

@@ -13,7 +13,7 @@ import { getDetrainedCapacity, getTrainedCapacity, performSets } from './trainee
 
 export type Policy = 'declined' | 'accepted'
 
-export type Attempt = {
+type Attempt = {
   /** True also for a session with no reps, which the domain stores as abandoned. */
   isFailed: boolean
   /** True when the trainee would fail the session even at `maxDailyFactor`. */

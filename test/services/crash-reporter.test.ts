@@ -3,7 +3,7 @@ import { getTRPCErrorFromUnknown, initTRPC, TRPCError } from '@trpc/server'
 import { sql } from 'drizzle-orm'
 import { drizzle } from 'drizzle-orm/sqlite-proxy'
 import { beforeEach, describe, expect, it, vi } from 'vitest'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { createFakeCrashReporter } from '@/dev/fakeCrashReporter'
 import { sanitizeError } from '@/mobile/services/crash-reporter/crash-report'

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { listBadgeAwards } from '@/mobile/db/badge.dao'
 import { listAllSessions, listSessionIds } from '@/mobile/db/session.dao'
@@ -7,6 +7,7 @@ import { sumValues } from '@/mobile/domain/arrays'
 import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_MEGABYTES, type Backup } from '@/mobile/domain/backup/backup-format'
 import { parseBackup } from '@/mobile/domain/backup/parse-backup'
 import { formatSetsCsv } from '@/mobile/domain/backup/sets-csv'
+import { integerSchema } from '@/mobile/domain/schemas'
 import { getTotalReps } from '@/mobile/domain/session/session'
 import { toLocalDate } from '@/mobile/domain/time/local-date'
 import type { PickedFile } from '@/mobile/services/file-exchange/file-exchange'
@@ -19,7 +20,7 @@ import { restoreBackup } from '../use-cases/restore-backup'
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000
 
 const pickedFileSchema = z.object({
-  sizeBytes: z.int().min(0),
+  sizeBytes: integerSchema.min(0),
   readText: z.custom<PickedFile['readText']>(value => typeof value === 'function'),
 })
 

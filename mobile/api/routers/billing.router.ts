@@ -1,5 +1,5 @@
 import pTimeout from 'p-timeout'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { findEntitlement, saveEntitlement } from '@/mobile/db/entitlement.dao'
 import { AppError, rethrowAs } from '@/mobile/domain/app-error'

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { saveHealthSync } from '@/mobile/db/health.dao'
 import { saveProfile } from '@/mobile/db/profile.dao'

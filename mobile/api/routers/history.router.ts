@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { listBadgeAwards } from '@/mobile/db/badge.dao'
 import { insertHealthRemoval } from '@/mobile/db/health.dao'
@@ -7,7 +7,7 @@ import { deleteSession, findSessionById } from '@/mobile/db/session.dao'
 import { getTotalsBeforeSession } from '@/mobile/db/statistics.dao'
 import { decideDeletionEvents } from '@/mobile/domain/plan/advancement'
 import { getSessionGains } from '@/mobile/domain/progress/session-gains'
-import { idSchema, timeSchema } from '@/mobile/domain/schemas'
+import { idSchema, integerSchema, timeSchema } from '@/mobile/domain/schemas'
 
 import { createRouter, transactionProcedure } from '../trpc'
 import { commitPlanEvents } from '../use-cases/commit-plan-events'
@@ -15,7 +15,7 @@ import { loadProfile, loadSession } from '../use-cases/loaders'
 
 const PAGE_SIZE = 30
 
-const cursorSchema = z.object({ localDate: z.iso.date(), startedAt: timeSchema, sequence: z.int() })
+const cursorSchema = z.object({ localDate: z.string().date(), startedAt: timeSchema, sequence: integerSchema })
 const sessionInputSchema = z.object({ sessionId: idSchema })
 
 export const historyRouter = createRouter({

@@ -1,10 +1,11 @@
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { listBadgeAwards } from '@/mobile/db/badge.dao'
 import { findHistoryRange, getRangeTotals, listBestSets, listBucketReps } from '@/mobile/db/statistics.dao'
 import { BADGE_RULES } from '@/mobile/domain/progress/badges'
 import { getLevelProgress } from '@/mobile/domain/progress/level'
 import { getAllTimePeriod, getCalendarPeriod, PERIOD_TYPES, splitDateRange } from '@/mobile/domain/progress/periods'
+import { integerSchema } from '@/mobile/domain/schemas'
 import { toLocalDate } from '@/mobile/domain/time/local-date'
 
 import { createRouter, transactionProcedure } from '../trpc'
@@ -15,7 +16,7 @@ const MAX_BEST_SET_POINTS = 30
 const MAX_PERIODS_AGO = { week: 10_000, month: 10_000, year: 1000, allTime: 10_000 }
 
 const periodInputSchema = z
-  .object({ type: z.enum(PERIOD_TYPES), periodsAgo: z.int().min(0) })
+  .object({ type: z.enum(PERIOD_TYPES), periodsAgo: integerSchema.min(0) })
   .refine(({ type, periodsAgo }) => periodsAgo <= MAX_PERIODS_AGO[type])
 
 export const progressRouter = createRouter({

@@ -6,6 +6,11 @@ import { baseProcedure, createRouter, transactionProcedure } from '../trpc'
 import type { UnitOfWork } from '../unit-of-work'
 import { loadProfile } from '../use-cases/loaders'
 
+const settingsChangesSchema = settingsSchema
+  .partial()
+  .strict()
+  .refine(changes => Object.values(changes).every(value => value !== undefined), 'a setting cannot be undefined')
+
 const updateSettings = async (work: UnitOfWork, changes: Partial<Settings>): Promise<void> => {
   const profile = await loadProfile(work)
   await saveProfile(work.transaction, { ...profile, settings: { ...profile.settings, ...changes } })
@@ -18,7 +23,7 @@ export const settingsRouter = createRouter({
   }),
 
   updateSettings: transactionProcedure
-    .input(settingsSchema.exactPartial().strict())
+    .input(settingsChangesSchema)
     .mutation(({ ctx, input }) => updateSettings(ctx.work, input)),
 
   getNotificationPermission: baseProcedure.query(({ ctx }) => ctx.services.notifier.getPermissionStatus()),

@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { deleteSession, findSessionById } from '@/mobile/db/session.dao'
 import { AppError } from '@/mobile/domain/app-error'

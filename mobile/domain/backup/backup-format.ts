@@ -1,9 +1,9 @@
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { FREE_WORKOUT_LIMIT } from '../entitlement/entitlement'
 import { planStateSchema } from '../plan/plan-state'
 import { badgeAwardSchema } from '../progress/badges'
-import { timeSchema } from '../schemas'
+import { integerSchema, timeSchema } from '../schemas'
 import { storedSessionSchema } from '../session/stored-session'
 import { settingsSchema } from '../settings/settings'
 
@@ -17,7 +17,7 @@ export const backupSchema = z.object({
   exportedAt: timeSchema,
   plan: planStateSchema,
   settings: settingsSchema,
-  freeWorkoutsUsed: z.int().min(0).max(FREE_WORKOUT_LIMIT),
+  freeWorkoutsUsed: integerSchema.min(0).max(FREE_WORKOUT_LIMIT),
   badges: z.array(badgeAwardSchema),
   /** In the order in which they were started. */
   sessions: z.array(storedSessionSchema),

@@ -17,7 +17,7 @@ export type StoreEntitlement = {
 export type Entitlement = StoreEntitlement & { lastCheckedAt: number }
 
 /** `unconfirmed` is a purchase that was active when the store last answered, more than 7 days ago. */
-export type ProStatus = 'active' | 'unconfirmed' | 'expired' | 'none'
+type ProStatus = 'active' | 'unconfirmed' | 'expired' | 'none'
 
 export type Access = {
   proStatus: ProStatus

@@ -1,11 +1,13 @@
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes'
-import { z } from 'zod'
+import { z } from 'zod/v3'
+
+import { integerSchema } from '../schemas'
 
 /** `pending` queues a write. The store upserts by session id, and replaces a sample only for a higher version. */
 export const healthSyncSchema = z.object({
   state: z.enum(['pending', 'synced', 'failed', 'off']),
   sampleId: z.string().nullable(),
-  version: z.int().min(1),
+  version: integerSchema.min(1),
 })
 
 export type HealthSync = z.infer<typeof healthSyncSchema>

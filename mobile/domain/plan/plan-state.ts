@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { idSchema, repCountSchema, timeSchema } from '../schemas'
 import { DAYS_PER_WEEK, getDayIndex, getPlanSets, positionSchema, WEEK_COUNT } from './plan'

@@ -1,6 +1,7 @@
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { getElementAt, sumValues } from '../arrays'
+import { integerSchema } from '../schemas'
 import planDays from './plan.json'
 
 export const GOAL_REPS = 200
@@ -17,9 +18,9 @@ const FATIGUE_PERCENT = 15
 const ESTIMATED_SECONDS_PER_REP = 2.5
 
 export const positionSchema = z.object({
-  column: z.int().min(1).max(COLUMN_COUNT),
-  week: z.int().min(1).max(WEEK_COUNT),
-  day: z.int().min(1).max(DAYS_PER_WEEK),
+  column: integerSchema.min(1).max(COLUMN_COUNT),
+  week: integerSchema.min(1).max(WEEK_COUNT),
+  day: integerSchema.min(1).max(DAYS_PER_WEEK),
 })
 
 export type Position = z.infer<typeof positionSchema>

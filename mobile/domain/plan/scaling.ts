@@ -1,6 +1,5 @@
-import { z } from 'zod'
-
 import { sumValues } from '../arrays'
+import { integerSchema } from '../schemas'
 import { getRequiredReps } from './plan'
 
 export const FULL_SCALE = 100
@@ -11,7 +10,7 @@ const MIN_SCALE_STEP = 3
 
 const SCALE_PERCENTS = Array.from({ length: FULL_SCALE }, (_, index) => index + 1)
 
-export const scalePercentSchema = z.int().min(1).max(FULL_SCALE)
+export const scalePercentSchema = integerSchema.min(1).max(FULL_SCALE)
 
 export const scaleSets = (sets: readonly number[], scalePercent: number): number[] =>
   sets.map(reps => Math.max(1, Math.round((reps * scalePercent) / FULL_SCALE)))

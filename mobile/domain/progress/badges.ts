@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { GOAL_REPS } from '../plan/plan'
 import { idSchema, timeSchema } from '../schemas'
@@ -20,7 +20,7 @@ export const BADGE_RULES = [
 export type BadgeCode = (typeof BADGE_RULES)[number]['code']
 
 export const badgeAwardSchema = z.object({
-  badgeCode: z.enum(BADGE_RULES.map(({ code }) => code)),
+  badgeCode: z.custom<BadgeCode>(value => BADGE_RULES.some(({ code }) => code === value)),
   earnedAt: timeSchema,
   /** Null once the session is deleted; the badge stays. */
   sessionId: idSchema.nullable(),

@@ -1,9 +1,9 @@
 import { millisecondsInSecond, secondsInHour } from 'date-fns/constants'
 import { match } from 'ts-pattern'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { AppError } from '../app-error'
-import { countModeSchema, repCountSchema } from '../schemas'
+import { countModeSchema, integerSchema, repCountSchema } from '../schemas'
 import { settingsSchema } from '../settings/settings'
 import { getCurrentSet, getExpiryTime, getTotalReps, isOnLastSet, setIndexSchema, type Session } from './session'
 import { applySessionEvents, type SessionEvent } from './session.events'
@@ -25,7 +25,7 @@ export const sessionCommandSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('extendRest'),
     setIndex: setIndexSchema,
-    restSeconds: z.int().positive().max(MAX_EXTENDED_REST_SECONDS),
+    restSeconds: integerSchema.positive().max(MAX_EXTENDED_REST_SECONDS),
   }),
   z.object({ type: z.literal('skipRest'), setIndex: setIndexSchema }),
   z.object({ type: z.literal('resume') }),

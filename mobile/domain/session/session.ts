@@ -1,18 +1,18 @@
 import { millisecondsInHour } from 'date-fns/constants'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 import { getElementAt, sumValues } from '../arrays'
 import type { CountMode } from '../counting/rep-counter'
 import { SETS_PER_DAY } from '../plan/plan'
 import { assignmentSchema, getAssignedSets, pickAssignment, type PlanState } from '../plan/plan-state'
-import { countModeSchema, idSchema, repCountSchema, timeSchema } from '../schemas'
+import { countModeSchema, idSchema, integerSchema, repCountSchema, timeSchema } from '../schemas'
 import { toLocalDate } from '../time/local-date'
 
 const RESUME_WINDOW_MS = 2 * millisecondsInHour
 
 export const TEST_KINDS = ['initialTest', 'weekEndTest', 'retest'] as const
 
-export const setIndexSchema = z.int().min(0).lt(SETS_PER_DAY)
+export const setIndexSchema = integerSchema.min(0).lt(SETS_PER_DAY)
 
 const setRecordSchema = z.object({
   id: idSchema,
@@ -21,7 +21,7 @@ const setRecordSchema = z.object({
   actualReps: repCountSchema,
   countMode: countModeSchema,
   /** The rest after this set. */
-  restTakenSeconds: z.int().min(0),
+  restTakenSeconds: integerSchema.min(0),
 })
 
 /** The assignment and `positionId` are those of the plan at `startedAt`. */
@@ -33,12 +33,12 @@ export const sessionSchema = assignmentSchema.extend({
   passed: z.boolean(),
   positionId: idSchema,
   /** The local date at `startedAt`. It never changes with the time zone. */
-  localDate: z.iso.date(),
+  localDate: z.string().date(),
   startedAt: timeSchema,
   endedAt: timeSchema.nullable(),
   lastActivityAt: timeSchema,
   /** Duration without time away. */
-  activeMs: z.int().min(0),
+  activeMs: integerSchema.min(0),
   /** During a rest, the set that follows it. */
   currentSetIndex: setIndexSchema,
   rest: z.object({ startedAt: timeSchema, endsAt: timeSchema }).nullable(),

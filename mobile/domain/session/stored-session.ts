@@ -1,4 +1,4 @@
-import type { z } from 'zod'
+import type { z } from 'zod/v3'
 
 import { healthSyncSchema } from '../health/health-sync'
 import { sessionSchema } from './session'

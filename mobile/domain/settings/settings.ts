@@ -1,22 +1,22 @@
 import { minutesInDay } from 'date-fns/constants'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
-import { countModeSchema } from '../schemas'
+import { countModeSchema, integerSchema } from '../schemas'
 
 export const MIN_REST_SECONDS = 30
 export const MAX_REST_SECONDS = 180
 
 /** The preferences that travel in a backup. Health sync is not one: it depends on this device's permission. */
 export const settingsSchema = z.object({
-  restSeconds: z.int().min(MIN_REST_SECONDS).max(MAX_REST_SECONDS),
+  restSeconds: integerSchema.min(MIN_REST_SECONDS).max(MAX_REST_SECONDS),
   defaultCountMode: countModeSchema,
   soundEnabled: z.boolean(),
   voiceEnabled: z.boolean(),
   theme: z.enum(['system', 'light', 'dark']),
   remindersEnabled: z.boolean(),
   /** ISO weekdays: 1 is Monday. */
-  reminderWeekdays: z.array(z.int().min(1).max(7)).max(7),
-  reminderMinuteOfDay: z.int().min(0).lt(minutesInDay),
+  reminderWeekdays: z.array(integerSchema.min(1).max(7)).max(7),
+  reminderMinuteOfDay: integerSchema.min(0).lt(minutesInDay),
 })
 
 export type Settings = z.infer<typeof settingsSchema>

@@ -1,4 +1,5 @@
-import { addDays, startOfDay } from 'date-fns'
+import { addDays } from 'date-fns/addDays'
+import { startOfDay } from 'date-fns/startOfDay'
 
 import { countStreakWeeks, SESSIONS_PER_STREAK_WEEK } from '../progress/streak'
 import { getWeekIndex, toLocalDate } from '../time/local-date'
