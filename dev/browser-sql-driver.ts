@@ -23,7 +23,7 @@ export const createBrowserSqlDriver = (): BrowserSqlDriver => {
       const { executeSql } = await (connection ??= expoSqlDriver.openConnection())
       return {
         executeSql: async (query, params) => {
-          if (fault.getValue() === 'full' && /^(insert|update|delete)/.test(query))
+          if (fault.getValue() === 'full' && /^(insert|update|delete|drop)/.test(query))
             throw new Error('database or disk is full')
           if (fault.getValue() === 'failing' && query !== 'rollback') throw new Error('disk I/O error')
           return executeSql(query, params)

@@ -46,3 +46,11 @@ it.each(PROCEDURE_CASES)('$name and its effects use no unintended scan or sort',
   expect(unintendedSteps).toEqual([])
   expect(app.crashReporter.getReports()).toEqual([])
 })
+
+it('deleting all data keeps every table and index', async () => {
+  const app = await openDailyHistoryApp(3)
+  const readSchema = () => app.sqlDriver.connection.prepare('select name, sql from sqlite_master order by name').all()
+  const expectedSchema = readSchema()
+  await app.client.lifecycle.deleteAllData.mutate()
+  expect(readSchema()).toEqual(expectedSchema)
+})
