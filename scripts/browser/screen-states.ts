@@ -44,12 +44,20 @@ const evaluate = bindStep<() => void>((page, pageFunction) => page.evaluate(page
 const waitForText = bindStep<string>((page, text) => page.getByText(text).filter({ visible: true }).first().waitFor())
 
 const disconnectStore = evaluate(() => window.upfoldDev.services.billing.setMode('unreachable'))
+const fillStorage = evaluate(() => window.upfoldDev.services.sqlDriver.fault.setValue('full'))
+const reloadWithFailingStorage: Step = async page => {
+  await page.addInitScript(
+    `Object.defineProperty(window, 'upfoldDev', { set: dev => dev.services.sqlDriver.fault.setValue('failing') })`
+  )
+  await page.reload()
+}
 const typeFirstTest = [passCards(3), press('Type my result')]
 const openSettings = showTab('Settings')
 const openNewestSession = [showTab('History'), press(/^Week 3 · Day 1/)]
 
 /** Every screen and dialog, for the screenshots and the accessibility tests. */
 export const SCREEN_STATES: Record<string, ScreenState> = {
+  'startup-failure': defineState('ready', 'can’t be opened', reloadWithFailingStorage),
   'onboarding-goal': defineState('fresh', 'The goal'),
   'onboarding-counting': defineState('fresh', 'does the counting', passCards(1)),
   'onboarding-trial': defineState('fresh', 'Three workouts free', passCards(2)),
@@ -85,11 +93,13 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
     evaluate(() => window.upfoldDev.simulatedRecognizer.setFailure('microphoneDenied')),
     switchMode('Voice')
   ),
-  'workout-unsaved': defineState(
+  'workout-unsaved': defineState('last-set', 'Not saved yet', fillStorage, tap(1)),
+  'workout-leave-dialog': defineState(
     'last-set',
-    'Not saved yet',
-    evaluate(() => window.upfoldDev.services.sqlDriver.fault.setValue('full')),
-    tap(1)
+    'Leave without saving?',
+    fillStorage,
+    press('Finish set'),
+    press('Quit')
   ),
   rest: defineState('resume', 'Allow alerts', press('Resume'), tap(3), press('Finish set')),
   'rest-correction': defineState(
@@ -124,6 +134,13 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'session-detail': defineState('week-3', 'Total reps', ...openNewestSession),
   'session-delete-dialog': defineState('week-3', 'Badges stay', ...openNewestSession, press('Delete session')),
   paywall: defineState('trial-used', 'Buy Yearly', press('Start')),
+  'paywall-pending': defineState(
+    'trial-used',
+    'Waiting for approval',
+    evaluate(() => window.upfoldDev.services.billing.setMode('pending')),
+    press('Start'),
+    press('Buy Yearly')
+  ),
   'paywall-unavailable': defineState('trial-used', 'Prices unavailable', disconnectStore, press('Start')),
   'paywall-unconfirmed': defineState(
     'week-3',

@@ -1,4 +1,5 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query'
+import pLimit from 'p-limit'
 
 import { showErrorToast } from '@/mobile/ui/ds/surfaces'
 
@@ -10,13 +11,25 @@ export const NO_ERROR_TOAST = { meta: { hasNoErrorToast: true } }
 /** For a query that a device service answers. It can hang, so no mutation waits for it to be refetched. */
 export const DEVICE_QUERY = { meta: { isDeviceQuery: true } }
 
-/** Resolves once the visible screens hold the database's current state. */
-export const refreshQueries = (queryClient: QueryClient): Promise<void> => {
+const refetchQueries = (queryClient: QueryClient): Promise<void> => {
   // Invalidation alone would keep the result of a first fetch that began before the change.
   void queryClient.cancelQueries({ predicate: query => query.state.data === undefined && !query.isStatic() })
   void queryClient.invalidateQueries({ predicate: query => query.meta?.isDeviceQuery === true })
   return queryClient.invalidateQueries({ predicate: query => !query.meta?.isDeviceQuery })
 }
+
+const enqueueRefresh = pLimit(1)
+let queuedRefresh: Promise<void> | null = null
+
+/**
+ * Resolves once the visible screens hold the database's current state. Calls during a refresh share one further
+ * refresh, so a burst of presses cannot fill the database's queue with reads.
+ */
+export const refreshQueries = (queryClient: QueryClient): Promise<void> =>
+  (queuedRefresh ??= enqueueRefresh(() => {
+    queuedRefresh = null
+    return refetchQueries(queryClient)
+  }))
 
 export const createQueryClient = (): QueryClient => {
   const queryClient: QueryClient = new QueryClient({
