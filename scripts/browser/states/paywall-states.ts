@@ -1,0 +1,25 @@
+import { advanceClock } from '../app-driver'
+import { defineState, evaluate, openSettings, press, waitForText, type ScreenState } from './state-steps'
+
+const disconnectStore = evaluate(() => window.upfoldDev.services.billing.setMode('unreachable'))
+
+export const PAYWALL_STATES: Record<string, ScreenState> = {
+  paywall: defineState('trial-used', 'Buy Yearly', press('Start')),
+  'paywall-pending': defineState(
+    'trial-used',
+    'Waiting for approval',
+    evaluate(() => window.upfoldDev.services.billing.setMode('pending')),
+    press('Start'),
+    press('Buy Yearly')
+  ),
+  'paywall-unavailable': defineState('trial-used', 'Prices unavailable', disconnectStore, press('Start')),
+  'paywall-unconfirmed': defineState(
+    'week-3',
+    'Check now',
+    openSettings,
+    waitForText('Pro is active'),
+    disconnectStore,
+    page => advanceClock(page, 8 * 86_400_000),
+    press('Confirm purchase')
+  ),
+}

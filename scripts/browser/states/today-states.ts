@@ -1,0 +1,18 @@
+import { advanceClock } from '../app-driver'
+import { defineState, select, type ScreenState } from './state-steps'
+
+export const TODAY_STATES: Record<string, ScreenState> = {
+  'today-ready': defineState('week-3', 'Week 3 · Day 2'),
+  'today-camera': defineState('ready', 'two metres', select('Camera')),
+  'today-resume': defineState('resume', 'set 3, rep 7'),
+  'today-done': defineState('done', 'next session tomorrow'),
+  'today-rest-day': defineState('rest-day', 'Rest day'),
+  'today-retest': defineState('two-failures', 'Time for a retest?'),
+  'today-lighter-sets': defineState('three-failures', 'Make this day fit you'),
+  'today-week-ended': defineState('week-ended', 'Week 1 done'),
+  'today-ahead': defineState('test-120', 'ahead of the plan'),
+  'today-last-day': defineState('last-day', 'More to build'),
+  'today-absence': defineState('long-absence', 'Welcome back'),
+  'today-streak-deadline': defineState('week-3', 'Just enough time', page => advanceClock(page, 40 * 3_600_000)),
+  'today-complete': defineState('plan-complete', 'Plan complete'),
+}
