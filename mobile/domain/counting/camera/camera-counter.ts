@@ -2,11 +2,13 @@ import type { PoseFrame } from '../counter-inputs'
 import { clampRepCount, type RepCounter } from '../rep-counter'
 import { extractBody, type Body, type TrackedJoints } from './body'
 import { startBodyTrack, type BodyTrack } from './body-track'
+import type { CameraHint } from './camera-hint'
 import { createRepRange } from './rep-range'
 
 const MAX_TRACK_COUNT = 3
 const MIN_TRACKING_DURATION_MS = 200
 const TRACKING_TIMEOUT_MS = 2000
+const NO_BODY_TIMEOUT_MS = 10_000
 /** Another person's rep counts, and makes them the trainee, only after the trainee was out of view this long. */
 const HANDOVER_TIMEOUT_MS = 800
 
@@ -15,6 +17,8 @@ export type CameraCounter = RepCounter<PoseFrame> & {
   isTracking: () => boolean
   /** The joints used in the last frame, or null when it showed no tracked body. */
   getTrackedJoints: () => TrackedJoints | null
+  /** Why counting is unreliable as of the last frame, or null. It stays until its cause is gone. */
+  getHint: () => CameraHint | null
 }
 
 export const createCameraCounter = (startRepCount: number): CameraCounter => {
@@ -24,6 +28,7 @@ export const createCameraCounter = (startRepCount: number): CameraCounter => {
   let traineeTrack: BodyTrack | null = null
   let trackedJoints: TrackedJoints | null = null
   let nowMs = 0
+  let trackedAtMs: number | null = null
   let repCount = 0
 
   const setRepCount = (nextRepCount: number): void => {
@@ -69,6 +74,7 @@ export const createCameraCounter = (startRepCount: number): CameraCounter => {
       tracks = tracks.filter(track => !track.isExpired(nowMs))
       const body = extractBody(frame)
       trackedJoints = body && assignBody(body) ? body.joints : null
+      if (trackedJoints || trackedAtMs === null) trackedAtMs = nowMs
       return repCount
     },
     setRepCount,
@@ -79,5 +85,6 @@ export const createCameraCounter = (startRepCount: number): CameraCounter => {
           nowMs - track.getLastSeenAtMs() <= TRACKING_TIMEOUT_MS
       ),
     getTrackedJoints: () => trackedJoints,
+    getHint: () => (nowMs - (trackedAtMs ?? nowMs) >= NO_BODY_TIMEOUT_MS ? 'noBody' : null),
   }
 }
