@@ -2,12 +2,11 @@ import { expect, it } from 'vitest'
 
 import { findAppError } from '@/mobile/domain/app-error'
 import { getElementAt } from '@/mobile/domain/arrays'
-import type { Backup } from '@/mobile/domain/backup/backup-format'
 import { parseBackup } from '@/mobile/domain/backup/parse-backup'
 import { formatSetsCsv } from '@/mobile/domain/backup/sets-csv'
 import { readFixture } from '@/test/support/fixtures'
 
-const backup: Backup = JSON.parse(readFixture('backup-v1.json').toString())
+const backup = parseBackup(readFixture('backup-v1.json').toString())
 const text = JSON.stringify(backup)
 const passedSession = getElementAt(
   backup.sessions.filter(({ passed }) => passed),
@@ -61,7 +60,7 @@ it.each([
 })
 
 it('calls a higher version newer, whatever else it holds', () => {
-  expect(getParseError('{"format":"upfold-backup","version":2}')?.code).toBe('backupNewer')
+  expect(getParseError('{"format":"upfold-backup","version":3}')?.code).toBe('backupNewer')
 })
 
 it.each<[string, object]>([

@@ -82,7 +82,7 @@ describe('restore', () => {
       ['backupEmpty', ''],
       ['backupTruncated', text.slice(0, -100)],
       ['backupForeign', 'date,reps\r\n'],
-      ['backupNewer', text.replace('"version":1', '"version":2')],
+      ['backupNewer', text.replace('"version":2', '"version":3')],
       ['backupInconsistent', text.replace('"passed":true', '"passed":false')],
     ] as const) {
       await expectRefusal(app, expectedCode, () => app.client.backup.previewRestore.query(createPickedFile(badText)))

@@ -8,7 +8,7 @@ import { storedSessionSchema } from '../session/stored-session'
 import { settingsSchema } from '../settings/settings'
 
 export const BACKUP_FORMAT = 'upfold-backup'
-export const BACKUP_VERSION = 1
+export const BACKUP_VERSION = 2
 export const MAX_BACKUP_MEGABYTES = 50
 
 export const backupSchema = z.object({

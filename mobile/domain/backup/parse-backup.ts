@@ -4,6 +4,8 @@ import { AppError } from '../app-error'
 import { getElementAt } from '../arrays'
 import { findBackupConflict } from './backup-consistency'
 import { BACKUP_FORMAT, BACKUP_VERSION, backupSchema, type Backup } from './backup-format'
+import { backupV1Schema } from './backup-v1'
+import { upgradeBackupV1 } from './upgrade-backup'
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().catch(0) })
 
@@ -50,7 +52,7 @@ export const parseBackup = (fileText: string): Backup => {
   if (header.data.version > BACKUP_VERSION) {
     throw new AppError('backupNewer', `version ${header.data.version} is above ${BACKUP_VERSION}`)
   }
-  const result = backupSchema.safeParse(json)
+  const result = (header.data.version === 1 ? backupV1Schema.transform(upgradeBackupV1) : backupSchema).safeParse(json)
   if (!result.success) {
     const userDetail = `A value is missing or impossible: ${describePath(getElementAt(result.error.issues, 0).path)}.`
     throw new AppError('backupInconsistent', 'backup does not match its schema', { userDetail })
