@@ -9,8 +9,7 @@ import tseslint from 'typescript-eslint'
 const resolveLayers = (...layers) => layers.map(layer => `./mobile/${layer}`)
 
 // Imports point one way: ui → api → db → domain. Only the entry files import a service's `native/` directory.
-const importZones = [
-  { target: './mobile', from: ['./dev', './test', './scripts'] },
+const layerZones = [
   { target: resolveLayers('domain'), from: resolveLayers('db', 'api', 'ui', 'services', 'theme', 'widgets') },
   { target: resolveLayers('db'), from: resolveLayers('api', 'ui', 'theme', 'widgets') },
   { target: resolveLayers('api'), from: resolveLayers('ui', 'theme', 'widgets') },
@@ -22,6 +21,8 @@ const importZones = [
     message: 'Depend on the service interface; only entry files import adapters.',
   },
 ]
+
+const releaseZone = { target: './mobile', from: ['./dev', './test', './scripts'] }
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'dev/public', 'drizzle', 'ios', 'android', 'test-results']),
@@ -38,11 +39,12 @@ export default defineConfig(
     rules: {
       eqeqeq: 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
-      'import-x/no-restricted-paths': ['error', { zones: importZones }],
+      'import-x/no-restricted-paths': ['error', { zones: [releaseZone, ...layerZones] }],
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
+  { files: ['mobile/**/*.test.ts'], rules: { 'import-x/no-restricted-paths': ['error', { zones: layerZones }] } },
   { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['{mobile,dev,scripts}/**/*.{ts,tsx}'],

@@ -6,7 +6,7 @@ import { getErrorCode, openPlacedApp, passDays, type TestApp } from '@/test/supp
 
 let app: TestApp
 
-const getProStatus = async () => (await app.client.billing.getAccess.query()).proStatus
+const getProStatus = async () => (await app.getOverview()).access.proStatus
 const refreshEntitlement = () => app.client.billing.refreshEntitlement.mutate()
 const restorePurchases = () => app.client.billing.restorePurchases.mutate()
 const listProducts = () => app.client.billing.listProducts.query()
@@ -101,5 +101,5 @@ it.each([
   await app.buyPro()
   resumeCall()
   await request
-  expect(await app.client.billing.getAccess.query()).toMatchObject({ proStatus: 'active', product: 'lifetime' })
+  expect((await app.getOverview()).access).toMatchObject({ proStatus: 'active', product: 'lifetime' })
 })

@@ -51,7 +51,6 @@ const CASES: Record<ProcedurePath, PrepareCase | Record<string, PrepareCase>> = 
     await passDay(preparedApp)
     return app => app.restoreBackup(text)
   },
-  'billing.getAccess': () => app => app.client.billing.getAccess.query(),
   'billing.listProducts': () => app => app.client.billing.listProducts.query(),
   'billing.purchaseProduct': () => app => app.client.billing.purchaseProduct.mutate({ productId: 'yearly' }),
   'billing.refreshEntitlement': () => app => app.client.billing.refreshEntitlement.mutate(),

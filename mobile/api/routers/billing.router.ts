@@ -6,9 +6,8 @@ import { AppError, rethrowAs } from '@/mobile/domain/app-error'
 import { PRODUCT_IDS, type ProductId, type StoreEntitlement } from '@/mobile/domain/entitlement/entitlement'
 import type { PurchaseResult } from '@/mobile/services/billing/billing'
 
-import { baseProcedure, createRouter, transactionProcedure } from '../trpc'
+import { baseProcedure, createRouter } from '../trpc'
 import type { ApiRuntime, UnitOfWork } from '../unit-of-work'
-import { loadAccess, loadProfile } from '../use-cases/loaders'
 
 /** Applies to the calls that show no store sheet. */
 const STORE_TIMEOUT_MS = 15_000
@@ -41,8 +40,6 @@ const syncEntitlement = async (
 }
 
 export const billingRouter = createRouter({
-  getAccess: transactionProcedure.query(async ({ ctx: { work } }) => loadAccess(work, await loadProfile(work))),
-
   listProducts: baseProcedure.query(async ({ ctx }) => {
     const products = await queryStore(ctx.services.billing.getProducts())
     if (products.length === 0) throw new AppError('storeUnreachable', 'getProducts returned no product')

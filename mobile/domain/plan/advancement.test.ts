@@ -1,13 +1,14 @@
 import { expect, it } from 'vitest'
 
-import { getEndTime, type Session } from '../session/session'
 import {
   createCountCommand,
   createTestSession,
   finishSets,
   PLACED_PLAN,
   runCommands,
-} from '../session/session.test-support'
+} from '@/test/support/session-builders'
+
+import { getEndTime, type Session } from '../session/session'
 import { decideCorrectionEvents, decideDeletionEvents, decideResultEvents } from './advancement'
 import { createPlanState, type PlanState } from './plan-state'
 import { applyPlanEvents } from './plan.events'

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest'
 
+import { createCountCommand, createTestSession, finishSets, runCommands } from '@/test/support/session-builders'
+
 import { getAutoFinishDelays } from './auto-finish'
-import { createCountCommand, createTestSession, finishSets, runCommands } from './session.test-support'
 
 const TRACKING = { isTracking: true, isProvisional: false }
 

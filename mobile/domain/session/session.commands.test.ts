@@ -1,7 +1,5 @@
 import { describe, expect, it } from 'vitest'
 
-import { getRemainingRestMs, getSetReps, type Session } from './session'
-import type { SessionCommand } from './session.commands'
 import {
   createCountCommand,
   createFinishCommand,
@@ -9,7 +7,10 @@ import {
   finishSets,
   runCommands,
   START_TIME,
-} from './session.test-support'
+} from '@/test/support/session-builders'
+
+import { getRemainingRestMs, getSetReps, type Session } from './session'
+import type { SessionCommand } from './session.commands'
 
 const CHECK_DEADLINES: SessionCommand = { type: 'checkDeadlines' }
 

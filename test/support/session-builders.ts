@@ -1,6 +1,6 @@
-import { createPlanState, type PlanState } from '../plan/plan-state'
-import { createSession, type Session, type SessionKind } from './session'
-import { executeSessionCommand, type SessionCommand } from './session.commands'
+import { createPlanState, type PlanState } from '@/mobile/domain/plan/plan-state'
+import { createSession, type Session, type SessionKind } from '@/mobile/domain/session/session'
+import { executeSessionCommand, type SessionCommand } from '@/mobile/domain/session/session.commands'
 
 type TimedCommand = [secondsFromStart: number, command: SessionCommand]
 
