@@ -14,6 +14,13 @@ export type CueRecorder = {
   isScreenReaderEnabled: StorageCell<boolean>
 }
 
+/** A browser blocks sound and vibration before the first gesture, and logs an error that the libraries cannot catch. */
+const skipBeforeUserActivation =
+  <Value>(playCue: (value: Value) => void) =>
+  (value: Value): void => {
+    if (navigator.userActivation.hasBeenActive) playCue(value)
+  }
+
 /** Wraps the real feedback adapters and logs what they play. */
 export const createCueRecorder = (): CueRecorder => {
   const cues: Cue[] = []
@@ -28,9 +35,12 @@ export const createCueRecorder = (): CueRecorder => {
     getCues: () => cues,
     isScreenReaderEnabled,
     services: {
-      haptics: { playHaptic: recordCalls('haptic', expoHaptics.playHaptic) },
+      haptics: { playHaptic: recordCalls('haptic', skipBeforeUserActivation(expoHaptics.playHaptic)) },
       screenReader: { isEnabled: isScreenReaderEnabled.getValue, announceText: recordCalls('screenReader', () => {}) },
-      soundPlayer: { ...expoSoundPlayer, playSound: recordCalls('sound', expoSoundPlayer.playSound) },
+      soundPlayer: {
+        ...expoSoundPlayer,
+        playSound: recordCalls('sound', skipBeforeUserActivation(expoSoundPlayer.playSound)),
+      },
       speaker: { ...expoSpeaker, speakText: recordCalls('speech', expoSpeaker.speakText) },
     },
   }

@@ -23,8 +23,6 @@ vi.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
 }))
 
-const blockAutoplay = () => vi.stubGlobal('navigator', { userActivation: { hasBeenActive: false } })
-
 const throwUnavailable = () => {
   throw new Error('Native module is unavailable')
 }
@@ -32,7 +30,6 @@ const throwUnavailable = () => {
 beforeEach(() => {
   vi.resetAllMocks()
   vi.resetModules()
-  vi.unstubAllGlobals()
   vi.useFakeTimers()
 })
 
@@ -47,12 +44,6 @@ describe('expoHaptics', () => {
   it('does not throw when the library does', () => {
     vi.mocked(impactAsync).mockImplementation(throwUnavailable)
     expect(() => expoHaptics.playHaptic('rep')).not.toThrow()
-  })
-
-  it('does not vibrate before the first gesture in a browser', () => {
-    blockAutoplay()
-    expoHaptics.playHaptic('restEnded')
-    expect(reactNativeMock.Vibration.vibrate).not.toHaveBeenCalled()
   })
 })
 
@@ -145,13 +136,5 @@ describe('expoSoundPlayer', () => {
     soundPlayer.playSound('rep')
     await vi.advanceTimersByTimeAsync(0)
     expect(playSource).toHaveBeenCalledOnce()
-  })
-
-  it('does not play before the first gesture in a browser', async () => {
-    const soundPlayer = await loadSoundPlayer()
-    blockAutoplay()
-    soundPlayer.playSound('restEnded')
-    await vi.advanceTimersByTimeAsync(0)
-    expect(playSource).not.toHaveBeenCalled()
   })
 })

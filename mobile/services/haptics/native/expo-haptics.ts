@@ -2,7 +2,6 @@ import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedba
 import { Vibration } from 'react-native'
 
 import { runBestEffort } from '../../best-effort'
-import { isAwaitingUserActivation } from '../../user-activation'
 import type { HapticCue, Haptics } from '../haptics'
 
 const REST_END_VIBRATION_MS = 500
@@ -15,8 +14,4 @@ const EFFECTS: Record<HapticCue, () => unknown> = {
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
 }
 
-export const expoHaptics: Haptics = {
-  playHaptic: cue => {
-    if (!isAwaitingUserActivation()) runBestEffort(EFFECTS[cue])
-  },
-}
+export const expoHaptics: Haptics = { playHaptic: cue => runBestEffort(EFFECTS[cue]) }

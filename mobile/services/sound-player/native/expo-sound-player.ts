@@ -6,7 +6,6 @@ import targetReachedSound from '@/assets/sounds/target-reached.wav'
 import warningSound from '@/assets/sounds/warning.wav'
 
 import { runBestEffort } from '../../best-effort'
-import { isAwaitingUserActivation } from '../../user-activation'
 import type { SoundCue, SoundPlayer } from '../sound-player'
 
 const SOURCES: Record<SoundCue, AudioSource> = {
@@ -16,19 +15,49 @@ const SOURCES: Record<SoundCue, AudioSource> = {
   warning: warningSound,
 }
 
-const players: Partial<Record<SoundCue, AudioPlayer>> = {}
+/** Longer than every sound, so that the cue which ends a workout is not cut off. */
+const RELEASE_DELAY_MS = 2000
 
-/** Without `keepAudioSessionActive`, the end of a sound deactivates the iOS session and stops the microphone. */
-const getPlayer = (cue: SoundCue): AudioPlayer =>
-  (players[cue] ??= createAudioPlayer(SOURCES[cue], { keepAudioSessionActive: true }))
+const players = new Map<SoundCue, AudioPlayer>()
+let holderCount = 0
+let releaseTimer: ReturnType<typeof setTimeout> | undefined
+
+const getPlayer = (cue: SoundCue): AudioPlayer => {
+  // Without `keepAudioSessionActive`, the end of a sound deactivates the iOS session and stops the microphone.
+  const player = players.get(cue) ?? createAudioPlayer(SOURCES[cue], { keepAudioSessionActive: true })
+  players.set(cue, player)
+  return player
+}
+
+/** `remove` only unregisters a player from the module; `release` frees its decoder and its Android media session. */
+const releasePlayers = (): void => {
+  for (const player of players.values()) {
+    runBestEffort(() => {
+      player.remove()
+      player.release()
+    })
+  }
+  players.clear()
+}
+
+const rescheduleRelease = (): void => {
+  clearTimeout(releaseTimer)
+  if (holderCount === 0) releaseTimer = setTimeout(releasePlayers, RELEASE_DELAY_MS)
+}
 
 export const expoSoundPlayer: SoundPlayer = {
   prepareAudio: () => {
+    holderCount++
+    rescheduleRelease()
     runBestEffort(() => setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }))
     for (const cue of Object.keys(SOURCES) as SoundCue[]) runBestEffort(() => getPlayer(cue))
+    return () => {
+      holderCount--
+      rescheduleRelease()
+    }
   },
   playSound: cue => {
-    if (isAwaitingUserActivation()) return
+    rescheduleRelease()
     runBestEffort(async () => {
       const player = getPlayer(cue)
       await player.seekTo(0)

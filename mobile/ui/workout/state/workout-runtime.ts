@@ -11,12 +11,13 @@ type RunServices = SourceServices & Pick<Services, 'soundPlayer' | 'speaker' | '
 
 /** Starts the timers, the audio and the hands-free source of a workout. Returns a function that releases them. */
 export const startWorkoutRuntime = (controller: WorkoutController, services: RunServices): (() => void) => {
-  services.soundPlayer.prepareAudio()
+  const releaseAudio = services.soundPlayer.prepareAudio()
   services.speaker.prepareEngine()
   controller.setForeground(true)
   const deadlineTimer = setInterval(controller.checkDeadlines, DEADLINE_POLL_INTERVAL_MS)
   const cleanups = [
     () => clearInterval(deadlineTimer),
+    releaseAudio,
     services.wakeLock.acquireLock(),
     startAutoFinishTimer(controller),
     startSourceSupervisor(controller, services),
