@@ -1,7 +1,6 @@
 import { registerRootComponent } from 'expo'
-import { createElement } from 'react'
 
-import { App } from '@/mobile/app'
+import { createApp } from '@/mobile/app'
 
 import { BareButtonPage } from './bare-button-page'
 import { createDevEnvironment } from './dev-environment'
@@ -23,7 +22,7 @@ const startApp = async (): Promise<void> => {
     // A reload must keep the data instead of loading the scenario again.
     history.replaceState(null, '', location.pathname)
   }
-  registerRootComponent(() => createElement(App, { services: environment.services }))
+  registerRootComponent(createApp(environment.services))
 }
 
 void startApp()

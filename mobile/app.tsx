@@ -1,24 +1,34 @@
 import { QueryClientProvider } from '@tanstack/react-query'
-import { useState, type ReactElement } from 'react'
+import { useState, type ComponentType, type ReactElement } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
+import { openApi } from './api/open-api'
+import { cacheOnSuccess } from './services/cache-on-success'
 import type { Services } from './services/services'
 import { createQueryClient } from './ui/data/query-client'
 import { ServicesContext } from './ui/data/services-context'
 import { ErrorBoundary } from './ui/root/error-boundary'
 import { StartupGate } from './ui/root/startup-gate'
 
-export const App = ({ services }: { services: Services }): ReactElement => {
-  const [queryClient] = useState(createQueryClient)
-  return (
-    <ServicesContext value={services}>
-      <SafeAreaProvider>
-        <QueryClientProvider client={queryClient}>
-          <ErrorBoundary crashReporter={services.crashReporter}>
-            <StartupGate />
-          </ErrorBoundary>
-        </QueryClientProvider>
-      </SafeAreaProvider>
-    </ServicesContext>
-  )
+/**
+ * Returns the root component. Call it once per process: Android mounts the component again whenever it recreates the
+ * activity, and all mounts share `services` and one API.
+ */
+export const createApp = (services: Services): ComponentType => {
+  const loadApi = cacheOnSuccess(() => openApi(services))
+
+  return function App(): ReactElement {
+    const [queryClient] = useState(createQueryClient)
+    return (
+      <ServicesContext value={services}>
+        <SafeAreaProvider>
+          <QueryClientProvider client={queryClient}>
+            <ErrorBoundary crashReporter={services.crashReporter}>
+              <StartupGate loadApi={loadApi} />
+            </ErrorBoundary>
+          </QueryClientProvider>
+        </SafeAreaProvider>
+      </ServicesContext>
+    )
+  }
 }

@@ -1,8 +1,7 @@
 import { registerRootComponent } from 'expo'
 import { preventAutoHideAsync } from 'expo-splash-screen'
-import { createElement } from 'react'
 
-import { App } from '@/mobile/app'
+import { createApp } from '@/mobile/app'
 
 import { expoAccelerometer } from './services/accelerometer/native/expo-accelerometer'
 import { expoAppHost } from './services/app-host/native/expo-app-host'
@@ -47,4 +46,4 @@ const services: Services = {
 }
 
 currentPlatform.registerHeadlessTasks()
-registerRootComponent(() => createElement(App, { services }))
+registerRootComponent(createApp(services))

@@ -1,5 +1,5 @@
+import { cacheOnSuccess } from '@/mobile/services/cache-on-success'
 import { loadBundledModels } from '@/mobile/services/pose-camera/blazepose/model-assets'
-import { cacheOnSuccess } from '@/mobile/services/pose-camera/cache-on-success'
 
 import { loadLiteRtModel } from './litert-models'
 import { createPoseEstimator, type PoseEstimator } from './pose-estimator'

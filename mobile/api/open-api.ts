@@ -9,8 +9,10 @@ import { createApiRuntime, type ApiServices } from './unit-of-work'
 
 export type ApiClient = TRPCClient<AppRouter>
 
-/** Opens the database and returns an in-process client of the API. */
-export const openApi = async (services: ApiServices): Promise<{ client: ApiClient; effects: DeviceEffects }> => {
+export type Api = { client: ApiClient; effects: DeviceEffects }
+
+/** Opens the database and returns an in-process client of the API. A process opens one API: see `createApp`. */
+export const openApi = async (services: ApiServices): Promise<Api> => {
   const runtime = createApiRuntime(await openDatabase(services.sqlDriver), services)
   const effects = createDeviceEffects(runtime)
   const context: ApiContext = { ...runtime, effects, activePurchase: { current: null } }

@@ -5,10 +5,9 @@ import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useFonts } from 'expo-font'
 import type { ReactElement, ReactNode } from 'react'
 
-import { openApi } from '@/mobile/api/open-api'
+import type { Api } from '@/mobile/api/open-api'
 import { ApiProvider } from '@/mobile/ui/data/api-context'
 import { refreshQueries } from '@/mobile/ui/data/query-client'
-import { useServices } from '@/mobile/ui/data/services-context'
 import { useSettingsQuery } from '@/mobile/ui/data/use-settings'
 import { useTodayQuery } from '@/mobile/ui/data/use-today'
 import { PageFrame } from '@/mobile/ui/ds/layout'
@@ -40,13 +39,12 @@ const InitialDataGate = ({ children }: { children: ReactNode }): ReactElement =>
 }
 
 /** Loads the fonts and opens the database, then shows the app. */
-export const StartupGate = (): ReactElement => {
-  const services = useServices()
+export const StartupGate = ({ loadApi }: { loadApi: () => Promise<Api> }): ReactElement => {
   const queryClient = useQueryClient()
   const [areFontsLoaded, fontError] = useFonts({ Saira_400Regular, Saira_600SemiBold, SairaCondensed_700Bold })
   const api = useQuery({
     queryKey: ['api'],
-    queryFn: () => openApi(services),
+    queryFn: loadApi,
     staleTime: 'static',
     gcTime: Infinity,
     structuralSharing: false,

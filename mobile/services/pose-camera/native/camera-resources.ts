@@ -1,9 +1,9 @@
 import { VisionCamera, type CameraDevice } from 'react-native-vision-camera'
 import { createResizer, isResizerAvailable, type Resizer } from 'react-native-vision-camera-resizer'
 
+import { cacheOnSuccess } from '../../cache-on-success'
 import type { CountingFailure } from '../../counting-failure'
 import type { BlazePoseModels } from '../blazepose/model-io'
-import { cacheOnSuccess } from '../cache-on-success'
 import { loadNativeModels, type NativeModel } from './tflite-models'
 
 /** The resizer's output is square, so that one resizer serves every orientation of the phone. */
