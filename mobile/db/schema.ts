@@ -4,6 +4,7 @@ import { check, index, integer, primaryKey, sqliteTable, text, uniqueIndex } fro
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
 import type { Entitlement } from '@/mobile/domain/entitlement/entitlement'
 import type { HealthSync } from '@/mobile/domain/health/health-sync'
+import type { PlanBlocker } from '@/mobile/domain/plan/availability'
 import type { PlanState } from '@/mobile/domain/plan/plan-state'
 import type { BadgeCode } from '@/mobile/domain/progress/badges'
 import type { Session } from '@/mobile/domain/session/session'
@@ -64,6 +65,7 @@ export const sessions = sqliteTable(
     startedAt: integer('started_at').notNull(),
     endedAt: integer('ended_at'),
     lastActivityAt: integer('last_activity_at').notNull(),
+    rewoundFromTime: integer('rewound_from_time'),
     activeMs: integer('active_ms').notNull(),
     currentSetIndex: integer('current_set_index').notNull(),
     restStartedAt: integer('rest_started_at'),
@@ -130,12 +132,19 @@ export const entitlement = sqliteTable('entitlement', {
   originalTransactionId: text('original_transaction_id'),
 })
 
+/** Stored times that are ahead of the clock, each with the clock's reading when that was first observed. */
+export const futureTimes = sqliteTable('future_times', {
+  time: integer('time').primaryKey(),
+  observedAt: integer('observed_at').notNull(),
+})
+
 /** At most one row: the snapshot that the widgets last accepted. */
 export const widgetSnapshot = sqliteTable('widget_snapshot', {
   streakWeeks: integer('streak_weeks').notNull(),
   todayDone: integer('today_done', { mode: 'boolean' }).notNull(),
   weekReps: integer('week_reps').notNull(),
   weekSessionCount: integer('week_session_count').notNull(),
+  blocker: text('blocker').$type<PlanBlocker>(),
   lockEndsAt: integer('lock_ends_at'),
   updatedAt: integer('updated_at').notNull(),
 })

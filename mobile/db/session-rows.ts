@@ -41,6 +41,7 @@ export const toSessionColumns = (session: Session): SessionColumns => ({
   startedAt: session.startedAt,
   endedAt: session.endedAt,
   lastActivityAt: session.lastActivityAt,
+  rewoundFromTime: session.rewoundFromTime,
   activeMs: session.activeMs,
   currentSetIndex: session.currentSetIndex,
   restStartedAt: session.rest?.startedAt ?? null,

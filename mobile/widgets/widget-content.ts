@@ -1,5 +1,6 @@
 import { match } from 'ts-pattern'
 
+import { getUnlockTime } from '@/mobile/domain/plan/lock'
 import { SESSIONS_PER_STREAK_WEEK } from '@/mobile/domain/progress/streak'
 import type { WidgetEntry } from '@/mobile/domain/widget/widget-entries'
 import { formatCount, formatNumber, formatShortWeekday, formatTime, formatWeekday } from '@/mobile/text/locale-format'
@@ -17,7 +18,7 @@ export type WidgetContent = {
 
 export type WidgetSize = 'small' | 'medium'
 
-const INVITATION: StatusContent = {
+const EMPTY_STATE_CONTENT: StatusContent = {
   title: 'UPFOLD',
   headline: '200 SIT-UPS',
   detail: 'Tap to start',
@@ -25,24 +26,35 @@ const INVITATION: StatusContent = {
   label: 'Open the app to start your way to 200 sit-ups',
 }
 
-const describeStatus = ({ status, lockEndsAt }: WidgetEntry): StatusContent => {
-  const { headline, summary, detail } = match(status)
-    .with('done', () => ({ headline: 'DONE', summary: 'Today is done', detail: 'Good work' }))
-    .with('restDay', () => ({ headline: 'REST DAY', summary: 'Rest day', detail: 'Time to recover' }))
-    .with('ready', () => ({ headline: 'READY', summary: 'Your session is ready', detail: 'Time for sit-ups' }))
-    .exhaustive()
-  const content = { title: 'TODAY', headline, isDone: status === 'done' }
-  if (lockEndsAt === null) return { ...content, detail, label: summary }
-  return {
-    ...content,
-    detail: `Next ${formatShortWeekday(lockEndsAt)} ${formatTime(lockEndsAt)}`,
-    label: `${summary}. Next session ${formatWeekday(lockEndsAt)} at ${formatTime(lockEndsAt)}`,
-  }
+const createTodayStatus = (headline: string, label: string, detail: string): StatusContent => ({
+  title: 'TODAY',
+  headline,
+  detail,
+  isDone: false,
+  label,
+})
+
+const describeLock = (isDone: boolean, lockEndsAt: number): StatusContent => {
+  const unlockTime = getUnlockTime(lockEndsAt)
+  const [weekday, time] = [formatWeekday(unlockTime), formatTime(unlockTime)]
+  const detail = `Next ${formatShortWeekday(unlockTime)} ${time}`
+  return isDone
+    ? { ...createTodayStatus('DONE', `Today is done. Next session ${weekday} at ${time}`, detail), isDone }
+    : createTodayStatus('REST DAY', `Rest day. Next session ${weekday} at ${time}`, detail)
 }
 
-/** A null `entry` gives the invitation to start. */
+const describeStatus = ({ status, lockEndsAt, startsAt }: WidgetEntry): StatusContent =>
+  match(status)
+    .with('done', 'restDay', () => describeLock(status === 'done', lockEndsAt ?? startsAt))
+    .with('ready', () => createTodayStatus('READY', 'Your session is ready', 'Time for sit-ups'))
+    .with('proRequired', () => createTodayStatus('PAUSED', 'The plan continues with Pro', 'Continue with Pro'))
+    .with('planComplete', () => ({ ...createTodayStatus('200!', 'Plan complete', 'Plan complete'), isDone: true }))
+    .with('testRequired', () => EMPTY_STATE_CONTENT)
+    .exhaustive()
+
+/** A null `entry` gives the empty state. */
 export const buildWidgetContent = (entry: WidgetEntry | null): WidgetContent => {
-  const { label, ...status } = entry ? describeStatus(entry) : INVITATION
+  const { label, ...status } = entry ? describeStatus(entry) : EMPTY_STATE_CONTENT
   const { streakWeeks, weekReps, weekSessionCount } = entry ?? { streakWeeks: 0, weekReps: 0, weekSessionCount: 0 }
   const reps = formatCount(weekReps, 'rep')
   const sessions =

@@ -52,7 +52,9 @@ it.each([
   [
     'an impossible profile',
     'databaseCorrupt',
-    new Sqlite(databaseBytes).exec('update user_profile set current_week = 99').serialize(),
+    (await openTestApp({ databaseSource: databaseBytes })).sqlDriver.connection
+      .exec('update user_profile set current_week = 99')
+      .serialize(),
   ],
 ])('answers %s with %s and leaves every byte', async (_, expectedCode, bytes) => {
   const directory = mkdtempSync(join(tmpdir(), 'upfold-'))

@@ -97,12 +97,13 @@ it("schedules reminders only while enabled, and none during the lock or after th
   expect(await getNextReminder()).toEqual(new Date('2027-01-05T10:00'))
   app.clock.advanceTime({ hours: 3 })
   await app.performWorkout()
-  expect(await getNextReminder()).toEqual(new Date('2027-01-06T10:00'))
+  expect(await getNextReminder()).toEqual(new Date('2027-01-05T12:08'))
   await updateSettings({ remindersEnabled: false })
   expect(await listAlertTimes('reminder')).toEqual([])
 })
 
 it('publishes a widget that is done on Sunday and rolls over with the app closed', async () => {
+  await app.buyPro()
   await passDays(app, 2)
   app.clock.setTime('2027-01-10T09:00')
   await app.performWorkout()

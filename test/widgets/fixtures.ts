@@ -6,6 +6,7 @@ export const SUNDAY_EVENING = Date.UTC(2027, 0, 10, 18)
 export const DONE_SNAPSHOT: WidgetSnapshot = {
   streakWeeks: 3,
   todayDone: true,
+  blocker: null,
   weekReps: 1240,
   weekSessionCount: 3,
   lockEndsAt: Date.UTC(2027, 0, 11, 18),

@@ -13,6 +13,6 @@ export const syncLiveActivity = async ({ services, runUnitOfWork }: ApiRuntime):
     setCount: session.sets.length,
     totalReps: getTotalReps(session),
     rest: session.rest,
-    expiresAt: getExpiryTime(session),
+    expiresAt: getExpiryTime(session, services.clock.getTime()),
   })
 }

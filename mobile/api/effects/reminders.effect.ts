@@ -1,17 +1,17 @@
 import { findLastPlanSession } from '@/mobile/db/session.dao'
-import { getLock } from '@/mobile/domain/plan/lock'
 import { listReminderTimes, REMINDER_HORIZON_DAYS } from '@/mobile/domain/reminders/reminder-times'
 
 import type { ApiRuntime, UnitOfWork } from '../unit-of-work'
 import { loadProfile } from '../use-cases/loaders'
+import { loadStartConditions } from '../use-cases/start-conditions'
 
 const REMINDER_TEXT = { title: 'Time for your sit-ups', body: 'Today’s sets are ready. They only take a few minutes.' }
 
 const loadReminderTimes = async (work: UnitOfWork): Promise<number[]> => {
-  const { plan, settings } = await loadProfile(work)
-  if (!settings.remindersEnabled) return []
-  return listReminderTimes(settings, {
-    lockEndsAt: getLock(plan.lockEndsAt, work.now)?.endsAt ?? null,
+  const profile = await loadProfile(work)
+  if (!profile.settings.remindersEnabled) return []
+  return listReminderTimes(profile.settings, {
+    ...(await loadStartConditions(work, profile)),
     lastSessionDate: (await findLastPlanSession(work.transaction))?.localDate ?? null,
     now: work.now,
   })

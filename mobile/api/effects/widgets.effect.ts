@@ -7,14 +7,16 @@ import type { WidgetSnapshot } from '@/mobile/domain/widget/widget-snapshot'
 
 import type { ApiRuntime, UnitOfWork } from '../unit-of-work'
 import { loadProfile, loadWeekProgress } from '../use-cases/loaders'
+import { loadStartConditions } from '../use-cases/start-conditions'
 
 const loadSnapshot = async (work: UnitOfWork): Promise<WidgetSnapshot | null> => {
-  const { plan } = await loadProfile(work)
-  if (plan.initialTestReps === null) return null
-  const lock = getLock(plan.lockEndsAt, work.now)
+  const { blocker, lockEndsAt } = await loadStartConditions(work, await loadProfile(work))
+  if (blocker === 'testRequired') return null
+  const lock = getLock(lockEndsAt, work.now)
   return {
     ...(await loadWeekProgress(work)),
     todayDone: lock?.status === 'done',
+    blocker,
     lockEndsAt: lock?.endsAt ?? null,
     updatedAt: work.now,
   }

@@ -1,4 +1,5 @@
 import { getAllTimeTotals } from '@/mobile/db/statistics.dao'
+import { getAvailability } from '@/mobile/domain/plan/availability'
 import { getLock } from '@/mobile/domain/plan/lock'
 import { estimateMinutes } from '@/mobile/domain/plan/plan'
 import { getAssignedSets } from '@/mobile/domain/plan/plan-state'
@@ -7,13 +8,8 @@ import { getStreakDeadline } from '@/mobile/domain/progress/streak-deadline'
 import { recommendOffer } from '@/mobile/domain/recommendation/recommend-offer'
 
 import { createRouter, transactionProcedure } from '../trpc'
-import {
-  loadAccess,
-  loadProfile,
-  loadRecommendationContext,
-  loadResumableSession,
-  loadWeekProgress,
-} from '../use-cases/loaders'
+import { loadProfile, loadRecommendationContext, loadResumableSession, loadWeekProgress } from '../use-cases/loaders'
+import { loadStartConditions } from '../use-cases/start-conditions'
 
 export const todayRouter = createRouter({
   getOverview: transactionProcedure.query(async ({ ctx: { work } }) => {
@@ -24,7 +20,8 @@ export const todayRouter = createRouter({
     const recommendationContext = await loadRecommendationContext(work, profile)
     const weekProgress = await loadWeekProgress(work)
     const { totalReps, bestSetReps } = await getAllTimeTotals(work.transaction)
-    const lock = getLock(plan.lockEndsAt, now)
+    const conditions = await loadStartConditions(work, profile)
+    const lock = getLock(conditions.lockEndsAt, now)
     const sets = getAssignedSets(plan)
     return {
       ...weekProgress,
@@ -32,14 +29,17 @@ export const todayRouter = createRouter({
       plan,
       sets,
       estimatedMinutes: estimateMinutes(sets, profile.settings.restSeconds),
+      availability: getAvailability(conditions, now),
       lock,
       activeSession,
       failureCount: recommendationContext.failureCount,
       offer: activeSession ? null : recommendOffer(recommendationContext),
-      access: await loadAccess(work, profile),
+      access: conditions.access,
       level: getLevel(totalReps),
       bestSetReps,
-      streakDeadline: getStreakDeadline({ ...weekProgress, lockEndsAt: lock?.endsAt ?? null, now }),
+      streakDeadline: conditions.blocker
+        ? null
+        : getStreakDeadline({ ...weekProgress, lockEndsAt: lock?.endsAt ?? null, now }),
     }
   }),
 })

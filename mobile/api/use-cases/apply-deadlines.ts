@@ -1,24 +1,10 @@
-import { findEntitlement, saveEntitlement } from '@/mobile/db/entitlement.dao'
-import { findProfile, saveProfile } from '@/mobile/db/profile.dao'
-import { getLock } from '@/mobile/domain/plan/lock'
-
 import type { UnitOfWork } from '../unit-of-work'
 import { commitActiveSessionCommand } from './commit-session-command'
+import { loadProfile } from './loaders'
+import { observeFutureTimes } from './start-conditions'
 
-/**
- * Stores what time alone has changed: an expired session or an elapsed rest. After the clock was set back, it also
- * moves the lock and the entitlement check to the present, so that neither outlasts its duration.
- */
+/** Stores what time alone has changed: an expired session, an elapsed rest, or a clock that was set back. */
 export const applyDeadlines = async (work: UnitOfWork): Promise<void> => {
-  const { transaction, now } = work
   await commitActiveSessionCommand(work, { type: 'checkDeadlines' })
-  const profile = await findProfile(transaction)
-  const lock = profile && getLock(profile.plan.lockEndsAt, now)
-  if (lock && lock.endsAt !== profile.plan.lockEndsAt) {
-    await saveProfile(transaction, { ...profile, plan: { ...profile.plan, lockEndsAt: lock.endsAt } })
-  }
-  const entitlement = await findEntitlement(transaction)
-  if (entitlement && entitlement.lastCheckedAt > now) {
-    await saveEntitlement(transaction, { ...entitlement, lastCheckedAt: now })
-  }
+  await observeFutureTimes(work, await loadProfile(work))
 }

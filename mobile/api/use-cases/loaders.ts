@@ -33,7 +33,7 @@ export const loadSession = async ({ transaction }: UnitOfWork, sessionId: string
 
 export const loadResumableSession = async ({ transaction, now }: UnitOfWork): Promise<StoredSession | null> => {
   const session = await findActiveSession(transaction)
-  return session && now <= getExpiryTime(session) ? session : null
+  return session && now <= getExpiryTime(session, now) ? session : null
 }
 
 export const loadAccess = async ({ transaction, now }: UnitOfWork, profile: Profile): Promise<Access> =>

@@ -1,30 +1,42 @@
 import { addDays } from 'date-fns/addDays'
 import { minutesInHour } from 'date-fns/constants'
+import { getHours } from 'date-fns/getHours'
 import { getISODay } from 'date-fns/getISODay'
+import { isSameDay } from 'date-fns/isSameDay'
 import { set } from 'date-fns/set'
 
+import { getAvailability, type StartConditions } from '../plan/availability'
+import { getUnlockTime } from '../plan/lock'
 import type { Settings } from '../settings/settings'
 import { toLocalDate, type LocalDate } from '../time/local-date'
 
 /** Reminders are one-off notifications, renewed whenever the app runs. iOS holds at most 64 pending ones. */
 export const REMINDER_HORIZON_DAYS = 28
 
-type TrainingState = { lockEndsAt: number | null; lastSessionDate: LocalDate | null; now: number }
+/** A reminder is not postponed to this hour or later. */
+const QUIET_START_HOUR = 22
 
-/** The coming reminder times, without those during the lock or on the date of the last completed plan session. */
-export const listReminderTimes = (
-  settings: Settings,
-  { lockEndsAt, lastSessionDate, now }: TrainingState
-): number[] => {
+type TrainingState = StartConditions & { lastSessionDate: LocalDate | null; now: number }
+
+const postponeToUnlock = (time: number, lockEndsAt: number | null): number => {
+  if (lockEndsAt === null || lockEndsAt <= time) return time
+  const unlockTime = getUnlockTime(lockEndsAt)
+  return isSameDay(unlockTime, time) && getHours(unlockTime) < QUIET_START_HOUR ? unlockTime : time
+}
+
+/** The coming reminder times at which a session can start, except on the date of the last completed plan session. */
+export const listReminderTimes = (settings: Settings, state: TrainingState): number[] => {
   const hours = Math.floor(settings.reminderMinuteOfDay / minutesInHour)
   const minutes = settings.reminderMinuteOfDay % minutesInHour
   return Array.from({ length: REMINDER_HORIZON_DAYS }, (_, dayOffset) =>
-    set(addDays(now, dayOffset), { hours, minutes, seconds: 0, milliseconds: 0 }).getTime()
-  ).filter(
-    time =>
-      time > now &&
-      time >= (lockEndsAt ?? now) &&
-      settings.reminderWeekdays.includes(getISODay(time)) &&
-      toLocalDate(time) !== lastSessionDate
+    set(addDays(state.now, dayOffset), { hours, minutes, seconds: 0, milliseconds: 0 }).getTime()
   )
+    .map(time => postponeToUnlock(time, state.lockEndsAt))
+    .filter(
+      time =>
+        time > state.now &&
+        getAvailability(state, time) === 'ready' &&
+        settings.reminderWeekdays.includes(getISODay(time)) &&
+        toLocalDate(time) !== state.lastSessionDate
+    )
 }

@@ -39,7 +39,7 @@ export type SessionCommand = z.infer<typeof sessionCommandSchema>
 const decideTimeEvents = (session: Session, now: number): SessionEvent[] => {
   if (session.status !== 'inProgress') return []
   if (now < session.lastActivityAt) return [{ type: 'ClockRewound', occurredAt: now }]
-  if (now > getExpiryTime(session)) return [{ type: 'SessionExpired', occurredAt: now }]
+  if (now > getExpiryTime(session, now)) return [{ type: 'SessionExpired', occurredAt: now }]
   if (session.rest && now >= session.rest.endsAt) return [{ type: 'RestElapsed', occurredAt: session.rest.endsAt }]
   return []
 }

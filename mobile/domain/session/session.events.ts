@@ -40,6 +40,7 @@ const endRest = (session: Session, time: number): Session => {
 
 const shiftTimes = (session: Session, offsetMs: number): Session => ({
   ...session,
+  rewoundFromTime: Math.max(session.rewoundFromTime ?? 0, session.lastActivityAt),
   lastActivityAt: session.lastActivityAt + offsetMs,
   rest: session.rest && { startedAt: session.rest.startedAt + offsetMs, endsAt: session.rest.endsAt + offsetMs },
 })

@@ -37,6 +37,8 @@ export const sessionSchema = assignmentSchema.extend({
   startedAt: timeSchema,
   endedAt: timeSchema.nullable(),
   lastActivityAt: timeSchema,
+  /** The latest `lastActivityAt` before the clock was set back, or null when it never was. */
+  rewoundFromTime: timeSchema.nullable(),
   /** Duration without time away. */
   activeMs: integerSchema.min(0),
   /** During a rest, the set that follows it. */
@@ -71,6 +73,7 @@ export const createSession = (plan: PlanState, { kind, countMode, now, generateU
     startedAt: now,
     endedAt: null,
     lastActivityAt: now,
+    rewoundFromTime: null,
     activeMs: 0,
     currentSetIndex: 0,
     rest: null,
@@ -102,8 +105,11 @@ export const hasReachedTarget = ({ actualReps, targetReps }: SetRecord): boolean
 export const isPassedPlanSession = (session: Session): boolean =>
   session.type === 'plan' && session.status === 'completed' && session.sets.every(hasReachedTarget)
 
-/** The last time at which an unfinished session can be resumed. */
-export const getExpiryTime = (session: Session): number => session.lastActivityAt + RESUME_WINDOW_MS
+/** The last time at which an unfinished session can be resumed. The correction of a slow clock is not time away. */
+export const getExpiryTime = ({ lastActivityAt, rewoundFromTime }: Session, now: number): number => {
+  const isClockCorrected = rewoundFromTime !== null && now >= rewoundFromTime
+  return (isClockCorrected ? Math.max(rewoundFromTime, lastActivityAt) : lastActivityAt) + RESUME_WINDOW_MS
+}
 
 export const getEndTime = (session: Session): number => {
   if (session.endedAt === null) throw new Error(`endedAt is null for a session with status "${session.status}"`)

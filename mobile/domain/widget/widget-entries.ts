@@ -1,6 +1,8 @@
 import { addDays } from 'date-fns/addDays'
 import { startOfDay } from 'date-fns/startOfDay'
 
+import { getAvailability, type Availability } from '../plan/availability'
+import { getLock } from '../plan/lock'
 import { countStreakWeeks, SESSIONS_PER_STREAK_WEEK } from '../progress/streak'
 import { getWeekIndex, toLocalDate } from '../time/local-date'
 import type { WidgetSnapshot } from './widget-snapshot'
@@ -8,7 +10,7 @@ import type { WidgetSnapshot } from './widget-snapshot'
 /** What the widgets show from `startsAt` until the next entry starts. */
 export type WidgetEntry = {
   startsAt: number
-  status: 'done' | 'restDay' | 'ready'
+  status: Availability
   /** Null when no lock is running at `startsAt`. */
   lockEndsAt: number | null
   streakWeeks: number
@@ -26,21 +28,14 @@ const getFullWeekIndexes = (snapshot: WidgetSnapshot, snapshotWeekIndex: number)
 
 /** Projects `snapshot` to `time`, given that no session took place in between. */
 export const getWidgetEntry = (snapshot: WidgetSnapshot, time: number): WidgetEntry => {
-  const snapshotDate = toLocalDate(snapshot.updatedAt)
-  const snapshotWeekIndex = getWeekIndex(snapshotDate)
-  const date = toLocalDate(time)
+  const snapshotWeekIndex = getWeekIndex(toLocalDate(snapshot.updatedAt))
   // A clock that was set back must not break the streak.
-  const weekIndex = Math.max(getWeekIndex(date), snapshotWeekIndex)
+  const weekIndex = Math.max(getWeekIndex(toLocalDate(time)), snapshotWeekIndex)
   const isSnapshotWeek = weekIndex === snapshotWeekIndex
-  const isLocked = snapshot.lockEndsAt !== null && time < snapshot.lockEndsAt
-  // On a 25-hour day the lock can end on the date on which it started.
-  const hasLockEnded = snapshot.lockEndsAt !== null && !isLocked
-  const isDone = snapshot.todayDone && date === snapshotDate && !hasLockEnded
-
   return {
     startsAt: time,
-    status: isDone ? 'done' : isLocked ? 'restDay' : 'ready',
-    lockEndsAt: isLocked ? snapshot.lockEndsAt : null,
+    status: getAvailability(snapshot, time),
+    lockEndsAt: getLock(snapshot.lockEndsAt, time)?.endsAt ?? null,
     streakWeeks: countStreakWeeks(getFullWeekIndexes(snapshot, snapshotWeekIndex), weekIndex),
     weekReps: isSnapshotWeek ? snapshot.weekReps : 0,
     weekSessionCount: isSnapshotWeek ? snapshot.weekSessionCount : 0,

@@ -22,7 +22,7 @@ const hasPassedDeadline = (
 ): boolean =>
   now < time ||
   !isSameHour(now, time) ||
-  [lock?.endsAt, streakDeadline, activeSession && getExpiryTime(activeSession)].some(
+  [lock?.endsAt, streakDeadline, activeSession && getExpiryTime(activeSession, now)].some(
     deadline => deadline && now > deadline
   )
 

@@ -1,10 +1,10 @@
-import { isSameDay } from 'date-fns/isSameDay'
 import type { ReactElement } from 'react'
 
 import type { Lock } from '@/mobile/domain/plan/lock'
 import { FULL_SCALE } from '@/mobile/domain/plan/scaling'
 import { getCurrentSet, getTotalReps, type Session } from '@/mobile/domain/session/session'
-import { formatCount, formatTime, formatWeekday } from '@/mobile/text/locale-format'
+import { formatCount } from '@/mobile/text/locale-format'
+import { describeUnlock, formatLockTitle } from '@/mobile/text/lock-text'
 import { formatSessionTitle } from '@/mobile/text/session-text'
 import { CelebrationIllustration } from '@/mobile/ui/art/celebration-illustration'
 import { formatPlanTitle, formatSetsTotal } from '@/mobile/ui/components/plan-text'
@@ -49,13 +49,8 @@ const PlanCompleteCard = (): ReactElement => (
 )
 
 const LockBanner = ({ lock, now }: { lock: Lock; now: number }): ReactElement => {
-  const dayText = isSameDay(lock.endsAt, now) ? 'today' : formatWeekday(lock.endsAt)
-  const message = `Your next session opens ${dayText} at ${formatTime(lock.endsAt)}.`
-  return lock.status === 'done' ? (
-    <SuccessBanner title="Done — next session tomorrow" message={message} />
-  ) : (
-    <InfoBanner title="Rest day" message={message} />
-  )
+  const Banner = lock.status === 'done' ? SuccessBanner : InfoBanner
+  return <Banner title={formatLockTitle(lock, now)} message={describeUnlock(lock, now)} />
 }
 
 const NextSessionCard = ({ today }: { today: TodayOverview }): ReactElement => {
