@@ -3,12 +3,13 @@ import { createElement } from 'react'
 import { expoAppHost } from '@/mobile/services/app-host/native/expo-app-host'
 import { asyncStorageFlagStore } from '@/mobile/services/flag-store/native/async-storage-flag-store'
 import type { Services } from '@/mobile/services/services'
-import { expoSpeechRecognizer } from '@/mobile/services/speech-recognizer/native/expo-speech-recognizer'
+import type { SpeechRecognizer } from '@/mobile/services/speech-recognizer/speech-recognizer'
 import { expoWakeLock } from '@/mobile/services/wake-lock/native/expo-wake-lock'
 import { createFakeNotifier } from '@/test/fakeNotifier'
 
 import { browserPoseCamera } from './browser-camera/browser-pose-camera'
 import { browserFileExchange } from './browser-file-exchange'
+import { createBrowserSpeechRecognizer } from './browser-speech-recognizer'
 import { createBrowserSqlDriver, type BrowserSqlDriver } from './browser-sql-driver'
 import { createCueRecorder, type CueRecorder } from './cue-recorder'
 import { createDevClock, type DevClock } from './dev-clock'
@@ -56,9 +57,12 @@ export const createDevEnvironment = (): DevEnvironment => {
   const clock = createDevClock()
   const cueRecorder = createCueRecorder()
   const inputSource = createBrowserCell<InputSource>('inputSource', 'browser')
-  const simulatedRecognizer = createFakeSpeechRecognizer()
+  const crashReporter = createFakeCrashReporter()
+  const browserRecognizer = createBrowserSpeechRecognizer({ crashReporter, flagStore: asyncStorageFlagStore })
+  const simulatedRecognizer = createFakeSpeechRecognizer(asyncStorageFlagStore)
   const simulatedCamera = createFakePoseCamera()
   const isSimulated = (): boolean => inputSource.getValue() === 'simulated'
+  const getRecognizer = (): SpeechRecognizer => (isSimulated() ? simulatedRecognizer : browserRecognizer)
   return {
     cueRecorder,
     inputSource,
@@ -70,7 +74,7 @@ export const createDevEnvironment = (): DevEnvironment => {
       appHost: expoAppHost,
       billing: createFakeBilling(clock, createBrowserCell('storeAccount', EMPTY_STORE_ACCOUNT)),
       clock,
-      crashReporter: createFakeCrashReporter(),
+      crashReporter,
       fileExchange: browserFileExchange,
       flagStore: asyncStorageFlagStore,
       healthStore: createFakeHealthStore(),
@@ -80,8 +84,10 @@ export const createDevEnvironment = (): DevEnvironment => {
         Preview: props => createElement((isSimulated() ? simulatedCamera : browserPoseCamera).Preview, props),
       },
       speechRecognizer: {
-        startListening: listener =>
-          (isSimulated() ? simulatedRecognizer : expoSpeechRecognizer).startListening(listener),
+        startListening: (listener, request) => getRecognizer().startListening(listener, request),
+        getTimestampMs: () => getRecognizer().getTimestampMs(),
+        canDownloadModel: () => getRecognizer().canDownloadModel(),
+        downloadModel: locale => getRecognizer().downloadModel(locale),
       },
       sqlDriver: createBrowserSqlDriver(),
       wakeLock: expoWakeLock,

@@ -1,37 +1,71 @@
+import type { FlagStore } from '@/mobile/services/flag-store/flag-store'
 import type { SpeechListener, SpeechRecognizer } from '@/mobile/services/speech-recognizer/speech-recognizer'
 
 import { createFakeCountingSource, type FakeSourceControls } from './fake-counting-source'
+import { createMemoryCell, type StorageCell } from './storage-cell'
 
 const UTTERANCE_INTERVAL_MS = 2000
 const REVISION_INTERVAL_MS = 300
 
+/** The state of the on-device model. Each 'download' state names what a request for the missing model does. */
+export const MODEL_STATES = [
+  'installed',
+  'downloadSucceeds',
+  'downloadIsQueued',
+  'downloadFails',
+  'unsupported',
+] as const
+type ModelState = (typeof MODEL_STATES)[number]
+
 export type FakeSpeechRecognizer = SpeechRecognizer &
   FakeSourceControls & {
-    /** Emits a result with a virtual timestamp. It revises the previous result unless that one was final. */
+    /** Advances the clock by the time of speaking and emits a result, which revises the previous one unless that was final. */
     emitTranscript: (transcript: string, isFinal?: boolean) => void
     /** Reports that the recogniser is down and retrying (false), or has recovered (true). */
     setListening: (isListening: boolean) => void
+    modelState: StorageCell<ModelState>
   }
 
-export const createFakeSpeechRecognizer = (): FakeSpeechRecognizer => {
+/** Without a `flagStore`, the network recogniser is never allowed. */
+export const createFakeSpeechRecognizer = (flagStore?: FlagStore): FakeSpeechRecognizer => {
   const { attachListener, getListener, ...controls } = createFakeCountingSource<SpeechListener>()
-  let timestampMs = 0
+  const modelState = createMemoryCell<ModelState>('installed')
+  let clockOffsetMs = 0
   let utteranceIndex = -1
   let isUtteranceOpen = false
 
+  const getTimestampMs = (): number => performance.now() + clockOffsetMs
+
   return {
     ...controls,
+    modelState,
+    getTimestampMs,
+    canDownloadModel: () => modelState.getValue() !== 'unsupported',
+    downloadModel: async () => {
+      if (modelState.getValue() === 'downloadFails') throw new Error('Simulated model download failure')
+      if (modelState.getValue() === 'downloadIsQueued') return 'pending'
+      modelState.setValue('installed')
+      return 'installed'
+    },
     startListening: listener => {
       isUtteranceOpen = false
-      return attachListener(listener, () => listener.onListeningChange(true))
+      const reportStart = async (): Promise<void> => {
+        const isAllowed = modelState.getValue() === 'installed' || (await flagStore?.getFlag('networkSpeechAllowed'))
+        if (getListener() !== listener) return
+        if (isAllowed) return listener.onListeningChange(true)
+        releaseMicrophone()
+        listener.onFailure('speechConsentRequired')
+      }
+      const releaseMicrophone = attachListener(listener, () => void reportStart())
+      return releaseMicrophone
     },
     emitTranscript: (transcript, isFinal = true) => {
       const listener = getListener()
       if (!listener) return
-      timestampMs += isUtteranceOpen ? REVISION_INTERVAL_MS : UTTERANCE_INTERVAL_MS
+      clockOffsetMs += isUtteranceOpen ? REVISION_INTERVAL_MS : UTTERANCE_INTERVAL_MS
       if (!isUtteranceOpen) utteranceIndex++
       isUtteranceOpen = !isFinal
-      listener.onTranscript({ timestampMs, utteranceIndex, transcript, isFinal })
+      listener.onTranscript({ timestampMs: getTimestampMs(), utteranceIndex, transcript, isFinal })
     },
     setListening: isListening => getListener()?.onListeningChange(isListening),
   }

@@ -19,11 +19,13 @@ import { createSystemScreenReader } from './services/screen-reader/native/system
 import type { Services } from './services/services'
 import { expoSoundPlayer } from './services/sound-player/native/expo-sound-player'
 import { expoSpeaker } from './services/speaker/native/expo-speaker'
-import { expoSpeechRecognizer } from './services/speech-recognizer/native/expo-speech-recognizer'
+import { createExpoSpeechRecognizer } from './services/speech-recognizer/native/expo-speech-recognizer'
 import { expoSqlDriver } from './services/sql-driver/native/expo-sql-driver'
 import { expoWakeLock } from './services/wake-lock/native/expo-wake-lock'
 
 runBestEffort(preventAutoHideAsync)
+
+const crashReporter = createFirebaseCrashReporter()
 
 const services: Services = {
   ...currentPlatform.createServices(),
@@ -31,7 +33,7 @@ const services: Services = {
   appHost: expoAppHost,
   billing: unavailableBilling,
   clock: systemClock,
-  crashReporter: createFirebaseCrashReporter(),
+  crashReporter,
   fileExchange: createExpoFileExchange(),
   flagStore: asyncStorageFlagStore,
   haptics: expoHaptics,
@@ -40,7 +42,7 @@ const services: Services = {
   screenReader: createSystemScreenReader(),
   soundPlayer: expoSoundPlayer,
   speaker: expoSpeaker,
-  speechRecognizer: expoSpeechRecognizer,
+  speechRecognizer: createExpoSpeechRecognizer({ crashReporter, flagStore: asyncStorageFlagStore }),
   sqlDriver: expoSqlDriver,
   wakeLock: expoWakeLock,
 }

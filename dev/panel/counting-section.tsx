@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react'
 import type { CountingFailure } from '@/mobile/services/counting-failure'
 
 import { INPUT_SOURCES, type DevEnvironment } from '../dev-environment'
+import { MODEL_STATES } from '../fakeSpeechRecognizer'
 import { Choice, Lines, PanelSection } from './panel-controls'
 
 type FailureChoiceProps = {
@@ -43,6 +44,12 @@ export const CountingSection = (environment: DevEnvironment): ReactElement => {
           <form action={formData => simulatedRecognizer.emitTranscript(String(formData.get('transcript')))}>
             <input name="transcript" aria-label="Transcript" placeholder="Transcript, then Enter" />
           </form>
+          <Choice
+            label="On-device speech model"
+            values={MODEL_STATES}
+            value={simulatedRecognizer.modelState.getValue()}
+            onChange={simulatedRecognizer.modelState.setValue}
+          />
           <FailureChoice
             label="Recogniser fault"
             failures={[

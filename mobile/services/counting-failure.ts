@@ -1,6 +1,7 @@
 /** Why a hands-free source stopped for good. The source has released its hardware when it reports one. */
 export type CountingFailure =
   | 'microphoneDenied'
+  | 'speechConsentRequired'
   | 'recognizerUnavailable'
   | 'languageUnavailable'
   | 'microphoneInterrupted'

@@ -36,6 +36,7 @@ export const createTestServices = ({ databaseSource, generateUuid = randomUUID }
     flagStore: {
       getFlag: async (name: FlagName) => flags.has(name),
       setFlag: async (name: FlagName) => void flags.add(name),
+      clearFlag: async (name: FlagName) => void flags.delete(name),
       clearFlags: async () => flags.clear(),
     },
     healthStore: createFakeHealthStore(),

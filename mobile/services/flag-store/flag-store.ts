@@ -1,8 +1,9 @@
-export type FlagName = 'introSeen' | 'healthOfferAnswered' | 'restAlertOfferAnswered'
+export type FlagName = 'introSeen' | 'healthOfferAnswered' | 'restAlertOfferAnswered' | 'networkSpeechAllowed'
 
-/** Small flags that only decide whether a prompt is shown again. */
+/** Answers to prompts. They belong to this device, so no exported backup holds them. */
 export type FlagStore = {
   getFlag: (name: FlagName) => Promise<boolean>
   setFlag: (name: FlagName) => Promise<void>
+  clearFlag: (name: FlagName) => Promise<void>
   clearFlags: () => Promise<void>
 }

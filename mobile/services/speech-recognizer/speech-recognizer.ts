@@ -10,7 +10,21 @@ export type SpeechListener = {
   onFailure: (failure: CountingFailure) => void
 }
 
+/** `locale` is a BCP 47 tag. The recogniser is biased toward `hintPhrases`. */
+export type RecognitionRequest = { locale: string; hintPhrases: readonly string[] }
+
+/** 'pending': the system has queued the download, or shows a dialog of its own for it. */
+export type ModelDownloadStatus = 'installed' | 'pending'
+
 export type SpeechRecognizer = {
-  /** Requests permission, then listens and restarts until the returned function releases the microphone. */
-  startListening: (listener: SpeechListener) => () => void
+  /**
+   * Requests permission, then listens and restarts until the returned function releases the microphone. Audio stays on
+   * the device unless the flag 'networkSpeechAllowed' is set; without it or a model, fails with 'speechConsentRequired'.
+   */
+  startListening: (listener: SpeechListener, request: RecognitionRequest) => () => void
+  /** The current time on the clock of `TranscriptEvent.timestampMs`. */
+  getTimestampMs: () => number
+  canDownloadModel: () => boolean
+  /** Asks the system for the on-device model of `locale`. Rejects when the download fails. */
+  downloadModel: (locale: string) => Promise<ModelDownloadStatus>
 }

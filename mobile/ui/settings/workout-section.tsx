@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { DefaultCountModePicker } from '@/mobile/ui/components/count-mode-picker'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
 import { ToggleRow } from '@/mobile/ui/ds/controls'
+import { NetworkSpeechToggle } from '@/mobile/ui/speech-consent/network-speech-toggle'
 
 import { RestLengthControl } from './rest-length-control'
 import { SettingsSection } from './settings-section'
@@ -26,6 +27,7 @@ export const WorkoutSection = (): ReactElement => {
         value={settings.soundEnabled}
         onChange={soundEnabled => updateSettings({ soundEnabled })}
       />
+      <NetworkSpeechToggle />
     </SettingsSection>
   )
 }

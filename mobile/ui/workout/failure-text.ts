@@ -9,6 +9,10 @@ export const FAILURE_TEXTS: Record<CountingFailure, FailureText> = {
     message: 'To count by voice, allow the microphone and speech recognition in your phone’s settings.',
     isFixedInSettings: true,
   },
+  speechConsentRequired: {
+    title: 'Voice counting needs setting up',
+    message: 'Choose Voice again to see your options.',
+  },
   recognizerUnavailable: {
     title: 'Speech recognition is off',
     message: 'To count by voice, turn on dictation or install your phone’s speech service.',

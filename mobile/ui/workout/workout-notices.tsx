@@ -5,6 +5,7 @@ import { SPACING } from '@/mobile/theme/tokens'
 import { describeError } from '@/mobile/ui/data/error-text'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { ErrorBanner, InfoBanner } from '@/mobile/ui/ds/surfaces'
+import { SpeechConsentDialog } from '@/mobile/ui/speech-consent/speech-consent-dialog'
 
 import { useWorkoutController, useWorkoutState } from './controller-context'
 import { FAILURE_TEXTS } from './failure-text'
@@ -15,6 +16,9 @@ export const WorkoutNotices = (): ReactElement | null => {
   const saveError = useWorkoutState(state => state.saveError)
   const failure = useWorkoutState(({ countingFailure }) => countingFailure && FAILURE_TEXTS[countingFailure])
   const isOutOfView = useWorkoutState(state => state.isOutOfView)
+  const isConsentRequired = useWorkoutState(state => state.countingFailure === 'speechConsentRequired')
+  const dismissFailure = (): void => store.setState({ countingFailure: null })
+  if (isConsentRequired) return <SpeechConsentDialog onReady={() => setCountMode('voice')} onClose={dismissFailure} />
   if (!saveError && !failure && !isOutOfView) return null
   return (
     <ScrollView style={styles.notices} contentContainerStyle={styles.content}>
@@ -32,7 +36,7 @@ export const WorkoutNotices = (): ReactElement | null => {
           action={
             failure.isFixedInSettings ? { label: 'Open settings', onPress: appHost.openSystemSettings } : undefined
           }
-          onDismiss={() => store.setState({ countingFailure: null })}
+          onDismiss={dismissFailure}
         />
       )}
       {isOutOfView && (

@@ -1,6 +1,7 @@
 import type { TranscriptEvent } from '../counter-inputs'
 import { clampRepCount, type RepCounter } from '../rep-counter'
 import { createDecoderState, decodeToken, type DecoderState } from './count-decoder'
+import { ENGLISH } from './languages/english'
 import { isRepeatedResult, isTranscriptReset } from './utterance-boundary'
 import {
   createWindow,
@@ -10,17 +11,46 @@ import {
   WINDOW_TOKEN_COUNT,
   type UtteranceWindow,
 } from './utterance-window'
+import type { VoiceCommand, VoiceLanguage } from './voice-language'
 
 /** An interval between results of at least this length separates two phrases. */
 const MIN_PAUSE_MS = 900
 /** How long the trainee may have been counting before the first result, for the resynchronisation rate limit. */
 const MAX_INITIAL_GAP_MS = 10_000
 
+/** A partial result that has not changed for this long is treated as final. */
+export const SETTLE_DELAY_MS = 1500
+
+export type VoiceResult = {
+  repCount: number
+  /** Whether `repCount` rests on a partial result. */
+  isProvisional: boolean
+  /** Set in one result for each time that the command is said alone. */
+  command: VoiceCommand | null
+  /** The trainee's latest phrase; empty before the first. */
+  heardText: string
+  /** The numbers that were said alone and rejected since the latest rep. */
+  rejectedNumberCount: number
+}
+
+export type VoiceCounter = RepCounter<TranscriptEvent> & {
+  /** Treats the latest result as final. Called after `SETTLE_DELAY_MS` without another result. */
+  settleTranscript: () => void
+  /** Declares that the app starts to say `text`. Returns the function to call when that utterance ends. */
+  beginAppSpeech: (text: string, startedAtMs: number) => (endedAtMs: number) => void
+  /** Returns the state after the latest input, and consumes its command. */
+  takeResult: () => VoiceResult
+}
+
 const hasSingleToken = ({ tokens }: UtteranceWindow, kind: 'next' | 'other'): boolean =>
   tokens.length === 1 && tokens[0]?.token.kind === kind && !tokens[0].token.isHomophone
 
 /** Counts spoken numbers and "next". The count decreases when the recogniser revises a result that had counted. */
-export const createVoiceCounter = (startRepCount: number): RepCounter<TranscriptEvent> => {
+export const createVoiceCounter = (startRepCount: number, language: VoiceLanguage = ENGLISH): VoiceCounter => {
+  let heardText = ''
+  let isSettled = true
+  let command: VoiceCommand | null = null
+  let appSpeechEndMs = -Infinity
   let window = createWindow(startRepCount)
   /** The state before the first token that is in `window` and at or after `committedPosition`. */
   let committedState = createDecoderState(startRepCount, 0)
@@ -63,6 +93,26 @@ export const createVoiceCounter = (startRepCount: number): RepCounter<Transcript
     committedPosition = 0
   }
 
+  const settleTranscript = (): void => {
+    isSettled = true
+    if (previousTimestampMs < appSpeechEndMs + SETTLE_DELAY_MS) return
+    const commands = Object.keys(language.commands) as VoiceCommand[]
+    command = commands.find(name => language.commands[name].includes(heardText.toLowerCase())) ?? null
+  }
+
+  const takeResult = (): VoiceResult => {
+    const { previousNumber } = decodeWindow(window.tokens.length, isSettled)
+    const rejectedNumberCount = previousNumber && previousNumber.value > repCount ? previousNumber.runLength : 0
+    const result = { repCount, isProvisional: !isSettled, command, heardText, rejectedNumberCount }
+    command = null
+    return result
+  }
+
+  const beginAppSpeech = (): ((endedAtMs: number) => void) => {
+    appSpeechEndMs = Infinity
+    return endedAtMs => void (appSpeechEndMs = endedAtMs)
+  }
+
   const processInput = (event: TranscriptEvent): number => {
     // Recognisers end a session with an empty result, which retracts nothing.
     if (!/\S/.test(event.transcript)) return repCount
@@ -82,8 +132,17 @@ export const createVoiceCounter = (startRepCount: number): RepCounter<Transcript
     if (hasHeardLoneNext && event.isFinal && hasSingleToken(window, 'other')) {
       commitState(createDecoderState(clampRepCount(repCount + 1), event.timestampMs))
     }
+    heardText = event.transcript.slice(window.offset).trim()
+    isSettled = false
+    if (event.isFinal) settleTranscript()
     return repCount
   }
 
-  return { processInput, setRepCount: count => commitState(createDecoderState(count, previousTimestampMs)) }
+  return {
+    processInput,
+    settleTranscript,
+    beginAppSpeech,
+    takeResult,
+    setRepCount: count => commitState(createDecoderState(count, previousTimestampMs)),
+  }
 }

@@ -7,6 +7,7 @@ const KEY_PREFIX = 'upfold.flag.'
 export const asyncStorageFlagStore: FlagStore = {
   getFlag: async name => (await AsyncStorage.getItem(KEY_PREFIX + name)) !== null,
   setFlag: name => AsyncStorage.setItem(KEY_PREFIX + name, 'true'),
+  clearFlag: name => AsyncStorage.removeItem(KEY_PREFIX + name),
   clearFlags: async () => {
     const keys = await AsyncStorage.getAllKeys()
     await AsyncStorage.multiRemove(keys.filter(key => key.startsWith(KEY_PREFIX)))

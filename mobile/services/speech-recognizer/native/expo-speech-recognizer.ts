@@ -2,23 +2,44 @@ import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition'
 import { Platform } from 'react-native'
 
 import type { CountingFailure } from '../../counting-failure'
-import type { SpeechListener, SpeechRecognizer } from '../speech-recognizer'
+import type { CrashReporter } from '../../crash-reporter/crash-reporter'
+import type { FlagStore } from '../../flag-store/flag-store'
+import type { RecognitionRequest, SpeechListener, SpeechRecognizer } from '../speech-recognizer'
+import { createRecognitionOptions } from './recognition-options'
 import { startRecognitionTask, type RecognitionTask } from './recognition-task'
 import { createRestartPolicy, getPermanentFailure } from './restart-policy'
+
+type Dependencies = { crashReporter: CrashReporter; flagStore: FlagStore }
+
+const ANDROID_13_API_LEVEL = 33
 
 // Shared by all sessions: the native recogniser is a singleton, and a counter outlives a trip to the background.
 let utteranceIndex = 0
 let previousSession: { releaseRecognizer: () => void; completion: Promise<unknown> } | null = null
 
+/**
+ * Whether a task with `requiresOnDeviceRecognition` either keeps the audio on the device or fails. On iOS, our patch of
+ * the library makes it so. Android 12 reports on-device support, but there the library treats the option as a preference.
+ */
+const canRequireOnDeviceRecognition = (): boolean =>
+  Platform.OS === 'android'
+    ? Platform.Version >= ANDROID_13_API_LEVEL && ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()
+    : Platform.OS === 'ios'
+
+/** On iOS the library's availability checks test the phone's language, so only `start` can report a failure. */
+const hasRecognizer = (): boolean =>
+  canRequireOnDeviceRecognition() || ExpoSpeechRecognitionModule.isRecognitionAvailable()
+
 /** Returns a function that restores the current iOS audio category, which the library leaves set to recording. */
-const saveAudioCategory = (): (() => void) => {
+const saveAudioCategory = (crashReporter: CrashReporter): (() => void) => {
   if (Platform.OS !== 'ios') return () => undefined
   const category = ExpoSpeechRecognitionModule.getAudioSessionCategoryAndOptionsIOS()
   return () => {
     try {
       ExpoSpeechRecognitionModule.setCategoryIOS(category)
-    } catch {
+    } catch (error) {
       // iOS can refuse during a call. The recording category also mixes and plays through the speaker.
+      crashReporter.reportError(error, 'speechRecognizer.restoreAudioCategory')
     }
   }
 }
@@ -28,7 +49,11 @@ const ensurePermission = async (): Promise<boolean> =>
   (await ExpoSpeechRecognitionModule.getPermissionsAsync()).granted ||
   (await ExpoSpeechRecognitionModule.requestPermissionsAsync()).granted
 
-const startListening = (listener: SpeechListener): (() => void) => {
+const startListening = (
+  listener: SpeechListener,
+  request: RecognitionRequest,
+  { crashReporter, flagStore }: Dependencies
+): (() => void) => {
   let isReleased = false
   let isListening = false
   let task: RecognitionTask | null = null
@@ -61,45 +86,53 @@ const startListening = (listener: SpeechListener): (() => void) => {
     if (isFinal) utteranceIndex++
   }
 
-  const runTasks = async (): Promise<CountingFailure | null> => {
+  /** Restarts one recogniser until the session is released (null) or that recogniser has failed for good. */
+  const runTasks = async (isOnDevice: boolean): Promise<CountingFailure | null> => {
+    const options = createRecognitionOptions(request, isOnDevice)
     const decideRestart = createRestartPolicy()
-    let isOnDevice = ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()
-    let onDeviceFailure: CountingFailure | null = null
     while (!isReleased) {
       utteranceIndex++
-      task = startRecognitionTask(isOnDevice, { onStart: () => setListening(true), onResult: emitTranscript })
+      task = startRecognitionTask(options, { onStart: () => setListening(true), onResult: emitTranscript })
       const outcome = await task.outcome
       if (isReleased) break
-      if (outcome.hasResult) onDeviceFailure = null
 
       const permanentFailure = outcome.errorCode === null ? null : getPermanentFailure(outcome.errorCode)
-      if (permanentFailure) {
-        if (!isOnDevice || permanentFailure === 'microphoneDenied') return permanentFailure
-        // On-device support is reported without regard to the English model; the default service may still work.
-        isOnDevice = false
-        onDeviceFailure = permanentFailure
-        setListening(false)
-        continue
-      }
+      if (permanentFailure) return permanentFailure
       const decision = decideRestart(outcome)
-      if ('failure' in decision) return (outcome.errorCode === 'network' && onDeviceFailure) || decision.failure
+      if ('failure' in decision) {
+        // A report holds no message, so the operation carries `errorCode`, which is one of the library's constants.
+        const error = new Error('Speech recognition retries are exhausted', { cause: outcome.thrownError })
+        crashReporter.reportError(error, `speechRecognizer.${outcome.errorCode ?? 'no-start'}`)
+        return decision.failure
+      }
       // An immediate restart is not reported as downtime: silence would keep resetting the max set's idle timeout.
       if (decision.delayMs > 0) await waitForRetry(decision.delayMs)
     }
     return null
   }
 
+  const runRecognizers = async (): Promise<CountingFailure | null> => {
+    const onDeviceFailure = canRequireOnDeviceRecognition() ? await runTasks(true) : 'recognizerUnavailable'
+    if (onDeviceFailure !== 'recognizerUnavailable' && onDeviceFailure !== 'languageUnavailable') return onDeviceFailure
+    setListening(false)
+    if (!(await flagStore.getFlag('networkSpeechAllowed'))) return 'speechConsentRequired'
+    return runTasks(false)
+  }
+
   const runSession = async (previousCompletion: Promise<unknown> | undefined): Promise<CountingFailure | null> => {
     await previousCompletion
     if (isReleased) return null
-    if (!ExpoSpeechRecognitionModule.isRecognitionAvailable()) return 'recognizerUnavailable'
+    if (!hasRecognizer()) return 'recognizerUnavailable'
     if (!(await ensurePermission())) return 'microphoneDenied'
-    const restoreAudioCategory = saveAudioCategory()
-    return runTasks().finally(restoreAudioCategory)
+    const restoreAudioCategory = saveAudioCategory(crashReporter)
+    return runRecognizers().finally(restoreAudioCategory)
   }
 
   previousSession?.releaseRecognizer()
-  const completion = runSession(previousSession?.completion).catch((): CountingFailure => 'recognizerFailed')
+  const completion = runSession(previousSession?.completion).catch((error: unknown): CountingFailure => {
+    crashReporter.reportError(error, 'speechRecognizer.startListening')
+    return 'recognizerFailed'
+  })
   previousSession = { releaseRecognizer, completion }
   void completion.then(failure => {
     if (failure && !isReleased) listener.onFailure(failure)
@@ -107,4 +140,17 @@ const startListening = (listener: SpeechListener): (() => void) => {
   return releaseRecognizer
 }
 
-export const expoSpeechRecognizer: SpeechRecognizer = { startListening }
+export const createExpoSpeechRecognizer = (dependencies: Dependencies): SpeechRecognizer => ({
+  startListening: (listener, request) => startListening(listener, request, dependencies),
+  getTimestampMs: () => performance.now(),
+  canDownloadModel: () => Platform.OS === 'android' && canRequireOnDeviceRecognition(),
+  downloadModel: async locale => {
+    try {
+      const { status } = await ExpoSpeechRecognitionModule.androidTriggerOfflineModelDownload({ locale })
+      return status === 'download_success' ? 'installed' : 'pending'
+    } catch (error) {
+      dependencies.crashReporter.reportError(error, 'speechRecognizer.downloadModel')
+      throw error
+    }
+  },
+})

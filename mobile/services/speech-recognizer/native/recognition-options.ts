@@ -1,16 +1,19 @@
 import type { ExpoSpeechRecognitionOptions } from 'expo-speech-recognition'
 
-import { COUNTING_WORDS } from '@/mobile/domain/counting/voice/vocabulary'
+import type { RecognitionRequest } from '../speech-recognizer'
 
-export const createRecognitionOptions = (isOnDevice: boolean): ExpoSpeechRecognitionOptions => ({
-  lang: 'en-US',
+export const createRecognitionOptions = (
+  { locale, hintPhrases }: RecognitionRequest,
+  isOnDevice: boolean
+): ExpoSpeechRecognitionOptions => ({
+  lang: locale,
   continuous: true,
   interimResults: true,
   // The web module concatenates all alternatives of a partial result into one transcript.
   maxAlternatives: 1,
   requiresOnDeviceRecognition: isOnDevice,
   addsPunctuation: false,
-  contextualStrings: [...COUNTING_WORDS],
+  contextualStrings: [...hintPhrases],
   androidIntentOptions: { EXTRA_LANGUAGE_MODEL: 'web_search' },
   // The default category stops the trainee's music, and the default mode lowers the volume of playback.
   iosCategory: {

@@ -1,6 +1,5 @@
-import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition'
+import { ExpoSpeechRecognitionModule, type ExpoSpeechRecognitionOptions } from 'expo-speech-recognition'
 
-import { createRecognitionOptions } from './recognition-options'
 import type { TaskOutcome } from './restart-policy'
 
 /** Long enough to answer a browser's permission prompt, which opens only when the task starts. */
@@ -17,9 +16,13 @@ export type RecognitionTask = {
 }
 
 /** Runs the library from one `start()` to its `end`. Its events carry no task id, so tasks must not overlap. */
-export const startRecognitionTask = (isOnDevice: boolean, { onStart, onResult }: TaskListener): RecognitionTask => {
+export const startRecognitionTask = (
+  options: ExpoSpeechRecognitionOptions,
+  { onStart, onResult }: TaskListener
+): RecognitionTask => {
   let status: 'running' | 'aborting' | 'ended' = 'running'
   let errorCode: string | null = null
+  let thrownError: unknown
   let startedAtMs: number | null = null
   let hasResult = false
   let partialTranscript = ''
@@ -54,7 +57,7 @@ export const startRecognitionTask = (isOnDevice: boolean, { onStart, onResult }:
     clearTimeout(timer)
     for (const subscription of subscriptions) subscription.remove()
     const listeningDurationMs = startedAtMs === null ? 0 : performance.now() - startedAtMs
-    resolveOutcome({ errorCode, listeningDurationMs, hasResult })
+    resolveOutcome({ errorCode, thrownError, listeningDurationMs, hasResult })
   }
 
   const abortTask = (): void => {
@@ -81,8 +84,9 @@ export const startRecognitionTask = (isOnDevice: boolean, { onStart, onResult }:
 
   replaceTimer(abortTask, START_TIMEOUT_MS)
   try {
-    ExpoSpeechRecognitionModule.start(createRecognitionOptions(isOnDevice))
-  } catch {
+    ExpoSpeechRecognitionModule.start(options)
+  } catch (error) {
+    thrownError = error
     errorCode = 'client'
     endTask()
   }

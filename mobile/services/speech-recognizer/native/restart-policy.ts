@@ -19,7 +19,12 @@ export const getPermanentFailure = (errorCode: string): CountingFailure | null =
   PERMANENT_FAILURES.get(errorCode) ?? null
 
 /** `errorCode` is a string because Android sends 'too-many-requests', which the library's type omits. */
-export type TaskOutcome = { errorCode: string | null; listeningDurationMs: number; hasResult: boolean }
+export type TaskOutcome = {
+  errorCode: string | null
+  thrownError?: unknown
+  listeningDurationMs: number
+  hasResult: boolean
+}
 
 type RestartDecision = { delayMs: number } | { failure: CountingFailure }
 

@@ -1,4 +1,6 @@
+import { ENGLISH } from '@/mobile/domain/counting/voice/languages/english'
 import { createVoiceCounter } from '@/mobile/domain/counting/voice/voice-counter'
+import { getHintPhrases } from '@/mobile/domain/counting/voice/voice-language'
 
 import { selectIsSetRunning, selectRepCount } from '../state/workout-store'
 import { connectCounter, type CountingSource } from './counting-source'
@@ -10,17 +12,20 @@ export const voiceSource: CountingSource = {
   readyText: null,
   startCounting: ({ controller, services, reportTracking }) => {
     const { store } = controller
-    const countTranscript = connectCounter(createVoiceCounter(0), controller)
-    return services.speechRecognizer.startListening({
-      onTranscript: event => {
-        const repCount = countTranscript(event)
-        if (event.isFinal || repCount !== selectRepCount(store.getState())) {
-          store.setState({ isProvisional: !event.isFinal })
-        }
-        controller.recordCount(repCount)
+    const countTranscript = connectCounter(createVoiceCounter(0, ENGLISH), controller)
+    return services.speechRecognizer.startListening(
+      {
+        onTranscript: event => {
+          const repCount = countTranscript(event)
+          if (event.isFinal || repCount !== selectRepCount(store.getState())) {
+            store.setState({ isProvisional: !event.isFinal })
+          }
+          controller.recordCount(repCount)
+        },
+        onListeningChange: reportTracking,
+        onFailure: controller.reportCountingFailure,
       },
-      onListeningChange: reportTracking,
-      onFailure: controller.reportCountingFailure,
-    })
+      { locale: ENGLISH.locale, hintPhrases: getHintPhrases(ENGLISH) }
+    )
   },
 }
