@@ -1,20 +1,17 @@
 import { z } from 'zod/v3'
 
-import { listBadgeAwards } from '@/mobile/db/badge.dao'
 import { listAllSessions, listSessionIds } from '@/mobile/db/session.dao'
 import { AppError, rethrowAs } from '@/mobile/domain/app-error'
-import { sumValues } from '@/mobile/domain/arrays'
-import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_MEGABYTES, type Backup } from '@/mobile/domain/backup/backup-format'
+import { MAX_BACKUP_MEGABYTES, type Backup } from '@/mobile/domain/backup/backup-format'
+import { summarizeBackup } from '@/mobile/domain/backup/backup-summary'
 import { parseBackup } from '@/mobile/domain/backup/parse-backup'
 import { formatSetsCsv } from '@/mobile/domain/backup/sets-csv'
 import { integerSchema } from '@/mobile/domain/schemas'
-import { getTotalReps } from '@/mobile/domain/session/session'
 import { toLocalDate } from '@/mobile/domain/time/local-date'
 import type { PickedFile } from '@/mobile/services/file-exchange/file-exchange'
 
 import { baseProcedure, createRouter } from '../trpc'
-import type { UnitOfWork } from '../unit-of-work'
-import { loadProfile } from '../use-cases/loaders'
+import { loadBackup } from '../use-cases/load-backup'
 import { restoreBackup } from '../use-cases/restore-backup'
 
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000
@@ -40,20 +37,6 @@ const readBackup = async (file: PickedFile): Promise<Backup> => {
   return backup
 }
 
-const loadBackup = async (work: UnitOfWork): Promise<Backup> => {
-  const { plan, settings, freeWorkoutsUsed } = await loadProfile(work)
-  return {
-    format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
-    exportedAt: work.now,
-    plan,
-    settings,
-    freeWorkoutsUsed,
-    badges: await listBadgeAwards(work.transaction),
-    sessions: await listAllSessions(work.transaction),
-  }
-}
-
 export const backupRouter = createRouter({
   exportBackup: baseProcedure.mutation(async ({ ctx }) => {
     const backup = await ctx.runUnitOfWork(loadBackup)
@@ -73,16 +56,12 @@ export const backupRouter = createRouter({
 
   /** What a restore of the file would bring and what it would replace. Changes nothing. */
   previewRestore: baseProcedure.input(pickedFileSchema).query(async ({ ctx, input }) => {
-    const { exportedAt, plan, sessions, badges } = await readBackup(input)
+    const backup = await readBackup(input)
     const localIds = new Set(await ctx.runUnitOfWork(({ transaction }) => listSessionIds(transaction)))
     return {
-      exportedAt,
-      plan,
-      sessionCount: sessions.length,
-      totalReps: sumValues(sessions.map(getTotalReps)),
-      badgeCount: badges.length,
+      ...summarizeBackup(backup),
       localSessionCount: localIds.size,
-      lostSessionCount: localIds.size - sessions.filter(({ id }) => localIds.has(id)).length,
+      lostSessionCount: localIds.size - backup.sessions.filter(({ id }) => localIds.has(id)).length,
     }
   }),
 

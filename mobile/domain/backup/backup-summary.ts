@@ -1,0 +1,20 @@
+import { sumValues } from '../arrays'
+import type { PlanState } from '../plan/plan-state'
+import { getTotalReps } from '../session/session'
+import type { Backup } from './backup-format'
+
+export type BackupSummary = {
+  exportedAt: number
+  plan: PlanState
+  sessionCount: number
+  totalReps: number
+  badgeCount: number
+}
+
+export const summarizeBackup = ({ exportedAt, plan, sessions, badges }: Backup): BackupSummary => ({
+  exportedAt,
+  plan,
+  sessionCount: sessions.length,
+  totalReps: sumValues(sessions.map(getTotalReps)),
+  badgeCount: badges.length,
+})
