@@ -14,6 +14,7 @@ import type { Settings } from '@/mobile/domain/settings/settings'
 export const IS_IN_PROGRESS = sql`status = 'inProgress'`
 export const IS_COMPLETED = sql`status = 'completed'`
 export const IS_COMPLETED_PLAN = sql`type = 'plan' and status = 'completed'`
+export const IS_COMPLETED_PLAN_OR_TEST = sql`type in ('plan', 'test') and status = 'completed'`
 export const IS_FAILED_PLAN = sql`${IS_COMPLETED_PLAN} and passed = 0`
 export const IS_PASSED_DAY = sql`kind = 'day' and passed = 1`
 export const IS_HEALTH_PENDING = sql`health_sync_state = 'pending'`
@@ -37,6 +38,7 @@ export const userProfile = sqliteTable('user_profile', {
   defaultCountMode: text('default_count_mode').$type<CountMode>().notNull(),
   soundEnabled: integer('sound_enabled', { mode: 'boolean' }).notNull(),
   voiceEnabled: integer('voice_enabled', { mode: 'boolean' }).notNull(),
+  spokenReps: text('spoken_reps').$type<Settings['spokenReps']>().notNull().default('everyRep'),
   theme: text('theme').$type<Settings['theme']>().notNull(),
   remindersEnabled: integer('reminders_enabled', { mode: 'boolean' }).notNull(),
   reminderWeekdays: text('reminder_weekdays', { mode: 'json' }).$type<number[]>().notNull(),
@@ -54,12 +56,14 @@ export const sessions = sqliteTable(
     status: text('status').$type<Session['status']>().notNull(),
     passed: integer('passed', { mode: 'boolean' }).notNull(),
     totalReps: integer('total_reps').notNull(),
+    /** 0 for a kind whose sets do not count for the best set. */
     bestSetReps: integer('best_set_reps').notNull(),
     column: integer('plan_column').notNull(),
     week: integer('week').notNull(),
     day: integer('day').notNull(),
     scalePercent: integer('scale_percent').notNull(),
     positionId: text('position_id').notNull(),
+    importId: text('import_id'),
     localDate: text('local_date').notNull(),
     weekIndex: integer('week_index').notNull(),
     startedAt: integer('started_at').notNull(),
@@ -86,10 +90,13 @@ export const sessions = sqliteTable(
       table.bestSetReps
     ),
     // Covers the all-time sums, at a fraction of the size of `sessions_by_date`.
-    index('sessions_by_reps').on(table.bestSetReps, table.totalReps),
+    index('sessions_by_reps').on(table.bestSetReps, table.sequence, table.totalReps),
     index('sessions_by_week').on(table.weekIndex).where(IS_COMPLETED_PLAN),
     index('sessions_failed').on(table.positionId).where(IS_FAILED_PLAN),
     index('sessions_passed_days').on(table.column, table.week, table.day).where(IS_PASSED_DAY),
+    index('sessions_by_import')
+      .on(table.importId)
+      .where(sql`import_id is not null`),
     index('sessions_health_pending').on(table.healthSyncState).where(IS_HEALTH_PENDING),
     uniqueIndex('sessions_in_progress').on(table.status).where(IS_IN_PROGRESS),
   ]

@@ -36,6 +36,7 @@ export const toSessionColumns = (session: Session): SessionColumns => ({
   day: session.day,
   scalePercent: session.scalePercent,
   positionId: session.positionId,
+  importId: session.importId,
   localDate: session.localDate,
   weekIndex: getWeekIndex(session.localDate),
   startedAt: session.startedAt,

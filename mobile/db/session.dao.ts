@@ -7,8 +7,8 @@ import type { StoredSession } from '@/mobile/domain/session/stored-session'
 import type { Transaction } from './database'
 import { buildJsonObject, insertJsonRows } from './json-rows'
 import {
-  IS_COMPLETED,
   IS_COMPLETED_PLAN,
+  IS_COMPLETED_PLAN_OR_TEST,
   IS_FAILED_PLAN,
   IS_HEALTH_PENDING,
   IS_IN_PROGRESS,
@@ -63,7 +63,7 @@ export const findHealthPendingSession = (transaction: Transaction): Promise<Stor
   findNewestSession(transaction, IS_HEALTH_PENDING)
 
 export const listRecentCompletedSessions = (transaction: Transaction, limit: number): Promise<StoredSession[]> =>
-  listNewestSessions(transaction, IS_COMPLETED, limit)
+  listNewestSessions(transaction, IS_COMPLETED_PLAN_OR_TEST, limit)
 
 /** In creation order. */
 export const listAllSessions = async (transaction: Transaction): Promise<StoredSession[]> => {

@@ -2,6 +2,7 @@ import { match } from 'ts-pattern'
 
 import type { Position } from '@/mobile/domain/plan/plan'
 import { getCurrentSet, isOnLastSet, type Session } from '@/mobile/domain/session/session'
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
 
 import { formatCount } from './locale-format'
 
@@ -14,11 +15,14 @@ export const formatSessionTitle = (session: Pick<Session, 'kind' | 'week' | 'day
     .with('initialTest', () => 'First test')
     .with('weekEndTest', () => 'End-of-week test')
     .with('retest', () => 'Retest')
+    .with('extraSet', () => 'Extra set')
+    .with('added', () => 'Added workout')
+    .with('imported', () => 'Imported workout')
     .exhaustive()
 
 /** "Set 2 of 5: 14 reps". */
 export const describeCurrentSet = (session: Session): string => {
-  if (session.type === 'test') return 'As many as you can'
+  if (getKindRules(session).setFormat === 'open') return 'As many as you can'
   const { targetReps } = getCurrentSet(session)
   if (session.sets.length === 1) return `One set: ${formatCount(targetReps, 'rep')}`
   return isOnLastSet(session)

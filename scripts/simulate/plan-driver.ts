@@ -1,5 +1,6 @@
 import { createHistoryBuilder } from '@/dev/scenarios/history-builder'
 import { getAccess } from '@/mobile/domain/entitlement/entitlement'
+import { findPlanBlocker } from '@/mobile/domain/plan/availability'
 import { resolveSessionKind, type SessionRequest } from '@/mobile/domain/plan/eligibility'
 import type { PlanState } from '@/mobile/domain/plan/plan-state'
 import { applyPlanEvents } from '@/mobile/domain/plan/plan.events'
@@ -35,7 +36,12 @@ export const createPlanDriver = (): PlanDriver => {
     updatePlan,
     runSession: (request, setReps, now) => {
       const access = getAccess(null, 0, now)
-      const kind = resolveSessionKind(request, { plan: getPlan(), access, lastPlanSession: findLastPlanSession(), now })
+      const kind = resolveSessionKind(request, {
+        plan: getPlan(),
+        conditions: { blocker: findPlanBlocker(getPlan(), access), lockEndsAt: getPlan().lockEndsAt },
+        lastPlanSession: findLastPlanSession(),
+        now,
+      })
       const session = addSession({ kind, startedAt: now, getSetReps: () => setReps })
       if (session.status === 'completed') completedSessions.unshift(session)
       return session

@@ -117,7 +117,7 @@ describe('plan session', () => {
     const sessionId = await app.startSession()
     for (const reps of [-1, 301, 1.5, NaN])
       await expectRefusal(app, 'invalidInput', () => app.recordCount(sessionId, 0, reps))
-    await expectRefusal(app, 'invalidInput', () => app.finishSet(sessionId, 5))
+    await expectRefusal(app, 'invalidInput', () => app.finishSet(sessionId, 100))
     await expectRefusal(app, 'invalidInput', () => app.correctSet(sessionId, 0, 5))
     await expectRefusal(app, 'sessionNotFound', () => app.recordCount(randomUUID(), 0, 1))
     await expectRefusal(app, 'sessionNotFound', () => app.getReport(randomUUID()))

@@ -25,7 +25,7 @@ const commitCommand = async (
 
 export const workoutRouter = createRouter({
   startSession: transactionProcedure
-    .input(z.object({ request: z.enum(['plan', ...TEST_KINDS]) }))
+    .input(z.object({ request: z.enum(['plan', 'extraSet', ...TEST_KINDS]) }))
     .mutation(async ({ ctx, input }) => ({ sessionId: await startSession(ctx.work, input.request) })),
 
   getSession: transactionProcedure

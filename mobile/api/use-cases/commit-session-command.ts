@@ -6,6 +6,7 @@ import { queueHealthWrite, reviseHealthSync } from '@/mobile/domain/health/healt
 import { decideCorrectionEvents, decideResultEvents } from '@/mobile/domain/plan/advancement'
 import { diffBadges, listQualifiedBadges, type BadgeCode } from '@/mobile/domain/progress/badges'
 import { getEndTime, type Session } from '@/mobile/domain/session/session'
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { executeSessionCommand, type SessionCommand } from '@/mobile/domain/session/session.commands'
 import type { StoredSession } from '@/mobile/domain/session/stored-session'
 
@@ -22,12 +23,13 @@ const awardBadges = (work: UnitOfWork, session: Session, badgeCodes: BadgeCode[]
 const commitClosure = async (work: UnitOfWork, stored: StoredSession, closed: Session): Promise<void> => {
   await updateSession(work.transaction, stored, closed)
   const profile = await loadProfile(work)
+  const { isPlanWorkout, syncsToHealth } = getKindRules(closed)
   const isCompleted = closed.status === 'completed'
   const freeWorkoutsUsed =
-    isCompleted && closed.type === 'plan' ? consumeFreeWorkout(profile.freeWorkoutsUsed) : profile.freeWorkoutsUsed
+    isCompleted && isPlanWorkout ? consumeFreeWorkout(profile.freeWorkoutsUsed) : profile.freeWorkoutsUsed
   await commitPlanEvents(work, { ...profile, freeWorkoutsUsed }, decideResultEvents(profile.plan, closed))
   await awardBadges(work, closed, listQualifiedBadges(await loadBadgeMetrics(work)))
-  if (isCompleted && profile.healthSyncEnabled) {
+  if (isCompleted && syncsToHealth && profile.healthSyncEnabled) {
     await saveHealthSync(work.transaction, stored.id, queueHealthWrite(stored.health, work.now))
   }
 }

@@ -1,4 +1,3 @@
-import { findEntitlement } from '@/mobile/db/entitlement.dao'
 import { findProfile } from '@/mobile/db/profile.dao'
 import {
   countFailuresAtPosition,
@@ -9,7 +8,6 @@ import {
 } from '@/mobile/db/session.dao'
 import { countPlanSessions, getAllTimeTotals, getRangeTotals, listFullWeekIndexes } from '@/mobile/db/statistics.dao'
 import { AppError } from '@/mobile/domain/app-error'
-import { getAccess, type Access } from '@/mobile/domain/entitlement/entitlement'
 import { createProfile, type Profile } from '@/mobile/domain/profile/profile'
 import type { BadgeMetrics } from '@/mobile/domain/progress/badges'
 import { getCalendarPeriod } from '@/mobile/domain/progress/periods'
@@ -35,9 +33,6 @@ export const loadResumableSession = async ({ transaction, now }: UnitOfWork): Pr
   const session = await findActiveSession(transaction)
   return session && now <= getExpiryTime(session, now) ? session : null
 }
-
-export const loadAccess = async ({ transaction, now }: UnitOfWork, profile: Profile): Promise<Access> =>
-  getAccess(await findEntitlement(transaction), profile.freeWorkoutsUsed, now)
 
 const loadStreakWeeks = async ({ transaction, now }: UnitOfWork): Promise<number> =>
   countStreakWeeks(await listFullWeekIndexes(transaction), getWeekIndex(toLocalDate(now)))

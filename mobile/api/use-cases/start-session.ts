@@ -7,7 +7,8 @@ import { createSession } from '@/mobile/domain/session/session'
 
 import type { UnitOfWork } from '../unit-of-work'
 import { commitActiveSessionCommand } from './commit-session-command'
-import { loadAccess, loadProfile } from './loaders'
+import { loadProfile } from './loaders'
+import { loadStartConditions } from './start-conditions'
 
 /** Resolves to the id of the new session, or of the matching one that is already in progress. */
 export const startSession = async (
@@ -23,10 +24,9 @@ export const startSession = async (
   }
   const profile = await loadProfile(work)
   const { plan, settings } = profile
-  const access = await loadAccess(work, profile)
   const kind = resolveSessionKind(request, {
     plan,
-    access,
+    conditions: await loadStartConditions(work, profile),
     lastPlanSession: await findLastPlanSession(transaction),
     now,
   })

@@ -1,15 +1,17 @@
 import { millisecondsInDay } from 'date-fns/constants'
 
 import { getUnscaledSets } from '../plan/advancement'
-import { getSessionType, getTotalReps, isPassedPlanSession, type Session } from '../session/session'
+import { getTotalReps, isPassedPlanSession, type Session } from '../session/session'
+import { getKindRules } from '../session/session-kinds'
 import type { Backup } from './backup-format'
 
 /** No time zone puts a local date's UTC midnight further than this from an instant on that date. */
 const MAX_DATE_DISTANCE_MS = 2 * millisecondsInDay
 
 const hasValidSetCount = (session: Session): boolean => {
-  const expectedCount = session.type === 'test' ? 1 : getUnscaledSets(session).length
   const { length } = session.sets
+  const { setFormat } = getKindRules(session)
+  const expectedCount = { assigned: getUnscaledSets(session).length, open: 1, entered: length }[setFormat]
   return (
     session.currentSetIndex < length &&
     (session.status === 'abandoned' ? length <= expectedCount : length === expectedCount)
@@ -20,7 +22,7 @@ const hasValidRest = ({ rest, status, currentSetIndex }: Session): boolean =>
   rest === null || (status === 'inProgress' && currentSetIndex > 0 && rest.startedAt < rest.endsAt)
 
 const findSessionConflict = (session: Session): string | null => {
-  if (session.type !== getSessionType(session.kind)) return 'is marked as both a test and a workout'
+  if (session.type !== getKindRules(session).type) return 'is marked as both a test and a workout'
   if ((session.status === 'inProgress') !== (session.endedAt === null))
     return 'is marked as both finished and unfinished'
   if (session.endedAt !== null && session.endedAt < session.startedAt) return 'ends before it starts'
@@ -28,7 +30,7 @@ const findSessionConflict = (session: Session): string | null => {
     return 'has a date that does not match its start time'
   }
   if (!hasValidSetCount(session)) return 'has the wrong number of sets'
-  if (session.type === 'plan' && session.status === 'completed' && getTotalReps(session) === 0) {
+  if (!getKindRules(session).isTest && session.status === 'completed' && getTotalReps(session) === 0) {
     return 'is completed but has no reps'
   }
   if (!hasValidRest(session)) return 'has an impossible rest'
@@ -49,7 +51,8 @@ export const findBackupConflict = ({ plan, sessions, badges }: Backup): string |
   }
   if (
     plan.initialTestReps === null &&
-    (plan.phase !== 'training' || sessions.some(({ kind }) => kind !== 'initialTest'))
+    (plan.phase !== 'training' ||
+      sessions.some(session => session.kind !== 'initialTest' && getKindRules(session).setFormat !== 'entered'))
   ) {
     return 'The plan has started but has no first test result.'
   }

@@ -1,6 +1,7 @@
 import Papa from 'papaparse'
 
 import type { Session } from '../session/session'
+import { getKindRules } from '../session/session-kinds'
 
 const LINE_SEPARATOR = '\r\n'
 
@@ -22,23 +23,22 @@ const CSV_FIELDS = [
 ]
 
 const createSessionRows = (session: Session): unknown[][] => {
-  const isTest = session.type === 'test'
+  const { csvType, isPlanWorkout, setFormat } = getKindRules(session)
   const sessionCells = [
     session.localDate,
     new Date(session.startedAt).toISOString(),
     session.id,
-    session.kind === 'maintenance' ? session.kind : session.type,
+    csvType,
     ...(session.kind === 'day' ? [session.column, session.week, session.day] : [null, null, null]),
     session.status,
-    isTest ? null : session.passed,
+    isPlanWorkout ? session.passed : null,
   ]
   return session.sets.map((set, index) => [
     ...sessionCells,
     index + 1,
-    isTest ? null : set.targetReps,
+    setFormat === 'assigned' ? set.targetReps : null,
     set.actualReps,
-    set.countMode,
-    set.restTakenSeconds,
+    ...(setFormat === 'entered' ? [null, null] : [set.countMode, set.restTakenSeconds]),
   ])
 }
 

@@ -6,6 +6,6 @@ import type { BackupV1 } from './backup-v1'
 export const upgradeBackupV1 = (backup: BackupV1): Backup => ({
   ...backup,
   version: 2,
-  sessions: backup.sessions.map(session => ({ ...session, rewoundFromTime: null })),
+  sessions: backup.sessions.map(session => ({ ...session, rewoundFromTime: null, importId: null })),
   settings: { ...DEFAULT_SETTINGS, ...backup.settings },
 })

@@ -6,6 +6,7 @@ import { AppError } from '../app-error'
 import { countModeSchema, integerSchema, repCountSchema } from '../schemas'
 import { settingsSchema } from '../settings/settings'
 import { getCurrentSet, getExpiryTime, getTotalReps, isOnLastSet, setIndexSchema, type Session } from './session'
+import { getKindRules } from './session-kinds'
 import { applySessionEvents, type SessionEvent } from './session.events'
 
 export const REST_EXTENSION_SECONDS = 15
@@ -52,11 +53,11 @@ const decideCorrection = (session: Session, setIndex: number, reps: number, now:
   }
   if (set.actualReps === reps) return null
   if (
-    session.type === 'plan' &&
+    !getKindRules(session).isTest &&
     session.status === 'completed' &&
     getTotalReps(session) - set.actualReps + reps === 0
   ) {
-    throw new AppError('sessionEmpty', 'a completed plan session must keep at least 1 rep')
+    throw new AppError('sessionEmpty', `a completed session of kind "${session.kind}" must keep at least 1 rep`)
   }
   return { type: 'SetCorrected', occurredAt: now, setIndex, reps }
 }
@@ -65,7 +66,7 @@ const decideFinish = (session: Session, restSeconds: number, occurredAt: number)
   if (!isOnLastSet(session)) {
     return { type: 'SetFinished', occurredAt, restEndsAt: occurredAt + restSeconds * millisecondsInSecond }
   }
-  const isEmpty = session.type === 'plan' && getTotalReps(session) === 0
+  const isEmpty = !getKindRules(session).isTest && getTotalReps(session) === 0
   return { type: isEmpty ? 'SessionAbandoned' : 'SessionCompleted', occurredAt }
 }
 

@@ -3,20 +3,23 @@ import { z } from 'zod/v3'
 
 import { getElementAt, sumValues } from '../arrays'
 import type { CountMode } from '../counting/rep-counter'
-import { SETS_PER_DAY } from '../plan/plan'
 import { assignmentSchema, getAssignedSets, pickAssignment, type PlanState } from '../plan/plan-state'
 import { countModeSchema, idSchema, integerSchema, repCountSchema, timeSchema } from '../schemas'
 import { toLocalDate } from '../time/local-date'
+import { getKindRules, SESSION_KINDS, SESSION_TYPES, type SessionKind } from './session-kinds'
+
+export { TEST_KINDS, type SessionKind, type TestKind } from './session-kinds'
 
 const RESUME_WINDOW_MS = 2 * millisecondsInHour
 
-export const TEST_KINDS = ['initialTest', 'weekEndTest', 'retest'] as const
+/** Only an added or imported workout has more sets than a plan day. */
+export const MAX_SETS_PER_SESSION = 100
 
-export const setIndexSchema = integerSchema.min(0).lt(SETS_PER_DAY)
+export const setIndexSchema = integerSchema.min(0).lt(MAX_SETS_PER_SESSION)
 
 const setRecordSchema = z.object({
   id: idSchema,
-  /** The minimum of a max set, and 0 in a test. */
+  /** The minimum of a max set, and 0 for a set with no target. */
   targetReps: repCountSchema,
   actualReps: repCountSchema,
   countMode: countModeSchema,
@@ -27,11 +30,13 @@ const setRecordSchema = z.object({
 /** The assignment and `positionId` are those of the plan at `startedAt`. */
 export const sessionSchema = assignmentSchema.extend({
   id: idSchema,
-  type: z.enum(['plan', 'test']),
-  kind: z.enum(['day', 'maintenance', ...TEST_KINDS]),
+  type: z.enum(SESSION_TYPES),
+  kind: z.enum(SESSION_KINDS),
   status: z.enum(['inProgress', 'completed', 'abandoned']),
   passed: z.boolean(),
   positionId: idSchema,
+  /** Shared by the workouts of one import, and otherwise null. */
+  importId: idSchema.nullable(),
   /** The local date at `startedAt`. It never changes with the time zone. */
   localDate: z.string().date(),
   startedAt: timeSchema,
@@ -44,23 +49,18 @@ export const sessionSchema = assignmentSchema.extend({
   /** During a rest, the set that follows it. */
   currentSetIndex: setIndexSchema,
   rest: z.object({ startedAt: timeSchema, endsAt: timeSchema }).nullable(),
-  sets: z.array(setRecordSchema).min(1).max(SETS_PER_DAY),
+  sets: z.array(setRecordSchema).min(1).max(MAX_SETS_PER_SESSION),
 })
 
 export type Session = z.infer<typeof sessionSchema>
 export type SetRecord = z.infer<typeof setRecordSchema>
 export type Rest = NonNullable<Session['rest']>
-export type SessionKind = Session['kind']
-export type TestKind = (typeof TEST_KINDS)[number]
-
-export const getSessionType = (kind: SessionKind): Session['type'] =>
-  kind === 'day' || kind === 'maintenance' ? 'plan' : 'test'
 
 type SessionOptions = { kind: SessionKind; countMode: CountMode; now: number; generateUuid: () => string }
 
 export const createSession = (plan: PlanState, { kind, countMode, now, generateUuid }: SessionOptions): Session => {
-  const type = getSessionType(kind)
-  const targets = type === 'plan' ? getAssignedSets(plan) : [0]
+  const { type, setFormat } = getKindRules({ kind })
+  const targets = setFormat === 'assigned' ? getAssignedSets(plan) : [0]
   return {
     ...pickAssignment(plan),
     id: generateUuid(),
@@ -69,6 +69,7 @@ export const createSession = (plan: PlanState, { kind, countMode, now, generateU
     status: 'inProgress',
     passed: false,
     positionId: plan.positionId,
+    importId: null,
     localDate: toLocalDate(now),
     startedAt: now,
     endedAt: null,
@@ -91,7 +92,9 @@ export const getSetReps = (session: Session): number[] => session.sets.map(({ ac
 
 export const getTotalReps = (session: Session): number => sumValues(getSetReps(session))
 
-export const getBestSetReps = (session: Session): number => Math.max(...getSetReps(session))
+/** 0 for a kind whose sets do not count for the best set. */
+export const getBestSetReps = (session: Session): number =>
+  getKindRules(session).countsForBestSet ? Math.max(...getSetReps(session)) : 0
 
 export const getCurrentSet = (session: Session): SetRecord => getElementAt(session.sets, session.currentSetIndex)
 
@@ -101,9 +104,9 @@ export const isOnLastSet = (session: Session): boolean => session.currentSetInde
 
 export const hasReachedTarget = ({ actualReps, targetReps }: SetRecord): boolean => actualReps >= targetReps
 
-/** A completed plan session is passed when every set reached its target. A test is never passed or failed. */
+/** A completed plan session is passed when every set reached its target. No other kind is passed or failed. */
 export const isPassedPlanSession = (session: Session): boolean =>
-  session.type === 'plan' && session.status === 'completed' && session.sets.every(hasReachedTarget)
+  getKindRules(session).isPlanWorkout && session.status === 'completed' && session.sets.every(hasReachedTarget)
 
 /** The last time at which an unfinished session can be resumed. The correction of a slow clock is not time away. */
 export const getExpiryTime = ({ lastActivityAt, rewoundFromTime }: Session, now: number): number => {

@@ -5,6 +5,7 @@ import { countModeSchema, integerSchema } from '../schemas'
 
 export const MIN_REST_SECONDS = 30
 export const MAX_REST_SECONDS = 180
+export const SPOKEN_REPS_OPTIONS = ['everyRep', 'everyFifth', 'never'] as const
 
 /** The preferences that travel in a backup. Health sync is not one: it depends on this device's permission. */
 export const settingsSchema = z.object({
@@ -12,6 +13,8 @@ export const settingsSchema = z.object({
   defaultCountMode: countModeSchema,
   soundEnabled: z.boolean(),
   voiceEnabled: z.boolean(),
+  /** How often the count is spoken. Instructions follow `voiceEnabled` alone. */
+  spokenReps: z.enum(SPOKEN_REPS_OPTIONS),
   theme: z.enum(['system', 'light', 'dark']),
   remindersEnabled: z.boolean(),
   /** ISO weekdays: 1 is Monday. */
@@ -26,6 +29,7 @@ export const DEFAULT_SETTINGS: Settings = {
   defaultCountMode: 'tap',
   soundEnabled: true,
   voiceEnabled: true,
+  spokenReps: 'everyRep',
   theme: 'system',
   remindersEnabled: false,
   reminderWeekdays: [1, 3, 5],

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { getTotalReps, hasReachedTarget, type Session } from '@/mobile/domain/session/session'
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { formatMinutesAndSeconds } from '@/mobile/ui/components/duration-text'
 import { getSessionStatus } from '@/mobile/ui/components/session-status'
 import { SpreadRow } from '@/mobile/ui/ds/layout'
@@ -21,9 +22,10 @@ const describeMissedSets = ({ sets }: Session): string =>
 export const ResultCard = ({ session }: { session: Session }): ReactElement => {
   const status = getSessionStatus(session)
   const totalReps = getTotalReps(session)
-  const totalLabel = session.type === 'test' ? 'Reps in a row' : 'Total reps'
+  const { setFormat, isPlanWorkout } = getKindRules(session)
+  const totalLabel = setFormat === 'open' ? 'Reps in a row' : 'Total reps'
   const durationSeconds = millisecondsToSeconds(session.activeMs)
-  const isFailed = session.type === 'plan' && session.status === 'completed' && !session.passed
+  const isFailed = isPlanWorkout && session.status === 'completed' && !session.passed
   return (
     <Card>
       <Heading color={status.color}>{status.label}</Heading>

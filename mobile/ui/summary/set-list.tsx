@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import { getElementAt } from '@/mobile/domain/arrays'
 import { hasReachedTarget, type Session } from '@/mobile/domain/session/session'
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { formatCount } from '@/mobile/text/locale-format'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII } from '@/mobile/theme/tokens'
@@ -18,7 +19,7 @@ import { Fill, Row, SpreadRow } from '@/mobile/ui/ds/layout'
 import { Emphasis, Icon, Paragraph } from '@/mobile/ui/ds/typography'
 
 const getSetName = (session: Session, setIndex: number): string =>
-  session.type === 'test' ? 'Result' : `Set ${setIndex + 1}`
+  getKindRules(session).setFormat === 'open' ? 'Result' : `Set ${setIndex + 1}`
 
 type CorrectionProps = { session: Session; setIndex: number; onClose: () => void }
 
@@ -51,7 +52,7 @@ export const SetList = ({ session }: { session: Session }): ReactElement => {
       {session.sets.map((set, index) => {
         const setName = getSetName(session, index)
         const repsText =
-          session.type === 'test'
+          getKindRules(session).setFormat !== 'assigned'
             ? formatCount(set.actualReps, 'rep')
             : `${set.actualReps} of ${set.targetReps}${isMaxSet(index, session.sets.length) ? '+' : ''}`
         return (

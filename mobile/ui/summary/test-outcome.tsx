@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 
 import { COLUMN_COUNT, getColumnForTest, GOAL_REPS } from '@/mobile/domain/plan/plan'
 import { getBestSetReps, type Session } from '@/mobile/domain/session/session'
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { formatColumnRange, formatPlanTitle } from '@/mobile/ui/components/plan-text'
 import { SetChips } from '@/mobile/ui/components/set-chips'
 import { useToday } from '@/mobile/ui/data/use-today'
@@ -28,12 +29,12 @@ const PlacementCard = ({ column }: { column: number }): ReactElement => (
   </Card>
 )
 
-/** What a test means for the plan. Renders nothing for a plan session. */
+/** What a test means for the plan. Renders nothing for any other session. */
 export const TestOutcome = ({ session }: { session: Session }): ReactElement | null => {
   const navigation = useRootNavigation()
   const { offer, plan, sets } = useToday()
   const { kind } = session
-  if (kind === 'day' || kind === 'maintenance') return null
+  if (!getKindRules(session).isTest) return null
   const testReps = getBestSetReps(session)
   return (
     <>
