@@ -7,7 +7,8 @@ export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  // A worker is idle while it waits for the press guard.
+  workers: '100%',
   timeout: 240_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

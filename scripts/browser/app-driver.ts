@@ -2,6 +2,8 @@ import type { Locator, Page } from '@playwright/test'
 
 import type {} from '@/dev/dev-environment'
 
+import { PRESS_GUARD_MS } from '@/mobile/ui/ds/press-guard/guard-registry'
+
 export const PHONE_VIEWPORT = { width: 390, height: 844 }
 export const WEB_BUILD_DIRECTORY = process.env.WEB_BUILD_DIRECTORY ?? 'dev/dist'
 
@@ -27,6 +29,13 @@ export const openScenario = async (page: Page, name: string): Promise<void> => {
   await page.goto(`/?scenario=${name}`)
   await page.getByRole('heading', { level: 1 }).waitFor({ timeout: 300_000 })
 }
+
+/** Resolves once the controls on screen have outlasted the press guard, and have rendered as enabled. */
+export const waitForPressGuard = (page: Page): Promise<unknown> =>
+  page.evaluate(
+    delayMs => new Promise(resolve => setTimeout(() => requestIdleCallback(resolve, { timeout: delayMs }), delayMs)),
+    PRESS_GUARD_MS
+  )
 
 export const advanceClock = (page: Page, durationMs: number): Promise<void> =>
   page.evaluate(duration => window.upfoldDev.services.clock.advanceTime(duration), durationMs)

@@ -9,6 +9,7 @@ import {
   pressButton,
   pressDialogButton,
   selectOption,
+  waitForPressGuard,
 } from '@/scripts/browser/app-driver'
 import { SCREEN_STATES, showScreenState } from '@/scripts/browser/screen-states'
 
@@ -40,6 +41,8 @@ test.describe('with reduced motion', () => {
   for (const [stateName, state] of Object.entries(SCREEN_STATES)) {
     test(`${stateName} has no axe violation in either theme and nothing clipped`, async ({ page }) => {
       await showScreenState(page, state)
+      // axe skips the contrast of a disabled control.
+      await waitForPressGuard(page)
       for (const [colorScheme, background] of [
         ['light', 'rgb(244, 243, 239)'],
         ['dark', 'rgb(18, 18, 18)'],
@@ -61,6 +64,7 @@ test.describe('with reduced motion', () => {
 
 test('a count of 300 is whole on a small phone with 200% text, and the counter stops there', async ({ page }) => {
   await openScenario(page, 'last-set')
+  await expect(page.getByTestId('rep-counter')).toBeEnabled()
   await page.getByTestId('rep-counter').evaluate(counter => {
     for (let tapIndex = 0; tapIndex < 300; tapIndex += 1) {
       window.upfoldDev.services.clock.advanceTime(1000)

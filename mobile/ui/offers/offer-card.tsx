@@ -5,7 +5,7 @@ import type { PlanState } from '@/mobile/domain/plan/plan-state'
 import type { Offer, OfferChoice } from '@/mobile/domain/recommendation/offer'
 import { SetChips } from '@/mobile/ui/components/set-chips'
 import { useApi } from '@/mobile/ui/data/api-context'
-import { BorderedButton, FilledButton, usePressGuard } from '@/mobile/ui/ds/buttons'
+import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
 import { Stack } from '@/mobile/ui/ds/layout'
 import { HighlightCard } from '@/mobile/ui/ds/surfaces'
 import { Heading, Overline, Paragraph } from '@/mobile/ui/ds/typography'
@@ -16,7 +16,6 @@ import { describeMove, describeOffer, getChoiceLabel } from './offer-text'
 /** Give it `key={offer.key}`, so that a double press cannot also answer the offer that follows. */
 export const OfferCard = ({ offer, plan }: { offer: Offer; plan: PlanState }): ReactElement => {
   const navigation = useRootNavigation()
-  const isGuarded = usePressGuard()
   const answer = useMutation(useApi().plan.answerOffer.mutationOptions())
   const { title, body } = describeOffer(offer.reason, plan)
 
@@ -39,7 +38,7 @@ export const OfferCard = ({ offer, plan }: { offer: Offer; plan: PlanState }): R
             {choice.type === 'move' && <SetChips sets={choice.sets} />}
             <Button
               label={getChoiceLabel(choice, offer.reason, plan)}
-              isDisabled={isGuarded || answer.isPending}
+              isDisabled={answer.isPending}
               onPress={() => selectChoice(choice)}
             />
           </Stack>

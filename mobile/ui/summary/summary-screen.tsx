@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 
 import { formatSessionTitle } from '@/mobile/text/session-text'
 import { QueryGate } from '@/mobile/ui/data/query-gate'
-import { FilledButton, usePressGuard } from '@/mobile/ui/ds/buttons'
+import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
 
@@ -14,10 +14,9 @@ import { useSessionReport } from './use-session-report'
 
 export const SummaryScreen = ({ route, navigation }: RootScreenProps<'Summary'>): ReactElement => {
   const query = useSessionReport(route.params.sessionId)
-  const isGuarded = usePressGuard()
   const showToday = (): void => navigation.popTo('Home', { screen: 'Today' })
   return (
-    <Page footer={<FilledButton label="Done" isDisabled={isGuarded} onPress={showToday} />}>
+    <Page footer={<FilledButton label="Done" onPress={showToday} />}>
       <PageHeader title="Summary" subtitle={query.data ? formatSessionTitle(query.data.session) : 'Your session'} />
       <QueryGate query={query}>
         {report => {

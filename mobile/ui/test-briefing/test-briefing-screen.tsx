@@ -5,7 +5,7 @@ import { FormIllustration } from '@/mobile/ui/art/form-illustration'
 import { DefaultCountModePicker } from '@/mobile/ui/components/count-mode-picker'
 import { useStartSession } from '@/mobile/ui/components/use-start-session'
 import { useToday } from '@/mobile/ui/data/use-today'
-import { FilledButton, usePressGuard } from '@/mobile/ui/ds/buttons'
+import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { ActionRow } from '@/mobile/ui/ds/controls'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { Card, Divider, IllustrationFrame } from '@/mobile/ui/ds/surfaces'
@@ -25,20 +25,10 @@ type TestBriefingProps = PropsWithChildren<{ kind: TestKind; onBack: () => void 
 export const TestBriefing = ({ kind, onBack, children }: TestBriefingProps): ReactElement => {
   const navigation = useRootNavigation()
   const { startSession, isStarting } = useStartSession()
-  const isGuarded = usePressGuard()
   const [isTyping, setIsTyping] = useState(false)
   const startLabel = useToday().activeSession?.kind === kind && !isStarting ? 'Resume test' : 'Start test'
   return (
-    <Page
-      footer={
-        <FilledButton
-          label={startLabel}
-          isDisabled={isGuarded}
-          isBusy={isStarting}
-          onPress={() => startSession(kind)}
-        />
-      }
-    >
+    <Page footer={<FilledButton label={startLabel} isBusy={isStarting} onPress={() => startSession(kind)} />}>
       <PageHeader {...HEADINGS[kind]} onBack={onBack} />
       <IllustrationFrame maxWidth={200}>
         <FormIllustration />

@@ -6,15 +6,13 @@ import { SPACING } from '@/mobile/theme/tokens'
 import { COUNT_MODE_CONTENT } from '@/mobile/ui/components/count-modes'
 import { isMaxSet } from '@/mobile/ui/components/plan-text'
 import { useServices } from '@/mobile/ui/data/services-context'
+import { usePressGuard } from '@/mobile/ui/ds/press-guard'
 import { FillBar } from '@/mobile/ui/ds/surfaces'
 import { FittedNumeral, Footnote, Numeral } from '@/mobile/ui/ds/typography'
 
 import { useWorkoutController, useWorkoutState } from './controller-context'
 import { runAfterFrame } from './state/run-after-frame'
 import { selectRepCount, selectTargetReps, type WorkoutState } from './state/workout-store'
-
-/** The native view is mounted after this component's effects, and a focus event sent before that is dropped. */
-const NATIVE_MOUNT_DELAY_MS = 300
 
 const selectIsTargetReached = (state: WorkoutState): boolean => selectRepCount(state) >= selectTargetReps(state)
 
@@ -69,20 +67,21 @@ export const RepCounter = (): ReactElement => {
   const isTargetReached = useWorkoutState(selectIsTargetReached)
   const countPattern = useWorkoutState(state => '0'.repeat(String(selectRepCount(state)).length))
   const counterRef = useRef<View>(null)
+  const { isGuarded, acceptPress } = usePressGuard(counterRef)
   useRepAnnouncements()
   useEffect(() => {
     const counter = counterRef.current
-    if (!counter) return
-    if (Platform.OS === 'web') return counter.focus()
-    const timer = setTimeout(() => AccessibilityInfo.sendAccessibilityEvent(counter, 'focus'), NATIVE_MOUNT_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [])
+    if (!counter || isGuarded) return
+    if (Platform.OS === 'web') counter.focus()
+    else AccessibilityInfo.sendAccessibilityEvent(counter, 'focus')
+  }, [isGuarded])
   return (
     <Pressable
       ref={counterRef}
       testID="rep-counter"
       role="button"
-      onPress={isHeldOnChest ? null : recordTap}
+      disabled={isGuarded}
+      onPress={isHeldOnChest ? null : () => acceptPress() && recordTap()}
       style={styles.counter}
     >
       <FittedNumeral

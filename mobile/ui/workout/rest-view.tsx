@@ -7,7 +7,7 @@ import { formatCount } from '@/mobile/text/locale-format'
 import { MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
 import { formatMinutesAndSeconds } from '@/mobile/ui/components/duration-text'
 import { formatSetTargets } from '@/mobile/ui/components/plan-text'
-import { BorderedButton, LinkButton, usePressGuard } from '@/mobile/ui/ds/buttons'
+import { BorderedButton, LinkButton } from '@/mobile/ui/ds/buttons'
 import { SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { Divider, FillBar } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, FittedNumeral, Numeral } from '@/mobile/ui/ds/typography'
@@ -57,14 +57,11 @@ const FinishedSet = ({ onCorrectSet }: RestViewProps): ReactElement => {
 export const RestView = ({ onCorrectSet }: RestViewProps): ReactElement => {
   const { skipRest, extendRest } = useWorkoutController()
   const { sets, currentSetIndex } = useWorkoutState(state => state.session)
-  const isGuarded = usePressGuard()
   const nextTarget = getElementAt(formatSetTargets(sets.map(({ targetReps }) => targetReps)), currentSetIndex)
   return (
     <WorkoutStage
       leftButton={<BorderedButton label="Skip" onPress={skipRest} />}
-      rightButton={
-        <BorderedButton label={`+${REST_EXTENSION_SECONDS} s`} isDisabled={isGuarded} onPress={extendRest} />
-      }
+      rightButton={<BorderedButton label={`+${REST_EXTENSION_SECONDS} s`} keepsCase onPress={extendRest} />}
     >
       <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
         <Countdown />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { BorderedButton, FilledButton, usePressGuard } from '@/mobile/ui/ds/buttons'
+import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
 
 import { useWorkoutController, useWorkoutState } from './controller-context'
 import { RepCounter } from './rep-counter'
@@ -18,7 +18,6 @@ const UndoButton = (): ReactElement => (
 const FinishButton = (): ReactElement => (
   <FilledButton
     label={useWorkoutState(({ session }) => (session.type === 'test' ? 'Finish test' : 'Finish set'))}
-    isDisabled={usePressGuard()}
     isBusy={useWorkoutState(({ session }) => session.status !== 'inProgress')}
     onPress={useWorkoutController().finishSet}
   />

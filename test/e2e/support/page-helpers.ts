@@ -53,6 +53,7 @@ export const setServiceFault = (page, serviceName, mode) =>
 export const toggleSwitch = (page, name) => page.getByRole('switch', { name }).click()
 
 export const swipeLeft = async (page, locator) => {
+  await expect(locator).toBeEnabled()
   const { x, y, width, height } = await locator.boundingBox()
   await page.mouse.move(x + width - 30, y + height / 2)
   await page.mouse.down()

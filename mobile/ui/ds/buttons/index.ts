@@ -1,4 +1,3 @@
 export * from './icon-button'
 export * from './labelled-buttons'
 export * from './touchable'
-export * from './use-press-guard'

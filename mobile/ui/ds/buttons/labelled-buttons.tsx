@@ -17,6 +17,8 @@ type ButtonProps = {
   isDisabled?: boolean
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean
+  /** For a label with a unit symbol, which must not be uppercased. */
+  keepsCase?: boolean
 }
 
 type Button = (props: ButtonProps) => ReactElement
@@ -31,8 +33,9 @@ const createButton = (labelColor: ColorToken, getSurfaceStyle: (palette: Palette
       borderRadius: RADII.control,
       ...getSurfaceStyle(palette),
     },
+    originalCase: { textTransform: 'none' },
   }))
-  return function Button({ label, spokenLabel, onPress, isDisabled, isBusy }) {
+  return function Button({ label, spokenLabel, onPress, isDisabled, isBusy, keepsCase }) {
     const styles = useStyles()
     const palette = usePalette()
     return (
@@ -44,7 +47,7 @@ const createButton = (labelColor: ColorToken, getSurfaceStyle: (palette: Palette
         style={styles.surface}
       >
         {isBusy && <ActivityIndicator aria-hidden color={palette[labelColor]} />}
-        <ButtonLabel color={labelColor} isCentered>
+        <ButtonLabel color={labelColor} isCentered style={keepsCase && styles.originalCase}>
           {label}
         </ButtonLabel>
       </Touchable>

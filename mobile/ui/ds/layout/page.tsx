@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
 
+import { scheduleLayoutCheck } from '../press-guard'
+
 /** Fills the screen inside the safe area. Above a tab bar, the bar covers the bottom inset. */
 export const PageFrame = ({ children }: PropsWithChildren): ReactElement => {
   const styles = useStyles()
@@ -13,7 +15,7 @@ export const PageFrame = ({ children }: PropsWithChildren): ReactElement => {
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined
   const insetStyle = { paddingTop: top, paddingRight: right, paddingBottom: hasTabBar ? 0 : bottom, paddingLeft: left }
   return (
-    <View role="main" style={[styles.frame, insetStyle]}>
+    <View role="main" onLayout={scheduleLayoutCheck} style={[styles.frame, insetStyle]}>
       {children}
     </View>
   )
@@ -26,6 +28,7 @@ export const Page = ({ children, footer }: PropsWithChildren<{ footer?: ReactNod
     <PageFrame>
       <ScrollView
         tabIndex={0}
+        onContentSizeChange={scheduleLayoutCheck}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[pageStyles.column, styles.content]}
       >

@@ -6,6 +6,7 @@ import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
 
 import { useReducedMotion } from '../layout'
+import { ModalLayer, scheduleLayoutCheck } from '../press-guard'
 import { Heading } from '../typography'
 
 type DialogProps = PropsWithChildren<{ title: string; onClose: () => void }>
@@ -27,11 +28,12 @@ export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement 
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
           onAccessibilityEscape={onClose}
+          onLayout={scheduleLayoutCheck}
           style={[styles.panel, { marginTop: top + SPACING.lg, marginBottom: bottom + SPACING.lg }]}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Heading>{title}</Heading>
-            {children}
+            <ModalLayer>{children}</ModalLayer>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

@@ -5,6 +5,8 @@ import { usePalette } from '@/mobile/theme/palette-context'
 import type { ColorToken } from '@/mobile/theme/palettes'
 import { FONT_FAMILIES } from '@/mobile/theme/tokens'
 
+import { useLayoutCheck } from '../press-guard'
+
 type StyledTextProps = TextProps & { color?: ColorToken; isCentered?: boolean }
 type StyledText = (props: StyledTextProps) => ReactElement
 
@@ -13,6 +15,7 @@ const createTextComponent = (baseStyle: TextStyle, defaultColor: ColorToken, hea
   const headingProps = headingLevel ? ({ role: 'heading', 'aria-level': headingLevel } as const) : {}
   return function StyledText({ color = defaultColor, isCentered, style, ...textProps }) {
     const colorStyle = { color: usePalette()[color] }
+    useLayoutCheck()
     return (
       <Text {...headingProps} {...textProps} style={[styles.base, colorStyle, isCentered && styles.centered, style]} />
     )

@@ -1,0 +1,3 @@
+export { scheduleLayoutCheck } from './guard-registry'
+export { ModalLayer } from './modal-layer'
+export * from './use-press-guard'
