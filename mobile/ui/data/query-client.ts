@@ -12,8 +12,8 @@ export const NO_ERROR_TOAST = { meta: { hasNoErrorToast: true } }
 export const DEVICE_QUERY = { meta: { isDeviceQuery: true } }
 
 const refetchQueries = (queryClient: QueryClient): Promise<void> => {
-  // Invalidation alone would keep the result of a first fetch that began before the change.
-  void queryClient.cancelQueries({ predicate: query => query.state.data === undefined && !query.isStatic() })
+  // A fetch that began before the change would store its result as fresh, and so clear the invalidation.
+  void queryClient.cancelQueries({ predicate: query => !query.isStatic() })
   void queryClient.invalidateQueries({ predicate: query => query.meta?.isDeviceQuery === true })
   return queryClient.invalidateQueries({ predicate: query => !query.meta?.isDeviceQuery })
 }

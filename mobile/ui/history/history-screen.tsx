@@ -7,6 +7,7 @@ import { SPACING } from '@/mobile/theme/tokens'
 import { EmptyHistoryIllustration } from '@/mobile/ui/art/empty-history-illustration'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { QueryGate } from '@/mobile/ui/data/query-gate'
+import { useNextPage } from '@/mobile/ui/data/use-next-page'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { PageFrame, PageHeader, pageStyles, Stack } from '@/mobile/ui/ds/layout'
 import { IllustrationFrame } from '@/mobile/ui/ds/surfaces'
@@ -38,7 +39,7 @@ export const HistoryScreen = (): ReactElement => {
     subscribed: useIsFocused(),
   })
   const entries = useMemo(() => query.data?.pages.flatMap(page => page.entries) ?? [], [query.data])
-  const fetchNextPage = (): void => void query.fetchNextPage({ cancelRefetch: false })
+  const fetchNextPage = useNextPage(query)
   return (
     <PageFrame>
       <FlatList
@@ -62,7 +63,7 @@ export const HistoryScreen = (): ReactElement => {
           </Stack>
         }
         ListFooterComponent={
-          query.isFetchNextPageError ? (
+          query.isError && entries.length > 0 ? (
             <QueryGate query={{ data: undefined, error: query.error, refetch: fetchNextPage }}>{() => null}</QueryGate>
           ) : null
         }
