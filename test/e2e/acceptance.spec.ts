@@ -78,6 +78,7 @@ test('acceptance 3: after a 60 s rest a sound plays and set 2 starts', async ({ 
     '1',
     'Go!',
   ])
+  await page.clock.resume()
   await expect(page.getByTestId('rep-counter')).toBeFocused()
 })
 

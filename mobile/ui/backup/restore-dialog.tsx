@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
 import type { ApiOutputs } from '@/mobile/api/app-router'
@@ -6,10 +5,8 @@ import type { PickedFile } from '@/mobile/services/file-exchange/file-exchange'
 import { formatCount, formatDate } from '@/mobile/text/locale-format'
 import { formatPlanTitle } from '@/mobile/ui/components/plan-text'
 import { useApi } from '@/mobile/ui/data/api-context'
-import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
-import { MutationError } from '@/mobile/ui/data/query-gate'
+import { MutationDialog } from '@/mobile/ui/data/mutation-dialog'
 import { Stack } from '@/mobile/ui/ds/layout'
-import { DestructiveDialog } from '@/mobile/ui/ds/modals'
 import { showSuccessToast } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Overline, Paragraph } from '@/mobile/ui/ds/typography'
 
@@ -17,19 +14,16 @@ type RestoreDialogProps = { file: PickedFile; preview: ApiOutputs['backup']['pre
 
 export const RestoreDialog = ({ file, preview, onClose }: RestoreDialogProps): ReactElement => {
   const sessionsText = formatCount(preview.sessionCount, 'session')
-  const restore = useMutation(
-    useApi().backup.restoreBackup.mutationOptions({
-      ...NO_ERROR_TOAST,
-      onSuccess: () => showSuccessToast(`Backup restored: ${sessionsText}.`),
-    })
-  )
+  const restoreOptions = useApi().backup.restoreBackup.mutationOptions({
+    onSuccess: () => showSuccessToast(`Backup restored: ${sessionsText}.`),
+  })
   return (
-    <DestructiveDialog
+    <MutationDialog
       title="Restore this backup?"
       confirmLabel="Restore"
-      isBusy={restore.isPending}
-      onConfirm={() => restore.mutate(file, { onSuccess: onClose })}
-      onCancel={onClose}
+      mutationOptions={restoreOptions}
+      variables={file}
+      onClose={onClose}
     >
       <Stack gap="xs">
         <Overline color="accentText">Backup of {formatDate(preview.exportedAt)}</Overline>
@@ -51,7 +45,6 @@ export const RestoreDialog = ({ file, preview, onClose }: RestoreDialogProps): R
           </Emphasis>
         )}
       </Stack>
-      <MutationError error={restore.error} />
-    </DestructiveDialog>
+    </MutationDialog>
   )
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
 import { getTotalReps } from '@/mobile/domain/session/session'
@@ -6,10 +5,9 @@ import { parseLocalDate } from '@/mobile/domain/time/local-date'
 import { formatCount, formatFullDate } from '@/mobile/text/locale-format'
 import { formatSessionTitle } from '@/mobile/text/session-text'
 import { useApi } from '@/mobile/ui/data/api-context'
-import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
-import { MutationError, QueryGate } from '@/mobile/ui/data/query-gate'
+import { MutationDialog } from '@/mobile/ui/data/mutation-dialog'
+import { QueryGate } from '@/mobile/ui/data/query-gate'
 import { useServices } from '@/mobile/ui/data/services-context'
-import { DestructiveDialog } from '@/mobile/ui/ds/modals'
 import { Emphasis, Paragraph } from '@/mobile/ui/ds/typography'
 import { useSessionReport } from '@/mobile/ui/summary/use-session-report'
 
@@ -18,18 +16,14 @@ type DeleteSessionDialogProps = { sessionId: string; onClose: () => void; onDele
 export const DeleteSessionDialog = ({ sessionId, onClose, onDeleted }: DeleteSessionDialogProps): ReactElement => {
   const { healthStore } = useServices()
   const reportQuery = useSessionReport(sessionId)
-  const deletion = useMutation(useApi().history.deleteSession.mutationOptions(NO_ERROR_TOAST))
-  const handleDeleted = (): void => {
-    onClose()
-    onDeleted?.()
-  }
   return (
-    <DestructiveDialog
+    <MutationDialog
       title="Delete this session?"
       confirmLabel="Delete"
-      isBusy={deletion.isPending}
-      onConfirm={() => deletion.mutate({ sessionId }, { onSuccess: handleDeleted })}
-      onCancel={onClose}
+      mutationOptions={useApi().history.deleteSession.mutationOptions()}
+      variables={{ sessionId }}
+      onClose={onClose}
+      onDone={onDeleted}
     >
       <QueryGate query={reportQuery}>
         {({ session, deletionRevertsPlan }) => (
@@ -45,7 +39,6 @@ export const DeleteSessionDialog = ({ sessionId, onClose, onDeleted }: DeleteSes
           </>
         )}
       </QueryGate>
-      <MutationError error={deletion.error} />
-    </DestructiveDialog>
+    </MutationDialog>
   )
 }

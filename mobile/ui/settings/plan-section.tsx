@@ -1,38 +1,33 @@
-import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
 import { useApi } from '@/mobile/ui/data/api-context'
-import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
-import { MutationError } from '@/mobile/ui/data/query-gate'
+import { MutationDialog } from '@/mobile/ui/data/mutation-dialog'
+import { useToday } from '@/mobile/ui/data/use-today'
 import { ActionRow } from '@/mobile/ui/ds/controls'
-import { DestructiveDialog } from '@/mobile/ui/ds/modals'
 import { showSuccessToast } from '@/mobile/ui/ds/surfaces'
-import { Paragraph } from '@/mobile/ui/ds/typography'
+import { Emphasis, Paragraph } from '@/mobile/ui/ds/typography'
 import { useRootNavigation } from '@/mobile/ui/root/routes'
 
 import { SettingsSection } from './settings-section'
 
 const ResetPlanDialog = ({ onClose }: { onClose: () => void }): ReactElement => {
-  const reset = useMutation(
-    useApi().plan.resetPlan.mutationOptions({
-      ...NO_ERROR_TOAST,
-      onSuccess: () => {
-        onClose()
-        showSuccessToast('Your plan starts again at Week 1 · Day 1.')
-      },
-    })
-  )
+  const { activeSession } = useToday()
+  const resetOptions = useApi().plan.resetPlan.mutationOptions({
+    onSuccess: () => showSuccessToast('Your plan starts again at Week 1 · Day 1.'),
+  })
   return (
-    <DestructiveDialog
+    <MutationDialog
       title="Reset your plan?"
       confirmLabel="Reset plan"
-      isBusy={reset.isPending}
-      onConfirm={reset.mutate}
-      onCancel={onClose}
+      mutationOptions={resetOptions}
+      variables={undefined}
+      onClose={onClose}
     >
       <Paragraph>You go back to Week 1 · Day 1 of your column. Your history, badges and Pro stay.</Paragraph>
-      <MutationError error={reset.error} />
-    </DestructiveDialog>
+      {activeSession && (
+        <Emphasis>This ends the session you have under way. Its reps are kept in your history.</Emphasis>
+      )}
+    </MutationDialog>
   )
 }
 

@@ -12,7 +12,7 @@ type DestructiveDialogProps = PropsWithChildren<{
 }>
 
 export const DestructiveDialog = (props: DestructiveDialogProps): ReactElement => (
-  <Dialog title={props.title} onClose={props.onCancel}>
+  <Dialog title={props.title} onClose={() => !props.isBusy && props.onCancel()}>
     {props.children}
     <DangerButton label={props.confirmLabel} isBusy={props.isBusy} onPress={props.onConfirm} />
     <FilledButton label="Cancel" isDisabled={props.isBusy} onPress={props.onCancel} />
