@@ -1,0 +1,127 @@
+import { describe, expect, it } from 'vitest'
+
+import { startWorkout } from './workout-harness'
+
+it('counts taps at 0, 300 and 600 ms as 2, and undoes down to 0', async () => {
+  const workout = await startWorkout()
+  for (let index = 0; index < 3; index += 1) {
+    workout.touchCounter()
+    await workout.waitMs(300)
+  }
+  expect(await workout.getStoredReps()).toEqual([2, 0, 0, 0, 0])
+  for (let index = 0; index < 3; index += 1) workout.pressUndo()
+  expect(workout.getRepCount()).toBe(0)
+})
+
+it('announces the set, and speaks each rep', async () => {
+  const workout = await startWorkout()
+  await workout.performReps(2)
+  await workout.waitMs(100)
+  expect(workout.speech).toEqual(['Set 1 of 5: 12 reps.', '1', '2'])
+  expect(workout.sounds).toEqual([])
+})
+
+it('ticks instead of speaking when spoken cues are off', async () => {
+  const workout = await startWorkout({ settings: { voiceEnabled: false } })
+  await workout.performReps(2)
+  await workout.waitMs(100)
+  expect(workout.speech).toEqual([])
+  expect(workout.sounds).toEqual(['rep', 'rep'])
+})
+
+it('never ends a set by itself in tap mode', async () => {
+  const workout = await startWorkout({ setReps: [11] })
+  await workout.performReps(1)
+  await workout.waitMs(120_000)
+  expect(workout.getSession()).toMatchObject({ currentSetIndex: 0, rest: null })
+  expect(workout.sounds).toEqual(['targetReached'])
+})
+
+it('counts a rest down and chimes once at its end', async () => {
+  const workout = await startWorkout({ setReps: [12] })
+  workout.pressFinish()
+  await workout.waitMs(60_100)
+  expect(workout.speech.slice(1)).toEqual(['12 reps. Rest.', '10 seconds. Set 2 of 5: 14 reps.', '3', '2', '1', 'Go!'])
+  expect(workout.sounds).toEqual(['restEnded'])
+})
+
+it('plays no chime for a rest that ended in the background', async () => {
+  const workout = await startWorkout({ setReps: [12] })
+  workout.pressFinish()
+  workout.setForeground(false)
+  await workout.waitMs(90_000)
+  workout.setForeground(true)
+  await workout.waitMs(1000)
+  expect(workout.speech.at(-1)).toBe('Set 2 of 5: 14 reps.')
+  expect(workout.sounds).toEqual([])
+})
+
+describe.each(['voice', 'camera', 'motion'] as const)('%s mode', countMode => {
+  it('ends a set at its target', async () => {
+    const workout = await startWorkout({ countMode, setReps: [10] })
+    await workout.performReps(2)
+    await workout.waitMs(1000)
+    expect(workout.getSession().rest).not.toBeNull()
+    expect(await workout.getStoredReps()).toEqual([12, 0, 0, 0, 0])
+  })
+
+  it('warns in the max set, lets a rep cancel its end, and ends it after 10 s', async () => {
+    const workout = await startWorkout({ countMode, setReps: [12, 14, 10, 10, 13] })
+    await workout.performReps(1)
+    await workout.waitMs(4500)
+    await workout.performReps(1)
+    expect(workout.sounds).toContain('warning')
+    await workout.waitMs(8500)
+    expect(workout.getSession().status).toBe('inProgress')
+    await workout.waitMs(1800)
+    expect(workout.getExitReason()).toBe('completed')
+    expect(await workout.getStoredReps()).toEqual([12, 14, 10, 10, 15])
+    expect(workout.isSensorActive()).toBe(false)
+  })
+
+  it('releases its sensor in the background', async () => {
+    const workout = await startWorkout({ countMode })
+    workout.setForeground(false)
+    expect(workout.isSensorActive()).toBe(false)
+    workout.setForeground(true)
+    await workout.waitMs(5000)
+    expect(workout.isSensorActive()).toBe(true)
+  })
+
+  it('continues from the count on screen after an undo', async () => {
+    const workout = await startWorkout({ countMode })
+    await workout.performReps(3)
+    workout.pressUndo()
+    workout.pressUndo()
+    await workout.performReps(1)
+    expect(workout.getRepCount()).toBe(2)
+  })
+})
+
+it('does not end a set on a partial result that is then revised', async () => {
+  const workout = await startWorkout({ countMode: 'voice', setReps: [12, 14, 9] })
+  workout.recognizer.emitTranscript('ten', false)
+  await workout.waitMs(1500)
+  workout.recognizer.emitTranscript('tennis is on tonight')
+  await workout.waitMs(5000)
+  expect(await workout.getStoredReps()).toEqual([12, 14, 9, 0, 0])
+  expect(workout.getSession().rest).toBeNull()
+})
+
+it('keeps the max set open while the trainee is out of view', async () => {
+  const workout = await startWorkout({ countMode: 'camera', setReps: [12, 14, 10, 10, 13] })
+  await workout.performReps(1)
+  workout.setBodyVisible(false)
+  await workout.waitMs(20_000)
+  expect(workout.speech.at(-1)).toContain('The camera can’t see you.')
+  expect(workout.getSession().status).toBe('inProgress')
+})
+
+it('falls back to tap and keeps the count when the source fails', async () => {
+  const workout = await startWorkout({ countMode: 'voice', setReps: [5] })
+  workout.recognizer.setFailure('microphoneInterrupted')
+  expect(workout.getCountMode()).toBe('tap')
+  await workout.performReps(1)
+  expect(workout.getRepCount()).toBe(6)
+  expect(workout.sounds).toContain('warning')
+})
