@@ -1,0 +1,149 @@
+import { findBestItem, groupItems } from './collections'
+import { detectFileFormat, type FileFormat } from './file-formats'
+import { ImportRefusal } from './import-refusal'
+import { parseRepsCell } from './reps-cell'
+import { isNamedDateColumn, type Column, type Table } from './table'
+import {
+  isUnclearHeading,
+  matchExerciseName,
+  matchTitle,
+  normalizeLabel,
+  type ColumnRole,
+  type SitUpMatch,
+} from './vocabulary'
+
+/** An index is null when the file has no such column. */
+export type ColumnLayout = {
+  format: FileFormat
+  /** Every column that the trainee can select as reps. */
+  countColumns: Column[]
+  /** The columns that hold sit-ups if `repColumnMatch` is `certain`, and a suggestion if it is `possible`. */
+  repColumns: Column[]
+  repColumnMatch: SitUpMatch
+  /** For each column of reps per set, the column that holds its number of sets. */
+  setCountIndexes: Map<number, number>
+  exerciseIndex: number | null
+  setOrderIndex: number | null
+  weightIndexes: number[]
+  sessionIdIndex: number | null
+  sessionStartIndex: number | null
+}
+
+type RepColumnChoice = Pick<ColumnLayout, 'repColumns' | 'repColumnMatch'>
+
+/** From the most detailed. A total beside sets repeats their sum, or is a running total. */
+const REP_ROLES: ColumnRole[] = ['setReps', 'reps', 'count', 'total']
+
+const filterByRole = (columns: Column[], role: ColumnRole): Column[] => columns.filter(column => column.role === role)
+
+/** `columns` all have the same movement, or none. */
+const chooseByRole = (columns: Column[]): RepColumnChoice => {
+  const repColumns = REP_ROLES.map(role => filterByRole(columns, role)).find(({ length }) => length > 0) ?? []
+  const isCertain =
+    repColumns[0]?.role === 'setReps' ? filterByRole(columns, 'reps').length === 0 : repColumns.length === 1
+  return { repColumns, repColumnMatch: isCertain ? 'certain' : 'possible' }
+}
+
+const chooseSitUpColumns = (sitUpColumns: Column[], unnamedChoice: RepColumnChoice): RepColumnChoice => {
+  // In "Set 1, Set 2, Total sit-ups", the total names the exercise of the other columns.
+  const hasDetail = unnamedChoice.repColumns.some(({ role }) => role === 'setReps' || role === 'reps')
+  if (hasDetail && sitUpColumns.every(({ role }) => role === 'total')) return unnamedChoice
+  const choices = [...groupItems(sitUpColumns, ({ movement }) => movement).values()].map(chooseByRole)
+  return {
+    repColumns: sitUpColumns.filter(column => choices.some(({ repColumns }) => repColumns.includes(column))),
+    repColumnMatch: choices.every(({ repColumnMatch }) => repColumnMatch === 'certain') ? 'certain' : 'possible',
+  }
+}
+
+const hasCounts = ({ sampleCells }: Column): boolean => sampleCells.some(cell => parseRepsCell(cell)?.length)
+
+const isMostlyCounts = ({ sampleCells }: Column): boolean =>
+  2 * sampleCells.filter(cell => parseRepsCell(cell)).length > sampleCells.filter(cell => /\d/.test(cell)).length
+
+/** For a table in which no heading or cell names plain sit-ups: `title` or the trainee has to. */
+const chooseByTitle = (title: string, countColumns: Column[], unnamedChoice: RepColumnChoice): RepColumnChoice => {
+  const unclearColumns = countColumns.filter(({ heading }) => isUnclearHeading(heading))
+  if (unclearColumns.length > 0) return { repColumns: unclearColumns, repColumnMatch: 'possible' }
+
+  const blankColumns = countColumns.filter(({ heading }) => heading === '')
+  const choice: RepColumnChoice =
+    unnamedChoice.repColumns.length > 0
+      ? unnamedChoice
+      : { repColumns: blankColumns, repColumnMatch: blankColumns.length === 1 ? 'certain' : 'possible' }
+  const titleMatch = matchTitle(title)
+  const hasOtherExercise = countColumns.some(({ heading, movement }) => movement || matchTitle(heading) === 'none')
+  if (titleMatch === 'certain' && !hasOtherExercise) return choice
+  return titleMatch === 'possible' && !hasOtherExercise && choice.repColumns.some(isMostlyCounts)
+    ? { ...choice, repColumnMatch: 'possible' }
+    : { repColumns: [], repColumnMatch: 'none' }
+}
+
+const findExerciseColumn = (columns: Column[]): Column | undefined => {
+  const textColumns = columns.filter(
+    ({ role, sampleCells }) => role !== 'notes' && sampleCells.some(cell => parseRepsCell(cell) === null)
+  )
+  const findSitUpNames = (candidates: Column[]): Column | undefined =>
+    findBestItem(candidates, ({ sampleCells }) => sampleCells.filter(cell => matchExerciseName(cell) !== 'none').length)
+  const namedColumns = filterByRole(textColumns, 'exercise')
+  if (namedColumns.length > 0) return findSitUpNames(namedColumns) ?? namedColumns[0]
+  return findSitUpNames(textColumns.filter(column => !hasCounts(column))) ?? filterByRole(textColumns, 'activity')[0]
+}
+
+const mapSetCountColumns = (columns: Column[]): Map<number, number> => {
+  const repColumns = filterByRole(columns, 'reps').concat(filterByRole(columns, 'count'))
+  return new Map(
+    filterByRole(columns, 'setCount').flatMap(({ index, movement }) => {
+      const ownColumns = repColumns.filter(column => column.movement === movement)
+      return (ownColumns.length > 0 ? ownColumns : repColumns).map(column => [column.index, index] as const)
+    })
+  )
+}
+
+const assertSingleTable = ({ columns, dateColumn }: Table, repColumns: Column[]): void => {
+  const hasSecondTable = columns.some(
+    column =>
+      column !== dateColumn &&
+      repColumns.some(({ index }) => index > column.index) &&
+      (column.heading === dateColumn.heading || repColumns.some(({ index }) => index < column.index)) &&
+      isNamedDateColumn(column)
+  )
+  if (hasSecondTable) throw new ImportRefusal('adjacentTables')
+}
+
+/** Assigns each column its part. Throws an `ImportRefusal` when no column can hold reps. */
+export const findColumnLayout = (table: Table, fileName: string): ColumnLayout => {
+  const columns = table.columns.filter(column => column !== table.dateColumn)
+  const hasRepRole = ({ role }: Column): boolean => role !== null && REP_ROLES.includes(role)
+  const countColumns = columns.filter(column => hasRepRole(column) || (column.role === null && hasCounts(column)))
+  if (countColumns.length === 0) throw new ImportRefusal('noCounts')
+
+  const sitUpColumns = countColumns.filter(column => column.movement && hasRepRole(column))
+  const exerciseColumn = sitUpColumns.length === 0 ? findExerciseColumn(columns) : undefined
+  const unnamedChoice = chooseByRole(countColumns.filter(({ movement }) => !movement))
+  const chooseRepColumns = (): RepColumnChoice => {
+    if (sitUpColumns.length > 0) return chooseSitUpColumns(sitUpColumns, unnamedChoice)
+    const title = `${fileName} ${table.title} ${table.dateColumn.heading}`
+    return exerciseColumn ? unnamedChoice : chooseByTitle(title, countColumns, unnamedChoice)
+  }
+  const choice = chooseRepColumns()
+  assertSingleTable(table, choice.repColumns)
+
+  const headings = table.columns.map(({ heading }) => normalizeLabel(heading))
+  const repCells = (choice.repColumns.length > 0 ? choice.repColumns : countColumns).flatMap(
+    ({ sampleCells }) => sampleCells
+  )
+  const format = detectFileFormat({ headings, roles: columns.map(({ role }) => role), repCells, fileName })
+  const findHeadingIndex = (heading: string | undefined): number | null =>
+    table.columns.find(({ index }) => headings[index] === heading)?.index ?? null
+  return {
+    ...(format.holdsOnlySitUps ? unnamedChoice : choice),
+    format,
+    countColumns,
+    setCountIndexes: mapSetCountColumns(columns),
+    exerciseIndex: exerciseColumn?.index ?? null,
+    setOrderIndex: filterByRole(columns, 'setOrder')[0]?.index ?? null,
+    weightIndexes: filterByRole(columns, 'weight').map(({ index }) => index),
+    sessionIdIndex: findHeadingIndex(format.sessionHeadings?.id),
+    sessionStartIndex: findHeadingIndex(format.sessionHeadings?.start),
+  }
+}

@@ -1,0 +1,42 @@
+export const MAX_IMPORT_MEGABYTES = 50
+export const MAX_IMPORT_ROWS = 500_000
+
+export type RefusalCode =
+  | 'tooLarge'
+  | 'tooManyRows'
+  | 'archiveFile'
+  | 'workbookFile'
+  | 'jsonFile'
+  | 'emptyFile'
+  | 'unclosedQuote'
+  | 'headerOnly'
+  | 'noDates'
+  | 'noYear'
+  | 'adjacentTables'
+  | 'noCounts'
+
+/** A file that no answer can make readable. */
+export class ImportRefusal extends Error {
+  override readonly name = 'ImportRefusal'
+  readonly code: RefusalCode
+  readonly rowNumber: number | undefined
+
+  constructor(code: RefusalCode, rowNumber?: number) {
+    super(`import file was refused with "${code}"${rowNumber === undefined ? '' : ` at row ${rowNumber}`}`)
+    this.code = code
+    this.rowNumber = rowNumber
+  }
+}
+
+const REFUSED_EXTENSIONS: [RefusalCode, RegExp][] = [
+  ['archiveFile', /\.zip$/i],
+  ['workbookFile', /\.(xlsx?|xlsm|ods|numbers)$/i],
+  ['jsonFile', /\.json$/i],
+]
+
+/** Throws the refusals that need no content, so that such a file is never read. */
+export const assertImportableFile = ({ fileName, sizeBytes }: { fileName: string; sizeBytes: number }): void => {
+  const code = REFUSED_EXTENSIONS.find(([, pattern]) => pattern.test(fileName))?.[0]
+  if (code) throw new ImportRefusal(code)
+  if (sizeBytes > MAX_IMPORT_MEGABYTES * 1_000_000) throw new ImportRefusal('tooLarge')
+}

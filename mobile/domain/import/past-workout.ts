@@ -1,0 +1,32 @@
+import { millisecondsInHour } from 'date-fns/constants'
+import { z } from 'zod/v3'
+
+import { sumValues } from '../arrays'
+import { MAX_REPS_PER_SET } from '../counting/rep-counter'
+import { idSchema, integerSchema } from '../schemas'
+import type { LocalDate } from '../time/local-date'
+
+/** Any time on this date is after the epoch in every zone. */
+export const MIN_WORKOUT_DATE = '1971-01-01'
+export const MAX_WORKOUT_SETS = 100
+export const MAX_WORKOUT_REPS = MAX_WORKOUT_SETS * MAX_REPS_PER_SET
+
+/** A workout that the app did not count: typed in, or read from a file. An entry of `setReps` may be a day's total. */
+export const pastWorkoutSchema = z.object({
+  id: idSchema,
+  localDate: z
+    .string()
+    .date()
+    .refine(localDate => localDate >= MIN_WORKOUT_DATE),
+  setReps: z
+    .array(integerSchema.positive())
+    .min(1)
+    .refine(setReps => sumValues(setReps) <= MAX_WORKOUT_REPS),
+})
+
+/** The stored start of a workout whose time of day is unknown: noon UTC, which does not depend on the device's zone. */
+export const getNominalStart = (localDate: LocalDate): number => Date.parse(localDate) + 12 * millisecondsInHour
+
+/** Whether `time` falls on `localDate` in some time zone. Offsets reach 14 hours. */
+export const isNearDate = (time: number, localDate: LocalDate): boolean =>
+  Math.abs(time - getNominalStart(localDate)) <= (12 + 14) * millisecondsInHour
