@@ -11,6 +11,7 @@ import type { UnitOfWork } from '../unit-of-work'
 import { commitSessionCommand } from '../use-cases/commit-session-command'
 import { loadProfile, loadResumableSession, loadSession } from '../use-cases/loaders'
 import { startSession } from '../use-cases/start-session'
+import { loadTraineeRecords } from '../use-cases/trainee-records'
 
 /** `occurredAt` is when the trainee acted. A write that is retried later therefore has the same result. */
 const commandTargetSchema = z.object({ sessionId: idSchema, occurredAt: timeSchema })
@@ -31,6 +32,12 @@ export const workoutRouter = createRouter({
   getSession: transactionProcedure
     .input(z.object({ sessionId: idSchema }))
     .query(({ ctx, input }) => loadSession(ctx.work, input.sessionId)),
+
+  /** What the workout screen needs to run a session. */
+  getBriefing: transactionProcedure.input(z.object({ sessionId: idSchema })).query(async ({ ctx: { work }, input }) => {
+    const session = await loadSession(work, input.sessionId)
+    return { session, records: await loadTraineeRecords(work, session) }
+  }),
 
   recordCount: transactionProcedure
     .meta({ isHighFrequency: true })

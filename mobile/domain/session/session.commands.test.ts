@@ -9,7 +9,7 @@ import {
   START_TIME,
 } from '@/test/support/session-builders'
 
-import { getRemainingRestMs, getSetReps, type Session } from './session'
+import { getCountMode, getRemainingRestMs, getSetReps, type Session } from './session'
 import type { SessionCommand } from './session.commands'
 
 const CHECK_DEADLINES: SessionCommand = { type: 'checkDeadlines' }
@@ -120,4 +120,10 @@ describe('clock set back', () => {
     const session = runCommands(finishSets([12]), [-3600, { type: 'skipRest', setIndex: 1 }], [-3590, { type: 'quit' }])
     expect(session).toMatchObject({ activeMs: 10_000, endedAt: START_TIME, sets: [{ restTakenSeconds: 0 }] })
   })
+})
+
+it('applies a mode chosen in a rest to the remaining sets, and keeps it when a set is reopened', () => {
+  const session = runCommands(finishSets([12, 14]), [70, { type: 'setCountMode', setIndex: 2, countMode: 'voice' }])
+  expect(session.sets.map(({ countMode }) => countMode)).toEqual(['tap', 'tap', 'voice', 'voice', 'voice'])
+  expect(getCountMode(runCommands(session, [75, { type: 'reopenSet', setIndex: 1 }]))).toBe('voice')
 })

@@ -5,7 +5,15 @@ import { z } from 'zod/v3'
 import { AppError } from '../app-error'
 import { countModeSchema, integerSchema, repCountSchema } from '../schemas'
 import { settingsSchema } from '../settings/settings'
-import { getCurrentSet, getExpiryTime, getTotalReps, isOnLastSet, setIndexSchema, type Session } from './session'
+import {
+  getCountMode,
+  getCurrentSet,
+  getExpiryTime,
+  getTotalReps,
+  isOnLastSet,
+  setIndexSchema,
+  type Session,
+} from './session'
 import { getKindRules } from './session-kinds'
 import { applySessionEvents, type SessionEvent } from './session.events'
 
@@ -20,6 +28,7 @@ export const sessionCommandSchema = z.discriminatedUnion('type', [
     reps: repCountSchema,
     countMode: countModeSchema,
   }),
+  z.object({ type: z.literal('setCountMode'), setIndex: setIndexSchema, countMode: countModeSchema }),
   z.object({ type: z.literal('finishSet'), setIndex: setIndexSchema, restSeconds: settingsSchema.shape.restSeconds }),
   z.object({ type: z.literal('reopenSet'), setIndex: setIndexSchema }),
   z.object({ type: z.literal('correctSet'), setIndex: setIndexSchema, reps: repCountSchema }),
@@ -83,6 +92,9 @@ const decideCommandEvent = (session: Session, command: SessionCommand, occurredA
       rest || (reps === currentSet.actualReps && countMode === currentSet.countMode)
         ? null
         : { type: 'CountRecorded', occurredAt, reps, countMode }
+    )
+    .with({ type: 'setCountMode' }, ({ countMode }) =>
+      countMode === getCountMode(session) ? null : { type: 'CountModeChanged', occurredAt, countMode }
     )
     .with({ type: 'finishSet' }, ({ restSeconds }) => (rest ? null : decideFinish(session, restSeconds, occurredAt)))
     .with({ type: 'reopenSet' }, () => (currentSet.actualReps === 0 ? { type: 'SetReopened', occurredAt } : null))

@@ -9,6 +9,7 @@ const MAX_IDLE_MS = 5 * millisecondsInMinute
 
 export type SessionEvent = { occurredAt: number } & (
   | { type: 'CountRecorded'; reps: number; countMode: CountMode }
+  | { type: 'CountModeChanged'; countMode: CountMode }
   | { type: 'SetFinished'; restEndsAt: number }
   | { type: 'SetReopened' }
   | { type: 'SetCorrected'; setIndex: number; reps: number }
@@ -65,6 +66,10 @@ const applySessionEvent = (session: Session, event: SessionEvent): Session => {
     .with({ type: 'CountRecorded' }, ({ reps, countMode }) =>
       updateSet(activeSession, currentSetIndex, { actualReps: reps, countMode })
     )
+    .with({ type: 'CountModeChanged' }, ({ countMode }) => ({
+      ...activeSession,
+      sets: session.sets.map((set, index) => (index < currentSetIndex ? set : { ...set, countMode })),
+    }))
     .with({ type: 'SetFinished' }, ({ restEndsAt }) => ({
       ...activeSession,
       currentSetIndex: currentSetIndex + 1,

@@ -98,6 +98,9 @@ export const getBestSetReps = (session: Session): number =>
 
 export const getCurrentSet = (session: Session): SetRecord => getElementAt(session.sets, session.currentSetIndex)
 
+/** The mode that the trainee last chose. A choice applies to the current set and to every later one. */
+export const getCountMode = (session: Session): CountMode => getElementAt(session.sets, -1).countMode
+
 export const isSetRunning = ({ status, rest }: Session): boolean => status === 'inProgress' && rest === null
 
 export const isOnLastSet = (session: Session): boolean => session.currentSetIndex === session.sets.length - 1

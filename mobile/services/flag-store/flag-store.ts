@@ -1,4 +1,9 @@
-export type FlagName = 'introSeen' | 'healthOfferAnswered' | 'restAlertOfferAnswered' | 'networkSpeechAllowed'
+export type FlagName =
+  | 'introSeen'
+  | 'healthOfferAnswered'
+  | 'restAlertOfferAnswered'
+  | `${'voice' | 'camera' | 'motion'}CheckOffered`
+  | 'networkSpeechAllowed'
 
 /** Answers to prompts. They belong to this device, so no exported backup holds them. */
 export type FlagStore = {

@@ -1,5 +1,6 @@
 import type { BadgeCode } from '@/mobile/domain/progress/badges'
-import { formatNumber } from '@/mobile/text/locale-format'
+
+import { formatNumber } from './locale-format'
 
 export const BADGE_NAMES: Record<BadgeCode, string> = {
   firstSession: 'First session',
