@@ -1,9 +1,13 @@
-import { expect, it } from 'vitest'
+import { randomUUID } from 'node:crypto'
+import { expect, it, onTestFinished, vi } from 'vitest'
 
 import { findAppError } from '@/mobile/domain/app-error'
-import { getElementAt } from '@/mobile/domain/arrays'
+import { getElementAt, sumValues } from '@/mobile/domain/arrays'
+import { backupSchema } from '@/mobile/domain/backup/backup-format'
 import { parseBackup } from '@/mobile/domain/backup/parse-backup'
 import { formatSetsCsv } from '@/mobile/domain/backup/sets-csv'
+import { createLoggedSession } from '@/mobile/domain/session/logged-session'
+import { MAX_SETS_PER_SESSION } from '@/mobile/domain/session/session'
 import { readFixture } from '@/test/support/fixtures'
 
 const backup = parseBackup(readFixture('backup-v1.json').toString())
@@ -84,4 +88,48 @@ it.each<[string, object]>([
 ])('calls a file inconsistent and names "%s"', (expectedDetail, changes) => {
   const error = getParseError(JSON.stringify({ ...backup, ...changes }))
   expect([error?.code, error?.userDetail]).toEqual(['backupInconsistent', expect.stringContaining(expectedDetail)])
+})
+
+it('reads strings that hold brackets, quotes and backslashes', () => {
+  const sampleId = '}]"\\{["index":0,\\'
+  const edited = { ...backup, ...editSession({ health: { ...passedSession.health, sampleId } }) }
+  expect(parseBackup(JSON.stringify({ '{"': [[{ index: 1 }], '\\'], ...edited }))).toEqual(edited)
+})
+
+it('reads a session with the most sets, indented by eight spaces', () => {
+  const { id, localDate, startedAt } = passedSession
+  const setReps = Array<number>(MAX_SETS_PER_SESSION).fill(300)
+  const session = createLoggedSession({ id, localDate, startedAt, importId: id, kind: 'imported', setReps }, randomUUID)
+  const edited = { ...backup, sessions: [...backup.sessions, { ...passedSession, ...session, id: randomUUID() }] }
+  expect(parseBackup(JSON.stringify(edited, null, 8).replaceAll('\n', '\r\n'))).toEqual(edited)
+})
+
+const HEADER = JSON.stringify({ ...backup, sessions: undefined }).slice(0, -1)
+const createUniqueKeys = (keyCount: number) => Array.from({ length: keyCount }, (_, index) => `"k${index}":0`).join()
+
+it.each<[string, string, () => string]>([
+  ['20 MB of brackets', 'backupForeign', () => '['.repeat(20e6)],
+  ['nested arrays', 'backupTruncated', () => `${HEADER},"sessions":${'['.repeat(20e6)}`],
+  ['nested objects', 'backupForeign', () => '{"a":'.repeat(4e6)],
+  ['300 kB of empty sessions', 'backupInconsistent', () => `${HEADER},"sessions":[${'{},'.repeat(1e5)}{}]}`],
+  ['20 MB of empty sessions', 'backupTruncated', () => `${HEADER},"sessions":[${'{},'.repeat(7e6)}{}]}`],
+  ['20 MB of numbers', 'backupTruncated', () => `${HEADER},"sessions":[${'0,'.repeat(1e7)}0]}`],
+  ['20 MB of empty sets', 'backupTruncated', () => `${HEADER},"sessions":[{"sets":[${'{},'.repeat(7e6)}{}]}]}`],
+  ['20 MB of escapes', 'backupTruncated', () => `${HEADER},"sessions":"${'\\"'.repeat(1e7)}`],
+  ['unique keys', 'backupTruncated', () => `${HEADER},${createUniqueKeys(3e5)}}`],
+  [
+    'many sessions of empty sets',
+    'backupInconsistent',
+    () => `${HEADER},"sessions":[${`{"sets":[${'{},'.repeat(1e4)}{}]},`.repeat(600)}{}]}`,
+  ],
+])('refuses %s after parsing at most 2 MB and validating at most one session', (_, expectedCode, createText) => {
+  const fileText = createText()
+  const [parseJson, validateSession] = [
+    vi.spyOn(JSON, 'parse'),
+    vi.spyOn(backupSchema.shape.sessions.element, '_parse'),
+  ]
+  onTestFinished(() => void vi.restoreAllMocks())
+  expect(getParseError(fileText)?.code).toBe(expectedCode)
+  expect(sumValues(parseJson.mock.calls.map(([json]) => json.length))).toBeLessThan(2e6)
+  expect(validateSession.mock.calls.length).toBeLessThanOrEqual(1)
 })

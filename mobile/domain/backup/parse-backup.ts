@@ -5,14 +5,14 @@ import { getElementAt } from '../arrays'
 import { findBackupConflict } from './backup-consistency'
 import { BACKUP_FORMAT, BACKUP_VERSION, backupSchema, type Backup } from './backup-format'
 import { backupV1Schema } from './backup-v1'
+import { splitJson, type SplitJson } from './split-json'
 import { upgradeBackupV1 } from './upgrade-backup'
-
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().catch(0) })
 
 /** Captures the first key of a JSON object with its quotes, or as much of it as there is. */
 const FIRST_KEY_PATTERN = /^\{\s*("[^"]*"?|$)/
+const FIRST_KEY_SEARCH_LENGTH = 1000
 
-const ELEMENT_NAMES: Record<string, string> = { sessions: 'session', sets: 'set', badges: 'badge' }
+const ELEMENT_NAMES: Record<string, string> = { sessions: 'session', sets: 'set', badges: 'badge', choices: 'choice' }
 
 /** `['sessions', 2, 'sets', 0, 'actualReps']` becomes "session 3, set 1, actual reps". */
 const describePath = (path: readonly PropertyKey[]): string =>
@@ -28,17 +28,41 @@ const describePath = (path: readonly PropertyKey[]): string =>
 /** An editor can reorder the keys, so a cut may have removed `format`. */
 const isBackupFragment = (text: string): boolean => {
   if (text.includes(`"${BACKUP_FORMAT}"`)) return true
-  const firstKey = FIRST_KEY_PATTERN.exec(text)?.[1]
-  return firstKey !== undefined && Object.keys(backupSchema.shape).some(key => `"${key}"`.startsWith(firstKey))
+  const firstKey = FIRST_KEY_PATTERN.exec(text.slice(0, FIRST_KEY_SEARCH_LENGTH))?.[1]
+  const keys = Object.keys({ ...backupV1Schema.shape, ...backupSchema.shape })
+  return firstKey !== undefined && keys.some(key => `"${key}"`.startsWith(firstKey))
 }
 
-const parseJson = (text: string): unknown => {
-  try {
-    return JSON.parse(text)
-  } catch {
-    // The SyntaxError is dropped because its message quotes the file.
-    throw new AppError(isBackupFragment(text) ? 'backupTruncated' : 'backupForeign', 'backup text is not valid JSON')
+/** Validates one record at a time and stops at the first bad one. zod itself would collect every issue of a file. */
+const parseRecords = <Schema extends z.AnyZodObject>(
+  schema: Schema,
+  { root, resolveValue }: SplitJson
+): z.infer<Schema> => {
+  const parseValue = (valueSchema: z.ZodTypeAny, value: unknown, path: PropertyKey[]): unknown => {
+    const result = valueSchema.safeParse(resolveValue(value))
+    if (result.success) return result.data
+    const issuePath = [...path, ...getElementAt(result.error.issues, 0).path]
+    const userDetail = `A value is missing or impossible: ${describePath(issuePath)}.`
+    throw new AppError('backupInconsistent', 'backup does not match its schema', { userDetail })
   }
+  const entries = Object.entries<z.ZodTypeAny>(schema.shape).map(([key, fieldSchema]) => {
+    const value = root[key]
+    return fieldSchema instanceof z.ZodArray && Array.isArray(value)
+      ? [key, value.map((element, index) => parseValue(fieldSchema.element, element, [key, index]))]
+      : [key, parseValue(fieldSchema, value, [key])]
+  })
+  return Object.fromEntries(entries)
+}
+
+const parseAnyVersion = (text: string): Backup => {
+  if (!text.startsWith('{')) throw new SyntaxError('text is not a JSON object')
+  const json = splitJson(text)
+  const { format, version } = json.root
+  if (format !== BACKUP_FORMAT) throw new AppError('backupForeign', `format is not "${BACKUP_FORMAT}"`)
+  if (typeof version === 'number' && version > BACKUP_VERSION) {
+    throw new AppError('backupNewer', `version ${version} is above ${BACKUP_VERSION}`)
+  }
+  return version === 1 ? upgradeBackupV1(parseRecords(backupV1Schema, json)) : parseRecords(backupSchema, json)
 }
 
 /** Throws an `AppError` that names the cause when `fileText` is not a whole, consistent backup. */
@@ -46,18 +70,14 @@ export const parseBackup = (fileText: string): Backup => {
   // `trim` also removes a byte order mark.
   const text = fileText.trim()
   if (text === '') throw new AppError('backupEmpty', 'backup text is empty')
-  const json = parseJson(text)
-  const header = headerSchema.safeParse(json)
-  if (!header.success) throw new AppError('backupForeign', `format is not "${BACKUP_FORMAT}"`)
-  if (header.data.version > BACKUP_VERSION) {
-    throw new AppError('backupNewer', `version ${header.data.version} is above ${BACKUP_VERSION}`)
+  try {
+    const backup = parseAnyVersion(text)
+    const userDetail = findBackupConflict(backup)
+    if (userDetail) throw new AppError('backupInconsistent', 'backup contradicts itself', { userDetail })
+    return backup
+  } catch (error) {
+    if (!(error instanceof SyntaxError || error instanceof RangeError)) throw error
+    // The error is dropped because a SyntaxError's message quotes the file.
+    throw new AppError(isBackupFragment(text) ? 'backupTruncated' : 'backupForeign', 'backup text cannot be parsed')
   }
-  const result = (header.data.version === 1 ? backupV1Schema.transform(upgradeBackupV1) : backupSchema).safeParse(json)
-  if (!result.success) {
-    const userDetail = `A value is missing or impossible: ${describePath(getElementAt(result.error.issues, 0).path)}.`
-    throw new AppError('backupInconsistent', 'backup does not match its schema', { userDetail })
-  }
-  const userDetail = findBackupConflict(result.data)
-  if (userDetail) throw new AppError('backupInconsistent', 'backup contradicts itself', { userDetail })
-  return result.data
 }
