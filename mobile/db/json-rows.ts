@@ -8,9 +8,11 @@ import type { Transaction } from './database'
 
 /** The JSON text of a row, with the keys of `columns`. */
 export const buildJsonObject = (columns: Record<string, Column>): SQL<string> => {
-  const members = Object.entries(columns).map(([key, { name, dataType }]) =>
-    dataType === 'boolean' ? `'${key}', json(iif(${name}, 'true', 'false'))` : `'${key}', ${name}`
-  )
+  const members = Object.entries(columns).map(([key, { name, dataType }]) => {
+    if (dataType === 'boolean') return `'${key}', json(iif(${name}, 'true', 'false'))`
+    // One flipped bit turns text into a blob, for which `json_object` would fail the whole statement.
+    return dataType === 'string' ? `'${key}', cast(${name} as text)` : `'${key}', ${name}`
+  })
   return sql<string>`json_object(${sql.raw(members.join())})`
 }
 

@@ -1,5 +1,6 @@
 import { and, asc, desc, eq, getTableColumns, gt, gte, sql, type SQL } from 'drizzle-orm'
 
+import type { SessionRecord } from '@/mobile/domain/backup/repair-backup'
 import type { Position } from '@/mobile/domain/plan/plan'
 import type { Session } from '@/mobile/domain/session/session'
 import type { StoredSession } from '@/mobile/domain/session/stored-session'
@@ -32,13 +33,14 @@ const SELECT_SESSIONS = sql`
 const selectSessions = async (
   transaction: Transaction,
   { condition, order, limit }: { condition: SQL; order: SQL; limit: number }
-): Promise<{ sequence: number; session: StoredSession }[]> => {
+): Promise<(SessionRecord & { sequence: number })[]> => {
   const rows = await transaction.values<[string, string]>(
     sql`${SELECT_SESSIONS} where ${condition} order by ${order} limit ${limit}`
   )
   return rows.map(([rowJson, setsJson]) => {
     const row = JSON.parse(rowJson) as SessionRow
-    return { sequence: row.sequence, session: toStoredSession(row, JSON.parse(setsJson) as Session['sets']) }
+    const session = toStoredSession(row, JSON.parse(setsJson) as Session['sets'])
+    return { sequence: row.sequence, storedTotalReps: row.totalReps, session }
   })
 }
 
@@ -65,21 +67,32 @@ export const findHealthPendingSession = (transaction: Transaction): Promise<Stor
 export const listRecentCompletedSessions = (transaction: Transaction, limit: number): Promise<StoredSession[]> =>
   listNewestSessions(transaction, IS_COMPLETED_PLAN_OR_TEST, limit)
 
-/** In creation order. */
-export const listAllSessions = async (transaction: Transaction): Promise<StoredSession[]> => {
-  const allSessions: StoredSession[] = []
+/** Calls `visitBatch` with every session, in creation order. */
+export const visitSessionRecords = async (
+  transaction: Transaction,
+  visitBatch: (records: SessionRecord[]) => Promise<void> | void,
+  batchSize = BATCH_SIZE
+): Promise<void> => {
   let lastSequence: number | undefined = 0
   while (lastSequence !== undefined) {
     const condition: SQL = gt(sessions.sequence, lastSequence)
-    const rows = await selectSessions(transaction, { condition, order: asc(sessions.sequence), limit: BATCH_SIZE })
-    allSessions.push(...rows.map(({ session }) => session))
-    lastSequence = rows.at(-1)?.sequence
+    const records = await selectSessions(transaction, { condition, order: asc(sessions.sequence), limit: batchSize })
+    await visitBatch(records)
+    lastSequence = records.at(-1)?.sequence
   }
-  return allSessions
 }
 
-export const listSessionIds = async (transaction: Transaction): Promise<string[]> =>
-  (await transaction.select({ id: sessions.id }).from(sessions)).map(({ id }) => id)
+export const listSetIndexes = async (transaction: Transaction, sessionId: string): Promise<number[]> => {
+  const rows = await transaction
+    .select({ setIndex })
+    .from(setRecords)
+    .where(eq(setSessionId, sessionId))
+    .orderBy(setIndex)
+  return rows.map(row => row.setIndex)
+}
+
+export const hasSessions = async (transaction: Transaction): Promise<boolean> =>
+  (await transaction.select({ id: sessions.id }).from(sessions).limit(1)).length > 0
 
 export const countFailuresAtPosition = (transaction: Transaction, positionId: string): Promise<number> =>
   transaction.$count(sessions, and(eq(sessions.positionId, positionId), IS_FAILED_PLAN))

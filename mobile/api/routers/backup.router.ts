@@ -1,8 +1,7 @@
 import { z } from 'zod/v3'
 
-import { listAllSessions, listSessionIds } from '@/mobile/db/session.dao'
 import { AppError, rethrowAs } from '@/mobile/domain/app-error'
-import { MAX_BACKUP_MEGABYTES, type Backup } from '@/mobile/domain/backup/backup-format'
+import { MAX_BACKUP_BYTES, type Backup } from '@/mobile/domain/backup/backup-format'
 import { summarizeBackup } from '@/mobile/domain/backup/backup-summary'
 import { parseBackup } from '@/mobile/domain/backup/parse-backup'
 import { formatSetsCsv } from '@/mobile/domain/backup/sets-csv'
@@ -11,10 +10,9 @@ import { toLocalDate } from '@/mobile/domain/time/local-date'
 import type { PickedFile } from '@/mobile/services/file-exchange/file-exchange'
 
 import { baseProcedure, createRouter } from '../trpc'
-import { loadBackup } from '../use-cases/load-backup'
+import { loadBackup, loadValidSessions } from '../use-cases/load-backup'
+import { loadRestoreChanges } from '../use-cases/preview-restore'
 import { restoreBackup } from '../use-cases/restore-backup'
-
-const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000
 
 const pickedFileSchema = z.object({
   sizeBytes: integerSchema.min(0),
@@ -39,30 +37,28 @@ const readBackup = async (file: PickedFile): Promise<Backup> => {
 
 export const backupRouter = createRouter({
   exportBackup: baseProcedure.mutation(async ({ ctx }) => {
-    const backup = await ctx.runUnitOfWork(loadBackup)
+    const { backup, ...repairCounts } = await ctx.runUnitOfWork(loadBackup)
     const fileName = `upfold-backup-${toLocalDate(backup.exportedAt)}.json`
     await ctx.services.fileExchange
       .shareFile({ fileName, mimeType: 'application/json', content: JSON.stringify(backup) })
       .catch(rethrowAs('shareFailed'))
+    return repairCounts
   }),
 
   exportCsv: baseProcedure.mutation(async ({ ctx }) => {
-    const sessions = await ctx.runUnitOfWork(({ transaction }) => listAllSessions(transaction))
+    const { sessions, ...repairCounts } = await ctx.runUnitOfWork(loadValidSessions)
     const fileName = `upfold-sets-${toLocalDate(ctx.services.clock.getTime())}.csv`
     await ctx.services.fileExchange
       .shareFile({ fileName, mimeType: 'text/csv', content: formatSetsCsv(sessions) })
       .catch(rethrowAs('shareFailed'))
+    return repairCounts
   }),
 
   /** What a restore of the file would bring and what it would replace. Changes nothing. */
   previewRestore: baseProcedure.input(pickedFileSchema).query(async ({ ctx, input }) => {
     const backup = await readBackup(input)
-    const localIds = new Set(await ctx.runUnitOfWork(({ transaction }) => listSessionIds(transaction)))
-    return {
-      ...summarizeBackup(backup),
-      localSessionCount: localIds.size,
-      lostSessionCount: localIds.size - backup.sessions.filter(({ id }) => localIds.has(id)).length,
-    }
+    const changes = await ctx.runUnitOfWork(({ transaction }) => loadRestoreChanges(transaction, backup))
+    return { ...summarizeBackup(backup), ...changes }
   }),
 
   restoreBackup: baseProcedure.input(pickedFileSchema).mutation(async ({ ctx, input }) => {

@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants'
 import { getUnscaledSets } from '../plan/advancement'
 import { getTotalReps, isPassedPlanSession, type Session } from '../session/session'
 import { getKindRules } from '../session/session-kinds'
+import type { StoredSession } from '../session/stored-session'
 import type { Backup } from './backup-format'
 
 /** No time zone puts a local date's UTC midnight further than this from an instant on that date. */
@@ -21,7 +22,8 @@ const hasValidSetCount = (session: Session): boolean => {
 const hasValidRest = ({ rest, status, currentSetIndex }: Session): boolean =>
   rest === null || (status === 'inProgress' && currentSetIndex > 0 && rest.startedAt < rest.endsAt)
 
-const findSessionConflict = (session: Session): string | null => {
+/** The first contradiction within a well-formed `session`, or null. */
+export const findSessionConflict = (session: StoredSession): string | null => {
   if (session.type !== getKindRules(session).type) return 'is marked as both a test and a workout'
   if ((session.status === 'inProgress') !== (session.endedAt === null))
     return 'is marked as both finished and unfinished'
@@ -35,6 +37,8 @@ const findSessionConflict = (session: Session): string | null => {
   }
   if (!hasValidRest(session)) return 'has an impossible rest'
   if (session.passed !== isPassedPlanSession(session)) return 'has a result that does not match its sets'
+  if (session.status !== 'completed' && session.health.state !== 'off')
+    return 'is unfinished but marked for health sync'
   return null
 }
 
@@ -44,9 +48,6 @@ export const findBackupConflict = ({ plan, sessions, badges }: Backup): string |
   for (const [index, session] of sessions.entries()) {
     const conflict = sessionIds.has(session.id) ? 'appears twice' : findSessionConflict(session)
     if (conflict) return `Session ${index + 1} ${conflict}.`
-    if (session.status !== 'completed' && session.health.state !== 'off') {
-      return `Session ${index + 1} is unfinished but marked for health sync.`
-    }
     sessionIds.add(session.id)
   }
   if (

@@ -10,6 +10,7 @@ import { settingsSchema } from '../settings/settings'
 export const BACKUP_FORMAT = 'upfold-backup'
 export const BACKUP_VERSION = 2
 export const MAX_BACKUP_MEGABYTES = 50
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000
 
 export const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),

@@ -1,0 +1,91 @@
+import { z } from 'zod/v3'
+
+import { AppError } from '../app-error'
+import { clampRepCount } from '../counting/rep-counter'
+import { healthSyncSchema, UNSYNCED_HEALTH } from '../health/health-sync'
+import { getTotalReps, isPassedPlanSession, MAX_SETS_PER_SESSION, type SetRecord } from '../session/session'
+import { getKindRules } from '../session/session-kinds'
+import { storedSessionSchema, type StoredSession } from '../session/stored-session'
+import { findBackupConflict, findSessionConflict } from './backup-consistency'
+import { backupSchema, type Backup } from './backup-format'
+
+/** A session as it was read, unvalidated, with the total that its row holds apart from its sets. */
+export type SessionRecord = { session: StoredSession; storedTotalReps: number }
+
+const setSchema = storedSessionSchema.shape.sets.element
+
+const matchesSchema = (schema: z.ZodTypeAny, value: unknown): boolean => schema.safeParse(value).success
+
+export const isIntactSession = ({ session, storedTotalReps }: SessionRecord): boolean =>
+  matchesSchema(storedSessionSchema, session) &&
+  findSessionConflict(session) === null &&
+  getTotalReps(session) === storedTotalReps
+
+/** Replaces each missing or impossible set. The replacements share the reps that the other sets leave of the total. */
+const rebuildSets = (
+  { session, storedTotalReps }: SessionRecord,
+  setIndexes: readonly number[],
+  generateUuid: () => string
+): SetRecord[] => {
+  const validSets = session.sets.filter(set => matchesSchema(setSchema, set))
+  const setCount = Math.min(MAX_SETS_PER_SESSION, Math.max(session.currentSetIndex, ...setIndexes) + 1)
+  let missingReps = storedTotalReps - getTotalReps({ ...session, sets: validSets })
+  return Array.from({ length: setCount }, (_, setIndex) => {
+    const set = session.sets[setIndexes.indexOf(setIndex)]
+    if (set && validSets.includes(set)) return set
+    const actualReps = clampRepCount(missingReps)
+    missingReps -= actualReps
+    if (set && matchesSchema(setSchema, { ...set, actualReps })) return { ...set, actualReps }
+    // The target is lost. This one keeps the session's result.
+    const targetReps = session.type !== 'plan' ? 0 : session.passed ? actualReps : clampRepCount(actualReps + 1)
+    return { id: generateUuid(), targetReps, actualReps, countMode: 'tap', restTakenSeconds: 0 }
+  })
+}
+
+/** Recomputes what the intact values imply. `setIndexes` are those of `session.sets`. Null when that is not enough. */
+export const repairSession = (
+  record: SessionRecord,
+  setIndexes: readonly number[],
+  generateUuid: () => string
+): StoredSession | null => {
+  const { status, health } = record.session
+  const { data: session } = storedSessionSchema.safeParse({
+    ...record.session,
+    sets: rebuildSets(record, setIndexes, generateUuid),
+    health: status === 'completed' && matchesSchema(healthSyncSchema, health) ? health : UNSYNCED_HEALTH,
+  })
+  if (!session) return null
+  const repaired: StoredSession = {
+    ...session,
+    type: getKindRules(session).type,
+    passed: isPassedPlanSession(session),
+    // A workout cannot go on without its targets.
+    status: status === 'inProgress' ? 'abandoned' : status,
+    endedAt: Math.max(session.startedAt, session.endedAt ?? session.lastActivityAt),
+    rest: null,
+  }
+  return findSessionConflict(repaired) === null ? repaired : null
+}
+
+/**
+ * Drops the impossible elements of every list but `sessions`, which must be valid already. The reader accepts the
+ * result; when it would not, this throws `databaseCorrupt`.
+ */
+export const repairBackup = ({ sessions, ...fields }: Backup): { backup: Backup; omittedCount: number } => {
+  let omittedCount = 0
+  const entries = Object.entries(fields).map(([key, value]): [string, unknown] => {
+    const fieldSchema = backupSchema.shape[key as keyof Backup]
+    if (!(fieldSchema instanceof z.ZodArray && Array.isArray(value))) return [key, value]
+    const validElements = value.filter(element => matchesSchema(fieldSchema.element, element))
+    omittedCount += value.length - validElements.length
+    return [key, validElements]
+  })
+  const { data, error } = backupSchema.safeParse({ ...Object.fromEntries(entries), sessions: [] })
+  if (!data) throw new AppError('databaseCorrupt', 'stored data does not match the backup schema', { cause: error })
+  const badges = data.badges.map(badge =>
+    sessions.some(({ id }) => id === badge.sessionId) ? badge : { ...badge, sessionId: null }
+  )
+  const backup = { ...data, badges, sessions }
+  if (findBackupConflict(backup)) throw new AppError('databaseCorrupt', 'stored data contradicts itself')
+  return { backup, omittedCount }
+}
