@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useMemo, useState, type ReactElement } from 'react'
-import { FlatList, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { SPACING } from '@/mobile/theme/tokens'
 import { EmptyHistoryIllustration } from '@/mobile/ui/art/empty-history-illustration'
@@ -9,6 +9,7 @@ import { useApi } from '@/mobile/ui/data/api-context'
 import { QueryGate } from '@/mobile/ui/data/query-gate'
 import { useNextPage } from '@/mobile/ui/data/use-next-page'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
+import { SwipeList } from '@/mobile/ui/ds/controls'
 import { PageFrame, PageHeader, pageStyles, Stack } from '@/mobile/ui/ds/layout'
 import { IllustrationFrame } from '@/mobile/ui/ds/surfaces'
 import { Paragraph } from '@/mobile/ui/ds/typography'
@@ -42,7 +43,7 @@ export const HistoryScreen = (): ReactElement => {
   const fetchNextPage = useNextPage(query)
   return (
     <PageFrame>
-      <FlatList
+      <SwipeList
         data={entries}
         renderItem={({ item, index }) => (
           <HistoryRow

@@ -12,7 +12,7 @@ import { useRestoreFlow } from '@/mobile/ui/backup/use-restore-flow'
 import { useFlag } from '@/mobile/ui/data/use-flag'
 import { BorderedButton, FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
 import { EqualColumns, Page, PageHeader, Row } from '@/mobile/ui/ds/layout'
-import { IllustrationFrame } from '@/mobile/ui/ds/surfaces'
+import { IllustrationFrame, useAnnouncement } from '@/mobile/ui/ds/surfaces'
 import { Numeral, Paragraph } from '@/mobile/ui/ds/typography'
 import { TestBriefing } from '@/mobile/ui/test-briefing/test-briefing-screen'
 
@@ -37,6 +37,16 @@ const INTRO_CARDS = [
   },
 ]
 
+const CardText = ({ title, subtitle, body }: Record<'title' | 'subtitle' | 'body', string>): ReactElement => {
+  useAnnouncement(`${title}. ${body}`)
+  return (
+    <View role="status" style={useStyles().text}>
+      <PageHeader title={title} subtitle={subtitle} />
+      <Paragraph>{body}</Paragraph>
+    </View>
+  )
+}
+
 export const OnboardingScreen = (): ReactElement => {
   const styles = useStyles()
   const introFlag = useFlag('introSeen')
@@ -60,7 +70,7 @@ export const OnboardingScreen = (): ReactElement => {
     )
   }
 
-  const { Illustration, title, subtitle, body } = getElementAt(INTRO_CARDS, stepIndex)
+  const { Illustration, ...cardText } = getElementAt(INTRO_CARDS, stepIndex)
   return (
     <Page
       footer={
@@ -78,10 +88,7 @@ export const OnboardingScreen = (): ReactElement => {
         <IllustrationFrame maxWidth={420}>
           <Illustration />
         </IllustrationFrame>
-        <View aria-live="polite" style={styles.text}>
-          <PageHeader title={title} subtitle={subtitle} />
-          <Paragraph>{body}</Paragraph>
-        </View>
+        <CardText {...cardText} />
         <View accessible role="img" aria-label={`Card ${stepIndex + 1} of ${INTRO_CARDS.length}`} style={styles.dots}>
           {INTRO_CARDS.map((card, index) => (
             <View key={card.title} style={[styles.dot, index === stepIndex && styles.currentDot]} />

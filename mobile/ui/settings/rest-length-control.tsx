@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider'
-import { useState, type ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { MAX_REST_SECONDS, MIN_REST_SECONDS } from '@/mobile/domain/settings/settings'
@@ -8,6 +8,7 @@ import { MIN_TARGET_SIZE } from '@/mobile/theme/tokens'
 import { formatMinutesAndSeconds } from '@/mobile/ui/components/duration-text'
 import { Stepper } from '@/mobile/ui/ds/controls'
 import { SpreadRow } from '@/mobile/ui/ds/layout'
+import { usePressGuard } from '@/mobile/ui/ds/press-guard'
 import { Emphasis, Numeral } from '@/mobile/ui/ds/typography'
 
 const STEP_SECONDS = 5
@@ -21,6 +22,8 @@ export const RestLengthControl = ({
 }): ReactElement => {
   const palette = usePalette()
   const [draggedSeconds, setDraggedSeconds] = useState<number | null>(null)
+  const sliderRef = useRef<View>(null)
+  const { isGuarded } = usePressGuard(sliderRef)
   const seconds = draggedSeconds ?? value
   const commitSeconds = (nextSeconds: number): void => {
     onChange(Math.min(MAX_REST_SECONDS, Math.max(MIN_REST_SECONDS, Math.round(nextSeconds))))
@@ -37,26 +40,29 @@ export const RestLengthControl = ({
         incrementLabel="Longer rest"
         onStep={direction => commitSeconds(value + direction * STEP_SECONDS)}
       >
-        <Slider
-          accessibilityLabel="Rest length"
-          accessibilityValue={{ text: `${seconds} seconds` }}
-          aria-valuenow={seconds}
-          minimumValue={MIN_REST_SECONDS}
-          maximumValue={MAX_REST_SECONDS}
-          step={STEP_SECONDS}
-          value={value}
-          onSlidingStart={setDraggedSeconds}
-          // A screen reader changes the value without sliding.
-          onValueChange={draggedSeconds === null ? commitSeconds : setDraggedSeconds}
-          onSlidingComplete={commitSeconds}
-          minimumTrackTintColor={palette.accentGraphic}
-          maximumTrackTintColor={palette.outline}
-          thumbTintColor={palette.accentGraphic}
-          style={styles.slider}
-        />
+        {/* A disabled native slider is dimmed, so the guard only keeps touches from it. */}
+        <View ref={sliderRef} collapsable={false} aria-disabled={isGuarded} style={isGuarded && styles.guarded}>
+          <Slider
+            accessibilityLabel="Rest length"
+            accessibilityValue={{ text: `${seconds} seconds` }}
+            aria-valuenow={seconds}
+            minimumValue={MIN_REST_SECONDS}
+            maximumValue={MAX_REST_SECONDS}
+            step={STEP_SECONDS}
+            value={value}
+            onSlidingStart={setDraggedSeconds}
+            // A screen reader changes the value without sliding.
+            onValueChange={draggedSeconds === null ? commitSeconds : setDraggedSeconds}
+            onSlidingComplete={commitSeconds}
+            minimumTrackTintColor={palette.accentGraphic}
+            maximumTrackTintColor={palette.outline}
+            thumbTintColor={palette.accentGraphic}
+            style={styles.slider}
+          />
+        </View>
       </Stepper>
     </View>
   )
 }
 
-const styles = StyleSheet.create({ slider: { minHeight: MIN_TARGET_SIZE } })
+const styles = StyleSheet.create({ slider: { minHeight: MIN_TARGET_SIZE }, guarded: { pointerEvents: 'box-only' } })

@@ -4,15 +4,17 @@ import { TextInput } from 'react-native'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { FONT_FAMILIES, RADII } from '@/mobile/theme/tokens'
 
+import { useAutoFocus } from '../modals'
+
 type NumberFieldProps = { label: string; text: string; onChangeText: (text: string) => void; onSubmit: () => void }
 
 export const NumberField = ({ label, text, onChangeText, onSubmit }: NumberFieldProps): ReactElement => (
   <TextInput
+    ref={useAutoFocus(text === '')}
     aria-label={label}
     inputMode="numeric"
     returnKeyType="done"
     selectTextOnFocus
-    autoFocus={text === ''}
     value={text}
     onChangeText={onChangeText}
     onSubmitEditing={onSubmit}

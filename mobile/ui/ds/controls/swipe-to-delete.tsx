@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash'
-import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react'
+import { useContext, useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { Animated, PanResponder, StyleSheet, View } from 'react-native'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
@@ -7,6 +7,7 @@ import { RADII, SPACING } from '@/mobile/theme/tokens'
 
 import { useReducedMotion } from '../layout'
 import { Icon } from '../typography'
+import { SwipeChangeContext } from './swipe-list'
 
 const CAPTURE_DISTANCE = 12
 const TRIGGER_DISTANCE = 72
@@ -17,6 +18,12 @@ export const SwipeToDelete = ({ onDelete, children }: PropsWithChildren<{ onDele
   const isMotionReduced = useReducedMotion()
   const [translateX] = useState(() => new Animated.Value(0))
   const [isSwiping, setIsSwiping] = useState(false)
+  const onSwipeChange = useContext(SwipeChangeContext)
+  useEffect(() => {
+    if (!isSwiping || !onSwipeChange) return
+    onSwipeChange(true)
+    return () => onSwipeChange(false)
+  }, [isSwiping, onSwipeChange])
 
   const { panHandlers } = useMemo(() => {
     const resetPosition = (): void =>

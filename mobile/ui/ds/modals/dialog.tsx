@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react'
+import { useState, type PropsWithChildren, type ReactElement } from 'react'
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -8,6 +8,7 @@ import { RADII, SPACING } from '@/mobile/theme/tokens'
 import { useReducedMotion } from '../layout'
 import { ModalLayer, scheduleLayoutCheck } from '../press-guard'
 import { Heading } from '../typography'
+import { WindowShownContext } from './use-auto-focus'
 
 type DialogProps = PropsWithChildren<{ title: string; onClose: () => void }>
 
@@ -15,6 +16,7 @@ type DialogProps = PropsWithChildren<{ title: string; onClose: () => void }>
 export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement => {
   const styles = useStyles()
   const { top, bottom } = useSafeAreaInsets()
+  const [isShown, setIsShown] = useState(false)
   return (
     <Modal
       transparent
@@ -24,16 +26,21 @@ export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement 
       animationType={useReducedMotion() ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
+      onShow={() => setIsShown(true)}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
+          // Flattening would mount the content beside this view, out of reach of the escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           onLayout={scheduleLayoutCheck}
           style={[styles.panel, { marginTop: top + SPACING.lg, marginBottom: bottom + SPACING.lg }]}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Heading>{title}</Heading>
-            <ModalLayer>{children}</ModalLayer>
+            <WindowShownContext value={isShown}>
+              <ModalLayer>{children}</ModalLayer>
+            </WindowShownContext>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

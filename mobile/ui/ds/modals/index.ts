@@ -1,2 +1,3 @@
 export * from './destructive-dialog'
 export * from './dialog'
+export { useAutoFocus } from './use-auto-focus'

@@ -3,8 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Info from 'lucide-react-native/icons/info'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import X from 'lucide-react-native/icons/x'
-import { useEffect, type ReactElement } from 'react'
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { usePalette } from '@/mobile/theme/palette-context'
 import type { ColorToken } from '@/mobile/theme/palettes'
@@ -13,6 +13,7 @@ import { RADII, SPACING } from '@/mobile/theme/tokens'
 import { IconButton, LinkButton } from '../buttons'
 import { Fill } from '../layout'
 import { Emphasis, Footnote, Icon } from '../typography'
+import { useAnnouncement } from './use-announcement'
 
 type BannerProps = {
   title?: string
@@ -27,15 +28,9 @@ type BannerStyle = { role: 'alert' | 'status'; glyph: LucideIcon; iconColor: Col
 
 const createBanner = ({ role, glyph, iconColor, surfaceColor }: BannerStyle): Banner =>
   function Banner({ title, message, action, onDismiss }) {
-    useEffect(() => {
-      // iOS has no live regions.
-      if (Platform.OS === 'ios')
-        AccessibilityInfo.announceForAccessibilityWithOptions([title, message].filter(Boolean).join('. '), {
-          queue: true,
-        })
-    }, [title, message])
+    useAnnouncement([title, message].filter(Boolean).join('. '))
     return (
-      <View role={role} aria-live="polite" style={[styles.banner, { backgroundColor: usePalette()[surfaceColor] }]}>
+      <View role={role} collapsable={false} style={[styles.banner, { backgroundColor: usePalette()[surfaceColor] }]}>
         <View style={title !== undefined && styles.titleIcon}>
           <Icon glyph={glyph} color={iconColor} />
         </View>

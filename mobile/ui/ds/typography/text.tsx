@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native'
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native'
 
 import { usePalette } from '@/mobile/theme/palette-context'
 import type { ColorToken } from '@/mobile/theme/palettes'
 import { FONT_FAMILIES } from '@/mobile/theme/tokens'
 
 import { useLayoutCheck } from '../press-guard'
+import { applyNaturalLineHeight } from './natural-line-height'
 
 type StyledTextProps = TextProps & { color?: ColorToken; isCentered?: boolean }
 type StyledText = (props: StyledTextProps) => ReactElement
@@ -16,13 +17,17 @@ const createTextComponent = (baseStyle: TextStyle, defaultColor: ColorToken, hea
   return function StyledText({ color = defaultColor, isCentered, style, ...textProps }) {
     const colorStyle = { color: usePalette()[color] }
     useLayoutCheck()
+    const textStyle = [styles.base, colorStyle, isCentered && styles.centered, style]
     return (
-      <Text {...headingProps} {...textProps} style={[styles.base, colorStyle, isCentered && styles.centered, style]} />
+      <Text
+        {...headingProps}
+        {...textProps}
+        style={Platform.OS === 'ios' ? applyNaturalLineHeight(textStyle) : textStyle}
+      />
     )
   }
 }
 
-// Saira's descender is deep, so iOS clips capitals at a line height under 1.2 times the font size.
 const DISPLAY_STYLE: TextStyle = { fontFamily: FONT_FAMILIES.display, textTransform: 'uppercase' }
 const SPACED_STYLE: TextStyle = { fontFamily: FONT_FAMILIES.strong, textTransform: 'uppercase', letterSpacing: 1.4 }
 
