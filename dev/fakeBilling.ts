@@ -1,20 +1,20 @@
 import { addMonths } from 'date-fns/addMonths'
 
 import type { ProductId, StoreEntitlement } from '@/mobile/domain/entitlement/entitlement'
-import type { Billing, Product } from '@/mobile/services/billing/billing'
+import { EMPTY_STORE_STATUS, type Billing, type Product, type StoreStatus } from '@/mobile/services/billing/billing'
 import type { Clock } from '@/mobile/services/clock/clock'
 
 import { SLOW_DELAY_MS } from './fault-injector'
 import { createMemoryCell, type StorageCell } from './storage-cell'
 
-export const BILLING_MODES = ['success', 'cancel', 'slow', 'unreachable', 'refused', 'pending'] as const
+export const BILLING_MODES = ['success', 'cancel', 'slow', 'unreachable', 'refused', 'pending', 'hanging'] as const
 type BillingMode = (typeof BILLING_MODES)[number]
 
 type Purchase = { product: ProductId; purchasedAt: number; isExpired: boolean }
 
-export type StoreAccount = { mode: BillingMode; purchase: Purchase | null; pendingProduct: ProductId | null }
+export type StoreAccount = StoreStatus & { mode: BillingMode; purchase: Purchase | null }
 
-export const EMPTY_STORE_ACCOUNT: StoreAccount = { mode: 'success', purchase: null, pendingProduct: null }
+export const EMPTY_STORE_ACCOUNT: StoreAccount = { mode: 'success', purchase: null, ...EMPTY_STORE_STATUS }
 
 export type FakeBilling = Billing & {
   getAccount: () => StoreAccount
@@ -23,6 +23,8 @@ export type FakeBilling = Billing & {
   /** Records a purchase made outside the app. */
   grantProduct: (product: ProductId) => void
   approvePendingPurchase: () => void
+  declinePendingPurchase: () => void
+  /** Ends the subscription, also one that runs beside Lifetime. */
   expireSubscription: () => void
   resetAccount: () => void
 }
@@ -50,15 +52,29 @@ export const createFakeBilling = (
   accountCell: StorageCell<StoreAccount> = createMemoryCell(EMPTY_STORE_ACCOUNT)
 ): FakeBilling => {
   let purchaseCallCount = 0
+  const changeListeners = new Set<() => void>()
   const getAccount = accountCell.getValue
   const updateAccount = (changes: Partial<StoreAccount>): void => accountCell.setValue({ ...getAccount(), ...changes })
 
   const grantProduct = (product: ProductId): void =>
-    updateAccount({ purchase: { product, purchasedAt: clock.getTime(), isExpired: false }, pendingProduct: null })
+    updateAccount({
+      purchase: { product, purchasedAt: clock.getTime(), isExpired: false },
+      pendingProduct: null,
+      isSubscriptionRenewing: product !== 'lifetime' || getAccount().isSubscriptionRenewing,
+    })
+
+  const settlePendingPurchase = (isApproved: boolean): void => {
+    const { pendingProduct } = getAccount()
+    if (!pendingProduct) return
+    if (isApproved) grantProduct(pendingProduct)
+    else updateAccount({ pendingProduct: null })
+    for (const notifyListener of changeListeners) notifyListener()
+  }
 
   const connectToStore = async (): Promise<void> => {
     const { mode } = getAccount()
     if (mode === 'unreachable') throw new Error('billing mode is "unreachable"')
+    if (mode === 'hanging') await new Promise(() => {})
     if (mode === 'slow') await new Promise(resolve => setTimeout(resolve, SLOW_DELAY_MS))
   }
 
@@ -96,17 +112,24 @@ export const createFakeBilling = (
     restore: getEntitlement,
     getEntitlement,
     openSubscriptionSettings: connectToStore,
+    getStatus: () => {
+      const { pendingProduct, isSubscriptionRenewing } = getAccount()
+      return Promise.resolve({ pendingProduct, isSubscriptionRenewing })
+    },
+    subscribeToChanges: listener => {
+      changeListeners.add(listener)
+      return () => changeListeners.delete(listener)
+    },
     getAccount,
     getPurchaseCallCount: () => purchaseCallCount,
     setMode: mode => updateAccount({ mode }),
     grantProduct,
     resetAccount: () => updateAccount(EMPTY_STORE_ACCOUNT),
-    approvePendingPurchase: () => {
-      const { pendingProduct } = getAccount()
-      if (pendingProduct) grantProduct(pendingProduct)
-    },
+    approvePendingPurchase: () => settlePendingPurchase(true),
+    declinePendingPurchase: () => settlePendingPurchase(false),
     expireSubscription: () => {
       const { purchase } = getAccount()
+      updateAccount({ isSubscriptionRenewing: false })
       if (purchase && purchase.product !== 'lifetime') updateAccount({ purchase: { ...purchase, isExpired: true } })
     },
   }

@@ -62,6 +62,7 @@ const DevPanel = ({ environment, container }: DevPanelProps): ReactElement | nul
       <PanelSection title="Billing">
         <Choice label="Store answer" values={BILLING_MODES} value={account.mode} onChange={billing.setMode} />
         <button onClick={billing.approvePendingPurchase}>Approve pending</button>
+        <button onClick={billing.declinePendingPurchase}>Decline pending</button>
         <button onClick={billing.expireSubscription}>Expire</button>
         <button onClick={billing.resetAccount}>New account</button>
         <Lines

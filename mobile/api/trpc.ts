@@ -1,6 +1,7 @@
 import { initTRPC } from '@trpc/server'
 
 import { AppError, findAppError, type ErrorCode } from '@/mobile/domain/app-error'
+import type { ProductId } from '@/mobile/domain/entitlement/entitlement'
 import type { PurchaseResult } from '@/mobile/services/billing/billing'
 
 import type { DeviceEffects } from './effects/device-effects'
@@ -9,7 +10,7 @@ import type { ApiRuntime } from './unit-of-work'
 export type ApiContext = ApiRuntime & {
   effects: DeviceEffects
   /** The purchase whose store sheet is open; a second press joins it. */
-  activePurchase: { current: Promise<PurchaseResult['status']> | null }
+  activePurchase: { current: { productId: ProductId; status: Promise<PurchaseResult['status']> } | null }
 }
 
 type ProcedureMeta = {

@@ -10,6 +10,7 @@ export type ErrorCode =
   | 'sessionEmpty'
   | 'offerExpired'
   | 'storeUnreachable'
+  | 'purchaseInProgress'
   | 'healthDenied'
   | 'healthUnavailable'
   | 'notificationsDenied'

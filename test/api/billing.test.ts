@@ -36,6 +36,17 @@ it('buys once on a double press against a slow store, and unlocks the plan', asy
   expect((await app.getOverview()).access).toMatchObject({ product: 'lifetime', freeWorkoutsLeft: 0 })
 })
 
+it('refuses another product while a purchase is under way', async () => {
+  app.billing.setMode('slow')
+  const purchase = app.buyPro()
+  await expectRefusal(app, 'purchaseInProgress', () =>
+    app.client.billing.purchaseProduct.mutate({ productId: 'monthly' })
+  )
+  await vi.advanceTimersByTimeAsync(3000)
+  expect(await purchase).toBe('success')
+  expect((await app.getOverview()).access.product).toBe('lifetime')
+})
+
 it.each([
   ['cancel', 'cancelled'],
   ['refused', 'refused'],
@@ -70,6 +81,22 @@ it('times out on a store that never answers', async () => {
   const errorCode = getErrorCode(listProducts())
   await vi.advanceTimersByTimeAsync(60_000)
   expect(await errorCode).toBe('storeUnreachable')
+})
+
+it.each([
+  { method: 'restore', sendRequest: restorePurchases, timeoutMs: 30_000 },
+  { method: 'purchase', sendRequest: () => app.buyPro(), timeoutMs: 300_000 },
+] as const)('times out on $method, and still saves its late answer', async ({ method, sendRequest, timeoutMs }) => {
+  app.billing.grantProduct('lifetime')
+  const { suspended, resumeCall } = suspendNextCall(app.billing, method)
+  const errorCode = getErrorCode(sendRequest())
+  await suspended
+  await vi.advanceTimersByTimeAsync(timeoutMs)
+  expect(await errorCode).toBe('storeUnreachable')
+  expect(await getProStatus()).toBe('none')
+  resumeCall()
+  await vi.advanceTimersByTimeAsync(0)
+  expect(await getProStatus()).toBe('active')
 })
 
 it('restores a purchase at once, and says when there is none', async () => {

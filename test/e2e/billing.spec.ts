@@ -1,7 +1,18 @@
-import { advanceClock, getButton, openScenario, openTab, pressButton } from '@/scripts/browser/app-driver'
+import {
+  advanceClock,
+  downloadExport,
+  getButton,
+  openScenario,
+  openTab,
+  pickBackupFile,
+  pressButton,
+  pressDialogButton,
+  selectOption,
+  waitForPressGuard,
+} from '@/scripts/browser/app-driver'
 
 import { expect, test } from './support/fixtures'
-import { expectHeading, expectText, returnToForeground, setBillingMode } from './support/page-helpers'
+import { expectHeading, expectText, getText, returnToForeground, setBillingMode } from './support/page-helpers'
 
 const DAY_MS = 86_400_000
 
@@ -12,10 +23,30 @@ const openPaywall = async (page, billingMode) => {
   await expectHeading(page, 'Upfold Pro')
 }
 
-test('a slow store shows a spinner, and a double press on Buy purchases once', async ({ page }) => {
+test('a slow store shows a spinner, locks the choice even after going back, and purchases once', async ({ page }) => {
   await openPaywall(page, 'slow')
   await expect(page.getByRole('progressbar', { name: 'Loading prices' })).toBeVisible()
-  await getButton(page, 'Buy Yearly').dblclick()
+  await selectOption(page, /^Lifetime/)
+  await setBillingMode(page, 'success')
+  const storeSheet = await page.evaluateHandle(() => {
+    const { billing } = window.upfoldDev.services
+    const { purchase } = billing
+    const sheet = Promise.withResolvers()
+    billing.purchase = product => sheet.promise.then(() => purchase(product))
+    return sheet
+  })
+  const expectLockedChoice = async () => {
+    await expect(page.getByRole('radio', { name: /^Lifetime/ })).toBeChecked()
+    await waitForPressGuard(page)
+    await expect(page.getByRole('radio', { name: /^Monthly/ })).toBeDisabled()
+    await expect(getButton(page, 'Buy Lifetime')).toHaveAttribute('aria-busy', 'true')
+  }
+  await getButton(page, 'Buy Lifetime').dblclick()
+  await expectLockedChoice()
+  await pressButton(page, 'Back')
+  await pressButton(page, 'Start')
+  await expectLockedChoice()
+  await storeSheet.evaluate(sheet => sheet.resolve())
   await expectHeading(page, 'Set 1 of 5')
   expect(await page.evaluate(() => window.upfoldDev.services.billing.getPurchaseCallCount())).toBe(1)
 })
@@ -32,14 +63,21 @@ test('an unreachable store disables buying until Retry succeeds', async ({ page 
 test('cancelled, refused and pending purchases grant nothing until one is approved', async ({ page }) => {
   await openPaywall(page, 'cancel')
   await pressButton(page, 'Buy Yearly')
+  await expectText(page, 'The purchase was cancelled')
   await setBillingMode(page, 'refused')
   await pressButton(page, 'Buy Yearly')
   await expectText(page, 'The store declined the purchase')
   await setBillingMode(page, 'pending')
   await pressButton(page, 'Buy Yearly')
   await expectText(page, 'Waiting for approval')
+  await page.evaluate(() => window.upfoldDev.services.billing.declinePendingPurchase())
+  await pressButton(page, 'Buy Yearly')
+  await expectText(page, 'Waiting for approval')
+  await pressButton(page, 'Back')
+  await pressButton(page, 'Start')
+  await expectText(page, 'Waiting for approval')
+  await expect(getButton(page, /^Buy/)).toHaveCount(0)
   await page.evaluate(() => window.upfoldDev.services.billing.approvePendingPurchase())
-  await returnToForeground(page)
   await expectHeading(page, 'Set 1 of 5')
 })
 
@@ -55,6 +93,66 @@ test('Restore tells no purchase from no connection, and unlocks at once', async 
   await page.evaluate(() => window.upfoldDev.services.billing.grantProduct('monthly'))
   await pressButton(page, 'Restore purchases')
   await expectText(page, 'Pro is active: Monthly')
+})
+
+test('a restore that found nothing is no longer reported after a purchase', async ({ page }) => {
+  await openScenario(page, 'trial-used')
+  await openTab(page, 'Settings')
+  await pressButton(page, 'Restore purchases')
+  await expectText(page, 'No active purchase was found')
+  await pressButton(page, 'Get Pro')
+  await pressButton(page, 'Buy Yearly')
+  await expectText(page, 'Pro is active: Yearly')
+  await expect(getText(page, 'No active purchase was found')).toHaveCount(0)
+})
+
+test('a restore that hangs ends with a message', async ({ page }) => {
+  await page.clock.install()
+  await openPaywall(page, 'success')
+  await expect(getButton(page, 'Buy Yearly')).toBeEnabled()
+  await setBillingMode(page, 'hanging')
+  await pressButton(page, 'Restore purchases')
+  await expect(getButton(page, 'Restore purchases')).toHaveAttribute('aria-busy', 'true')
+  await page.clock.fastForward(30_000)
+  await expectText(page, 'The store can’t be reached')
+  await expect(getButton(page, 'Restore purchases')).toBeEnabled()
+})
+
+test('a subscriber who deletes all data offline and restores a backup gets Pro back with Retry', async ({ page }) => {
+  await openScenario(page, 'week-3')
+  await setBillingMode(page, 'unreachable')
+  await openTab(page, 'Settings')
+  const backupPath = await downloadExport(page, 'Export backup')
+  await pressButton(page, 'Delete all data')
+  await pressDialogButton(page, 'Delete all data')
+  await expectHeading(page, '200 sit-ups in a row')
+  await pickBackupFile(page, backupPath)
+  await pressDialogButton(page, 'Restore')
+  await openTab(page, 'Today')
+  await pressButton(page, 'Start')
+  await expectText(page, 'Prices unavailable')
+  await setBillingMode(page, 'success')
+  await pressButton(page, 'Retry')
+  await expectHeading(page, 'Set 1 of 5')
+  expect(await page.evaluate(() => window.upfoldDev.services.billing.getPurchaseCallCount())).toBe(0)
+})
+
+test('a subscriber who buys Lifetime is told first, and reminded until the subscription is cancelled', async ({
+  page,
+}) => {
+  await openScenario(page, 'week-3')
+  await openTab(page, 'Settings')
+  await pressButton(page, 'Switch to Lifetime')
+  await expectText(page, 'Lifetime doesn’t cancel your subscription')
+  await pressButton(page, 'Buy Lifetime')
+  await expectText(page, 'Lifetime is yours')
+  await pressButton(page, 'Manage subscription')
+  await pressButton(page, 'Done')
+  await expectText(page, 'Pro is active: Lifetime')
+  await expectText(page, 'Your subscription still renews')
+  await page.evaluate(() => window.upfoldDev.services.billing.expireSubscription())
+  await returnToForeground(page)
+  await expect(getText(page, 'Your subscription still renews')).toHaveCount(0)
 })
 
 test('after 8 days offline a buyer is asked to connect, not to buy', async ({ page }) => {

@@ -11,9 +11,19 @@ import type { ApiRuntime, UnitOfWork } from '../unit-of-work'
 
 /** Applies to the calls that show no store sheet. */
 const STORE_TIMEOUT_MS = 15_000
+/** These leave time to sign in, and to add a payment method. */
+const RESTORE_TIMEOUT_MS = 30_000
+const PURCHASE_TIMEOUT_MS = 300_000
+
+/** `operation` runs on after the timeout, so a late answer of the store is still saved. */
+const limitDuration = <Result>(operation: Promise<Result>, milliseconds: number): Promise<Result> =>
+  pTimeout(operation, {
+    milliseconds,
+    message: new AppError('storeUnreachable', `the store did not answer within ${milliseconds} ms`),
+  })
 
 const queryStore = <Result>(request: Promise<Result>): Promise<Result> =>
-  pTimeout(request, { milliseconds: STORE_TIMEOUT_MS }).catch(rethrowAs('storeUnreachable'))
+  limitDuration(request.catch(rethrowAs('storeUnreachable')), STORE_TIMEOUT_MS)
 
 const saveStoreAnswer = ({ transaction, now }: UnitOfWork, answer: StoreEntitlement): Promise<void> =>
   saveEntitlement(transaction, { ...answer, lastCheckedAt: now })
@@ -47,16 +57,22 @@ export const billingRouter = createRouter({
   }),
 
   purchaseProduct: baseProcedure.input(z.object({ productId: z.enum(PRODUCT_IDS) })).mutation(({ ctx, input }) => {
-    ctx.activePurchase.current ??= purchaseProduct(ctx, input.productId).finally(() => {
-      ctx.activePurchase.current = null
+    const { productId } = input
+    const purchase = (ctx.activePurchase.current ??= {
+      productId,
+      status: limitDuration(purchaseProduct(ctx, productId), PURCHASE_TIMEOUT_MS).finally(() => {
+        ctx.activePurchase.current = null
+      }),
     })
-    return ctx.activePurchase.current
+    if (purchase.productId !== productId) {
+      throw new AppError('purchaseInProgress', `productId "${productId}" conflicts with "${purchase.productId}"`)
+    }
+    return purchase.status
   }),
 
   restorePurchases: baseProcedure.mutation(async ({ ctx }) => {
-    const { active } = await syncEntitlement(ctx, () =>
-      ctx.services.billing.restore().catch(rethrowAs('storeUnreachable'))
-    )
+    const restore = syncEntitlement(ctx, () => ctx.services.billing.restore().catch(rethrowAs('storeUnreachable')))
+    const { active } = await limitDuration(restore, RESTORE_TIMEOUT_MS)
     return { isRestored: active }
   }),
 

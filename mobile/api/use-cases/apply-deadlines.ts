@@ -1,10 +1,18 @@
+import { findActiveSession } from '@/mobile/db/session.dao'
+import { getTotalReps } from '@/mobile/domain/session/session'
+
 import type { UnitOfWork } from '../unit-of-work'
 import { commitActiveSessionCommand } from './commit-session-command'
 import { loadProfile } from './loaders'
 import { observeFutureTimes } from './start-conditions'
 
+/** `expiredSession` is the session that this call ended. */
+type DeadlineReport = { expiredSession: { totalReps: number } | null }
+
 /** Stores what time alone has changed: an expired session, an elapsed rest, or a clock that was set back. */
-export const applyDeadlines = async (work: UnitOfWork): Promise<void> => {
-  await commitActiveSessionCommand(work, { type: 'checkDeadlines' })
+export const applyDeadlines = async (work: UnitOfWork): Promise<DeadlineReport> => {
+  const session = await findActiveSession(work.transaction)
+  const hasExpired = session && !(await commitActiveSessionCommand(work, { type: 'checkDeadlines' }))
   await observeFutureTimes(work, await loadProfile(work))
+  return { expiredSession: hasExpired ? { totalReps: getTotalReps(session) } : null }
 }

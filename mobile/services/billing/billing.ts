@@ -6,11 +6,24 @@ export type Product = { id: ProductId; formattedPrice: string }
 export type PurchaseResult =
   { status: 'success'; entitlement: StoreEntitlement } | { status: 'pending' | 'cancelled' | 'refused' }
 
-/** Every function rejects when the store is unreachable. */
+export type StoreStatus = {
+  /** The product of a purchase that is still `pending`. */
+  pendingProduct: ProductId | null
+  /** Can be true beside a lifetime entitlement, since buying one cancels nothing. */
+  isSubscriptionRenewing: boolean
+}
+
+export const EMPTY_STORE_STATUS: StoreStatus = { pendingProduct: null, isSubscriptionRenewing: false }
+
+/** Every call to the store rejects when it is unreachable. */
 export type Billing = {
   getProducts: () => Promise<Product[]>
   purchase: (product: ProductId) => Promise<PurchaseResult>
   restore: () => Promise<StoreEntitlement>
   getEntitlement: () => Promise<StoreEntitlement>
   openSubscriptionSettings: () => Promise<void>
+  /** Answers from the device, without a network. */
+  getStatus: () => Promise<StoreStatus>
+  /** Calls `listener` when a purchase changes outside `purchase`, as on approval. Returns the function that unsubscribes. */
+  subscribeToChanges: (listener: () => void) => () => void
 }

@@ -13,6 +13,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   sessionEmpty: 'A finished workout needs at least one rep. To remove it, delete it from History.',
   offerExpired: 'That suggestion no longer applies. Your plan is unchanged.',
   storeUnreachable: 'The store can’t be reached. Check your connection and try again.',
+  purchaseInProgress: 'Another purchase is still under way. Wait for it to finish.',
   healthDenied: 'Upfold isn’t allowed to add workouts. Allow it in your health settings, then try again.',
   healthUnavailable: 'This phone’s health app isn’t available. Install or update it, then try again.',
   notificationsDenied: 'Notifications are off for Upfold. Allow them in your phone’s settings.',

@@ -9,13 +9,16 @@ import { describeError } from './error-text'
 export const NO_ERROR_TOAST = { meta: { hasNoErrorToast: true } }
 
 /** For a query that a device service answers. It can hang, so no mutation waits for it to be refetched. */
-export const DEVICE_QUERY = { meta: { isDeviceQuery: true } }
+export const DEVICE_QUERY = { meta: { refreshMode: 'background' } }
+
+/** For a query that no mutation affects. Only its `refetch` repeats it. */
+export const MANUAL_QUERY = { meta: { refreshMode: 'manual' } }
 
 const refetchQueries = (queryClient: QueryClient): Promise<void> => {
   // A fetch that began before the change would store its result as fresh, and so clear the invalidation.
-  void queryClient.cancelQueries({ predicate: query => !query.isStatic() })
-  void queryClient.invalidateQueries({ predicate: query => query.meta?.isDeviceQuery === true })
-  return queryClient.invalidateQueries({ predicate: query => !query.meta?.isDeviceQuery })
+  void queryClient.cancelQueries({ predicate: query => query.meta?.refreshMode !== 'manual' && !query.isStatic() })
+  void queryClient.invalidateQueries({ predicate: query => query.meta?.refreshMode === 'background' })
+  return queryClient.invalidateQueries({ predicate: query => query.meta?.refreshMode === undefined })
 }
 
 const enqueueRefresh = pLimit(1)

@@ -1,17 +1,18 @@
 import Check from 'lucide-react-native/icons/check'
 import { useEffect, useEffectEvent, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
 
+import { PRODUCT_IDS } from '@/mobile/domain/entitlement/entitlement'
 import { useStartSession } from '@/mobile/ui/components/use-start-session'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { LinkButton } from '@/mobile/ui/ds/buttons'
-import { Page, PageHeader, Row, SpreadRow, Stack } from '@/mobile/ui/ds/layout'
+import { Page, PageHeader, Row, Stack } from '@/mobile/ui/ds/layout'
 import { SuccessBanner } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Icon, Paragraph } from '@/mobile/ui/ds/typography'
 import { RENEWAL_TERMS } from '@/mobile/ui/legal/legal-text'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
 
 import { ConfirmPurchasePage } from './confirm-purchase-page'
+import { LegalLinks } from './legal-links'
 import { PurchaseForm } from './purchase-form'
 import { useRestorePurchases } from './use-restore-purchases'
 
@@ -50,16 +51,11 @@ export const PaywallScreen = ({ route, navigation }: RootScreenProps<'Paywall'>)
           </Row>
         ))}
       </Stack>
-      {proStatus === 'active' ? <SuccessBanner message="Pro is active." /> : <PurchaseForm />}
+      {proStatus === 'active' ? <SuccessBanner message="Pro is active." /> : <PurchaseForm productIds={PRODUCT_IDS} />}
       <LinkButton label="Restore purchases" isBusy={isRestoring} onPress={restorePurchases} />
       {restoreBanner}
       <Footnote>{RENEWAL_TERMS} History, stats and tests stay free.</Footnote>
-      <SpreadRow style={styles.links}>
-        <LinkButton label="Terms of use" onPress={() => navigation.navigate('Terms')} />
-        <LinkButton label="Privacy" onPress={() => navigation.navigate('Privacy')} />
-      </SpreadRow>
+      <LegalLinks />
     </Page>
   )
 }
-
-const styles = StyleSheet.create({ links: { justifyContent: 'space-evenly' } })

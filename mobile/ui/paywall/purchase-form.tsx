@@ -1,50 +1,52 @@
-import { useMutation, useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
 import type { ProductId } from '@/mobile/domain/entitlement/entitlement'
-import type { Product } from '@/mobile/services/billing/billing'
-import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { RADII, SPACING } from '@/mobile/theme/tokens'
-import { useApi } from '@/mobile/ui/data/api-context'
-import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
-import { MutationError } from '@/mobile/ui/data/query-gate'
-import { FilledButton, Touchable } from '@/mobile/ui/ds/buttons'
-import { SpreadRow, Stack } from '@/mobile/ui/ds/layout'
-import { ErrorBanner, InfoBanner, Spinner } from '@/mobile/ui/ds/surfaces'
-import { Footnote, Numeral } from '@/mobile/ui/ds/typography'
+import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
+import { Stack } from '@/mobile/ui/ds/layout'
+import { ErrorBanner, Spinner } from '@/mobile/ui/ds/surfaces'
 
+import { ProductOption } from './product-option'
 import { PRODUCT_TEXTS } from './product-text'
+import { PendingPurchaseBanner, PurchaseOutcome } from './store-banners'
+import { useProducts } from './use-products'
+import { usePurchase } from './use-purchase'
+import { useStoreStatus } from './use-store-status'
 
-type ProductOptionProps = { product: Product; isSelected: boolean; onSelect: () => void }
+export const PurchaseForm = ({ productIds }: { productIds: readonly ProductId[] }): ReactElement => {
+  const products = useProducts(productIds)
+  const { attempt, dismissAttempt, buyProduct } = usePurchase()
+  const { pendingProduct } = useStoreStatus()
+  const [selectedId, setSelectedId] = useState(attempt?.variables?.productId ?? 'yearly')
+  const [arePricesRequested, setPricesRequested] = useState(false)
+  const isBuying = attempt?.status === 'pending'
+  const productId = isBuying
+    ? attempt.variables?.productId
+    : (products.data?.find(({ id }) => id === selectedId) ?? products.data?.[0])?.id
+  // The App Store never reports a declined request, so waiting must not be the only option.
+  const isWaiting = pendingProduct !== null && !arePricesRequested && !isBuying
 
-const ProductOption = ({ product, isSelected, onSelect }: ProductOptionProps): ReactElement => {
-  const styles = useStyles()
-  const { name, terms } = PRODUCT_TEXTS[product.id]
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      aria-label={`${name}, ${product.formattedPrice}, ${terms}`}
-      onPress={onSelect}
-      style={[styles.option, isSelected && styles.selectedOption]}
-    >
-      <SpreadRow>
-        <Numeral>{name}</Numeral>
-        <Numeral color={isSelected ? 'accentText' : 'text'}>{product.formattedPrice}</Numeral>
-      </SpreadRow>
-      <Footnote>{terms}</Footnote>
-    </Touchable>
-  )
-}
+  const selectProduct = (id: ProductId): void => {
+    dismissAttempt()
+    setSelectedId(id)
+  }
+  const buySelection = (): void => {
+    setPricesRequested(false)
+    if (productId) buyProduct(productId)
+  }
 
-export const PurchaseForm = (): ReactElement => {
-  const { billing } = useApi()
-  const products = useQuery(billing.listProducts.queryOptions(undefined, { staleTime: 'static', gcTime: 0 }))
-  const purchase = useMutation(billing.purchaseProduct.mutationOptions(NO_ERROR_TOAST))
-  const [selectedId, setSelectedId] = useState<ProductId>('yearly')
-  const selected = products.data?.find(({ id }) => id === selectedId) ?? products.data?.[0]
+  const outcome = attempt && <PurchaseOutcome attempt={attempt} />
+  if (isWaiting) {
+    return (
+      <>
+        <PendingPurchaseBanner productId={pendingProduct} />
+        {outcome}
+        <BorderedButton label="Show prices" onPress={() => setPricesRequested(true)} />
+      </>
+    )
+  }
   return (
     <>
+      {pendingProduct && <PendingPurchaseBanner productId={pendingProduct} />}
       {products.isPending && <Spinner label="Loading prices" />}
       {products.isError && (
         <ErrorBanner
@@ -59,37 +61,20 @@ export const PurchaseForm = (): ReactElement => {
             <ProductOption
               key={product.id}
               product={product}
-              isSelected={product === selected}
-              onSelect={() => setSelectedId(product.id)}
+              isSelected={product.id === productId}
+              isLocked={isBuying}
+              onSelect={() => selectProduct(product.id)}
             />
           ))}
         </Stack>
       )}
-      {purchase.data === 'pending' && (
-        <InfoBanner title="Waiting for approval" message="Pro starts as soon as the purchase is approved." />
-      )}
-      {purchase.data === 'refused' && (
-        <ErrorBanner title="The store declined the purchase" message="Check your payment method and try again." />
-      )}
-      <MutationError error={purchase.error} />
+      {outcome}
       <FilledButton
-        label={selected ? `Buy ${PRODUCT_TEXTS[selected.id].name}` : 'Buy'}
-        isDisabled={!selected}
-        isBusy={purchase.isPending}
-        onPress={() => selected && purchase.mutate({ productId: selected.id })}
+        label={productId ? `Buy ${PRODUCT_TEXTS[productId].name}` : 'Buy'}
+        isDisabled={!productId}
+        isBusy={isBuying}
+        onPress={buySelection}
       />
     </>
   )
 }
-
-const useStyles = createStyleHook(palette => ({
-  option: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.card,
-    borderWidth: 2,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
-  },
-  selectedOption: { borderColor: palette.accentGraphic, backgroundColor: palette.accentSurface },
-}))

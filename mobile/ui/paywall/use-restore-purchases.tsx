@@ -1,21 +1,22 @@
-import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 
 import { useApi } from '@/mobile/ui/data/api-context'
-import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { MutationError } from '@/mobile/ui/data/query-gate'
+import { useInlineMutation } from '@/mobile/ui/data/use-inline-mutation'
+import { useToday } from '@/mobile/ui/data/use-today'
 import { InfoBanner, showSuccessToast } from '@/mobile/ui/ds/surfaces'
 
 type PurchaseRestore = { restorePurchases: () => void; isRestoring: boolean; restoreBanner: ReactNode }
 
 export const useRestorePurchases = (): PurchaseRestore => {
-  const { mutate, isPending, data, error } = useMutation(
+  const { proStatus } = useToday().access
+  const { mutate, isPending, data, error } = useInlineMutation(
     useApi().billing.restorePurchases.mutationOptions({
-      ...NO_ERROR_TOAST,
       onSuccess: ({ isRestored }) => {
         if (isRestored) showSuccessToast('Your purchase is restored. Pro is active.')
       },
-    })
+    }),
+    proStatus
   )
   return {
     restorePurchases: () => mutate(),

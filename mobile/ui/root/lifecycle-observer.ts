@@ -4,10 +4,12 @@ import { useEffect, useEffectEvent } from 'react'
 import { AppState } from 'react-native'
 
 import { getExpiryTime } from '@/mobile/domain/session/session'
+import { formatCount } from '@/mobile/text/locale-format'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useToday, type TodayOverview } from '@/mobile/ui/data/use-today'
+import { showInfoToast } from '@/mobile/ui/ds/surfaces'
 
 import { isWorkoutOpen } from './routes'
 
@@ -26,14 +28,28 @@ const hasPassedDeadline = (
     deadline => deadline && now > deadline
   )
 
+const describeExpiry = (totalReps: number): string =>
+  totalReps > 0
+    ? `Your session ended after 2 hours away. Your history keeps its ${formatCount(totalReps, 'rep')}.`
+    : 'Your session ended after 2 hours away.'
+
 /** Keeps the screens and the device in step with time: at launch, on return to the foreground and at each deadline. */
 export const LifecycleObserver = (): null => {
   const api = useApi()
-  const { appHost, clock } = useServices()
+  const { appHost, billing, clock } = useServices()
   const today = useToday()
-  const { mutate: applyDeadlines } = useMutation(api.lifecycle.applyDeadlines.mutationOptions(NO_ERROR_TOAST))
+  const { mutate: applyDeadlines } = useMutation(
+    api.lifecycle.applyDeadlines.mutationOptions({
+      ...NO_ERROR_TOAST,
+      onSuccess: ({ expiredSession }) => {
+        if (expiredSession) showInfoToast(describeExpiry(expiredSession.totalReps))
+      },
+    })
+  )
   const { mutate: refreshEntitlement } = useMutation(api.billing.refreshEntitlement.mutationOptions(NO_ERROR_TOAST))
   const observeState = useEffectEvent((): Observation => ({ time: clock.getTime(), today }))
+
+  useEffect(() => billing.subscribeToChanges(() => refreshEntitlement()), [billing, refreshEntitlement])
 
   useEffect(() => {
     const synchronizeState = (): void => {

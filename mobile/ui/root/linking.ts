@@ -20,6 +20,7 @@ export const linking: LinkingOptions<RootParamList> = {
       Summary: 'summary/:sessionId',
       SessionDetail: 'session/:sessionId',
       Paywall: 'pro/:intent(workout|upgrade)',
+      Lifetime: 'pro/lifetime',
       FormGuide: 'form',
       Terms: 'terms',
       Privacy: 'privacy',

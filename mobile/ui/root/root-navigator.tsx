@@ -9,6 +9,7 @@ import { useReducedMotion } from '@/mobile/ui/ds/layout'
 import { FormGuideScreen } from '@/mobile/ui/form-guide/form-guide-screen'
 import { SessionDetailScreen } from '@/mobile/ui/history/session-detail-screen'
 import { PrivacyScreen, TermsScreen } from '@/mobile/ui/legal/legal-screens'
+import { LifetimeScreen } from '@/mobile/ui/paywall/lifetime-screen'
 import { PaywallScreen } from '@/mobile/ui/paywall/paywall-screen'
 import { SummaryScreen } from '@/mobile/ui/summary/summary-screen'
 import { TestBriefingScreen } from '@/mobile/ui/test-briefing/test-briefing-screen'
@@ -40,6 +41,7 @@ export const RootNavigator = (): ReactElement => (
       <Screen name="Summary" component={SummaryScreen} />
       <Screen name="SessionDetail" component={SessionDetailScreen} />
       <Screen name="Paywall" component={PaywallScreen} />
+      <Screen name="Lifetime" component={LifetimeScreen} />
       <Screen name="FormGuide" component={FormGuideScreen} />
       <Screen name="Terms" component={TermsScreen} />
       <Screen name="Privacy" component={PrivacyScreen} />

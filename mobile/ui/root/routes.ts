@@ -13,6 +13,7 @@ export type RootParamList = {
   SessionDetail: { sessionId: string }
   /** With `intent: 'workout'`, the plan session starts as soon as Pro is active. */
   Paywall: { intent: 'workout' | 'upgrade' }
+  Lifetime: undefined
   FormGuide: undefined
   Terms: undefined
   Privacy: undefined

@@ -1,30 +1,37 @@
-import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
-import { rethrowAs } from '@/mobile/domain/app-error'
-import { useServices } from '@/mobile/ui/data/services-context'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { BorderedButton } from '@/mobile/ui/ds/buttons'
 import { ActionRow } from '@/mobile/ui/ds/controls'
 import { Emphasis } from '@/mobile/ui/ds/typography'
 import { describeAccess } from '@/mobile/ui/paywall/product-text'
+import { PendingPurchaseBanner, RenewalBanner } from '@/mobile/ui/paywall/store-banners'
+import { useManageSubscription } from '@/mobile/ui/paywall/use-manage-subscription'
 import { useRestorePurchases } from '@/mobile/ui/paywall/use-restore-purchases'
+import { useStoreStatus } from '@/mobile/ui/paywall/use-store-status'
 import { useRootNavigation } from '@/mobile/ui/root/routes'
 
 import { SettingsSection } from './settings-section'
 
 export const ProSection = (): ReactElement => {
   const navigation = useRootNavigation()
-  const { billing } = useServices()
   const { access } = useToday()
   const { restorePurchases, isRestoring, restoreBanner } = useRestorePurchases()
-  const management = useMutation({
-    mutationFn: () => billing.openSubscriptionSettings().catch(rethrowAs('storeUnreachable')),
-  })
+  const { pendingProduct, isSubscriptionRenewing } = useStoreStatus()
   const isActive = access.proStatus === 'active'
+  const isLifetime = access.product === 'lifetime'
   return (
     <SettingsSection title="Upfold Pro">
       <Emphasis color={isActive ? 'success' : 'textMuted'}>{describeAccess(access)}</Emphasis>
+      {pendingProduct && <PendingPurchaseBanner productId={pendingProduct} />}
+      {isActive && isLifetime && isSubscriptionRenewing && <RenewalBanner />}
+      {isActive && !isLifetime && (
+        <ActionRow
+          label="Switch to Lifetime"
+          description="One payment instead of a subscription"
+          onPress={() => navigation.navigate('Lifetime')}
+        />
+      )}
       {!isActive && (
         <BorderedButton
           label={access.proStatus === 'unconfirmed' ? 'Confirm purchase' : 'Get Pro'}
@@ -33,7 +40,7 @@ export const ProSection = (): ReactElement => {
       )}
       <ActionRow label="Restore purchases" isBusy={isRestoring} onPress={restorePurchases} />
       {restoreBanner}
-      <ActionRow label="Manage subscription" isBusy={management.isPending} onPress={management.mutate} />
+      <ActionRow {...useManageSubscription()} />
     </SettingsSection>
   )
 }

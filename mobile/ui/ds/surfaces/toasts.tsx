@@ -6,7 +6,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message'
 import { MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
 
 import { useReducedMotion } from '../layout'
-import { ErrorBanner, SuccessBanner } from './banners'
+import { ErrorBanner, InfoBanner, SuccessBanner } from './banners'
 
 const createRenderer =
   (Banner: typeof ErrorBanner): ToastConfig[string] =>
@@ -18,13 +18,21 @@ const createRenderer =
       </View>
     )
 
-const TOAST_CONFIG: ToastConfig = { success: createRenderer(SuccessBanner), error: createRenderer(ErrorBanner) }
+const TOAST_CONFIG: ToastConfig = {
+  success: createRenderer(SuccessBanner),
+  info: createRenderer(InfoBanner),
+  error: createRenderer(ErrorBanner),
+}
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const
+const LONG_VISIBILITY_MS = 8000
 
 export const showSuccessToast = (message: string): void => Toast.show({ type: 'success', text1: message })
 
+export const showInfoToast = (message: string): void =>
+  Toast.show({ type: 'info', text1: message, visibilityTime: LONG_VISIBILITY_MS })
+
 export const showErrorToast = (message: string): void =>
-  Toast.show({ type: 'error', text1: message, visibilityTime: 8000 })
+  Toast.show({ type: 'error', text1: message, visibilityTime: LONG_VISIBILITY_MS })
 
 export const ToastHost = (): ReactElement => (
   <Toast

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react'
+
+import { useToday } from '@/mobile/ui/data/use-today'
+import { FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
+import { Page, PageHeader } from '@/mobile/ui/ds/layout'
+import { InfoBanner, SuccessBanner } from '@/mobile/ui/ds/surfaces'
+import { Paragraph } from '@/mobile/ui/ds/typography'
+import type { RootScreenProps } from '@/mobile/ui/root/routes'
+
+import { LegalLinks } from './legal-links'
+import { PurchaseForm } from './purchase-form'
+import { RenewalBanner } from './store-banners'
+import { useManageSubscription } from './use-manage-subscription'
+import { useStoreStatus } from './use-store-status'
+
+/** A subscriber's way to Lifetime. Neither store lets an app cancel a subscription, so it leads to their settings. */
+export const LifetimeScreen = ({ navigation }: RootScreenProps<'Lifetime'>): ReactElement => {
+  const { product, proStatus } = useToday().access
+  const { isSubscriptionRenewing } = useStoreStatus()
+  const manageProps = useManageSubscription()
+  const header = <PageHeader title="Switch to Lifetime" subtitle="Upfold Pro" onBack={navigation.goBack} />
+
+  if (product === 'lifetime' && proStatus !== 'expired') {
+    const DoneButton = isSubscriptionRenewing ? LinkButton : FilledButton
+    return (
+      <Page>
+        {header}
+        <SuccessBanner title="Lifetime is yours" message="Pro stays active for good." />
+        {isSubscriptionRenewing && <RenewalBanner />}
+        {isSubscriptionRenewing && <FilledButton {...manageProps} />}
+        <DoneButton label="Done" onPress={navigation.goBack} />
+      </Page>
+    )
+  }
+  return (
+    <Page>
+      {header}
+      <Paragraph>Pay once and keep Pro, with nothing to renew.</Paragraph>
+      <InfoBanner
+        title="Lifetime doesn’t cancel your subscription"
+        message="Only you can cancel it, in the store. Upfold takes you there after the purchase."
+      />
+      <PurchaseForm productIds={['lifetime']} />
+      <LegalLinks />
+    </Page>
+  )
+}

@@ -1,0 +1,13 @@
+import { useMutation } from '@tanstack/react-query'
+
+import { rethrowAs } from '@/mobile/domain/app-error'
+import { useServices } from '@/mobile/ui/data/services-context'
+
+/** The props of a button or row that opens the store's subscription settings. */
+export const useManageSubscription = (): { label: string; isBusy: boolean; onPress: () => void } => {
+  const { billing } = useServices()
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => billing.openSubscriptionSettings().catch(rethrowAs('storeUnreachable')),
+  })
+  return { label: 'Manage subscription', isBusy: isPending, onPress: () => mutate() }
+}
