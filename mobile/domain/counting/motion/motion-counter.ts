@@ -7,6 +7,9 @@ import { createRepClassifier, hasRepShape, MAX_REP_DURATION_MS, SIT_UP_DEGREES }
 /** The chest decelerates at the top of a rise, so the phone reads no more than gravity there. */
 const MAX_UPWARD_PEAK_ACCELERATION_G = 1.01
 
+/** How long a movement that did not count is reported. */
+const REJECTION_DURATION_MS = 6000
+
 const isUpwardSwing = (cycle: TiltCycle): boolean =>
   hasRepShape(cycle) && cycle.peakAccelerationG <= MAX_UPWARD_PEAK_ACCELERATION_G
 
@@ -30,15 +33,19 @@ const isReplaceable = ({ detector, deferredCycle }: Alternative): boolean =>
  */
 export const createMotionCounter = (
   startRepCount: number
-): RepCounter<AccelerationSample> & { isTracking: () => boolean } => {
+): RepCounter<AccelerationSample> & { isTracking: () => boolean; isRejectingMovement: () => boolean } => {
   const { gravity, processSample } = createGravityFilter()
   const { classifyCycle, discardUnconfirmedCycle, hasCountedRep } = createRepClassifier()
   let repCount = startRepCount
+  let rejectedAtMs = -Infinity
+  let latestTimestampMs = 0
   let mainDetector: CycleDetector | null = null
   let alternative: Alternative | null = null
 
   const completeCycle = (cycle: TiltCycle): void => {
-    repCount = clampRepCount(repCount + classifyCycle(cycle))
+    const addedRepCount = classifyCycle(cycle)
+    repCount = clampRepCount(repCount + addedRepCount)
+    rejectedAtMs = addedRepCount > 0 ? -Infinity : cycle.endedAtMs
     alternative = null
   }
 
@@ -102,6 +109,7 @@ export const createMotionCounter = (
   const processInput = (sample: AccelerationSample): number => {
     const { timestampMs } = sample
     if (!Number.isFinite(timestampMs + sample.x + sample.y + sample.z)) return repCount
+    latestTimestampMs = timestampMs
     const stillness = processSample(sample)
     if (mainDetector) advanceMainDetector(mainDetector, timestampMs)
     if (mainDetector && alternative) advanceAlternative(mainDetector, alternative, timestampMs)
@@ -120,5 +128,10 @@ export const createMotionCounter = (
     alternative = null
   }
 
-  return { processInput, setRepCount, isTracking: () => mainDetector !== null }
+  return {
+    processInput,
+    setRepCount,
+    isTracking: () => mainDetector !== null,
+    isRejectingMovement: () => latestTimestampMs - rejectedAtMs < REJECTION_DURATION_MS,
+  }
 }
