@@ -9,6 +9,8 @@ let app: TestApp
 
 const enableSync = (sessionId?: string) => app.client.health.enableSync.mutate({ sessionId })
 
+const retryWrite = (sessionId: string) => app.client.health.retryWrite.mutate({ sessionId })
+
 const listSamples = async () => {
   await vi.advanceTimersByTimeAsync(0)
   return app.healthStore.getSamples()
@@ -47,6 +49,36 @@ it.each([
 describe('with sync on', () => {
   beforeEach(() => enableSync())
 
+  it('retries one corrected session after opting out, and stays off', async () => {
+    const [sessionId] = await passDays(app, 1)
+    await app.waitForEffects()
+    await app.client.health.disableSync.mutate()
+    await app.correctSet(sessionId, 0, 22)
+    expect(await listSamples()).toMatchObject([{ totalReps: 60 }])
+    await retryWrite(sessionId)
+    await app.performWorkout()
+    expect(await listSamples()).toMatchObject([{ totalReps: 70 }])
+    await app.correctSet(sessionId, 0, 23)
+    expect(await listSamples()).toMatchObject([{ totalReps: 70 }])
+    expect((await app.client.settings.getSettings.query()).healthSyncEnabled).toBe(false)
+  })
+
+  it('writes 4 minutes for 4 minutes of work and 90 away', async () => {
+    const sessionId = await app.performWorkout([12, 14, 10, 10])
+    app.clock.advanceTime({ minutes: 91 })
+    await app.recordCount(sessionId, 4, 14)
+    await app.finishSet(sessionId, 4)
+    const endedAt = START_TIME + 94 * 60_000
+    expect(await listSamples()).toMatchObject([{ startedAt: endedAt - 240_000, endedAt }])
+  })
+
+  it('writes no sample for a typed result', async () => {
+    const sessionId = await app.enterTest(30)
+    await enableSync(sessionId)
+    expect(await listSamples()).toEqual([])
+    expect(await getSyncState(sessionId)).toBe('off')
+  })
+
   it('skips an abandoned session', async () => {
     const sessionId = await app.performWorkout([12])
     await app.sendCommand(sessionId, { type: 'quit' })
@@ -59,8 +91,9 @@ describe('with sync on', () => {
     const sessionId = await app.performWorkout()
     await vi.advanceTimersByTimeAsync(60_000)
     expect(await getSyncState(sessionId)).toBe('failed')
+    expect(app.crashReporter.getReports()).toMatchObject([{ operation: 'health.writeWorkout' }])
     app.healthStore.setFaultMode('none')
-    await enableSync(sessionId)
+    await retryWrite(sessionId)
     expect(await getSyncState(sessionId)).toBe('synced')
   })
 
@@ -69,7 +102,7 @@ describe('with sync on', () => {
     const sessionId = await app.performWorkout()
     await suspended
     await app.reopenApi()
-    await Promise.all([enableSync(sessionId), enableSync(sessionId)])
+    await Promise.all([retryWrite(sessionId), retryWrite(sessionId)])
     expect(await listSamples()).toHaveLength(1)
     expect(await getSyncState(sessionId)).toBe('synced')
   })
@@ -105,7 +138,9 @@ describe('with sync on', () => {
     await app.waitForEffects()
     app.healthStore.setFaultMode('denied')
     await app.deleteSession(sessionId)
+    await app.enterForeground()
     expect(await listSamples()).toHaveLength(1)
+    expect(app.crashReporter.getReports()).toMatchObject([{ operation: 'health.removeWorkout' }])
     app.healthStore.setFaultMode('none')
     await app.relaunchApp()
     expect(await listSamples()).toEqual([])

@@ -60,6 +60,16 @@ const CASES: Record<ProcedurePath, PrepareCase | Record<string, PrepareCase>> = 
     return app => app.client.health.disableSync.mutate()
   },
   'health.enableSync': withSession(passDay, (app, sessionId) => app.client.health.enableSync.mutate({ sessionId })),
+  'health.retryWrite': withSession(
+    async app => {
+      const sessionId = await passSyncedDay(app)
+      await app.client.health.disableSync.mutate()
+      await app.correctSet(sessionId, 0, 31)
+      await app.waitForEffects()
+      return sessionId
+    },
+    (app, sessionId) => app.client.health.retryWrite.mutate({ sessionId })
+  ),
   'history.deleteSession': withSession(passSyncedDay, (app, sessionId) => app.deleteSession(sessionId)),
   'history.getReport': withSession(passDay, (app, sessionId) => app.getReport(sessionId)),
   'history.listSessions': {
@@ -101,6 +111,9 @@ const CASES: Record<ProcedurePath, PrepareCase | Record<string, PrepareCase>> = 
   'workout.enterTestResult': withSession(
     async ({ appHost }) => appHost.generateUuid(),
     (app, sessionId) => app.client.workout.enterTestResult.mutate({ sessionId, kind: 'retest', reps: 120 })
+  ),
+  'workout.getBriefing': withSession(startSet(0), (app, sessionId) =>
+    app.client.workout.getBriefing.query({ sessionId })
   ),
   'workout.getSession': withSession(startSet(0), (app, sessionId) => app.getSession(sessionId)),
   'workout.recordCount': withSession(startSet(0), (app, sessionId) => app.recordCount(sessionId, 0, 56)),

@@ -14,6 +14,8 @@ export type DeviceEffects = {
   reconcileAll: () => void
   /** Coalesces a burst of reps into one update of the live activity. */
   scheduleActivityUpdate: () => void
+  /** Permits one write of `sessionId` even while health sync is off. */
+  permitHealthWrite: (sessionId: string) => void
   waitUntilIdle: () => Promise<void>
 }
 
@@ -23,12 +25,9 @@ export const createDeviceEffects = (runtime: ApiRuntime): DeviceEffects => {
     createEffectRunner(effect, timeoutMs, error => runtime.services.crashReporter.reportError(error, operation))
 
   const liveActivity = createRunner('effect.liveActivity', () => syncLiveActivity(runtime))
+  const healthEffect = createHealthSync(runtime, () => health.requestRun())
   // The health queue can be long, so it limits each store call instead of the run.
-  const health: EffectRunner = createRunner(
-    'effect.health',
-    createHealthSync(runtime, () => health.requestRun()),
-    Infinity
-  )
+  const health: EffectRunner = createRunner('effect.health', healthEffect.drainQueues, Infinity)
   const runners = [
     createRunner('effect.restAlert', () => syncRestAlert(runtime)),
     liveActivity,
@@ -54,6 +53,7 @@ export const createDeviceEffects = (runtime: ApiRuntime): DeviceEffects => {
         liveActivity.requestRun()
       }, ACTIVITY_UPDATE_DELAY_MS)
     },
+    permitHealthWrite: healthEffect.permitWrite,
     waitUntilIdle: async () => {
       await Promise.all(runners.map(runner => runner.waitUntilIdle()))
     },

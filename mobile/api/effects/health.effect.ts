@@ -2,8 +2,9 @@ import pTimeout from 'p-timeout'
 
 import { deleteHealthRemoval, listHealthRemovals, saveHealthSync } from '@/mobile/db/health.dao'
 import { findHealthPendingSession, findSessionById } from '@/mobile/db/session.dao'
+import { canHaveHealthSample, getHealthSpan } from '@/mobile/domain/health/health-span'
 import type { HealthSync } from '@/mobile/domain/health/health-sync'
-import { getEndTime, getSetReps, getTotalReps } from '@/mobile/domain/session/session'
+import { getSetReps, getTotalReps } from '@/mobile/domain/session/session'
 import type { StoredSession } from '@/mobile/domain/session/stored-session'
 
 import type { ApiRuntime } from '../unit-of-work'
@@ -21,29 +22,44 @@ const recordOutcome = (runtime: ApiRuntime, session: StoredSession, outcome: Par
   })
 
 const writeSample = async (runtime: ApiRuntime, session: StoredSession): Promise<void> => {
+  if (!canHaveHealthSample(session)) {
+    // Version 1 data can hold a zero-length sample for a typed result.
+    await runtime.services.healthStore.removeWorkout(session.id)
+    return recordOutcome(runtime, session, { state: 'off', sampleId: null })
+  }
   const sampleId = await runtime.services.healthStore.writeWorkout({
     sessionId: session.id,
     version: session.health.version,
-    startedAt: session.startedAt,
-    endedAt: getEndTime(session),
+    ...getHealthSpan(session),
     totalReps: getTotalReps(session),
     setReps: getSetReps(session),
   })
   await recordOutcome(runtime, session, { state: 'synced', sampleId })
 }
 
-/** The returned function drains both queues. A failed write waits for Retry; a failed removal for the next run. */
-export const createHealthSync = (runtime: ApiRuntime, requestRun: () => void): (() => Promise<void>) => {
+type HealthEffect = {
+  /** A failed write waits for Retry, and a failed removal for the next run. */
+  drainQueues: () => Promise<void>
+  /** Permits the next write of `sessionId` even while sync is off. */
+  permitWrite: (sessionId: string) => void
+}
+
+export const createHealthSync = (runtime: ApiRuntime, requestRun: () => void): HealthEffect => {
   const { services, runUnitOfWork } = runtime
   /** Sessions whose write has timed out and can still reach the store. */
   const unsettledSessions = new Set<StoredSession>()
+  const permittedSessionIds = new Set<string>()
+  /** A removal is repeated after every mutation, and only its first failure is reported. */
+  const failedRemovalIds = new Set<string>()
 
   const syncSession = async (session: StoredSession): Promise<void> => {
     const recordFailure = (): Promise<void> => recordOutcome(runtime, session, { state: 'failed' })
-    if (!(await runUnitOfWork(loadProfile)).healthSyncEnabled) return recordFailure()
+    const isPermitted = permittedSessionIds.delete(session.id) || (await runUnitOfWork(loadProfile)).healthSyncEnabled
+    if (!isPermitted) return recordFailure()
     unsettledSessions.add(session)
     const write = writeSample(runtime, session).finally(() => unsettledSessions.delete(session))
-    await pTimeout(write, STORE_TIMEOUT).catch(() => {
+    await pTimeout(write, STORE_TIMEOUT).catch((error: unknown) => {
+      services.crashReporter.reportError(error, 'health.writeWorkout')
       if (unsettledSessions.has(session)) write.then(requestRun, requestRun)
       return recordFailure()
     })
@@ -56,12 +72,19 @@ export const createHealthSync = (runtime: ApiRuntime, requestRun: () => void): (
     if (isFinal) await runUnitOfWork(({ transaction }) => deleteHealthRemoval(transaction, sessionId))
   }
 
-  return async () => {
+  const reportRemovalFailure = (sessionId: string, error: unknown): void => {
+    if (!failedRemovalIds.has(sessionId)) services.crashReporter.reportError(error, 'health.removeWorkout')
+    failedRemovalIds.add(sessionId)
+  }
+
+  const drainQueues = async (): Promise<void> => {
     let session
     while ((session = await runUnitOfWork(({ transaction }) => findHealthPendingSession(transaction)))) {
       await syncSession(session)
     }
     const sessionIds = await runUnitOfWork(({ transaction }) => listHealthRemovals(transaction))
-    await Promise.allSettled(sessionIds.map(removeSample))
+    await Promise.all(sessionIds.map(id => removeSample(id).catch((error: unknown) => reportRemovalFailure(id, error))))
   }
+
+  return { drainQueues, permitWrite: sessionId => void permittedSessionIds.add(sessionId) }
 }

@@ -2,6 +2,7 @@ import { deleteBadgeAwards, insertBadgeAwards } from '@/mobile/db/badge.dao'
 import { saveHealthSync } from '@/mobile/db/health.dao'
 import { findActiveSession, updateSession } from '@/mobile/db/session.dao'
 import { consumeFreeWorkout } from '@/mobile/domain/entitlement/entitlement'
+import { canHaveHealthSample } from '@/mobile/domain/health/health-span'
 import { queueHealthWrite, reviseHealthSync } from '@/mobile/domain/health/health-sync'
 import { decideCorrectionEvents, decideResultEvents } from '@/mobile/domain/plan/advancement'
 import { diffBadges, listQualifiedBadges, type BadgeCode } from '@/mobile/domain/progress/badges'
@@ -23,13 +24,13 @@ const awardBadges = (work: UnitOfWork, session: Session, badgeCodes: BadgeCode[]
 const commitClosure = async (work: UnitOfWork, stored: StoredSession, closed: Session): Promise<void> => {
   await updateSession(work.transaction, stored, closed)
   const profile = await loadProfile(work)
-  const { isPlanWorkout, syncsToHealth } = getKindRules(closed)
+  const { isPlanWorkout } = getKindRules(closed)
   const isCompleted = closed.status === 'completed'
   const freeWorkoutsUsed =
     isCompleted && isPlanWorkout ? consumeFreeWorkout(profile.freeWorkoutsUsed) : profile.freeWorkoutsUsed
   await commitPlanEvents(work, { ...profile, freeWorkoutsUsed }, decideResultEvents(profile.plan, closed))
   await awardBadges(work, closed, listQualifiedBadges(await loadBadgeMetrics(work)))
-  if (isCompleted && syncsToHealth && profile.healthSyncEnabled) {
+  if (canHaveHealthSample(closed) && profile.healthSyncEnabled) {
     await saveHealthSync(work.transaction, stored.id, queueHealthWrite(stored.health, work.now))
   }
 }

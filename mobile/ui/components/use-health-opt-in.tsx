@@ -10,13 +10,17 @@ import { ErrorBanner } from '@/mobile/ui/ds/surfaces'
 
 type HealthOptIn = { enableSync: (sessionId?: string) => void; isPending: boolean; refusalBanner: ReactNode }
 
-export const useHealthOptIn = (): HealthOptIn => {
+export const HealthAccessError = ({ error }: { error: unknown }): ReactNode => {
   const { healthStore } = useServices()
-  const { mutate, isPending, error } = useMutation(useApi().health.enableSync.mutationOptions(NO_ERROR_TOAST))
   const settingsAction = { label: 'Open settings', onPress: () => runBestEffort(healthStore.openSettings) }
+  return Boolean(error) && <ErrorBanner message={describeError(error)} action={settingsAction} />
+}
+
+export const useHealthOptIn = (): HealthOptIn => {
+  const { mutate, isPending, error } = useMutation(useApi().health.enableSync.mutationOptions(NO_ERROR_TOAST))
   return {
     enableSync: sessionId => mutate({ sessionId }),
     isPending,
-    refusalBanner: error && <ErrorBanner message={describeError(error)} action={settingsAction} />,
+    refusalBanner: <HealthAccessError error={error} />,
   }
 }

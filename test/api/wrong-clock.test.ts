@@ -1,0 +1,57 @@
+import { describe, expect, it } from 'vitest'
+
+import { openPlacedApp, passDays } from '@/test/support/test-app'
+
+const DAY_MS = 86_400_000
+
+/** A Lifetime buyer, offline, who has used the free workouts and has just passed a day. */
+const openLockedApp = async () => {
+  const app = await openPlacedApp()
+  await passDays(app, 3)
+  await app.buyPro()
+  await app.performWorkout()
+  app.billing.setMode('unreachable')
+  return app
+}
+
+const relaunchWithOffset = async (app, offsetHours) => {
+  app.clock.advanceTime({ hours: offsetHours })
+  await app.relaunchApp()
+}
+
+describe.each([1, 30, 8760])('after one launch with the clock %i h behind', offsetHours => {
+  it('the lock and the entitlement are unchanged', async () => {
+    const app = await openLockedApp()
+    const expectedOverview = await app.getOverview()
+    await relaunchWithOffset(app, -offsetHours)
+    await relaunchWithOffset(app, offsetHours)
+    expect(await app.getOverview()).toEqual(expectedOverview)
+    expect((await app.dumpTables()).future_times).toEqual([])
+  })
+
+  it('a workout keeps the reps of that launch and its expiry time', async () => {
+    const app = await openPlacedApp()
+    const sessionId = await app.startSession()
+    await app.recordCount(sessionId, 0, 6)
+    await relaunchWithOffset(app, -offsetHours)
+    await app.recordCount(sessionId, 0, 7)
+    await relaunchWithOffset(app, offsetHours + 2)
+    expect((await app.getOverview()).activeSession?.sets[0].actualReps).toBe(7)
+    app.clock.advanceTime({ minutes: 1 })
+    await app.relaunchApp()
+    expect((await app.getSession(sessionId)).status).toBe('abandoned')
+  })
+})
+
+it('limits the lock to 24 h and the entitlement cache to 7 days while the clock stays a year behind', async () => {
+  const app = await openLockedApp()
+  await relaunchWithOffset(app, -8760)
+  const expectedEndTime = app.clock.getTime() + DAY_MS
+  await relaunchWithOffset(app, 23)
+  expect((await app.getOverview()).lock?.endsAt).toBe(expectedEndTime)
+  await relaunchWithOffset(app, 1)
+  expect((await app.getOverview()).availability).toBe('ready')
+  await app.sendCommand(await app.startSession(), { type: 'quit' })
+  await relaunchWithOffset(app, 7 * 24)
+  expect((await app.getOverview()).access.proStatus).toBe('unconfirmed')
+})
