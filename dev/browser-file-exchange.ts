@@ -11,6 +11,6 @@ export const browserFileExchange: FileExchange = {
   },
   pickFile: async () => {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file
-    return file ? { sizeBytes: file.size, readText: () => file.text() } : null
+    return file ? { fileName: file.name, sizeBytes: file.size, readText: () => file.text() } : null
   },
 }

@@ -4,6 +4,7 @@ import { backupRouter } from './routers/backup.router'
 import { billingRouter } from './routers/billing.router'
 import { healthRouter } from './routers/health.router'
 import { historyRouter } from './routers/history.router'
+import { importRouter } from './routers/import.router'
 import { lifecycleRouter } from './routers/lifecycle.router'
 import { planRouter } from './routers/plan.router'
 import { progressRouter } from './routers/progress.router'
@@ -17,6 +18,7 @@ export const appRouter = createRouter({
   billing: billingRouter,
   health: healthRouter,
   history: historyRouter,
+  import: importRouter,
   lifecycle: lifecycleRouter,
   plan: planRouter,
   progress: progressRouter,

@@ -23,3 +23,8 @@ export const deleteBadgeAwards = async (
     .delete(badgeAwards)
     .where(and(eq(badgeAwards.sessionId, sessionId), inArray(badgeAwards.badgeCode, badgeCodes)))
 }
+
+/** Whichever session earned them. */
+export const withdrawBadgeAwards = async (transaction: Transaction, badgeCodes: BadgeCode[]): Promise<void> => {
+  if (badgeCodes.length > 0) await transaction.delete(badgeAwards).where(inArray(badgeAwards.badgeCode, badgeCodes))
+}

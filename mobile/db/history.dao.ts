@@ -1,7 +1,10 @@
-import { desc, sql } from 'drizzle-orm'
+import { and, between, desc, eq, sql } from 'drizzle-orm'
+
+import type { FirstAttainment } from '@/mobile/domain/progress/record-chain'
+import type { LocalDate, MonthKey } from '@/mobile/domain/time/local-date'
 
 import type { Transaction } from './database'
-import { sessions } from './schema'
+import { IS_COMPLETED, sessions } from './schema'
 import type { SessionRow } from './session-rows'
 
 const ENTRY_COLUMNS = {
@@ -24,14 +27,68 @@ export type HistoryCursor = Pick<SessionRow, 'localDate' | 'startedAt' | 'sequen
 /** The newest `limit` entries before `cursor`. Keyset paging keeps the cost independent of the history's length. */
 export const listHistoryEntries = (
   transaction: Transaction,
-  cursor: HistoryCursor | null,
+  { cursor, localDate }: { cursor?: HistoryCursor | null; localDate?: LocalDate },
   limit: number
 ): Promise<HistoryEntry[]> => {
   const sortKey = sql`(${sessions.localDate}, ${sessions.startedAt}, ${sessions.sequence})`
+  const isBeforeCursor = cursor && sql`${sortKey} < (${cursor.localDate}, ${cursor.startedAt}, ${cursor.sequence})`
   return transaction
     .select(ENTRY_COLUMNS)
     .from(sessions)
-    .where(cursor ? sql`${sortKey} < (${cursor.localDate}, ${cursor.startedAt}, ${cursor.sequence})` : undefined)
+    .where(and(isBeforeCursor ?? undefined, localDate ? eq(sessions.localDate, localDate) : undefined))
     .orderBy(desc(sessions.localDate), desc(sessions.startedAt), desc(sessions.sequence))
     .limit(limit)
 }
+
+/** Takes two index seeks for each distinct best set, however long the history is. */
+export const listFirstAttainments = async (transaction: Transaction): Promise<FirstAttainment[]> => {
+  const rows = await transaction.values<[string]>(sql`
+    select json_group_array(json_object(
+      'reps', reps, 'sequence', (select min(sequence) from sessions where best_set_reps = reps)
+    )) from (
+      with recursive best_sets(reps) as (
+        select max(best_set_reps) from sessions
+        union all
+        select (select max(best_set_reps) from sessions where best_set_reps < reps) from best_sets where reps > 0
+      ) select reps from best_sets where reps > 0
+    )`)
+  return rows.flatMap(([json]) => JSON.parse(json) as FirstAttainment[])
+}
+
+/** As in Progress, the reps include every stored rep, and the count includes completed sessions only. */
+type MonthTotals = { sessionCount: number; totalReps: number }
+
+export const getMonthTotals = async (
+  transaction: Transaction,
+  monthKeys: readonly MonthKey[]
+): Promise<Record<MonthKey, MonthTotals>> => {
+  // "~" sorts after every character of a date.
+  const rows = await transaction.values<[MonthKey, string]>(sql`
+    select value, (
+      select json_object('sessionCount', count(*) filter (where ${IS_COMPLETED}), 'totalReps', coalesce(sum(total_reps), 0))
+      from sessions where local_date between value and value || '~'
+    ) from json_each(${JSON.stringify([...new Set(monthKeys)])})`)
+  return Object.fromEntries(rows.map(([monthKey, json]) => [monthKey, JSON.parse(json) as MonthTotals]))
+}
+
+type CalendarDay = MonthTotals & { localDate: LocalDate; hasTest: boolean; hasRecord: boolean }
+
+/** The days of a month that have a session. */
+export const listCalendarDays = (
+  transaction: Transaction,
+  monthKey: MonthKey,
+  recordSequences: number[]
+): Promise<CalendarDay[]> =>
+  transaction
+    .select({
+      localDate: sessions.localDate,
+      sessionCount: sql<number>`count(*) filter (where ${IS_COMPLETED})`,
+      totalReps: sql<number>`sum(${sessions.totalReps})`,
+      hasTest: sql`max(type = 'test' and ${IS_COMPLETED})`.mapWith(Boolean),
+      hasRecord: sql`max(sequence in (select value from json_each(${JSON.stringify(recordSequences)})))`.mapWith(
+        Boolean
+      ),
+    })
+    .from(sessions)
+    .where(between(sessions.localDate, monthKey, `${monthKey}~`))
+    .groupBy(sessions.localDate)

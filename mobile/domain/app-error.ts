@@ -8,6 +8,8 @@ export type ErrorCode =
   | 'sessionInProgress'
   | 'sessionNotFound'
   | 'sessionEmpty'
+  | 'futureDate'
+  | 'historyFull'
   | 'offerExpired'
   | 'storeUnreachable'
   | 'purchaseInProgress'

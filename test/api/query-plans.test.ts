@@ -15,6 +15,9 @@ const INTENDED_STEPS: [RegExp, RegExp][] = [
   [/order by "sessions"."local_date" desc.* limit/, /INDEX sessions_by_date/],
   // This sorts a chart's points, not sessions.
   [/json_each\(\?\) order by key$/, /TEMP B-TREE FOR ORDER BY/],
+  // The list of imports sums their sessions and sorts the imports. An import counts the rows that a backup would hold.
+  [/group by "sessions"."import_id"/, /INDEX sessions_by_import|TEMP B-TREE FOR ORDER BY/],
+  [/^select count\(\*\) from "(sessions|set_records)"$/, /COVERING INDEX/],
   // All-time aggregates read one narrow index.
   [/sum\(total_reps\)/, /COVERING INDEX sessions_by_reps/],
   [/count\(\*\)/, /COVERING INDEX sessions_by_week/],

@@ -89,7 +89,7 @@ describe('createExpoFileExchange', () => {
       assets: [{ uri, name: 'backup.json', lastModified: 0 }],
     })
     const pickedFile = await fileExchange.pickFile()
-    expect(pickedFile?.sizeBytes).toBe(4)
+    expect(pickedFile).toMatchObject({ fileName: 'backup.json', sizeBytes: 4 })
     expect(readFile).not.toHaveBeenCalled()
     expect(await pickedFile?.readText()).toBe('"é"')
     expect(files.size).toBe(0)

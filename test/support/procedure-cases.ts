@@ -1,7 +1,9 @@
 import { appRouter, type ApiOutputs } from '@/mobile/api/app-router'
 import { getElementAt } from '@/mobile/domain/arrays'
 import { PERIOD_TYPES } from '@/mobile/domain/progress/periods'
+import { toLocalDate, toMonthKey } from '@/mobile/domain/time/local-date'
 
+import { importCsv, previewCsv, savePastWorkout } from './import-actions'
 import type { TestApp } from './test-app'
 import { createPickedFile } from './test-services'
 
@@ -39,6 +41,12 @@ const passSyncedDay = async (app: TestApp) => {
   return passDay(app)
 }
 
+const IMPORT_CSV = 'Date,Sit-ups\n1975-03-04,3x20\n1975-03-05,1000'
+
+const generateUuid = async ({ appHost }: TestApp) => appHost.generateUuid()
+const addWorkout = (app: TestApp) => savePastWorkout(app, '1975-03-04', [20, 20])
+const importFile = async (app: TestApp) => (await importCsv(app, IMPORT_CSV)).importId
+
 const CASES: Record<ProcedurePath, PrepareCase | Record<string, PrepareCase>> = {
   'backup.exportBackup': () => app => app.exportBackup(),
   'backup.exportCsv': () => app => app.client.backup.exportCsv.mutate(),
@@ -72,7 +80,10 @@ const CASES: Record<ProcedurePath, PrepareCase | Record<string, PrepareCase>> = 
   ),
   'history.deleteSession': withSession(passSyncedDay, (app, sessionId) => app.deleteSession(sessionId)),
   'history.getReport': withSession(passDay, (app, sessionId) => app.getReport(sessionId)),
+  'history.listCalendarDays': () => app =>
+    app.client.history.listCalendarDays.query({ monthKey: toMonthKey(toLocalDate(app.clock.getTime())) }),
   'history.listSessions': {
+    'one day': withSession(addWorkout, app => app.client.history.listSessions.query({ localDate: '1975-03-04' })),
     'first page': () => app => app.listHistory(),
     'deep page': ({ sqlDriver }) => {
       const query =
@@ -83,6 +94,14 @@ const CASES: Record<ProcedurePath, PrepareCase | Record<string, PrepareCase>> = 
       return app => app.client.history.listSessions.query({ cursor: getElementAt(rows, -1) })
     },
   },
+  'history.savePastWorkout': {
+    add: withSession(generateUuid, (app, id) => savePastWorkout(app, '1975-03-04', [1000], id)),
+    move: withSession(addWorkout, (app, id) => savePastWorkout(app, '1975-03-05', [10, 20, 30], id)),
+  },
+  'import.importWorkouts': withSession(generateUuid, (app, importId) => importCsv(app, IMPORT_CSV, { importId })),
+  'import.listImports': withSession(importFile, app => app.client.import.listImports.query()),
+  'import.previewImport': () => app => previewCsv(app, IMPORT_CSV),
+  'import.undoImport': withSession(importFile, (app, importId) => app.client.import.undoImport.mutate({ importId })),
   'lifecycle.applyDeadlines': async preparedApp => {
     await startSet(2)(preparedApp)
     preparedApp.clock.advanceTime({ hours: 3 })
@@ -108,9 +127,8 @@ const CASES: Record<ProcedurePath, PrepareCase | Record<string, PrepareCase>> = 
   'settings.requestNotificationPermission': () => app => app.client.settings.requestNotificationPermission.mutate(),
   'settings.updateSettings': () => app => app.client.settings.updateSettings.mutate({ remindersEnabled: true }),
   'today.getOverview': () => app => app.getOverview(),
-  'workout.enterTestResult': withSession(
-    async ({ appHost }) => appHost.generateUuid(),
-    (app, sessionId) => app.client.workout.enterTestResult.mutate({ sessionId, kind: 'retest', reps: 120 })
+  'workout.enterTestResult': withSession(generateUuid, (app, sessionId) =>
+    app.client.workout.enterTestResult.mutate({ sessionId, kind: 'retest', reps: 120 })
   ),
   'workout.getBriefing': withSession(startSet(0), (app, sessionId) =>
     app.client.workout.getBriefing.query({ sessionId })

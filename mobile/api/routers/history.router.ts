@@ -2,16 +2,20 @@ import { z } from 'zod/v3'
 
 import { listBadgeAwards } from '@/mobile/db/badge.dao'
 import { insertHealthRemoval } from '@/mobile/db/health.dao'
-import { listHistoryEntries } from '@/mobile/db/history.dao'
+import { getMonthTotals, listCalendarDays, listFirstAttainments, listHistoryEntries } from '@/mobile/db/history.dao'
 import { deleteSession, findSessionById } from '@/mobile/db/session.dao'
 import { getTotalsBeforeSession } from '@/mobile/db/statistics.dao'
+import { pastWorkoutSchema } from '@/mobile/domain/import/past-workout'
 import { decideDeletionEvents } from '@/mobile/domain/plan/advancement'
+import { listRecordSequences } from '@/mobile/domain/progress/record-chain'
 import { getSessionGains } from '@/mobile/domain/progress/session-gains'
 import { idSchema, integerSchema, timeSchema } from '@/mobile/domain/schemas'
+import { toMonthKey } from '@/mobile/domain/time/local-date'
 
 import { createRouter, transactionProcedure } from '../trpc'
 import { commitPlanEvents } from '../use-cases/commit-plan-events'
 import { loadProfile, loadSession } from '../use-cases/loaders'
+import { savePastWorkout } from '../use-cases/log-workouts'
 
 const PAGE_SIZE = 30
 
@@ -19,13 +23,35 @@ const cursorSchema = z.object({ localDate: z.string().date(), startedAt: timeSch
 const sessionInputSchema = z.object({ sessionId: idSchema })
 
 export const historyRouter = createRouter({
+  /** With `localDate`, only that day's sessions. `monthTotals` covers whole months, also beyond the page. */
   listSessions: transactionProcedure
-    .input(z.object({ cursor: cursorSchema.nullish() }))
+    .input(z.object({ cursor: cursorSchema.nullish(), localDate: z.string().date().optional() }))
     .query(async ({ ctx, input }) => {
-      const rows = await listHistoryEntries(ctx.work.transaction, input.cursor ?? null, PAGE_SIZE + 1)
-      const entries = rows.slice(0, PAGE_SIZE)
-      return { entries, nextCursor: rows.length > PAGE_SIZE ? cursorSchema.parse(entries.at(-1)) : null }
+      const { transaction } = ctx.work
+      const rows = await listHistoryEntries(transaction, input, PAGE_SIZE + 1)
+      const recordSequences = listRecordSequences(await listFirstAttainments(transaction))
+      const entries = rows
+        .slice(0, PAGE_SIZE)
+        .map(row => ({ ...row, isRecord: recordSequences.includes(row.sequence) }))
+      const monthKeys = entries.map(({ localDate }) => toMonthKey(localDate))
+      return {
+        entries,
+        monthTotals: await getMonthTotals(transaction, monthKeys),
+        nextCursor: rows.length > PAGE_SIZE ? cursorSchema.parse(entries.at(-1)) : null,
+      }
     }),
+
+  listCalendarDays: transactionProcedure
+    .input(z.object({ monthKey: z.string().regex(/^\d{4}-\d\d$/) }))
+    .query(async ({ ctx, input }) => {
+      const { transaction } = ctx.work
+      return listCalendarDays(transaction, input.monthKey, listRecordSequences(await listFirstAttainments(transaction)))
+    }),
+
+  /** `id` is chosen by the caller, so that a double press stores one workout. */
+  savePastWorkout: transactionProcedure
+    .input(pastWorkoutSchema)
+    .mutation(({ ctx, input }) => savePastWorkout(ctx.work, input)),
 
   getReport: transactionProcedure.input(sessionInputSchema).query(async ({ ctx: { work }, input: { sessionId } }) => {
     const session = await loadSession(work, sessionId)

@@ -9,7 +9,7 @@ import { parseDateCell } from './date-cell'
 import { deriveWorkoutId, type FileWorkout } from './file-workout'
 import type { ImportAnswers, ImportSource, SourceRow } from './import-source'
 import { isNearDate, MAX_WORKOUT_REPS, MIN_WORKOUT_DATE } from './past-workout'
-import { scaleProgress, visitWithProgress, type ProgressListener } from './progress'
+import { scaleProgress, visitItems, type ProgressListener } from './progress'
 import { parseRepsCell, repeatSet } from './reps-cell'
 
 /** A row with one of these may hold sit-ups, so the trainee should check it. */
@@ -113,7 +113,7 @@ export const extractWorkouts = async (
   const exerciseKeys = new Set(answers.exerciseKeys)
   const drafts = new Map<string | number, WorkoutDraft>()
 
-  await visitWithProgress(source.rows, scaleProgress(onProgress, 0, 0.9), row => {
+  await visitItems(source.rows, scaleProgress(onProgress, 0, 0.9), row => {
     if (row.exercise && !exerciseKeys.has(row.exercise.key)) return skipRow(row, 'otherExercise', row.exercise.name)
     const setOrderCell = getCell(row, layout.setOrderIndex)
     if (layout.format.nonSetPattern?.test(setOrderCell)) return skipRow(row, 'notASet', setOrderCell)
@@ -141,7 +141,7 @@ export const extractWorkouts = async (
   })
 
   const workouts: FileWorkout[] = []
-  await visitWithProgress([...drafts.values()], scaleProgress(onProgress, 0.9, 1), ({ id, totalReps, ...workout }) => {
+  await visitItems([...drafts.values()], scaleProgress(onProgress, 0.9, 1), ({ id, totalReps, ...workout }) => {
     workouts.push({ ...workout, id: id ?? deriveWorkoutId(workout) })
   })
   return { workouts: workouts.sort(compareWorkouts), skippedRows }

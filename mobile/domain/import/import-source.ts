@@ -3,7 +3,7 @@ import { findColumnLayout, type ColumnLayout } from './column-layout'
 import { getCell, parseCsvRows, type CsvRow } from './csv-rows'
 import { inferDateOrders, type DateOrder, type DateOrderEvidence } from './date-cell'
 import { assertImportableFile } from './import-refusal'
-import { scaleProgress, visitWithProgress, type ProgressListener } from './progress'
+import { scaleProgress, visitItems, type ProgressListener } from './progress'
 import { findTable, type Table } from './table'
 import { matchExerciseName, normalizeLabel, type SitUpMatch } from './vocabulary'
 
@@ -72,7 +72,7 @@ const resolveRows = async (
   }
 
   const rows: SourceRow[] = []
-  await visitWithProgress(table.rows, onProgress, fileRow => {
+  await visitItems(table.rows, onProgress, fileRow => {
     const row = layout.format.hasUnquotedNames ? joinUnquotedName(fileRow, table, layout) : fileRow
     const previousRow = rows.at(-1)
     // A log may write a date or a name only on its first row. A totals row has no name or set number, and inherits none.

@@ -1,7 +1,7 @@
 /** Receives a fraction from 0 to 1. The task awaits the result, so a listener can let a frame render. */
 export type ProgressListener = (fraction: number) => void | Promise<void>
 
-const ITEMS_PER_REPORT = 1000
+const BATCH_SIZE = 250
 
 /** Maps the progress of one stage to the interval from `start` to `end` of the whole task. */
 export const scaleProgress =
@@ -9,13 +9,19 @@ export const scaleProgress =
   fraction =>
     onProgress?.(start + fraction * (end - start))
 
-export const visitWithProgress = async <Item>(
+export const visitBatches = async <Item>(
+  items: readonly Item[],
+  onProgress: ProgressListener | undefined,
+  visitBatch: (batch: Item[]) => void | Promise<void>
+): Promise<void> => {
+  for (let offset = 0; offset < items.length; offset += BATCH_SIZE) {
+    await onProgress?.(offset / items.length)
+    await visitBatch(items.slice(offset, offset + BATCH_SIZE))
+  }
+}
+
+export const visitItems = <Item>(
   items: readonly Item[],
   onProgress: ProgressListener | undefined,
   visitItem: (item: Item) => void
-): Promise<void> => {
-  for (let offset = 0; offset < items.length; offset += ITEMS_PER_REPORT) {
-    await onProgress?.(offset / items.length)
-    for (const item of items.slice(offset, offset + ITEMS_PER_REPORT)) visitItem(item)
-  }
-}
+): Promise<void> => visitBatches(items, onProgress, batch => batch.forEach(visitItem))

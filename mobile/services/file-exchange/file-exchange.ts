@@ -6,5 +6,5 @@ export type FileExchange = {
   /** Offers `file` through the system's share sheet. */
   shareFile: (file: ExportFile) => Promise<void>
   /** Opens the system's file picker without reading the file. Resolves to null on cancel. */
-  pickFile: () => Promise<PickedFile | null>
+  pickFile: () => Promise<(PickedFile & { fileName: string }) | null>
 }

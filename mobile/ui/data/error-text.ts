@@ -11,6 +11,8 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   sessionInProgress: 'You have a session under way. Finish or quit it first.',
   sessionNotFound: 'That session is no longer in your history.',
   sessionEmpty: 'A finished workout needs at least one rep. To remove it, delete it from History.',
+  futureDate: 'That date is after today. Choose another, or check your phone’s date.',
+  historyFull: 'With this file, your history would be too large for a backup. Remove its oldest rows and try again.',
   offerExpired: 'That suggestion no longer applies. Your plan is unchanged.',
   storeUnreachable: 'The store can’t be reached. Check your connection and try again.',
   purchaseInProgress: 'Another purchase is still under way. Wait for it to finish.',

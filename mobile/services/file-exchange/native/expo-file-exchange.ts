@@ -41,13 +41,13 @@ export const createExpoFileExchange = (): FileExchange => {
       }
     },
     pickFile: async () => {
-      // No type filter: Android's document providers label a JSON file inconsistently.
+      // No type filter: Android's document providers label JSON and CSV files inconsistently.
       const { assets } = await getDocumentAsync({ copyToCacheDirectory: true })
       const asset = assets?.[0]
       if (!asset) return null
       // A provider may omit `asset.size`; the size of the copy is always known.
       const file = new File(asset.uri)
-      return { sizeBytes: file.size, readText: () => file.text().finally(deletePickedFiles) }
+      return { fileName: asset.name, sizeBytes: file.size, readText: () => file.text().finally(deletePickedFiles) }
     },
   }
 }

@@ -1,0 +1,47 @@
+import { expect, it } from 'vitest'
+
+import { toLocalDate } from '@/mobile/domain/time/local-date'
+import { importCsv, savePastWorkout } from '@/test/support/import-actions'
+import { openPlacedApp } from '@/test/support/test-app'
+
+it('marks the sessions whose report shows a personal best', async () => {
+  const app = await openPlacedApp(25)
+  const sessionIds = []
+  for (const reps of [40, 30, 40, 45]) sessionIds.push(await app.enterTest(reps))
+  await savePastWorkout(app, '2026-01-05', [90])
+  const listRecordReps = async () => {
+    const entries = await app.listHistory()
+    for (const { id, isRecord } of entries) expect(isRecord).toBe((await app.getReport(id)).newBestSetReps !== null)
+    return entries.filter(({ isRecord }) => isRecord).map(({ totalReps }) => totalReps)
+  }
+  expect(await listRecordReps()).toEqual([45, 40])
+  await app.deleteSession(sessionIds[0])
+  expect(await listRecordReps()).toEqual([45, 40, 30])
+})
+
+it('totals the whole of each month on a page', async () => {
+  const app = await openPlacedApp()
+  const rows = Array.from({ length: 59 }, (_, index) => `${toLocalDate(new Date(2026, 0, index + 1))},10`)
+  await importCsv(app, ['Date,Sit-ups', ...rows].join('\n'))
+  expect((await app.client.history.listSessions.query({})).monthTotals).toEqual({
+    '2027-01': { sessionCount: 1, totalReps: 25 },
+    '2026-02': { sessionCount: 28, totalReps: 280 },
+    '2026-01': { sessionCount: 31, totalReps: 310 },
+  })
+})
+
+it('gives each calendar day its reps and marks, and lists the sessions of one day', async () => {
+  const app = await openPlacedApp(25)
+  const testDate = toLocalDate(app.clock.getTime())
+  app.clock.advanceTime({ hours: 24 })
+  const localDate = toLocalDate(app.clock.getTime())
+  await app.performSets(await app.startSession('extraSet'), [30])
+  await savePastWorkout(app, localDate, [50])
+  await savePastWorkout(app, '2026-12-31', [5])
+  expect(await app.client.history.listCalendarDays.query({ monthKey: '2027-01' })).toEqual([
+    { localDate: testDate, sessionCount: 1, totalReps: 25, hasTest: true, hasRecord: false },
+    { localDate, sessionCount: 2, totalReps: 80, hasTest: false, hasRecord: true },
+  ])
+  const { entries } = await app.client.history.listSessions.query({ localDate })
+  expect(entries.map(({ kind }) => kind).sort()).toEqual(['added', 'extraSet'])
+})
