@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 
 import { runBestEffort } from '@/mobile/services/best-effort'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { describeError } from '@/mobile/ui/data/error-text'
-import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
+import { useInlineMutation } from '@/mobile/ui/data/use-inline-mutation'
 import { ErrorBanner } from '@/mobile/ui/ds/surfaces'
 
 type HealthOptIn = { enableSync: (sessionId?: string) => void; isPending: boolean; refusalBanner: ReactNode }
@@ -17,7 +16,7 @@ export const HealthAccessError = ({ error }: { error: unknown }): ReactNode => {
 }
 
 export const useHealthOptIn = (): HealthOptIn => {
-  const { mutate, isPending, error } = useMutation(useApi().health.enableSync.mutationOptions(NO_ERROR_TOAST))
+  const { mutate, isPending, error } = useInlineMutation(useApi().health.enableSync.mutationOptions())
   return {
     enableSync: sessionId => mutate({ sessionId }),
     isPending,

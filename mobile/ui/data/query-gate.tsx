@@ -2,23 +2,31 @@ import type { ReactNode } from 'react'
 
 import { ErrorBanner, Spinner } from '@/mobile/ui/ds/surfaces'
 
-import { describeError } from './error-text'
+import { describeError, getErrorCode } from './error-text'
 
 type QueryGateProps<Data> = {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown }
   children: (data: Data) => ReactNode
 }
 
-/** Shows the loading or error state of `query` until it has data. */
+/** Shows the loading or error state of `query` until it has data, and a warning above data that failed to refresh. */
 export const QueryGate = <Data,>({ query, children }: QueryGateProps<Data>): ReactNode => {
-  if (query.data !== undefined) return children(query.data)
-  if (!query.error) return <Spinner label="Loading" />
-  return (
+  const { data, error } = query
+  const renderError = (title: string): ReactNode => (
     <ErrorBanner
-      title="This couldn’t be loaded"
-      message={describeError(query.error)}
+      title={title}
+      message={describeError(error)}
       action={{ label: 'Retry', onPress: () => query.refetch() }}
     />
+  )
+  if (data === undefined) return error ? renderError('This couldn’t be loaded') : <Spinner label="Loading" />
+  // A deleted session stays as it was while its screen closes.
+  const isOutdated = Boolean(error) && getErrorCode(error) !== 'sessionNotFound'
+  return (
+    <>
+      {isOutdated && renderError('This may be out of date')}
+      {children(data)}
+    </>
   )
 }
 
