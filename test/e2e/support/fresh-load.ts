@@ -1,0 +1,140 @@
+import { isDeepStrictEqual } from 'node:util'
+import { expect } from '@playwright/test'
+
+import { openTab, pressButton, selectOption } from '@/scripts/browser/app-driver'
+
+/** On these tabs a radio button selects a view. Elsewhere it changes a stored setting. */
+const TABS_WITH_VIEWS = ['Plan', 'Progress', 'History']
+/** A same-origin document that does not open the database. */
+const IDLE_PATH = '/metadata.json'
+const CLOCK_OFFSET_KEY = 'upfold-dev.clockOffsetMs'
+
+/** Runs in the page. Returns null while a dialog or another screen covers the tabs. */
+const readVisibleTab = () => {
+  const findVisible = selector =>
+    [...document.querySelectorAll(selector)].find(element => !element.closest('[aria-hidden="true"]'))
+  const name = findVisible('[role="tab"][aria-selected="true"]')?.ariaLabel
+  if (!name || findVisible('[aria-modal="true"]')) return null
+  const main = findVisible('main')
+  const listValues = (selector, getValue) => [...main.querySelectorAll(selector)].flatMap(getValue)
+  const getLines = element => element.innerText.split('\n')
+  return {
+    name,
+    lines: getLines(main),
+    bannerLines: listValues('[role="alert"], [role="status"]', getLines),
+    checkedLabels: listValues('[aria-checked="true"]', element => element.ariaLabel),
+    periodTitle: main.querySelector('[aria-live]')?.textContent,
+  }
+}
+
+/** Runs in the page. The database files, the flags, and the state of the stand-ins. */
+const exportDevice = async () => {
+  const readFiles = async (directory, path) => {
+    const files = []
+    for await (const [name, handle] of directory) {
+      if (handle.kind === 'directory') files.push(...(await readFiles(handle, [...path, name])))
+      else files.push({ path, name, bytes: new Uint8Array(await (await handle.getFile()).arrayBuffer()) })
+    }
+    return files
+  }
+  return {
+    files: await readFiles(await navigator.storage.getDirectory(), []),
+    storageItems: { ...localStorage },
+    hasNotificationPermission: (await window.upfoldDev.services.notifier.getPermissionStatus()) === 'granted',
+  }
+}
+
+/** Runs in the page. */
+const importDevice = async ({ files, storageItems, hasNotificationPermission }) => {
+  for (const { path, name, bytes } of files) {
+    let directory = await navigator.storage.getDirectory()
+    for (const segment of path) directory = await directory.getDirectoryHandle(segment, { create: true })
+    const handle = await directory.getFileHandle(name, { create: true })
+    await new Blob([bytes]).stream().pipeTo(await handle.createWritable())
+  }
+  localStorage.clear()
+  Object.assign(localStorage, storageItems)
+  sessionStorage.hasNotificationPermission = hasNotificationPermission
+}
+
+/** Runs in the page, before the app. */
+const restoreNotificationPermission = () =>
+  Object.defineProperty(window, 'upfoldDev', {
+    set: ({ services }) => sessionStorage.hasNotificationPermission === 'true' && services.notifier.requestPermission(),
+  })
+
+const selectView = async (freshPage, { name, checkedLabels, periodTitle }) => {
+  if (!TABS_WITH_VIEWS.includes(name)) return
+  const readTab = () => freshPage.evaluate(readVisibleTab)
+  for (const label of checkedLabels) {
+    const option = freshPage.getByRole('radio', { name: label, exact: true })
+    if (!(await option.isChecked())) await selectOption(freshPage, label)
+  }
+  while (periodTitle && (await readTab()).periodTitle !== periodTitle) {
+    await freshPage.getByRole('button', { name: /^Previous / }).click({ trial: true, timeout: 5000 })
+    if ((await readTab()).periodTitle !== periodTitle) await pressButton(freshPage, /^Previous /)
+  }
+}
+
+/** The few seconds that pass with each step do not make it another device. */
+const roundClockOffset = device => ({
+  ...device,
+  storageItems: {
+    ...device.storageItems,
+    [CLOCK_OFFSET_KEY]: Math.floor(Number(device.storageItems[CLOCK_OFFSET_KEY]) / 30_000),
+  },
+})
+
+/**
+ * Returns a check that the visible tab of `page` shows what a launch on a copy of its device shows. Call it after every
+ * step. A banner that came up while the tab was in view may answer a press, so it is exempt until the tab is left.
+ */
+export const createFreshLoadCheck = async (browser, page) => {
+  const freshPage = await browser.newPage()
+  page.once('close', () => freshPage.close())
+  await freshPage.addInitScript(restoreNotificationPermission)
+  let loadedDevice = null
+  /** The fresh load of the previous check, unless the tab has been left since. */
+  let previousTab = null
+
+  const showFreshTab = async tab => {
+    const device = await page.evaluate(exportDevice)
+    const shownTab = await freshPage.evaluate(readVisibleTab)
+    // `selectView` only steps backwards, so a tab with periods is loaded anew.
+    const isReusable = isDeepStrictEqual(roundClockOffset(device), loadedDevice) && !tab.periodTitle
+    loadedDevice = null
+    if (!isReusable) {
+      await freshPage.goto(IDLE_PATH)
+      await freshPage.evaluate(importDevice, device)
+      await freshPage.goto(`/${tab.name.toLowerCase()}`)
+      await freshPage.getByRole('tablist').waitFor()
+    } else if (shownTab.name !== tab.name) await openTab(freshPage, tab.name)
+    await selectView(freshPage, tab)
+    return roundClockOffset(device)
+  }
+
+  const expectSameContent = async () => {
+    const [tab, freshTab] = await Promise.all([page, freshPage].map(source => source.evaluate(readVisibleTab)))
+    if (!tab) return
+    const isExempt = line =>
+      tab.name === previousTab?.name &&
+      tab.bannerLines.includes(line) &&
+      ![...previousTab.lines, ...freshTab.lines].includes(line)
+    expect([...tab.lines.filter(line => !isExempt(line)), ...tab.checkedLabels]).toEqual([
+      ...freshTab.lines,
+      ...freshTab.checkedLabels,
+    ])
+    previousTab = freshTab
+  }
+
+  // The step may still be taking effect, in which case the copy is made again.
+  return () =>
+    expect(async () => {
+      const tab = await page.evaluate(readVisibleTab)
+      if (tab?.name !== previousTab?.name) previousTab = null
+      if (!tab) return
+      const device = await showFreshTab(tab)
+      await expect(expectSameContent).toPass({ intervals: [50], timeout: 3000 })
+      loadedDevice = device
+    }, 'the visible tab shows what a fresh load shows').toPass({ intervals: [50], timeout: 45_000 })
+}
