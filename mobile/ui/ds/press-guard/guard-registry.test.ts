@@ -80,6 +80,18 @@ test('a move spares only the control that took the last press', async () => {
   expect(controls.map(control => control.acceptPress())).toEqual([false, true])
 })
 
+test('a toast that goes away guards only the controls that it covered', async () => {
+  const registry = createGuardRegistry()
+  const controls = []
+  for (const scrollOffset of [0, 380, 500]) {
+    const control = await mountEnabledControl(registry)
+    await control.setBounds({ scrollOffset, maxScrollOffset: 900 })
+    controls.push(control)
+  }
+  registry.guardTopEdge(80)
+  expect(controls.map(control => control.acceptPress())).toEqual([true, false, true])
+})
+
 test('a move during the guard restarts it', async () => {
   const control = mountControl()
   await vi.advanceTimersByTimeAsync(400)

@@ -24,6 +24,8 @@ type GuardRegistry = {
   registerControl: (control: Control) => Registration
   /** Measures every control after the current commit, and guards those that have appeared or moved. */
   scheduleLayoutCheck: () => void
+  /** Guards the controls within `height` of the window's top edge, which a toast has uncovered. */
+  guardTopEdge: (height: number) => void
 }
 
 const coversNewArea = (previous: Bounds, current: Bounds): boolean => {
@@ -46,6 +48,14 @@ const setGuarded = (entry: Entry, isGuarded: boolean): void => {
   entry.onGuardChange(isGuarded)
 }
 
+const startGuardPeriod = (entry: Entry): void => {
+  setGuarded(entry, true)
+  entry.timer = setTimeout(() => setGuarded(entry, false), PRESS_GUARD_MS)
+}
+
+const isNearTopEdge = ({ top, bottom, scrollOffset }: Bounds, height: number): boolean =>
+  top - scrollOffset < height && bottom > scrollOffset
+
 /**
  * A control is guarded while it is covered, and for `PRESS_GUARD_MS` after it mounts, is uncovered or moves. A move
  * does not guard the control that took the last press, since another press on it is deliberate.
@@ -59,9 +69,8 @@ export const createGuardRegistry = (): GuardRegistry => {
     const previous = entry.bounds
     const current = entry.measureBounds()
     entry.bounds = current
-    if (previous && current && (entry === lastPressedEntry || !coversNewArea(previous, current))) return
-    setGuarded(entry, true)
-    if (current) entry.timer = setTimeout(() => setGuarded(entry, false), PRESS_GUARD_MS)
+    if (!current) setGuarded(entry, true)
+    else if (!previous || (entry !== lastPressedEntry && coversNewArea(previous, current))) startGuardPeriod(entry)
   }
 
   const scheduleLayoutCheck = (): void => {
@@ -75,6 +84,11 @@ export const createGuardRegistry = (): GuardRegistry => {
 
   return {
     scheduleLayoutCheck,
+    guardTopEdge: height =>
+      entries.forEach(entry => {
+        checkEntry(entry)
+        if (entry !== lastPressedEntry && entry.bounds && isNearTopEdge(entry.bounds, height)) startGuardPeriod(entry)
+      }),
     registerControl: control => {
       const entry: Entry = { ...control, bounds: null, isGuarded: false }
       entries.add(entry)
@@ -94,4 +108,4 @@ export const createGuardRegistry = (): GuardRegistry => {
   }
 }
 
-export const { registerControl, scheduleLayoutCheck } = createGuardRegistry()
+export const { guardTopEdge, registerControl, scheduleLayoutCheck } = createGuardRegistry()

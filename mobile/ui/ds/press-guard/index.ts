@@ -1,3 +1,3 @@
-export { scheduleLayoutCheck } from './guard-registry'
+export { guardTopEdge, scheduleLayoutCheck } from './guard-registry'
 export { ModalLayer } from './modal-layer'
 export * from './use-press-guard'

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig } from 'react-native-toast-message'
@@ -6,16 +6,30 @@ import Toast, { type ToastConfig } from 'react-native-toast-message'
 import { MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
 
 import { useReducedMotion } from '../layout'
+import { guardTopEdge } from '../press-guard'
 import { ErrorBanner, InfoBanner, SuccessBanner } from './banners'
+
+const useTopOffset = (): number => useSafeAreaInsets().top + SPACING.sm
+
+const ToastFrame = ({ children }: PropsWithChildren): ReactElement => {
+  const topOffset = useTopOffset()
+  const heightRef = useRef(0)
+  useEffect(() => () => guardTopEdge(topOffset + heightRef.current), [topOffset])
+  return (
+    <View onLayout={event => (heightRef.current = event.nativeEvent.layout.height)} style={styles.toast}>
+      {children}
+    </View>
+  )
+}
 
 const createRenderer =
   (Banner: typeof ErrorBanner): ToastConfig[string] =>
   ({ isVisible, text1, hide }) =>
     isVisible &&
     text1 !== undefined && (
-      <View style={styles.toast}>
+      <ToastFrame>
         <Banner message={text1} onDismiss={() => hide()} />
-      </View>
+      </ToastFrame>
     )
 
 const TOAST_CONFIG: ToastConfig = {
@@ -37,7 +51,7 @@ export const showErrorToast = (message: string): void =>
 export const ToastHost = (): ReactElement => (
   <Toast
     config={TOAST_CONFIG}
-    topOffset={useSafeAreaInsets().top + SPACING.sm}
+    topOffset={useTopOffset()}
     animationConfig={useReducedMotion() ? NO_ANIMATION : undefined}
   />
 )
