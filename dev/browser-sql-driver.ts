@@ -1,26 +1,50 @@
-import { expoSqlDriver } from '@/mobile/services/sql-driver/native/expo-sql-driver'
-import type { SqlConnection, SqlDriver } from '@/mobile/services/sql-driver/sql-driver'
+import {
+  createSqlDriver,
+  LIVE_FILE_NAME,
+  openDatabaseFile,
+} from '@/mobile/services/sql-driver/native/create-sql-driver'
+import type { SqlDriver } from '@/mobile/services/sql-driver/sql-driver'
 
+import { browserDatabaseFiles, overwriteDatabase } from './browser-database-files'
 import { createMemoryCell, type StorageCell } from './storage-cell'
 
 export const STORAGE_FAULTS = ['none', 'full', 'failing'] as const
 type StorageFault = (typeof STORAGE_FAULTS)[number]
 
+/** A table that every screen reads, a table that few do, and an index, whose loss costs no data. */
+export const DAMAGE_TARGETS = ['sessions', 'badge_awards', 'sessions_id_unique'] as const
+
 export type BrowserSqlDriver = SqlDriver & {
   /** `full` fails every write, and `failing` every read as well. */
   fault: StorageCell<StorageFault>
+  /** Overwrites the root page of the table or index `name` in the live file with zeros. */
+  damageFile: (name: (typeof DAMAGE_TARGETS)[number]) => Promise<void>
 }
 
-/** The production driver, with one connection for the page and a switch for storage faults. */
+const damageFile: BrowserSqlDriver['damageFile'] = async name => {
+  const database = await openDatabaseFile(LIVE_FILE_NAME)
+  try {
+    const page = await database.getFirstAsync<{ start: number; size: number }>(
+      'select (rootpage - 1) * page_size as start, page_size as size from sqlite_master, pragma_page_size where name = ?',
+      name
+    )
+    if (!page) throw new Error(`name "${name}" matches no table or index`)
+    await overwriteDatabase(database, (await database.serializeAsync()).fill(0, page.start, page.start + page.size))
+  } finally {
+    await database.closeAsync()
+  }
+}
+
+/** The production driver on the browser's files, with switches for storage faults. */
 export const createBrowserSqlDriver = (): BrowserSqlDriver => {
+  const sqlDriver = createSqlDriver(browserDatabaseFiles)
   const fault = createMemoryCell<StorageFault>('none')
-  let connection: Promise<SqlConnection> | undefined
   return {
+    ...sqlDriver,
     fault,
+    damageFile,
     openConnection: async () => {
-      // After a failed open, expo-sqlite's web worker cannot open the file again until the page is reloaded.
-      connection?.catch(() => location.reload())
-      const { executeSql } = await (connection ??= expoSqlDriver.openConnection())
+      const { executeSql } = await sqlDriver.openConnection()
       return {
         executeSql: async (query, params) => {
           if (fault.getValue() === 'full' && /^(insert|update|delete|drop)/.test(query))

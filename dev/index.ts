@@ -4,6 +4,7 @@ import { createApp } from '@/mobile/app'
 
 import { BareButtonPage } from './bare-button-page'
 import { createDevEnvironment } from './dev-environment'
+import { showOpenFailurePage } from './open-failure-page'
 import { mountDevPanel } from './panel/dev-panel'
 import { loadScenario } from './scenarios/load-scenario'
 
@@ -15,6 +16,12 @@ const startApp = async (): Promise<void> => {
   // The end-to-end tests and the benchmarks drive the stand-ins through this global.
   window.upfoldDev = environment
   mountDevPanel(environment)
+
+  try {
+    await environment.services.sqlDriver.openConnection()
+  } catch (error) {
+    return showOpenFailurePage(error)
+  }
 
   const scenarioName = url.searchParams.get('scenario')
   if (scenarioName !== null) {

@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute, millisecon
 import { useEffect, useReducer, type ReactElement } from 'react'
 import { createRoot } from 'react-dom/client'
 
-import { STORAGE_FAULTS } from '../browser-sql-driver'
+import { DAMAGE_TARGETS, STORAGE_FAULTS } from '../browser-sql-driver'
 import type { DevEnvironment } from '../dev-environment'
 import { BILLING_MODES } from '../fakeBilling'
 import { SCENARIOS } from '../scenarios/scenarios'
@@ -47,6 +47,12 @@ const DevPanel = ({ environment, container }: DevPanelProps): ReactElement | nul
           values={STORAGE_FAULTS}
           value={sqlDriver.fault.getValue()}
           onChange={sqlDriver.fault.setValue}
+        />
+        <Choice
+          label="Zero a page of"
+          values={['', ...DAMAGE_TARGETS]}
+          value=""
+          onChange={name => name && sqlDriver.damageFile(name).then(() => location.reload())}
         />
       </PanelSection>
       <PanelSection title="Clock">

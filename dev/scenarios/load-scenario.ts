@@ -2,11 +2,10 @@ import { setHours } from 'date-fns/setHours'
 import { setISODay } from 'date-fns/setISODay'
 import { startOfDay } from 'date-fns/startOfDay'
 
-import { createApiRuntime } from '@/mobile/api/unit-of-work'
+import { createUnitOfWork } from '@/mobile/api/unit-of-work'
 import { restoreBackup } from '@/mobile/api/use-cases/restore-backup'
-import { openDatabase } from '@/mobile/db/database'
+import { createDatabase } from '@/mobile/db/database'
 import { saveEntitlement } from '@/mobile/db/entitlement.dao'
-import { deleteAllRows } from '@/mobile/db/erasure.dao'
 import { getElementAt } from '@/mobile/domain/arrays'
 
 import type { DevEnvironment } from '../dev-environment'
@@ -22,7 +21,7 @@ const THURSDAY = 4
 export const loadScenario = async (name: string, { services }: DevEnvironment): Promise<void> => {
   const scenario = SCENARIOS[name]
   if (!scenario) throw new Error(`scenario "${name}" is not one of ${Object.keys(SCENARIOS).join(', ')}`)
-  const { runUnitOfWork } = createApiRuntime(await openDatabase(services.sqlDriver), services)
+  const database = createDatabase(services)
   const hasHistory = scenario.steps.length > 0
   const now = hasHistory ? setHours(setISODay(startOfDay(Date.now()), THURSDAY), 18).getTime() : Date.now()
   const builder = createHistoryBuilder(services.appHost.generateUuid)
@@ -34,8 +33,9 @@ export const loadScenario = async (name: string, { services }: DevEnvironment): 
   if (scenario.product) services.billing.grantProduct(scenario.product)
   const entitlement = await services.billing.getEntitlement()
   await services.flagStore.clearFlags()
-  await runUnitOfWork(async work => {
-    await deleteAllRows(work.transaction)
+  await database.deleteAllFiles()
+  await database.runTransaction(async transaction => {
+    const work = createUnitOfWork(transaction, services)
     if (hasHistory) await restoreBackup(work, backup)
     await saveEntitlement(work.transaction, { ...entitlement, lastCheckedAt: now })
   })

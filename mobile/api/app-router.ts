@@ -8,6 +8,7 @@ import { importRouter } from './routers/import.router'
 import { lifecycleRouter } from './routers/lifecycle.router'
 import { planRouter } from './routers/plan.router'
 import { progressRouter } from './routers/progress.router'
+import { recoveryRouter } from './routers/recovery.router'
 import { settingsRouter } from './routers/settings.router'
 import { todayRouter } from './routers/today.router'
 import { workoutRouter } from './routers/workout.router'
@@ -22,6 +23,7 @@ export const appRouter = createRouter({
   lifecycle: lifecycleRouter,
   plan: planRouter,
   progress: progressRouter,
+  recovery: recoveryRouter,
   settings: settingsRouter,
   today: todayRouter,
   workout: workoutRouter,

@@ -1,21 +1,52 @@
 import { createTRPCClient, localLink, type TRPCClient } from '@trpc/client'
+import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import { openDatabase } from '@/mobile/db/database'
+import { createDatabase } from '@/mobile/db/database'
+import { isCorruptionError } from '@/mobile/db/storage-error'
 
 import { appRouter, type AppRouter } from './app-router'
 import { createDeviceEffects, type DeviceEffects } from './effects/device-effects'
+import { createCopyScheduler } from './recovery/copy-scheduler'
+import { createDeviceCopies } from './recovery/device-copies'
 import type { ApiContext } from './trpc'
-import { createApiRuntime, type ApiServices } from './unit-of-work'
+import { createUnitOfWork, type ApiRuntime, type ApiServices } from './unit-of-work'
 
 export type ApiClient = TRPCClient<AppRouter>
 
-export type Api = { client: ApiClient; effects: DeviceEffects }
+export type Api = {
+  client: ApiClient
+  effects: DeviceEffects
+  /** The newest `databaseCorrupt` error of any procedure, effect or verification, until the UI dismisses it. */
+  damageStore: StoreApi<{ error: unknown }>
+}
 
-/** Opens the database and returns an in-process client of the API. A process opens one API: see `createApp`. */
+/** An in-process client of the API, whose first call opens the database. A process has one API: see `createApp`. */
 export const openApi = async (services: ApiServices): Promise<Api> => {
-  const runtime = createApiRuntime(await openDatabase(services.sqlDriver), services)
+  const database = createDatabase(services)
+  const damageStore: Api['damageStore'] = createStore<{ error: unknown }>(() => ({ error: null }))
+  const copies = createDeviceCopies({ database, services })
+  const copyScheduler = createCopyScheduler(services, copies, error => damageStore.setState({ error }))
+  const runtime: ApiRuntime = {
+    services,
+    runUnitOfWork: async operation => {
+      copyScheduler.postponeRefresh()
+      try {
+        return await database.runTransaction(transaction => operation(createUnitOfWork(transaction, services)))
+      } catch (error) {
+        if (isCorruptionError(error)) damageStore.setState({ error })
+        throw error
+      }
+    },
+  }
   const effects = createDeviceEffects(runtime)
-  const context: ApiContext = { ...runtime, effects, activePurchase: { current: null } }
+  const context: ApiContext = {
+    ...runtime,
+    database,
+    copies,
+    copyScheduler,
+    effects,
+    activePurchase: { current: null },
+  }
   const link = localLink({ router: appRouter, createContext: () => Promise.resolve(context) })
-  return { client: createTRPCClient<AppRouter>({ links: [link] }), effects }
+  return { client: createTRPCClient<AppRouter>({ links: [link] }), effects, damageStore }
 }

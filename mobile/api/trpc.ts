@@ -1,13 +1,20 @@
 import { initTRPC } from '@trpc/server'
 
+import type { Database } from '@/mobile/db/database'
 import { AppError, findAppError, type ErrorCode } from '@/mobile/domain/app-error'
 import type { ProductId } from '@/mobile/domain/entitlement/entitlement'
 import type { PurchaseResult } from '@/mobile/services/billing/billing'
 
 import type { DeviceEffects } from './effects/device-effects'
+import type { CopyScheduler } from './recovery/copy-scheduler'
+import type { DeviceCopies } from './recovery/device-copies'
 import type { ApiRuntime } from './unit-of-work'
 
 export type ApiContext = ApiRuntime & {
+  /** Unlike `runUnitOfWork`, it does not report damage to the UI. */
+  database: Database
+  copies: DeviceCopies
+  copyScheduler: CopyScheduler
   effects: DeviceEffects
   /** The purchase whose store sheet is open; a second press joins it. */
   activePurchase: { current: { productId: ProductId; status: Promise<PurchaseResult['status']> } | null }
@@ -28,6 +35,8 @@ export const createRouter = trpc.router
 /** Rejects with an `AppError` in the `cause` chain. After a mutation, device effects follow the database. */
 export const baseProcedure = trpc.procedure.use(async ({ ctx, meta, path, type, next }) => {
   const result = await next()
+  // After a failure too: the refresh verifies the file, whose damage may be the cause.
+  if (type === 'mutation' ? !meta?.isHighFrequency : !result.ok) ctx.copyScheduler.requestRefresh()
   if (!result.ok) {
     const fallbackCode = result.error.code === 'BAD_REQUEST' ? 'invalidInput' : 'unexpected'
     const appError = findAppError(result.error) ?? new AppError(fallbackCode, `${path} failed`, { cause: result.error })

@@ -1,7 +1,7 @@
-import type { Database, Transaction } from '@/mobile/db/database'
+import type { Transaction } from '@/mobile/db/database'
 import type { Services } from '@/mobile/services/services'
 
-export type ApiServices = { appHost: Pick<Services['appHost'], 'generateUuid'> } & Pick<
+export type ApiServices = { appHost: Pick<Services['appHost'], 'generateUuid' | 'scheduleIdleTask'> } & Pick<
   Services,
   | 'billing'
   | 'clock'
@@ -23,10 +23,8 @@ export type ApiRuntime = {
   runUnitOfWork: <Result>(operation: (work: UnitOfWork) => Promise<Result>) => Promise<Result>
 }
 
-export const createApiRuntime = (database: Database, services: ApiServices): ApiRuntime => ({
-  services,
-  runUnitOfWork: operation =>
-    database.runTransaction(transaction =>
-      operation({ transaction, now: services.clock.getTime(), generateUuid: services.appHost.generateUuid })
-    ),
+export const createUnitOfWork = (transaction: Transaction, { appHost, clock }: ApiServices): UnitOfWork => ({
+  transaction,
+  now: clock.getTime(),
+  generateUuid: appHost.generateUuid,
 })

@@ -1,52 +1,82 @@
-import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
 import pLimit from 'p-limit'
 
-import type { SqlDriver } from '@/mobile/services/sql-driver/sql-driver'
+import { AppError } from '@/mobile/domain/app-error'
+import type { Services } from '@/mobile/services/services'
+import { COPY_NAMES, type DatabaseName } from '@/mobile/services/sql-driver/sql-driver'
 
 import { applyMigrations } from './migrations'
-import { createExecutor, createHandle, type ExecuteSql } from './sql-executor'
+import { assertIntegrity, findCopyTime, saveAsLiveFile, saveCopy, withSnapshot, type Snapshot } from './snapshot'
+import { createExecutor, createHandle, type DatabaseHandle } from './sql-executor'
 import { throwStorageError } from './storage-error'
 
-/** The handle that every DAO function takes. It is valid only inside `runTransaction`. */
-export type Transaction = SqliteRemoteDatabase
-
-type Operation<Result> = (transaction: Transaction) => Promise<Result>
+/** The handle that every DAO function takes. It is valid only inside `runTransaction` or `withSnapshot`. */
+export type Transaction = DatabaseHandle
 
 export type Database = {
   /** Runs `operation` atomically, after every earlier transaction. Awaiting a nested call deadlocks. */
-  runTransaction: <Result>(operation: Operation<Result>) => Promise<Result>
+  runTransaction: <Result>(operation: (transaction: Transaction) => Promise<Result>) => Promise<Result>
+  /** A null `source` is an empty database. Transactions wait only while the live file's pages are read. */
+  withSnapshot: <Result>(
+    source: DatabaseName | null,
+    operation: (snapshot: Snapshot) => Promise<Result>
+  ) => Promise<Result>
+  /** Sets the live file aside, and writes `snapshot` as the new one. */
+  replaceLiveFile: (snapshot: Snapshot) => Promise<void>
+  deleteAllFiles: () => Promise<void>
 }
 
-const READ_STATEMENT_PATTERN = /^\s*select\b/i
+type DatabaseServices = Pick<Services, 'clock' | 'crashReporter' | 'sqlDriver'>
 
-/**
- * Sends `begin` only before the first write. The queue already isolates operations on the one connection, and each
- * statement costs a round trip to another thread.
- */
-const runAtomically = async <Result>(executeSql: ExecuteSql, operation: Operation<Result>): Promise<Result> => {
-  let beginRequest: Promise<unknown> | undefined
-  const handle = createHandle(async (query, params) => {
-    if (!READ_STATEMENT_PATTERN.test(query)) await (beginRequest ??= executeSql('begin'))
-    return executeSql(query, params)
-  })
-  try {
-    const result = await operation(handle)
-    if (beginRequest) await executeSql('commit')
-    return result
-  } catch (error) {
-    if (beginRequest) await executeSql('rollback')
-    throw error
+/** An empty live file beside a copy has been lost, or its replacement was interrupted. It is not a new install. */
+const assertNoCopies = async ({ sqlDriver }: DatabaseServices): Promise<void> => {
+  for (const name of COPY_NAMES) {
+    if ((await findCopyTime(sqlDriver, name)) !== null) {
+      throw new AppError('databaseCorrupt', `the live file is empty, but ${name} exists`)
+    }
   }
 }
 
-/** Opens and migrates the database. Rejects with an `AppError` and leaves the file as it was when it cannot. */
-export const openDatabase = async (sqlDriver: SqlDriver): Promise<Database> => {
-  const executeSql = createExecutor(await sqlDriver.openConnection().catch(throwStorageError))
-  // Overwrites deleted rows, so that "Delete all data" leaves nothing readable in the file.
-  await executeSql('pragma secure_delete = on')
-  await applyMigrations(executeSql)
-  await executeSql('pragma foreign_keys = on')
+/** A failure does not stop the migration, which is atomic without the copy. */
+const saveUnmigratedCopy = ({ clock, crashReporter, sqlDriver }: DatabaseServices): Promise<void> =>
+  withSnapshot(sqlDriver.openInMemory('live'), async snapshot => {
+    await assertIntegrity(snapshot)
+    await saveCopy(sqlDriver, snapshot, 'earlierCopy', clock.getTime())
+  }).catch((error: unknown) => crashReporter.reportError(error, 'database.saveUnmigratedCopy'))
 
+const openLiveFile = async (services: DatabaseServices): Promise<DatabaseHandle> => {
+  const executeSql = createExecutor(await services.sqlDriver.openConnection().catch(throwStorageError))
+  // Overwrites deleted rows, so that a deleted session is not readable in the file or in later copies.
+  await executeSql('pragma secure_delete = on')
+  await applyMigrations(executeSql, {
+    beforeMigration: isEmpty => (isEmpty ? assertNoCopies(services) : saveUnmigratedCopy(services)),
+  })
+  return createHandle(executeSql)
+}
+
+/** The first transaction opens and migrates the live file. When that fails, the next one tries again. */
+export const createDatabase = (services: DatabaseServices): Database => {
+  const { sqlDriver } = services
   const enqueueTask = pLimit(1)
-  return { runTransaction: operation => enqueueTask(() => runAtomically(executeSql, operation)) }
+  let handle: DatabaseHandle | null = null
+
+  return {
+    runTransaction: operation =>
+      enqueueTask(async () => (handle ??= await openLiveFile(services)).transaction(operation)),
+    withSnapshot: (source, operation) =>
+      withSnapshot(
+        source === 'live' ? enqueueTask(() => sqlDriver.openInMemory(source)) : sqlDriver.openInMemory(source),
+        operation
+      ),
+    replaceLiveFile: snapshot =>
+      enqueueTask(async () => {
+        handle = null
+        await sqlDriver.setAsideLiveFile().catch(throwStorageError)
+        await saveAsLiveFile(snapshot)
+      }),
+    deleteAllFiles: () =>
+      enqueueTask(() => {
+        handle = null
+        return sqlDriver.deleteAllFiles().catch(throwStorageError)
+      }),
+  }
 }

@@ -1,5 +1,4 @@
-import { getTableName, is, sql } from 'drizzle-orm'
-import { SQLiteTable } from 'drizzle-orm/sqlite-core'
+import { getTableName, sql } from 'drizzle-orm'
 
 import type { Transaction } from './database'
 import * as schema from './schema'
@@ -14,9 +13,4 @@ export const deleteTrainingHistory = async (transaction: Transaction): Promise<v
     where tbl_name in ${HISTORY_TABLES.map(getTableName)} and sql is not null order by rowid`)
   for (const table of HISTORY_TABLES) await transaction.run(sql`drop table ${table}`)
   for (const [definition] of definitions) await transaction.run(sql.raw(definition))
-}
-
-export const deleteAllRows = async (transaction: Transaction): Promise<void> => {
-  await deleteTrainingHistory(transaction)
-  for (const table of Object.values(schema)) if (is(table, SQLiteTable)) await transaction.delete(table)
 }

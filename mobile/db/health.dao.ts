@@ -21,6 +21,10 @@ export const saveHealthSync = async (
   if (health.state === 'pending') await deleteHealthRemoval(transaction, sessionId)
 }
 
+export const requeueFailedHealthWrites = async (transaction: Transaction): Promise<void> => {
+  await transaction.update(sessions).set({ healthSyncState: 'pending' }).where(eq(sessions.healthSyncState, 'failed'))
+}
+
 /** Holds only the sessions that have or await a sample. */
 export const getHealthRecordsBySessionId = async (transaction: Transaction): Promise<Map<string, HealthRecord>> => {
   const { id, healthSyncState, healthSampleId, healthVersion } = sessions

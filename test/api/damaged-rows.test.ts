@@ -94,8 +94,6 @@ it('previews a pass that the file holds unfinished as lost, and a correction as 
   await app.performWorkout()
   await app.correctSet(String(correctedId), 4, 20)
   expect(await app.client.backup.previewRestore.query(file)).toMatchObject({
-    localSessionCount: 3,
-    lostSessionCount: 1,
-    changedSessionCount: 1,
+    changes: { localSessionCount: 3, lostSessionCount: 1, changedSessionCount: 1 },
   })
 })

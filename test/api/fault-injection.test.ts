@@ -55,7 +55,8 @@ it('has a case for every procedure of the router', () => {
 })
 
 describe('a failure at every statement of a mutation and its effects', () => {
-  it.each(PROCEDURE_CASES.filter(({ path }) => isMutation(path)))(
+  // A recovery answers a fault by replacing the file. device-copies.test.ts interrupts it at each write.
+  it.each(PROCEDURE_CASES.filter(({ path }) => isMutation(path) && !path.startsWith('recovery.')))(
     'leaves $name undone or done, and a retry succeeds',
     async ({ path, prepareCase }) => {
       const preparedApp = await openDailyHistoryApp(1)
@@ -108,9 +109,10 @@ it.each(FAULTS)('opens after $name at any statement of the first launch', async 
   for (let failureIndex = 0, isReached = true; isReached; failureIndex += 1) {
     const services = createTestServices()
     const removeFault = injectFault(services.sqlDriver, fault, failureIndex)
-    const errorCode = await getErrorCode(openApi(services))
+    const errorCode = await getErrorCode((await openApi(services)).client.settings.getSettings.query())
     isReached = removeFault()
     expect(errorCode, `statement ${failureIndex}`).toBe(isReached ? fault.code : null)
+    services.sqlDriver.killProcess()
     const { client } = await openApi(services)
     expect((await client.today.getOverview.query()).plan.initialTestReps).toBeNull()
   }

@@ -10,6 +10,8 @@ const UNBOUNDED_STEP_PATTERN = /TEMP B-TREE|AUTOMATIC|^SCAN (sessions|set_record
 const INTENDED_STEPS: [RegExp, RegExp][] = [
   // These partial indexes hold only the matching rows.
   [/./, /INDEX sessions_(in_progress|health_pending)/],
+  // A new file is migrated after "Delete all data".
+  [/__drizzle_migrations/, /TEMP B-TREE FOR ORDER BY/],
   // These stop at their limit.
   [/status = 'completed' order by "sessions"."sequence" desc limit/, /^SCAN sessions$/],
   [/order by "sessions"."local_date" desc.* limit/, /INDEX sessions_by_date/],
@@ -24,7 +26,13 @@ const INTENDED_STEPS: [RegExp, RegExp][] = [
   [/^select distinct/, /COVERING INDEX sessions_passed_days/],
 ]
 
-const WHOLE_HISTORY_PATHS = ['backup.previewRestore', 'backup.restoreBackup', 'lifecycle.deleteAllData']
+const WHOLE_HISTORY_PATHS = [
+  'backup.previewRestore',
+  'backup.restoreBackup',
+  'health.enableSync',
+  'recovery.restoreSource',
+  'recovery.startOver',
+]
 
 it.each(PROCEDURE_CASES)('$name and its effects use no unintended scan or sort', async ({ path, prepareCase }) => {
   const app = await openDailyHistoryApp(70)
@@ -55,5 +63,6 @@ it('deleting all data keeps every table and index', async () => {
   const readSchema = () => app.sqlDriver.connection.prepare('select name, sql from sqlite_master order by name').all()
   const expectedSchema = readSchema()
   await app.client.lifecycle.deleteAllData.mutate()
+  await app.waitForEffects()
   expect(readSchema()).toEqual(expectedSchema)
 })

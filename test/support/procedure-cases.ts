@@ -50,6 +50,7 @@ const importFile = async (app: TestApp) => (await importCsv(app, IMPORT_CSV)).im
 const CASES: Record<ProcedurePath, PrepareCase | Record<string, PrepareCase>> = {
   'backup.exportBackup': () => app => app.exportBackup(),
   'backup.exportCsv': () => app => app.client.backup.exportCsv.mutate(),
+  'backup.getEarlierCopyTime': () => app => app.client.backup.getEarlierCopyTime.query(),
   'backup.previewRestore': async ({ exportBackup }) => {
     const text = await exportBackup()
     return app => app.client.backup.previewRestore.query(createPickedFile(text))
@@ -122,6 +123,9 @@ const CASES: Record<ProcedurePath, PrepareCase | Record<string, PrepareCase>> = 
       () => (app: TestApp) => app.client.progress.getPeriod.query({ type, periodsAgo: 0 }),
     ])
   ),
+  'recovery.listSources': () => app => app.client.recovery.listSources.query(),
+  'recovery.restoreSource': () => app => app.client.recovery.restoreSource.mutate({ databaseName: 'live' }),
+  'recovery.startOver': () => app => app.client.recovery.startOver.mutate(),
   'settings.getNotificationPermission': () => app => app.client.settings.getNotificationPermission.query(),
   'settings.getSettings': () => app => app.client.settings.getSettings.query(),
   'settings.requestNotificationPermission': () => app => app.client.settings.requestNotificationPermission.mutate(),

@@ -18,7 +18,12 @@ export const getErrorCode = (request: Promise<unknown>) =>
 export const openTestApp = async (options?: ServiceOptions) => {
   const services = createTestServices(options)
   const { clock } = services
-  let api = await openApi(services)
+  const launchApi = async () => {
+    const newApi = await openApi(services)
+    await getErrorCode(newApi.client.settings.getSettings.query())
+    return newApi
+  }
+  let api = await launchApi()
 
   const waitForEffects = () => api.effects.waitUntilIdle()
   const getSession = (sessionId: string) => api.client.workout.getSession.query({ sessionId })
@@ -47,7 +52,9 @@ export const openTestApp = async (options?: ServiceOptions) => {
 
   /** Acts as a kill and a new process on the same database and device. */
   const reopenApi = async () => {
-    api = await openApi(services)
+    services.sqlDriver.killProcess()
+    services.appHost.dropIdleTasks()
+    api = await launchApi()
   }
 
   return {
@@ -64,6 +71,9 @@ export const openTestApp = async (options?: ServiceOptions) => {
     performSets,
     enterForeground,
     reopenApi,
+    /** Lets the app idle, which verifies the database and refreshes the latest copy. */
+    waitUntilIdle: () => waitForEffects().then(services.appHost.runIdleTasks),
+    isDamageReported: () => api.damageStore.getState().error !== null,
     relaunchApp: async () => {
       await reopenApi()
       await enterForeground()

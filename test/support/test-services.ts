@@ -9,22 +9,40 @@ import type { ExportFile, PickedFile } from '@/mobile/services/file-exchange/fil
 import type { FlagName } from '@/mobile/services/flag-store/flag-store'
 
 import { createFakeNotifier } from '../fakeNotifier'
-import { createSqliteDriver } from './sqlite-driver'
+import { createSqliteDriver, type TestSqlDriver } from './sqlite-driver'
 import { createTestClock } from './test-clock'
 
-export type ServiceOptions = { databaseSource?: string | Buffer; generateUuid?: () => string }
+export type ServiceOptions = {
+  databaseSource?: string | Buffer
+  copyFiles?: TestSqlDriver['copyFiles']
+  generateUuid?: () => string
+}
 
 export const createPickedFile = (text: string): PickedFile => ({
   sizeBytes: Buffer.byteLength(text),
   readText: async () => text,
 })
 
-export const createTestServices = ({ databaseSource, generateUuid = randomUUID }: ServiceOptions = {}) => {
+export const createTestServices = ({ databaseSource, copyFiles, generateUuid = randomUUID }: ServiceOptions = {}) => {
   const clock = createTestClock()
   const flags = new Set<FlagName>()
   const sharedFiles: ExportFile[] = []
+  const idleTasks = new Set<() => Promise<void>>()
   return {
-    appHost: { generateUuid },
+    appHost: {
+      generateUuid,
+      scheduleIdleTask: (task: () => Promise<void>) => {
+        idleTasks.add(task)
+        return () => void idleTasks.delete(task)
+      },
+      dropIdleTasks: () => idleTasks.clear(),
+      runIdleTasks: async () => {
+        for (const task of [...idleTasks]) {
+          idleTasks.delete(task)
+          await task()
+        }
+      },
+    },
     billing: createFakeBilling(clock),
     clock,
     crashReporter: createFakeCrashReporter(),
@@ -42,7 +60,7 @@ export const createTestServices = ({ databaseSource, generateUuid = randomUUID }
     healthStore: createFakeHealthStore(),
     liveActivity: createFakeLiveActivity(),
     notifier: createFakeNotifier(),
-    sqlDriver: createSqliteDriver(databaseSource),
+    sqlDriver: createSqliteDriver(databaseSource, copyFiles),
     widgetPublisher: createFakeWidgetPublisher(),
   }
 }

@@ -1,46 +1,20 @@
-import { z } from 'zod/v3'
-
-import { AppError, rethrowAs } from '@/mobile/domain/app-error'
-import { MAX_BACKUP_BYTES, type Backup } from '@/mobile/domain/backup/backup-format'
+import { rethrowAs } from '@/mobile/domain/app-error'
 import { summarizeBackup } from '@/mobile/domain/backup/backup-summary'
-import { parseBackup } from '@/mobile/domain/backup/parse-backup'
+import { formatBackup } from '@/mobile/domain/backup/format-backup'
 import { formatSetsCsv } from '@/mobile/domain/backup/sets-csv'
-import { integerSchema } from '@/mobile/domain/schemas'
 import { toLocalDate } from '@/mobile/domain/time/local-date'
-import type { PickedFile } from '@/mobile/services/file-exchange/file-exchange'
 
+import { isLatestCopy, readRestoreSource, restoreSourceSchema } from '../recovery/restore-source'
 import { baseProcedure, createRouter } from '../trpc'
 import { loadBackup, loadValidSessions } from '../use-cases/load-backup'
 import { loadRestoreChanges } from '../use-cases/preview-restore'
-import { restoreBackup } from '../use-cases/restore-backup'
-
-const pickedFileSchema = z.object({
-  sizeBytes: integerSchema.min(0),
-  readText: z.custom<PickedFile['readText']>(value => typeof value === 'function'),
-})
-
-/** A picked file may be readable only once, and a restore must apply exactly what its preview showed. */
-const backupsByReader = new WeakMap<PickedFile['readText'], Promise<Backup>>()
-
-const readBackup = async (file: PickedFile): Promise<Backup> => {
-  if (file.sizeBytes > MAX_BACKUP_BYTES) {
-    throw new AppError('backupTooLarge', `sizeBytes ${file.sizeBytes} is above ${MAX_BACKUP_BYTES}`)
-  }
-  const handleReadError = (error: unknown): never => {
-    backupsByReader.delete(file.readText)
-    return rethrowAs('fileUnreadable')(error)
-  }
-  const backup = backupsByReader.get(file.readText) ?? file.readText().then(parseBackup, handleReadError)
-  backupsByReader.set(file.readText, backup)
-  return backup
-}
 
 export const backupRouter = createRouter({
   exportBackup: baseProcedure.mutation(async ({ ctx }) => {
     const { backup, ...repairCounts } = await ctx.runUnitOfWork(loadBackup)
     const fileName = `upfold-backup-${toLocalDate(backup.exportedAt)}.json`
     await ctx.services.fileExchange
-      .shareFile({ fileName, mimeType: 'application/json', content: JSON.stringify(backup) })
+      .shareFile({ fileName, mimeType: 'application/json', content: formatBackup(backup) })
       .catch(rethrowAs('shareFailed'))
     return repairCounts
   }),
@@ -54,15 +28,21 @@ export const backupRouter = createRouter({
     return repairCounts
   }),
 
-  /** What a restore of the file would bring and what it would replace. Changes nothing. */
-  previewRestore: baseProcedure.input(pickedFileSchema).query(async ({ ctx, input }) => {
-    const backup = await readBackup(input)
-    const changes = await ctx.runUnitOfWork(({ transaction }) => loadRestoreChanges(transaction, backup))
-    return { ...summarizeBackup(backup), ...changes }
+  /** The time of the copy from before the last restore, migration or new start, or null when there is none. */
+  getEarlierCopyTime: baseProcedure.query(({ ctx }) => ctx.copies.getEarlierCopyTime()),
+
+  /** What a restore would bring and what it would replace. Changes nothing. */
+  previewRestore: baseProcedure.input(restoreSourceSchema).query(async ({ ctx, input }) => {
+    const backup = await readRestoreSource(ctx.copies, input)
+    // A restore is the way out of an unreadable live file, so that must not fail its preview.
+    const changes = await ctx.database
+      .runTransaction(transaction => loadRestoreChanges(transaction, backup))
+      .catch(() => null)
+    return { ...summarizeBackup(backup), changes }
   }),
 
-  restoreBackup: baseProcedure.input(pickedFileSchema).mutation(async ({ ctx, input }) => {
-    const backup = await readBackup(input)
-    await ctx.runUnitOfWork(work => restoreBackup(work, backup))
+  restoreBackup: baseProcedure.input(restoreSourceSchema).mutation(async ({ ctx: { copies }, input }) => {
+    const backup = await readRestoreSource(copies, input)
+    await copies.replaceData(backup, { isLatestCopy: isLatestCopy(input), isRecovery: false })
   }),
 })

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3'
 
-import { saveHealthSync } from '@/mobile/db/health.dao'
+import { requeueFailedHealthWrites, saveHealthSync } from '@/mobile/db/health.dao'
 import { saveProfile } from '@/mobile/db/profile.dao'
 import { AppError, rethrowAs } from '@/mobile/domain/app-error'
 import { canHaveHealthSample } from '@/mobile/domain/health/health-span'
@@ -38,6 +38,8 @@ export const healthRouter = createRouter({
     await requestAccess(ctx)
     await ctx.runUnitOfWork(async work => {
       await saveSyncEnabled(work, true)
+      // These include the sessions that a restore has brought from another phone.
+      await requeueFailedHealthWrites(work.transaction)
       if (input.sessionId) await queueSession(work, input.sessionId)
     })
   }),

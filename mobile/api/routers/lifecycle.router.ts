@@ -1,4 +1,3 @@
-import { deleteAllRows } from '@/mobile/db/erasure.dao'
 import { rethrowAs } from '@/mobile/domain/app-error'
 
 import { baseProcedure, createRouter, transactionProcedure } from '../trpc'
@@ -11,6 +10,6 @@ export const lifecycleRouter = createRouter({
   /** The flags go first: clearing them alone loses nothing. */
   deleteAllData: baseProcedure.mutation(async ({ ctx }) => {
     await ctx.services.flagStore.clearFlags().catch(rethrowAs('storageFailed'))
-    await ctx.runUnitOfWork(({ transaction }) => deleteAllRows(transaction))
+    await ctx.copies.deleteAllFiles()
   }),
 })

@@ -32,8 +32,8 @@ type RestoreContext = {
 }
 
 /**
- * The sync state of a session from a backup. This device's own record of the sample wins. Otherwise the write is
- * repeated only when the trainee has opted in on this device; it cannot duplicate a sample.
+ * The sync state of a session from a backup. This device's own record of the sample wins. Without one, its store may
+ * lack the sample: the write is repeated, which cannot duplicate it, or counts as failed until the trainee opts in.
  */
 export const getRestoredHealthSync = (
   backupHealth: HealthSync,
@@ -42,5 +42,6 @@ export const getRestoredHealthSync = (
   if (localRecord && localRecord.health.state !== 'off') {
     return localRecord.hasSameReps ? localRecord.health : reviseHealthSync(localRecord.health, now)
   }
-  return isSyncEnabled ? reviseHealthSync(backupHealth, now) : backupHealth
+  const health = reviseHealthSync(backupHealth, now)
+  return isSyncEnabled || health.state === 'off' ? health : { ...health, state: 'failed', sampleId: null }
 }

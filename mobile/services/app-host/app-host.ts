@@ -4,6 +4,8 @@ export type AppHost = {
   /** Opens the app's page in the system settings, where a refused permission can be granted. */
   openSystemSettings: () => void
   hideSplashScreen: () => void
+  /** Runs `task` once the screen has had time to settle. The returned function cancels it. */
+  scheduleIdleTask: (task: () => Promise<void>) => () => void
   /** Restarts the app if the device's time zone has changed since launch. */
   applyTimeZoneChange: () => void
 }

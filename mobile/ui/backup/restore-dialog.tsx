@@ -13,6 +13,7 @@ import { Emphasis, Overline, Paragraph } from '@/mobile/ui/ds/typography'
 type RestoreDialogProps = { file: PickedFile; preview: ApiOutputs['backup']['previewRestore']; onClose: () => void }
 
 export const RestoreDialog = ({ file, preview, onClose }: RestoreDialogProps): ReactElement => {
+  const { localSessionCount = 0, lostSessionCount = 0 } = preview.changes ?? {}
   const sessionsText = formatCount(preview.sessionCount, 'session')
   const restoreOptions = useApi().backup.restoreBackup.mutationOptions({
     onSuccess: () => showSuccessToast(`Backup restored: ${sessionsText}.`),
@@ -37,11 +38,11 @@ export const RestoreDialog = ({ file, preview, onClose }: RestoreDialogProps): R
       <Stack gap="xs">
         <Overline color="accentText">It replaces</Overline>
         <Paragraph>
-          The {formatCount(preview.localSessionCount, 'session')}, badges, plan position and settings on this phone.
+          The {formatCount(localSessionCount, 'session')}, badges, plan position and settings on this phone.
         </Paragraph>
-        {preview.lostSessionCount > 0 && (
+        {lostSessionCount > 0 && (
           <Emphasis color="danger">
-            You’ll lose {formatCount(preview.lostSessionCount, 'session')} that the backup doesn’t have.
+            You’ll lose {formatCount(lostSessionCount, 'session')} that the backup doesn’t have.
           </Emphasis>
         )}
       </Stack>

@@ -7,6 +7,8 @@ import { Linking } from 'react-native'
 import { runBestEffort } from '../../best-effort'
 import type { AppHost } from '../app-host'
 
+const IDLE_DELAY_MS = 1500
+
 const version = Constants.expoConfig?.version
 if (version === undefined) throw new Error('The embedded app config has no `version`')
 
@@ -18,6 +20,10 @@ export const expoAppHost: AppHost = {
   generateUuid: randomUUID,
   openSystemSettings: () => runBestEffort(() => Linking.openSettings()),
   hideSplashScreen: hide,
+  scheduleIdleTask: task => {
+    const timer = setTimeout(task, IDLE_DELAY_MS)
+    return () => clearTimeout(timer)
+  },
   applyTimeZoneChange: () => {
     // Hermes caches the zone of `Date` for the life of the runtime, and React Native never resets that cache.
     if (getTimeZone() !== launchTimeZone) runBestEffort(() => reloadAppAsync('The time zone changed'))

@@ -1,0 +1,39 @@
+import type { Backup } from '@/mobile/domain/backup/backup-format'
+import { summarizeBackup } from '@/mobile/domain/backup/backup-summary'
+import { getRestoreOutcome } from '@/mobile/domain/backup/compare-sessions'
+import type { DatabaseName } from '@/mobile/services/sql-driver/sql-driver'
+
+import { isLatestCopy, readRestoreSource, restoreSourceSchema } from '../recovery/restore-source'
+import { baseProcedure, createRouter } from '../trpc'
+
+/** Whether a restore of `copy` would lose a session of `salvaged`. */
+const hasNewerSessions = (salvaged: Backup, copy: Backup | null): boolean => {
+  const copiedById = new Map(copy?.sessions.map(session => [session.id, session]))
+  return salvaged.sessions.some(session => getRestoreOutcome(session, copiedById.get(session.id)) === 'lost')
+}
+
+/** The ways out of a live file that fails. None of them needs that file to open. */
+export const recoveryRouter = createRouter({
+  /** The databases on the device that can be restored, the newest first. */
+  listSources: baseProcedure.query(async ({ ctx }) => {
+    const findBackup = (databaseName: DatabaseName): Promise<Backup | null> =>
+      readRestoreSource(ctx.copies, { databaseName }).catch(() => null)
+    const [salvaged, latestCopy] = [await findBackup('live'), await findBackup('latestCopy')]
+    const backups: [DatabaseName, Backup | null][] = [
+      ['live', salvaged && hasNewerSessions(salvaged, latestCopy) ? salvaged : null],
+      ['latestCopy', latestCopy],
+      ['earlierCopy', await findBackup('earlierCopy')],
+    ]
+    return backups.flatMap(([databaseName, backup]) => (backup ? { databaseName, ...summarizeBackup(backup) } : []))
+  }),
+
+  restoreSource: baseProcedure.input(restoreSourceSchema).mutation(async ({ ctx: { copies }, input }) => {
+    const backup = await readRestoreSource(copies, input)
+    await copies.replaceData(backup, { isLatestCopy: isLatestCopy(input), isRecovery: true })
+  }),
+
+  /** Unlike "Delete all data", it keeps Pro, the free count, the damaged file and a copy. */
+  startOver: baseProcedure.mutation(async ({ ctx: { copies } }) => {
+    await copies.replaceData(await copies.readBackup(null), { isLatestCopy: false, isRecovery: true })
+  }),
+})
