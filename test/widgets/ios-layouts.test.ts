@@ -145,9 +145,9 @@ describe.each([{ isDev: false }, { isDev: true }])('WorkoutActivity with isDev $
     expect(getTimers(banner)).toEqual([])
   })
 
-  it('keeps the Dynamic Island in the dark palette in light mode', async () => {
+  it('uses the dark palette although the library always reports a light scheme', async () => {
     const { banner, compactTrailing } = await renderState(SET_STATE, { colorScheme: 'light' })
-    expect(JSON.stringify(banner)).toContain(PALETTES.light.accentText)
+    expect(JSON.stringify(banner)).toContain(PALETTES.dark.card)
     expect(JSON.stringify(compactTrailing)).toContain(PALETTES.dark.accentText)
   })
 

@@ -19,8 +19,6 @@ import {
 import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets'
 import type { JSX } from 'react'
 
-import type { Palette } from '@/mobile/theme/palettes'
-
 import type { ActivityContent } from '../activity-content'
 import type { LayoutTheme } from './layout-theme'
 
@@ -39,9 +37,8 @@ export const WorkoutActivity = (
   if (!content || !theme) return { banner: <Text>Upfold</Text> }
 
   const phase = environment.isStale ? content.stale : content.current
-  const bannerPalette = theme.palettes[environment.colorScheme]
-  // The Dynamic Island is black in both colour schemes.
-  const islandPalette = theme.palettes.dark
+  // The Dynamic Island is always black, and expo-widgets reports `colorScheme` as light whatever the system uses.
+  const palette = theme.palettes.dark
 
   const getTextModifiers = (family: string, size: number, color: string): ViewModifier[] => [
     font({ family, size }),
@@ -50,7 +47,7 @@ export const WorkoutActivity = (
     minimumScaleFactor(0.6),
   ]
 
-  const renderFigure = (palette: Palette, size: number): JSX.Element => {
+  const renderFigure = (size: number): JSX.Element => {
     const modifiers = getTextModifiers(theme.fonts.display, size, palette.accentText)
     if (!phase.countdown) return <Text modifiers={modifiers}>{phase.figure}</Text>
     // Without a fixed width, a timer takes all the width that it is offered.
@@ -67,7 +64,7 @@ export const WorkoutActivity = (
     )
   }
 
-  const renderHeading = (palette: Palette, size: number): JSX.Element => (
+  const renderHeading = (size: number): JSX.Element => (
     <VStack alignment="leading" spacing={-8} modifiers={[textCase('uppercase')]}>
       <Text modifiers={getTextModifiers(theme.fonts.strong, 12, palette.accentText).concat([kerning(1.5)])}>
         {content.title}
@@ -76,16 +73,16 @@ export const WorkoutActivity = (
     </VStack>
   )
 
-  const getSetColor = (palette: Palette, setNumber: number): string => {
+  const getSetColor = (setNumber: number): string => {
     if (setNumber === content.setNumber) return palette.accentGraphic
     return setNumber < content.setNumber ? palette.success : palette.track
   }
 
-  const renderProgress = (palette: Palette): JSX.Element => (
+  const renderProgress = (): JSX.Element => (
     <VStack alignment="leading" spacing={6}>
       <HStack spacing={4} modifiers={[accessibilityHidden()]}>
         {Array.from({ length: content.setCount }, (_, index) => (
-          <Capsule key={index} modifiers={[foregroundStyle(getSetColor(palette, index + 1)), frame({ height: 6 })]} />
+          <Capsule key={index} modifiers={[foregroundStyle(getSetColor(index + 1)), frame({ height: 6 })]} />
         ))}
       </HStack>
       <Text modifiers={getTextModifiers(theme.fonts.strong, 14, palette.textMuted)}>{phase.detail}</Text>
@@ -103,31 +100,31 @@ export const WorkoutActivity = (
         spacing={2}
         modifiers={[
           padding({ horizontal: 16, top: 6, bottom: 12 }),
-          activityBackgroundTint(bannerPalette.card),
+          activityBackgroundTint(palette.card),
           accessibilityElement('combine'),
         ]}
       >
         <HStack>
-          {renderHeading(bannerPalette, 30)}
+          {renderHeading(30)}
           <Spacer />
-          {renderFigure(bannerPalette, 48)}
+          {renderFigure(48)}
         </HStack>
-        {renderProgress(bannerPalette)}
+        {renderProgress()}
       </VStack>
     ),
     compactLeading: (
       <Text
-        modifiers={getTextModifiers(theme.fonts.display, 17, islandPalette.text).concat([
+        modifiers={getTextModifiers(theme.fonts.display, 17, palette.text).concat([
           accessibilityLabel(`${phase.headline}. ${phase.detail}`),
         ])}
       >
         {content.compactSet}
       </Text>
     ),
-    compactTrailing: renderFigure(islandPalette, 17),
-    minimal: renderFigure(islandPalette, 14),
-    expandedLeading: renderRegion(renderHeading(islandPalette, 24)),
-    expandedTrailing: renderRegion(renderFigure(islandPalette, 36)),
-    expandedBottom: renderRegion(renderProgress(islandPalette)),
+    compactTrailing: renderFigure(17),
+    minimal: renderFigure(14),
+    expandedLeading: renderRegion(renderHeading(24)),
+    expandedTrailing: renderRegion(renderFigure(36)),
+    expandedBottom: renderRegion(renderProgress()),
   }
 }

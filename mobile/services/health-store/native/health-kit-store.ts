@@ -13,6 +13,9 @@ import type { HealthStore } from '../health-store'
 
 const WORKOUT_TYPE = 'HKWorkoutTypeIdentifier'
 const HEALTH_APP_URL = 'x-apple-health://'
+/** The values of HealthKit's two constants. The library's generated types drop `MetadataKey` from them, wrongly. */
+const SYNC_IDENTIFIER_KEY = 'HKMetadataKeySyncIdentifier'
+const SYNC_VERSION_KEY = 'HKMetadataKeySyncVersion'
 /** `HKError.errorNoData`. The library passes an `NSError` on as its description only. */
 const NO_DATA_ERROR_PATTERN = /com\.apple\.healthkit Code=11\b/
 
@@ -33,7 +36,12 @@ export const healthKitStore: HealthStore = {
       new Date(endedAt),
       undefined,
       // HealthKit has no repetition type, so reps are custom metadata.
-      { HKSyncIdentifier: sessionId, HKSyncVersion: version, TotalReps: totalReps, SetReps: setReps.join('-') }
+      {
+        [SYNC_IDENTIFIER_KEY]: sessionId,
+        [SYNC_VERSION_KEY]: version,
+        TotalReps: totalReps,
+        SetReps: setReps.join('-'),
+      }
     )
     return sample.uuid
   },
@@ -41,7 +49,7 @@ export const healthKitStore: HealthStore = {
     // Without a value, the filter matches every workout that has the key.
     if (!sessionId) throw new Error('sessionId must be a non-empty string')
     try {
-      await deleteObjects(WORKOUT_TYPE, { metadata: { withMetadataKey: 'HKSyncIdentifier', value: sessionId } })
+      await deleteObjects(WORKOUT_TYPE, { metadata: { withMetadataKey: SYNC_IDENTIFIER_KEY, value: sessionId } })
     } catch (error) {
       if (!NO_DATA_ERROR_PATTERN.test(String(error))) throw error
     }
