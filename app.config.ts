@@ -6,9 +6,12 @@ import type { ConfigContext, ExpoConfig } from 'expo/config'
 
 import { ANDROID_PERMISSIONS, BLOCKED_ANDROID_PERMISSIONS } from './config/android-permissions'
 import { FIREBASE_FILES, isFirebaseConfigured } from './config/firebase-files'
+import { PRIVACY_MANIFEST } from './config/privacy-manifest'
 import { getWidgetPlugins } from './config/widget-plugins'
+import { withHealthPrivacyLink } from './config/with-health-privacy-link'
+import { withLeftToRightLayout } from './config/with-left-to-right-layout'
 import { withLocalNotificationsOnly } from './config/with-local-notifications-only'
-import { withWidgetFonts } from './config/with-widget-fonts'
+import { withWidgetResources } from './config/with-widget-resources'
 import { PALETTES } from './mobile/theme/palettes'
 import { version } from './package.json'
 
@@ -19,6 +22,7 @@ const USAGE_TEXTS = {
   camera: 'Upfold uses the camera to count your sit-ups. The picture stays on your phone and is never saved.',
   microphone: 'Upfold listens while you count your sit-ups out loud. It saves no recording.',
   speechRecognition: 'Upfold turns the numbers you say into reps. Your phone’s speech service may process the audio.',
+  motion: 'Upfold senses your phone’s movement to count your sit-ups. Nothing it senses is saved.',
   healthUpdate: 'Upfold adds your finished sit-up workouts to Apple Health.',
   healthShare: 'Upfold only looks for its own workouts, to remove one when you delete its session.',
 }
@@ -54,6 +58,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       infoPlist: { NSCameraUsageDescription: USAGE_TEXTS.camera },
+      privacyManifests: PRIVACY_MANIFEST,
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       ...(isFirebaseConfigured && { googleServicesFile: resolvePath(FIREBASE_FILES.ios) }),
     },
@@ -77,9 +82,14 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
         {
           // Health Connect and the camera's frame resizer need API level 26.
           android: { minSdkVersion: 26 },
-          ios: isFirebaseConfigured
-            ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }
-            : {},
+          ios: {
+            // An app that is built with the iOS 27 SDK crashes at launch without the scene life cycle.
+            enableSceneSupport: true,
+            ...(isFirebaseConfigured && {
+              useFrameworks: 'static',
+              forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+            }),
+          },
         },
       ],
       ['expo-dev-client', { addGeneratedScheme: IS_DEVELOPMENT }],
@@ -90,8 +100,8 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
         'expo-speech-recognition',
         { microphonePermission: USAGE_TEXTS.microphone, speechRecognitionPermission: USAGE_TEXTS.speechRecognition },
       ],
-      // The accelerometer needs no permission; only the pedometer does.
-      ['expo-sensors', { motionPermission: false }],
+      // The accelerometer never prompts, but App Store Connect demands the text because the library links `CMPedometer`.
+      ['expo-sensors', { motionPermission: USAGE_TEXTS.motion }],
       [
         '@kingstinct/react-native-healthkit',
         {
@@ -100,12 +110,14 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
           NSHealthShareUsageDescription: USAGE_TEXTS.healthShare,
         },
       ],
-      'react-native-health-connect',
       ...getWidgetPlugins(APP_ID, widgetFonts, resolvePath('assets/widget-previews')),
       ...(isFirebaseConfigured ? FIREBASE_PLUGINS : []),
     ],
   }
 
-  // Mods run in reverse order of registration, so these two see the output of every entry in `plugins`.
-  return withWidgetFonts(withLocalNotificationsOnly(config), widgetFonts)
+  // Mods run in reverse order of registration, so these see the output of every entry in `plugins`.
+  return withWidgetResources(
+    withHealthPrivacyLink(withLeftToRightLayout(withLocalNotificationsOnly(config))),
+    widgetFonts
+  )
 }

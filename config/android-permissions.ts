@@ -12,6 +12,8 @@ export const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  // Implied by litert-gpu, through react-native-fast-tflite: its manifest declares no target SDK.
+  'android.permission.READ_PHONE_STATE',
   // Firebase Messaging and Install Referrer, through expo-notifications.
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',

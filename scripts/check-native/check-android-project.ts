@@ -6,21 +6,36 @@ import { AndroidConfig } from 'expo/config-plugins'
 import { FONT_FAMILIES } from '@/mobile/theme/tokens'
 import widgetNames from '@/mobile/widgets/widget-names.json'
 
-import { ANDROID_PERMISSION_USES, type BuildVariant } from './expectations'
+import { ANDROID_PERMISSION_USES, MAVEN_PERMISSIONS, type BuildVariant } from './expectations'
 import { checkLinkedModules, findLinkedModules } from './linked-modules'
 
 type Manifest = AndroidConfig.Manifest.AndroidManifest
 
 const { getMainApplicationMetaDataValue, getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest
 
-/** Merges as Gradle does, except for the manifests of Maven dependencies, which only a Gradle build downloads. */
+/** Merges as Gradle does. `MAVEN_PERMISSIONS` represents the manifests that only a Gradle build downloads. */
 const mergePermissions = (manifests: Manifest[]): string[] => {
   const permissions = manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []).map(({ $ }) => $)
-  const names = new Set(permissions.map(permission => permission['android:name']))
+  const names = new Set([...MAVEN_PERMISSIONS, ...permissions.map(permission => permission['android:name'])])
   for (const permission of permissions) {
     if (permission['tools:node'] === 'remove') names.delete(permission['android:name'])
   }
   return [...names].sort()
+}
+
+const HEALTH_PRIVACY_ACTIONS = [
+  'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
+  'android.intent.action.VIEW_PERMISSION_USAGE',
+]
+
+/** Returns the activities that an intent with `actionName` can start, directly or through an alias. */
+const resolveActivities = (manifest: Manifest, actionName: string): (string | undefined)[] => {
+  const { activity = [], 'activity-alias': aliases = [] } = getMainApplicationOrThrow(manifest)
+  return ([...activity, ...aliases] as AndroidConfig.Manifest.ManifestActivity[])
+    .filter(component =>
+      component['intent-filter']?.some(({ action }) => action?.some(({ $ }) => $['android:name'] === actionName))
+    )
+    .map(({ $ }) => $['android:targetActivity'] ?? $['android:name'])
 }
 
 export const checkAndroidProject = async (projectDirectory: string, variant: BuildVariant): Promise<void> => {
@@ -41,7 +56,16 @@ export const checkAndroidProject = async (projectDirectory: string, variant: Bui
   assert.ok(AndroidConfig.Scheme.hasScheme('upfold', appManifest), 'The manifest has no intent filter for upfold://')
   assert.equal(getMainApplicationMetaDataValue(appManifest, 'firebase_messaging_auto_init_enabled'), 'false')
 
-  const { receiver = [], service = [] } = getMainApplicationOrThrow(appManifest)
+  for (const actionName of HEALTH_PRIVACY_ACTIONS) {
+    assert.deepEqual(resolveActivities(appManifest, actionName), ['.PrivacyLinkActivity'])
+  }
+  const activitySource = readText(`app/src/main/java/${variant.appId.replaceAll('.', '/')}/PrivacyLinkActivity.kt`)
+  assert.match(activitySource, new RegExp(`^package ${variant.appId}\n.*"upfold://privacy"`, 's'))
+
+  const { $: attributes, receiver = [], service = [] } = getMainApplicationOrThrow(appManifest)
+  assert.equal(attributes['android:supportsRtl'], 'false')
+  assert.match(String(attributes['tools:replace']), /android:supportsRtl/)
+
   const names = Object.values(widgetNames.android)
   assert.deepEqual(
     receiver.map(({ $ }) => $['android:name']),

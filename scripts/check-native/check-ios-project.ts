@@ -19,7 +19,25 @@ const getAppGroupEntitlement = (appId: string): object => ({
   'com.apple.security.application-groups': [`group.${appId}`],
 })
 
-const checkAppTarget = (appDirectory: string, { appId, hasFirebase }: BuildVariant): void => {
+const PRIVACY_MANIFEST_NAME = 'PrivacyInfo.xcprivacy'
+
+/** Both targets read the app group's `UserDefaults`, for which Apple's reason is 1C8F.1. */
+const checkPrivacyManifest = (targetDirectory: string): void =>
+  assert.match(
+    JSON.stringify(readPlist(targetDirectory, PRIVACY_MANIFEST_NAME).NSPrivacyAccessedAPITypes),
+    /"NSPrivacyAccessedAPICategoryUserDefaults"[^}]*"1C8F\.1"/
+  )
+
+const listResources = (projectDirectory: string, targetName: string): string[] => {
+  const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory)
+  const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, targetName)
+  const files: { comment: string }[] = project.pbxResourcesBuildPhaseObj(targetUuid).files
+  return files.map(({ comment }) => comment.replace(/ in Resources$/, ''))
+}
+
+const checkAppTarget = (projectDirectory: string, { appId, hasFirebase }: BuildVariant): void => {
+  const appDirectory = IOSConfig.Paths.getSourceRoot(projectDirectory)
+  const targetName = path.basename(appDirectory)
   const infoPlist = readPlist(appDirectory, 'Info.plist')
   const usageKeys = Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'))
   assert.deepEqual(usageKeys.sort(), Object.keys(IOS_USAGE_TEXT_PATTERNS).sort())
@@ -28,13 +46,23 @@ const checkAppTarget = (appDirectory: string, { appId, hasFirebase }: BuildVaria
   assert.equal(infoPlist.NSSupportsLiveActivities, true)
   assert.match(JSON.stringify(infoPlist.CFBundleURLTypes), /"upfold"/)
 
-  assert.deepEqual(readPlist(appDirectory, `${path.basename(appDirectory)}.entitlements`), {
+  assert.deepEqual(readPlist(appDirectory, `${targetName}.entitlements`), {
     ...getAppGroupEntitlement(appId),
     'com.apple.developer.healthkit': true,
     'com.apple.developer.usernotifications.time-sensitive': true,
   })
   assert.equal(existsSync(path.join(appDirectory, 'GoogleService-Info.plist')), hasFirebase)
-  assert.equal(readText(appDirectory, 'AppDelegate.swift').includes('FirebaseApp.configure()'), hasFirebase)
+  const appDelegate = readText(appDirectory, 'AppDelegate.swift')
+  assert.equal(appDelegate.includes('FirebaseApp.configure()'), hasFirebase)
+
+  // Under the scene life cycle, the scene delegate starts React Native with the app delegate's factory.
+  assert.match(JSON.stringify(infoPlist.UIApplicationSceneManifest ?? null), /"EXExpoAppSceneDelegate"/)
+  assert.match(appDelegate, /ExpoReactNativeFactoryProvider/)
+  assert.doesNotMatch(appDelegate, /startReactNative/)
+
+  checkPrivacyManifest(appDirectory)
+  const resources = listResources(projectDirectory, targetName)
+  assert.ok(resources.includes(PRIVACY_MANIFEST_NAME), `${targetName} does not bundle ${PRIVACY_MANIFEST_NAME}`)
 }
 
 const checkWidgetTarget = (projectDirectory: string, { appId }: BuildVariant): void => {
@@ -55,12 +83,9 @@ const checkWidgetTarget = (projectDirectory: string, { appId }: BuildVariant): v
   )
   assert.deepEqual(bundleIdentifiers, [appId, `${appId}.widgets`])
 
-  const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, WIDGET_TARGET_NAME)
+  checkPrivacyManifest(targetDirectory)
   const fontFiles = readPlist(targetDirectory, 'Info.plist').UIAppFonts as string[]
-  assert.deepEqual(
-    project.pbxResourcesBuildPhaseObj(targetUuid).files.map(({ comment }: { comment: string }) => comment),
-    fontFiles.map(fileName => `${fileName} in Resources`)
-  )
+  assert.deepEqual(listResources(projectDirectory, WIDGET_TARGET_NAME), [...fontFiles, PRIVACY_MANIFEST_NAME])
   const fontData = Buffer.concat(fontFiles.map(fileName => readFileSync(path.join(targetDirectory, fileName))))
   for (const postScriptName of Object.values(LAYOUT_THEME.fonts)) {
     // A font's name table is UTF-16 big-endian.
@@ -71,7 +96,7 @@ const checkWidgetTarget = (projectDirectory: string, { appId }: BuildVariant): v
 
 export const checkIosProject = (projectDirectory: string, variant: BuildVariant): void => {
   checkLinkedModules(findLinkedModules(projectDirectory, 'ios'), 'ios', variant)
-  checkAppTarget(IOSConfig.Paths.getSourceRoot(projectDirectory), variant)
+  checkAppTarget(projectDirectory, variant)
   checkWidgetTarget(projectDirectory, variant)
   const podfileProperties = JSON.parse(readText(projectDirectory, 'ios/Podfile.properties.json'))
   assert.equal(podfileProperties['ios.useFrameworks'], variant.hasFirebase ? 'static' : undefined)

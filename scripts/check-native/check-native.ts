@@ -5,10 +5,13 @@ import path from 'node:path'
 import { checkAndroidProject } from './check-android-project'
 import { checkBundles } from './check-bundles'
 import { checkIosProject } from './check-ios-project'
+import { checkPatches } from './check-patches'
 import { BUILD_VARIANTS } from './expectations'
 import { prebuildProject } from './prebuild-project'
 
 const checkNative = async (): Promise<void> => {
+  console.log('Checking the library patches')
+  checkPatches()
   const temporaryDirectory = realpathSync(mkdtempSync(path.join(tmpdir(), 'upfold-native-')))
   try {
     for (const [index, variant] of BUILD_VARIANTS.entries()) {

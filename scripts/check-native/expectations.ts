@@ -24,6 +24,13 @@ export const ANDROID_PERMISSION_USES = {
   'android.permission.health.WRITE_EXERCISE': 'health sync',
 }
 
+/** Permissions that Maven dependencies add in a Gradle build, and that the app's manifest must therefore remove. */
+export const MAVEN_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'android.permission.READ_PHONE_STATE',
+  'com.google.android.c2dm.permission.RECEIVE',
+]
+
 export const IOS_USAGE_TEXT_PATTERNS = {
   NSCameraUsageDescription: /^Upfold uses the camera to count your sit-ups\./,
   NSHealthShareUsageDescription: /^Upfold only looks for its own workouts/,
@@ -31,6 +38,7 @@ export const IOS_USAGE_TEXT_PATTERNS = {
   // expo-dev-launcher's build phase removes this key from a release build, provided that the text is its own.
   NSLocalNetworkUsageDescription: /^Expo Dev Launcher/,
   NSMicrophoneUsageDescription: /^Upfold listens while you count your sit-ups out loud\./,
+  NSMotionUsageDescription: /^Upfold senses your phone’s movement to count your sit-ups\./,
   NSSpeechRecognitionUsageDescription: /^Upfold .* speech service may process the audio\.$/,
 }
 

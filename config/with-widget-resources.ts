@@ -1,13 +1,15 @@
-import { copyFileSync, readFileSync, writeFileSync } from 'node:fs'
+import { readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import plist from '@expo/plist'
 import { IOSConfig, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins'
 
+import { PRIVACY_MANIFEST } from './privacy-manifest'
+
 /** The name that expo-widgets gives to its target, group and directory. */
 const TARGET_NAME = 'ExpoWidgetsTarget'
 
-/** Embeds `fontPaths` in the iOS widget extension, which cannot use the fonts that the app loads. */
-export const withWidgetFonts: ConfigPlugin<string[]> = (config, fontPaths) =>
+/** Embeds `fontPaths` and the privacy manifest in the iOS widget extension, which shares no resource with the app. */
+export const withWidgetResources: ConfigPlugin<string[]> = (config, fontPaths) =>
   withXcodeProject(config, modConfig => {
     const { modResults: project, modRequest } = modConfig
     const targetDirectory = path.join(modRequest.platformProjectRoot, TARGET_NAME)
@@ -16,17 +18,21 @@ export const withWidgetFonts: ConfigPlugin<string[]> = (config, fontPaths) =>
       project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid)
     }
 
-    for (const fontPath of fontPaths) {
-      const filepath = path.basename(fontPath)
-      copyFileSync(path.resolve(modRequest.projectRoot, fontPath), path.join(targetDirectory, filepath))
+    const addResource = (fileName: string, content: Buffer | string): void => {
+      writeFileSync(path.join(targetDirectory, fileName), content)
       IOSConfig.XcodeUtils.addResourceFileToGroup({
-        filepath,
+        filepath: fileName,
         groupName: TARGET_NAME,
         isBuildFile: true,
         project,
         targetUuid,
       })
     }
+
+    for (const fontPath of fontPaths) {
+      addResource(path.basename(fontPath), readFileSync(path.resolve(modRequest.projectRoot, fontPath)))
+    }
+    addResource('PrivacyInfo.xcprivacy', plist.build(PRIVACY_MANIFEST))
 
     const infoPlistPath = path.join(targetDirectory, 'Info.plist')
     const infoPlist = plist.parse(readFileSync(infoPlistPath, 'utf8'))
