@@ -8,6 +8,7 @@ import type { Services } from './services/services'
 import { createQueryClient } from './ui/data/query-client'
 import { ServicesContext } from './ui/data/services-context'
 import { ErrorBoundary } from './ui/root/error-boundary'
+import { StaticFallback, ThemedFallback } from './ui/root/error-fallbacks'
 import { StartupGate } from './ui/root/startup-gate'
 
 /**
@@ -20,15 +21,18 @@ export const createApp = (services: Services): ComponentType => {
   return function App(): ReactElement {
     const [queryClient] = useState(createQueryClient)
     return (
-      <ServicesContext value={services}>
-        <SafeAreaProvider>
-          <QueryClientProvider client={queryClient}>
-            <ErrorBoundary crashReporter={services.crashReporter}>
-              <StartupGate loadApi={loadApi} />
-            </ErrorBoundary>
-          </QueryClientProvider>
-        </SafeAreaProvider>
-      </ServicesContext>
+      // A render error that no boundary catches bypasses the global handler, and is reported with its message.
+      <ErrorBoundary services={services} Fallback={StaticFallback}>
+        <ServicesContext value={services}>
+          <SafeAreaProvider>
+            <QueryClientProvider client={queryClient}>
+              <ErrorBoundary services={services} Fallback={ThemedFallback}>
+                <StartupGate loadApi={loadApi} />
+              </ErrorBoundary>
+            </QueryClientProvider>
+          </SafeAreaProvider>
+        </ServicesContext>
+      </ErrorBoundary>
     )
   }
 }

@@ -1,3 +1,6 @@
+// First, so that its handlers also sanitise an error that another module throws while it loads.
+import './services/crash-reporter/native/firebase-crash-reporter'
+
 import { registerRootComponent } from 'expo'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 
@@ -8,7 +11,7 @@ import { expoAppHost } from './services/app-host/native/expo-app-host'
 import { runBestEffort } from './services/best-effort'
 import { unavailableBilling } from './services/billing/native/unavailable-billing'
 import { systemClock } from './services/clock/native/system-clock'
-import { createFirebaseCrashReporter } from './services/crash-reporter/native/firebase-crash-reporter'
+import { firebaseCrashReporter as crashReporter } from './services/crash-reporter/native/firebase-crash-reporter'
 import { createExpoFileExchange } from './services/file-exchange/native/expo-file-exchange'
 import { asyncStorageFlagStore } from './services/flag-store/native/async-storage-flag-store'
 import { expoHaptics } from './services/haptics/native/expo-haptics'
@@ -24,8 +27,6 @@ import { expoSqlDriver } from './services/sql-driver/native/expo-sql-driver'
 import { expoWakeLock } from './services/wake-lock/native/expo-wake-lock'
 
 runBestEffort(preventAutoHideAsync)
-
-const crashReporter = createFirebaseCrashReporter()
 
 const services: Services = {
   ...currentPlatform.createServices(),

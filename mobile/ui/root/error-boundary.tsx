@@ -1,33 +1,31 @@
-import { Component, type PropsWithChildren, type ReactNode } from 'react'
+import { Component, type ComponentType, type PropsWithChildren, type ReactNode } from 'react'
 
-import type { CrashReporter } from '@/mobile/services/crash-reporter/crash-reporter'
+import type { Services } from '@/mobile/services/services'
 
-import { FailureScreen } from './failure-screen'
-import { ThemeProvider } from './theme-provider'
+export type FallbackProps = { error: unknown; onRetry: () => void }
 
-type ErrorBoundaryState = { error: Error | null }
+type ErrorBoundaryProps = PropsWithChildren<{
+  services: Pick<Services, 'appHost' | 'crashReporter'>
+  Fallback: ComponentType<FallbackProps>
+}>
 
-export class ErrorBoundary extends Component<PropsWithChildren<{ crashReporter: CrashReporter }>, ErrorBoundaryState> {
-  override state: ErrorBoundaryState = { error: null }
+type ErrorBoundaryState = { failure: { error: unknown } | null }
 
-  static getDerivedStateFromError(error: Error): ErrorBoundaryState {
-    return { error }
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { failure: null }
+
+  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
+    return { failure: { error } }
   }
 
-  override componentDidCatch(error: Error): void {
-    this.props.crashReporter.reportError(error, 'ui.render')
+  override componentDidCatch(error: unknown): void {
+    this.props.services.crashReporter.reportError(error, 'ui.render')
+    this.props.services.appHost.hideSplashScreen()
   }
 
   override render(): ReactNode {
-    if (!this.state.error) return this.props.children
-    return (
-      <ThemeProvider theme="system">
-        <FailureScreen
-          title="That didn’t work"
-          error={this.state.error}
-          onRetry={() => this.setState({ error: null })}
-        />
-      </ThemeProvider>
-    )
+    const { Fallback, children } = this.props
+    const { failure } = this.state
+    return failure ? <Fallback error={failure.error} onRetry={() => this.setState({ failure: null })} /> : children
   }
 }

@@ -1,3 +1,4 @@
+import type * as Crashlytics from '@react-native-firebase/crashlytics'
 import Constants from 'expo-constants'
 
 import { runBestEffort } from '../../best-effort'
@@ -33,8 +34,9 @@ const installGlobalHandlers = (reportError: ReportError): void => {
   })
 }
 
-const startCrashlytics = async (): Promise<ReportError> => {
-  const { getCrashlytics, recordError } = await import('@react-native-firebase/crashlytics')
+const startCrashlytics = (): ReportError => {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- `import()` would resolve after the launch.
+  const { getCrashlytics, recordError }: typeof Crashlytics = require('@react-native-firebase/crashlytics')
   const crashlytics = getCrashlytics()
   const reportError: ReportError = (error, operation) =>
     recordError(crashlytics, createSanitizedError(error, operation), operation)
@@ -43,11 +45,12 @@ const startCrashlytics = async (): Promise<ReportError> => {
   return reportError
 }
 
-export const createFirebaseCrashReporter = (): CrashReporter => {
+const createFirebaseCrashReporter = (): CrashReporter => {
+  let reportError: ReportError | undefined
   // Without the Firebase files the native modules are not linked, so the library must not be loaded.
-  if (!Constants.expoConfig?.extra?.isFirebaseConfigured) return { reportError: () => {} }
-
-  const startup = startCrashlytics()
-  runBestEffort(() => startup)
-  return { reportError: (error, operation) => runBestEffort(async () => (await startup)(error, operation)) }
+  if (Constants.expoConfig?.extra?.isFirebaseConfigured) runBestEffort(() => (reportError = startCrashlytics()))
+  return { reportError: (error, operation) => runBestEffort(() => reportError?.(error, operation)) }
 }
+
+/** Loading this module installs the global handlers. Before that, a fatal error is reported with its message. */
+export const firebaseCrashReporter = createFirebaseCrashReporter()
