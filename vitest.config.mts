@@ -1,4 +1,4 @@
-import { defineConfig } from 'vitest/config'
+import { defaultExclude, defineConfig } from 'vitest/config'
 
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
@@ -10,6 +10,7 @@ export default defineConfig({
   ],
   test: {
     include: ['{mobile,dev,scripts,test}/**/*.test.{ts,tsx}'],
+    exclude: [...defaultExclude, 'test/native/**'],
     env: { TZ: 'UTC' },
     unstubEnvs: true,
     testTimeout: 60_000,
