@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { PoseFrame } from '@/mobile/domain/counting/counter-inputs'
-import { FRAME_INTERVAL_MS } from '@/mobile/services/pose-camera/frame-interval'
+import { FRAME_INTERVAL_MS } from '@/mobile/services/pose-camera/frame-format'
 import type { PoseCamera, PosePreviewProps } from '@/mobile/services/pose-camera/pose-camera'
 
 import { createFakeCountingSource, type FakeSourceControls } from './fake-counting-source'
@@ -13,16 +13,23 @@ export type FakePoseCamera = PoseCamera &
     /** Synchronously emits the frames of `repCount` sit-ups. All timestamps are virtual. */
     performSitUps: (repCount: number) => void
     setBodyVisible: (isVisible: boolean) => void
+    /** Dark frames show no body. */
+    setDark: (isDark: boolean) => void
   }
 
 export const createFakePoseCamera = (): FakePoseCamera => {
   const { attachListener, getListener, setFailure, isActive } = createFakeCountingSource<PosePreviewProps>()
   let isBodyVisible = true
+  let isDark = false
   let nextTimestampMs = 0
 
   const emitFrame = (frame: PoseFrame): void => {
     nextTimestampMs = frame.timestampMs + FRAME_INTERVAL_MS
-    getListener()?.onFrame(isBodyVisible ? frame : { ...frame, keypoints: null })
+    getListener()?.onFrame({
+      ...frame,
+      brightness: isDark ? 0 : 1,
+      keypoints: isBodyVisible && !isDark ? frame.keypoints : null,
+    })
   }
 
   const emitLyingFrame = (): void => emitFrame(createPoseFrame(nextTimestampMs, projectStance(LYING_STANCE)))
@@ -48,6 +55,9 @@ export const createFakePoseCamera = (): FakePoseCamera => {
     performSitUps: repCount => generateSitUpFrames(repCount, { startMs: nextTimestampMs }).forEach(emitFrame),
     setBodyVisible: isVisible => {
       isBodyVisible = isVisible
+    },
+    setDark: nextIsDark => {
+      isDark = nextIsDark
     },
     setFailure,
     isActive,

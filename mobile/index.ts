@@ -17,7 +17,7 @@ import { asyncStorageFlagStore } from './services/flag-store/native/async-storag
 import { expoHaptics } from './services/haptics/native/expo-haptics'
 import { createExpoNotifier } from './services/notifier/native/expo-notifier'
 import { currentPlatform } from './services/platform/native/current-platform'
-import { visionPoseCamera } from './services/pose-camera/native/vision-pose-camera'
+import { createVisionPoseCamera } from './services/pose-camera/native/vision-pose-camera'
 import { createSystemScreenReader } from './services/screen-reader/native/system-screen-reader'
 import type { Services } from './services/services'
 import { expoSoundPlayer } from './services/sound-player/native/expo-sound-player'
@@ -39,7 +39,7 @@ const services: Services = {
   flagStore: asyncStorageFlagStore,
   haptics: expoHaptics,
   notifier: createExpoNotifier(),
-  poseCamera: visionPoseCamera,
+  poseCamera: createVisionPoseCamera(crashReporter),
   screenReader: createSystemScreenReader(),
   soundPlayer: expoSoundPlayer,
   speaker: expoSpeaker,

@@ -2,8 +2,8 @@ import { cacheOnSuccess } from '@/mobile/services/cache-on-success'
 import { loadBundledModels } from '@/mobile/services/pose-camera/blazepose/model-assets'
 
 import { loadLiteRtModel } from './litert-models'
-import { createPoseEstimator, type PoseEstimator } from './pose-estimator'
+import { createWebcamEstimator, type WebcamEstimator } from './pose-estimator'
 
 const getModels = cacheOnSuccess(() => loadBundledModels(loadLiteRtModel))
 
-export const loadPoseEstimator = async (): Promise<PoseEstimator> => createPoseEstimator(await getModels())
+export const loadPoseEstimator = async (): Promise<WebcamEstimator> => createWebcamEstimator(await getModels())

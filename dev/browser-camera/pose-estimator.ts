@@ -1,22 +1,33 @@
 import type { CompiledModel } from '@litertjs/core'
 
 import type { PoseFrame } from '@/mobile/domain/counting/counter-inputs'
-import { decodeBodyRegions, writeDetectorInput } from '@/mobile/services/pose-camera/blazepose/detector'
-import { decodeKeypoints } from '@/mobile/services/pose-camera/blazepose/landmarker'
-import { createInputTensors, type BlazePoseModels } from '@/mobile/services/pose-camera/blazepose/model-io'
-import { sampleRegion, type RgbImage } from '@/mobile/services/pose-camera/blazepose/sample-region'
-import { createTraineeSelection, selectTraineeRegion } from '@/mobile/services/pose-camera/blazepose/trainee-selection'
+import type { BlazePoseModels } from '@/mobile/services/pose-camera/blazepose/model-io'
+import { createPipelineState, estimatePose } from '@/mobile/services/pose-camera/blazepose/pose-pipeline'
+import type { RgbImage } from '@/mobile/services/pose-camera/blazepose/sample-region'
 
 import { runLiteRtModel } from './litert-models'
 
 const BYTES_PER_PIXEL = 4
 
-/** Estimates the pose in the frame that `video` shows now. Calls share buffers, so they must not overlap. */
-export type PoseEstimator = (video: HTMLVideoElement) => Promise<PoseFrame>
+/** Calls share buffers, so they must not overlap. */
+type PoseEstimator = (image: RgbImage, timestampMs: number) => Promise<PoseFrame>
 
+/** Runs the app's pipeline on LiteRT, for the frames of one video. */
 export const createPoseEstimator = (models: BlazePoseModels<CompiledModel>): PoseEstimator => {
-  const tensors = createInputTensors()
-  const selection = createTraineeSelection()
+  const state = createPipelineState()
+  return async (image, timestampMs) => {
+    const steps = estimatePose(state, image, timestampMs)
+    let step = steps.next()
+    while (!step.done) step = steps.next(await runLiteRtModel(models[step.value.modelName], step.value))
+    return step.value
+  }
+}
+
+/** Estimates the pose in the frame that `video` shows now. Calls must not overlap. */
+export type WebcamEstimator = (video: HTMLVideoElement) => Promise<PoseFrame>
+
+export const createWebcamEstimator = (models: BlazePoseModels<CompiledModel>): WebcamEstimator => {
+  const estimateImagePose = createPoseEstimator(models)
   let pixels = new Uint8Array(0)
 
   const readImage = async (video: HTMLVideoElement): Promise<RgbImage> => {
@@ -32,23 +43,8 @@ export const createPoseEstimator = (models: BlazePoseModels<CompiledModel>): Pos
     }
   }
 
-  const estimateKeypoints = async (image: RgbImage, timestampMs: number): Promise<PoseFrame['keypoints']> => {
-    writeDetectorInput(image, tensors.detector)
-    const regions = decodeBodyRegions(await runLiteRtModel(models.detector, tensors.detector), image)
-    const region = selectTraineeRegion(regions, selection, timestampMs)
-    if (!region) return null
-    sampleRegion(image, region, tensors.landmarker)
-    return decodeKeypoints(await runLiteRtModel(models.landmarker, tensors.landmarker), region)
-  }
-
   return async video => {
     const timestampMs = performance.now()
-    const image = await readImage(video)
-    return {
-      timestampMs,
-      width: image.width,
-      height: image.height,
-      keypoints: await estimateKeypoints(image, timestampMs),
-    }
+    return estimateImagePose(await readImage(video), timestampMs)
   }
 }

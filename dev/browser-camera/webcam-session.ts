@@ -1,5 +1,5 @@
 import type { CountingFailure } from '@/mobile/services/counting-failure'
-import { FRAME_INTERVAL_MS } from '@/mobile/services/pose-camera/frame-interval'
+import { FRAME_INTERVAL_MS, MAX_FRAME_SIZE } from '@/mobile/services/pose-camera/frame-format'
 import type { PosePreviewProps } from '@/mobile/services/pose-camera/pose-camera'
 
 /** Inference runs on the main thread; this pause lets the page paint and handle input on a slow machine. */
@@ -31,7 +31,7 @@ export const startWebcamSession = (video: HTMLVideoElement, { onFrame, onFailure
   }
 
   const runSession = async (): Promise<void> => {
-    const stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode: 'user', width: 640 } })
+    const stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode: 'user', width: MAX_FRAME_SIZE } })
     tracks = stream.getTracks()
     if (isStopped) return stopSession()
     for (const track of tracks) track.addEventListener('ended', () => failSession('cameraUnavailable'))

@@ -1,86 +1,43 @@
-import { execFileSync } from 'node:child_process'
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { parseArgs } from 'node:util'
 
-import { launchWithFakeCamera } from '../browser/fake-camera'
-import { startStaticServer } from '../browser/static-server'
+import { FRAME_INTERVAL_MS } from '@/mobile/services/pose-camera/frame-format'
 
-const USAGE = 'Usage: npm run replay:video -- [--web-root BUILT_DEV_ENTRY] VIDEO...'
-const PLAYBACK_TIMEOUT_MS = 20 * 60_000
+import { launchChromium } from '../browser/chromium'
+import { MODEL_URIS, withModelPage } from '../browser/model-page'
+import { withFrameStream } from './frame-server'
+import { printReplays, replayPoseFrames } from './replay-inputs'
+import type { estimateVideoPoses } from './replay-video-page'
 
-/**
- * Chromium plays MJPEG at 30 frames a second, in a loop. The black frames cover the loading of the models, and the
- * blue frames mark the end of the first pass.
- */
-const VIDEO_FILTERS = [
-  'fps=30',
-  'scale=640:640:force_original_aspect_ratio=decrease:force_divisible_by=2',
-  // In the other order, ffmpeg 5 gives the blue frames past timestamps and drops them.
-  'tpad=stop_duration=10:color=blue',
-  'tpad=start_duration=10:color=black',
-]
+/** The bundle's global in the page. */
+declare const pageModule: { estimateVideoPoses: typeof estimateVideoPoses }
 
-const convertVideo = (inputPath: string, outputPath: string): void => {
-  const outputOptions = ['-vf', VIDEO_FILTERS.join(), '-pix_fmt', 'yuvj420p', '-q:v', '2']
-  execFileSync('ffmpeg', ['-v', 'error', '-y', '-i', inputPath, ...outputOptions, outputPath])
-}
+const MAX_FRAMES_PER_SECOND = 60
 
-/** Runs in the page. Returns null while the first pass plays. */
-const getPlaybackResult = (): 'ended' | 'cameraClosed' | null => {
-  const video = document.querySelector('video')
-  const context = new OffscreenCanvas(4, 4).getContext('2d')
-  if (!video || !context) return 'cameraClosed'
-  context.drawImage(video, 0, 0, 4, 4)
-  const isBlue = context
-    .getImageData(0, 0, 4, 4)
-    .data.every((value, index) => (index % 4 < 2 ? value < 50 : value > 200))
-  return isBlue ? 'ended' : null
-}
-
-const countReps = async (origin: string, mjpegPath: string): Promise<number> => {
-  const browser = await launchWithFakeCamera(mjpegPath)
+const replayVideos = async (origin: string, videoPaths: string[], framesPerSecond: number): Promise<void> => {
+  const browser = await launchChromium()
   try {
-    const page = await browser.newPage({ viewport: { width: 390, height: 844 } })
-    await page.goto(`${origin}/?scenario=camera-test`)
-    await page.locator('video').waitFor()
-    const result = await page.waitForFunction(getPlaybackResult, null, { polling: 1000, timeout: PLAYBACK_TIMEOUT_MS })
-    if ((await result.jsonValue()) === 'cameraClosed') {
-      throw new Error(`the camera closed before the video ended; page text: ${await page.locator('body').innerText()}`)
-    }
-    return Number(await page.getByTestId('rep-counter').getByTestId('rep-count').innerText())
+    const page = await browser.newPage()
+    await page.goto(origin)
+    await printReplays(videoPaths, async videoPath => {
+      const frames = await withFrameStream(videoPath, framesPerSecond, stream =>
+        page.evaluate(args => pageModule.estimateVideoPoses(...args), [MODEL_URIS, stream] as const)
+      )
+      return { video: videoPath, ...replayPoseFrames(0, frames) }
+    })
   } finally {
     await browser.close()
   }
 }
 
-const replayVideos = async (videoPaths: string[], prebuiltWebRoot: string | undefined): Promise<void> => {
-  const temporaryDirectory = mkdtempSync(join(tmpdir(), 'upfold-replay-video-'))
-  const webRoot = prebuiltWebRoot ?? join(temporaryDirectory, 'dist')
-  const mjpegPath = join(temporaryDirectory, 'camera.mjpeg')
-  const printCounts = async (origin: string): Promise<void> => {
-    for (const videoPath of videoPaths) {
-      convertVideo(videoPath, mjpegPath)
-      console.log(JSON.stringify({ video: videoPath, repCount: await countReps(origin, mjpegPath) }))
-    }
-  }
-  try {
-    if (!prebuiltWebRoot) {
-      execFileSync('npm', ['run', 'build:web', '--', '--output-dir', webRoot], {
-        stdio: ['ignore', process.stderr, 'inherit'],
-      })
-    }
-    const server = await startStaticServer(webRoot)
-    await printCounts(server.origin).finally(server.close)
-  } finally {
-    rmSync(temporaryDirectory, { recursive: true })
-  }
-}
-
-const { values, positionals } = parseArgs({ options: { 'web-root': { type: 'string' } }, allowPositionals: true })
-if (positionals.length === 0) {
-  console.error(USAGE)
+const { values, positionals } = parseArgs({ options: { fps: { type: 'string' } }, allowPositionals: true })
+const framesPerSecond = Number(values.fps ?? 1000 / FRAME_INTERVAL_MS)
+if (positionals.length === 0 || !(framesPerSecond > 0 && framesPerSecond <= MAX_FRAMES_PER_SECOND)) {
+  console.error(
+    `Usage: npm run replay:video -- [--fps RATE] VIDEO...\nRATE is above 0 and at most ${MAX_FRAMES_PER_SECOND}.`
+  )
   process.exit(2)
 }
-void replayVideos(positionals, values['web-root'])
+void withModelPage(join(__dirname, 'replay-video-page.ts'), ({ origin }) =>
+  replayVideos(origin, positionals, framesPerSecond)
+)

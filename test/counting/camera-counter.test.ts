@@ -14,24 +14,10 @@ import {
 import { createCameraCounter } from '@/mobile/domain/counting/camera/camera-counter'
 import type { Keypoint, PoseFrame } from '@/mobile/domain/counting/counter-inputs'
 
-const SITTING: Stance = { ...LYING_STANCE, torso: 85 }
-const STANDING: Stance = { hipX: -0.8, hipY: 1.6, torso: 90, thigh: 270, shin: 270, arm: 270, facing: 1 }
-const SQUATTING: Stance = { hipX: -0.3, hipY: 0.7, torso: 135, thigh: 180, shin: 295, arm: 180, facing: 1 }
-const PRONE: Stance = { hipX: 0, hipY: 0.1, torso: 3, thigh: 183, shin: 183, arm: 190, facing: -1 }
-const HIGH_PLANK: Stance = { hipX: -0.1, hipY: 0.6, torso: 23, thigh: 203, shin: 203, arm: 270, facing: -1 }
+import { LYING, moveTo, OTHER_MOVEMENTS, PRONE, repeatMovement, SITTING, SQUATTING, STANDING } from './camera-movements'
+
 const SEATED_PARTNER: Stance = { hipX: -2.2, hipY: 0, torso: 85, thigh: 45, shin: -45, arm: -30, facing: -1 }
 const KNEELING_PARTNER: Stance = { hipX: -2, hipY: 0.5, torso: 40, thigh: -35, shin: 180, arm: -80, facing: -1 }
-
-const moveTo = (stance: Partial<Stance>, durationMs = 1000): Keyframe => ({
-  stance: { ...LYING_STANCE, ...stance },
-  durationMs,
-})
-const LYING = moveTo(LYING_STANCE)
-
-const repeatMovement = (from: Partial<Stance>, to: Partial<Stance>) => [
-  moveTo(from),
-  ...Array.from({ length: 5 }, () => [moveTo(to), moveTo(from)]).flat(),
-]
 
 const processFrames = (frames: PoseFrame[], counter = createCameraCounter(0)) => frames.map(counter.processInput).at(-1)
 
@@ -143,21 +129,7 @@ describe('reps', () => {
 })
 
 describe('movements that are not reps', () => {
-  it.each<[string, Keyframe[]]>([
-    ['lying still', [moveTo(LYING_STANCE, 20_000)]],
-    ['getting down', [moveTo(STANDING), moveTo(SQUATTING), moveTo(SITTING), LYING, LYING]],
-    ['squats', repeatMovement(STANDING, SQUATTING)],
-    ['toe touches', repeatMovement(STANDING, { ...STANDING, torso: 200 })],
-    ['push-ups', repeatMovement(PRONE, HIGH_PLANK)],
-    ['push-ups with the hips on the floor', repeatMovement(PRONE, { ...PRONE, torso: 45, arm: 300 })],
-    [
-      'getting up by the arms',
-      [PRONE, HIGH_PLANK, { ...HIGH_PLANK, thigh: 300 }, STANDING].map(stance => moveTo(stance)),
-    ],
-    ['leg raises', repeatMovement({ thigh: 180, shin: 180 }, { thigh: 55, shin: 55 })],
-    ['glute bridges', repeatMovement(LYING_STANCE, { hipX: 0.13, hipY: 0.5, torso: -30, thigh: 160 })],
-    ['someone walking past', repeatMovement({ ...STANDING, hipX: -2.5, thigh: 245 }, { ...STANDING, hipX: 2.5 })],
-  ])('ignores %s', (_, keyframes) => {
+  it.each(OTHER_MOVEMENTS)('ignores %s', (_, keyframes) => {
     expectCountFromAnyView(keyframes, 0)
   })
 

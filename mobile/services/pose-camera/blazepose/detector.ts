@@ -1,5 +1,5 @@
-import { DETECTOR_INPUT_SIZE, type InputTensor, type ModelOutputs } from './model-io'
-import { sampleRegion, type Region, type RgbImage } from './sample-region'
+import { DETECTOR_INPUT_SIZE, toProbability, type ModelOutputs } from './model-io'
+import { createBodyRegion, toImagePoint, type Point, type Region } from './region'
 
 const ANCHOR_LAYERS = [
   { gridSize: 28, anchorsPerCell: 2 },
@@ -11,18 +11,14 @@ const FACE_OFFSET = 0
 const FACE_SIZE_OFFSET = 2
 const HIP_OFFSET = 4
 const SCALE_POINT_OFFSET = 6
-/** Probabilities of 0.2 and 0.5. */
+/** A probability of 0.2. */
 const MIN_DETECTION_LOGIT = -1.4
-const MIN_CONFIDENT_LOGIT = 0
-/** The side of the body's region, in distances from the hip to the scale point. */
-const REGION_SCALE = 2.5
 
-export type BodyRegion = Region & { isConfident: boolean }
-
-type Detection = { logit: number; faceX: number; faceY: number; faceSize: number; region: Region }
+/** `score` is the probability that the region holds a person. */
+export type BodyRegion = Region & { score: number }
 
 /** The centre of an anchor's cell, from -0.5 to 0.5 across the detector's input. */
-const getAnchorCenter = (anchorIndex: number): { x: number; y: number } => {
+const getAnchorCenter = (anchorIndex: number): Point => {
   'worklet'
   let indexInLayer = anchorIndex
   for (const { gridSize, anchorsPerCell } of ANCHOR_LAYERS) {
@@ -34,55 +30,55 @@ const getAnchorCenter = (anchorIndex: number): { x: number; y: number } => {
   throw new RangeError(`anchorIndex ${anchorIndex} exceeds the detector's anchors`)
 }
 
-/** Letterboxes the whole image into the detector's input. */
-export const writeDetectorInput = (image: RgbImage, tensor: InputTensor): void => {
-  'worklet'
-  const { width, height } = image
-  sampleRegion(image, { centerX: width / 2, centerY: height / 2, edgeX: Math.max(width, height), edgeY: 0 }, tensor)
-}
+/** Positions are relative to the detector's input, from -0.5 to 0.5. */
+type Detection = { score: number; face: Point; faceSize: number; hip: Point; scalePoint: Point }
 
-const decodeDetection = (
-  { coordinates, scores }: ModelOutputs,
-  anchorIndex: number,
-  { width, height }: RgbImage
-): Detection => {
+const decodeDetection = ({ coordinates, scores }: ModelOutputs, anchorIndex: number): Detection => {
   'worklet'
-  const letterboxSize = Math.max(width, height)
-  const readPixels = (offset: number): number =>
-    ((coordinates[anchorIndex * VALUES_PER_ANCHOR + offset] as number) * letterboxSize) / DETECTOR_INPUT_SIZE
+  const readValue = (offset: number): number =>
+    (coordinates[anchorIndex * VALUES_PER_ANCHOR + offset] as number) / DETECTOR_INPUT_SIZE
   const anchor = getAnchorCenter(anchorIndex)
-  const anchorX = width / 2 + anchor.x * letterboxSize
-  const anchorY = height / 2 + anchor.y * letterboxSize
+  const readPoint = (offset: number): Point => ({
+    x: anchor.x + readValue(offset),
+    y: anchor.y + readValue(offset + 1),
+  })
   return {
-    logit: scores[anchorIndex] as number,
-    faceX: anchorX + readPixels(FACE_OFFSET),
-    faceY: anchorY + readPixels(FACE_OFFSET + 1),
-    faceSize: readPixels(FACE_SIZE_OFFSET),
-    region: {
-      centerX: anchorX + readPixels(HIP_OFFSET),
-      centerY: anchorY + readPixels(HIP_OFFSET + 1),
-      edgeX: REGION_SCALE * (readPixels(HIP_OFFSET + 1) - readPixels(SCALE_POINT_OFFSET + 1)),
-      edgeY: REGION_SCALE * (readPixels(SCALE_POINT_OFFSET) - readPixels(HIP_OFFSET)),
-    },
+    score: toProbability(scores[anchorIndex] as number),
+    face: readPoint(FACE_OFFSET),
+    faceSize: readValue(FACE_SIZE_OFFSET),
+    hip: readPoint(HIP_OFFSET),
+    scalePoint: readPoint(SCALE_POINT_OFFSET),
   }
 }
 
-/** One region for each person, best score first, centred on the hip and rotated so that the head is up. */
-export const decodeBodyRegions = (outputs: ModelOutputs, image: RgbImage): BodyRegion[] => {
+const getMeanPoint = (detections: readonly Detection[], key: 'hip' | 'scalePoint'): Point => {
+  'worklet'
+  const totalScore = detections.reduce((sum, { score }) => sum + score, 0)
+  const getMean = (axis: keyof Point): number =>
+    detections.reduce((sum, detection) => sum + detection.score * detection[key][axis], 0) / totalScore
+  return { x: getMean('x'), y: getMean('y') }
+}
+
+/** One region for each person in `inputRegion`, best score first: the mean of the anchors that detect the same face. */
+export const decodeBodyRegions = (outputs: ModelOutputs, inputRegion: Region): BodyRegion[] => {
   'worklet'
   const { scores } = outputs
   const detections: Detection[] = []
   for (let index = 0, anchorCount = scores.length; index < anchorCount; index++) {
-    if ((scores[index] as number) > MIN_DETECTION_LOGIT) detections.push(decodeDetection(outputs, index, image))
+    if ((scores[index] as number) > MIN_DETECTION_LOGIT) detections.push(decodeDetection(outputs, index))
   }
-  // Non-maximum suppression: several anchors detect each face.
-  const isSuppressed = ({ faceX, faceY }: Detection, rank: number): boolean =>
-    detections.some(
-      (other, otherRank) =>
-        otherRank < rank && Math.hypot(other.faceX - faceX, other.faceY - faceY) < other.faceSize / 2
-    )
-  return detections
-    .sort((left, right) => right.logit - left.logit)
-    .filter((detection, rank) => !isSuppressed(detection, rank))
-    .map(({ region, logit }) => ({ ...region, isConfident: logit > MIN_CONFIDENT_LOGIT }))
+  const groups: [best: Detection, ...others: Detection[]][] = []
+  for (const detection of detections.sort((left, right) => right.score - left.score)) {
+    const { x, y } = detection.face
+    const group = groups.find(([{ face, faceSize }]) => Math.hypot(face.x - x, face.y - y) < faceSize / 2)
+    if (group) group.push(detection)
+    else groups.push([detection])
+  }
+  return groups.map(group => ({
+    ...createBodyRegion(
+      toImagePoint(getMeanPoint(group, 'hip'), inputRegion),
+      toImagePoint(getMeanPoint(group, 'scalePoint'), inputRegion)
+    ),
+    score: group[0].score,
+  }))
 }

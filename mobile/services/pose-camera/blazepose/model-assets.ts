@@ -2,7 +2,7 @@ import landmarkModule from '@mediapipe/pose/pose_landmark_lite.tflite'
 import detectorModule from '@mediapipe/pose/pose_solution_packed_assets.data'
 import { Asset } from 'expo-asset'
 
-import type { BlazePoseModels } from './model-io'
+import { loadModels, type BlazePoseModels } from './model-io'
 
 // An Android release build holds assets as raw resources; `downloadAsync` copies one to a file, without a network.
 const resolveAssetUri = async (assetModule: number): Promise<string> => {
@@ -11,12 +11,7 @@ const resolveAssetUri = async (assetModule: number): Promise<string> => {
   return localUri
 }
 
-export const loadBundledModels = async <Model>(
-  loadModel: (uri: string) => Promise<Model>
-): Promise<BlazePoseModels<Model>> => {
-  const [detector, landmarker] = await Promise.all([
-    resolveAssetUri(detectorModule).then(loadModel),
-    resolveAssetUri(landmarkModule).then(loadModel),
-  ])
-  return { detector, landmarker }
-}
+export const loadBundledModels = <Model>(loadModel: (uri: string) => Promise<Model>): Promise<BlazePoseModels<Model>> =>
+  loadModels({ detector: detectorModule, landmarker: landmarkModule }, assetModule =>
+    resolveAssetUri(assetModule).then(loadModel)
+  )

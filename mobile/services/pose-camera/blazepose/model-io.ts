@@ -6,31 +6,59 @@ export const OUTPUT_NAMES = { coordinates: 'Identity', scores: 'Identity_1' } as
 
 export type ModelOutputs = { coordinates: Float32Array; scores: Float32Array }
 
+export const toProbability = (logit: number): number => {
+  'worklet'
+  return 1 / (1 + Math.exp(-logit))
+}
+
 export type BlazePoseModels<Model> = { detector: Model; landmarker: Model }
 
-/** A reusable float32 tensor of shape [1, size, size, 3]. */
-export type InputTensor = {
+export const loadModels = async <Source, Model>(
+  sources: BlazePoseModels<Source>,
+  loadModel: (source: Source) => Promise<Model>
+): Promise<BlazePoseModels<Model>> => {
+  const [detector, landmarker] = await Promise.all([loadModel(sources.detector), loadModel(sources.landmarker)])
+  return { detector, landmarker }
+}
+
+type InputFormat = {
+  modelName: keyof BlazePoseModels<unknown>
   size: number
+  /** The value of black; white is 1. */
+  minValue: number
+  /** The number of image pixels that each input pixel averages. */
+  tapCount: 1 | 4
+}
+
+/** A reusable float32 tensor of shape [1, size, size, 3]. */
+export type InputTensor = InputFormat & {
   values: Float32Array<ArrayBuffer>
   /** `values` as bit patterns: an interpreter copies integers faster than it converts floats. */
   bits: Int32Array
-  /** The bit pattern of the normalised value of each byte. */
-  bitsByByte: Int32Array
+  /** The normalised value of each sum of `tapCount` bytes, and its bit pattern. */
+  valuesBySum: Float32Array
+  bitsBySum: Int32Array
 }
 
-const createInputTensor = (size: number, minValue: number): InputTensor => {
+const createInputTensor = (format: InputFormat): InputTensor => {
   'worklet'
-  const values = new Float32Array(size * size * 3)
-  const valuesByByte = new Float32Array(256).map((_, byte) => minValue + ((1 - minValue) * byte) / 255)
-  return { size, values, bits: new Int32Array(values.buffer), bitsByByte: new Int32Array(valuesByByte.buffer) }
+  const values = new Float32Array(format.size * format.size * 3)
+  const valuesBySum = new Float32Array(255 * format.tapCount + 1)
+  return {
+    ...format,
+    values,
+    bits: new Int32Array(values.buffer),
+    valuesBySum,
+    bitsBySum: new Int32Array(valuesBySum.buffer),
+  }
 }
 
-/** Allocates every buffer that the pipeline writes. The detector takes -1 to 1, the landmarker 0 to 1. */
+/** Allocates the models' inputs. Sensor noise misleads only the detector, so only its pixels are averaged. */
 export const createInputTensors = (): BlazePoseModels<InputTensor> => {
   'worklet'
   return {
-    detector: createInputTensor(DETECTOR_INPUT_SIZE, -1),
-    landmarker: createInputTensor(LANDMARKER_INPUT_SIZE, 0),
+    detector: createInputTensor({ modelName: 'detector', size: DETECTOR_INPUT_SIZE, minValue: -1, tapCount: 4 }),
+    landmarker: createInputTensor({ modelName: 'landmarker', size: LANDMARKER_INPUT_SIZE, minValue: 0, tapCount: 1 }),
   }
 }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 
 import { createInputTensors } from './model-io'
-import { sampleRegion, type RgbImage } from './sample-region'
+import { sampleLetterbox, sampleRegion, type RgbImage } from './sample-region'
 
 const WIDTH = 200
 const HEIGHT = 120
@@ -17,6 +17,28 @@ const createGradientImage = (bytesPerPixel: number): RgbImage => {
   return { pixels, width: WIDTH, height: HEIGHT, bytesPerPixel, bytesPerRow }
 }
 
+describe('sampleLetterbox', () => {
+  it.each([3, 4])('centres the image between black bars, at %i bytes per pixel', bytesPerPixel => {
+    const { values } = sampleLetterbox(createGradientImage(bytesPerPixel), 1, createInputTensors().detector)
+    let mismatchCount = 0
+    for (let index = 0; index < 224 * 224; index++) {
+      const x = (((index % 224) + 0.5) * WIDTH) / 224
+      const y = ((Math.floor(index / 224) + 0.5) * WIDTH) / 224 - (WIDTH - HEIGHT) / 2
+      const [red, green, blue] = values.slice(index * 3, index * 3 + 3).map(value => (value + 1) * 127.5)
+      const isBlockMean = blue === 255 && Math.abs(red + 0.5 - x) < 0.51 && Math.abs(green + 0.5 - y) < 0.51
+      const isPadding = red + green + blue === 0 && Math.min(x, y, WIDTH - x, HEIGHT - y) < 0.51
+      if (!isBlockMean && !isPadding) mismatchCount++
+    }
+    expect(mismatchCount).toBe(0)
+  })
+
+  it('averages a checkerboard of single pixels to grey', () => {
+    const pixels = new Uint8Array(301 * 301 * 3).map((_, index) => (Math.floor(index / 3) % 2) * 255)
+    const image = { pixels, width: 301, height: 301, bytesPerPixel: 3, bytesPerRow: 903 }
+    expect([...new Set(sampleLetterbox(image, 1, createInputTensors().detector).values)]).toEqual([expect.closeTo(0)])
+  })
+})
+
 describe('sampleRegion', () => {
   it.each([3, 4])('matches the exact transform for any region, at %i bytes per pixel', bytesPerPixel => {
     const image = createGradientImage(bytesPerPixel)
@@ -27,7 +49,7 @@ describe('sampleRegion', () => {
 
     fc.assert(
       fc.property(regions, region => {
-        sampleRegion(image, region, tensor)
+        sampleRegion(image, region, 1, tensor)
         let mismatchCount = 0
         for (let index = 0; index < 256 * 256; index++) {
           const u = ((index % 256) + 0.5) / 256 - 0.5

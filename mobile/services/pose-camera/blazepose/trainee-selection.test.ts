@@ -2,9 +2,9 @@ import { describe, expect, it } from 'vitest'
 
 import { createTraineeSelection, selectTraineeRegion } from './trainee-selection'
 
-const PARTNER = { centerX: 80, centerY: 300, edgeX: 450, edgeY: 0, isConfident: true }
-const LYING_TRAINEE = { centerX: 380, centerY: 260, edgeX: 30, edgeY: 450, isConfident: true }
-const SITTING_TRAINEE = { centerX: 360, centerY: 270, edgeX: 420, edgeY: 50, isConfident: true }
+const PARTNER = { centerX: 80, centerY: 300, edgeX: 450, edgeY: 0, score: 0.9 }
+const LYING_TRAINEE = { centerX: 380, centerY: 260, edgeX: 30, edgeY: 450, score: 0.9 }
+const SITTING_TRAINEE = { centerX: 360, centerY: 270, edgeX: 420, edgeY: 50, score: 0.9 }
 
 describe('selectTraineeRegion', () => {
   it.each([
@@ -26,7 +26,7 @@ describe('selectTraineeRegion', () => {
 
   it('accepts a low-confidence detection only where the trainee lay', () => {
     const selection = createTraineeSelection()
-    const occludedTrainee = { ...LYING_TRAINEE, isConfident: false }
+    const occludedTrainee = { ...LYING_TRAINEE, score: 0.3 }
     expect(selectTraineeRegion([occludedTrainee], selection, 0)).toBeNull()
     expect(selectTraineeRegion([PARTNER, occludedTrainee], selection, 100)).toBe(PARTNER)
     selectTraineeRegion([LYING_TRAINEE], selection, 200)

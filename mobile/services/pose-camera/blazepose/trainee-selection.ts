@@ -1,6 +1,7 @@
 import type { BodyRegion } from './detector'
-import type { Region } from './sample-region'
+import { getRegionSize, type Region } from './region'
 
+const MIN_CONFIDENT_SCORE = 0.5
 /** Relative to the best detection. A much smaller one is in the background or is not a person. */
 const MIN_SIZE_RATIO = 0.6
 /** Relative to the region's side; about one torso length. */
@@ -15,9 +16,9 @@ export const createTraineeSelection = (): TraineeSelection => {
   return { reclinedRegion: null, reclinedAtMs: 0 }
 }
 
-const getSize = ({ edgeX, edgeY }: Region): number => {
+const isConfident = ({ score }: BodyRegion): boolean => {
   'worklet'
-  return Math.hypot(edgeX, edgeY)
+  return score > MIN_CONFIDENT_SCORE
 }
 
 const isReclined = ({ edgeX, edgeY }: Region): boolean => {
@@ -35,23 +36,25 @@ export const selectTraineeRegion = (
   regions: readonly BodyRegion[],
   selection: TraineeSelection,
   timestampMs: number
-): Region | null => {
+): BodyRegion | null => {
   'worklet'
   const previous = timestampMs - selection.reclinedAtMs <= SELECTION_TIMEOUT_MS ? selection.reclinedRegion : null
   const isAtPrevious = ({ centerX, centerY }: Region): boolean =>
     previous !== null &&
-    Math.hypot(centerX - previous.centerX, centerY - previous.centerY) <= MAX_HIP_DISPLACEMENT * getSize(previous)
+    Math.hypot(centerX - previous.centerX, centerY - previous.centerY) <= MAX_HIP_DISPLACEMENT * getRegionSize(previous)
   const previousRegion = regions.find(isAtPrevious)
   const bestRegion = regions[0]
-  if (!bestRegion?.isConfident) return previousRegion ?? null
+  if (!bestRegion || !isConfident(bestRegion)) return previousRegion ?? null
 
   const isReclinedCandidate = (candidate: BodyRegion): boolean =>
-    candidate.isConfident && isReclined(candidate) && getSize(candidate) >= MIN_SIZE_RATIO * getSize(bestRegion)
+    isConfident(candidate) &&
+    isReclined(candidate) &&
+    getRegionSize(candidate) >= MIN_SIZE_RATIO * getRegionSize(bestRegion)
   const region = isReclined(bestRegion)
     ? bestRegion
     : (previousRegion ?? regions.find(isReclinedCandidate) ?? bestRegion)
 
-  if (region.isConfident && isReclined(region)) {
+  if (isConfident(region) && isReclined(region)) {
     selection.reclinedRegion = region
     selection.reclinedAtMs = timestampMs
   }

@@ -1,7 +1,8 @@
 import { useEffect, useMemo, useState, useSyncExternalStore, type ReactElement } from 'react'
-import { AppState, StyleSheet, View } from 'react-native'
+import { AppState, Platform, StyleSheet, View } from 'react-native'
 import { Camera, CommonResolutions, useFrameOutput } from 'react-native-vision-camera'
 
+import type { CrashReporter } from '../../crash-reporter/crash-reporter'
 import type { PosePreviewProps } from '../pose-camera'
 import type { CameraResources } from './camera-resources'
 import { createFrameProcessor } from './frame-processor'
@@ -17,20 +18,20 @@ const isAppVisible = (): boolean => AppState.currentState !== 'background'
 // Frames are dropped during every inference, and the default handler logs a warning for each.
 const ignoreDroppedFrame = (): void => undefined
 
-type CameraFeedProps = PosePreviewProps & { resources: CameraResources }
+type CameraFeedProps = PosePreviewProps & { resources: CameraResources; crashReporter: CrashReporter }
 
 /** A new `onFrame` or `onFailure` serialises the worklet again, so both should be stable. */
-export const CameraFeed = ({ resources, onFrame, onFailure }: CameraFeedProps): ReactElement => {
+export const CameraFeed = ({ resources, crashReporter, onFrame, onFailure }: CameraFeedProps): ReactElement => {
   const isActive = useSyncExternalStore(subscribeToAppState, isAppVisible)
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 })
   const [uiRotationDegrees, setUiRotationDegrees] = useState(0)
 
-  const monitor = useMemo(() => createSessionMonitor(onFailure), [onFailure])
+  const monitor = useMemo(() => createSessionMonitor(crashReporter, onFailure), [crashReporter, onFailure])
   useEffect(() => monitor.endInterruption, [monitor, isActive])
 
   const processFrame = useMemo(
-    () => createFrameProcessor(resources, { onFrame, onFailure }),
-    [resources, onFrame, onFailure]
+    () => createFrameProcessor(resources, { onFrame, onError: monitor.reportFrameError }),
+    [resources, onFrame, monitor]
   )
   const frameOutput = useFrameOutput({
     pixelFormat: 'yuv',
@@ -40,9 +41,11 @@ export const CameraFeed = ({ resources, onFrame, onFailure }: CameraFeedProps): 
   })
 
   // Frames follow gravity. When the interface does not, the picture is rotated to stay under the drawn keypoints.
+  // VisionCamera calls an anticlockwise turn of the phone `left` on iOS and `right` on Android.
+  const rotationDegrees = Platform.OS === 'ios' ? -uiRotationDegrees : uiRotationDegrees
   const previewStyle = {
     ...(uiRotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width }),
-    transform: [{ rotate: `${-uiRotationDegrees}deg` }],
+    transform: [{ rotate: `${rotationDegrees}deg` }],
   }
 
   return (
@@ -59,7 +62,7 @@ export const CameraFeed = ({ resources, onFrame, onFailure }: CameraFeedProps): 
         // Android's default SurfaceView supports neither transforms nor clipping.
         implementationMode="compatible"
         onUIRotationChanged={setUiRotationDegrees}
-        onError={monitor.reportError}
+        onError={monitor.reportSessionError}
         onInterruptionStarted={monitor.startInterruption}
         onInterruptionEnded={monitor.endInterruption}
       />

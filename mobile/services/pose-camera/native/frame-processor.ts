@@ -4,14 +4,10 @@ import { scheduleOnRN } from 'react-native-worklets'
 import type { PoseFrame } from '@/mobile/domain/counting/counter-inputs'
 
 import type { CountingFailure } from '../../counting-failure'
-import { decodeBodyRegions, writeDetectorInput } from '../blazepose/detector'
-import { decodeKeypoints } from '../blazepose/landmarker'
-import { createInputTensors, type BlazePoseModels, type InputTensor } from '../blazepose/model-io'
-import { sampleRegion, type RgbImage } from '../blazepose/sample-region'
-import { createTraineeSelection, selectTraineeRegion, type TraineeSelection } from '../blazepose/trainee-selection'
-import { FRAME_INTERVAL_MS } from '../frame-interval'
-import type { PosePreviewProps } from '../pose-camera'
-import { RESIZED_FRAME_SIZE, type CameraResources } from './camera-resources'
+import { createPipelineState, estimatePose, type PipelineState } from '../blazepose/pose-pipeline'
+import type { RgbImage } from '../blazepose/sample-region'
+import { FRAME_INTERVAL_MS, MAX_FRAME_SIZE } from '../frame-format'
+import type { CameraResources } from './camera-resources'
 import { runNativeModel } from './tflite-models'
 
 /** Without it, a 30 fps camera whose third frame is 1 ms early would be processed at 7.5 fps. */
@@ -20,8 +16,7 @@ const MAX_CONSECUTIVE_ERROR_COUNT = 5
 const BYTES_PER_PIXEL = 3
 
 type ProcessorState = {
-  tensors: BlazePoseModels<InputTensor>
-  selection: TraineeSelection
+  pipeline: PipelineState
   processedAtMs: number
   consecutiveErrorCount: number
 }
@@ -31,8 +26,7 @@ const getProcessorState = (): ProcessorState => {
   'worklet'
   const runtimeGlobal = globalThis as { poseProcessorState?: ProcessorState }
   runtimeGlobal.poseProcessorState ??= {
-    tensors: createInputTensors(),
-    selection: createTraineeSelection(),
+    pipeline: createPipelineState(),
     processedAtMs: -Infinity,
     consecutiveErrorCount: 0,
   }
@@ -43,33 +37,24 @@ const getProcessorState = (): ProcessorState => {
 const getUprightImage = (frame: Frame, pixelBuffer: ArrayBuffer): RgbImage => {
   'worklet'
   const isSideways = frame.orientation === 'left' || frame.orientation === 'right'
-  const scale = RESIZED_FRAME_SIZE / Math.max(frame.width, frame.height)
+  const scale = MAX_FRAME_SIZE / Math.max(frame.width, frame.height)
   const width = Math.round(scale * (isSideways ? frame.height : frame.width))
   const height = Math.round(scale * (isSideways ? frame.width : frame.height))
-  const bytesPerRow = RESIZED_FRAME_SIZE * BYTES_PER_PIXEL
-  const byteOffset =
-    ((RESIZED_FRAME_SIZE - height) >> 1) * bytesPerRow + ((RESIZED_FRAME_SIZE - width) >> 1) * BYTES_PER_PIXEL
-  const pixels = new Uint8Array(pixelBuffer, byteOffset, RESIZED_FRAME_SIZE * bytesPerRow - byteOffset)
+  const bytesPerRow = MAX_FRAME_SIZE * BYTES_PER_PIXEL
+  const byteOffset = ((MAX_FRAME_SIZE - height) >> 1) * bytesPerRow + ((MAX_FRAME_SIZE - width) >> 1) * BYTES_PER_PIXEL
+  const pixels = new Uint8Array(pixelBuffer, byteOffset, MAX_FRAME_SIZE * bytesPerRow - byteOffset)
   return { pixels, width, height, bytesPerPixel: BYTES_PER_PIXEL, bytesPerRow }
 }
 
-const estimateKeypoints = (
-  image: RgbImage,
-  models: CameraResources['models'],
-  { tensors, selection, processedAtMs }: ProcessorState
-): PoseFrame['keypoints'] => {
-  'worklet'
-  writeDetectorInput(image, tensors.detector)
-  const regions = decodeBodyRegions(runNativeModel(models.detector, tensors.detector), image)
-  const region = selectTraineeRegion(regions, selection, processedAtMs)
-  if (!region) return null
-  sampleRegion(image, region, tensors.landmarker)
-  return decodeKeypoints(runNativeModel(models.landmarker, tensors.landmarker), region)
+type FrameListener = {
+  onFrame: (frame: PoseFrame) => void
+  /** Called once, after `MAX_CONSECUTIVE_ERROR_COUNT` frames have failed. */
+  onError: (error: unknown, failure: CountingFailure) => void
 }
 
 /** Returns the worklet for `useFrameOutput`. Only keypoints leave its thread. */
 export const createFrameProcessor =
-  ({ resizer, models }: CameraResources, { onFrame, onFailure }: PosePreviewProps) =>
+  ({ resizer, models }: CameraResources, { onFrame, onError }: FrameListener) =>
   (frame: Frame): void => {
     'worklet'
     const state = getProcessorState()
@@ -80,14 +65,16 @@ export const createFrameProcessor =
       state.processedAtMs = timestampMs
       resizedFrame = resizer.resize(frame)
       const image = getUprightImage(frame, resizedFrame.getPixelBuffer())
-      const keypoints = estimateKeypoints(image, models, state)
+      const steps = estimatePose(state.pipeline, image, timestampMs)
+      let step = steps.next()
+      while (!step.done) step = steps.next(runNativeModel(models[step.value.modelName], step.value))
       state.consecutiveErrorCount = 0
-      scheduleOnRN(onFrame, { timestampMs, width: image.width, height: image.height, keypoints })
-    } catch {
+      scheduleOnRN(onFrame, step.value)
+    } catch (error) {
       // VisionCamera only logs a worklet's errors, which would leave a live preview that never counts.
       state.consecutiveErrorCount += 1
       const failure: CountingFailure = resizedFrame ? 'modelLoadFailed' : 'cameraUnavailable'
-      if (state.consecutiveErrorCount === MAX_CONSECUTIVE_ERROR_COUNT) scheduleOnRN(onFailure, failure)
+      if (state.consecutiveErrorCount === MAX_CONSECUTIVE_ERROR_COUNT) scheduleOnRN(onError, error, failure)
     } finally {
       // An undisposed frame stalls the camera, and an undisposed resized frame makes the next `resize` throw.
       resizedFrame?.dispose()

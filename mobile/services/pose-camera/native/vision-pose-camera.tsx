@@ -3,14 +3,19 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type
 import type { PoseFrame } from '@/mobile/domain/counting/counter-inputs'
 
 import type { CountingFailure } from '../../counting-failure'
+import type { CrashReporter } from '../../crash-reporter/crash-reporter'
 import type { PoseCamera, PosePreviewProps } from '../pose-camera'
 import { loadCameraFeed, type LoadedFeed } from './load-camera-feed'
 
-const Preview = ({ onFrame, onFailure }: PosePreviewProps): ReactElement | null => {
+type VisionPreviewProps = PosePreviewProps & { crashReporter: CrashReporter }
+
+const VisionPreview = ({ crashReporter, onFrame, onFailure }: VisionPreviewProps): ReactElement | null => {
   const [feed, setFeed] = useState<LoadedFeed | CountingFailure | null>(null)
   useEffect(() => {
-    void loadCameraFeed().then(setFeed)
-  }, [])
+    const feedPromise = loadCameraFeed(crashReporter)
+    void feedPromise.then(setFeed)
+    return () => void feedPromise.then(loadedFeed => typeof loadedFeed !== 'string' && loadedFeed.releaseResources())
+  }, [crashReporter])
 
   // Reported from an effect, after the render that unmounted the camera.
   const reportFailure = useEffectEvent(onFailure)
@@ -32,10 +37,12 @@ const Preview = ({ onFrame, onFailure }: PosePreviewProps): ReactElement | null 
   return useMemo(
     () =>
       feed === null || typeof feed === 'string' ? null : (
-        <feed.Feed resources={feed.resources} onFrame={reportFrame} onFailure={setFeed} />
+        <feed.Feed resources={feed.resources} crashReporter={crashReporter} onFrame={reportFrame} onFailure={setFeed} />
       ),
-    [feed, reportFrame]
+    [feed, crashReporter, reportFrame]
   )
 }
 
-export const visionPoseCamera: PoseCamera = { Preview }
+export const createVisionPoseCamera = (crashReporter: CrashReporter): PoseCamera => ({
+  Preview: props => <VisionPreview {...props} crashReporter={crashReporter} />,
+})

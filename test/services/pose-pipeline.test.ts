@@ -1,0 +1,93 @@
+import { describe, expect, it } from 'vitest'
+
+import { createSitUpKeyframes, generatePoseFrames, LYING_STANCE, projectStance } from '@/dev/synthetic-pose'
+import { createCameraCounter } from '@/mobile/domain/counting/camera/camera-counter'
+import { createPipelineState, estimatePose } from '@/mobile/services/pose-camera/blazepose/pose-pipeline'
+
+import { GETTING_DOWN, LYING, moveTo, OTHER_MOVEMENTS } from '../counting/camera-movements'
+import { createDetectorOutputs, createLandmarkerOutputs } from './pose-models'
+
+const createImage = (level: number, width = 640, height = 480) => ({
+  pixels: new Uint8Array(width * height * 3).fill(level),
+  width,
+  height,
+  bytesPerPixel: 3,
+  bytesPerRow: width * 3,
+})
+const BRIGHT_IMAGE = createImage(230)
+const LYING_KEYPOINTS = projectStance(LYING_STANCE)
+
+const invertKeypoints = keypoints => keypoints.map(([x, y, score]) => [640 - x, 480 - y, score])
+
+/** The models are replaced by ones that find `keypoints`. */
+const runPipeline = (state, { keypoints, timestampMs = 0, image = BRIGHT_IMAGE, detectorLogit = 3 }) => {
+  const outputs = { detector: createDetectorOutputs(detectorLogit), landmarker: createLandmarkerOutputs(keypoints) }
+  const modelNames = []
+  const steps = estimatePose(state, image, timestampMs)
+  let step = steps.next()
+  for (; !step.done; step = steps.next(outputs[step.value.modelName])) modelNames.push(step.value.modelName)
+  return { ...step.value, modelNames }
+}
+
+const countReps = (keyframes, isInverted: (timestampMs: number) => boolean) => {
+  const state = createPipelineState()
+  return generatePoseFrames(keyframes, { noisePixels: 3 })
+    .map(({ keypoints, timestampMs }) =>
+      runPipeline(state, { keypoints: isInverted(timestampMs) ? invertKeypoints(keypoints) : keypoints, timestampMs })
+    )
+    .map(createCameraCounter(0).processInput)
+    .at(-1)
+}
+
+describe.each([
+  ['upright', () => false],
+  ['upside down', () => true],
+])('frames that arrive %s', (_, isInverted) => {
+  const lyingStance = { ...LYING_STANCE, thigh: 178, shin: 182 }
+
+  it.each([
+    ['sit-ups after getting down', [...GETTING_DOWN, ...createSitUpKeyframes(4)]],
+    ['crunches', [LYING, ...createSitUpKeyframes(4, { peakDegrees: 25 })]],
+    ['sit-ups with straight legs', [moveTo(lyingStance), ...createSitUpKeyframes(4, { lyingStance })]],
+  ])('count %s', (_, keyframes) => {
+    expect(countReps(keyframes, isInverted)).toBe(4)
+  })
+
+  it.each(OTHER_MOVEMENTS)('count nothing for %s', (_, keyframes) => {
+    expect(countReps(keyframes, isInverted)).toBe(0)
+  })
+})
+
+it('follows frames that turn over during a pause', () => {
+  const keyframes = [LYING, ...createSitUpKeyframes(3), moveTo(LYING_STANCE, 8000), ...createSitUpKeyframes(3)]
+  expect(countReps(keyframes, timestampMs => timestampMs > 7000)).toBe(6)
+})
+
+it('forgets the orientation when the phone turns from portrait to landscape', () => {
+  const state = createPipelineState()
+  const image = createImage(230, 480, 640)
+  for (let index = 0; index < 20; index++) runPipeline(state, { keypoints: invertKeypoints(LYING_KEYPOINTS), image })
+  expect(runPipeline(state, { keypoints: LYING_KEYPOINTS }).keypoints[13][1]).toBeCloseTo(LYING_KEYPOINTS[13][1])
+})
+
+it('looks in the region of the last landmarks for 2 s when the detector finds nobody', () => {
+  const state = createPipelineState()
+  const runUndetected = timestampMs =>
+    runPipeline(state, { keypoints: LYING_KEYPOINTS, timestampMs, detectorLogit: -9 })
+  expect(runUndetected(0)).toMatchObject({ keypoints: null, modelNames: ['detector'] })
+  runPipeline(state, { keypoints: LYING_KEYPOINTS, timestampMs: 100 })
+  expect(runUndetected(2100).keypoints[5][0]).toBeCloseTo(LYING_KEYPOINTS[5][0])
+  expect(runUndetected(4200).keypoints).toBeNull()
+})
+
+it.each([
+  [230, 230 / 255],
+  [51, 0.8],
+  [5, 40 / 255],
+])('gives the models a frame of level %i at %f', (level, expectedValue) => {
+  const state = createPipelineState()
+  const { brightness } = runPipeline(state, { keypoints: LYING_KEYPOINTS, image: createImage(level) })
+  expect(brightness).toBe(level / 255)
+  expect(state.tensors.detector.values[(112 * 224 + 112) * 3]).toBeCloseTo(2 * expectedValue - 1)
+  expect(state.tensors.landmarker.values[(128 * 256 + 128) * 3]).toBeCloseTo(expectedValue)
+})
