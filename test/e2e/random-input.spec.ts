@@ -11,26 +11,26 @@ const STEP_COUNT = Number(process.env.TAP_STEP_COUNT ?? 40)
 const SEED = Number(process.env.FUZZ_SEED ?? 1)
 const CLOCK_JUMPS_MS = [30_000, 61_000, 7_300_000, 90_000_000, 1_300_000_000, -90_000_000]
 /** The controls that lead towards Today, in order of preference. */
-const EXIT_LABELS = ['Cancel', 'Close', 'Done', 'Back', 'Today']
+const EXIT_PATTERNS = [
+  /^Screen locked/,
+  /^Dismiss$/,
+  /^Quit$/,
+  /^Discard/,
+  /^(Cancel|Close|Done)$/,
+  /^Back$/,
+  /^Today$/,
+]
 
-const pressControl = async (page, selectIndex, clickOptions = {}) => {
-  const controls = await listControls(page, `${CONTROL_SELECTOR}, input`)
-  const control = controls[selectIndex(controls.map(({ label }) => label))]
-  if (control?.label.startsWith('Screen locked')) await getButton(page, control.label).press('Enter')
-  else await control?.pressControl(clickOptions)
-}
+const pressControl = (page, control, clickOptions = {}) =>
+  control.label.startsWith('Screen locked')
+    ? getButton(page, control.label).press('Enter')
+    : control.pressControl(clickOptions)
 
 const returnHome = page =>
   expect(async () => {
-    await pressControl(page, labels => {
-      const exitLabel = [
-        labels.find(label => label.startsWith('Screen locked')),
-        'Dismiss',
-        'Quit',
-        ...EXIT_LABELS,
-      ].find(label => labels.includes(label))
-      return labels.indexOf(exitLabel)
-    })
+    const controls = await listControls(page)
+    const [exitControl] = EXIT_PATTERNS.flatMap(pattern => controls.filter(({ label }) => pattern.test(label)))
+    if (exitControl) await pressControl(page, exitControl)
     await expect(page.getByRole('heading', { level: 1 })).toHaveText(/^(Today|200 sit-ups in a row)$/, { timeout: 500 })
   }).toPass({ intervals: [100], timeout: 60_000 })
 
@@ -55,13 +55,15 @@ for (const [scenarioIndex, scenario] of ['fresh', 'resume', 'trial-used', 'three
       numRuns: STEP_COUNT,
       unbiased: true,
     })) {
+      const controls = await listControls(page, `${CONTROL_SELECTOR}, input`)
+      await expectFreshContent()
       if (roll < 3) await advanceClock(page, CLOCK_JUMPS_MS[choice % CLOCK_JUMPS_MS.length])
       else if (roll < 5) await returnToForeground(page)
       else if (roll < 9) await page.keyboard.type(text)
-      else await pressControl(page, labels => choice % labels.length, { clickCount: roll < 25 ? 2 : 1 })
+      else await pressControl(page, controls[choice % controls.length], { clickCount: roll < 25 ? 2 : 1 })
       await advanceClock(page, 500)
-      await expectFreshContent()
     }
+    await expectFreshContent()
     await returnHome(page)
     expect(await page.evaluate(() => window.upfoldDev.services.crashReporter.getReports())).toEqual([])
   })
