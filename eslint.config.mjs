@@ -8,15 +8,19 @@ import tseslint from 'typescript-eslint'
 
 const resolveLayers = (...layers) => layers.map(layer => `./mobile/${layer}`)
 
-// Imports point one way: ui → api → db → domain. Only the entry files import a service's `native/` directory.
+// Imports point one way: ui → workout → api → db → domain. Only entry files import a service's `native/` directory.
 const layerZones = [
-  { target: resolveLayers('domain'), from: resolveLayers('db', 'api', 'ui', 'services', 'theme', 'widgets') },
-  { target: resolveLayers('db'), from: resolveLayers('api', 'ui', 'theme', 'widgets') },
-  { target: resolveLayers('api'), from: resolveLayers('ui', 'theme', 'widgets') },
-  { target: resolveLayers('ui'), from: resolveLayers('db', 'widgets') },
-  { target: resolveLayers('services', 'widgets', 'theme', 'text'), from: resolveLayers('ui', 'api', 'db') },
   {
-    target: ['./mobile/{api,db,ui}/**/*', './mobile/app.ts*'],
+    target: resolveLayers('domain'),
+    from: resolveLayers('db', 'api', 'workout', 'ui', 'services', 'theme', 'widgets'),
+  },
+  { target: resolveLayers('db'), from: resolveLayers('api', 'workout', 'ui', 'theme', 'widgets') },
+  { target: resolveLayers('api'), from: resolveLayers('workout', 'ui', 'theme', 'widgets') },
+  { target: resolveLayers('workout'), from: resolveLayers('db', 'ui', 'theme', 'widgets') },
+  { target: resolveLayers('ui'), from: resolveLayers('db', 'widgets') },
+  { target: resolveLayers('services', 'widgets', 'theme', 'text'), from: resolveLayers('ui', 'workout', 'api', 'db') },
+  {
+    target: ['./mobile/{api,db,ui,workout}/**/*', './mobile/app.ts*'],
     from: './mobile/services/*/native/**/*',
     message: 'Depend on the service interface; only entry files import adapters.',
   },

@@ -26,10 +26,10 @@ export const createCueRecorder = (): CueRecorder => {
   const cues: Cue[] = []
   const isScreenReaderEnabled = createMemoryCell(false)
   const recordCalls =
-    <Value extends string, Result>(channel: Cue['channel'], playCue: (value: Value) => Result) =>
-    (value: Value): Result => {
-      cues.push({ channel, value })
-      return playCue(value)
+    <Args extends [string, ...unknown[]], Result>(channel: Cue['channel'], playCue: (...args: Args) => Result) =>
+    (...args: Args): Result => {
+      cues.push({ channel, value: args[0] })
+      return playCue(...args)
     }
   return {
     getCues: () => cues,

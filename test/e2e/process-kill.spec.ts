@@ -22,14 +22,14 @@ const WORKOUT_STATES = SET_TARGETS.flatMap((targetReps, setIndex) => [
     advance: page =>
       repCount < targetReps ? page.getByTestId('rep-counter').click() : pressButton(page, 'Finish set'),
   })),
-  { label: `Set ${setIndex + 1} done: ${targetReps} of ${targetReps}`, advance: page => pressButton(page, 'Skip') },
+  { label: `Set ${setIndex + 1}: ${targetReps} reps`, advance: page => pressButton(page, 'Skip') },
 ]).slice(0, -1)
 
 const readStateIndex = async page => {
   const title = await page.getByRole('heading', { name: /^(Rest|Set \d of 5)$/ }).textContent()
   const label =
     title === 'Rest'
-      ? await page.getByText(/^Set \d done/).textContent()
+      ? await page.getByText(/^Set \d: /).textContent()
       : `${title}, rep ${await page.getByTestId('rep-count').textContent()}`
   return WORKOUT_STATES.findIndex(state => state.label === label)
 }

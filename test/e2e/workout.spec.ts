@@ -106,7 +106,7 @@ test('a double press on Finish set records one set, and Back to set restores the
   await openScenario(page, 'resume')
   await pressButton(page, 'Resume')
   await getButton(page, 'Finish set').dblclick()
-  await expectText(page, 'Set 3 done: 7 of 10')
+  await pressButton(page, 'Set 3: 7 reps. Change')
   await getButton(page, 'Back to set').dblclick()
   await expectHeading(page, 'Set 3 of 5')
   await expectRepCount(page, 7)
@@ -166,7 +166,7 @@ test('notification permission is asked for on Rest, not at launch', async ({ pag
 
 test('a correction that outlasts the rest is still saved', async ({ page }) => {
   await openThirdRest(page)
-  await pressButton(page, 'Correct count')
+  await pressButton(page, 'Set 3: 7 reps. Change')
   await advanceClock(page, MINUTE_MS)
   await expectRepCount(page, 0)
   await enterReps(page, 10)
@@ -201,9 +201,40 @@ test('with a screen reader the app does not speak, and a rest is announced at 10
   await expectHeading(page, 'Set 4 of 5')
   expect(await getCues(page, 'speech')).toEqual([])
   expect(await getCues(page, 'screenReader')).toEqual([
-    'Set 3 of 5: 10 reps.',
+    'Set 3 of 5: 10 reps. You’re at 7.',
     '10 reps. Rest.',
     '10 seconds. Set 4 of 5: 10 reps.',
     'Go!',
   ])
+})
+
+test('a rep counts once on touch-down: for a held press, a slide, several fingers and the keyboard', async ({
+  page,
+}) => {
+  await openScenario(page, 'last-set')
+  await expect(page.getByTestId('rep-counter')).toBeEnabled()
+  await page.mouse.move(195, 400)
+  await page.mouse.down()
+  await expectRepCount(page, 15)
+  await advanceClock(page, 2000)
+  await page.mouse.up()
+  await expectRepCount(page, 15)
+  await advanceClock(page, 2000)
+  await page.keyboard.press('Enter')
+  await expectRepCount(page, 16)
+
+  const cdpSession = await page.context().newCDPSession(page)
+  const dispatchTouch = (type, xs, y = 400) =>
+    cdpSession.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x, id) => ({ x, y, id })) })
+  await advanceClock(page, 2000)
+  await dispatchTouch('touchStart', [100, 160, 220, 280])
+  await expectRepCount(page, 17)
+  await advanceClock(page, 2000)
+  await dispatchTouch('touchEnd', [])
+  await dispatchTouch('touchStart', [195])
+  await dispatchTouch('touchMove', [195], 800)
+  await advanceClock(page, 2000)
+  await dispatchTouch('touchEnd', [])
+  await pressButton(page, 'Finish set')
+  await expectGroup(page, 'Total reps, 64')
 })

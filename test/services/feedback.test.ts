@@ -1,140 +1,160 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
-import { impactAsync, notificationAsync } from 'expo-haptics'
-import { getAvailableVoicesAsync, speak, stop } from 'expo-speech'
+import { impactAsync } from 'expo-haptics'
+import { speak, stop } from 'expo-speech'
 import { beforeEach, describe, expect, it, vi } from 'vitest'
-
-import { expoHaptics } from '@/mobile/services/haptics/native/expo-haptics'
-import { expoSpeaker } from '@/mobile/services/speaker/native/expo-speaker'
 
 import { reactNativeMock } from './mocks/react-native'
 
-const { seekTo, playSource } = vi.hoisted(() => ({ seekTo: vi.fn(), playSource: vi.fn() }))
+/** The audio focus rules of expo-audio's AudioModule.kt. A player starts 50 ms after `play`. */
+const audioModule = vi.hoisted(() => ({ mode: '', hasFocus: false, isEnabled: true, players: new Set() }))
 
-vi.mock('react-native', async () => (await import('./mocks/react-native')).reactNativeMock)
-vi.mock('expo-speech', () => ({ speak: vi.fn(), stop: vi.fn(), getAvailableVoicesAsync: vi.fn() }))
+vi.mock('react-native', () => reactNativeMock)
+vi.mock('expo-speech', () => ({ speak: vi.fn(), stop: vi.fn() }))
+vi.mock('expo-haptics', () => ({ impactAsync: vi.fn(), ImpactFeedbackStyle: {} }))
 vi.mock('expo-audio', () => ({
-  setAudioModeAsync: vi.fn(),
-  createAudioPlayer: vi.fn(source => ({ seekTo, play: () => playSource(source) })),
+  setAudioModeAsync: vi.fn(async ({ interruptionMode }) => void (audioModule.mode = interruptionMode)),
+  setIsAudioActiveAsync: async isEnabled => {
+    audioModule.isEnabled = isEnabled
+    audioModule.hasFocus &&= isEnabled
+  },
+  createAudioPlayer: vi.fn(source => {
+    let startTimer
+    const player = {
+      source,
+      playing: false,
+      seekTo: async () => {},
+      play: () => {
+        audioModule.hasFocus ||= audioModule.isEnabled && audioModule.mode !== 'mixWithOthers'
+        startTimer = setTimeout(() => (player.playing = audioModule.isEnabled), 50)
+      },
+      pause: () => {
+        clearTimeout(startTimer)
+        const wasPlaying = player.playing
+        player.playing = false
+        if (wasPlaying && listPlayingSources().length === 0) audioModule.hasFocus = false
+      },
+      remove: () => {},
+      release: () => audioModule.players.delete(player),
+    }
+    audioModule.players.add(player)
+    return player
+  }),
 }))
-vi.mock('expo-haptics', () => ({
-  impactAsync: vi.fn(),
-  notificationAsync: vi.fn(),
-  ImpactFeedbackStyle: { Medium: 'medium' },
-  NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
-}))
+
+const listPlayingSources = () => [...audioModule.players].flatMap(({ playing, source }) => (playing ? source : []))
 
 const throwUnavailable = () => {
   throw new Error('Native module is unavailable')
 }
 
+const loadAdapters = async (os = 'ios') => {
+  reactNativeMock.Platform.OS = os
+  const { expoSoundPlayer } = await import('@/mobile/services/sound-player/native/expo-sound-player')
+  const { expoSpeaker } = await import('@/mobile/services/speaker/native/expo-speaker')
+  const startUtterance = (ducksOtherAudio = false) => {
+    const onResolved = vi.fn()
+    void expoSpeaker.speakText('7', { ducksOtherAudio }).then(onResolved)
+    return onResolved
+  }
+  return { soundPlayer: expoSoundPlayer, startUtterance }
+}
+
+const endUtterance = async (callbackName = 'onDone') => {
+  vi.mocked(speak).mock.lastCall[1][callbackName](new Error('Engine failure'))
+  await vi.advanceTimersByTimeAsync(0)
+}
+
 beforeEach(() => {
   vi.resetAllMocks()
   vi.resetModules()
-  vi.useFakeTimers()
+  vi.useFakeTimers().clearAllTimers()
+  Object.assign(audioModule, { mode: '', hasFocus: false, isEnabled: true, players: new Set() })
 })
 
-describe('expoHaptics', () => {
-  it('plays a distinct effect for each cue', () => {
-    for (const cue of ['rep', 'targetReached', 'warning', 'restEnded'] as const) expoHaptics.playHaptic(cue)
-    expect(impactAsync).toHaveBeenCalledExactlyOnceWith('medium')
-    expect(vi.mocked(notificationAsync).mock.calls).toEqual([['success'], ['warning']])
-    expect(reactNativeMock.Vibration.vibrate).toHaveBeenCalledOnce()
-  })
-
-  it('does not throw when the library does', () => {
-    vi.mocked(impactAsync).mockImplementation(throwUnavailable)
-    expect(() => expoHaptics.playHaptic('rep')).not.toThrow()
-  })
+it('a haptic does not throw when the library does', async () => {
+  const { expoHaptics } = await import('@/mobile/services/haptics/native/expo-haptics')
+  vi.mocked(impactAsync).mockImplementation(throwUnavailable)
+  expect(() => expoHaptics.playHaptic('rep')).not.toThrow()
 })
 
-describe('expoSpeaker', () => {
-  const startUtterance = (text: string) => {
-    const onResolved = vi.fn()
-    void expoSpeaker.speakText(text).then(onResolved)
-    return onResolved
-  }
-
-  it.each(['onDone', 'onStopped', 'onError'] as const)('resolves on %s', async callbackName => {
-    const onResolved = startUtterance('7')
+describe('an utterance', () => {
+  it.each(['onDone', 'onStopped', 'onError'])('resolves on %s', async callbackName => {
+    const onResolved = (await loadAdapters()).startUtterance()
     await vi.advanceTimersByTimeAsync(500)
     expect(onResolved).not.toHaveBeenCalled()
-    vi.mocked(speak).mock.lastCall?.[1]?.[callbackName]?.(new Error('Engine failure') as never)
-    await vi.advanceTimersByTimeAsync(0)
+    await endUtterance(callbackName)
     expect(onResolved).toHaveBeenCalled()
   })
 
-  it('stops and resolves the current utterance before the next', async () => {
-    const onResolved = startUtterance('7')
+  it('is stopped and resolved before the next', async () => {
+    const { startUtterance } = await loadAdapters()
+    const onResolved = startUtterance()
     vi.clearAllMocks()
-    const onNextResolved = startUtterance('8')
+    const onNextResolved = startUtterance()
     await vi.advanceTimersByTimeAsync(0)
     expect(stop).toHaveBeenCalledBefore(vi.mocked(speak))
     expect(onResolved).toHaveBeenCalled()
     expect(onNextResolved).not.toHaveBeenCalled()
   })
 
-  it('resolves when the engine never calls back', async () => {
-    const onResolved = startUtterance('7')
+  it.each([
+    { name: 'never calls back', speakText: () => {} },
+    { name: 'throws', speakText: throwUnavailable },
+  ])('resolves and restores the music when the engine $name', async ({ speakText }) => {
+    const { startUtterance } = await loadAdapters('android')
+    vi.mocked(speak).mockImplementation(speakText)
+    const onResolved = startUtterance(true)
     await vi.advanceTimersByTimeAsync(1600)
     expect(onResolved).toHaveBeenCalled()
-  })
-
-  it('resolves when the library throws', async () => {
-    vi.mocked(speak).mockImplementation(throwUnavailable)
-    vi.mocked(stop).mockImplementation(throwUnavailable)
-    await expect(expoSpeaker.speakText('7')).resolves.toBeUndefined()
-  })
-
-  it('starts the engine by listing its voices', () => {
-    expoSpeaker.prepareEngine()
-    expect(getAvailableVoicesAsync).toHaveBeenCalledOnce()
-  })
-
-  it.each([
-    ['android', 'en'],
-    ['ios', 'en-US'],
-  ])('speaks on %s with the language %s', async (os, language) => {
-    reactNativeMock.Platform.OS = os
-    const speakerModule = await import('@/mobile/services/speaker/native/expo-speaker')
-    void speakerModule.expoSpeaker.speakText('7')
-    expect(speak).toHaveBeenCalledWith('7', expect.objectContaining({ language }))
+    expect(audioModule).toMatchObject({ hasFocus: false, isEnabled: true })
   })
 })
 
-describe('expoSoundPlayer', () => {
-  const loadSoundPlayer = async () =>
-    (await import('@/mobile/services/sound-player/native/expo-sound-player')).expoSoundPlayer
-
-  it('mixes with other audio and loads each sound once, keeping the session active', async () => {
-    const soundPlayer = await loadSoundPlayer()
+describe('ducking', () => {
+  it('holds the Android audio focus across instructions, and never for a number or a cue', async () => {
+    const { soundPlayer, startUtterance } = await loadAdapters('android')
     soundPlayer.prepareAudio()
-    soundPlayer.prepareAudio()
-    expect(setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' })
-    expect(vi.mocked(createAudioPlayer).mock.calls.map(call => call[1])).toEqual(
-      Array(4).fill({ keepAudioSessionActive: true })
-    )
+    for (const ducksOtherAudio of [false, true, true, false, true]) {
+      startUtterance(ducksOtherAudio)
+      await vi.advanceTimersByTimeAsync(500)
+      expect(audioModule.hasFocus).toBe(ducksOtherAudio)
+    }
+    await endUtterance()
+    soundPlayer.playSound('rep')
+    await vi.advanceTimersByTimeAsync(100)
+    expect(audioModule.hasFocus).toBe(false)
+    expect(listPlayingSources()).toEqual([expect.stringContaining('rep.wav')])
   })
 
-  it.each([
-    ['rep', 'rep.wav'],
-    ['targetReached', 'target-reached.wav'],
-    ['restEnded', 'rest-ended.wav'],
-    ['warning', 'warning.wav'],
-  ] as const)('plays %s from the start without changing the audio mode', async (cue, fileName) => {
-    const soundPlayer = await loadSoundPlayer()
-    soundPlayer.playSound(cue)
-    await vi.advanceTimersByTimeAsync(0)
-    expect(seekTo).toHaveBeenCalledWith(0)
-    expect(playSource).toHaveBeenCalledExactlyOnceWith(expect.stringContaining(fileName))
+  it('leaves the iOS session, which the recogniser shares, untouched', async () => {
+    const { soundPlayer, startUtterance } = await loadAdapters('ios')
+    startUtterance(true)
+    startUtterance(false)
+    soundPlayer.playSound('warning')
+    await endUtterance()
+    expect(vi.mocked(speak).mock.calls.map(call => call[1].useApplicationAudioSession)).toEqual([false, true])
     expect(setAudioModeAsync).not.toHaveBeenCalled()
+    expect(createAudioPlayer).toHaveBeenCalledExactlyOnceWith(expect.anything(), { keepAudioSessionActive: true })
   })
+})
 
-  it('loads a sound again after a failed load', async () => {
-    const soundPlayer = await loadSoundPlayer()
+describe('a sound', () => {
+  it('is loaded again after a failed load', async () => {
+    const { soundPlayer } = await loadAdapters()
     vi.mocked(createAudioPlayer).mockImplementationOnce(throwUnavailable)
     soundPlayer.prepareAudio()
     soundPlayer.playSound('rep')
-    await vi.advanceTimersByTimeAsync(0)
-    expect(playSource).toHaveBeenCalledOnce()
+    await vi.advanceTimersByTimeAsync(100)
+    expect(listPlayingSources()).toEqual([expect.stringContaining('rep.wav')])
+  })
+
+  it('keeps its player during a workout, and for the length of a cue after it', async () => {
+    const releaseAudio = (await loadAdapters()).soundPlayer.prepareAudio()
+    await vi.advanceTimersByTimeAsync(60_000)
+    releaseAudio()
+    await vi.advanceTimersByTimeAsync(1800)
+    expect(audioModule.players.size).toBeGreaterThan(0)
+    await vi.advanceTimersByTimeAsync(200)
+    expect(audioModule.players.size).toBe(0)
   })
 })

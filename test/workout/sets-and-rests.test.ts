@@ -1,6 +1,8 @@
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, vi } from 'vitest'
 
-import { startWorkout } from './workout-harness'
+import { selectIsTouchLocked } from '@/mobile/workout/workout-state'
+
+import { HANDS_FREE_MODES, startWorkout } from './workout-harness'
 
 it('counts taps at 0, 300 and 600 ms as 2, and undoes down to 0', async () => {
   const workout = await startWorkout()
@@ -56,7 +58,7 @@ it('plays no chime for a rest that ended in the background', async () => {
   expect(workout.sounds).toEqual([])
 })
 
-describe.each(['voice', 'camera', 'motion'] as const)('%s mode', countMode => {
+describe.each(HANDS_FREE_MODES)('%s mode', countMode => {
   it('ends a set at its target', async () => {
     const workout = await startWorkout({ countMode, setReps: [10] })
     await workout.performReps(2)
@@ -101,7 +103,7 @@ describe.each(['voice', 'camera', 'motion'] as const)('%s mode', countMode => {
 it('does not end a set on a partial result that is then revised', async () => {
   const workout = await startWorkout({ countMode: 'voice', setReps: [12, 14, 9] })
   workout.recognizer.emitTranscript('ten', false)
-  await workout.waitMs(1500)
+  await workout.waitMs(1400)
   workout.recognizer.emitTranscript('tennis is on tonight')
   await workout.waitMs(5000)
   expect(await workout.getStoredReps()).toEqual([12, 14, 9, 0, 0])
@@ -124,4 +126,80 @@ it('falls back to tap and keeps the count when the source fails', async () => {
   await workout.performReps(1)
   expect(workout.getRepCount()).toBe(6)
   expect(workout.sounds).toContain('warning')
+})
+
+it.each([
+  { intervalMs: 399, expectedCount: 1 },
+  { intervalMs: 400, expectedCount: 2 },
+])('counts two taps $intervalMs ms apart as $expectedCount', async ({ intervalMs, expectedCount }) => {
+  const workout = await startWorkout()
+  workout.touchCounter()
+  await vi.advanceTimersByTimeAsync(intervalMs)
+  workout.touchCounter()
+  expect(workout.getRepCount()).toBe(expectedCount)
+})
+
+it('stops counting at 300', async () => {
+  const workout = await startWorkout({ request: 'retest', setReps: [299] })
+  await workout.performReps(2)
+  expect(workout.getRepCount()).toBe(300)
+})
+
+it('keeps a mode chosen in a rest across a restart', async () => {
+  const workout = await startWorkout({ setReps: [12] })
+  workout.pressFinish()
+  workout.sendEvent({ type: 'CountModeChosen', countMode: 'motion' })
+  expect((await workout.restartApp()).getCountMode()).toBe('motion')
+})
+
+it('asks before the last set of a plan day ends at 0 reps, and withdraws the question after a rep', async () => {
+  const workout = await startWorkout({ countMode: 'camera', setReps: [12, 14, 10, 10, 0] })
+  workout.pressFinish()
+  expect(workout.getState().dialog).toEqual({ type: 'emptyFinish' })
+  await workout.performReps(1)
+  expect(workout.getState().dialog).toBeNull()
+  workout.pressUndo()
+  workout.pressFinish()
+  expect(workout.getSession().status).toBe('inProgress')
+  workout.pressFinish()
+  expect(workout.getSession()).toMatchObject({ status: 'completed', passed: false })
+})
+
+describe('a touch in camera mode', () => {
+  it.each([
+    { name: 'the trainee is in view', isBodyVisible: true, delayMs: 1000 },
+    { name: 'the hint appears', isBodyVisible: false, delayMs: 10_000 },
+  ])('counts only once $name', async ({ isBodyVisible, delayMs }) => {
+    const workout = await startWorkout({ countMode: 'camera', isBodyVisible: false })
+    workout.touchCounter()
+    expect(workout.getRepCount()).toBe(0)
+    workout.setBodyVisible(isBodyVisible)
+    await workout.waitMs(delayMs)
+    workout.touchCounter()
+    expect(workout.getRepCount()).toBe(1)
+  })
+})
+
+describe('the touch lock', () => {
+  it('ignores the counter and the back gesture, opens with a cue, and returns after 6 s or a rep', async () => {
+    const workout = await startWorkout({ countMode: 'motion' })
+    workout.touchCounter()
+    workout.sendEvent({ type: 'BackPressed' })
+    expect([workout.getRepCount(), workout.getState().dialog]).toEqual([0, null])
+    for (const restoreLock of [() => workout.waitMs(6100), () => workout.performReps(1)]) {
+      workout.sendEvent({ type: 'TouchUnlocked' })
+      expect([workout.sounds.at(-1), workout.haptics.at(-1)]).toEqual(['unlock', 'unlock'])
+      expect(selectIsTouchLocked(workout.getState())).toBe(false)
+      await restoreLock()
+      expect(selectIsTouchLocked(workout.getState())).toBe(true)
+    }
+  })
+
+  it('has no timeout for a screen reader', async () => {
+    const workout = await startWorkout({ countMode: 'motion' })
+    workout.status.isScreenReaderEnabled = true
+    workout.sendEvent({ type: 'TouchUnlocked' })
+    await workout.waitMs(20_000)
+    expect(selectIsTouchLocked(workout.getState())).toBe(false)
+  })
 })

@@ -1,117 +1,106 @@
 import { onTestFinished, vi } from 'vitest'
 
-import { createFakeAccelerometer } from '@/dev/fakeAccelerometer'
-import { createFakeSpeechRecognizer } from '@/dev/fakeSpeechRecognizer'
-import { createPoseFrame, generateSitUpFrames, LYING_STANCE, projectStance } from '@/dev/synthetic-pose'
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
-import { getCurrentSet, getSetReps } from '@/mobile/domain/session/session'
-import { DEFAULT_SETTINGS, type Settings } from '@/mobile/domain/settings/settings'
-import { createWorkoutController } from '@/mobile/ui/workout/state/workout-controller'
-import { startWorkoutRuntime } from '@/mobile/ui/workout/state/workout-runtime'
+import type { SessionRequest } from '@/mobile/domain/plan/eligibility'
+import { getSetReps } from '@/mobile/domain/session/session'
+import type { Settings } from '@/mobile/domain/settings/settings'
+import { reduceWorkout } from '@/mobile/workout/reduce-workout'
+import { createRuntime } from '@/mobile/workout/runtime/runtime'
+import { createWorkoutState, selectCountMode, selectRepCount } from '@/mobile/workout/workout-state'
 
-import { openPlacedApp } from '../support/test-app'
+import { openPlacedApp, openTestApp, type TestApp } from '../support/test-app'
+import { createFakeDevices, installFakeTimers } from './fake-devices'
 
-const SPEECH_MS_PER_CHARACTER = 60
-const FRAME_INTERVAL_MS = 100
+export const HANDS_FREE_MODES = ['voice', 'camera', 'motion'] as const
 
-type WorkoutOptions = { countMode?: CountMode; setReps?: number[]; settings?: Partial<Settings> }
-
-/** Week 1 Day 1 of column 2 (12-14-10-10-14) on fake timers. The last of `setReps` is the running set's count. */
-export const startWorkout = async ({ countMode = 'tap', setReps = [0], settings }: WorkoutOptions = {}) => {
-  const app = await openPlacedApp()
-  const sessionId = await app.startSession()
-  await app.performSets(sessionId, setReps.slice(0, -1))
-  app.clock.advanceTime({ seconds: 60 })
-  await app.recordCount(sessionId, setReps.length - 1, setReps.at(-1) ?? 0)
-  vi.useFakeTimers({ now: app.clock.getTime() })
-  vi.stubGlobal('requestAnimationFrame', (callback: () => void) => setTimeout(callback, 16))
-  app.clock.getTime = () => Date.now()
-
-  const speech: string[] = []
-  const sounds: string[] = []
-  const recognizer = createFakeSpeechRecognizer()
-  const accelerometer = createFakeAccelerometer()
-  const services = {
-    clock: app.clock,
-    accelerometer,
-    speechRecognizer: recognizer,
-    haptics: { playHaptic: () => {} },
-    screenReader: { isEnabled: () => false, announceText: () => {} },
-    soundPlayer: { prepareAudio: () => () => {}, playSound: (cue: string) => void sounds.push(cue) },
-    wakeLock: { acquireLock: () => () => {} },
-    speaker: {
-      prepareEngine: () => {},
-      stopSpeaking: () => {},
-      speakText: (text: string) => {
-        speech.push(text)
-        return new Promise<void>(resolve => setTimeout(resolve, text.length * SPEECH_MS_PER_CHARACTER))
-      },
-    },
-  }
-  const session = await app.getSession(sessionId)
-  const controller = createWorkoutController({
-    session: { ...session, sets: session.sets.map(set => ({ ...set, countMode })) },
-    settings: { ...DEFAULT_SETTINGS, ...settings },
-    services,
-    client: app.client,
+/** Runs the stored session as the workout screen does, until its first announcement has ended. */
+const openWorkout = async (app: TestApp, sessionId: string, isBodyVisible: boolean) => {
+  const { client } = app
+  const devices = createFakeDevices(frame => runtime.processFrame(frame))
+  devices.status.isBodyVisible = isBodyVisible
+  const initialState = createWorkoutState({
+    ...(await client.workout.getBriefing.query({ sessionId })),
+    settings: await client.settings.getSettings.query(),
   })
-  const stopRuntime = startWorkoutRuntime(controller, services)
-  onTestFinished(() => {
-    stopRuntime()
-    vi.useRealTimers()
-  })
-  const { getState } = controller.store
-
-  let isBodyVisible = true
-  const waitMs = async (durationMs: number) => {
-    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_INTERVAL_MS) {
-      getState().processFrame?.(createPoseFrame(performance.now(), isBodyVisible ? projectStance(LYING_STANCE) : null))
-      await vi.advanceTimersByTimeAsync(FRAME_INTERVAL_MS)
-    }
+  const runtime = createRuntime(reduceWorkout, initialState, { services: devices.services, client })
+  const { sendEvent } = runtime
+  const { getState } = runtime.store
+  const closeScreen = () => sendEvent({ type: 'VisibilityChanged', visibility: 'closed' })
+  const waitForSilence = async () => {
+    do await devices.waitMs(100)
+    while (getState().speechKind !== null)
   }
-  const getRepCount = () => getCurrentSet(getState().session).actualReps
-  const performRep = {
-    tap: async () => {
-      await waitMs(2000)
-      controller.recordTap()
-    },
-    voice: async () => {
-      await waitMs(2000)
-      recognizer.emitTranscript(String(getRepCount() + 1))
-    },
-    motion: async () => {
-      await waitMs(2000)
-      accelerometer.performSitUps(1)
-    },
-    camera: async () => {
-      await waitMs(2000)
-      for (const frame of generateSitUpFrames(1, { startMs: performance.now() })) {
-        getState().processFrame?.(frame)
-        await vi.advanceTimersByTimeAsync(FRAME_INTERVAL_MS)
-      }
-    },
-  }
-  await waitMs(3000)
+  onTestFinished(closeScreen)
+  sendEvent({ type: 'VisibilityChanged', visibility: 'foreground' })
+  await waitForSilence()
 
+  const getRepCount = () => selectRepCount(getState())
+  const touchCounter = () => sendEvent({ type: 'CounterTouched' })
   return {
+    ...devices,
     app,
-    speech,
-    sounds,
-    recognizer,
-    waitMs,
+    sendEvent,
+    getState,
     getRepCount,
+    touchCounter,
+    closeScreen,
+    waitForSilence,
     getSession: () => getState().session,
-    getCountMode: () => getState().countMode,
+    getCountMode: () => selectCountMode(getState()),
     getExitReason: () => getState().exitReason,
     getStoredReps: async () => getSetReps(await app.getSession(sessionId)),
-    isSensorActive: () => recognizer.isActive() || accelerometer.isActive() || getState().processFrame !== null,
-    setBodyVisible: (isVisible: boolean) => void (isBodyVisible = isVisible),
-    setForeground: controller.setForeground,
-    touchCounter: controller.recordTap,
-    pressUndo: controller.undoRep,
-    pressFinish: controller.finishSet,
+    isSensorActive: () =>
+      devices.recognizer.isActive() || devices.accelerometer.isActive() || getState().devices.sourceMode === 'camera',
+    setBodyVisible: (isVisible: boolean) => void (devices.status.isBodyVisible = isVisible),
+    setForeground: (isInForeground: boolean) =>
+      sendEvent({ type: 'VisibilityChanged', visibility: isInForeground ? 'foreground' : 'background' }),
+    pressUndo: () => sendEvent({ type: 'UndoPressed' }),
+    pressFinish: () => sendEvent({ type: 'FinishPressed' }),
+    /** Says each of `transcripts` after a pause of 2 s. */
+    sayPhrases: async (...transcripts: string[]) => {
+      for (const transcript of transcripts) {
+        await devices.waitMs(2000)
+        devices.recognizer.emitTranscript(transcript)
+      }
+    },
     performReps: async (repCount: number) => {
-      for (let index = 0; index < repCount; index += 1) await performRep[getState().countMode]()
+      for (let index = 0; index < repCount; index += 1) {
+        const countMode = selectCountMode(getState())
+        if (countMode === 'tap') await devices.waitMs(2000).then(touchCounter)
+        else await devices.performRep(countMode, getRepCount() + 1)
+      }
+    },
+    restartApp: async () => {
+      closeScreen()
+      await devices.waitMs(1000)
+      return openWorkout(app, sessionId, true)
     },
   }
+}
+
+type WorkoutOptions = {
+  app?: TestApp
+  request?: SessionRequest
+  countMode?: CountMode
+  /** The reps of the finished sets, then the count of the running one. */
+  setReps?: number[]
+  settings?: Partial<Settings>
+  isBodyVisible?: boolean
+}
+
+/** A workout on the real API and fake timers. By default it is 12-14-10-10-14, after a first test of 25. */
+export const startWorkout = async (options: WorkoutOptions = {}) => {
+  const { request = 'plan', countMode = 'tap', setReps = [0], settings, isBodyVisible = true } = options
+  const app = options.app ?? (await (request === 'initialTest' ? openTestApp() : openPlacedApp()))
+  await app.client.settings.updateSettings.mutate({ ...settings, defaultCountMode: countMode })
+  const sessionId = await app.startSession(request)
+  for (const [setIndex, reps] of setReps.entries()) {
+    if (setIndex > 0) await app.finishSet(sessionId, setIndex - 1)
+    app.clock.advanceTime({ seconds: 60 })
+    await app.sendCommand(sessionId, { type: 'recordCount', setIndex, reps, countMode })
+  }
+  installFakeTimers(app.clock.getTime())
+  onTestFinished(() => void vi.useRealTimers())
+  app.clock.getTime = () => Date.now()
+  return openWorkout(app, sessionId, isBodyVisible)
 }

@@ -1,27 +1,35 @@
 import { getCurrentSet, hasReachedTarget, isOnLastSet, isSetRunning, type Session } from './session'
+import { getKindRules } from './session-kinds'
 
-/** Long enough for a recogniser to revise a partial result. */
-const PROVISIONAL_DELAY_MS = 2000
+/** Delays from the last rep, or from the end of whatever last kept the set open. */
+type AutoFinishDelays = { finishDelayMs: number; warningDelayMs: number | null }
+
 /** Lets the target cue play before the rest is announced. */
-const CONFIRMED_DELAY_MS = 800
-const MAX_SET_IDLE_MS = 10_000
-const MAX_SET_WARNING_MS = 6000
+const CONFIRMED_TARGET_DELAYS = { finishDelayMs: 800, warningDelayMs: null }
+/** Long enough for a recogniser to revise a partial result. */
+const PROVISIONAL_TARGET_DELAYS = { finishDelayMs: 2000, warningDelayMs: null }
+const MAX_SET_DELAYS = { finishDelayMs: 10_000, warningDelayMs: 6000 }
+const IDLE_DELAYS = { finishDelayMs: 30_000, warningDelayMs: 15_000 }
 
-type SourceState = {
+type CountingState = {
   /** False while the trainee is out of view or the recogniser is down. */
   isTracking: boolean
   /** True while the count rests on a partial result. */
   isProvisional: boolean
+  /** True while the counter rejects movement or cannot count reliably, so that the trainee may still be working. */
+  isMissingReps: boolean
+  /** False for a set that was reopened or resumed and has had no rep since. */
+  hasCountedRep: boolean
 }
 
-/** Delays from the last change of the count or of the source's state. */
-type AutoFinishDelays = { finishDelayMs: number; warningDelayMs: number | null }
-
-/** When a hands-free set ends by itself, or null while only the trainee can end it. */
-export const getAutoFinishDelays = (session: Session, source: SourceState): AutoFinishDelays | null => {
-  if (!isSetRunning(session) || session.type === 'test' || !hasReachedTarget(getCurrentSet(session))) return null
-  if (isOnLastSet(session)) {
-    return source.isTracking ? { finishDelayMs: MAX_SET_IDLE_MS, warningDelayMs: MAX_SET_WARNING_MS } : null
+/** When a hands-free set ends by itself, or null while it does not. */
+export const getAutoFinishDelays = (session: Session, counting: CountingState): AutoFinishDelays | null => {
+  const set = getCurrentSet(session)
+  if (!isSetRunning(session) || !counting.isTracking || set.actualReps === 0) return null
+  const isAtTarget = getKindRules(session).setFormat === 'assigned' && hasReachedTarget(set)
+  if (isAtTarget && !isOnLastSet(session) && counting.hasCountedRep) {
+    return counting.isProvisional ? PROVISIONAL_TARGET_DELAYS : CONFIRMED_TARGET_DELAYS
   }
-  return { finishDelayMs: source.isProvisional ? PROVISIONAL_DELAY_MS : CONFIRMED_DELAY_MS, warningDelayMs: null }
+  if (counting.isMissingReps) return null
+  return isAtTarget && isOnLastSet(session) ? MAX_SET_DELAYS : IDLE_DELAYS
 }

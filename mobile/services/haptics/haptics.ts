@@ -1,4 +1,4 @@
-export type HapticCue = 'rep' | 'targetReached' | 'restEnded' | 'warning'
+export type HapticCue = 'rep' | 'targetReached' | 'restEnded' | 'warning' | 'record' | 'goal' | 'unlock'
 
 export type Haptics = {
   /** Returns at once and never throws. */

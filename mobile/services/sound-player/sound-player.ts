@@ -1,4 +1,4 @@
-export type SoundCue = 'rep' | 'targetReached' | 'restEnded' | 'warning'
+export type SoundCue = 'rep' | 'targetReached' | 'restEnded' | 'warning' | 'record' | 'goal' | 'unlock'
 
 /** Both functions return at once and never throw. Sounds mix with the trainee's music. */
 export type SoundPlayer = {

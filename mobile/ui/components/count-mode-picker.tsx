@@ -2,12 +2,16 @@ import type { ReactElement } from 'react'
 
 import { COUNT_MODES, type CountMode } from '@/mobile/domain/counting/rep-counter'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
+import { LinkButton } from '@/mobile/ui/ds/buttons'
 import { RadioGroup } from '@/mobile/ui/ds/controls'
 import { Stack } from '@/mobile/ui/ds/layout'
 import { IllustrationFrame } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Overline } from '@/mobile/ui/ds/typography'
+import { useRootNavigation } from '@/mobile/ui/root/routes'
+import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 
 import { COUNT_MODE_CONTENT } from './count-modes'
+import { CountingCheckOffer } from './counting-check-offer'
 
 const MODE_OPTIONS = COUNT_MODES.map(value => ({ value, ...COUNT_MODE_CONTENT[value] }))
 
@@ -28,16 +32,25 @@ export const CountModePicker = ({ value, onChange }: CountModePickerProps): Reac
   )
 }
 
+const CountingCheckEntry = ({ mode }: { mode: HandsFreeMode }): ReactElement => {
+  const navigation = useRootNavigation()
+  const startCheck = (): void => navigation.navigate('CountingCheck', { mode })
+  return (
+    <CountingCheckOffer mode={mode} onStart={startCheck}>
+      <LinkButton label="Check counting" onPress={startCheck} />
+    </CountingCheckOffer>
+  )
+}
+
 /** Sets the mode in which every session starts. */
 export const DefaultCountModePicker = (): ReactElement => {
   const updateSettings = useUpdateSettings()
+  const countMode = useSettings().defaultCountMode
   return (
     <Stack gap="sm">
       <Overline>Count by</Overline>
-      <CountModePicker
-        value={useSettings().defaultCountMode}
-        onChange={defaultCountMode => updateSettings({ defaultCountMode })}
-      />
+      <CountModePicker value={countMode} onChange={defaultCountMode => updateSettings({ defaultCountMode })} />
+      {countMode !== 'tap' && <CountingCheckEntry mode={countMode} />}
     </Stack>
   )
 }

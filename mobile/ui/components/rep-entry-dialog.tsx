@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 
 import { clampRepCount, MAX_REPS_PER_SET } from '@/mobile/domain/counting/rep-counter'
 import { repCountSchema } from '@/mobile/domain/schemas'
@@ -17,6 +17,8 @@ type RepEntryDialogProps = {
   error?: unknown
   onSave: (reps: number) => void
   onCancel: () => void
+  /** Further actions, between Save and Cancel. */
+  children?: ReactNode
 }
 
 const parseReps = (text: string): number | undefined =>
@@ -45,6 +47,7 @@ export const RepEntryDialog = (props: RepEntryDialogProps): ReactElement => {
       )}
       <MutationError error={props.error} />
       <FilledButton label="Save" isBusy={props.isBusy} onPress={submitReps} />
+      {props.children}
       <LinkButton label="Cancel" onPress={props.onCancel} />
     </Dialog>
   )

@@ -17,6 +17,7 @@ export const linking: LinkingOptions<RootParamList> = {
       },
       TestBriefing: `test/:kind(${TEST_KINDS.join('|')})`,
       Workout: 'workout/:sessionId',
+      CountingCheck: 'check/:mode(voice|camera|motion)',
       Summary: 'summary/:sessionId',
       SessionDetail: 'session/:sessionId',
       Paywall: 'pro/:intent(workout|upgrade)',

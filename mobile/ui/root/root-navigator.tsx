@@ -13,6 +13,7 @@ import { LifetimeScreen } from '@/mobile/ui/paywall/lifetime-screen'
 import { PaywallScreen } from '@/mobile/ui/paywall/paywall-screen'
 import { SummaryScreen } from '@/mobile/ui/summary/summary-screen'
 import { TestBriefingScreen } from '@/mobile/ui/test-briefing/test-briefing-screen'
+import { CountingCheckScreen } from '@/mobile/ui/workout/counting-check'
 import { WorkoutScreen } from '@/mobile/ui/workout/workout-screen'
 
 import { HomeScreen } from './home-screen'
@@ -38,6 +39,7 @@ export const RootNavigator = (): ReactElement => (
       <Screen name="Home" component={HomeScreen} />
       <Screen name="TestBriefing" component={TestBriefingScreen} />
       <Screen name="Workout" component={WorkoutScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Screen name="CountingCheck" component={CountingCheckScreen} />
       <Screen name="Summary" component={SummaryScreen} />
       <Screen name="SessionDetail" component={SessionDetailScreen} />
       <Screen name="Paywall" component={PaywallScreen} />

@@ -2,6 +2,7 @@ import { createNavigationContainerRef, useNavigation, type NavigatorScreenParams
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
 
 import type { TestKind } from '@/mobile/domain/session/session'
+import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 
 export type TabParamList = Record<'Today' | 'Plan' | 'Progress' | 'History' | 'Settings', undefined>
 
@@ -9,6 +10,7 @@ export type RootParamList = {
   Home: NavigatorScreenParams<TabParamList> | undefined
   TestBriefing: { kind: TestKind }
   Workout: { sessionId: string }
+  CountingCheck: { mode: HandsFreeMode }
   Summary: { sessionId: string }
   SessionDetail: { sessionId: string }
   /** With `intent: 'workout'`, the plan session starts as soon as Pro is active. */

@@ -1,12 +1,21 @@
 import type { ReactElement } from 'react'
 
+import { SPOKEN_REPS_OPTIONS, type Settings } from '@/mobile/domain/settings/settings'
 import { DefaultCountModePicker } from '@/mobile/ui/components/count-mode-picker'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
-import { ToggleRow } from '@/mobile/ui/ds/controls'
+import { RadioGroup, ToggleRow } from '@/mobile/ui/ds/controls'
+import { Stack } from '@/mobile/ui/ds/layout'
+import { Overline } from '@/mobile/ui/ds/typography'
 import { NetworkSpeechToggle } from '@/mobile/ui/speech-consent/network-speech-toggle'
 
 import { RestLengthControl } from './rest-length-control'
 import { SettingsSection } from './settings-section'
+
+const SPOKEN_REPS_LABELS: Record<Settings['spokenReps'], string> = {
+  everyRep: 'Every rep',
+  everyFifth: 'Every fifth',
+  never: 'Never',
+}
 
 export const WorkoutSection = (): ReactElement => {
   const settings = useSettings()
@@ -21,6 +30,17 @@ export const WorkoutSection = (): ReactElement => {
         value={settings.voiceEnabled}
         onChange={voiceEnabled => updateSettings({ voiceEnabled })}
       />
+      {settings.voiceEnabled && (
+        <Stack gap="sm">
+          <Overline>Say the count</Overline>
+          <RadioGroup
+            label="Say the count"
+            options={SPOKEN_REPS_OPTIONS.map(value => ({ value, label: SPOKEN_REPS_LABELS[value] }))}
+            value={settings.spokenReps}
+            onChange={spokenReps => updateSettings({ spokenReps })}
+          />
+        </Stack>
+      )}
       <ToggleRow
         label="Sounds"
         description="Chimes at the target and after a rest"

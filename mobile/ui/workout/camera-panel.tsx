@@ -4,14 +4,13 @@ import Svg, { Circle, Polyline } from 'react-native-svg'
 
 import type { TrackedJoints } from '@/mobile/domain/counting/camera/body'
 import type { PoseFrame } from '@/mobile/domain/counting/counter-inputs'
+import type { CountingFailure } from '@/mobile/services/counting-failure'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { usePalette } from '@/mobile/theme/palette-context'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
 import { CameraSetupIllustration } from '@/mobile/ui/art/camera-setup-illustration'
 import { useServices } from '@/mobile/ui/data/services-context'
-
-import { useWorkoutController, useWorkoutState } from './controller-context'
-import type { FrameProcessor } from './state/workout-store'
+import type { Runtime } from '@/mobile/workout/runtime/runtime'
 
 type Skeleton = { width: number; height: number; joints: TrackedJoints }
 
@@ -43,11 +42,12 @@ const SkeletonOverlay = ({ width, height, joints }: Skeleton): ReactElement => {
   )
 }
 
-const ActivePanel = ({ processFrame }: { processFrame: FrameProcessor }): ReactElement => {
+type CameraPanelProps = { runtime: Omit<Runtime<unknown, never>, 'store'>; isTracking: boolean }
+
+/** Fills its parent. The camera runs while this is mounted. */
+export const CameraPanel = ({ runtime: { processFrame, sendEvent }, isTracking }: CameraPanelProps): ReactElement => {
   const styles = useStyles()
   const { Preview } = useServices().poseCamera
-  const { reportCountingFailure } = useWorkoutController()
-  const isTracking = useWorkoutState(state => state.isTracking)
   const [skeleton, setSkeleton] = useState<Skeleton | null>(null)
   const handleFrame = useCallback(
     (frame: PoseFrame) => {
@@ -56,6 +56,10 @@ const ActivePanel = ({ processFrame }: { processFrame: FrameProcessor }): ReactE
     },
     [processFrame]
   )
+  const handleFailure = useCallback(
+    (failure: CountingFailure) => sendEvent({ type: 'SourceFailed', failure }),
+    [sendEvent]
+  )
   return (
     <View
       accessible
@@ -63,7 +67,7 @@ const ActivePanel = ({ processFrame }: { processFrame: FrameProcessor }): ReactE
       aria-label={`Camera preview, ${isTracking ? 'in view' : 'not in view'}`}
       style={styles.panel}
     >
-      <Preview onFrame={handleFrame} onFailure={reportCountingFailure} />
+      <Preview onFrame={handleFrame} onFailure={handleFailure} />
       {skeleton && <SkeletonOverlay {...skeleton} />}
       {!isTracking && (
         <View style={styles.setup}>
@@ -74,18 +78,10 @@ const ActivePanel = ({ processFrame }: { processFrame: FrameProcessor }): ReactE
   )
 }
 
-export const CameraPanel = (): ReactElement | null => {
-  const processFrame = useWorkoutState(state => state.processFrame)
-  return processFrame && <ActivePanel processFrame={processFrame} />
-}
-
 const useStyles = createStyleHook(palette => ({
   panel: {
-    flexBasis: 260,
-    flexShrink: 2,
+    flex: 1,
     overflow: 'hidden',
-    marginHorizontal: SPACING.xl,
-    marginVertical: SPACING.xs,
     borderRadius: RADII.card,
     backgroundColor: palette.card,
   },

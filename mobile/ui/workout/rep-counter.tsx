@@ -1,32 +1,47 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react'
-import { AccessibilityInfo, Platform, Pressable, StyleSheet, type View } from 'react-native'
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
 
 import { getCurrentSet, isOnLastSet } from '@/mobile/domain/session/session'
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { SPACING } from '@/mobile/theme/tokens'
 import { COUNT_MODE_CONTENT } from '@/mobile/ui/components/count-modes'
 import { isMaxSet } from '@/mobile/ui/components/plan-text'
 import { useServices } from '@/mobile/ui/data/services-context'
+import { SpreadRow } from '@/mobile/ui/ds/layout'
 import { usePressGuard } from '@/mobile/ui/ds/press-guard'
 import { FillBar } from '@/mobile/ui/ds/surfaces'
 import { FittedNumeral, Footnote, Numeral } from '@/mobile/ui/ds/typography'
+import { runAfterFrame } from '@/mobile/workout/runtime/run-after-frame'
+import {
+  selectCountMode,
+  selectRepCount,
+  selectRepsToBeat,
+  selectTargetReps,
+  type WorkoutState,
+} from '@/mobile/workout/workout-state'
 
-import { useWorkoutController, useWorkoutState } from './controller-context'
-import { runAfterFrame } from './state/run-after-frame'
-import { selectRepCount, selectTargetReps, type WorkoutState } from './state/workout-store'
+import { formatHeardText } from './heard-text'
+import { TouchSurface } from './touch-surface'
+import { useWorkout, useWorkoutState } from './workout-context'
 
 const selectIsTargetReached = (state: WorkoutState): boolean => selectRepCount(state) >= selectTargetReps(state)
 
-const selectTargetText = ({ session }: WorkoutState): string => {
-  if (session.type === 'test') return 'Your max'
+/** Null for a set whose only target is the number to beat. */
+const selectTargetText = (state: WorkoutState): string | null => {
+  const { session } = state
+  if (getKindRules(session).setFormat === 'open') return selectRepsToBeat(state) === null ? 'Your max' : null
   const { targetReps } = getCurrentSet(session)
   return isMaxSet(session.currentSetIndex, session.sets.length) ? `Max ${targetReps}+` : `Target ${targetReps}`
 }
 
 const selectHint = (state: WorkoutState): string => {
-  const { waitingHint, trackingHint } = COUNT_MODE_CONTENT[state.countMode]
+  const { waitingHint, trackingHint } = COUNT_MODE_CONTENT[selectCountMode(state)]
+  const { isTracking, heardText } = state.source
+  if (state.isPaused) return 'Not counting'
   if (state.isFinishImminent) return 'Keep going, or the set ends'
+  if (isTracking && heardText) return formatHeardText(heardText)
   if (selectIsTargetReached(state)) return isOnLastSet(state.session) ? 'Keep going if you can' : 'Target reached'
-  return state.isTracking ? trackingHint : waitingHint
+  return isTracking ? trackingHint : waitingHint
 }
 
 const selectTargetFraction = (state: WorkoutState): number =>
@@ -36,19 +51,40 @@ const selectTargetFraction = (state: WorkoutState): number =>
 const CountDigits = (): string => String(useWorkoutState(selectRepCount))
 
 const TargetBar = (): ReactElement => {
-  const { store } = useWorkoutController()
+  const { store } = useWorkout()
   const [fraction, setFraction] = useState(() => selectTargetFraction(store.getState()))
   useEffect(
-    () => store.subscribe(() => runAfterFrame(() => setFraction(selectTargetFraction(store.getState())))),
+    () =>
+      store.subscribe((state, previous) => {
+        if (state.session !== previous.session) runAfterFrame(() => setFraction(selectTargetFraction(store.getState())))
+      }),
     [store]
   )
   return <FillBar fraction={fraction} color={fraction < 1 ? 'accentGraphic' : 'success'} height={20} />
 }
 
+const RecordLabel = ({ isOnlyTarget }: { isOnlyTarget: boolean }): ReactElement | null => {
+  const repsToBeat = useWorkoutState(selectRepsToBeat)
+  const isBeaten = useWorkoutState(state => repsToBeat !== null && selectRepCount(state) > repsToBeat)
+  if (repsToBeat === null) return null
+  const color = isOnlyTarget ? 'accentText' : 'textMuted'
+  return (
+    <Numeral color={isBeaten ? 'success' : color} style={isOnlyTarget ? styles.target : styles.record}>
+      {isBeaten ? 'New record' : `Beat ${repsToBeat}`}
+    </Numeral>
+  )
+}
+
+const CounterHint = (): ReactElement => (
+  <Footnote isCentered style={styles.hint}>
+    {useWorkoutState(selectHint)}
+  </Footnote>
+)
+
 /** iOS has no live regions, so each rep is announced explicitly there. */
 const useRepAnnouncements = (): void => {
   const { screenReader } = useServices()
-  const { store } = useWorkoutController()
+  const { store } = useWorkout()
   useEffect(() => {
     if (Platform.OS !== 'ios') return
     return store.subscribe((state, previous) => {
@@ -60,14 +96,17 @@ const useRepAnnouncements = (): void => {
   }, [screenReader, store])
 }
 
-/** A screen reader names it by its content: the count, the target and the hint. */
+/** Counts as each finger lands. A screen reader names it by its content: the count, the target and the hint. */
 export const RepCounter = (): ReactElement => {
-  const { recordTap } = useWorkoutController()
-  const isHeldOnChest = useWorkoutState(({ countMode }) => countMode === 'motion')
+  const { sendEvent } = useWorkout()
   const isTargetReached = useWorkoutState(selectIsTargetReached)
-  const countPattern = useWorkoutState(state => '0'.repeat(String(selectRepCount(state)).length))
+  const targetText = useWorkoutState(selectTargetText)
+  const digitCount = useWorkoutState(state => String(selectRepCount(state)).length)
   const counterRef = useRef<View>(null)
   const { isGuarded, acceptPress } = usePressGuard(counterRef)
+  const touchCounter = (): void => {
+    if (acceptPress()) sendEvent({ type: 'CounterTouched' })
+  }
   useRepAnnouncements()
   useEffect(() => {
     const counter = counterRef.current
@@ -76,35 +115,43 @@ export const RepCounter = (): ReactElement => {
     else AccessibilityInfo.sendAccessibilityEvent(counter, 'focus')
   }, [isGuarded])
   return (
-    <Pressable
+    <TouchSurface
       ref={counterRef}
       testID="rep-counter"
-      role="button"
       disabled={isGuarded}
-      onPress={isHeldOnChest ? null : () => acceptPress() && recordTap()}
+      touchHandlers={{ onResponderStart: touchCounter }}
+      onActivate={touchCounter}
       style={styles.counter}
     >
-      <FittedNumeral
-        testID="rep-count"
-        accessibilityLiveRegion="polite"
-        pattern={countPattern}
-        color={isTargetReached ? 'success' : 'text'}
-      >
-        <CountDigits />
-      </FittedNumeral>
-      <TargetBar />
-      <Numeral isCentered color={isTargetReached ? 'success' : 'accentText'} style={styles.target}>
-        {useWorkoutState(selectTargetText)}
-      </Numeral>
-      <Footnote isCentered style={styles.hint}>
-        {useWorkoutState(selectHint)}
-      </Footnote>
-    </Pressable>
+      <View style={styles.content}>
+        <FittedNumeral
+          testID="rep-count"
+          accessibilityLiveRegion="polite"
+          pattern={'0'.repeat(digitCount)}
+          color={isTargetReached ? 'success' : 'text'}
+        >
+          <CountDigits />
+        </FittedNumeral>
+        <TargetBar />
+        <SpreadRow style={styles.targets}>
+          {targetText !== null && (
+            <Numeral color={isTargetReached ? 'success' : 'accentText'} style={styles.target}>
+              {targetText}
+            </Numeral>
+          )}
+          <RecordLabel isOnlyTarget={targetText === null} />
+        </SpreadRow>
+        <CounterHint />
+      </View>
+    </TouchSurface>
   )
 }
 
 const styles = StyleSheet.create({
-  counter: { flex: 1, paddingHorizontal: SPACING.xl, userSelect: 'none', outlineStyle: 'solid', outlineWidth: 0 },
-  target: { flexShrink: 0, marginTop: SPACING.sm, fontSize: 32, lineHeight: 39 },
+  counter: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  content: { flex: 1, paddingHorizontal: SPACING.xl },
+  targets: { marginTop: SPACING.sm, alignItems: 'baseline', justifyContent: 'center', columnGap: SPACING.lg },
+  target: { fontSize: 32, lineHeight: 39 },
+  record: { fontSize: 22, lineHeight: 27 },
   hint: { flexShrink: 0 },
 })

@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
@@ -7,13 +8,15 @@ import { formatCount } from '@/mobile/text/locale-format'
 import { MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
 import { formatMinutesAndSeconds } from '@/mobile/ui/components/duration-text'
 import { formatSetTargets } from '@/mobile/ui/components/plan-text'
-import { BorderedButton, LinkButton } from '@/mobile/ui/ds/buttons'
-import { SpreadRow, Stack } from '@/mobile/ui/ds/layout'
-import { Divider, FillBar } from '@/mobile/ui/ds/surfaces'
-import { Emphasis, FittedNumeral, Numeral } from '@/mobile/ui/ds/typography'
+import { BorderedButton, Touchable } from '@/mobile/ui/ds/buttons'
+import { Stack } from '@/mobile/ui/ds/layout'
+import { FillBar } from '@/mobile/ui/ds/surfaces'
+import { FittedNumeral, Footnote, Icon, Numeral } from '@/mobile/ui/ds/typography'
+import { selectCountMode } from '@/mobile/workout/workout-state'
 
-import { useWorkoutController, useWorkoutState } from './controller-context'
+import { formatHeardText } from './heard-text'
 import { RestAlertOffer } from './rest-alert-offer'
+import { useWorkout, useWorkoutState } from './workout-context'
 import { WorkoutStage } from './workout-stage'
 
 const Countdown = (): ReactElement | null => {
@@ -36,39 +39,57 @@ const Countdown = (): ReactElement | null => {
   )
 }
 
-type RestViewProps = { onCorrectSet: (setIndex: number) => void }
-
-const FinishedSet = ({ onCorrectSet }: RestViewProps): ReactElement => {
-  const { reopenSet } = useWorkoutController()
-  const session = useWorkoutState(state => state.session)
-  const setIndex = session.currentSetIndex - 1
-  const { actualReps, targetReps } = getElementAt(session.sets, setIndex)
+const VoiceHint = (): ReactElement | null => {
+  const isCountingByVoice = useWorkoutState(state => selectCountMode(state) === 'voice')
+  const heardText = useWorkoutState(({ source }) => source.heardText)
+  if (!isCountingByVoice) return null
   return (
     <View>
-      <Emphasis isCentered>{`Set ${setIndex + 1} done: ${actualReps} of ${targetReps}`}</Emphasis>
-      <SpreadRow style={styles.links}>
-        <LinkButton label="Back to set" onPress={reopenSet} />
-        <LinkButton label="Correct count" onPress={() => onCorrectSet(setIndex)} />
-      </SpreadRow>
+      <Footnote isCentered>Say “skip” or “more time”</Footnote>
+      {heardText !== '' && <Footnote isCentered>{formatHeardText(heardText)}</Footnote>}
     </View>
   )
 }
 
-export const RestView = ({ onCorrectSet }: RestViewProps): ReactElement => {
-  const { skipRest, extendRest } = useWorkoutController()
+/** Opens the dialog that corrects the set just finished, or goes back to it. */
+const FinishedSetButton = (): ReactElement => {
+  const { sendEvent } = useWorkout()
+  const { sets, currentSetIndex } = useWorkoutState(state => state.session)
+  const setIndex = currentSetIndex - 1
+  const label = `Set ${setIndex + 1}: ${formatCount(getElementAt(sets, setIndex).actualReps, 'rep')}`
+  return (
+    <Touchable
+      aria-label={`${label}. Change`}
+      onPress={() => sendEvent({ type: 'DialogOpened', dialog: { type: 'changeSet', setIndex } })}
+      style={styles.finishedSet}
+    >
+      <Footnote>{label}</Footnote>
+      <Icon glyph={Pencil} color="textMuted" size={16} />
+    </Touchable>
+  )
+}
+
+export const RestView = (): ReactElement => {
+  const { sendEvent } = useWorkout()
   const { sets, currentSetIndex } = useWorkoutState(state => state.session)
   const nextTarget = getElementAt(formatSetTargets(sets.map(({ targetReps }) => targetReps)), currentSetIndex)
   return (
     <WorkoutStage
-      leftButton={<BorderedButton label="Skip" onPress={skipRest} />}
-      rightButton={<BorderedButton label={`+${REST_EXTENSION_SECONDS} s`} keepsCase onPress={extendRest} />}
+      leftButton={<BorderedButton label="Skip" onPress={() => sendEvent({ type: 'SkipPressed' })} />}
+      rightButton={
+        <BorderedButton
+          keepsCase
+          label={`+${REST_EXTENSION_SECONDS} s`}
+          onPress={() => sendEvent({ type: 'ExtendPressed' })}
+        />
+      }
     >
       <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
         <Countdown />
-        <Stack style={styles.details}>
+        <Stack gap="xs" style={styles.details}>
           <Numeral isCentered style={styles.next}>{`Next set: ${nextTarget}`}</Numeral>
-          <Divider />
-          <FinishedSet onCorrectSet={onCorrectSet} />
+          <VoiceHint />
+          <FinishedSetButton />
           <RestAlertOffer />
         </Stack>
       </ScrollView>
@@ -82,5 +103,11 @@ const styles = StyleSheet.create({
   countdown: { flexGrow: 1, minHeight: 150 },
   details: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   next: { fontSize: 32, lineHeight: 39 },
-  links: { justifyContent: 'space-evenly' },
+  finishedSet: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
 })

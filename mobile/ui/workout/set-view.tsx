@@ -1,27 +1,29 @@
 import type { ReactElement } from 'react'
 
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
+import { selectRepCount } from '@/mobile/workout/workout-state'
 
-import { useWorkoutController, useWorkoutState } from './controller-context'
 import { RepCounter } from './rep-counter'
-import { selectRepCount } from './state/workout-store'
+import { useWorkout, useWorkoutState } from './workout-context'
 import { WorkoutStage } from './workout-stage'
 
-const UndoButton = (): ReactElement => (
-  <BorderedButton
-    label="Undo"
-    isDisabled={useWorkoutState(state => selectRepCount(state) === 0)}
-    onPress={useWorkoutController().undoRep}
-  />
-)
+const UndoButton = (): ReactElement => {
+  const { sendEvent } = useWorkout()
+  const isDisabled = useWorkoutState(state => selectRepCount(state) === 0)
+  return <BorderedButton label="Undo" isDisabled={isDisabled} onPress={() => sendEvent({ type: 'UndoPressed' })} />
+}
 
-const FinishButton = (): ReactElement => (
-  <FilledButton
-    label={useWorkoutState(({ session }) => (session.type === 'test' ? 'Finish test' : 'Finish set'))}
-    isBusy={useWorkoutState(({ session }) => session.status !== 'inProgress')}
-    onPress={useWorkoutController().finishSet}
-  />
-)
+const FinishButton = (): ReactElement => {
+  const { sendEvent } = useWorkout()
+  return (
+    <FilledButton
+      label={useWorkoutState(({ session }) => (getKindRules(session).isTest ? 'Finish test' : 'Finish set'))}
+      isBusy={useWorkoutState(({ session }) => session.status !== 'inProgress')}
+      onPress={() => sendEvent({ type: 'FinishPressed' })}
+    />
+  )
+}
 
 export const SetView = (): ReactElement => (
   <WorkoutStage leftButton={<UndoButton />} rightButton={<FinishButton />}>

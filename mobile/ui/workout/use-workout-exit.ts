@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useQueryClient } from '@tanstack/react-query'
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 
 import { getTotalReps } from '@/mobile/domain/session/session'
 import { formatCount } from '@/mobile/text/locale-format'
@@ -8,20 +8,16 @@ import { refreshQueries } from '@/mobile/ui/data/query-client'
 import { showSuccessToast } from '@/mobile/ui/ds/surfaces'
 import { showAboveHome, useRootNavigation } from '@/mobile/ui/root/routes'
 
-import { useWorkoutController, useWorkoutState } from './controller-context'
-import { selectIsTouchLocked } from './state/workout-store'
-
-type WorkoutExit = { isQuitRequested: boolean; setQuitRequested: (isRequested: boolean) => void }
+import { useWorkout, useWorkoutState } from './workout-context'
 
 /** Turns every way back into a request to quit, and leaves the screen once the closed session is stored. */
-export const useWorkoutExit = (): WorkoutExit => {
+export const useWorkoutExit = (): void => {
   const navigation = useRootNavigation()
   const queryClient = useQueryClient()
-  const { store } = useWorkoutController()
+  const { store, sendEvent } = useWorkout()
   const exitReason = useWorkoutState(state => state.exitReason)
-  const [isQuitRequested, setQuitRequested] = useState(false)
 
-  usePreventRemove(exitReason === null, () => setQuitRequested(!selectIsTouchLocked(store.getState())))
+  usePreventRemove(exitReason === null, () => sendEvent({ type: 'BackPressed' }))
 
   const leaveWorkout = useEffectEvent(async () => {
     await refreshQueries(queryClient)
@@ -37,6 +33,4 @@ export const useWorkoutExit = (): WorkoutExit => {
   useEffect(() => {
     if (exitReason) void leaveWorkout()
   }, [exitReason])
-
-  return { isQuitRequested, setQuitRequested }
 }

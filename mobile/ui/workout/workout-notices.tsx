@@ -1,56 +1,107 @@
-import type { ReactElement } from 'react'
+import { useEffect, useEffectEvent, type ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { SPACING } from '@/mobile/theme/tokens'
+import { CountingCheckOffer, useCountingCheckFlag } from '@/mobile/ui/components/counting-check-offer'
 import { describeError } from '@/mobile/ui/data/error-text'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { ErrorBanner, InfoBanner } from '@/mobile/ui/ds/surfaces'
 import { SpeechConsentDialog } from '@/mobile/ui/speech-consent/speech-consent-dialog'
+import { PROBLEM_TEXTS } from '@/mobile/workout/coach/counting-problems'
+import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
+import { selectCountMode, selectIsSetRunning, selectIsTouchLocked } from '@/mobile/workout/workout-state'
 
-import { useWorkoutController, useWorkoutState } from './controller-context'
 import { FAILURE_TEXTS } from './failure-text'
+import { useWorkout, useWorkoutState } from './workout-context'
 
-export const WorkoutNotices = (): ReactElement | null => {
+const SaveNotice = (): ReactElement | null => {
+  const { sendEvent } = useWorkout()
+  const saveFailure = useWorkoutState(state => state.saveFailure)
+  if (!saveFailure) return null
+  return saveFailure.isRetrying ? (
+    <ErrorBanner
+      title="Not saved yet"
+      message={`${describeError(saveFailure.error)} Your count is kept while Upfold stays open, and saving is retried.`}
+      action={{ label: 'Retry now', onPress: () => sendEvent({ type: 'RetryPressed' }) }}
+    />
+  ) : (
+    <ErrorBanner
+      title="Not saved"
+      message="Upfold can’t save your latest reps. Note them down, then enter them in History."
+      action={{ label: 'End workout', onPress: () => sendEvent({ type: 'DialogOpened', dialog: { type: 'quit' } }) }}
+    />
+  )
+}
+
+const FailureNotice = (): ReactElement | null => {
   const { appHost } = useServices()
-  const { store, retrySave, setCountMode } = useWorkoutController()
-  const saveError = useWorkoutState(state => state.saveError)
-  const failure = useWorkoutState(({ countingFailure }) => countingFailure && FAILURE_TEXTS[countingFailure])
-  const isOutOfView = useWorkoutState(state => state.isOutOfView)
-  const isConsentRequired = useWorkoutState(state => state.countingFailure === 'speechConsentRequired')
-  const dismissFailure = (): void => store.setState({ countingFailure: null })
-  if (isConsentRequired) return <SpeechConsentDialog onReady={() => setCountMode('voice')} onClose={dismissFailure} />
-  if (!saveError && !failure && !isOutOfView) return null
+  const { sendEvent } = useWorkout()
+  const failure = useWorkoutState(state => state.countingFailure)
+  if (!failure) return null
+  const dismissFailure = (): void => sendEvent({ type: 'FailureDismissed' })
+  if (failure === 'speechConsentRequired') {
+    const chooseVoice = (): void => sendEvent({ type: 'CountModeChosen', countMode: 'voice' })
+    return <SpeechConsentDialog onReady={chooseVoice} onClose={dismissFailure} />
+  }
+  const { title, message, isFixedInSettings } = FAILURE_TEXTS[failure]
+  return (
+    <ErrorBanner
+      title={title}
+      message={`${message} For now, tap to count.`}
+      action={isFixedInSettings ? { label: 'Open settings', onPress: appHost.openSystemSettings } : undefined}
+      onDismiss={dismissFailure}
+    />
+  )
+}
+
+/** The most urgent of a pause, a problem and, until the mode's first rep, the offer of a counting check. */
+const HandsFreeNotice = ({ mode }: { mode: HandsFreeMode }): ReactElement | null => {
+  const { sendEvent } = useWorkout()
+  const isPaused = useWorkoutState(state => state.isPaused)
+  const isTouchLocked = useWorkoutState(selectIsTouchLocked)
+  const isSetRunning = useWorkoutState(selectIsSetRunning)
+  const problem = useWorkoutState(state => state.problem)
+  const hasCountedRep = useWorkoutState(state => state.hasCountedRep)
+  const checkFlag = useCountingCheckFlag(mode)
+  const withdrawOffer = useEffectEvent(checkFlag.setFlag)
+  useEffect(() => {
+    if (hasCountedRep && checkFlag.isSet === false) withdrawOffer()
+  }, [hasCountedRep, checkFlag.isSet])
+
+  if (isPaused) {
+    return (
+      <InfoBanner
+        title="Paused"
+        message={isTouchLocked ? 'Your reps are kept. Unlock the screen to carry on.' : 'Your reps are kept.'}
+        action={isTouchLocked ? undefined : { label: 'Carry on', onPress: () => sendEvent({ type: 'ResumePressed' }) }}
+      />
+    )
+  }
+  if (problem) {
+    return (
+      <InfoBanner
+        title={PROBLEM_TEXTS[problem].title}
+        message={PROBLEM_TEXTS[problem].advice}
+        action={{ label: 'Count by tap', onPress: () => sendEvent({ type: 'CountModeChosen', countMode: 'tap' }) }}
+      />
+    )
+  }
+  const startCheck = (): void => sendEvent({ type: 'DialogOpened', dialog: { type: 'countingCheck', mode } })
+  return isSetRunning ? <CountingCheckOffer mode={mode} onStart={startCheck} /> : null
+}
+
+export const WorkoutNotices = (): ReactElement => {
+  const countMode = useWorkoutState(selectCountMode)
   return (
     <ScrollView style={styles.notices} contentContainerStyle={styles.content}>
-      {Boolean(saveError) && (
-        <ErrorBanner
-          title="Not saved yet"
-          message={`${describeError(saveError)} Your count is kept while Upfold stays open, and saving is retried.`}
-          action={{ label: 'Retry now', onPress: retrySave }}
-        />
-      )}
-      {failure && (
-        <ErrorBanner
-          title={failure.title}
-          message={`${failure.message} For now, tap to count.`}
-          action={
-            failure.isFixedInSettings ? { label: 'Open settings', onPress: appHost.openSystemSettings } : undefined
-          }
-          onDismiss={dismissFailure}
-        />
-      )}
-      {isOutOfView && (
-        <InfoBanner
-          title="The camera can’t see you"
-          message="Move the phone back or add light, until your shoulder, hip and knee are in the picture."
-          action={{ label: 'Count by tap', onPress: () => setCountMode('tap') }}
-        />
-      )}
+      <SaveNotice />
+      <FailureNotice />
+      {countMode !== 'tap' && <HandsFreeNotice mode={countMode} />}
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
   notices: { flexGrow: 0, flexShrink: 1 },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
 })

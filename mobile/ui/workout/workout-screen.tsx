@@ -1,66 +1,81 @@
 import { useQuery } from '@tanstack/react-query'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
-import type { Session } from '@/mobile/domain/session/session'
-import { SetCorrectionDialog } from '@/mobile/ui/components/rep-entry-dialog'
+import { SPACING } from '@/mobile/theme/tokens'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { QueryGate } from '@/mobile/ui/data/query-gate'
+import { useSettings } from '@/mobile/ui/data/use-settings'
 import { Page, PageFrame, PageHeader } from '@/mobile/ui/ds/layout'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
+import { reduceWorkout } from '@/mobile/workout/reduce-workout'
+import { createWorkoutState, type WorkoutInput } from '@/mobile/workout/workout-state'
 
 import { CameraPanel } from './camera-panel'
-import { ControllerContext, useRunningWorkout, useWorkoutController, useWorkoutState } from './controller-context'
-import { ExitDialog } from './exit-dialog'
+import { CountingCheck } from './counting-check'
 import { RestView } from './rest-view'
 import { SetView } from './set-view'
-import { TouchLock } from './touch-lock'
+import { useRuntime, useVisibilityEvents } from './use-runtime'
 import { useWorkoutExit } from './use-workout-exit'
+import { useWorkout, useWorkoutState, WorkoutContext } from './workout-context'
+import { WorkoutDialogs } from './workout-dialogs'
 import { WorkoutFrame } from './workout-frame'
 import { WorkoutNotices } from './workout-notices'
 import { WorkoutTopBar } from './workout-top-bar'
 
+const WorkoutCamera = (): ReactElement | null => {
+  const runtime = useWorkout()
+  const isRunning = useWorkoutState(({ devices }) => devices.sourceMode === 'camera')
+  const isTracking = useWorkoutState(({ source }) => source.isTracking)
+  return isRunning ? (
+    <View style={styles.camera}>
+      <CameraPanel runtime={runtime} isTracking={isTracking} />
+    </View>
+  ) : null
+}
+
 const WorkoutLayout = (): ReactElement => {
-  const { store, correctSet } = useWorkoutController()
-  const [correctedSetIndex, setCorrectedSetIndex] = useState<number | null>(null)
-  const { isQuitRequested, setQuitRequested } = useWorkoutExit()
+  useVisibilityEvents(useWorkout().sendEvent)
   const isResting = useWorkoutState(({ session }) => session.rest !== null)
   return (
     <PageFrame>
       <WorkoutFrame>
-        <WorkoutTopBar onQuit={() => setQuitRequested(true)} />
+        <WorkoutTopBar />
         <WorkoutNotices />
-        <CameraPanel />
-        {isResting ? <RestView onCorrectSet={setCorrectedSetIndex} /> : <SetView />}
+        <WorkoutCamera />
+        {isResting ? <RestView /> : <SetView />}
       </WorkoutFrame>
-      <TouchLock />
-      {/* Outside the rest view, so that the end of the rest does not discard what is being typed. */}
-      {correctedSetIndex !== null && (
-        <SetCorrectionDialog
-          setName={`set ${correctedSetIndex + 1}`}
-          initialReps={store.getState().session.sets[correctedSetIndex]?.actualReps}
-          onSave={reps => {
-            correctSet(correctedSetIndex, reps)
-            setCorrectedSetIndex(null)
-          }}
-          onCancel={() => setCorrectedSetIndex(null)}
-        />
-      )}
-      {isQuitRequested && <ExitDialog onCancel={() => setQuitRequested(false)} />}
+      <WorkoutDialogs />
     </PageFrame>
   )
 }
 
-const RunningWorkout = ({ session }: { session: Session }): ReactElement => (
-  <ControllerContext value={useRunningWorkout(session)}>
+/** A counting check replaces the layout, and so takes the sensors over from the workout. */
+const WorkoutContent = (): ReactElement => {
+  const { sendEvent } = useWorkout()
+  const checkedMode = useWorkoutState(({ dialog }) => (dialog?.type === 'countingCheck' ? dialog.mode : null))
+  useWorkoutExit()
+  return checkedMode ? (
+    <CountingCheck initialMode={checkedMode} onClose={countMode => sendEvent({ type: 'CountModeChosen', countMode })} />
+  ) : (
     <WorkoutLayout />
-  </ControllerContext>
-)
+  )
+}
+
+const RunningWorkout = (briefing: Omit<WorkoutInput, 'settings'>): ReactElement => {
+  const settings = useSettings()
+  return (
+    <WorkoutContext value={useRuntime(reduceWorkout, () => createWorkoutState({ ...briefing, settings }))}>
+      <WorkoutContent />
+    </WorkoutContext>
+  )
+}
 
 export const WorkoutScreen = ({ route, navigation }: RootScreenProps<'Workout'>): ReactElement => {
   const { sessionId } = route.params
   // The session is read once; from then on the workout store is ahead of the database.
-  const query = useQuery(useApi().workout.getSession.queryOptions({ sessionId }, { staleTime: 'static', gcTime: 0 }))
-  if (query.data) return <RunningWorkout key={sessionId} session={query.data} />
+  const query = useQuery(useApi().workout.getBriefing.queryOptions({ sessionId }, { staleTime: 'static', gcTime: 0 }))
+  if (query.data) return <RunningWorkout key={sessionId} {...query.data} />
   return (
     <Page>
       {query.isError && <PageHeader title="Workout" subtitle="Upfold" onBack={navigation.goBack} />}
@@ -68,3 +83,8 @@ export const WorkoutScreen = ({ route, navigation }: RootScreenProps<'Workout'>)
     </Page>
   )
 }
+
+const styles = StyleSheet.create({
+  // The preview gives up all of its height before a notice loses any.
+  camera: { flexBasis: 260, flexShrink: 1000, marginHorizontal: SPACING.xl, marginVertical: SPACING.xs },
+})

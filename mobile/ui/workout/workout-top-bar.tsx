@@ -1,67 +1,61 @@
 import X from 'lucide-react-native/icons/x'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
+import { formatSessionTitle } from '@/mobile/text/session-text'
 import { SPACING } from '@/mobile/theme/tokens'
-import { CountModePicker } from '@/mobile/ui/components/count-mode-picker'
 import { COUNT_MODE_CONTENT } from '@/mobile/ui/components/count-modes'
-import { IconButton, LinkButton, Touchable } from '@/mobile/ui/ds/buttons'
+import { IconButton, Touchable } from '@/mobile/ui/ds/buttons'
 import { Fill, Row } from '@/mobile/ui/ds/layout'
-import { Dialog } from '@/mobile/ui/ds/modals'
 import { SegmentBar } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Icon, Title } from '@/mobile/ui/ds/typography'
+import { selectCountMode, type WorkoutState } from '@/mobile/workout/workout-state'
 
-import { useWorkoutController, useWorkoutState } from './controller-context'
-import type { WorkoutState } from './state/workout-store'
+import { useWorkout, useWorkoutState } from './workout-context'
 
 const selectTitle = ({ session }: WorkoutState): string => {
-  if (session.type === 'test') return 'Max test'
+  const { setFormat, isTest } = getKindRules(session)
+  if (setFormat === 'open') return isTest ? 'Max test' : formatSessionTitle(session)
   return session.rest ? 'Rest' : `Set ${session.currentSetIndex + 1} of ${session.sets.length}`
 }
 
-const ModeSwitch = (): ReactElement => {
-  const { setCountMode } = useWorkoutController()
-  const countMode = useWorkoutState(state => state.countMode)
-  const [isOpen, setIsOpen] = useState(false)
-  const { label, glyph } = COUNT_MODE_CONTENT[countMode]
+const ModeButton = (): ReactElement => {
+  const { sendEvent } = useWorkout()
+  const { label, glyph } = COUNT_MODE_CONTENT[useWorkoutState(selectCountMode)]
   return (
-    <>
-      <Touchable aria-label={`Counting mode, ${label}`} onPress={() => setIsOpen(true)} style={styles.modeButton}>
-        <Icon glyph={glyph} color="accentText" />
-        <Footnote color="accentText" style={styles.modeLabel}>
-          {label}
-        </Footnote>
-      </Touchable>
-      {isOpen && (
-        <Dialog title="Count by" onClose={() => setIsOpen(false)}>
-          <CountModePicker
-            value={countMode}
-            onChange={nextMode => {
-              setIsOpen(false)
-              setCountMode(nextMode)
-            }}
-          />
-          <LinkButton label="Close" onPress={() => setIsOpen(false)} />
-        </Dialog>
-      )}
-    </>
+    <Touchable
+      aria-label={`Counting mode, ${label}`}
+      onPress={() => sendEvent({ type: 'DialogOpened', dialog: { type: 'countMode' } })}
+      style={styles.modeButton}
+    >
+      <Icon glyph={glyph} color="accentText" />
+      <Footnote color="accentText" style={styles.modeLabel}>
+        {label}
+      </Footnote>
+    </Touchable>
   )
 }
 
-export const WorkoutTopBar = ({ onQuit }: { onQuit: () => void }): ReactElement => {
+export const WorkoutTopBar = (): ReactElement => {
+  const { sendEvent } = useWorkout()
   const title = useWorkoutState(selectTitle)
   const setCount = useWorkoutState(({ session }) => session.sets.length)
   const finishedSetCount = useWorkoutState(({ session }) => session.currentSetIndex)
   return (
     <View style={styles.bar}>
       <Row gap="xs">
-        <IconButton glyph={X} label="Quit" onPress={onQuit} />
+        <IconButton
+          glyph={X}
+          label="Quit"
+          onPress={() => sendEvent({ type: 'DialogOpened', dialog: { type: 'quit' } })}
+        />
         <Fill>
           <Title isCentered style={styles.title}>
             {title}
           </Title>
         </Fill>
-        <ModeSwitch />
+        <ModeButton />
       </Row>
       {setCount > 1 && (
         <View style={styles.segments}>

@@ -4,13 +4,16 @@ import { Vibration } from 'react-native'
 import { runBestEffort } from '../../best-effort'
 import type { HapticCue, Haptics } from '../haptics'
 
-const REST_END_VIBRATION_MS = 500
+const VIBRATION_MS = 500
 
 const EFFECTS: Record<HapticCue, () => unknown> = {
   rep: () => impactAsync(ImpactFeedbackStyle.Medium),
   targetReached: () => notificationAsync(NotificationFeedbackType.Success),
   // A haptic pulse is too weak to notice while the phone lies on the floor.
-  restEnded: () => Vibration.vibrate(REST_END_VIBRATION_MS),
+  restEnded: () => Vibration.vibrate(VIBRATION_MS),
+  record: () => notificationAsync(NotificationFeedbackType.Success),
+  goal: () => Vibration.vibrate(VIBRATION_MS),
+  unlock: () => impactAsync(ImpactFeedbackStyle.Heavy),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
 }
 

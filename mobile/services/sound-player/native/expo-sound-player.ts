@@ -1,31 +1,47 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioSource } from 'expo-audio'
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  type AudioPlayer,
+  type AudioSource,
+  type InterruptionMode,
+} from 'expo-audio'
 
+import goalSound from '@/assets/sounds/goal.wav'
+import recordSound from '@/assets/sounds/record.wav'
 import repSound from '@/assets/sounds/rep.wav'
 import restEndedSound from '@/assets/sounds/rest-ended.wav'
+import silenceSound from '@/assets/sounds/silence.wav'
 import targetReachedSound from '@/assets/sounds/target-reached.wav'
+import unlockSound from '@/assets/sounds/unlock.wav'
 import warningSound from '@/assets/sounds/warning.wav'
 
 import { runBestEffort } from '../../best-effort'
 import type { SoundCue, SoundPlayer } from '../sound-player'
 
-const SOURCES: Record<SoundCue, AudioSource> = {
+type SoundName = SoundCue | 'silence'
+
+const SOURCES: Record<SoundName, AudioSource> = {
   rep: repSound,
   targetReached: targetReachedSound,
   restEnded: restEndedSound,
   warning: warningSound,
+  record: recordSound,
+  goal: goalSound,
+  unlock: unlockSound,
+  silence: silenceSound,
 }
 
 /** Longer than every sound, so that the cue which ends a workout is not cut off. */
 const RELEASE_DELAY_MS = 2000
 
-const players = new Map<SoundCue, AudioPlayer>()
+const players = new Map<SoundName, AudioPlayer>()
 let holderCount = 0
 let releaseTimer: ReturnType<typeof setTimeout> | undefined
 
-const getPlayer = (cue: SoundCue): AudioPlayer => {
+export const getPlayer = (name: SoundName): AudioPlayer => {
   // Without `keepAudioSessionActive`, the end of a sound deactivates the iOS session and stops the microphone.
-  const player = players.get(cue) ?? createAudioPlayer(SOURCES[cue], { keepAudioSessionActive: true })
-  players.set(cue, player)
+  const player = players.get(name) ?? createAudioPlayer(SOURCES[name], { keepAudioSessionActive: true })
+  players.set(name, player)
   return player
 }
 
@@ -45,16 +61,25 @@ const rescheduleRelease = (): void => {
   if (holderCount === 0) releaseTimer = setTimeout(releasePlayers, RELEASE_DELAY_MS)
 }
 
+/** Keeps the players loaded until the returned function is called. */
+export const retainPlayers = (): (() => void) => {
+  holderCount++
+  rescheduleRelease()
+  return () => {
+    holderCount--
+    rescheduleRelease()
+  }
+}
+
+/** The library resets every field that is omitted. */
+export const setInterruptionMode = (interruptionMode: InterruptionMode): Promise<void> =>
+  setAudioModeAsync({ playsInSilentMode: true, interruptionMode })
+
 export const expoSoundPlayer: SoundPlayer = {
   prepareAudio: () => {
-    holderCount++
-    rescheduleRelease()
-    runBestEffort(() => setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }))
-    for (const cue of Object.keys(SOURCES) as SoundCue[]) runBestEffort(() => getPlayer(cue))
-    return () => {
-      holderCount--
-      rescheduleRelease()
-    }
+    runBestEffort(() => setInterruptionMode('mixWithOthers'))
+    for (const name of Object.keys(SOURCES) as SoundName[]) runBestEffort(() => getPlayer(name))
+    return retainPlayers()
   },
   playSound: cue => {
     rescheduleRelease()

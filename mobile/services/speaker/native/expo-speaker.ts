@@ -4,6 +4,7 @@ import { Platform } from 'react-native'
 
 import { runBestEffort } from '../../best-effort'
 import type { Speaker } from '../speaker'
+import { acquireAudioFocus } from './android-audio-focus'
 
 /** Android passes `language` to the single-argument `Locale` constructor, which takes no region. */
 const LANGUAGE = Platform.OS === 'android' ? 'en' : 'en-US'
@@ -22,14 +23,25 @@ const stopSpeaking = (): void => {
 
 export const expoSpeaker: Speaker = {
   prepareEngine: () => runBestEffort(getAvailableVoicesAsync),
-  speakText: text => {
+  speakText: (text, { ducksOtherAudio }) => {
     stopSpeaking()
+    const releaseAudioFocus = ducksOtherAudio && Platform.OS === 'android' ? acquireAudioFocus() : undefined
     const utterance = new Promise<void>((resolve, reject) => {
       resolveUtterance = resolve
-      speak(text, { language: LANGUAGE, onDone: resolve, onStopped: resolve, onError: reject })
+      speak(text, {
+        language: LANGUAGE,
+        // In a session of its own, iOS ducks other audio by itself. Ducking through the app's session would last until
+        // that is deactivated, which stops the recogniser.
+        useApplicationAudioSession: !ducksOtherAudio,
+        onDone: resolve,
+        onStopped: resolve,
+        onError: reject,
+      })
     })
     const milliseconds = BASE_TIMEOUT_MS + text.length * TIMEOUT_PER_CHARACTER_MS
-    return pTimeout(utterance, { milliseconds }).catch(() => {})
+    return pTimeout(utterance, { milliseconds })
+      .catch(() => {})
+      .finally(releaseAudioFocus)
   },
   stopSpeaking,
 }

@@ -1,0 +1,1 @@
+export const formatHeardText = (heardText: string): string => `Heard “${heardText}”`

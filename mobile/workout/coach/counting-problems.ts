@@ -1,0 +1,56 @@
+import type { CameraHint } from '@/mobile/domain/counting/camera/camera-hint'
+
+import type { HandsFreeMode, SourceStatus } from '../runtime/messages'
+
+const TRACKING_TIMEOUT_MS = 10_000
+/** Longer than the motion counter reports a single rejected movement, such as lying down. */
+const REJECTED_MOVEMENT_TIMEOUT_MS = 8000
+
+/** Why a running source does not count, although the trainee can put it right. */
+export type CountingProblem = CameraHint | 'notListening' | 'phoneNotStill' | 'movementRejected'
+
+const TRACKING_PROBLEMS: Record<HandsFreeMode, CountingProblem> = {
+  voice: 'notListening',
+  camera: 'noBody',
+  motion: 'phoneNotStill',
+}
+
+/** Shown and spoken. `advice` is the one thing to change. */
+export const PROBLEM_TEXTS: Record<CountingProblem, { title: string; advice: string }> = {
+  noBody: { title: 'The camera can’t see you', advice: 'Lie down in front of it, side-on.' },
+  tooDark: { title: 'It’s too dark', advice: 'Turn on a light.' },
+  tooClose: { title: 'You don’t fit in the picture', advice: 'Move the phone further away.' },
+  tooFar: { title: 'You’re too far away', advice: 'Move the phone closer.' },
+  lowFrameRate: { title: 'The camera can’t keep up', advice: 'Go a little slower.' },
+  endOnView: { title: 'Those aren’t counting', advice: 'Move the phone to your side.' },
+  movementNotCounted: { title: 'Those aren’t counting', advice: 'Lie all the way back, then sit up higher.' },
+  notListening: { title: 'The microphone isn’t listening', advice: 'Wait a moment before your next rep.' },
+  phoneNotStill: { title: 'Counting hasn’t started', advice: 'Lie still, with the phone flat on your chest.' },
+  movementRejected: { title: 'Those aren’t counting', advice: 'Press the phone to your chest and sit all the way up.' },
+}
+
+export const describeProblem = (problem: CountingProblem): string =>
+  `${PROBLEM_TEXTS[problem].title}. ${PROBLEM_TEXTS[problem].advice}`
+
+export type ProblemState = {
+  /** Since when the source has not been tracking, or has been rejecting movement. */
+  sourceFaultStartTime: number | null
+  problem: CountingProblem | null
+}
+
+/** The camera debounces its own hints. Any other fault of the source becomes a problem once it has lasted. */
+export const detectProblem = (
+  mode: HandsFreeMode,
+  { source, ...previous }: ProblemState & { source: SourceStatus },
+  now: number
+): ProblemState => {
+  if (source.isTracking && !source.isRejectingMovement)
+    return { sourceFaultStartTime: null, problem: source.cameraHint }
+  const sourceFaultStartTime = previous.sourceFaultStartTime ?? now
+  const timeoutMs = source.isTracking ? REJECTED_MOVEMENT_TIMEOUT_MS : TRACKING_TIMEOUT_MS
+  const fault = source.isTracking ? 'movementRejected' : TRACKING_PROBLEMS[mode]
+  return {
+    sourceFaultStartTime,
+    problem: source.cameraHint ?? (now - sourceFaultStartTime >= timeoutMs ? fault : null),
+  }
+}

@@ -1,0 +1,176 @@
+import { match } from 'ts-pattern'
+
+import { getElementAt } from '@/mobile/domain/arrays'
+import type { CountMode } from '@/mobile/domain/counting/rep-counter'
+import { getCurrentSet, hasReachedTarget, isOnLastSet } from '@/mobile/domain/session/session'
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
+import { REST_EXTENSION_SECONDS } from '@/mobile/domain/session/session.commands'
+import { formatCount } from '@/mobile/text/locale-format'
+import { describeCurrentSet } from '@/mobile/text/session-text'
+
+import { selectCountMode, selectRepCount, selectRepsToBeat, type WorkoutState } from '../workout-state'
+import { describeProblem } from './counting-problems'
+import { saySentences, type Feedback, type Sentence } from './feedback'
+import { decideRepFeedback } from './rep-feedback'
+import { listResultSentences } from './result-sentences'
+
+const REST_NOTICE_SECONDS = 10
+export const REST_COUNTDOWN_SECONDS = 3
+
+/** What has happened that the trainee should hear of. */
+export type CoachEvent =
+  | { type: 'CountChanged'; previousCount: number }
+  /** The screen was opened, or has returned from the background or a pause, during a set. */
+  | { type: 'SetResumed' }
+  /** A rest was skipped, or a set reopened. */
+  | { type: 'SetStarted' }
+  | { type: 'SetFinished' }
+  | { type: 'RestTicked'; secondsLeft: number }
+  | { type: 'RestElapsed' }
+  | { type: 'RestExtendedByVoice' }
+  | { type: 'UndoneByVoice' }
+  | { type: 'CountModeChanged' }
+  | { type: 'SourceReady' }
+  | { type: 'NumbersRejected' }
+  /** A problem has arisen, or nothing has been counted or said for a while. */
+  | { type: 'ReminderDue' }
+  | { type: 'FinishImminent' }
+  | { type: 'EmptyFinishRequested' }
+  | { type: 'Paused' }
+  | { type: 'Unlocked' }
+  | { type: 'CountingFailed' }
+  | { type: 'SaveFailed' }
+  | { type: 'SessionCompleted' }
+  | { type: 'SessionAbandoned'; isEmptyFinish: boolean }
+
+const MODE_SENTENCES: Record<CountMode, { placement: Sentence; ready: Sentence }> = {
+  tap: { placement: null, ready: null },
+  voice: { placement: 'Count out loud.', ready: 'Listening again.' },
+  camera: { placement: 'Lie down side-on to the camera.', ready: 'You’re in view.' },
+  motion: { placement: 'Phone on your chest, then lie still.', ready: 'Ready.' },
+}
+
+const isCountingByVoice = (state: WorkoutState): boolean => selectCountMode(state) === 'voice'
+
+const describeCount = (state: WorkoutState): Sentence =>
+  selectRepCount(state) > 0 && `You’re at ${selectRepCount(state)}.`
+
+const listSetSentences = (state: WorkoutState): Sentence[] => {
+  const repsToBeat = selectRepsToBeat(state)
+  const isBestAhead = repsToBeat !== null && repsToBeat >= selectRepCount(state)
+  return [`${describeCurrentSet(state.session)}.`, isBestAhead && `Your best is ${repsToBeat}.`, describeCount(state)]
+}
+
+const describePlacement = (state: WorkoutState): Sentence =>
+  isCountingByVoice(state) && getKindRules(state.session).setFormat === 'open'
+    ? 'Count out loud, and say “done” when you’ve finished.'
+    : MODE_SENTENCES[selectCountMode(state)].placement
+
+const describeReminder = (state: WorkoutState): Sentence[] => {
+  if (state.problem) return [describeProblem(state.problem)]
+  if (state.dialog) return ['There’s a question on the screen.']
+  if (selectRepCount(state) > 0) return [describeCount(state), 'Keep going when you’re ready.']
+  return [isCountingByVoice(state) ? 'Count out loud when you’re ready.' : 'Start when you’re ready.']
+}
+
+const describeImminentFinish = (state: WorkoutState): Sentence[] => {
+  const { session } = state
+  const { setFormat, isTest } = getKindRules(session)
+  // A max set ends 4 s after its warning, which leaves no time for the count.
+  if (setFormat === 'assigned' && isOnLastSet(session) && hasReachedTarget(getCurrentSet(session))) {
+    return ['Keep going, or the set ends.']
+  }
+  if (isCountingByVoice(state)) return [describeCount(state), 'Say “done”, or keep going.']
+  return [describeCount(state), isTest ? 'Keep going, or wait to end the test.' : 'Keep going, or wait to end the set.']
+}
+
+const announceRest = (state: WorkoutState): Feedback => {
+  const { sets, currentSetIndex } = state.session
+  return saySentences(
+    'announcement',
+    `${formatCount(getElementAt(sets, currentSetIndex - 1).actualReps, 'rep')}. Rest.`,
+    isCountingByVoice(state) && currentSetIndex === 1 && 'Say “skip” or “more time” whenever you like.'
+  )
+}
+
+const announceRestSecond = (state: WorkoutState, secondsLeft: number, isScreenReaderEnabled: boolean): Feedback => {
+  if (secondsLeft === REST_NOTICE_SECONDS) {
+    return saySentences('instruction', `${secondsLeft} seconds.`, ...listSetSentences(state))
+  }
+  return secondsLeft <= REST_COUNTDOWN_SECONDS && !isScreenReaderEnabled
+    ? saySentences('count', String(secondsLeft))
+    : {}
+}
+
+/** What the trainee hears and feels on `event`. `state` is the state after it. */
+export const decideFeedback = (state: WorkoutState, event: CoachEvent, isScreenReaderEnabled: boolean): Feedback =>
+  match(event)
+    .returnType<Feedback>()
+    .with({ type: 'CountChanged' }, ({ previousCount }) =>
+      decideRepFeedback(state, previousCount, isScreenReaderEnabled)
+    )
+    .with({ type: 'SetResumed' }, () =>
+      saySentences('announcement', ...listSetSentences(state), describePlacement(state))
+    )
+    .with({ type: 'SetStarted' }, () => saySentences('announcement', ...listSetSentences(state)))
+    .with({ type: 'SetFinished' }, () => announceRest(state))
+    .with({ type: 'RestTicked' }, ({ secondsLeft }) => announceRestSecond(state, secondsLeft, isScreenReaderEnabled))
+    .with({ type: 'RestElapsed' }, () => ({ cue: 'restEnded', ...saySentences('announcement', 'Go!') }))
+    .with({ type: 'RestExtendedByVoice' }, () => saySentences('instruction', `${REST_EXTENSION_SECONDS} more seconds.`))
+    .with({ type: 'UndoneByVoice' }, () => ({
+      haptic: 'rep',
+      ...saySentences('instruction', `Back to ${selectRepCount(state)}.`),
+    }))
+    .with({ type: 'CountModeChanged' }, () =>
+      selectCountMode(state) === 'tap'
+        ? { utterance: null }
+        : saySentences('announcement', describeCount(state), describePlacement(state))
+    )
+    .with({ type: 'SourceReady' }, () =>
+      saySentences(
+        'instruction',
+        MODE_SENTENCES[selectCountMode(state)].ready,
+        // After a prompt about a problem, the trainee cannot know how many reps were counted.
+        (state.promptCount > 0 && describeCount(state)) || 'Go!'
+      )
+    )
+    .with({ type: 'NumbersRejected' }, () =>
+      saySentences('instruction', describeCount(state) || 'Count from one in each set.')
+    )
+    .with({ type: 'ReminderDue' }, () => ({
+      cue: state.problem || !state.settings.voiceEnabled ? 'warning' : undefined,
+      ...saySentences(state.problem ? 'priority' : 'instruction', ...describeReminder(state)),
+    }))
+    .with({ type: 'FinishImminent' }, () => ({
+      cue: 'warning',
+      ...saySentences('instruction', ...describeImminentFinish(state)),
+    }))
+    .with({ type: 'EmptyFinishRequested' }, () =>
+      isCountingByVoice(state)
+        ? saySentences('instruction', 'Say “done” again to finish with no reps in this set.')
+        : {}
+    )
+    .with({ type: 'Paused' }, () => ({
+      cue: 'warning',
+      ...saySentences(
+        'instruction',
+        'Pausing your workout.',
+        selectCountMode(state) === 'motion' ? 'Unlock the screen to carry on.' : 'Touch the screen to carry on.'
+      ),
+    }))
+    .with({ type: 'Unlocked' }, () => ({ cue: 'unlock' }))
+    .with({ type: 'CountingFailed' }, () => ({
+      cue: 'warning',
+      ...saySentences(
+        'instruction',
+        'Hands-free counting stopped.',
+        describeCount(state),
+        'Tap the screen for each rep.'
+      ),
+    }))
+    .with({ type: 'SaveFailed' }, () => ({ cue: 'warning' }))
+    .with({ type: 'SessionCompleted' }, () => saySentences('instruction', ...listResultSentences(state)))
+    .with({ type: 'SessionAbandoned' }, ({ isEmptyFinish }) =>
+      isEmptyFinish ? saySentences('instruction', 'Workout ended.') : { utterance: null }
+    )
+    .exhaustive()

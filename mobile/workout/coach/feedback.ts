@@ -1,0 +1,40 @@
+import type { Settings } from '@/mobile/domain/settings/settings'
+import type { SoundCue } from '@/mobile/services/sound-player/sound-player'
+
+import type { DeviceState } from '../runtime/devices'
+import type { Effect, EventContext, SpeechKind, Transition, Utterance } from '../runtime/messages'
+
+/** While it waits for a hands-free rep, the coach speaks at least this often. */
+export const MAX_SILENCE_MS = 15_000
+export const MAX_PROMPT_COUNT = 3
+
+/** What the trainee hears and feels, before the settings mute any of it. */
+export type Feedback = {
+  /** A sound with its haptic. */
+  cue?: SoundCue
+  /** A haptic with no sound. */
+  haptic?: SoundCue
+  /** Null stops the current utterance. */
+  utterance?: Utterance | null
+}
+
+/** An absent sentence is skipped. */
+export type Sentence = string | false | null
+
+export const saySentences = (kind: SpeechKind, ...sentences: Sentence[]): Feedback => ({
+  utterance: { kind, text: sentences.filter(Boolean).join(' ') },
+})
+
+export const applyFeedback = <State extends DeviceState & { settings: Settings }>(
+  state: State,
+  { cue, haptic = cue, utterance }: Feedback,
+  { isScreenReaderEnabled }: EventContext
+): Transition<State> => {
+  const { soundEnabled, voiceEnabled } = state.settings
+  const effects: Effect[] = []
+  if (haptic) effects.push({ type: 'playHaptic', cue: haptic })
+  if (cue && soundEnabled) effects.push({ type: 'playSound', cue })
+  if (utterance === undefined || !(voiceEnabled || isScreenReaderEnabled)) return { state, effects }
+  effects.push(utterance ? { type: 'speak', utterance } : { type: 'stopSpeech' })
+  return { state: { ...state, speechKind: utterance && utterance.kind }, effects }
+}

@@ -1,0 +1,71 @@
+import { GOAL_REPS } from '@/mobile/domain/plan/plan'
+import { findNewMilestone } from '@/mobile/domain/progress/milestones'
+import { getCurrentSet, isOnLastSet } from '@/mobile/domain/session/session'
+import type { Settings } from '@/mobile/domain/settings/settings'
+import type { SoundCue } from '@/mobile/services/sound-player/sound-player'
+
+import { selectBestSetReps, selectCountMode, selectRepCount, type WorkoutState } from '../workout-state'
+import { saySentences, type Feedback } from './feedback'
+
+const LAST_REP_COUNT = 3
+/** In a shorter set, "three to go" would come with the first rep. */
+const MIN_REPS_FOR_LAST_REPS_REMARK = 5
+
+const SPOKEN_REP_INTERVALS: Record<Settings['spokenReps'], number> = { everyRep: 1, everyFifth: 5, never: Infinity }
+
+type Remark = { text: string | null; cue?: SoundCue }
+
+/** At most one remark for a rep, the rarest first, so that it ends before the next rep. */
+const findRemark = (state: WorkoutState, previousCount: number): Remark | null => {
+  const repCount = selectRepCount(state)
+  const { targetReps } = getCurrentSet(state.session)
+  const bestSetReps = selectBestSetReps(state)
+  const isLastSet = isOnLastSet(state.session)
+  const hasReached = (reps: number): boolean => previousCount < reps && reps <= repCount
+  const isApproaching = (reps: number): boolean =>
+    reps >= MIN_REPS_FOR_LAST_REPS_REMARK && repCount === reps - LAST_REP_COUNT
+
+  // In a first test every rep would be a record.
+  if (bestSetReps > 0) {
+    const isMilestone = findNewMilestone(Math.max(bestSetReps, previousCount), repCount) !== null
+    if (hasReached(bestSetReps + 1)) {
+      return { text: isMilestone ? 'New record, and a milestone!' : 'New record!', cue: 'record' }
+    }
+    if (isMilestone) return { text: 'That’s a milestone!', cue: 'record' }
+  }
+  const cue = hasReached(targetReps) ? 'targetReached' : undefined
+  if (isLastSet && isApproaching(bestSetReps + 1)) return { text: 'Three more for a record.', cue }
+  if (cue) return { text: isLastSet ? 'Keep going!' : null, cue }
+  return isApproaching(targetReps) || isApproaching(GOAL_REPS) ? { text: 'Three to go.' } : null
+}
+
+export const decideRepFeedback = (
+  state: WorkoutState,
+  previousCount: number,
+  isScreenReaderEnabled: boolean
+): Feedback => {
+  const repCount = selectRepCount(state)
+  const isRep = repCount > previousCount
+  if (previousCount < GOAL_REPS && repCount >= GOAL_REPS) {
+    return { cue: 'goal', ...saySentences('priority', `${GOAL_REPS} in a row! You did it!`) }
+  }
+
+  const { voiceEnabled, spokenReps } = state.settings
+  const interval = SPOKEN_REP_INTERVALS[spokenReps]
+  const canSpeak = state.speechKind !== 'priority'
+  // A screen reader reads the counter itself, and in voice mode the trainee says the number.
+  const isNumberSpoken =
+    canSpeak &&
+    voiceEnabled &&
+    !isScreenReaderEnabled &&
+    selectCountMode(state) !== 'voice' &&
+    Math.floor(repCount / interval) !== Math.floor(previousCount / interval)
+  const remark = isRep ? findRemark(state, previousCount) : null
+  const remarkText = canSpeak && remark && remark.text
+  const cue = remark?.cue ?? (isRep && !isNumberSpoken ? 'rep' : undefined)
+  const feedback = { cue, haptic: cue ?? 'rep' }
+  if (remarkText) {
+    return { ...feedback, ...saySentences('instruction', isNumberSpoken && `${repCount}.`, remarkText) }
+  }
+  return isNumberSpoken ? { ...feedback, ...saySentences('count', String(repCount)) } : feedback
+}

@@ -1,0 +1,154 @@
+import { match } from 'ts-pattern'
+
+import type { CountMode } from '@/mobile/domain/counting/rep-counter'
+import type { Settings } from '@/mobile/domain/settings/settings'
+import type { CountingFailure } from '@/mobile/services/counting-failure'
+
+import { describeProblem, detectProblem, type ProblemState } from './coach/counting-problems'
+import { applyFeedback, MAX_PROMPT_COUNT, MAX_SILENCE_MS, saySentences, type Feedback } from './coach/feedback'
+import {
+  INITIAL_DEVICE_STATE,
+  mergeChanges,
+  reconcileDevices,
+  TICK_INTERVAL_MS,
+  type DeviceState,
+} from './runtime/devices'
+import type { DeviceEvent, HandsFreeMode, Reducer, SourceStatus } from './runtime/messages'
+
+export const CHECK_REP_COUNT = 3
+
+/** In the order in which they depend least on the room. */
+const FALLBACK_MODES: HandsFreeMode[] = ['motion', 'voice', 'camera']
+
+const MODE_SENTENCES: Record<HandsFreeMode, { placement: string; ready: string | null; reminder: string }> = {
+  voice: {
+    placement: 'Put the phone near your head. Do three sit-ups, and count each of them out loud.',
+    ready: null,
+    reminder: 'Say each number clearly, close to the phone.',
+  },
+  camera: {
+    placement: 'Stand the phone on the floor, two metres to your side. Then lie down.',
+    ready: 'You’re in view. Do three sit-ups.',
+    reminder: 'Lie all the way back, then sit all the way up.',
+  },
+  motion: {
+    placement: 'Lie down, hold the phone flat on your chest, and keep still.',
+    ready: 'Ready. Do three sit-ups.',
+    reminder: 'Keep the phone on your chest, sit all the way up, and lie back.',
+  },
+}
+
+const SUGGESTION_SENTENCES: Record<CountMode, string> = {
+  tap: 'Tap the screen for each rep instead.',
+  voice: 'Try counting out loud instead.',
+  camera: 'Try the camera instead.',
+  motion: 'Try the phone on your chest instead.',
+}
+
+type CheckInput = { mode: HandsFreeMode; failedModes: readonly HandsFreeMode[]; settings: Settings }
+
+export type CheckState = CheckInput &
+  DeviceState &
+  ProblemState & {
+    repCount: number
+    isReadinessPending: boolean
+    /** Monotonic; null while the app speaks or is in the background. */
+    silenceStartTime: number | null
+    promptCount: number
+    countingFailure: CountingFailure | null
+    outcome: 'passed' | 'failed' | null
+  }
+
+export const createCheckState = (input: CheckInput): CheckState => ({
+  ...input,
+  ...INITIAL_DEVICE_STATE,
+  repCount: 0,
+  sourceFaultStartTime: null,
+  problem: null,
+  isReadinessPending: true,
+  silenceStartTime: null,
+  promptCount: 0,
+  countingFailure: null,
+  outcome: null,
+})
+
+export const selectSuggestedMode = ({ mode, failedModes }: CheckInput): CountMode =>
+  FALLBACK_MODES.find(candidate => candidate !== mode && !failedModes.includes(candidate)) ?? 'tap'
+
+type Update = Feedback & { changes?: Partial<CheckState> }
+
+const failCheck = (state: CheckState, countingFailure: CountingFailure | null): Update => {
+  const changes = { outcome: 'failed', countingFailure } as const
+  // The screen asks for consent, after which the check starts again.
+  if (countingFailure === 'speechConsentRequired') return { changes }
+  const suggestion = SUGGESTION_SENTENCES[selectSuggestedMode(state)]
+  return { changes, cue: 'warning', ...saySentences('instruction', 'That didn’t work.', suggestion) }
+}
+
+const applySourceReport = (state: CheckState, status: Partial<SourceStatus>): Update => {
+  const source = mergeChanges(state.source, status)
+  const repCount = Math.min(CHECK_REP_COUNT, source.repCount)
+  const reported = { source, repCount, hasSourceReported: true }
+  if (repCount <= state.repCount) return { changes: reported }
+  const changes = { ...reported, isReadinessPending: false, silenceStartTime: null }
+  if (repCount === CHECK_REP_COUNT) {
+    return {
+      changes: { ...changes, outcome: 'passed' },
+      cue: 'targetReached',
+      ...saySentences('instruction', 'That works.'),
+    }
+  }
+  return state.mode === 'voice' || !state.settings.voiceEnabled
+    ? { changes, cue: 'rep' }
+    : { changes, haptic: 'rep', ...saySentences('count', String(repCount)) }
+}
+
+const checkProgress = (state: CheckState, now: number): Update => {
+  if (state.speechKind !== null) return { changes: { silenceStartTime: null } }
+  const { ready, reminder } = MODE_SENTENCES[state.mode]
+  const changes = { ...detectProblem(state.mode, state, now), silenceStartTime: state.silenceStartTime ?? now }
+  const { problem } = changes
+  if (ready && state.isReadinessPending && state.source.isTracking && !problem) {
+    return { changes: { ...changes, isReadinessPending: false }, ...saySentences('instruction', ready) }
+  }
+  const isSilenceOver = now - changes.silenceStartTime >= MAX_SILENCE_MS
+  if (state.promptCount === MAX_PROMPT_COUNT) return isSilenceOver ? failCheck(state, null) : { changes }
+  if (!isSilenceOver && (!problem || problem === state.problem)) return { changes }
+  const isReadinessPending = state.repCount === 0 && problem !== null
+  return {
+    changes: { ...changes, promptCount: state.promptCount + 1, silenceStartTime: null, isReadinessPending },
+    ...saySentences('instruction', problem ? describeProblem(problem) : reminder),
+  }
+}
+
+const decideUpdate = (state: CheckState, event: DeviceEvent, now: number): Update =>
+  match(event)
+    .returnType<Update>()
+    .with({ type: 'VisibilityChanged' }, ({ visibility }) => {
+      const changes = { visibility, silenceStartTime: null, sourceFaultStartTime: null }
+      if (visibility === state.visibility) return {}
+      if (visibility === 'closed') return { changes, utterance: null }
+      const isStarting = visibility === 'foreground' && !state.outcome
+      return isStarting
+        ? { changes, ...saySentences('announcement', MODE_SENTENCES[state.mode].placement) }
+        : { changes }
+    })
+    .with({ type: 'Ticked' }, () => checkProgress(state, now))
+    .with({ type: 'SpeechEnded' }, () => ({ changes: { speechKind: null } }))
+    .with({ type: 'SourceReported' }, ({ status }) => (state.outcome ? {} : applySourceReport(state, status)))
+    .with({ type: 'SourceFailed' }, ({ failure }) => (state.outcome ? {} : failCheck(state, failure)))
+    .with({ type: 'CommandHeard' }, { type: 'WriteFailed' }, { type: 'WritesDrained' }, () => ({}))
+    .exhaustive()
+
+/** Three practice reps in one hands-free mode. It has no session, so nothing can be stored. */
+export const reduceCountingCheck: Reducer<CheckState, DeviceEvent> = (state, event) => {
+  const { changes = {}, ...feedback } = decideUpdate(state, event, event.context.monotonicTime)
+  const spoken = applyFeedback(mergeChanges(state, changes), feedback, event.context)
+  const { mode, repCount, outcome } = spoken.state
+  const reconciled = reconcileDevices(spoken.state, {
+    source: outcome ? null : { mode, key: mode, repCount },
+    tickIntervalMs: outcome ? null : TICK_INTERVAL_MS,
+    isScreenAwake: !outcome,
+  })
+  return { state: reconciled.state, effects: [...reconciled.effects, ...spoken.effects] }
+}

@@ -1,0 +1,81 @@
+import type { ApiClient } from '@/mobile/api/open-api'
+import { findAppError, type ErrorCode } from '@/mobile/domain/app-error'
+import { getSetReps, type Session } from '@/mobile/domain/session/session'
+
+import type { DeviceEvent, Write } from './messages'
+import { runAfterFrame } from './run-after-frame'
+
+const RETRY_DELAY_MS = 2000
+
+const REFUSAL_CODES: (ErrorCode | undefined)[] = ['sessionNotFound', 'invalidInput']
+
+type CommandOutbox = {
+  enqueueWrite: (write: Write) => void
+  /** Sends the queue now instead of after the retry delay. */
+  flushWrites: () => Promise<void>
+  discardWrites: () => void
+}
+
+const serializeResult = (session: Session): string =>
+  [session.status, session.currentSetIndex, ...getSetReps(session)].join()
+
+/**
+ * Sends writes in order, after the frame that shows their result, and retries a failed one until it succeeds. A refused
+ * write is skipped, and stays reported as a failure until later writes have brought the database up to date.
+ */
+export const createCommandOutbox = (client: ApiClient, sendEvent: (event: DeviceEvent) => void): CommandOutbox => {
+  const writes: Write[] = []
+  let timer: ReturnType<typeof setTimeout> | undefined
+  let isFlushing = false
+  let refusal: unknown = null
+
+  const sendWrite = async ({ command, occurredAt, expectedSession }: Write): Promise<void> => {
+    const sessionId = expectedSession.id
+    try {
+      await (command.type === 'recordCount'
+        ? client.workout.recordCount.mutate({ sessionId, occurredAt, ...command })
+        : client.workout.sendCommand.mutate({ sessionId, occurredAt, command }))
+      if (refusal === null) return
+      const storedSession = await client.workout.getSession.query({ sessionId })
+      if (serializeResult(storedSession) === serializeResult(expectedSession)) refusal = null
+    } catch (error) {
+      if (!REFUSAL_CODES.includes(findAppError(error)?.code)) throw error
+      refusal = error
+    }
+  }
+
+  const flushWrites = async (): Promise<void> => {
+    clearTimeout(timer)
+    timer = undefined
+    if (isFlushing) return
+    isFlushing = true
+    try {
+      for (let write = writes[0]; write; write = writes[0]) {
+        await sendWrite(write)
+        writes.shift()
+      }
+      if (refusal === null) sendEvent({ type: 'WritesDrained' })
+      else sendEvent({ type: 'WriteFailed', saveFailure: { error: refusal, isRetrying: false } })
+    } catch (error) {
+      // `discardWrites` ran while this write was in flight.
+      if (writes.length === 0) return
+      sendEvent({ type: 'WriteFailed', saveFailure: { error, isRetrying: true } })
+      timer ??= setTimeout(flushWrites, RETRY_DELAY_MS)
+    } finally {
+      isFlushing = false
+    }
+  }
+
+  return {
+    flushWrites,
+    enqueueWrite: write => {
+      writes.push(write)
+      // While a retry is scheduled, it sends this write too.
+      if (timer === undefined) runAfterFrame(flushWrites)
+    },
+    discardWrites: () => {
+      clearTimeout(timer)
+      writes.length = 0
+    },
+  }
+}

@@ -1,0 +1,53 @@
+import { afterEach, expect, it, vi } from 'vitest'
+
+import type { ApiClient } from '@/mobile/api/open-api'
+import { DEFAULT_SETTINGS } from '@/mobile/domain/settings/settings'
+import { createCheckState, reduceCountingCheck, selectSuggestedMode } from '@/mobile/workout/reduce-counting-check'
+import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
+import { createRuntime } from '@/mobile/workout/runtime/runtime'
+
+import { createFakeDevices, installFakeTimers } from './fake-devices'
+import { HANDS_FREE_MODES } from './workout-harness'
+
+afterEach(() => void vi.useRealTimers())
+
+const startCheck = (mode: HandsFreeMode, failedModes: HandsFreeMode[] = []) => {
+  installFakeTimers()
+  const devices = createFakeDevices(frame => runtime.processFrame(frame))
+  const initialState = createCheckState({ mode, failedModes, settings: DEFAULT_SETTINGS })
+  const runtime = createRuntime(reduceCountingCheck, initialState, {
+    services: devices.services,
+    client: {} as ApiClient,
+  })
+  runtime.sendEvent({ type: 'VisibilityChanged', visibility: 'foreground' })
+  return { ...devices, getState: runtime.store.getState }
+}
+
+it.each(HANDS_FREE_MODES)('helps with placement in %s mode, and passes after three reps', async mode => {
+  const check = startCheck(mode)
+  await check.waitMs(8000)
+  expect(check.speech[0]).toMatch(/phone/)
+  expect(check.speech.at(-1)).toContain('Do three sit-ups')
+  for (const repNumber of [1, 2, 3]) await check.performRep(mode, repNumber)
+  await check.waitMs(2000)
+  expect(check.speech.at(-1)).toBe('That works.')
+  expect(check.getState()).toMatchObject({ outcome: 'passed', devices: { sourceMode: null } })
+  expect(vi.getTimerCount()).toBe(0)
+})
+
+it('says what to change, then suggests another mode', async () => {
+  const check = startCheck('camera')
+  check.status.isBodyVisible = false
+  await check.waitMs(10_500)
+  expect(check.speech.at(-1)).toMatch(/^The camera can’t see you\./)
+  await check.waitMs(60_000)
+  expect(check.speech.at(-1)).toBe('That didn’t work. Try the phone on your chest instead.')
+  expect(check.getState()).toMatchObject({ outcome: 'failed', devices: { sourceMode: null } })
+})
+
+it('suggests tap once every hands-free mode has failed', () => {
+  const check = startCheck('motion', ['camera', 'voice'])
+  check.accelerometer.setFailure('sensorUnavailable')
+  expect(check.getState().outcome).toBe('failed')
+  expect(selectSuggestedMode(check.getState())).toBe('tap')
+})

@@ -1,0 +1,106 @@
+import { describe, expect, it, vi } from 'vitest'
+
+import { HANDS_FREE_MODES, startWorkout } from './workout-harness'
+
+describe.each(HANDS_FREE_MODES)('%s mode', countMode => {
+  it.each(['plan', 'initialTest', 'extraSet'] as const)(
+    'prompts with the count at 15 s and ends the set at 30 s, for the request %s',
+    async request => {
+      const workout = await startWorkout({ request, countMode })
+      await workout.performReps(7)
+      await workout.waitMs(13_500)
+      expect(workout.sounds).not.toContain('warning')
+      await workout.waitMs(1700)
+      expect(workout.speech.at(-1)).toMatch(/^You’re at 7\./)
+      await workout.waitMs(13_300)
+      expect(workout.getSession()).toMatchObject({ status: 'inProgress', rest: null })
+      await workout.waitMs(1800)
+      expect(workout.speech.at(-1)).toContain('7 reps.')
+      expect((await workout.getStoredReps())[0]).toBe(7)
+    }
+  )
+
+  it('lets a rep cancel the end', async () => {
+    const workout = await startWorkout({ countMode })
+    await workout.performReps(3)
+    await workout.waitMs(25_000)
+    await workout.performReps(1)
+    await workout.waitMs(25_000)
+    expect([workout.getRepCount(), workout.getSession().rest]).toEqual([4, null])
+  })
+
+  it('pauses after three prompts with no rep, releases everything, and resumes', async () => {
+    const workout = await startWorkout({ countMode })
+    workout.speech.length = 0
+    for (let promptCount = 1; promptCount <= 4; promptCount += 1) {
+      await workout.waitMs(15_200)
+      expect(workout.speech).toHaveLength(promptCount)
+    }
+    expect(workout.speech.at(-1)).toMatch(/^Pausing/)
+    await workout.waitMs(10_000)
+    expect([workout.isSensorActive(), vi.getTimerCount()]).toEqual([false, 0])
+
+    workout.sendEvent({ type: countMode === 'motion' ? 'TouchUnlocked' : 'CounterTouched' })
+    await workout.waitForSilence()
+    await workout.performReps(1)
+    expect(workout.getRepCount()).toBe(1)
+  })
+
+  it('says the count of a resumed max set, and ends it with no further rep', async () => {
+    const workout = await startWorkout({ countMode, setReps: [12, 14, 10, 10, 14] })
+    expect(workout.speech[0]).toContain('You’re at 14.')
+    await workout.waitMs(10_500)
+    expect(workout.getExitReason()).toBe('completed')
+  })
+
+  it('gives a set that is reopened at its target time for another rep', async () => {
+    const workout = await startWorkout({ countMode, setReps: [11] })
+    await workout.performReps(1)
+    await workout.waitMs(2000)
+    workout.sendEvent({ type: 'TouchUnlocked' })
+    workout.sendEvent({ type: 'DialogOpened', dialog: { type: 'changeSet', setIndex: 0 } })
+    workout.sendEvent({ type: 'ReopenPressed' })
+    await workout.waitMs(12_000)
+    await workout.performReps(1)
+    await workout.waitMs(1000)
+    expect(await workout.getStoredReps()).toEqual([13, 0, 0, 0, 0])
+  })
+
+  it('holds no sensor, timer, wake lock or audio once the screen closes', async () => {
+    const workout = await startWorkout({ countMode })
+    await workout.performReps(1)
+    workout.closeScreen()
+    await workout.waitMs(10_000)
+    expect([workout.isSensorActive(), vi.getTimerCount(), workout.status.heldResourceCount]).toEqual([false, 0, 0])
+  })
+})
+
+describe('a set that the trainee may still be working on', () => {
+  const MAX_SET_REPS = [12, 14, 10, 10, 14]
+
+  it('names the problem within 10 s out of view, and gives the count on return', async () => {
+    const workout = await startWorkout({ countMode: 'camera', setReps: MAX_SET_REPS })
+    workout.setBodyVisible(false)
+    await workout.waitMs(10_200)
+    expect(workout.speech.at(-1)).toMatch(/^The camera can’t see you\./)
+    await workout.waitMs(20_000)
+    workout.setBodyVisible(true)
+    await workout.waitMs(3000)
+    expect(workout.speech.at(-1)).toBe('You’re in view. You’re at 14.')
+  })
+
+  it('pauses instead of ending while the recogniser is down', async () => {
+    const workout = await startWorkout({ countMode: 'voice', setReps: MAX_SET_REPS })
+    workout.recognizer.setListening(false)
+    await workout.waitMs(60_000)
+    expect(workout.speech.filter(text => text.startsWith('The microphone isn’t listening.'))).toHaveLength(3)
+    expect(workout.getState()).toMatchObject({ isPaused: true, session: { status: 'inProgress' } })
+  })
+
+  it('does not end behind a dialog', async () => {
+    const workout = await startWorkout({ countMode: 'voice', setReps: MAX_SET_REPS })
+    workout.sendEvent({ type: 'BackPressed' })
+    await workout.waitMs(40_000)
+    expect(workout.getSession().status).toBe('inProgress')
+  })
+})

@@ -1,0 +1,50 @@
+import { expect, it, vi } from 'vitest'
+
+import { BADGE_NAMES } from '@/mobile/text/badge-names'
+
+import { openPlacedApp, passDays } from '../support/test-app'
+import { startWorkout } from './workout-harness'
+
+const MAX_SET_REPS = [12, 14, 10, 10, 14]
+
+it('does not report a session that no longer exists as saved', async () => {
+  const workout = await startWorkout({ setReps: MAX_SET_REPS })
+  await workout.app.deleteSession(workout.getSession().id)
+  workout.pressFinish()
+  await workout.waitMs(15_000)
+  expect(workout.getState()).toMatchObject({ exitReason: null, saveFailure: { isRetrying: false } })
+  expect([workout.sounds, vi.getTimerCount()]).toEqual([['warning'], 0])
+  workout.sendEvent({ type: 'DiscardConfirmed' })
+  expect(workout.getExitReason()).toBe('discarded')
+})
+
+it('reports a refused write until a later one has brought the database up to date', async () => {
+  const workout = await startWorkout()
+  // The API refuses a time that is not an integer.
+  vi.spyOn(workout.services.clock, 'getTime').mockReturnValueOnce(Date.now() + 0.5)
+  workout.touchCounter()
+  await workout.waitMs(100)
+  workout.setForeground(false)
+  workout.setForeground(true)
+  await workout.waitMs(100)
+  expect(workout.getState().saveFailure).toMatchObject({ isRetrying: false })
+  await workout.performReps(1)
+  await workout.waitMs(100)
+  expect(workout.getState().saveFailure).toBeNull()
+  expect(await workout.getStoredReps()).toEqual([2, 0, 0, 0, 0])
+})
+
+it('announces the streak badge that the database then awards', async () => {
+  const app = await openPlacedApp(10)
+  await app.buyPro()
+  for (const dayCount of [3, 3, 3, 2]) {
+    await app.client.billing.refreshEntitlement.mutate()
+    await passDays(app, dayCount)
+    if (dayCount === 3) app.clock.advanceTime({ days: 4 })
+  }
+  const workout = await startWorkout({ app, setReps: [1, 1, 1, 1, 1] })
+  workout.pressFinish()
+  await workout.waitMs(100)
+  expect((await app.getReport(workout.getSession().id)).badgeCodes).toEqual(['streak4'])
+  expect(workout.speech.at(-1)).toContain(BADGE_NAMES.streak4)
+})
