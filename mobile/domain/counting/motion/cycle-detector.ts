@@ -1,3 +1,4 @@
+import { isScreenHorizontal, STILL_TOLERANCE_DEGREES, STILL_TOLERANCE_G } from './gravity-filter'
 import {
   blendVector,
   cloneVector,
@@ -11,17 +12,18 @@ import {
 
 /** Breathing, coughing and laughing tilt the chest by less than this. */
 const MIN_AMPLITUDE_DEGREES = 22
-const ONSET_DEGREES = 10
 /** A cycle ends when the tilt has returned to this fraction of its peak. */
 const RETURN_RATIO = 0.35
-/** Smaller changes are sensor noise, which would lengthen the path of a slow rep. */
-const MIN_PATH_STEP_G = 0.12
 
 /** One tilt away from the rest direction and back. */
 export type TiltCycle = {
   amplitudeDegrees: number
+  restDirection: Vector
   rotationAxis: Vector
-  startedAtMs: number
+  /** The duration of the middle part of the rise, which no pause at either end lengthens. */
+  riseMs: number
+  /** The time above `RETURN_RATIO` of the amplitude. */
+  durationMs: number
   endedAtMs: number
   /** The mean acceleration near the peak, in g: above 1 when the peak is the lowest point of the movement. */
   peakAccelerationG: number
@@ -49,6 +51,10 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
   const pathEnd = cloneVector(initialDirection)
   let amplitudeDegrees = 0
   let startedAtMs = createdAtMs
+  /** When this cycle's tilt first reached each whole degree, interpolated between samples. */
+  const crossingTimesMs = new Float64Array(181)
+  let previousTimestampMs = createdAtMs
+  let maxDescentDegrees = 0
   let weightedAccelerationSum = 0
   let weightSum = 0
   let pathLengthG = 0
@@ -64,6 +70,10 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
   const followDescent = (gravity: Vector): void => {
     if (descentDegrees === null) return
     const angleDegrees = getAngleDegrees(gravity, peakDirection)
+    if (angleDegrees > maxDescentDegrees) {
+      descentDegrees = null
+      return
+    }
     // After a dropout, a sample can be far from the previous peak because it is above it.
     if (angleDegrees <= descentDegrees || angleDegrees < getAngleDegrees(gravity, restDirection)) return
     descentDegrees = angleDegrees
@@ -72,7 +82,14 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
 
   const isInCycle = (): boolean => amplitudeDegrees >= MIN_AMPLITUDE_DEGREES
 
-  const updatePeak = (gravity: Vector, tiltDegrees: number): void => {
+  const getCrossingTime = (amplitudeRatio: number): number =>
+    crossingTimesMs[Math.round(amplitudeDegrees * amplitudeRatio)] ?? startedAtMs
+
+  const updatePeak = (gravity: Vector, tiltDegrees: number, timestampMs: number): void => {
+    const msPerDegree = (timestampMs - previousTimestampMs) / (tiltDegrees - amplitudeDegrees)
+    for (let degrees = Math.ceil(amplitudeDegrees); degrees <= tiltDegrees; degrees++) {
+      crossingTimesMs[degrees] = timestampMs - (tiltDegrees - degrees) * msPerDegree
+    }
     // The axis of a rotation near 180° is ill-defined, so it is measured earlier in the rise.
     if (!isInCycle() || tiltDegrees <= 90) copyVector(riseDirection, gravity)
     amplitudeDegrees = tiltDegrees
@@ -85,7 +102,8 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
     weightedAccelerationSum += tiltDegrees ** 2 * getMagnitude(gravity)
     weightSum += tiltDegrees ** 2
     const stepG = getDistance(gravity, pathEnd)
-    if (stepG < MIN_PATH_STEP_G) return
+    // Noise would lengthen the path of a slow rep.
+    if (stepG < STILL_TOLERANCE_G) return
     pathLengthG += stepG
     copyVector(pathEnd, gravity)
   }
@@ -93,22 +111,27 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
   const processGravity = (gravity: Vector, timestampMs: number): TiltCycle | null => {
     followDescent(gravity)
     const tiltDegrees = getAngleDegrees(gravity, restDirection)
-    if (tiltDegrees > amplitudeDegrees) updatePeak(gravity, tiltDegrees)
+    if (tiltDegrees > amplitudeDegrees) updatePeak(gravity, tiltDegrees, timestampMs)
     accumulateStatistics(gravity, tiltDegrees)
+    previousTimestampMs = timestampMs
 
     if (!isInCycle()) {
-      if (tiltDegrees < ONSET_DEGREES) resetCycle(timestampMs)
+      if (tiltDegrees < STILL_TOLERANCE_DEGREES) resetCycle(timestampMs)
       return null
     }
     if (tiltDegrees > amplitudeDegrees * RETURN_RATIO) return null
     const cycle = {
       amplitudeDegrees,
+      restDirection: cloneVector(restDirection),
       rotationAxis: getCrossProduct(restDirection, riseDirection),
-      startedAtMs,
+      riseMs: getCrossingTime(1 - RETURN_RATIO / 2) - getCrossingTime(RETURN_RATIO),
+      durationMs: timestampMs - getCrossingTime(RETURN_RATIO),
       endedAtMs: timestampMs,
       peakAccelerationG: weightedAccelerationSum / weightSum,
       pathRatio: pathLengthG / ((amplitudeDegrees * Math.PI) / 180),
     }
+    // From lying, a much deeper descent is the rise of a rep. From standing, it is the way down to the floor.
+    maxDescentDegrees = isScreenHorizontal(restDirection) ? amplitudeDegrees + MIN_AMPLITUDE_DEGREES : Infinity
     resetCycle(timestampMs)
     descentDegrees = 0
     followDescent(gravity)

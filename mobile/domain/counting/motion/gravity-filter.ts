@@ -2,19 +2,15 @@ import type { AccelerationSample } from '../counter-inputs'
 import { blendVector, cloneVector, copyVector, getAngleDegrees, getDistance, getMagnitude, type Vector } from './vector'
 
 const TIME_CONSTANT_MS = 120
-const STILL_TOLERANCE_DEGREES = 13
-const STILL_TOLERANCE_G = 0.12
+/** Smaller changes of direction and of acceleration are noise and breathing. */
+export const STILL_TOLERANCE_DEGREES = 12
+export const STILL_TOLERANCE_G = 0.12
 const MIN_PAUSE_MS = 400
-const MIN_REST_MS = 1200
-/** A horizontal screen is itself evidence of lying, so a shorter and less steady pause suffices. */
+export const MIN_REST_MS = 1200
+/** A horizontal screen is itself evidence of lying, so a shorter pause suffices, at any acceleration. */
 const MIN_HORIZONTAL_PAUSE_MS = 220
-const HORIZONTAL_STILL_TOLERANCE_G = 0.6
 /** The cosine of 26°, the largest slope at which the screen is taken as horizontal. */
 const MIN_HORIZONTAL_COSINE = 0.9
-/** A stalled sensor repeats its last reading, so identical samples show stillness only after this long. */
-const MAX_STALL_DURATION_MS = 800
-/** A longer interval between samples is a dropout, during which the phone may have moved. */
-const MAX_SAMPLE_INTERVAL_MS = 350
 
 export const isScreenHorizontal = (gravity: Vector): boolean =>
   Math.abs(gravity.z) > MIN_HORIZONTAL_COSINE * getMagnitude(gravity)
@@ -45,9 +41,10 @@ export const createGravityFilter = (): GravityFilter => {
     blendVector(gravity, sample, 1 - Math.exp(-intervalMs / TIME_CONSTANT_MS))
 
     const isHorizontal = isScreenHorizontal(gravity)
+    // During a dropout, the phone may have moved.
     const hasMoved =
-      intervalMs > MAX_SAMPLE_INTERVAL_MS ||
-      Math.abs(getMagnitude(gravity) - 1) > (isHorizontal ? HORIZONTAL_STILL_TOLERANCE_G : STILL_TOLERANCE_G) ||
+      intervalMs >= MIN_PAUSE_MS ||
+      (!isHorizontal && Math.abs(getMagnitude(gravity) - 1) > STILL_TOLERANCE_G) ||
       getAngleDegrees(gravity, stillDirection) > STILL_TOLERANCE_DEGREES
     if (hasMoved) {
       copyVector(stillDirection, gravity)
@@ -56,7 +53,8 @@ export const createGravityFilter = (): GravityFilter => {
       return null
     }
     stillDurationMs += intervalMs
-    const minPauseMs = isRepeatedReading ? MAX_STALL_DURATION_MS : MIN_PAUSE_MS
+    // A stalled sensor repeats its last reading, so identical samples take longer to show stillness.
+    const minPauseMs = isRepeatedReading ? MIN_REST_MS : MIN_PAUSE_MS
     const previousStillness = stillness
     if (stillDurationMs >= MIN_REST_MS) stillness = 'rest'
     else if (stillDurationMs >= (isHorizontal ? MIN_HORIZONTAL_PAUSE_MS : minPauseMs)) stillness = 'pause'

@@ -2,16 +2,16 @@ import type { AccelerationSample } from '../counter-inputs'
 import { clampRepCount, type RepCounter } from '../rep-counter'
 import { createCycleDetector, type CycleDetector, type TiltCycle } from './cycle-detector'
 import { createGravityFilter, isScreenHorizontal, type Stillness } from './gravity-filter'
-import { createRepClassifier, hasRepShape, MAX_REP_DURATION_MS, SIT_UP_DEGREES } from './rep-classifier'
+import { createRepClassifier, isUpwardSwing, MAX_REP_DURATION_MS, SIT_UP_DEGREES } from './rep-classifier'
 
-/** The chest decelerates at the top of a rise, so the phone reads no more than gravity there. */
-const MAX_UPWARD_PEAK_ACCELERATION_G = 1.01
-
-/** How long a movement that did not count is reported. */
 const REJECTION_DURATION_MS = 6000
 
-const isUpwardSwing = (cycle: TiltCycle): boolean =>
-  hasRepShape(cycle) && cycle.peakAccelerationG <= MAX_UPWARD_PEAK_ACCELERATION_G
+type MotionCounter = RepCounter<AccelerationSample> & {
+  /** Whether the phone has lain still, so that counting has started. */
+  isTracking: () => boolean
+  /** Whether a movement that did not count has ended in the last `REJECTION_DURATION_MS`, with no rep since. */
+  isRejectingMovement: () => boolean
+}
 
 /** A second hypothesis of the lying direction, taken from stillness in the middle of a cycle. */
 type Alternative = {
@@ -22,8 +22,13 @@ type Alternative = {
   deferredCycle: TiltCycle | null
 }
 
-const isReplaceable = ({ detector, deferredCycle }: Alternative): boolean =>
-  detector.isInCycle() && !deferredCycle && !isScreenHorizontal(detector.restDirection)
+const hasTimedOut = (detector: CycleDetector, timestampMs: number): boolean =>
+  timestampMs - detector.getStartTime() > MAX_REP_DURATION_MS
+
+const isReplaceable = ({ detector, firstCycle, deferredCycle }: Alternative, timestampMs: number): boolean => {
+  const hasEvidence = firstCycle !== null || isScreenHorizontal(detector.restDirection)
+  return detector.isInCycle() && !deferredCycle && (!hasEvidence || hasTimedOut(detector, timestampMs))
+}
 
 /**
  * Counts a rep when the chest has tilted away from the lying direction and returned to it.
@@ -31,11 +36,9 @@ const isReplaceable = ({ detector, deferredCycle }: Alternative): boolean =>
  * The lying direction is where the phone was still. Stillness in the middle of a cycle is either a pause at the top
  * or the real lying direction, so both are tracked until the movement that follows decides between them.
  */
-export const createMotionCounter = (
-  startRepCount: number
-): RepCounter<AccelerationSample> & { isTracking: () => boolean; isRejectingMovement: () => boolean } => {
+export const createMotionCounter = (startRepCount: number): MotionCounter => {
   const { gravity, processSample } = createGravityFilter()
-  const { classifyCycle, discardUnconfirmedCycle, hasCountedRep } = createRepClassifier()
+  const { classifyCycle, discardUnconfirmedCycles, isSetEstablished } = createRepClassifier()
   let repCount = startRepCount
   let rejectedAtMs = -Infinity
   let latestTimestampMs = 0
@@ -44,20 +47,23 @@ export const createMotionCounter = (
 
   const completeCycle = (cycle: TiltCycle): void => {
     const addedRepCount = classifyCycle(cycle)
-    repCount = clampRepCount(repCount + addedRepCount)
-    rejectedAtMs = addedRepCount > 0 ? -Infinity : cycle.endedAtMs
+    repCount = clampRepCount(repCount + (addedRepCount ?? 0))
+    rejectedAtMs = addedRepCount === null ? cycle.endedAtMs : -Infinity
     alternative = null
   }
 
-  /** Until a rep shows the lying direction, a horizontal screen is the best evidence of it, and a rest the next. */
+  /** Until the set shows the lying direction, a horizontal screen is the best evidence of it, and a rest the next. */
   const shouldReplaceDetector = (detector: CycleDetector, stillness: Stillness, timestampMs: number): boolean => {
     if (!detector.isInCycle() || alternative?.firstCycle || alternative?.deferredCycle) return false
-    if (timestampMs - detector.getStartTime() > MAX_REP_DURATION_MS) return !alternative?.detector.isInCycle()
-    if (hasCountedRep()) return false
     const isHorizontal = isScreenHorizontal(gravity)
-    return isHorizontal === isScreenHorizontal(detector.restDirection)
+    const wasHorizontal = isScreenHorizontal(detector.restDirection)
+    const hasSatUp = wasHorizontal && !isHorizontal
+    if (hasTimedOut(detector, timestampMs))
+      return !alternative?.detector.isInCycle() && !(hasSatUp && isSetEstablished())
+    if (hasSatUp || isSetEstablished()) return false
+    return isHorizontal === wasHorizontal
       ? stillness === 'rest' && !detector.hasRested()
-      : isHorizontal && (stillness === 'rest' || !detector.hasRested())
+      : stillness === 'rest' || !detector.hasRested()
   }
 
   const handleStillness = (stillness: Stillness, timestampMs: number): void => {
@@ -72,7 +78,7 @@ export const createMotionCounter = (
       }
       return
     }
-    if (!alternative || isReplaceable(alternative)) {
+    if (!alternative || isReplaceable(alternative, timestampMs)) {
       alternative = { detector: createCycleDetector(gravity, timestampMs), firstCycle: null, deferredCycle: null }
     }
     if (stillness === 'rest' && !alternative.detector.isInCycle()) alternative.detector.recordRest(gravity)
@@ -81,7 +87,7 @@ export const createMotionCounter = (
   const advanceMainDetector = (detector: CycleDetector, timestampMs: number): void => {
     const cycle = detector.processGravity(gravity, timestampMs)
     if (!cycle) return
-    const isFromLying = hasCountedRep() || isScreenHorizontal(detector.restDirection) || isUpwardSwing(cycle)
+    const isFromLying = isSetEstablished() || isScreenHorizontal(detector.restDirection) || isUpwardSwing(cycle)
     if (!alternative || isFromLying) completeCycle(cycle)
     else alternative.deferredCycle ??= cycle
   }
@@ -89,6 +95,7 @@ export const createMotionCounter = (
   const advanceAlternative = (detector: CycleDetector, hypothesis: Alternative, timestampMs: number): void => {
     const cycle = hypothesis.detector.processGravity(gravity, timestampMs)
     if (!cycle) return
+    rejectedAtMs = timestampMs
     const { firstCycle, deferredCycle } = hypothesis
     const isHorizontal = isScreenHorizontal(hypothesis.detector.restDirection)
     // Measured from its lowest point, a squat looks like a crunch.
@@ -96,7 +103,7 @@ export const createMotionCounter = (
       hypothesis.deferredCycle = null
       return
     }
-    const isPreferred = isHorizontal && !hasCountedRep() && !isScreenHorizontal(detector.restDirection)
+    const isPreferred = isHorizontal && !isSetEstablished() && !isScreenHorizontal(detector.restDirection)
     if (!firstCycle && !deferredCycle && !isPreferred) {
       hypothesis.firstCycle = cycle
       return
@@ -119,10 +126,10 @@ export const createMotionCounter = (
 
   const setRepCount = (count: number): void => {
     repCount = count
-    discardUnconfirmedCycle()
+    discardUnconfirmedCycles()
     if (!alternative) return
     alternative.firstCycle = null
-    if (hasCountedRep()) return
+    if (isSetEstablished()) return
     // A trainee who sits when the set begins is about to lie down, which must not complete a rep.
     mainDetector = alternative.detector
     alternative = null
