@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants'
 
 import { getElementAt } from '@/mobile/domain/arrays'
-import { getColumnDays, isGoalDay, pickPosition } from '@/mobile/domain/plan/plan'
+import { getColumnDays, isGoalDay, isSamePosition, pickPosition } from '@/mobile/domain/plan/plan'
 
 import type { HistoryBuilder } from './history-builder'
 
@@ -16,9 +16,11 @@ export const addDailyHistory = (builder: HistoryBuilder, sessionCount: number, n
   const lastDayIndex = 3
   const lastStartedAt = now - 25 * millisecondsInHour
   const intervalMs = Math.min(millisecondsInDay, Math.floor(lastStartedAt / sessionCount))
+  builder.addChoice({ type: 'placement', test: { id: null, reps: 25 } }, lastStartedAt - sessionCount * intervalMs)
   for (let sessionsAgo = sessionCount - 1; sessionsAgo >= 0; sessionsAgo -= 1) {
     const position = pickPosition(getElementAt(planDays, (lastDayIndex - sessionsAgo) % planDays.length))
-    builder.updatePlan({ ...position, initialTestReps: 25 })
-    builder.addSession({ kind: 'day', startedAt: lastStartedAt - sessionsAgo * intervalMs })
+    const startedAt = lastStartedAt - sessionsAgo * intervalMs
+    if (!isSamePosition(builder.getPlan(startedAt), position)) builder.addChoice({ type: 'move', position }, startedAt)
+    builder.addSession({ kind: 'day', startedAt })
   }
 }

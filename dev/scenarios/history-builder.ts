@@ -1,8 +1,10 @@
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from '@/mobile/domain/backup/backup-format'
 import { FREE_WORKOUT_LIMIT } from '@/mobile/domain/entitlement/entitlement'
 import { UNSYNCED_HEALTH } from '@/mobile/domain/health/health-sync'
-import { decideResultEvents } from '@/mobile/domain/plan/advancement'
-import { createPlanState, type PlanState } from '@/mobile/domain/plan/plan-state'
+import { listChoiceEvents, listSessionEvents } from '@/mobile/domain/plan/derive-plan'
+import type { Effort } from '@/mobile/domain/plan/fitted-sets'
+import { decidePlacement, type PlanChoice } from '@/mobile/domain/plan/plan-choice'
+import { INITIAL_PLAN, type PlanState } from '@/mobile/domain/plan/plan-state'
 import { applyPlanEvents } from '@/mobile/domain/plan/plan.events'
 import { listQualifiedBadges, type BadgeAward, type BadgeCode } from '@/mobile/domain/progress/badges'
 import { countStreakWeeks, SESSIONS_PER_STREAK_WEEK } from '@/mobile/domain/progress/streak'
@@ -27,11 +29,12 @@ type SessionScript = {
   getSetReps?: (targets: number[]) => number[]
   /** What follows the last entry of `getSetReps`. By default its set is finished. */
   ending?: 'finishSet' | 'quit' | 'none'
+  effort?: Effort
 }
 
 export type HistoryBuilder = {
-  getPlan: () => PlanState
-  updatePlan: (changes: Partial<PlanState>) => void
+  getPlan: (now: number) => PlanState
+  addChoice: (choice: PlanChoice, createdAt: number) => void
   updateSettings: (changes: Partial<Settings>) => void
   addSession: (script: SessionScript) => Session
   createBackup: (exportedAt: number) => Backup
@@ -59,9 +62,11 @@ const runScript = (newSession: Session, script: SessionScript, settings: Setting
 
 /** Builds sample data by running scripted sessions through the real domain. It does not enforce the lock. */
 export const createHistoryBuilder = (generateUuid: () => string): HistoryBuilder => {
-  let plan = createPlanState(generateUuid())
+  // Records are only appended, so applying each one gives the result of `derivePlan` in linear time.
+  let plan = INITIAL_PLAN
   let settings = DEFAULT_SETTINGS
   const sessions: Backup['sessions'] = []
+  const choices: Backup['choices'] = []
   const awards = new Map<BadgeCode, BadgeAward>()
   const metrics = { planSessionCount: 0, totalReps: 0, bestSetReps: 0, streakWeeks: 0 }
   const weekSessionCounts = new Map<number, number>()
@@ -84,20 +89,34 @@ export const createHistoryBuilder = (generateUuid: () => string): HistoryBuilder
     }
   }
 
+  const getNextSequence = (): number => sessions.length + choices.length + 1
+  const getPlan = (now: number): PlanState => applyPlanEvents(plan, [{ type: 'TimePassed', time: now }])
+
+  const addChoice = (choice: PlanChoice, createdAt: number): void => {
+    const storedChoice = { ...choice, sequence: getNextSequence(), createdAt }
+    choices.push(storedChoice)
+    plan = applyPlanEvents(plan, listChoiceEvents(storedChoice, 'test' in choice ? choice.test?.reps : undefined))
+  }
+
   return {
-    getPlan: () => plan,
-    updatePlan: changes => {
-      plan = { ...plan, positionId: generateUuid(), ...changes }
-    },
+    getPlan,
+    addChoice,
     updateSettings: changes => {
       settings = { ...settings, ...changes }
     },
     addSession: script => {
       const options = { kind: script.kind, countMode: settings.defaultCountMode, now: script.startedAt, generateUuid }
-      const session = runScript(createSession(plan, options), script, settings)
-      sessions.push({ ...session, health: UNSYNCED_HEALTH })
+      const session = {
+        ...runScript(createSession(getPlan(script.startedAt), options), script, settings),
+        effort: script.effort ?? null,
+        sequence: getNextSequence(),
+        health: UNSYNCED_HEALTH,
+      }
+      sessions.push(session)
       if (session.status !== 'inProgress') {
-        plan = applyPlanEvents(plan, decideResultEvents(plan, session))
+        plan = applyPlanEvents(plan, listSessionEvents(session))
+        const placement = decidePlacement(session)
+        if (placement) addChoice(placement, getEndTime(session))
         awardBadges(session)
       }
       return session
@@ -106,10 +125,10 @@ export const createHistoryBuilder = (generateUuid: () => string): HistoryBuilder
       format: BACKUP_FORMAT,
       version: BACKUP_VERSION,
       exportedAt,
-      plan,
       settings,
       freeWorkoutsUsed: Math.min(FREE_WORKOUT_LIMIT, metrics.planSessionCount),
       badges: [...awards.values()],
+      choices,
       sessions,
     }),
   }

@@ -3,6 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants'
 import type { ProductId } from '@/mobile/domain/entitlement/entitlement'
 import type { SessionKind } from '@/mobile/domain/session/session'
 
+import { addBeginnerHistory } from './beginner-history'
 import { addDailyHistory, SESSION_COUNTS } from './daily-history'
 import type { HistoryBuilder } from './history-builder'
 
@@ -32,7 +33,7 @@ const addDays = (daysAgoList: number[], extraReps = 0): ScenarioStep[] =>
 const moveTo =
   (column: number, week: number, day: number): ScenarioStep =>
   builder =>
-    builder.updatePlan({ column, week, day })
+    builder.addChoice({ type: 'move', position: { column, week, day } }, 0)
 
 const createDailyScenario = (sessionCount: number): Scenario => ({
   steps: [(builder, now) => addDailyHistory(builder, sessionCount, now)],
@@ -45,6 +46,14 @@ export const SCENARIOS: Record<string, Scenario> = {
   resume: { steps: [addTest(25, 1), addSession('day', 0.25, { getSetReps: () => [12, 14, 7], ending: 'none' })] },
   'last-set': {
     steps: [addTest(25, 1), addSession('day', 0.25, { ending: 'none' })],
+    opensWorkout: true,
+  },
+  'fitted-last-set': {
+    steps: [
+      addTest(40, 1),
+      builder => builder.addChoice({ type: 'fit', isFitted: true }, 0),
+      addSession('day', 0.25, { ending: 'none' }),
+    ],
     opensWorkout: true,
   },
   done: { steps: [addTest(25, 1), ...addDays([0], 3)] },
@@ -64,6 +73,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     product: 'yearly',
   },
   'week-4': { steps: [addTest(25, 580), ...addDays([24, 22, 20, 17, 15, 13, 10, 8, 6, 3], 9)], product: 'yearly' },
+  'beginner-week-12': { steps: [addBeginnerHistory], product: 'yearly' },
   'total-1950': {
     steps: [
       addTest(25, 900),

@@ -1,9 +1,9 @@
-import { and, eq, inArray } from 'drizzle-orm'
+import { inArray, sql } from 'drizzle-orm'
 
 import type { BadgeAward, BadgeCode } from '@/mobile/domain/progress/badges'
 
 import type { Transaction } from './database'
-import { badgeAwards } from './schema'
+import { badgeAwards, IS_IN_PROGRESS, sessions } from './schema'
 
 export const listBadgeAwards = (transaction: Transaction): Promise<BadgeAward[]> =>
   transaction.select().from(badgeAwards)
@@ -13,18 +13,18 @@ export const insertBadgeAwards = async (transaction: Transaction, awards: BadgeA
   if (awards.length > 0) await transaction.insert(badgeAwards).values(awards).onConflictDoNothing()
 }
 
-export const deleteBadgeAwards = async (
-  transaction: Transaction,
-  sessionId: string,
-  badgeCodes: BadgeCode[]
-): Promise<void> => {
-  if (badgeCodes.length === 0) return
-  await transaction
-    .delete(badgeAwards)
-    .where(and(eq(badgeAwards.sessionId, sessionId), inArray(badgeAwards.badgeCode, badgeCodes)))
+export const deleteBadgeAwards = async (transaction: Transaction, badgeCodes: BadgeCode[]): Promise<void> => {
+  if (badgeCodes.length > 0) await transaction.delete(badgeAwards).where(inArray(badgeAwards.badgeCode, badgeCodes))
 }
 
-/** Whichever session earned them. */
-export const withdrawBadgeAwards = async (transaction: Transaction, badgeCodes: BadgeCode[]): Promise<void> => {
-  if (badgeCodes.length > 0) await transaction.delete(badgeAwards).where(inArray(badgeAwards.badgeCode, badgeCodes))
+/** The first closed session whose best set is `minReps` or more. */
+export const findFirstBestSet = async (
+  transaction: Transaction,
+  minReps: number
+): Promise<Omit<BadgeAward, 'badgeCode'> | null> => {
+  const condition = sql`sequence = (
+    select min(sequence) from sessions indexed by sessions_by_reps
+    where best_set_reps >= ${minReps} and sequence is not (select sequence from sessions where ${IS_IN_PROGRESS}))`
+  const columns = { sessionId: sessions.id, earnedAt: sql<number>`${sessions.endedAt}` }
+  return (await transaction.select(columns).from(sessions).where(condition).get()) ?? null
 }

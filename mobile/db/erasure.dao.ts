@@ -4,7 +4,7 @@ import type { Transaction } from './database'
 import * as schema from './schema'
 
 /** Children first, so that dropping `sessions` runs no foreign-key action. */
-const HISTORY_TABLES = [schema.badgeAwards, schema.setRecords, schema.sessions]
+const HISTORY_TABLES = [schema.badgeAwards, schema.setRecords, schema.sessions, schema.planChoices]
 
 /** Drops and recreates the tables: with foreign keys on, `delete` removes each row from each index separately. */
 export const deleteTrainingHistory = async (transaction: Transaction): Promise<void> => {

@@ -4,7 +4,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
 import type { Transaction } from './database'
 
 // Drizzle and the native bridge both have a cost for each value, which dominates an export or a restore. These
-// functions move rows as JSON text instead. They support text, integer and boolean columns.
+// functions move rows as JSON text instead. They support text, numeric and boolean columns.
 
 /** The JSON text of a row, with the keys of `columns`. */
 export const buildJsonObject = (columns: Record<string, Column>): SQL<string> => {

@@ -1,8 +1,6 @@
 import { getTableColumns, sql } from 'drizzle-orm'
 
-import { AppError } from '@/mobile/domain/app-error'
 import { FREE_WORKOUT_LIMIT } from '@/mobile/domain/entitlement/entitlement'
-import { planStateSchema } from '@/mobile/domain/plan/plan-state'
 import type { Profile } from '@/mobile/domain/profile/profile'
 import { integerSchema } from '@/mobile/domain/schemas'
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/mobile/domain/settings/settings'
@@ -46,12 +44,10 @@ export const findDeviceState = async (transaction: Transaction): Promise<DeviceS
 export const findProfile = async (transaction: Transaction): Promise<Profile | null> => {
   const row = await transaction.select(PROFILE_COLUMNS).from(userProfile).get()
   if (!row) return null
-  const { data: plan, error } = planStateSchema.safeParse(row)
-  if (!plan) throw new AppError('databaseCorrupt', 'user_profile does not match its schema', { cause: error })
-  return { id: row.id, createdAt: row.createdAt, ...parseDeviceState(row), plan, settings: parseStoredSettings(row) }
+  return { id: row.id, createdAt: row.createdAt, ...parseDeviceState(row), settings: parseStoredSettings(row) }
 }
 
-export const saveProfile = async (transaction: Transaction, { plan, settings, ...fields }: Profile): Promise<void> => {
-  const row = { ...fields, ...plan, ...settings }
+export const saveProfile = async (transaction: Transaction, { settings, ...fields }: Profile): Promise<void> => {
+  const row = { ...fields, ...settings }
   await transaction.insert(userProfile).values(row).onConflictDoUpdate({ target: userProfile.id, set: row })
 }

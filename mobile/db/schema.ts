@@ -1,11 +1,11 @@
 import { sql } from 'drizzle-orm'
-import { check, index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core'
+import { check, index, integer, primaryKey, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core'
 
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
 import type { Entitlement } from '@/mobile/domain/entitlement/entitlement'
 import type { HealthSync } from '@/mobile/domain/health/health-sync'
 import type { PlanBlocker } from '@/mobile/domain/plan/availability'
-import type { PlanState } from '@/mobile/domain/plan/plan-state'
+import type { PlanChoice } from '@/mobile/domain/plan/plan-choice'
 import type { BadgeCode } from '@/mobile/domain/progress/badges'
 import type { Session } from '@/mobile/domain/session/session'
 import type { Settings } from '@/mobile/domain/settings/settings'
@@ -14,8 +14,9 @@ import type { Settings } from '@/mobile/domain/settings/settings'
 export const IS_IN_PROGRESS = sql`status = 'inProgress'`
 export const IS_COMPLETED = sql`status = 'completed'`
 export const IS_COMPLETED_PLAN = sql`type = 'plan' and status = 'completed'`
-export const IS_COMPLETED_PLAN_OR_TEST = sql`type in ('plan', 'test') and status = 'completed'`
-export const IS_FAILED_PLAN = sql`${IS_COMPLETED_PLAN} and passed = 0`
+export const IS_COUNTED_RESULT = sql`status = 'completed' and type != 'logged'`
+export const HAS_GOAL_SET = sql`best_set_reps >= 200 and status != 'inProgress'`
+export const IS_PASSED = sql`passed = 1`
 export const IS_PASSED_DAY = sql`kind = 'day' and passed = 1`
 export const IS_HEALTH_PENDING = sql`health_sync_state = 'pending'`
 
@@ -25,15 +26,6 @@ export const userProfile = sqliteTable('user_profile', {
   createdAt: integer('created_at').notNull(),
   freeWorkoutsUsed: integer('free_workouts_used').notNull(),
   healthSyncEnabled: integer('health_sync_enabled', { mode: 'boolean' }).notNull(),
-  initialTestReps: integer('initial_test_reps'),
-  column: integer('plan_column').notNull(),
-  week: integer('current_week').notNull(),
-  day: integer('current_day').notNull(),
-  scalePercent: integer('scale_percent').notNull(),
-  phase: text('phase').$type<PlanState['phase']>().notNull(),
-  positionId: text('position_id').notNull(),
-  lockEndsAt: integer('lock_ends_at'),
-  answeredOfferKeys: text('answered_offer_keys', { mode: 'json' }).$type<string[]>().notNull(),
   restSeconds: integer('rest_seconds').notNull(),
   defaultCountMode: text('default_count_mode').$type<CountMode>().notNull(),
   soundEnabled: integer('sound_enabled', { mode: 'boolean' }).notNull(),
@@ -48,8 +40,8 @@ export const userProfile = sqliteTable('user_profile', {
 export const sessions = sqliteTable(
   'sessions',
   {
-    /** Creation order, which the clock cannot give because it can be set back. */
-    sequence: integer('sequence').primaryKey(),
+    /** Creation order, which the clock cannot give because it can be set back. `plan_choices` shares it. */
+    sequence: integer('sequence').primaryKey({ autoIncrement: true }),
     id: text('id').notNull().unique(),
     type: text('type').$type<Session['type']>().notNull(),
     kind: text('kind').$type<Session['kind']>().notNull(),
@@ -61,8 +53,10 @@ export const sessions = sqliteTable(
     column: integer('plan_column').notNull(),
     week: integer('week').notNull(),
     day: integer('day').notNull(),
-    scalePercent: integer('scale_percent').notNull(),
-    positionId: text('position_id').notNull(),
+    round: integer('round').notNull(),
+    sizing: text('sizing').$type<Session['sizing']>().notNull(),
+    estimatedReps: real('estimated_reps'),
+    effort: text('effort').$type<Session['effort']>(),
     importId: text('import_id'),
     localDate: text('local_date').notNull(),
     weekIndex: integer('week_index').notNull(),
@@ -92,8 +86,12 @@ export const sessions = sqliteTable(
     // Covers the all-time sums, at a fraction of the size of `sessions_by_date`.
     index('sessions_by_reps').on(table.bestSetReps, table.sequence, table.totalReps),
     index('sessions_by_week').on(table.weekIndex).where(IS_COMPLETED_PLAN),
-    index('sessions_failed').on(table.positionId).where(IS_FAILED_PLAN),
-    index('sessions_passed_days').on(table.column, table.week, table.day).where(IS_PASSED_DAY),
+    // These five serve `plan-history.dao.ts`.
+    index('sessions_results').on(table.type).where(IS_COUNTED_RESULT),
+    index('sessions_goal_sets').on(table.sequence).where(HAS_GOAL_SET),
+    index('sessions_passes').on(table.passed).where(IS_PASSED),
+    index('sessions_day_passes').on(table.passed).where(IS_PASSED_DAY),
+    index('sessions_passed_days').on(table.week, table.day).where(IS_PASSED_DAY),
     index('sessions_by_import')
       .on(table.importId)
       .where(sql`import_id is not null`),
@@ -119,6 +117,18 @@ export const setRecords = sqliteTable(
     primaryKey({ columns: [table.sessionId, table.index] }),
     check('set_records_rep_range', sql`actual_reps between 0 and 300`),
   ]
+)
+
+export const planChoices = sqliteTable(
+  'plan_choices',
+  {
+    sequence: integer('sequence').primaryKey({ autoIncrement: true }),
+    type: text('type').$type<PlanChoice['type']>().notNull(),
+    createdAt: integer('created_at').notNull(),
+    /** The other fields of the choice, as JSON. */
+    details: text('details').notNull(),
+  },
+  table => [index('plan_choices_by_type').on(table.type)]
 )
 
 export const badgeAwards = sqliteTable('badge_awards', {

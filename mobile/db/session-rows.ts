@@ -34,8 +34,10 @@ export const toSessionColumns = (session: Session): SessionColumns => ({
   column: session.column,
   week: session.week,
   day: session.day,
-  scalePercent: session.scalePercent,
-  positionId: session.positionId,
+  round: session.round,
+  sizing: session.sizing,
+  estimatedReps: session.estimatedReps,
+  effort: session.effort,
   importId: session.importId,
   localDate: session.localDate,
   weekIndex: getWeekIndex(session.localDate),
@@ -53,7 +55,7 @@ export const toSetRows = (session: Session): SetRecordRow[] =>
   session.sets.map((set, index) => ({ ...set, sessionId: session.id, index }))
 
 export const toStoredSession = (row: SessionRow, sets: SetRecord[]): StoredSession => {
-  const { sequence, totalReps, bestSetReps, weekIndex, restStartedAt, restEndsAt, ...columns } = row
+  const { totalReps, bestSetReps, weekIndex, restStartedAt, restEndsAt, ...columns } = row
   const { healthSyncState, healthSampleId, healthVersion, ...fields } = columns
   const rest = restStartedAt === null || restEndsAt === null ? null : { startedAt: restStartedAt, endsAt: restEndsAt }
   return { ...fields, rest, sets, health: toHealthSync(row) }

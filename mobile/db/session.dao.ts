@@ -1,22 +1,13 @@
 import { and, asc, desc, eq, getTableColumns, gt, gte, sql, type SQL } from 'drizzle-orm'
 
 import type { SessionRecord } from '@/mobile/domain/backup/repair-backup'
-import type { Position } from '@/mobile/domain/plan/plan'
 import type { Session } from '@/mobile/domain/session/session'
-import type { StoredSession } from '@/mobile/domain/session/stored-session'
+import type { NewSession, StoredSession } from '@/mobile/domain/session/stored-session'
 
 import type { Transaction } from './database'
 import { buildJsonObject, insertJsonRows } from './json-rows'
-import {
-  IS_COMPLETED_PLAN,
-  IS_COMPLETED_PLAN_OR_TEST,
-  IS_FAILED_PLAN,
-  IS_HEALTH_PENDING,
-  IS_IN_PROGRESS,
-  IS_PASSED_DAY,
-  sessions,
-  setRecords,
-} from './schema'
+import { IS_COMPLETED_PLAN, IS_HEALTH_PENDING, IS_IN_PROGRESS, sessions, setRecords } from './schema'
+import { getNextSequence } from './sequence.dao'
 import { toHealthColumns, toSessionColumns, toSetRows, toStoredSession, type SessionRow } from './session-rows'
 
 /** Sessions per statement, which bounds the size of a message to SQLite. */
@@ -33,18 +24,23 @@ const SELECT_SESSIONS = sql`
 const selectSessions = async (
   transaction: Transaction,
   { condition, order, limit }: { condition: SQL; order: SQL; limit: number }
-): Promise<(SessionRecord & { sequence: number })[]> => {
+): Promise<SessionRecord[]> => {
   const rows = await transaction.values<[string, string]>(
     sql`${SELECT_SESSIONS} where ${condition} order by ${order} limit ${limit}`
   )
   return rows.map(([rowJson, setsJson]) => {
     const row = JSON.parse(rowJson) as SessionRow
     const session = toStoredSession(row, JSON.parse(setsJson) as Session['sets'])
-    return { sequence: row.sequence, storedTotalReps: row.totalReps, session }
+    return { storedTotalReps: row.totalReps, session }
   })
 }
 
-const listNewestSessions = async (transaction: Transaction, condition: SQL, limit: number): Promise<StoredSession[]> =>
+/** A negative `limit` is none. */
+export const listNewestSessions = async (
+  transaction: Transaction,
+  condition: SQL,
+  limit = -1
+): Promise<StoredSession[]> =>
   (await selectSessions(transaction, { condition, order: desc(sessions.sequence), limit })).map(
     ({ session }) => session
   )
@@ -64,9 +60,6 @@ export const findLastPlanSession = (transaction: Transaction): Promise<StoredSes
 export const findHealthPendingSession = (transaction: Transaction): Promise<StoredSession | null> =>
   findNewestSession(transaction, IS_HEALTH_PENDING)
 
-export const listRecentCompletedSessions = (transaction: Transaction, limit: number): Promise<StoredSession[]> =>
-  listNewestSessions(transaction, IS_COMPLETED_PLAN_OR_TEST, limit)
-
 /** Calls `visitBatch` with every session, in creation order. */
 export const visitSessionRecords = async (
   transaction: Transaction,
@@ -78,7 +71,7 @@ export const visitSessionRecords = async (
     const condition: SQL = gt(sessions.sequence, lastSequence)
     const records = await selectSessions(transaction, { condition, order: asc(sessions.sequence), limit: batchSize })
     await visitBatch(records)
-    lastSequence = records.at(-1)?.sequence
+    lastSequence = records.at(-1)?.session.sequence
   }
 }
 
@@ -94,22 +87,16 @@ export const listSetIndexes = async (transaction: Transaction, sessionId: string
 export const hasSessions = async (transaction: Transaction): Promise<boolean> =>
   (await transaction.select({ id: sessions.id }).from(sessions).limit(1)).length > 0
 
-export const countFailuresAtPosition = (transaction: Transaction, positionId: string): Promise<number> =>
-  transaction.$count(sessions, and(eq(sessions.positionId, positionId), IS_FAILED_PLAN))
-
-export const listPassedPositions = (transaction: Transaction): Promise<Position[]> =>
-  transaction
-    .selectDistinct({ column: sessions.column, week: sessions.week, day: sessions.day })
-    .from(sessions)
-    .where(IS_PASSED_DAY)
-
-export const insertSessions = async (
-  transaction: Transaction,
-  newSessions: readonly StoredSession[]
-): Promise<void> => {
+/** A session without a `sequence` gets the next one. */
+export const insertSessions = async (transaction: Transaction, newSessions: readonly NewSession[]): Promise<void> => {
+  const firstSequence = await getNextSequence(transaction)
   for (let offset = 0; offset < newSessions.length; offset += BATCH_SIZE) {
     const batch = newSessions.slice(offset, offset + BATCH_SIZE)
-    const sessionRows = batch.map(session => ({ ...toSessionColumns(session), ...toHealthColumns(session.health) }))
+    const sessionRows = batch.map((session, index) => ({
+      sequence: session.sequence ?? firstSequence + offset + index,
+      ...toSessionColumns(session),
+      ...toHealthColumns(session.health),
+    }))
     await insertJsonRows(transaction, sessions, sessionRows)
     await insertJsonRows(transaction, setRecords, batch.flatMap(toSetRows))
   }

@@ -1,6 +1,6 @@
 import { match } from 'ts-pattern'
 
-import type { Position } from '@/mobile/domain/plan/plan'
+import { GOAL_REPS, type Position } from '@/mobile/domain/plan/plan'
 import { getCurrentSet, isOnLastSet, type Session } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 
@@ -24,7 +24,8 @@ export const formatSessionTitle = (session: Pick<Session, 'kind' | 'week' | 'day
 export const describeCurrentSet = (session: Session): string => {
   if (getKindRules(session).setFormat === 'open') return 'As many as you can'
   const { targetReps } = getCurrentSet(session)
-  if (session.sets.length === 1) return `One set: ${formatCount(targetReps, 'rep')}`
+  if (targetReps >= GOAL_REPS) return `One set: ${formatCount(targetReps, 'rep')}`
+  if (session.sets.length === 1) return `One set: as many as you can, at least ${targetReps}`
   return isOnLastSet(session)
     ? `Last set: as many as you can, at least ${targetReps}`
     : `Set ${session.currentSetIndex + 1} of ${session.sets.length}: ${formatCount(targetReps, 'rep')}`

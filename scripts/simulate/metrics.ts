@@ -1,23 +1,34 @@
 import { sumValues } from '@/mobile/domain/arrays'
 
-import type { Outcome, Policy } from './simulate-trainee'
+import type { Outcome } from './simulate-trainee'
 import { SESSIONS_PER_WEEK } from './trainee-model'
 
-export type TargetMetrics = { failedSessionRate: number; p95FailureRunLength: number; blockedTraineeCount: number }
-
-type Metrics = TargetMetrics & {
+export type Metrics = {
+  failedSessionRate: number
+  p95FailureRunLength: number
+  blockedTraineeCount: number
   maxInfeasibleRunLength: number
   goalRate: number
   /** Over all trainees; `Infinity` when fewer than half reached 200. */
   medianWeeksToGoal: number
   meanPeakExertion: number
-  offersPerSession: number
+  testsPerSession: number
+  planOffersPerSession: number
 }
 
 /** A trainee is blocked after this many consecutive infeasible sessions: four weeks of training. */
 const BLOCKED_RUN_LENGTH = 4 * SESSIONS_PER_WEEK
-const MAX_FAILURE_RATE_RATIO = 0.5
-const MAX_P95_FAILURE_RUN_LENGTH = 3
+
+/** Inclusive bounds on the metrics of trainees who take every recommended choice. */
+const TARGETS: [name: keyof Metrics, min: number, max: number][] = [
+  ['failedSessionRate', 0, 0.06],
+  ['p95FailureRunLength', 0, 3],
+  ['blockedTraineeCount', 0, 0],
+  ['medianWeeksToGoal', 0, 26],
+  ['testsPerSession', 0, 0.35],
+  ['meanPeakExertion', 0.87, 1],
+  ['planOffersPerSession', 0, 0.05],
+]
 
 /** The length of each maximal run of `true` in `flags`. */
 const listRunLengths = (flags: readonly boolean[]): number[] => {
@@ -49,17 +60,12 @@ export const computeMetrics = (outcomes: readonly Omit<Outcome, 'trainee'>[]): M
     goalRate: goalWeeks.filter(Number.isFinite).length / outcomes.length,
     medianWeeksToGoal: getPercentile(goalWeeks, 50),
     meanPeakExertion: sumValues(allAttempts.map(({ peakExertion }) => peakExertion)) / allAttempts.length,
-    offersPerSession: sumValues(outcomes.map(({ offerCount }) => offerCount)) / allAttempts.length,
+    testsPerSession: sumValues(outcomes.map(({ testCount }) => testCount)) / allAttempts.length,
+    planOffersPerSession: sumValues(outcomes.map(({ planOfferCount }) => planOfferCount)) / allAttempts.length,
   }
 }
 
-export const listMissedTargets = ({ declined, accepted }: Record<Policy, TargetMetrics>): string[] => {
-  const limits = [
-    ['failedSessionRate', declined.failedSessionRate * MAX_FAILURE_RATE_RATIO],
-    ['p95FailureRunLength', MAX_P95_FAILURE_RUN_LENGTH],
-    ['blockedTraineeCount', 0],
-  ] as const
-  return limits
-    .filter(([name, limit]) => accepted[name] > limit)
-    .map(([name, limit]) => `accepted.${name} is ${accepted[name]}, above the limit of ${limit}`)
-}
+export const listMissedTargets = (accepted: Metrics): string[] =>
+  TARGETS.filter(([name, min, max]) => !(accepted[name] >= min && accepted[name] <= max)).map(
+    ([name, min, max]) => `accepted.${name} is ${accepted[name]}, outside the range ${min} to ${max}`
+  )

@@ -1,64 +1,40 @@
-import { createHistoryBuilder } from '@/dev/scenarios/history-builder'
+import { createHistoryBuilder, type HistoryBuilder } from '@/dev/scenarios/history-builder'
 import { getAccess } from '@/mobile/domain/entitlement/entitlement'
 import { findPlanBlocker } from '@/mobile/domain/plan/availability'
 import { resolveSessionKind, type SessionRequest } from '@/mobile/domain/plan/eligibility'
-import type { PlanState } from '@/mobile/domain/plan/plan-state'
-import { applyPlanEvents } from '@/mobile/domain/plan/plan.events'
-import {
-  decideAnswerEvents,
-  RECENT_SESSION_COUNT,
-  type Offer,
-  type OfferChoice,
-} from '@/mobile/domain/recommendation/offer'
+import type { Effort } from '@/mobile/domain/plan/fitted-sets'
+import { decideAnswer, type Offer, type OfferAnswer } from '@/mobile/domain/recommendation/offer'
 import { recommendOffer } from '@/mobile/domain/recommendation/recommend-offer'
 import type { Session } from '@/mobile/domain/session/session'
 
-export type PlanDriver = {
-  getPlan: () => PlanState
-  updatePlan: (changes: Partial<PlanState>) => void
+export type PlanDriver = Pick<HistoryBuilder, 'getPlan' | 'addChoice' | 'createBackup'> & {
   /** Throws when the domain refuses `request`, for example during the lock. */
-  runSession: (request: SessionRequest, setReps: number[], now: number) => Session
+  runSession: (request: SessionRequest, setReps: number[], now: number, effort?: Effort) => Session
   getOffer: (now: number) => Offer | null
-  answerOffer: (offer: Offer, choice: OfferChoice) => void
+  answerOffer: (offer: Offer, answer: OfferAnswer, now: number) => void
+}
+
+/** Faster than UUIDs, which only a backup needs. */
+const createIdCounter = (): (() => string) => {
+  let idCount = 0
+  return () => String((idCount += 1))
 }
 
 /** Runs the domain as the API does, with the history in memory and without the free limit. */
-export const createPlanDriver = (): PlanDriver => {
-  let idCount = 0
-  const generateId = (): string => String((idCount += 1))
-  const { getPlan, updatePlan, addSession } = createHistoryBuilder(generateId)
-  /** Newest first. */
-  const completedSessions: Session[] = []
-  const findLastPlanSession = (): Session | null => completedSessions.find(({ type }) => type === 'plan') ?? null
+export const createPlanDriver = (generateId = createIdCounter()): PlanDriver => {
+  const { getPlan, addChoice, addSession, createBackup } = createHistoryBuilder(generateId)
 
   return {
     getPlan,
-    updatePlan,
-    runSession: (request, setReps, now) => {
-      const access = getAccess(null, 0, now)
-      const kind = resolveSessionKind(request, {
-        plan: getPlan(),
-        conditions: { blocker: findPlanBlocker(getPlan(), access), lockEndsAt: getPlan().lockEndsAt },
-        lastPlanSession: findLastPlanSession(),
-        now,
-      })
-      const session = addSession({ kind, startedAt: now, getSetReps: () => setReps })
-      if (session.status === 'completed') completedSessions.unshift(session)
-      return session
+    addChoice,
+    createBackup,
+    runSession: (request, setReps, now, effort) => {
+      const plan = getPlan(now)
+      const conditions = { blocker: findPlanBlocker(plan, getAccess(null, 0, now)), lockEndsAt: plan.lockEndsAt }
+      const kind = resolveSessionKind(request, { plan, conditions, now })
+      return addSession({ kind, startedAt: now, getSetReps: () => setReps, effort })
     },
-    getOffer: now => {
-      const plan = getPlan()
-      return recommendOffer({
-        plan,
-        recentSessions: completedSessions.slice(0, RECENT_SESSION_COUNT),
-        lastPlanSession: findLastPlanSession(),
-        failureCount: completedSessions.filter(
-          ({ type, passed, positionId }) => type === 'plan' && !passed && positionId === plan.positionId
-        ).length,
-        now,
-      })
-    },
-    answerOffer: (offer, choice) =>
-      updatePlan(applyPlanEvents(getPlan(), decideAnswerEvents(offer, choice, generateId()))),
+    getOffer: now => recommendOffer(getPlan(now), now),
+    answerOffer: (offer, answer, now) => addChoice(decideAnswer(offer, answer), now),
   }
 }

@@ -36,7 +36,8 @@ const createRow = (outcomes: readonly Outcome[]): Row => {
     'reached 200 %': toPercent(metrics.goalRate),
     'median weeks': Number.isFinite(metrics.medianWeeksToGoal) ? metrics.medianWeeksToGoal : `>${SIMULATED_WEEK_COUNT}`,
     'exertion %': toPercent(metrics.meanPeakExertion),
-    'offers/session': Number(metrics.offersPerSession.toFixed(2)),
+    'tests/session': Number(metrics.testsPerSession.toFixed(2)),
+    'plan offers/session': Number(metrics.planOffersPerSession.toFixed(3)),
   }
 }
 

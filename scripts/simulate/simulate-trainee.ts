@@ -25,7 +25,10 @@ export type Outcome = {
   trainee: Trainee
   /** The plan sessions, in order. */
   attempts: Attempt[]
-  offerCount: number
+  /** Includes the first test. */
+  testCount: number
+  /** The offers whose recommended choice is not a test. */
+  planOfferCount: number
   /** Null when the trainee did not reach 200. */
   weeksToGoal: number | null
 }
@@ -38,16 +41,17 @@ const MAX_OFFERS_PER_DAY = 5
 export const simulateTrainee = (trainee: Trainee, policy: Policy): Outcome => {
   const driver = createPlanDriver()
   const attempts: Attempt[] = []
-  let offerCount = 0
+  const counts = { testCount: 0, planOfferCount: 0 }
   let now = START_TIME
   // The midpoint of the capacities that round down to `initialTestReps`.
   let capacity = trainee.initialTestReps + 0.5
 
-  const hasReachedGoal = (): boolean => driver.getPlan().phase === 'complete'
+  const hasReachedGoal = (): boolean => driver.getPlan(now).phase === 'complete'
 
   const runSession = (request: SessionRequest, setReps: number[]): Session => {
     const countedReps = setReps.map(reps => Math.min(MAX_REPS_PER_SET, Math.floor(reps)))
     const session = driver.runSession(request, countedReps, now)
+    if (request !== 'plan') counts.testCount += 1
     now += millisecondsInHour
     return session
   }
@@ -56,16 +60,17 @@ export const simulateTrainee = (trainee: Trainee, policy: Policy): Outcome => {
     for (let index = 0; index <= MAX_OFFERS_PER_DAY; index += 1) {
       const offer = driver.getOffer(now)
       if (!offer || hasReachedGoal()) return
-      offerCount += 1
-      const choice = policy === 'accepted' ? getElementAt(offer.choices, 0) : KEEP_CHOICE
+      const recommendedChoice = getElementAt(offer.choices, 0)
+      if (recommendedChoice.type !== 'test') counts.planOfferCount += 1
+      const choice = policy === 'accepted' ? recommendedChoice : KEEP_CHOICE
       if (choice.type === 'test') runSession(choice.kind, [capacity * testFactor])
-      else driver.answerOffer(offer, choice)
+      else driver.answerOffer(offer, choice, now)
     }
     throw new Error(`recommendOffer returned more than ${MAX_OFFERS_PER_DAY} offers between two plan sessions`)
   }
 
   const attemptAssignedSets = ({ sessionFactor }: DailyVariation): void => {
-    const targets = getAssignedSets(driver.getPlan())
+    const targets = getAssignedSets(driver.getPlan(now))
     const { setReps, peakExertion } = performSets(trainee, capacity * sessionFactor, targets)
     const bestCase = performSets(trainee, capacity * trainee.maxDailyFactor, targets)
     const isInfeasible = bestCase.setReps.some((reps, index) => reps < getElementAt(targets, index))
@@ -80,8 +85,8 @@ export const simulateTrainee = (trainee: Trainee, policy: Policy): Outcome => {
       now = Math.max(now, START_TIME + weekIndex * millisecondsInWeek + dayIndex * SESSION_INTERVAL_MS)
       answerOffers(variation)
       if (!hasReachedGoal()) attemptAssignedSets(variation)
-      if (hasReachedGoal()) return { trainee, attempts, offerCount, weeksToGoal: weekIndex + 1 }
+      if (hasReachedGoal()) return { trainee, attempts, ...counts, weeksToGoal: weekIndex + 1 }
     }
   }
-  return { trainee, attempts, offerCount, weeksToGoal: null }
+  return { trainee, attempts, ...counts, weeksToGoal: null }
 }

@@ -1,9 +1,9 @@
 import { parseArgs } from 'node:util'
 
-import { computeMetrics, listMissedTargets, type TargetMetrics } from './metrics'
+import { computeMetrics, listMissedTargets } from './metrics'
 import { createPopulation, SIMULATED_WEEK_COUNT } from './population'
 import { createReportTable } from './report'
-import { simulateTrainee, type Outcome } from './simulate-trainee'
+import { simulateTrainee } from './simulate-trainee'
 
 const parseSeed = (): number => {
   const { seed } = parseArgs({ options: { seed: { type: 'string', default: '1' } } }).values
@@ -11,17 +11,12 @@ const parseSeed = (): number => {
   return Number(seed)
 }
 
-const computeTargetMetrics = (outcomes: readonly Outcome[]): TargetMetrics => {
-  const { failedSessionRate, p95FailureRunLength, blockedTraineeCount } = computeMetrics(outcomes)
-  return { failedSessionRate, p95FailureRunLength, blockedTraineeCount }
-}
-
 const seed = parseSeed()
 const trainees = createPopulation(seed)
 const declined = trainees.map(trainee => simulateTrainee(trainee, 'declined'))
 const accepted = trainees.map(trainee => simulateTrainee(trainee, 'accepted'))
-const summary = { declined: computeTargetMetrics(declined), accepted: computeTargetMetrics(accepted) }
-const missedTargets = listMissedTargets(summary)
+const summary = { declined: computeMetrics(declined), accepted: computeMetrics(accepted) }
+const missedTargets = listMissedTargets(summary.accepted)
 
 console.log(`Seed ${seed}: ${trainees.length} model trainees, up to ${SIMULATED_WEEK_COUNT} weeks each.`)
 console.log('This is a simulation, not evidence about people.')

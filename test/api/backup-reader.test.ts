@@ -70,12 +70,13 @@ it('calls a higher version newer, whatever else it holds', () => {
 it.each<[string, object]>([
   ['sessions', { sessions: undefined }],
   ['version', { version: '1' }],
-  ['plan, week', { plan: { ...backup.plan, week: 9 } }],
-  ['no first test', { plan: { ...backup.plan, initialTestReps: null } }],
+  ['choice 1, test, reps', { choices: [{ ...backup.choices[0], test: { id: null, reps: 301 } }] }],
+  ['choices are out of order', { choices: [...backup.choices, ...backup.choices] }],
+  ['sessions are out of order', editSession({ sequence: 1 })],
   ['appears twice', { sessions: [...backup.sessions, passedSession] }],
   ['badge appears twice', { badges: [...backup.badges, ...backup.badges] }],
   ['session that is missing', { sessions: [] }],
-  ['Two sessions', editSession({ ...backup.sessions.at(-1), id: passedSession.id })],
+  ['Two sessions', editSession({ ...backup.sessions.at(-1), id: passedSession.id, sequence: passedSession.sequence })],
   ['set 1, actual reps', editSession(editReps(301))],
   ['does not match its sets', editSession(editReps(1))],
   ['has no reps', editSession({ ...editReps(0), passed: false })],
@@ -100,7 +101,10 @@ it('reads a session with the most sets, indented by eight spaces', () => {
   const { id, localDate, startedAt } = passedSession
   const setReps = Array<number>(MAX_SETS_PER_SESSION).fill(300)
   const session = createLoggedSession({ id, localDate, startedAt, importId: id, kind: 'imported', setReps }, randomUUID)
-  const edited = { ...backup, sessions: [...backup.sessions, { ...passedSession, ...session, id: randomUUID() }] }
+  const edited = {
+    ...backup,
+    sessions: [...backup.sessions, { ...passedSession, ...session, id: randomUUID(), sequence: 1000 }],
+  }
   expect(parseBackup(JSON.stringify(edited, null, 8).replaceAll('\n', '\r\n'))).toEqual(edited)
 })
 

@@ -83,7 +83,7 @@ describe('deleting a session', () => {
     const app = await openPlacedApp()
     const sessionId = getElementAt(await passDays(app, 3), 1)
     expect(await app.getOverview()).toMatchObject({ streakWeeks: 1, level: 3 })
-    expect(await app.getReport(sessionId)).toMatchObject({ badgeCodes: ['total100'], deletionRevertsPlan: false })
+    expect(await app.getReport(sessionId)).toMatchObject({ badgeCodes: ['total100'], planAfterDeletion: null })
     await Promise.all([app.deleteSession(sessionId), app.deleteSession(sessionId)])
     expect(await app.getOverview()).toMatchObject({
       streakWeeks: 0,
@@ -99,7 +99,7 @@ describe('deleting a session', () => {
   it('offers the day of the newest pass again and lifts the lock', async () => {
     const app = await openPlacedApp()
     const sessionId = await app.performWorkout()
-    expect((await app.getReport(sessionId)).deletionRevertsPlan).toBe(true)
+    expect((await app.getReport(sessionId)).planAfterDeletion).toMatchObject({ day: 1 })
     await app.deleteSession(sessionId)
     expect(await app.getOverview()).toMatchObject({ plan: { day: 1 }, lock: null })
   })

@@ -23,7 +23,7 @@ it.each([
   }
   expect(await app.listEarnedBadges()).toHaveLength(8)
   expect(await app.getOverview()).toMatchObject({ plan: { phase: 'complete' }, streakWeeks: 8 })
-  expect((await app.client.plan.getPlan.query()).passedPositions).toHaveLength(24)
+  expect((await app.client.plan.getPlan.query()).days.filter(({ status }) => status === 'passed')).toHaveLength(24)
   await expectRefusal(app, 'planComplete', () => app.startSession())
 
   await app.client.plan.answerOffer.mutate({ offerKey: await getOfferKey(app), choiceType: 'maintain' })
@@ -51,7 +51,7 @@ it('changes the plan only when an offer is accepted, and once on a double press'
   await expectRefusal(app, 'offerExpired', () => answerOffer({ offerKey: 'stale', choiceType: 'move' }))
   await expectRefusal(app, 'invalidInput', () => answerOffer({ offerKey, choiceType: 'maintain' }))
   await Promise.all([1, 2].map(() => answerOffer({ offerKey, choiceType: 'move' })))
-  expect((await app.getOverview()).plan).toMatchObject({ column: 3, week: 5, day: 1 })
+  expect((await app.getOverview()).plan).toMatchObject({ column: 3, week: 1, day: 1 })
   await app.startSession()
   await expectRefusal(app, 'sessionInProgress', () => answerOffer({ offerKey, choiceType: 'keep' }))
 })
@@ -62,7 +62,8 @@ it('moves at most one column however often the end-of-week test is retaken', asy
   for (const reps of [45, 46]) {
     await app.enterTest(reps, 'weekEndTest')
     const { offer } = await app.getOverview()
-    if (offer) await app.client.plan.answerOffer.mutate({ offerKey: offer.key, choiceType: 'move' })
+    if (offer?.reason.type === 'columnChange')
+      await app.client.plan.answerOffer.mutate({ offerKey: offer.key, choiceType: 'move' })
     expect((await app.getOverview()).plan.column).toBe(2)
   }
 })
@@ -80,7 +81,7 @@ it('resets the position and the failure count only', async () => {
   await app.buyPro()
   await passDays(app, 1)
   await app.performWorkout(FAILING_REPS)
-  const { user_profile, ...otherTables } = await app.dumpTables()
+  const { plan_choices, ...otherTables } = await app.dumpTables()
   await app.client.plan.resetPlan.mutate()
   expect(await app.dumpTables()).toMatchObject(otherTables)
   expect(await app.getOverview()).toMatchObject({

@@ -4,7 +4,7 @@ import { openDailyHistoryApp } from '@/test/support/daily-history-app'
 import { PROCEDURE_CASES } from '@/test/support/procedure-cases'
 
 /** A sort, or a pass over a table that grows with the history or over one of its indexes. */
-const UNBOUNDED_STEP_PATTERN = /TEMP B-TREE|AUTOMATIC|^SCAN (sessions|set_records)/
+const UNBOUNDED_STEP_PATTERN = /TEMP B-TREE|AUTOMATIC|^SCAN (sessions|set_records|plan_choices)/
 
 /** Pairs of a query and the step that it may use. */
 const INTENDED_STEPS: [RegExp, RegExp][] = [
@@ -20,10 +20,12 @@ const INTENDED_STEPS: [RegExp, RegExp][] = [
   // The list of imports sums their sessions and sorts the imports. An import counts the rows that a backup would hold.
   [/group by "sessions"."import_id"/, /INDEX sessions_by_import|TEMP B-TREE FOR ORDER BY/],
   [/^select count\(\*\) from "(sessions|set_records)"$/, /COVERING INDEX/],
+  // An export reads every choice, and a new database runs the migrations.
+  [/from "plan_choices" order by/, /^SCAN plan_choices$/],
+  [/CREATE TABLE|INSERT INTO/, /./],
   // All-time aggregates read one narrow index.
   [/sum\(total_reps\)/, /COVERING INDEX sessions_by_reps/],
   [/count\(\*\)/, /COVERING INDEX sessions_by_week/],
-  [/^select distinct/, /COVERING INDEX sessions_passed_days/],
 ]
 
 const WHOLE_HISTORY_PATHS = [

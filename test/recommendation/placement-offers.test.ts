@@ -4,7 +4,7 @@ import { isGoalDay } from '@/mobile/domain/plan/plan'
 import { KEEP_CHOICE } from '@/mobile/domain/recommendation/offer'
 import { createPlanDriver } from '@/scripts/simulate/plan-driver'
 
-import { createExpectedMove, createTrainee } from './trainee-fixture'
+import { createTrainee } from './trainee-fixture'
 
 describe('offers after the initial test', () => {
   it('offers nothing before the test', () => {
@@ -13,15 +13,15 @@ describe('offers after the initial test', () => {
 
   it.each([
     [0, [1, 1, 1, 1, 1]],
-    [4, [1, 2, 1, 1, 2]],
-  ])('offers a test of %i the first day scaled to %j, and applies it only when accepted', (testReps, sets) => {
+    [4, [2, 2, 1, 1, 2]],
+  ])('offers a test of %i the fitted sets %j, and applies them only when accepted', (testReps, sets) => {
     const trainee = createTrainee(testReps)
     expect(trainee.getOffer()).toMatchObject({
       reason: { type: 'testBelowDay', testReps, requiredReps: 6 },
-      choices: [{ type: 'move', assignment: { column: 1, week: 1, day: 1 }, sets }, KEEP_CHOICE],
+      choices: [{ type: 'fit', sets }, KEEP_CHOICE],
     })
     expect(trainee.getSets()).toEqual([3, 4, 3, 3, 4])
-    trainee.answerOffer('move')
+    trainee.answerOffer('fit')
     expect(trainee.getSets()).toEqual(sets)
     expect(trainee.getOffer()).toBeNull()
   })
@@ -33,18 +33,18 @@ describe('offers after the initial test', () => {
     [41, 3],
   ])('places a test of %i in column %i with no offer', (testReps, column) => {
     const trainee = createTrainee(testReps)
-    expect(trainee.getPlan()).toMatchObject({ column, week: 1, day: 1, scalePercent: 100 })
+    expect(trainee.getPlan()).toMatchObject({ column, week: 1, day: 1 })
     expect(trainee.getOffer()).toBeNull()
   })
 
-  it('offers a test of 120 column 3, week 5, and keeps week 1 when declined', () => {
+  it('offers a test of 120 heavier sets, and keeps the table’s when declined', () => {
     const trainee = createTrainee(120)
     expect(trainee.getOffer()).toMatchObject({
       reason: { type: 'testAboveDay', testReps: 120 },
-      choices: [createExpectedMove(3, 5, 1), KEEP_CHOICE],
+      choices: [{ type: 'fit', sets: [33, 39, 28, 27, 83] }, KEEP_CHOICE],
     })
     trainee.answerOffer('keep')
-    expect(trainee.getPlan()).toMatchObject({ column: 3, week: 1, day: 1 })
+    expect(trainee.getPlan()).toMatchObject({ column: 3, week: 1, day: 1, isFitted: false })
     expect(trainee.getOffer()).toBeNull()
   })
 
@@ -66,32 +66,5 @@ describe('offers after the initial test', () => {
     }
     expect(reasons).toEqual([1, 2, 3, 4, 5, 6, 7].map(week => ({ type: 'weekEnded', week })))
     expect(trainee.getOffer()?.reason).toEqual({ type: 'goalOutOfRange', recentBestReps: 85 })
-  })
-})
-
-describe('a scaled day', () => {
-  it('rises with each pass and advances the plan only after a pass in full', () => {
-    const trainee = createTrainee(0)
-    trainee.answerOffer('move')
-    const passedSets = []
-    while (trainee.getPlan().day === 1) {
-      passedSets.push(trainee.getSets().join('-'))
-      trainee.passDay()
-    }
-    expect(passedSets).toEqual(['1-1-1-1-1', '1-2-1-1-2', '2-2-2-2-2', '2-3-2-2-3', '3-3-3-3-3', '3-4-3-3-4'])
-    expect(trainee.getPlan()).toMatchObject({ week: 1, day: 2, scalePercent: 100 })
-  })
-
-  it('advances the plan at once when the reps meet the full targets', () => {
-    const trainee = createTrainee(4)
-    trainee.answerOffer('move')
-    trainee.recordSets([3, 4, 3, 3, 4])
-    expect(trainee.getPlan()).toMatchObject({ day: 2, scalePercent: 100 })
-  })
-
-  it('does not end the plan week', () => {
-    const trainee = createTrainee(25, { day: 3, scalePercent: 60 })
-    trainee.passDay()
-    expect(trainee.getOffer()).toBeNull()
   })
 })

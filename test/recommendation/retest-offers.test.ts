@@ -32,7 +32,7 @@ describe('the end-of-week test', () => {
     { column: 1, testReps: 30, expectedMove: createExpectedMove(2, 2, 1) },
     { column: 2, testReps: 52, expectedMove: createExpectedMove(3, 2, 1) },
     { column: 3, testReps: 40, expectedMove: createExpectedMove(2, 2, 1) },
-    { column: 2, testReps: 20, expectedMove: createExpectedMove(1, 2, 1) },
+    { column: 2, testReps: 16, expectedMove: createExpectedMove(1, 2, 1) },
     { column: 3, testReps: 25, expectedMove: createExpectedMove(2, 1, 2) },
   ])('offers the adjacent column for $testReps in column $column', ({ column, testReps, expectedMove }) => {
     const trainee = createTraineeAfterWeek(column, 1)
@@ -51,7 +51,7 @@ describe('the end-of-week test', () => {
     const trainee = createTraineeAfterWeek(column, 1)
     for (const testReps of results) {
       trainee.takeTest('weekEndTest', testReps)
-      trainee.answerOffer('move')
+      if (trainee.getOffer()?.choices.some(({ type }) => type === 'move')) trainee.answerOffer('move')
       expect(trainee.getPlan().column).toBe(2)
     }
   })
@@ -68,7 +68,7 @@ describe('the end-of-week test', () => {
     })
   })
 
-  it('offers a scaled day after the trainee stays in a column whose next day is too hard', () => {
+  it('offers fitted sets after the trainee stays in a column whose next day is too hard', () => {
     const trainee = createTraineeAfterWeek(1, 5)
     trainee.takeTest('weekEndTest', 25)
     trainee.answerOffer('keep')
@@ -87,12 +87,12 @@ describe('the end-of-week test', () => {
 
 describe('a retake', () => {
   it.each([
-    { column: 1, testReps: 120, expectedMove: createExpectedMove(3, 5, 1) },
-    { column: 3, testReps: 10, expectedMove: createExpectedMove(1, 2, 1) },
-  ])('proposes a move of two columns for $testReps in column $column', ({ column, testReps, expectedMove }) => {
+    { column: 1, testReps: 120, expectedChoices: [{ type: 'fit' }, createExpectedMove(3, 3, 1)] },
+    { column: 3, testReps: 10, expectedChoices: [createExpectedMove(1, 2, 1)] },
+  ])('proposes a move of two columns for $testReps in column $column', ({ column, testReps, expectedChoices }) => {
     const trainee = createTrainee(10, { column, week: 3 })
     trainee.takeTest('retest', testReps)
-    expect(trainee.getOffer()?.choices).toMatchObject([expectedMove, KEEP_CHOICE])
+    expect(trainee.getOffer()?.choices).toMatchObject([...expectedChoices, KEEP_CHOICE])
     trainee.answerOffer('keep')
     expect(trainee.getPlan()).toMatchObject({ column, week: 3, day: 1 })
     expect(trainee.getOffer()).toBeNull()
@@ -101,16 +101,7 @@ describe('a retake', () => {
   it('accepts a result of 0 and starts no lock', () => {
     const trainee = createTrainee(50)
     trainee.takeTest('retest', 0)
-    expect(trainee.getOffer()?.choices[0]).toMatchObject({ assignment: { column: 1 }, sets: [1, 1, 1, 1, 1] })
+    expect(trainee.getOffer()?.choices[0]).toMatchObject({ type: 'fit', sets: [1, 1, 1, 1, 1] })
     expect(trainee.getPlan().lockEndsAt).toBeNull()
-  })
-
-  it('offers the full day when the result exceeds a scaled one', () => {
-    const trainee = createTrainee(25, { scalePercent: 50 })
-    trainee.takeTest('retest', 30)
-    expect(trainee.getOffer()).toMatchObject({
-      reason: { type: 'testAboveDay', testReps: 30 },
-      choices: [createExpectedMove(2, 1, 1), KEEP_CHOICE],
-    })
   })
 })

@@ -1,53 +1,67 @@
+import { randomUUID } from 'node:crypto'
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants'
 
 import { getElementAt } from '@/mobile/domain/arrays'
 import type { SessionRequest } from '@/mobile/domain/plan/eligibility'
-import { getAssignedSets, type Assignment } from '@/mobile/domain/plan/plan-state'
-import type { OfferChoice } from '@/mobile/domain/recommendation/offer'
+import type { Effort } from '@/mobile/domain/plan/fitted-sets'
+import { pickPosition, type Position } from '@/mobile/domain/plan/plan'
+import type { PlanChoice } from '@/mobile/domain/plan/plan-choice'
+import { getAssignedSets } from '@/mobile/domain/plan/plan-state'
+import type { OfferAnswer } from '@/mobile/domain/recommendation/offer'
 import { getEndTime, type TestKind } from '@/mobile/domain/session/session'
 import { createPlanDriver } from '@/scripts/simulate/plan-driver'
 
 export const createExpectedMove = (column: number, week: number, day: number) => ({
   type: 'move',
-  assignment: { column, week, day, scalePercent: 100 },
+  position: { column, week, day },
 })
 
-/** A trainee who has completed the initial test and, when `assignment` is given, has been moved to it. */
-export const createTrainee = (initialTestReps: number, assignment?: Partial<Assignment>) => {
-  const driver = createPlanDriver()
+/** A trainee who has completed the initial test and, when `position` is given, has been moved to it. */
+export const createTrainee = (initialTestReps: number, position?: Partial<Position>) => {
+  const driver = createPlanDriver(randomUUID)
   let now = Date.UTC(2027, 0, 4)
 
-  const getSets = () => getAssignedSets(driver.getPlan())
+  const getPlan = () => driver.getPlan(now)
+  const addChoice = (choice: PlanChoice) => driver.addChoice(choice, now)
+  const getSets = () => getAssignedSets(getPlan())
   const getOffer = () => driver.getOffer(now)
-  const runSession = (request: SessionRequest, setReps: number[], delayMs: number) => {
-    now = getEndTime(driver.runSession(request, setReps, now + delayMs))
+  const runSession = (request: SessionRequest, setReps: number[], delayMs: number, effort?: Effort) => {
+    now = getEndTime(driver.runSession(request, setReps, now + delayMs, effort))
   }
   const recordSets = (setReps: number[]) => runSession('plan', setReps, millisecondsInDay)
+  const performDay = (extraReps: number, effort?: Effort) => {
+    now += millisecondsInDay
+    runSession('plan', getSets().with(-1, getElementAt(getSets(), -1) + extraReps), 0, effort)
+  }
   const takeTest = (kind: TestKind, reps: number) => runSession(kind, [reps], millisecondsInHour)
 
   takeTest('initialTest', initialTestReps)
-  if (assignment) driver.updatePlan(assignment)
+  if (position) addChoice({ type: 'move', position: pickPosition({ ...getPlan(), ...position }) })
 
   return {
-    getPlan: driver.getPlan,
+    getPlan,
+    addChoice,
     getSets,
     getOffer,
     recordSets,
     takeTest,
-    passDay: () => recordSets(getSets()),
+    createBackup: () => driver.createBackup(now),
+    doExtraSet: (reps: number) => runSession('extraSet', [reps], 0),
+    passDay: (extraReps = 0, effort?: Effort) => performDay(extraReps, effort),
     /** Misses the final set by one rep, `failureCount` times. */
     failDay: (failureCount = 1) => {
-      const setReps = getSets().with(-1, getElementAt(getSets(), -1) - 1)
-      for (let index = 0; index < failureCount; index += 1) recordSets(setReps)
+      for (let index = 0; index < failureCount; index += 1) performDay(-1)
     },
     advanceDays: (dayCount: number) => {
       now += dayCount * millisecondsInDay
     },
-    answerOffer: (choiceType: OfferChoice['type']) => {
+    answerOffer: (choiceType: OfferAnswer['type']) => {
       const offer = getOffer()
       const choice = offer?.choices.find(({ type }) => type === choiceType)
-      if (!offer || !choice) throw new Error(`choiceType "${choiceType}" is not offered`)
-      driver.answerOffer(offer, choice)
+      if (!offer || !choice || choice.type === 'test') throw new Error(`choiceType "${choiceType}" is not offered`)
+      driver.answerOffer(offer, choice, now)
     },
   }
 }
+
+export type Trainee = ReturnType<typeof createTrainee>

@@ -115,6 +115,14 @@ const CASES: Record<ProcedurePath, PrepareCase | Record<string, PrepareCase>> = 
     return app => app.client.plan.answerOffer.mutate({ offerKey, choiceType: 'move' })
   },
   'plan.getPlan': () => app => app.client.plan.getPlan.query(),
+  'plan.rateEffort': withSession(
+    async app => {
+      await app.client.plan.setFittedSets.mutate({ isFitted: true })
+      return app.performWorkout()
+    },
+    (app, sessionId) => app.client.plan.rateEffort.mutate({ sessionId, effort: 'tooEasy' })
+  ),
+  'plan.setFittedSets': () => app => app.client.plan.setFittedSets.mutate({ isFitted: true }),
   'plan.resetPlan': withSession(startSet(1), app => app.client.plan.resetPlan.mutate()),
   'progress.getAchievements': () => app => app.getAchievements(),
   'progress.getPeriod': Object.fromEntries(

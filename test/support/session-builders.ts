@@ -1,4 +1,4 @@
-import { createPlanState, type PlanState } from '@/mobile/domain/plan/plan-state'
+import { INITIAL_PLAN, type PlanState } from '@/mobile/domain/plan/plan-state'
 import { createSession, type Session, type SessionKind } from '@/mobile/domain/session/session'
 import { executeSessionCommand, type SessionCommand } from '@/mobile/domain/session/session.commands'
 
@@ -9,7 +9,7 @@ export const START_TIME = Date.parse('2027-01-04T09:00Z')
 const generateUuid = (): string => crypto.randomUUID()
 
 /** Column 2, Week 1 Day 1: 12-14-10-10-14. */
-export const PLACED_PLAN: PlanState = { ...createPlanState(generateUuid()), column: 2, initialTestReps: 25 }
+export const PLACED_PLAN: PlanState = { ...INITIAL_PLAN, column: 2, initialTestReps: 25 }
 
 export const createTestSession = (kind: SessionKind = 'day', plan = PLACED_PLAN): Session =>
   createSession(plan, { kind, countMode: 'tap', now: START_TIME, generateUuid })

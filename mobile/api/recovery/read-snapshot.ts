@@ -1,3 +1,4 @@
+import { listChoices } from '@/mobile/db/choice.dao'
 import type { Database } from '@/mobile/db/database'
 import { applyMigrations } from '@/mobile/db/migrations'
 import { findProfile } from '@/mobile/db/profile.dao'
@@ -24,6 +25,8 @@ const assertIntactSessions = (records: SessionRecord[]): void => {
 export const verifySnapshot = async (snapshot: Snapshot): Promise<void> => {
   await assertIntegrity(snapshot)
   await findProfile(snapshot.handle)
+  const { damagedCount } = await listChoices(snapshot.handle)
+  if (damagedCount > 0) throw new AppError('databaseCorrupt', `${damagedCount} stored choices are not intact`)
   await visitSessionRecords(snapshot.handle, assertIntactSessions, VERIFICATION_BATCH_SIZE)
 }
 

@@ -1,20 +1,18 @@
 import { z } from 'zod/v3'
 
 import { listBadgeAwards } from '@/mobile/db/badge.dao'
-import { insertHealthRemoval } from '@/mobile/db/health.dao'
 import { getMonthTotals, listCalendarDays, listFirstAttainments, listHistoryEntries } from '@/mobile/db/history.dao'
-import { deleteSession, findSessionById } from '@/mobile/db/session.dao'
+import { findSessionById } from '@/mobile/db/session.dao'
 import { getTotalsBeforeSession } from '@/mobile/db/statistics.dao'
 import { pastWorkoutSchema } from '@/mobile/domain/import/past-workout'
-import { decideDeletionEvents } from '@/mobile/domain/plan/advancement'
 import { listRecordSequences } from '@/mobile/domain/progress/record-chain'
 import { getSessionGains } from '@/mobile/domain/progress/session-gains'
 import { idSchema, integerSchema, timeSchema } from '@/mobile/domain/schemas'
 import { toMonthKey } from '@/mobile/domain/time/local-date'
 
 import { createRouter, transactionProcedure } from '../trpc'
-import { commitPlanEvents } from '../use-cases/commit-plan-events'
-import { loadProfile, loadSession } from '../use-cases/loaders'
+import { commitSessionDeletion, loadPlanAfterDeletion } from '../use-cases/delete-session'
+import { loadSession } from '../use-cases/loaders'
 import { savePastWorkout } from '../use-cases/log-workouts'
 
 const PAGE_SIZE = 30
@@ -56,22 +54,16 @@ export const historyRouter = createRouter({
   getReport: transactionProcedure.input(sessionInputSchema).query(async ({ ctx: { work }, input: { sessionId } }) => {
     const session = await loadSession(work, sessionId)
     const awards = await listBadgeAwards(work.transaction)
-    const { plan } = await loadProfile(work)
     return {
       session,
       ...getSessionGains(session, await getTotalsBeforeSession(work.transaction, sessionId)),
       badgeCodes: awards.filter(award => award.sessionId === sessionId).map(({ badgeCode }) => badgeCode),
-      deletionRevertsPlan: decideDeletionEvents(plan, session).length > 0,
+      planAfterDeletion: await loadPlanAfterDeletion(work, session),
     }
   }),
 
   deleteSession: transactionProcedure.input(sessionInputSchema).mutation(async ({ ctx: { work }, input }) => {
     const session = await findSessionById(work.transaction, input.sessionId)
-    if (!session) return
-    const profile = await loadProfile(work)
-    await deleteSession(work.transaction, session.id)
-    await commitPlanEvents(work, profile, decideDeletionEvents(profile.plan, session))
-    // A write that is pending or marked failed can still have reached the store.
-    if (session.health.state !== 'off') await insertHealthRemoval(work.transaction, session.id)
+    if (session) await commitSessionDeletion(work, session)
   }),
 })

@@ -8,19 +8,17 @@ import { getStreakDeadline } from '@/mobile/domain/progress/streak-deadline'
 import { recommendOffer } from '@/mobile/domain/recommendation/recommend-offer'
 
 import { createRouter, transactionProcedure } from '../trpc'
-import { loadProfile, loadRecommendationContext, loadResumableSession, loadWeekProgress } from '../use-cases/loaders'
+import { loadProfile, loadResumableSession, loadWeekProgress } from '../use-cases/loaders'
 import { loadStartConditions } from '../use-cases/start-conditions'
 
 export const todayRouter = createRouter({
   getOverview: transactionProcedure.query(async ({ ctx: { work } }) => {
     const { now } = work
     const profile = await loadProfile(work)
-    const { plan } = profile
     const activeSession = await loadResumableSession(work)
-    const recommendationContext = await loadRecommendationContext(work, profile)
     const weekProgress = await loadWeekProgress(work)
     const { totalReps, bestSetReps } = await getAllTimeTotals(work.transaction)
-    const conditions = await loadStartConditions(work, profile)
+    const { plan, ...conditions } = await loadStartConditions(work, profile)
     const lock = getLock(conditions.lockEndsAt, now)
     const sets = getAssignedSets(plan)
     return {
@@ -32,8 +30,8 @@ export const todayRouter = createRouter({
       availability: getAvailability(conditions, now),
       lock,
       activeSession,
-      failureCount: recommendationContext.failureCount,
-      offer: activeSession ? null : recommendOffer(recommendationContext),
+      failureCount: plan.failureCount,
+      offer: activeSession ? null : recommendOffer(plan, now),
       access: conditions.access,
       level: getLevel(totalReps),
       bestSetReps,

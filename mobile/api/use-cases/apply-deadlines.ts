@@ -3,7 +3,7 @@ import { getTotalReps } from '@/mobile/domain/session/session'
 
 import type { UnitOfWork } from '../unit-of-work'
 import { commitActiveSessionCommand } from './commit-session-command'
-import { loadProfile } from './loaders'
+import { loadPlan } from './loaders'
 import { observeFutureTimes } from './start-conditions'
 
 /** `expiredSession` is the session that this call ended. */
@@ -13,6 +13,6 @@ type DeadlineReport = { expiredSession: { totalReps: number } | null }
 export const applyDeadlines = async (work: UnitOfWork): Promise<DeadlineReport> => {
   const session = await findActiveSession(work.transaction)
   const hasExpired = session && !(await commitActiveSessionCommand(work, { type: 'checkDeadlines' }))
-  await observeFutureTimes(work, await loadProfile(work))
+  await observeFutureTimes(work, await loadPlan(work))
   return { expiredSession: hasExpired ? { totalReps: getTotalReps(session) } : null }
 }

@@ -1,25 +1,26 @@
-import { deleteBadgeAwards, insertBadgeAwards } from '@/mobile/db/badge.dao'
+import { insertBadgeAwards } from '@/mobile/db/badge.dao'
+import { appendChoice } from '@/mobile/db/choice.dao'
 import { saveHealthSync } from '@/mobile/db/health.dao'
+import { saveProfile } from '@/mobile/db/profile.dao'
 import { findActiveSession, updateSession } from '@/mobile/db/session.dao'
 import { consumeFreeWorkout } from '@/mobile/domain/entitlement/entitlement'
 import { canHaveHealthSample } from '@/mobile/domain/health/health-span'
 import { queueHealthWrite, reviseHealthSync } from '@/mobile/domain/health/health-sync'
-import { decideCorrectionEvents, decideResultEvents } from '@/mobile/domain/plan/advancement'
-import { diffBadges, listQualifiedBadges, type BadgeCode } from '@/mobile/domain/progress/badges'
-import { getEndTime, type Session } from '@/mobile/domain/session/session'
+import { decidePlacement } from '@/mobile/domain/plan/plan-choice'
+import { listQualifiedBadges, type BadgeAward } from '@/mobile/domain/progress/badges'
+import { getBestSetReps, getEndTime, type Session } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { executeSessionCommand, type SessionCommand } from '@/mobile/domain/session/session.commands'
 import type { StoredSession } from '@/mobile/domain/session/stored-session'
 
 import type { UnitOfWork } from '../unit-of-work'
-import { commitPlanEvents } from './commit-plan-events'
 import { loadBadgeMetrics, loadProfile } from './loaders'
+import { commitWithBadges, reassignBestSetBadges } from './revise-badges'
 
-const awardBadges = (work: UnitOfWork, session: Session, badgeCodes: BadgeCode[]): Promise<void> =>
-  insertBadgeAwards(
-    work.transaction,
-    badgeCodes.map(badgeCode => ({ badgeCode, earnedAt: getEndTime(session), sessionId: session.id }))
-  )
+const createAward = (session: Session): Omit<BadgeAward, 'badgeCode'> => ({
+  earnedAt: getEndTime(session),
+  sessionId: session.id,
+})
 
 const commitClosure = async (work: UnitOfWork, stored: StoredSession, closed: Session): Promise<void> => {
   await updateSession(work.transaction, stored, closed)
@@ -28,21 +29,22 @@ const commitClosure = async (work: UnitOfWork, stored: StoredSession, closed: Se
   const isCompleted = closed.status === 'completed'
   const freeWorkoutsUsed =
     isCompleted && isPlanWorkout ? consumeFreeWorkout(profile.freeWorkoutsUsed) : profile.freeWorkoutsUsed
-  await commitPlanEvents(work, { ...profile, freeWorkoutsUsed }, decideResultEvents(profile.plan, closed))
-  await awardBadges(work, closed, listQualifiedBadges(await loadBadgeMetrics(work)))
+  await saveProfile(work.transaction, { ...profile, freeWorkoutsUsed })
+  const placement = decidePlacement(closed)
+  if (placement) await appendChoice(work.transaction, placement, getEndTime(closed))
+  const badgeCodes = listQualifiedBadges(await loadBadgeMetrics(work))
+  await insertBadgeAwards(
+    work.transaction,
+    badgeCodes.map(badgeCode => ({ badgeCode, ...createAward(closed) }))
+  )
   if (canHaveHealthSample(closed) && profile.healthSyncEnabled) {
     await saveHealthSync(work.transaction, stored.id, queueHealthWrite(stored.health, work.now))
   }
 }
 
 const commitCorrection = async (work: UnitOfWork, stored: StoredSession, corrected: Session): Promise<void> => {
-  const previousMetrics = await loadBadgeMetrics(work)
-  await updateSession(work.transaction, stored, corrected)
-  const profile = await loadProfile(work)
-  await commitPlanEvents(work, profile, decideCorrectionEvents(profile.plan, stored, corrected))
-  const { gained, lost } = diffBadges(previousMetrics, await loadBadgeMetrics(work))
-  await deleteBadgeAwards(work.transaction, stored.id, lost)
-  await awardBadges(work, corrected, gained)
+  await commitWithBadges(work, createAward(corrected), () => updateSession(work.transaction, stored, corrected))
+  await reassignBestSetBadges(work, getBestSetReps(stored), getBestSetReps(corrected))
   await saveHealthSync(work.transaction, stored.id, reviseHealthSync(stored.health, work.now))
 }
 

@@ -1,4 +1,5 @@
 import { listBadgeAwards } from '@/mobile/db/badge.dao'
+import { listChoices } from '@/mobile/db/choice.dao'
 import { listSetIndexes, visitSessionRecords } from '@/mobile/db/session.dao'
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from '@/mobile/domain/backup/backup-format'
 import { isIntactSession, repairBackup, repairSession } from '@/mobile/domain/backup/repair-backup'
@@ -32,17 +33,18 @@ export const loadValidSessions = async ({
 
 /** A backup that the reader accepts. */
 export const loadBackup = async (work: UnitOfWork): Promise<RepairCounts & { backup: Backup }> => {
-  const { plan, settings, freeWorkoutsUsed } = await loadProfile(work)
+  const { settings, freeWorkoutsUsed } = await loadProfile(work)
   const { sessions, ...sessionCounts } = await loadValidSessions(work)
+  const { choices, damagedCount } = await listChoices(work.transaction)
   const { backup, omittedCount } = repairBackup({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt: work.now,
-    plan,
     settings,
     freeWorkoutsUsed,
     badges: await listBadgeAwards(work.transaction),
+    choices,
     sessions,
   })
-  return { backup, ...sessionCounts, omittedCount: sessionCounts.omittedCount + omittedCount }
+  return { backup, ...sessionCounts, omittedCount: sessionCounts.omittedCount + omittedCount + damagedCount }
 }

@@ -1,18 +1,14 @@
+import { getPlanHistory } from '@/mobile/db/plan-history.dao'
 import { findProfile } from '@/mobile/db/profile.dao'
-import {
-  countFailuresAtPosition,
-  findActiveSession,
-  findLastPlanSession,
-  findSessionById,
-  listRecentCompletedSessions,
-} from '@/mobile/db/session.dao'
+import { findActiveSession, findSessionById } from '@/mobile/db/session.dao'
 import { countPlanSessions, getAllTimeTotals, getRangeTotals, listFullWeekIndexes } from '@/mobile/db/statistics.dao'
 import { AppError } from '@/mobile/domain/app-error'
+import { derivePlan } from '@/mobile/domain/plan/derive-plan'
+import type { PlanState } from '@/mobile/domain/plan/plan-state'
 import { createProfile, type Profile } from '@/mobile/domain/profile/profile'
 import type { BadgeMetrics } from '@/mobile/domain/progress/badges'
 import { getCalendarPeriod } from '@/mobile/domain/progress/periods'
 import { countStreakWeeks } from '@/mobile/domain/progress/streak'
-import { RECENT_SESSION_COUNT, type RecommendationContext } from '@/mobile/domain/recommendation/offer'
 import { getExpiryTime } from '@/mobile/domain/session/session'
 import type { StoredSession } from '@/mobile/domain/session/stored-session'
 import { getWeekIndex, toLocalDate } from '@/mobile/domain/time/local-date'
@@ -51,16 +47,5 @@ export const loadWeekProgress = async (work: UnitOfWork): Promise<WeekProgress> 
   return { streakWeeks, weekReps: totals.totalReps, weekSessionCount: totals.planSessionCount }
 }
 
-export const loadRecommendationContext = async (
-  { transaction, now }: UnitOfWork,
-  { plan }: Profile
-): Promise<RecommendationContext> => {
-  const recentSessions = await listRecentCompletedSessions(transaction, RECENT_SESSION_COUNT)
-  return {
-    plan,
-    recentSessions,
-    lastPlanSession: recentSessions.find(({ type }) => type === 'plan') ?? (await findLastPlanSession(transaction)),
-    failureCount: await countFailuresAtPosition(transaction, plan.positionId),
-    now,
-  }
-}
+export const loadPlan = async ({ transaction, now }: UnitOfWork): Promise<PlanState> =>
+  derivePlan(await getPlanHistory(transaction), now)

@@ -1,4 +1,3 @@
-import { insertBadgeAwards, withdrawBadgeAwards } from '@/mobile/db/badge.dao'
 import {
   deleteImportedSessions,
   getHistorySize,
@@ -20,32 +19,16 @@ import {
 } from '@/mobile/domain/import/match-workouts'
 import { fitSetsToSession, getNominalStart, type PastWorkout } from '@/mobile/domain/import/past-workout'
 import { scaleProgress, visitBatches, type ProgressListener } from '@/mobile/domain/import/progress'
-import { diffBadges } from '@/mobile/domain/progress/badges'
 import { createLoggedSession } from '@/mobile/domain/session/logged-session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
-import type { StoredSession } from '@/mobile/domain/session/stored-session'
+import type { NewSession } from '@/mobile/domain/session/stored-session'
 import { toLocalDate } from '@/mobile/domain/time/local-date'
 
 import type { UnitOfWork } from '../unit-of-work'
-import { loadBadgeMetrics, loadProfile } from './loaders'
+import { loadProfile } from './loaders'
+import { commitWithBadges } from './revise-badges'
 
-/** Runs `changeHistory`, then awards and withdraws the badges whose threshold it crossed. */
-const commitWithBadges = async (
-  work: UnitOfWork,
-  sessionId: string | null,
-  changeHistory: () => Promise<void>
-): Promise<void> => {
-  const previousMetrics = await loadBadgeMetrics(work)
-  await changeHistory()
-  const { gained, lost } = diffBadges(previousMetrics, await loadBadgeMetrics(work))
-  await withdrawBadgeAwards(work.transaction, lost)
-  await insertBadgeAwards(
-    work.transaction,
-    gained.map(badgeCode => ({ badgeCode, earnedAt: work.now, sessionId }))
-  )
-}
-
-const createStoredSession = (work: UnitOfWork, workout: FileWorkout, importId: string | null): StoredSession => {
+const createStoredSession = (work: UnitOfWork, workout: FileWorkout, importId: string | null): NewSession => {
   const fields = {
     ...workout,
     importId,
@@ -71,7 +54,7 @@ export const savePastWorkout = async (work: UnitOfWork, workout: PastWorkout): P
   const startedAt = stored?.localDate === workout.localDate ? stored.startedAt : null
   if (startedAt === null) assertPastDates([workout], work.now)
   const session = createStoredSession(work, { ...workout, startedAt }, stored?.importId ?? null)
-  await commitWithBadges(work, workout.id, () =>
+  await commitWithBadges(work, { earnedAt: work.now, sessionId: workout.id }, () =>
     stored
       ? replaceLoggedSession(transaction, { ...session, lastActivityAt: stored.lastActivityAt })
       : insertSessions(transaction, [session])
@@ -116,7 +99,7 @@ export const importWorkouts = async (work: UnitOfWork, request: ImportRequest): 
   await assertHistoryCapacity(work, newWorkouts)
   // An import can be the first write.
   await saveProfile(work.transaction, await loadProfile(work))
-  await commitWithBadges(work, null, () =>
+  await commitWithBadges(work, { earnedAt: work.now, sessionId: null }, () =>
     visitBatches(newWorkouts, scaleProgress(onProgress, 0.1, 1), batch =>
       insertSessions(
         work.transaction,
@@ -128,4 +111,6 @@ export const importWorkouts = async (work: UnitOfWork, request: ImportRequest): 
 }
 
 export const undoImport = (work: UnitOfWork, importId: string): Promise<void> =>
-  commitWithBadges(work, null, () => deleteImportedSessions(work.transaction, importId))
+  commitWithBadges(work, { earnedAt: work.now, sessionId: null }, () =>
+    deleteImportedSessions(work.transaction, importId)
+  )

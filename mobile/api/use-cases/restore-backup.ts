@@ -1,4 +1,5 @@
 import { insertBadgeAwards } from '@/mobile/db/badge.dao'
+import { insertChoices } from '@/mobile/db/choice.dao'
 import { deleteTrainingHistory } from '@/mobile/db/erasure.dao'
 import { deleteObsoleteHealthRemovals, getHealthRecordsBySessionId, insertHealthRemoval } from '@/mobile/db/health.dao'
 import { saveProfile } from '@/mobile/db/profile.dao'
@@ -11,7 +12,7 @@ import type { UnitOfWork } from '../unit-of-work'
 import { applyDeadlines } from './apply-deadlines'
 import { loadProfile } from './loaders'
 
-/** Replaces the history, badges, plan and settings. The entitlement and the health opt-in stay this device's. */
+/** Replaces the history, badges, choices and settings. The entitlement and the health opt-in stay this device's. */
 export const restoreBackup = async (work: UnitOfWork, backup: Backup): Promise<void> => {
   const { transaction } = work
   const profile = await loadProfile(work)
@@ -25,6 +26,7 @@ export const restoreBackup = async (work: UnitOfWork, backup: Backup): Promise<v
   })
   await deleteTrainingHistory(transaction)
   await insertSessions(transaction, sessions)
+  await insertChoices(transaction, backup.choices)
   await insertBadgeAwards(transaction, backup.badges)
   await deleteObsoleteHealthRemovals(transaction)
   // A session that was completed only after the export is unfinished again, and loses its sample.
@@ -32,6 +34,6 @@ export const restoreBackup = async (work: UnitOfWork, backup: Backup): Promise<v
     if (status !== 'completed' && localRecords.has(id)) await insertHealthRemoval(transaction, id)
   }
   const freeWorkoutsUsed = getRestoredFreeCount(backup, profile.freeWorkoutsUsed)
-  await saveProfile(transaction, { ...profile, plan: backup.plan, settings: backup.settings, freeWorkoutsUsed })
+  await saveProfile(transaction, { ...profile, settings: backup.settings, freeWorkoutsUsed })
   await applyDeadlines(work)
 }

@@ -3,22 +3,24 @@ import { findObservationTime, replaceFutureTimes } from '@/mobile/db/future-time
 import { getAccess, type Access } from '@/mobile/domain/entitlement/entitlement'
 import { findPlanBlocker, type StartConditions } from '@/mobile/domain/plan/availability'
 import { LOCK_DURATION_MS } from '@/mobile/domain/plan/lock'
+import type { PlanState } from '@/mobile/domain/plan/plan-state'
 import type { Profile } from '@/mobile/domain/profile/profile'
 
 import type { UnitOfWork } from '../unit-of-work'
+import { loadPlan } from './loaders'
 
 // The lock and the entitlement cache each last a fixed duration from a stored time. When that time is ahead of the
 // clock, either can be the wrong one. The duration then runs from when this was first observed, and the stored time
 // applies again once the clock has reached it.
 
-const getLockStartTime = ({ plan: { lockEndsAt } }: Profile): number | null =>
+const getLockStartTime = ({ lockEndsAt }: PlanState): number | null =>
   lockEndsAt === null ? null : lockEndsAt - LOCK_DURATION_MS
 
 const loadEffectiveTime = async ({ transaction, now }: UnitOfWork, storedTime: number): Promise<number> =>
   storedTime <= now ? storedTime : Math.min(now, (await findObservationTime(transaction, storedTime)) ?? now)
 
-export const observeFutureTimes = async ({ transaction, now }: UnitOfWork, profile: Profile): Promise<void> => {
-  const storedTimes = [getLockStartTime(profile), (await findEntitlement(transaction))?.lastCheckedAt]
+export const observeFutureTimes = async ({ transaction, now }: UnitOfWork, plan: PlanState): Promise<void> => {
+  const storedTimes = [getLockStartTime(plan), (await findEntitlement(transaction))?.lastCheckedAt]
   const times = storedTimes.flatMap(time => (time && time > now ? time : []))
   await replaceFutureTimes(transaction, times, now)
 }
@@ -32,12 +34,14 @@ const loadAccess = async (work: UnitOfWork, { freeWorkoutsUsed }: Profile): Prom
 export const loadStartConditions = async (
   work: UnitOfWork,
   profile: Profile
-): Promise<StartConditions & { access: Access }> => {
+): Promise<StartConditions & { plan: PlanState; access: Access }> => {
+  const plan = await loadPlan(work)
   const access = await loadAccess(work, profile)
-  const lockStartTime = getLockStartTime(profile)
+  const lockStartTime = getLockStartTime(plan)
   return {
+    plan,
     access,
-    blocker: findPlanBlocker(profile.plan, access),
+    blocker: findPlanBlocker(plan, access),
     lockEndsAt: lockStartTime === null ? null : (await loadEffectiveTime(work, lockStartTime)) + LOCK_DURATION_MS,
   }
 }

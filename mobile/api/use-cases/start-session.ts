@@ -1,5 +1,5 @@
 import { saveProfile } from '@/mobile/db/profile.dao'
-import { findLastPlanSession, insertSessions } from '@/mobile/db/session.dao'
+import { insertSessions } from '@/mobile/db/session.dao'
 import { AppError } from '@/mobile/domain/app-error'
 import { UNSYNCED_HEALTH } from '@/mobile/domain/health/health-sync'
 import { resolveSessionKind, type SessionRequest } from '@/mobile/domain/plan/eligibility'
@@ -23,14 +23,9 @@ export const startSession = async (
     throw new AppError('sessionInProgress', `request "${request}" conflicts with kind "${activeSession.kind}"`)
   }
   const profile = await loadProfile(work)
-  const { plan, settings } = profile
-  const kind = resolveSessionKind(request, {
-    plan,
-    conditions: await loadStartConditions(work, profile),
-    lastPlanSession: await findLastPlanSession(transaction),
-    now,
-  })
-  const session = createSession(plan, { kind, countMode: settings.defaultCountMode, now, generateUuid })
+  const { plan, ...conditions } = await loadStartConditions(work, profile)
+  const kind = resolveSessionKind(request, { plan, conditions, now })
+  const session = createSession(plan, { kind, countMode: profile.settings.defaultCountMode, now, generateUuid })
   await saveProfile(transaction, profile)
   await insertSessions(transaction, [{ ...session, id, health: UNSYNCED_HEALTH }])
   return id

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants'
 
-import { getUnscaledSets } from '../plan/advancement'
+import { getTableSets } from '../plan/plan'
 import { getTotalReps, isPassedPlanSession, type Session } from '../session/session'
 import { getKindRules } from '../session/session-kinds'
 import type { StoredSession } from '../session/stored-session'
@@ -12,7 +12,11 @@ const MAX_DATE_DISTANCE_MS = 2 * millisecondsInDay
 const hasValidSetCount = (session: Session): boolean => {
   const { length } = session.sets
   const { setFormat } = getKindRules(session)
-  const expectedCount = { assigned: getUnscaledSets(session).length, open: 1, entered: length }[setFormat]
+  const expectedCount = {
+    assigned: getTableSets(session, session.kind === 'maintenance').length,
+    open: 1,
+    entered: length,
+  }[setFormat]
   return (
     session.currentSetIndex < length &&
     (session.status === 'abandoned' ? length <= expectedCount : length === expectedCount)
@@ -42,21 +46,19 @@ export const findSessionConflict = (session: StoredSession): string | null => {
   return null
 }
 
+const isInSequence = (records: readonly { sequence: number }[]): boolean =>
+  records.every(({ sequence }, index) => sequence > (records[index - 1]?.sequence ?? 0))
+
 /** The first contradiction in a well-formed `backup`, in the trainee's words, or null. */
-export const findBackupConflict = ({ plan, sessions, badges }: Backup): string | null => {
+export const findBackupConflict = ({ choices, sessions, badges }: Backup): string | null => {
   const sessionIds = new Set<string>()
   for (const [index, session] of sessions.entries()) {
     const conflict = sessionIds.has(session.id) ? 'appears twice' : findSessionConflict(session)
     if (conflict) return `Session ${index + 1} ${conflict}.`
     sessionIds.add(session.id)
   }
-  if (
-    plan.initialTestReps === null &&
-    (plan.phase !== 'training' ||
-      sessions.some(session => session.kind !== 'initialTest' && getKindRules(session).setFormat !== 'entered'))
-  ) {
-    return 'The plan has started but has no first test result.'
-  }
+  if (!isInSequence(sessions)) return 'The sessions are out of order.'
+  if (!isInSequence(choices)) return 'The plan choices are out of order.'
   if (sessions.filter(({ status }) => status === 'inProgress').length > 1) return 'Two sessions are still running.'
   if (new Set(badges.map(({ badgeCode }) => badgeCode)).size < badges.length) return 'A badge appears twice.'
   if (badges.some(({ sessionId }) => sessionId !== null && !sessionIds.has(sessionId))) {

@@ -1,9 +1,10 @@
 import { z } from 'zod/v3'
 
 import { FREE_WORKOUT_LIMIT } from '../entitlement/entitlement'
-import { planStateSchema } from '../plan/plan-state'
+import { storedChoiceSchema } from '../plan/plan-choice'
 import { badgeAwardSchema } from '../progress/badges'
 import { integerSchema, timeSchema } from '../schemas'
+import { getKindRules } from '../session/session-kinds'
 import { storedSessionSchema } from '../session/stored-session'
 import { settingsSchema } from '../settings/settings'
 
@@ -16,11 +17,11 @@ export const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
   exportedAt: timeSchema,
-  plan: planStateSchema,
   settings: settingsSchema,
   freeWorkoutsUsed: integerSchema.min(0).max(FREE_WORKOUT_LIMIT),
   badges: z.array(badgeAwardSchema),
-  /** In the order in which they were started. */
+  /** Both are in the order of `sequence`. */
+  choices: z.array(storedChoiceSchema),
   sessions: z.array(storedSessionSchema),
 })
 
@@ -28,6 +29,8 @@ export type Backup = z.infer<typeof backupSchema>
 
 /** A restore never lowers the free count, even from an edited file. */
 export const getRestoredFreeCount = (backup: Backup, localFreeWorkoutsUsed: number): number => {
-  const completedCount = backup.sessions.filter(({ type, status }) => type === 'plan' && status === 'completed').length
+  const completedCount = backup.sessions.filter(
+    session => getKindRules(session).isPlanWorkout && session.status === 'completed'
+  ).length
   return Math.max(localFreeWorkoutsUsed, backup.freeWorkoutsUsed, Math.min(FREE_WORKOUT_LIMIT, completedCount))
 }

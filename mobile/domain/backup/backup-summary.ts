@@ -1,4 +1,5 @@
 import { sumValues } from '../arrays'
+import { derivePlan } from '../plan/derive-plan'
 import type { PlanState } from '../plan/plan-state'
 import { getTotalReps } from '../session/session'
 import type { Backup } from './backup-format'
@@ -11,9 +12,9 @@ export type BackupSummary = {
   badgeCount: number
 }
 
-export const summarizeBackup = ({ exportedAt, plan, sessions, badges }: Backup): BackupSummary => ({
+export const summarizeBackup = ({ exportedAt, choices, sessions, badges }: Backup): BackupSummary => ({
   exportedAt,
-  plan,
+  plan: derivePlan({ choices, sessions }, exportedAt),
   sessionCount: sessions.length,
   totalReps: sumValues(sessions.map(getTotalReps)),
   badgeCount: badges.length,

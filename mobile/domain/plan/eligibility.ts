@@ -1,24 +1,20 @@
 import { AppError } from '../app-error'
-import type { Session, SessionKind, TestKind } from '../session/session'
-import { hasEndedPlanWeek } from './advancement'
+import type { SessionKind, TestKind } from '../session/session'
 import { getAvailability, type StartConditions } from './availability'
 import type { PlanState } from './plan-state'
 
 export type SessionRequest = 'plan' | 'extraSet' | TestKind
 
-type StartContext = { plan: PlanState; conditions: StartConditions; lastPlanSession: Session | null; now: number }
+type StartContext = { plan: PlanState; conditions: StartConditions; now: number }
 
 /** The kind of session that `request` starts. Throws an `AppError` when the rules refuse it. */
-export const resolveSessionKind = (
-  request: SessionRequest,
-  { plan, conditions, lastPlanSession, now }: StartContext
-): SessionKind => {
+export const resolveSessionKind = (request: SessionRequest, { plan, conditions, now }: StartContext): SessionKind => {
   if (plan.initialTestReps === null) {
     if (request === 'initialTest') return request
     throw new AppError('testRequired', `request "${request}" needs a completed initialTest`)
   }
   if (request === 'initialTest') throw new AppError('testNotDue', 'initialTestReps is already set')
-  if (request === 'weekEndTest' && !(lastPlanSession && hasEndedPlanWeek(lastPlanSession))) {
+  if (request === 'weekEndTest' && !plan.endedWeek) {
     throw new AppError('testNotDue', 'the last plan session did not end a plan week')
   }
   if (request !== 'plan') return request

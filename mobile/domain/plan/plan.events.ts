@@ -1,51 +1,117 @@
 import { match } from 'ts-pattern'
 
-import { getColumnForTest } from './plan'
-import type { Assignment, PlanState } from './plan-state'
-import { FULL_SCALE } from './scaling'
+import type { Session } from '../session/session'
+import {
+  createFit,
+  fitAfterBreak,
+  fitAfterExtraSet,
+  fitAfterMiss,
+  fitAfterRetest,
+  fitAfterWeekEndTest,
+  removeBounds,
+  type Attempt,
+} from './fitted-sets'
+import { getColumnForTest, isGoalDay, isSamePosition, type Position } from './plan'
+import { findAbsence, type PlanState, type TestResult } from './plan-state'
+import { applyBaseline, type Baseline } from './version-1'
 
-/** More than the number of offers that can be due at one time. */
-const MAX_ANSWERED_OFFER_KEYS = 8
+/** Enough for `findAbsence` to pass over sessions with a wrong date. */
+export const RECENT_ACTIVITY_COUNT = 3
 
-type PassPayload = { assignment: Assignment; positionId: string; lockEndsAt: number }
+/** All of the plan that a pass determines by itself. */
+export type PassOutcome = Position & Pick<PlanState, 'round' | 'isFitted' | 'fit' | 'lockEndsAt' | 'endedWeek'>
 
 export type PlanEvent =
-  | { type: 'TraineePlaced'; payload: { testReps: number; positionId: string } }
-  | { type: 'DayPassed'; payload: PassPayload }
-  | { type: 'ScaledDayPassed'; payload: PassPayload }
-  | { type: 'GoalReached'; payload: { positionId: string } }
-  | {
-      type: 'ResultReverted'
-      payload: { assignment: Assignment; positionId: string; phase: PlanState['phase']; lockEndsAt: number | null }
-    }
-  | { type: 'AssignmentChanged'; payload: { assignment: Assignment; positionId: string } }
-  | { type: 'MaintenanceStarted'; payload: { positionId: string } }
-  | { type: 'PlanReset'; payload: { positionId: string } }
-  | { type: 'OfferAnswered'; payload: { offerKey: string } }
+  | { type: 'TimePassed'; time: number }
+  | { type: 'SessionEnded'; sessionId: string; endedAt: number }
+  | { type: 'DayPassed'; sequence: number; outcome: PassOutcome }
+  | { type: 'MaintenancePassed'; sequence: number; outcome: Pick<PassOutcome, 'isFitted' | 'fit' | 'lockEndsAt'> }
+  | { type: 'SessionMissed'; sequence: number; day: Position & Pick<Session, 'sizing'>; attempt: Attempt }
+  | { type: 'TestTaken'; test: TestResult }
+  | { type: 'ExtraSetDone'; reps: number }
+  | { type: 'GoalReached' }
+  | { type: 'TraineePlaced'; testReps: number }
+  | { type: 'PositionChosen'; sequence: number; position: Position }
+  | { type: 'SizingChosen'; sequence: number; isFitted: boolean }
+  | { type: 'MaintenanceStarted'; sequence: number }
+  | { type: 'PlanReset'; sequence: number }
+  | { type: 'BaselineAdopted'; baseline: Baseline }
+  | { type: 'ChoiceMade'; createdAt: number; offerKeys: string[] }
 
-const FIRST_DAY = { week: 1, day: 1, scalePercent: FULL_SCALE, phase: 'training' } as const
+/** Week 1 Day 1 of the round after `round`, in the column of the all-out set that ended it. */
+export const getNextRound = (round: number, allOutReps: number): Position & { round: number } => ({
+  column: getColumnForTest(allOutReps),
+  week: 1,
+  day: 1,
+  round: round + 1,
+})
+
+const getAnchorChanges = (sequence: number): Partial<PlanState> => ({ anchorSequence: sequence, failureCount: 0 })
+
+const getMissChanges = (
+  plan: PlanState,
+  { sequence, day, attempt }: Extract<PlanEvent, { type: 'SessionMissed' }>
+): Partial<PlanState> => {
+  const changes = { fit: fitAfterMiss(plan.fit, attempt), latestTest: null, endedWeek: null }
+  // A correction or a deletion can move the plan away from the day that was missed.
+  if (!isSamePosition(plan, day)) return changes
+  const hasEndedRound = plan.phase === 'training' && isGoalDay(day) && day.sizing === 'fitted'
+  return hasEndedRound
+    ? { ...changes, ...getAnchorChanges(sequence), ...getNextRound(plan.round, Math.max(...attempt.setReps)) }
+    : { ...changes, failureCount: plan.failureCount + 1 }
+}
+
+const getFitAfterTest = ({ fit, isFitted }: PlanState, { kind, reps }: TestResult): PlanState['fit'] => {
+  if (!isFitted) return createFit(reps)
+  return kind === 'weekEndTest' ? fitAfterWeekEndTest(fit, reps) : fitAfterRetest(fit, reps)
+}
 
 const getChanges = (plan: PlanState, event: PlanEvent): Partial<PlanState> =>
   match(event)
     .returnType<Partial<PlanState>>()
-    .with({ type: 'TraineePlaced' }, ({ payload: { testReps, positionId } }) => ({
-      ...FIRST_DAY,
+    .with({ type: 'TimePassed' }, ({ time }) => ({
+      fit: fitAfterBreak(plan.fit, findAbsence(plan, time)?.dayCount ?? 0),
+    }))
+    .with({ type: 'SessionEnded' }, ({ sessionId, endedAt }) => ({
+      recentActivity: [...plan.recentActivity, { sessionId, endedAt }].slice(-RECENT_ACTIVITY_COUNT),
+    }))
+    .with({ type: 'DayPassed' }, { type: 'MaintenancePassed' }, ({ sequence, outcome }) => ({
+      ...getAnchorChanges(sequence),
+      latestTest: null,
+      endedWeek: null,
+      answeredOfferKeys: [],
+      lastChoiceAt: null,
+      ...outcome,
+    }))
+    .with({ type: 'SessionMissed' }, missEvent => getMissChanges(plan, missEvent))
+    .with({ type: 'TestTaken' }, ({ test }) => ({ latestTest: test, fit: getFitAfterTest(plan, test) }))
+    .with({ type: 'ExtraSetDone' }, ({ reps }) => ({ fit: fitAfterExtraSet(plan.fit, reps) }))
+    .with({ type: 'GoalReached' }, () => (plan.phase === 'training' ? { phase: 'complete' } : {}))
+    .with({ type: 'TraineePlaced' }, ({ testReps }) => ({
       column: getColumnForTest(testReps),
       initialTestReps: testReps,
-      positionId,
+      fit: createFit(testReps),
     }))
-    .with(
-      { type: 'DayPassed' },
-      { type: 'ScaledDayPassed' },
-      { type: 'ResultReverted' },
-      { type: 'AssignmentChanged' },
-      ({ payload: { assignment, ...changes } }) => ({ ...assignment, ...changes })
+    .with({ type: 'PositionChosen' }, ({ sequence, position }) => ({ ...getAnchorChanges(sequence), ...position }))
+    .with({ type: 'SizingChosen' }, ({ sequence, isFitted }) => ({ ...getAnchorChanges(sequence), isFitted }))
+    .with({ type: 'MaintenanceStarted' }, ({ sequence }) =>
+      plan.phase === 'complete'
+        ? { ...getAnchorChanges(sequence), phase: 'maintenance', endedWeek: null, fit: removeBounds(plan.fit) }
+        : {}
     )
-    .with({ type: 'GoalReached' }, ({ payload }) => ({ ...payload, phase: 'complete', scalePercent: FULL_SCALE }))
-    .with({ type: 'MaintenanceStarted' }, ({ payload }) => ({ ...payload, phase: 'maintenance' }))
-    .with({ type: 'PlanReset' }, ({ payload }) => ({ ...payload, ...FIRST_DAY }))
-    .with({ type: 'OfferAnswered' }, ({ payload }) => ({
-      answeredOfferKeys: [...plan.answeredOfferKeys, payload.offerKey].slice(-MAX_ANSWERED_OFFER_KEYS),
+    .with({ type: 'PlanReset' }, ({ sequence }) => ({
+      ...getAnchorChanges(sequence),
+      week: 1,
+      day: 1,
+      round: 1,
+      phase: 'training',
+      endedWeek: null,
+      fit: plan.phase === 'training' ? plan.fit : removeBounds(plan.fit),
+    }))
+    .with({ type: 'BaselineAdopted' }, ({ baseline }) => applyBaseline(plan, baseline))
+    .with({ type: 'ChoiceMade' }, ({ createdAt, offerKeys }) => ({
+      lastChoiceAt: createdAt,
+      answeredOfferKeys: [...plan.answeredOfferKeys, ...offerKeys],
     }))
     .exhaustive()
 

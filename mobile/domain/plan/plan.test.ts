@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 
 import { getElementAt, sumValues } from '../arrays'
-import { getColumnDays, getColumnForTest, getNextPosition, getPlanSets, getRequiredReps } from './plan'
+import { getColumnDays, getColumnForTest, getNextPosition, getRequiredReps, getTableSets } from './plan'
 
 describe.each([1, 2, 3])('column %i', column => {
   const planDays = getColumnDays(column)
@@ -10,7 +10,7 @@ describe.each([1, 2, 3])('column %i', column => {
     const expectedDays = [1, 2, 3, 4, 5, 6, 7, 8].flatMap(week => [1, 2, 3].map(day => ({ week, day })))
     expect(planDays).toMatchObject(expectedDays)
     expect(planDays.slice(0, 23).map(({ sets }) => sets.length)).toEqual(Array(23).fill(5))
-    expect(getPlanSets({ column, week: 8, day: 3 })).toEqual([200])
+    expect(getTableSets({ column, week: 8, day: 3 })).toEqual([200])
   })
 
   it('never lowers a set, raises sets 1 to 4 by at most 3, and the total by at most 6 reps or 10%', () => {
@@ -28,7 +28,7 @@ describe.each([1, 2, 3])('column %i', column => {
 })
 
 it('opens at 6, 21 and 41 required reps, with 12-14-10-10-14 in column 2', () => {
-  const firstDays = [1, 2, 3].map(column => getPlanSets({ column, week: 1, day: 1 }))
+  const firstDays = [1, 2, 3].map(column => getTableSets({ column, week: 1, day: 1 }))
   expect(firstDays.map(getRequiredReps)).toEqual([6, 21, 41])
   expect(firstDays[1]).toEqual([12, 14, 10, 10, 14])
 })

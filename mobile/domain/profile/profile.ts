@@ -1,4 +1,3 @@
-import { createPlanState, type PlanState } from '../plan/plan-state'
 import { DEFAULT_SETTINGS, type Settings } from '../settings/settings'
 
 export type Profile = {
@@ -6,7 +5,6 @@ export type Profile = {
   createdAt: number
   freeWorkoutsUsed: number
   healthSyncEnabled: boolean
-  plan: PlanState
   settings: Settings
 }
 
@@ -15,6 +13,5 @@ export const createProfile = (id: string, now: number): Profile => ({
   createdAt: now,
   freeWorkoutsUsed: 0,
   healthSyncEnabled: false,
-  plan: createPlanState(id),
   settings: DEFAULT_SETTINGS,
 })

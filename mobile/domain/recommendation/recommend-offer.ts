@@ -1,126 +1,106 @@
 import { differenceInDays } from 'date-fns/differenceInDays'
 
-import { sumValues } from '../arrays'
-import { hasEndedPlanWeek } from '../plan/advancement'
-import { getColumnForTest, GOAL_REPS, isGoalDay } from '../plan/plan'
-import { getAssignedSets } from '../plan/plan-state'
-import { estimateTestReps, FULL_SCALE, getComfortableReps } from '../plan/scaling'
-import { getBestSetReps, getEndTime, getSetReps, type Session } from '../session/session'
-import { createFittingMove, createScaledMove } from './fitting-moves'
-import {
-  createMoveChoice,
-  isOfferAnswered,
-  KEEP_CHOICE,
-  type OfferChoice,
-  type OfferRule,
-  type RecommendationContext,
-} from './offer'
-import { findCurrentTest, offerColumnChange, offerMoveWithinColumn } from './test-offers'
+import { isGoalDay } from '../plan/plan'
+import { findAbsence, type PlanState } from '../plan/plan-state'
+import { createFitChoice, KEEP_CHOICE, type OfferChoice, type OfferRule } from './offer'
+import { offerAfterTest } from './test-offers'
 
-const LONG_ABSENCE_DAYS = 14
+export const LONG_ABSENCE_DAYS = 14
 const RETEST_FAILURE_COUNT = 2
-const SCALING_FAILURE_COUNT = 3
+const FITTING_FAILURE_COUNT = 3
+/** From this recent best set on, an attempt at the goal has a chance. */
+const GOAL_RANGE_REPS = 170
 
 const RETEST_CHOICE: OfferChoice = { type: 'test', kind: 'retest' }
 
-/** Changes at every `SCALING_FAILURE_COUNT` failures, so a declined offer returns only after that many more. */
-const getFailureCycleId = ({ plan, failureCount }: RecommendationContext): string =>
-  `${plan.positionId}:${Math.floor(failureCount / SCALING_FAILURE_COUNT)}`
+/** Changes at every `FITTING_FAILURE_COUNT` failures, so a declined offer returns only after that many more. */
+const getFailureCycleId = ({ anchorSequence, failureCount }: PlanState): string =>
+  `${anchorSequence}:${Math.floor(failureCount / FITTING_FAILURE_COUNT)}`
 
-/** A test supersedes the sessions before it. */
-const getRecentBestReps = (recentSessions: readonly Session[]): number => {
-  const testIndex = recentSessions.findIndex(({ type }) => type === 'test')
-  const sessions = testIndex === -1 ? recentSessions : recentSessions.slice(0, testIndex + 1)
-  return Math.max(...sessions.map(getBestSetReps))
-}
-
-/** The earlier week is one plan week back for every `LONG_ABSENCE_DAYS` away, at the current scale. */
-const offerAfterAbsence: OfferRule = ({ plan, recentSessions: [lastSession], now }) => {
-  if (!lastSession) return null
-  const dayCount = differenceInDays(now, getEndTime(lastSession))
-  if (dayCount < LONG_ABSENCE_DAYS) return null
-  const week = Math.max(1, plan.week - Math.floor(dayCount / LONG_ABSENCE_DAYS))
-  const moves = plan.phase === 'training' && week < plan.week ? [createMoveChoice(plan, { week, day: 1 })] : []
+const offerAfterAbsence: OfferRule = (plan, now) => {
+  const absence = findAbsence(plan, now)
+  if (!absence || absence.dayCount < LONG_ABSENCE_DAYS) return null
   return {
-    key: `longAbsence:${lastSession.id}`,
-    reason: { type: 'longAbsence', dayCount },
-    choices: [RETEST_CHOICE, ...moves, KEEP_CHOICE],
+    key: `longAbsence:${absence.sessionId}:${plan.lastChoiceAt}`,
+    reason: { type: 'longAbsence', dayCount: absence.dayCount },
+    choices: [RETEST_CHOICE, createFitChoice(plan), KEEP_CHOICE],
   }
 }
 
-/** Offers the next column, or the column of `recentBestReps` when that is lower or there is no next one. */
-const offerBeforeGoalDay: OfferRule = context => {
-  const { plan, recentSessions } = context
-  if (plan.phase !== 'training' || !isGoalDay(plan) || plan.scalePercent !== FULL_SCALE) return null
-  if (recentSessions.length === 0) return null
-  const recentBestReps = getRecentBestReps(recentSessions)
-  if (recentBestReps >= getComfortableReps(GOAL_REPS)) return null
-  return {
-    key: `goalOutOfRange:${findCurrentTest(context)?.id ?? getFailureCycleId(context)}`,
-    reason: { type: 'goalOutOfRange', recentBestReps },
-    choices: [
-      createFittingMove(plan, Math.min(plan.column + 1, getColumnForTest(recentBestReps)), recentBestReps),
-      KEEP_CHOICE,
-    ],
-  }
+/** Any choice made during a long absence answers it for another `LONG_ABSENCE_DAYS`. */
+const isAbsenceAnswered = (plan: PlanState, now: number): boolean => {
+  const absence = findAbsence(plan, now)
+  const { lastChoiceAt } = plan
+  if (!absence || lastChoiceAt === null) return false
+  const wasAbsent = differenceInDays(lastChoiceAt, absence.endedAt) >= LONG_ABSENCE_DAYS
+  return wasAbsent && Math.abs(differenceInDays(now, lastChoiceAt)) < LONG_ABSENCE_DAYS
 }
 
-const offerScaledDay: OfferRule = context => {
-  const { plan, lastPlanSession, failureCount } = context
-  if (failureCount < SCALING_FAILURE_COUNT || !lastPlanSession) return null
-  const assignedSets = getAssignedSets(plan)
-  // A strong max set after a missed earlier set must not produce a harder day.
-  const testReps = Math.min(estimateTestReps(getSetReps(lastPlanSession)), estimateTestReps(assignedSets))
-  const move = createScaledMove(plan, testReps)
-  if (sumValues(move.sets) >= sumValues(assignedSets)) return null
-  return {
-    key: `repeatedFailure:${getFailureCycleId(context)}`,
-    reason: { type: 'repeatedFailure', failureCount },
-    choices: [move, KEEP_CHOICE],
-  }
-}
-
-const offerRetest: OfferRule = ({ plan, recentSessions: [lastSession], failureCount }) =>
-  failureCount === RETEST_FAILURE_COUNT && lastSession?.type === 'plan'
+const offerRetest: OfferRule = ({ failureCount, latestTest, anchorSequence }) =>
+  failureCount === RETEST_FAILURE_COUNT && !latestTest
     ? {
-        key: `secondFailure:${plan.positionId}`,
+        key: `secondFailure:${anchorSequence}`,
         reason: { type: 'secondFailure' },
         choices: [RETEST_CHOICE, KEEP_CHOICE],
       }
     : null
 
-const offerWeekEndTest: OfferRule = ({ plan, recentSessions: [lastSession] }) =>
-  lastSession?.id === plan.positionId && hasEndedPlanWeek(lastSession)
+const offerBeforeGoalDay: OfferRule = plan => {
+  const { recentBestReps } = plan.fit
+  if (plan.phase !== 'training' || !isGoalDay(plan) || recentBestReps >= GOAL_RANGE_REPS) return null
+  return {
+    key: `goalOutOfRange:${plan.latestTest?.id ?? getFailureCycleId(plan)}`,
+    reason: { type: 'goalOutOfRange', recentBestReps },
+    choices: [createFitChoice(plan), KEEP_CHOICE],
+  }
+}
+
+const offerAfterFailures: OfferRule = plan =>
+  plan.failureCount >= FITTING_FAILURE_COUNT
     ? {
-        key: `weekEnded:${lastSession.id}`,
-        reason: { type: 'weekEnded', week: lastSession.week },
+        key: `repeatedFailure:${getFailureCycleId(plan)}`,
+        reason: { type: 'repeatedFailure' },
+        choices: [createFitChoice(plan), KEEP_CHOICE],
+      }
+    : null
+
+const offerWeekEndTest: OfferRule = ({ endedWeek, latestTest }) =>
+  endedWeek && !latestTest
+    ? {
+        key: `weekEnded:${endedWeek.sessionId}`,
+        reason: { type: 'weekEnded', week: endedWeek.week },
         choices: [{ type: 'test', kind: 'weekEndTest' }, KEEP_CHOICE],
       }
     : null
 
-const RULES_BY_PRIORITY = [
+// In order of priority. Fitted sets adapt by themselves, which leaves only the two tests to offer.
+const TABLE_RULES = [
   offerAfterAbsence,
   offerRetest,
-  offerColumnChange,
+  offerAfterTest,
   offerBeforeGoalDay,
-  offerMoveWithinColumn,
-  offerScaledDay,
+  offerAfterFailures,
   offerWeekEndTest,
 ]
+const FITTED_RULES = [offerRetest, offerWeekEndTest]
 
 /**
  * The one offer to show now: that of the first rule that applies. Once it is declined the result is null, not the offer
  * of the next rule. It never changes the plan.
  */
-export const recommendOffer: OfferRule = context => {
-  const { plan } = context
+export const recommendOffer: OfferRule = (plan, now) => {
   if (plan.initialTestReps === null) return null
   if (plan.phase === 'complete') {
-    return { key: `goalReached:${plan.positionId}`, reason: { type: 'goalReached' }, choices: [{ type: 'maintain' }] }
+    return {
+      key: `goalReached:${plan.anchorSequence}`,
+      reason: { type: 'goalReached' },
+      choices: [{ type: 'maintain' }],
+    }
   }
-  for (const rule of RULES_BY_PRIORITY) {
-    const offer = rule(context)
-    if (offer) return isOfferAnswered(plan, offer) ? null : offer
+  if (isAbsenceAnswered(plan, now)) return null
+  for (const rule of plan.isFitted ? FITTED_RULES : TABLE_RULES) {
+    const offer = rule(plan, now)
+    if (offer) return plan.answeredOfferKeys.includes(offer.key) ? null : offer
   }
   return null
 }

@@ -1,73 +1,72 @@
-import { sumValues } from '../arrays'
-import { getColumnForTest, getRequiredReps, isGoalDay } from '../plan/plan'
-import { getAssignedSets, type PlanState } from '../plan/plan-state'
-import { getBestSetReps, type Session } from '../session/session'
-import { createDayMove, createFittingMove, createScaledMove, findLatestFittingWeek } from './fitting-moves'
-import { isOfferAnswered, KEEP_CHOICE, type Offer, type OfferRule, type RecommendationContext } from './offer'
+import { getColumnDays, getColumnForTest, getRequiredReps, isGoalDay } from '../plan/plan'
+import { getAssignedSets, type PlanState, type TestResult } from '../plan/plan-state'
+import { createFitChoice, createMoveChoice, KEEP_CHOICE, type MoveChoice, type Offer, type OfferRule } from './offer'
 
-type Proposal = Omit<Offer, 'key'>
+type Proposal = Pick<Offer, 'reason' | 'choices'>
+
+/** A day that needs less than this share of a test result is too easy. */
+const MIN_REQUIRED_SHARE = 0.6
+
+const findMisfit = (sets: readonly number[], testReps: number): 'testBelowDay' | 'testAboveDay' | null => {
+  const requiredReps = getRequiredReps(sets)
+  if (requiredReps > testReps) return 'testBelowDay'
+  return requiredReps < MIN_REQUIRED_SHARE * testReps ? 'testAboveDay' : null
+}
 
 /** An end-of-week test moves at most one column from the one in which the week ended. */
-const getTargetColumn = (test: Session, lastPlanSession: Session | null): number => {
-  const bandColumn = getColumnForTest(getBestSetReps(test))
-  if (test.kind !== 'weekEndTest') return bandColumn
-  const { column } = lastPlanSession ?? test
+const getTargetColumn = (plan: PlanState, { kind, reps }: TestResult): number => {
+  const bandColumn = getColumnForTest(reps)
+  if (kind !== 'weekEndTest') return bandColumn
+  const { column } = plan.endedWeek ?? plan
   return Math.min(column + 1, Math.max(column - 1, bandColumn))
 }
 
-const proposeLaterWeek = (plan: PlanState, column: number, testReps: number): Proposal | null => {
-  const firstDay = findLatestFittingWeek(column, testReps)
-  if (plan.phase !== 'training' || !firstDay || firstDay.week <= plan.week) return null
-  return { reason: { type: 'testAboveDay', testReps }, choices: [createDayMove(plan, firstDay), KEEP_CHOICE] }
-}
+/** The latest day of `column` that needs at most `testReps`, or its first day when there is none. */
+const createPassableMove = (column: number, testReps: number): MoveChoice =>
+  createMoveChoice(
+    getColumnDays(column).findLast(({ sets }) => getRequiredReps(sets) <= testReps) ?? { column, week: 1, day: 1 }
+  )
 
-const proposeColumn = (plan: PlanState, column: number, testReps: number): Proposal | null => {
+const proposeColumn = (plan: PlanState, test: TestResult): Proposal | null => {
+  const column = getTargetColumn(plan, test)
   if (plan.phase !== 'training' || column === plan.column) return null
-  const sameDayMove = createDayMove(plan, { ...plan, column })
-  const requiredReps = getRequiredReps(sameDayMove.sets)
-  const reason = { type: 'columnChange', testReps } as const
-  if (requiredReps <= testReps) {
-    const laterWeek = column > plan.column ? proposeLaterWeek(plan, column, testReps) : null
-    return laterWeek ?? { reason, choices: [sameDayMove, KEEP_CHOICE] }
+  const sameDayMove = createMoveChoice({ ...plan, column })
+  const figures = { testReps: test.reps, requiredReps: getRequiredReps(sameDayMove.sets) }
+  const isPassable = figures.requiredReps <= test.reps
+  // The goal day is the same in every column, so staying there would not help.
+  if (column > plan.column && !isPassable && !isGoalDay(plan)) {
+    return { reason: { type: 'promotionOutOfRange', ...figures }, choices: [KEEP_CHOICE, sameDayMove] }
   }
-  if (column < plan.column) return { reason, choices: [createFittingMove(plan, column, testReps), KEEP_CHOICE] }
-  // The goal day is the same in every column, so a promotion there would change nothing.
-  if (isGoalDay(plan)) return null
-  return { reason: { type: 'promotionOutOfRange', testReps, requiredReps }, choices: [KEEP_CHOICE, sameDayMove] }
+  const move = isPassable ? sameDayMove : createPassableMove(column, test.reps)
+  const fitChoices = findMisfit(move.sets, test.reps) ? [createFitChoice(plan)] : []
+  return { reason: { type: 'columnChange', ...figures }, choices: [...fitChoices, move, KEEP_CHOICE] }
 }
 
-const proposeScale = (plan: PlanState, testReps: number): Proposal | null => {
-  const assignedSets = getAssignedSets(plan)
-  const requiredReps = getRequiredReps(assignedSets)
-  const move = createScaledMove(plan, testReps)
-  const repDifference = sumValues(move.sets) - sumValues(assignedSets)
-  const choices = [move, KEEP_CHOICE]
-  if (repDifference > 0) return { reason: { type: 'testAboveDay', testReps }, choices }
-  if (repDifference === 0 || requiredReps <= testReps) return null
-  return { reason: { type: 'testBelowDay', testReps, requiredReps }, choices }
+const proposeFittedSets = (plan: PlanState, { reps: testReps }: TestResult): Proposal | null => {
+  const sets = getAssignedSets(plan)
+  const type = findMisfit(sets, testReps)
+  // The goal day has a rule of its own, and fitted sets never make maintenance heavier.
+  if (!type || (plan.phase === 'training' ? isGoalDay(plan) : type === 'testAboveDay')) return null
+  return {
+    reason: { type, testReps, requiredReps: getRequiredReps(sets) },
+    choices: [createFitChoice(plan), KEEP_CHOICE],
+  }
 }
 
-/** A test produces offers while it is the newest session and the position is unchanged. */
-export const findCurrentTest = ({ plan, recentSessions: [session] }: RecommendationContext): Session | null =>
-  session?.type === 'test' && [session.id, session.positionId].includes(plan.positionId) ? session : null
-
-/** The key contains the result, so a corrected count produces a new offer. */
-const createTestOffer = (test: Session, proposal: Proposal | null): Offer | null =>
-  proposal && { ...proposal, key: `${proposal.reason.type}:${test.id}:${getBestSetReps(test)}` }
-
-export const offerColumnChange: OfferRule = context => {
-  const test = findCurrentTest(context)
-  if (!test) return null
-  const { plan, lastPlanSession } = context
-  const offer = createTestOffer(test, proposeColumn(plan, getTargetColumn(test, lastPlanSession), getBestSetReps(test)))
-  // Staying is the recommended answer to this offer, so it must not suppress the offers within the column.
-  return offer?.reason.type === 'promotionOutOfRange' && isOfferAnswered(plan, offer) ? null : offer
-}
-
-export const offerMoveWithinColumn: OfferRule = context => {
-  const test = findCurrentTest(context)
-  if (!test) return null
-  const { plan } = context
-  const testReps = getBestSetReps(test)
-  return createTestOffer(test, proposeLaterWeek(plan, plan.column, testReps) ?? proposeScale(plan, testReps))
+/** A test brings an offer until the next plan session, or a change of the position or the sets. */
+export const offerAfterTest: OfferRule = plan => {
+  const test = plan.latestTest
+  if (!test || test.sequence < plan.anchorSequence) return null
+  // The key contains the result, so a corrected count brings a new offer.
+  const createOffer = (proposal: Proposal | null): Offer | null =>
+    proposal && {
+      ...proposal,
+      key: `${proposal.reason.type}:${test.id}:${test.reps}`,
+      test: { id: test.id, reps: test.reps },
+    }
+  const columnOffer = createOffer(proposeColumn(plan, test))
+  // Staying is the recommended answer to this offer, so it must not suppress the offer for the trainee's own column.
+  const hasStayed =
+    columnOffer?.reason.type === 'promotionOutOfRange' && plan.answeredOfferKeys.includes(columnOffer.key)
+  return columnOffer && !hasStayed ? columnOffer : createOffer(proposeFittedSets(plan, test))
 }

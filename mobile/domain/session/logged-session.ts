@@ -1,4 +1,3 @@
-import { FULL_SCALE } from '../plan/scaling'
 import type { Session } from './session'
 import { getKindRules } from './session-kinds'
 
@@ -16,8 +15,10 @@ export const createLoggedSession = (
   column: 1,
   week: 1,
   day: 1,
-  scalePercent: FULL_SCALE,
-  positionId: fields.id,
+  round: 1,
+  sizing: 'table',
+  estimatedReps: null,
+  effort: null,
   type: getKindRules(fields).type,
   status: 'completed',
   passed: false,

@@ -2,8 +2,10 @@ import { millisecondsInHour } from 'date-fns/constants'
 import { z } from 'zod/v3'
 
 import { getElementAt, sumValues } from '../arrays'
-import type { CountMode } from '../counting/rep-counter'
-import { assignmentSchema, getAssignedSets, pickAssignment, type PlanState } from '../plan/plan-state'
+import { MAX_REPS_PER_SET, type CountMode } from '../counting/rep-counter'
+import { EFFORTS } from '../plan/fitted-sets'
+import { pickPosition, positionSchema } from '../plan/plan'
+import { getAssignedSets, type PlanState } from '../plan/plan-state'
 import { countModeSchema, idSchema, integerSchema, repCountSchema, timeSchema } from '../schemas'
 import { toLocalDate } from '../time/local-date'
 import { getKindRules, SESSION_KINDS, SESSION_TYPES, type SessionKind } from './session-kinds'
@@ -27,14 +29,20 @@ const setRecordSchema = z.object({
   restTakenSeconds: integerSchema.min(0),
 })
 
-/** The assignment and `positionId` are those of the plan at `startedAt`. */
-export const sessionSchema = assignmentSchema.extend({
+/** The position, `round`, `sizing` and `estimatedReps` are those of the plan at `startedAt`. */
+export const sessionSchema = positionSchema.extend({
   id: idSchema,
   type: z.enum(SESSION_TYPES),
   kind: z.enum(SESSION_KINDS),
   status: z.enum(['inProgress', 'completed', 'abandoned']),
   passed: z.boolean(),
-  positionId: idSchema,
+  round: integerSchema.min(1),
+  /** Where the targets come from. Only version 1 created `scaled` sessions. */
+  sizing: z.enum(['table', 'fitted', 'scaled']),
+  /** `Fit.estimatedReps`. Null in a session from version 1, and in one that the app did not count. */
+  estimatedReps: z.number().min(0).max(MAX_REPS_PER_SET).nullable(),
+  /** The trainee's answer after a pass with fitted sets. */
+  effort: z.enum(EFFORTS).nullable(),
   /** Shared by the workouts of one import, and otherwise null. */
   importId: idSchema.nullable(),
   /** The local date at `startedAt`. It never changes with the time zone. */
@@ -62,13 +70,16 @@ export const createSession = (plan: PlanState, { kind, countMode, now, generateU
   const { type, setFormat } = getKindRules({ kind })
   const targets = setFormat === 'assigned' ? getAssignedSets(plan) : [0]
   return {
-    ...pickAssignment(plan),
+    ...pickPosition(plan),
     id: generateUuid(),
     type,
     kind,
     status: 'inProgress',
     passed: false,
-    positionId: plan.positionId,
+    round: plan.round,
+    sizing: plan.isFitted ? 'fitted' : 'table',
+    estimatedReps: plan.fit.estimatedReps,
+    effort: null,
     importId: null,
     localDate: toLocalDate(now),
     startedAt: now,
@@ -110,6 +121,12 @@ export const hasReachedTarget = ({ actualReps, targetReps }: SetRecord): boolean
 /** A completed plan session is passed when every set reached its target. No other kind is passed or failed. */
 export const isPassedPlanSession = (session: Session): boolean =>
   getKindRules(session).isPlanWorkout && session.status === 'completed' && session.sets.every(hasReachedTarget)
+
+/** A pass with at most one rep to spare in its last set, which does not show how many more were possible. */
+export const hasStoppedAtMinimum = ({ passed, sets }: Session): boolean => {
+  const { actualReps, targetReps } = getElementAt(sets, -1)
+  return passed && actualReps <= targetReps + 1
+}
 
 /** The last time at which an unfinished session can be resumed. The correction of a slow clock is not time away. */
 export const getExpiryTime = ({ lastActivityAt, rewoundFromTime }: Session, now: number): number => {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { getTotalReps } from '@/mobile/domain/session/session'
 import { parseLocalDate } from '@/mobile/domain/time/local-date'
 import { formatCount, formatFullDate } from '@/mobile/text/locale-format'
-import { formatSessionTitle } from '@/mobile/text/session-text'
+import { formatPlanSource, formatPlanTitle } from '@/mobile/ui/components/plan-text'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { MutationDialog } from '@/mobile/ui/data/mutation-dialog'
 import { QueryGate } from '@/mobile/ui/data/query-gate'
@@ -26,14 +26,18 @@ export const DeleteSessionDialog = ({ sessionId, onClose, onDeleted }: DeleteSes
       onDone={onDeleted}
     >
       <QueryGate query={reportQuery}>
-        {({ session, deletionRevertsPlan }) => (
+        {({ session, badgeCodes, planAfterDeletion }) => (
           <>
             <Emphasis>
               {formatFullDate(parseLocalDate(session.localDate))} · {formatCount(getTotalReps(session), 'rep')}
             </Emphasis>
             <Paragraph>
-              Your stats, streak and level are recalculated. Badges stay.
-              {deletionRevertsPlan && ` Your plan goes back to ${formatSessionTitle(session)}.`}
+              Your stats, streak and level are recalculated.
+              {badgeCodes.includes('goal200')
+                ? ' The goal badge needs a set of 200. Other badges stay.'
+                : ' Badges stay.'}
+              {planAfterDeletion &&
+                ` Your plan goes back to ${formatPlanTitle(planAfterDeletion)} (${formatPlanSource(planAfterDeletion)}).`}
               {session.health.state !== 'off' && ` It’s also removed from ${healthStore.displayName}.`}
             </Paragraph>
           </>

@@ -1,97 +1,100 @@
-import type { ReactElement } from 'react'
+import type { PropsWithChildren, ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { getDayStatus, type DayStatus } from '@/mobile/domain/plan/day-status'
-import { getColumnDays, WEEK_COUNT, type PlanDay, type Position } from '@/mobile/domain/plan/plan'
+import { GOAL_REPS, WEEK_COUNT, WEEKS } from '@/mobile/domain/plan/plan'
 import type { PlanState } from '@/mobile/domain/plan/plan-state'
-import { formatPlanDay } from '@/mobile/text/session-text'
+import type { TimelineDay } from '@/mobile/domain/plan/timeline'
+import { formatCount } from '@/mobile/text/locale-format'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { usePalette } from '@/mobile/theme/palette-context'
-import type { ColorToken } from '@/mobile/theme/palettes'
-import { RADII, SPACING } from '@/mobile/theme/tokens'
-import { formatSetTargets } from '@/mobile/ui/components/plan-text'
-import { SpreadRow, Stack } from '@/mobile/ui/ds/layout'
-import { Card } from '@/mobile/ui/ds/surfaces'
-import { Emphasis, Heading, Overline, Paragraph } from '@/mobile/ui/ds/typography'
+import { MIN_TARGET_SIZE, RADII, SPACING } from '@/mobile/theme/tokens'
+import { Stack } from '@/mobile/ui/ds/layout'
+import { Footnote, Heading } from '@/mobile/ui/ds/typography'
 
-type MarkedDay = PlanDay & { status: DayStatus }
+import { Disclosure } from './disclosure'
+import { WeekCard } from './week-card'
 
-const STATUS_STYLES: Record<DayStatus, { label: string; textColor: ColorToken; markerColor: ColorToken }> = {
-  passed: { label: 'Passed', textColor: 'success', markerColor: 'success' },
-  skipped: { label: 'Skipped', textColor: 'textMuted', markerColor: 'outline' },
-  current: { label: 'Current', textColor: 'accentText', markerColor: 'accentGraphic' },
-  ahead: { label: 'Ahead', textColor: 'textMuted', markerColor: 'track' },
-}
+const NODE_SIZE = 16
+const HEADING_HEIGHT = 28
 
-/** A week takes the first of these that one of its days has. */
-const WEEK_STATUS_ORDER: DayStatus[] = ['current', 'ahead', 'passed']
+type TimelineItemProps = PropsWithChildren<{ status: 'finished' | 'current' | 'upcoming'; isLast?: boolean }>
 
-const DayRow = ({ planDay }: { planDay: MarkedDay }): ReactElement => {
+const TimelineItem = ({ status, isLast, children }: TimelineItemProps): ReactElement => {
   const styles = useStyles()
-  const { label, textColor, markerColor } = STATUS_STYLES[planDay.status]
-  const targets = formatSetTargets(planDay.sets)
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${formatPlanDay(planDay)}, ${label}: ${targets.join(', ')}`}
-      style={[styles.day, { borderLeftColor: usePalette()[markerColor] }]}
-    >
-      <SpreadRow>
-        <Emphasis>Day {planDay.day}</Emphasis>
-        <Overline color={textColor}>{label}</Overline>
-      </SpreadRow>
-      <Paragraph color={planDay.status === 'current' ? 'text' : 'textMuted'}>
-        {targets.length === 1 ? `${targets[0]} in a row` : targets.join(' · ')}
-      </Paragraph>
-    </View>
-  )
-}
-
-const WeekSection = ({ week, days }: { week: number; days: MarkedDay[] }): ReactElement => {
-  const styles = useStyles()
-  const status = WEEK_STATUS_ORDER.find(candidate => days.some(day => day.status === candidate)) ?? 'skipped'
-  const { textColor, markerColor } = STATUS_STYLES[status]
-  const color = usePalette()[markerColor]
-  return (
-    <View style={styles.week}>
+    <View style={styles.item}>
       <View style={styles.rail}>
-        <View style={[styles.node, { borderColor: color }, status !== 'current' && { backgroundColor: color }]} />
-        {week < WEEK_COUNT && <View style={[styles.line, status === 'passed' && { backgroundColor: color }]} />}
+        <View style={[styles.node, styles[status]]} />
+        {!isLast && <View style={styles.line} />}
       </View>
-      <Stack gap="sm" style={styles.weekContent}>
-        <Heading color={status === 'ahead' ? 'text' : textColor}>Week {week}</Heading>
-        <Card>
-          {days.map(planDay => (
-            <DayRow key={planDay.day} planDay={planDay} />
-          ))}
-        </Card>
+      <Stack gap="sm" style={[styles.content, status === 'finished' && styles.finishedContent]}>
+        {children}
       </Stack>
     </View>
   )
 }
 
-type DayTimelineProps = { column: number; plan: PlanState; passedPositions: readonly Position[] }
+const formatWeekRange = (firstWeek: number, lastWeek: number): string =>
+  firstWeek === lastWeek ? `Week ${firstWeek}` : `Weeks ${firstWeek}–${lastWeek}`
 
-export const DayTimeline = ({ column, plan, passedPositions }: DayTimelineProps): ReactElement => {
-  const days = getColumnDays(column).map(planDay => ({
-    ...planDay,
-    status: getDayStatus(planDay, plan, passedPositions),
-  }))
+/** Starts at the current week: the weeks before it are collapsed into one row. */
+export const DayTimeline = ({ plan, days }: { plan: PlanState; days: readonly TimelineDay[] }): ReactElement => {
+  const { column, isFitted } = plan
+  const isTraining = plan.phase === 'training'
+  const finishedWeeks = WEEKS.filter(week => !isTraining || week < plan.week)
+  const listedWeeks = WEEKS.filter(week => isTraining && (isFitted ? week === plan.week : week >= plan.week))
+  const passedCount = days.filter(({ week, status }) => finishedWeeks.includes(week) && status === 'passed').length
   return (
     <View>
-      {Array.from({ length: WEEK_COUNT }, (_, index) => (
-        <WeekSection key={index} week={index + 1} days={days.filter(({ week }) => week === index + 1)} />
+      {finishedWeeks.length > 0 && (
+        <TimelineItem status="finished" isLast={!isTraining}>
+          <Disclosure
+            label={formatWeekRange(1, finishedWeeks.length)}
+            detail={`${formatCount(passedCount, 'day')} passed`}
+          >
+            {finishedWeeks.map(week => (
+              <WeekCard key={week} week={week} column={column} days={days} color="success" />
+            ))}
+          </Disclosure>
+        </TimelineItem>
+      )}
+      {listedWeeks.map(week => (
+        <TimelineItem key={week} status={week === plan.week ? 'current' : 'upcoming'}>
+          <WeekCard week={week} column={column} days={days} color={week === plan.week ? 'accentText' : 'text'} />
+        </TimelineItem>
       ))}
+      {isTraining && isFitted && plan.week < WEEK_COUNT && (
+        <TimelineItem status="upcoming">
+          <Heading>{formatWeekRange(plan.week + 1, WEEK_COUNT)}</Heading>
+          <Footnote>Each day’s sets follow from the one before. Week {WEEK_COUNT} ends with one all-out set.</Footnote>
+        </TimelineItem>
+      )}
+      {isTraining && (
+        <TimelineItem status="upcoming" isLast>
+          <Heading>{isFitted ? `Round ${plan.round + 1}` : 'After that'}</Heading>
+          <Footnote>
+            {isFitted
+              ? `Short of ${GOAL_REPS}, a new round starts from your result. Most people need several.`
+              : `Most people need longer than this to reach ${GOAL_REPS}. Fitted sets take you on from wherever you are.`}
+          </Footnote>
+        </TimelineItem>
+      )}
     </View>
   )
 }
 
 const useStyles = createStyleHook(palette => ({
-  week: { flexDirection: 'row', gap: SPACING.md },
-  weekContent: { flex: 1, paddingBottom: SPACING.lg },
-  rail: { alignItems: 'center', gap: 6, paddingTop: 6 },
-  node: { width: 16, height: 16, borderWidth: 3, borderRadius: RADII.pill },
+  item: { flexDirection: 'row', gap: SPACING.md },
+  content: { flex: 1, paddingBottom: SPACING.lg },
+  finishedContent: { paddingBottom: SPACING.sm },
+  rail: { alignItems: 'center', gap: 6 },
+  node: {
+    width: NODE_SIZE,
+    height: NODE_SIZE,
+    marginTop: (HEADING_HEIGHT - NODE_SIZE) / 2,
+    borderRadius: RADII.pill,
+  },
+  finished: { marginTop: (MIN_TARGET_SIZE - NODE_SIZE) / 2, backgroundColor: palette.success },
+  current: { borderWidth: 3, borderColor: palette.accentGraphic },
+  upcoming: { backgroundColor: palette.track },
   line: { flex: 1, width: 2, backgroundColor: palette.track },
-  day: { paddingLeft: SPACING.md, borderLeftWidth: 3 },
 }))

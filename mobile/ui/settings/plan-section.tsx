@@ -1,9 +1,11 @@
+import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
+import { FIT_LABEL, formatSetTargets } from '@/mobile/ui/components/plan-text'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { MutationDialog } from '@/mobile/ui/data/mutation-dialog'
 import { useToday } from '@/mobile/ui/data/use-today'
-import { ActionRow } from '@/mobile/ui/ds/controls'
+import { ActionRow, ToggleRow } from '@/mobile/ui/ds/controls'
 import { showSuccessToast } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Paragraph } from '@/mobile/ui/ds/typography'
 import { useRootNavigation } from '@/mobile/ui/root/routes'
@@ -23,11 +25,29 @@ const ResetPlanDialog = ({ onClose }: { onClose: () => void }): ReactElement => 
       variables={undefined}
       onClose={onClose}
     >
-      <Paragraph>You go back to Week 1 · Day 1 of your column. Your history, badges and Pro stay.</Paragraph>
+      <Paragraph>You go back to Week 1 · Day 1. Your history, badges and Pro stay.</Paragraph>
       {activeSession && (
         <Emphasis>This ends the session you have under way. Its reps are kept in your history.</Emphasis>
       )}
     </MutationDialog>
+  )
+}
+
+const FittedSetsRow = (): ReactElement => {
+  const { plan, sets } = useToday()
+  const { mutate } = useMutation(useApi().plan.setFittedSets.mutationOptions())
+  const targets = formatSetTargets(sets).join(' · ')
+  return (
+    <ToggleRow
+      label={FIT_LABEL}
+      description={
+        plan.isFitted
+          ? `Your sets follow your own results. Next: ${targets}`
+          : `You follow the standard sets. Next: ${targets}`
+      }
+      value={plan.isFitted}
+      onChange={isFitted => mutate({ isFitted })}
+    />
   )
 }
 
@@ -36,6 +56,7 @@ export const PlanSection = (): ReactElement => {
   const [isResetting, setIsResetting] = useState(false)
   return (
     <SettingsSection title="Your plan">
+      <FittedSetsRow />
       <ActionRow label="Form and safety" onPress={() => navigation.navigate('FormGuide')} />
       <ActionRow label="Retake test" onPress={() => navigation.navigate('TestBriefing', { kind: 'retest' })} />
       <ActionRow label="Reset plan" color="danger" onPress={() => setIsResetting(true)} />

@@ -6,6 +6,7 @@ import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
 
+import { FittedOutcome } from './fitted-outcome'
 import { GainsCard } from './gains-card'
 import { HealthOffer, HealthStatus } from './health-status'
 import { ResultCard } from './result-card'
@@ -27,6 +28,7 @@ export const SummaryScreen = ({ route, navigation }: RootScreenProps<'Summary'>)
               <ResultCard session={report.session} />
               <TestOutcome session={report.session} />
               {!hasReachedGoal && <GainsCard report={report} />}
+              <FittedOutcome session={report.session} />
               <HealthStatus session={report.session} />
               <HealthOffer session={report.session} />
             </>

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react'
 
 import type { Lock } from '@/mobile/domain/plan/lock'
-import { FULL_SCALE } from '@/mobile/domain/plan/scaling'
 import { getCurrentSet, getTotalReps, type Session } from '@/mobile/domain/session/session'
 import { formatCount } from '@/mobile/text/locale-format'
 import { describeUnlock, formatLockTitle } from '@/mobile/text/lock-text'
 import { formatSessionTitle } from '@/mobile/text/session-text'
 import { CelebrationIllustration } from '@/mobile/ui/art/celebration-illustration'
-import { formatPlanTitle, formatSetsTotal } from '@/mobile/ui/components/plan-text'
+import { describeFit, formatPlanSource, formatPlanTitle, formatSetsTotal } from '@/mobile/ui/components/plan-text'
 import { SetChips } from '@/mobile/ui/components/set-chips'
 import { useStartSession } from '@/mobile/ui/components/use-start-session'
 import type { TodayOverview } from '@/mobile/ui/data/use-today'
@@ -56,6 +55,7 @@ const LockBanner = ({ lock, now }: { lock: Lock; now: number }): ReactElement =>
 const NextSessionCard = ({ today }: { today: TodayOverview }): ReactElement => {
   const { plan, sets, lock, failureCount } = today
   const { startSession, isStarting } = useStartSession()
+  const fitText = describeFit(plan)
   return (
     <>
       {lock && <LockBanner lock={lock} now={today.computedAt} />}
@@ -63,7 +63,7 @@ const NextSessionCard = ({ today }: { today: TodayOverview }): ReactElement => {
         <Stack gap="xs">
           <SpreadRow>
             <Overline color="accentText">{lock ? 'Next session' : 'Today’s sets'}</Overline>
-            {plan.phase === 'training' && <Overline>Column {plan.column}</Overline>}
+            {plan.phase === 'training' && <Overline>{formatPlanSource(plan)}</Overline>}
           </SpreadRow>
           <LargeHeading>{formatPlanTitle(plan)}</LargeHeading>
         </Stack>
@@ -72,9 +72,7 @@ const NextSessionCard = ({ today }: { today: TodayOverview }): ReactElement => {
           <Emphasis>{formatSetsTotal(sets)}</Emphasis>
           <Footnote>About {today.estimatedMinutes} min</Footnote>
         </SpreadRow>
-        {plan.scalePercent < FULL_SCALE && (
-          <Footnote>Lighter sets. They grow with each pass, up to the full day.</Footnote>
-        )}
+        {fitText && <Footnote>{fitText}</Footnote>}
         {failureCount > 0 && <Footnote>Same day again. Repeating a day is a normal part of the plan.</Footnote>}
         {!lock && <FilledButton label="Start" isBusy={isStarting} onPress={() => startSession('plan')} />}
         {today.access.proStatus !== 'active' && <Footnote isCentered>{describeAccess(today.access)}</Footnote>}

@@ -11,6 +11,7 @@ import {
   findRunningSession,
   formatLocalDate,
   isPassed,
+  removeSession,
   type ModelSession,
   type TraineeModel,
 } from './trainee-model'
@@ -119,7 +120,7 @@ const deleteSession: Step = async state => {
   const session = drawSession(state)
   if (!session) return
   await pressButton(state, () => state.app.deleteSession(session.id))
-  state.model.sessions = state.model.sessions.filter(({ id }) => id !== session.id)
+  removeSession(state.model, session)
   if (state.expectedSampleReps.has(session.id)) state.expectedSampleReps.set(session.id, undefined)
 }
 
@@ -128,7 +129,14 @@ const resetPlan: Step = async state => {
   await pressButton(state, () => app.client.plan.resetPlan.mutate())
   const session = findRunningSession(model)
   if (session) closeSession(model, session, false, app.clock.getTime())
+  for (const earlierSession of model.sessions) earlierSession.isBeforeReset = true
   expect(await app.getOverview()).toMatchObject({ plan: { week: 1, day: 1, phase: 'training' }, failureCount: 0 })
+}
+
+const setFittedSets: Step = async state => {
+  const isFitted = state.drawInteger(0, 2) > 0
+  await pressButton(state, () => state.app.client.plan.setFittedSets.mutate({ isFitted }))
+  expect((await state.app.getOverview()).plan.isFitted).toBe(isFitted)
 }
 
 const answerOffer: Step = async state => {
@@ -199,6 +207,7 @@ const WEIGHTED_STEPS: Record<string, [weight: number, runStep: Step]> = {
   correctCount: [30, correctCount],
   deleteSession: [12, deleteSession],
   answerOffer: [40, answerOffer],
+  setFittedSets: [8, setFittedSets],
   resetPlan: [6, resetPlan],
   changeServiceFaults: [12, changeServiceFaults],
   buySubscription: [25, ({ app }) => getErrorCode(app.client.billing.purchaseProduct.mutate({ productId: 'monthly' }))],

@@ -11,18 +11,19 @@ export type ModelSession = {
   lastActivityAt: number
   targets: number[]
   setReps: number[]
+  isBeforeReset?: boolean
 }
 
 export type TraineeModel = {
   sessions: ModelSession[]
   freeWorkoutsUsed: number
-  sessionIdsByBadge: Map<string, string>
+  badgeCodes: Set<string>
 }
 
 export const createTraineeModel = (): TraineeModel => ({
   sessions: [],
   freeWorkoutsUsed: 0,
-  sessionIdsByBadge: new Map(),
+  badgeCodes: new Set(),
 })
 
 export const sumReps = (sessions: ModelSession[]) =>
@@ -37,6 +38,8 @@ const isCompletedWorkout = ({ isPlan, status }: ModelSession) => isPlan && statu
 
 export const isPassed = (session: ModelSession) =>
   isCompletedWorkout(session) && session.targets.every((target, index) => (session.setReps[index] ?? 0) >= target)
+
+const hasGoalSet = ({ status, setReps }: ModelSession) => status !== 'inProgress' && Math.max(...setReps) >= 200
 
 export const findRunningSession = (model: TraineeModel) => model.sessions.find(({ status }) => status === 'inProgress')
 
@@ -72,30 +75,28 @@ const listQualifiedBadges = (model: TraineeModel, now: number) => {
   }).flatMap(([code, isQualified]) => (isQualified ? code : []))
 }
 
-const awardBadges = ({ sessionIdsByBadge }: TraineeModel, { id }: ModelSession, codes: string[]) => {
-  for (const code of codes) if (!sessionIdsByBadge.has(code)) sessionIdsByBadge.set(code, id)
-}
-
 export const closeSession = (model: TraineeModel, session: ModelSession, isFinished: boolean, now: number) => {
   session.status = isFinished && (!session.isPlan || sumReps([session]) > 0) ? 'completed' : 'abandoned'
   if (isCompletedWorkout(session)) model.freeWorkoutsUsed = Math.min(3, model.freeWorkoutsUsed + 1)
-  awardBadges(model, session, listQualifiedBadges(model, now))
+  for (const code of listQualifiedBadges(model, now)) model.badgeCodes.add(code)
 }
 
 export const correctSet = (model: TraineeModel, session: ModelSession, setIndex: number, reps: number, now: number) => {
   const codesBefore = listQualifiedBadges(model, now)
   session.setReps[setIndex] = reps
   const codesAfter = listQualifiedBadges(model, now)
-  awardBadges(
-    model,
-    session,
-    codesAfter.filter(code => !codesBefore.includes(code))
-  )
-  for (const code of codesBefore) {
-    if (!codesAfter.includes(code) && model.sessionIdsByBadge.get(code) === session.id)
-      model.sessionIdsByBadge.delete(code)
-  }
+  for (const code of codesAfter) if (!codesBefore.includes(code)) model.badgeCodes.add(code)
+  for (const code of codesBefore) if (!codesAfter.includes(code)) model.badgeCodes.delete(code)
 }
+
+export const removeSession = (model: TraineeModel, session: ModelSession) => {
+  model.sessions = model.sessions.filter(({ id }) => id !== session.id)
+  if (!model.sessions.some(hasGoalSet)) model.badgeCodes.delete('goal200')
+}
+
+/** Whether a set of 200 exists since the last reset. */
+export const isGoalReached = ({ sessions }: TraineeModel) =>
+  sessions.some(session => hasGoalSet(session) && !session.isBeforeReset)
 
 export const applyExpiry = (model: TraineeModel, now: number) => {
   const session = findRunningSession(model)

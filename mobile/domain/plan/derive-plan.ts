@@ -1,0 +1,108 @@
+import { match } from 'ts-pattern'
+
+import { getBestSetReps, getEndTime, getSetReps, type Session } from '../session/session'
+import { getKindRules } from '../session/session-kinds'
+import { fitAfterPass, type Attempt } from './fitted-sets'
+import { LOCK_DURATION_MS } from './lock'
+import { DAYS_PER_WEEK, getNextPosition, GOAL_REPS, isGoalDay, pickPosition } from './plan'
+import { getTestId, type StoredChoice } from './plan-choice'
+import { INITIAL_PLAN, type PlanState } from './plan-state'
+import { applyPlanEvents, getNextRound, type PassOutcome, type PlanEvent } from './plan.events'
+import { isPartialPass } from './version-1'
+
+type SessionRecord = Session & { sequence: number }
+
+/** Sessions and choices share one `sequence`. The order within each array does not matter. */
+export type PlanHistory = { sessions: readonly SessionRecord[]; choices: readonly StoredChoice[] }
+
+const toAttempt = (session: Session): Attempt => ({
+  targets: session.sets.map(({ targetReps }) => targetReps),
+  setReps: getSetReps(session),
+})
+
+const getDayAfterPass = (session: Session): Omit<PassOutcome, 'isFitted' | 'fit' | 'lockEndsAt'> => {
+  const { id: sessionId, column, week, day, round } = session
+  const sameDay = { ...pickPosition(session), round, endedWeek: null }
+  if (isPartialPass(session)) return sameDay
+  if (isGoalDay(session)) {
+    const reps = getBestSetReps(session)
+    return reps < GOAL_REPS ? { ...sameDay, ...getNextRound(round, reps) } : sameDay
+  }
+  return { ...getNextPosition(session), round, endedWeek: day === DAYS_PER_WEEK ? { sessionId, week, column } : null }
+}
+
+/** Reads nothing but `session`, so no change to an earlier record moves the plan that rests on it. */
+const createPassEvent = (session: SessionRecord): PlanEvent => {
+  const { sequence } = session
+  const outcome = {
+    isFitted: session.sizing === 'fitted' || isPartialPass(session),
+    fit: fitAfterPass(toAttempt(session), session.estimatedReps, session.effort ?? 'right'),
+    lockEndsAt: getEndTime(session) + LOCK_DURATION_MS,
+  }
+  return session.kind === 'day'
+    ? { type: 'DayPassed', sequence, outcome: { ...outcome, ...getDayAfterPass(session) } }
+    : { type: 'MaintenancePassed', sequence, outcome }
+}
+
+const createResultEvent = (session: SessionRecord): PlanEvent | null => {
+  const { id, sequence, kind } = session
+  const reps = getBestSetReps(session)
+  return match(getKindRules(session).type)
+    .returnType<PlanEvent | null>()
+    .with('plan', () =>
+      session.passed
+        ? createPassEvent(session)
+        : { type: 'SessionMissed', sequence, day: session, attempt: toAttempt(session) }
+    )
+    .with('test', () => ({ type: 'TestTaken', test: { id, sequence, kind, reps } }))
+    .with('extra', () => ({ type: 'ExtraSetDone', reps }))
+    .with('logged', () => null)
+    .exhaustive()
+}
+
+export const listSessionEvents = (session: SessionRecord): PlanEvent[] => {
+  if (session.status === 'inProgress') return []
+  const goalEvents: PlanEvent[] = getBestSetReps(session) >= GOAL_REPS ? [{ type: 'GoalReached' }] : []
+  const resultEvent = session.status === 'completed' ? createResultEvent(session) : null
+  if (!resultEvent) return goalEvents
+  return [
+    { type: 'TimePassed', time: session.startedAt },
+    resultEvent,
+    { type: 'SessionEnded', sessionId: session.id, endedAt: getEndTime(session) },
+    ...goalEvents,
+  ]
+}
+
+/** `testReps` is the present result of the test on which `choice` was made, and undefined when there is no such test. */
+export const listChoiceEvents = (choice: StoredChoice, testReps: number | undefined): PlanEvent[] => {
+  if (choice.type === 'placement') return [{ type: 'TraineePlaced', testReps: testReps ?? choice.test.reps }]
+  if ('test' in choice && choice.test?.reps !== testReps) return []
+  const { sequence, createdAt } = choice
+  const offerKeys = 'offerKey' in choice && choice.offerKey ? [choice.offerKey] : []
+  const events = match(choice)
+    .returnType<PlanEvent[]>()
+    .with({ type: 'move' }, ({ position }) => [{ type: 'PositionChosen', sequence, position }])
+    .with({ type: 'fit' }, ({ isFitted }) => [{ type: 'SizingChosen', sequence, isFitted }])
+    .with({ type: 'maintain' }, () => [{ type: 'MaintenanceStarted', sequence }])
+    .with({ type: 'keep' }, () => [])
+    .with({ type: 'reset' }, () => [{ type: 'PlanReset', sequence }])
+    .with({ type: 'baseline' }, baseline => [{ type: 'BaselineAdopted', baseline }])
+    .exhaustive()
+  return [...events, { type: 'ChoiceMade', createdAt, offerKeys }]
+}
+
+/** The plan that `history` gives. Records apply in creation order; `now` only measures a break. */
+export const derivePlan = ({ sessions, choices }: PlanHistory, now: number): PlanState => {
+  const repsById = new Map<string | null, number>(sessions.map(session => [session.id, getBestSetReps(session)]))
+  const plan = [...sessions, ...choices]
+    .sort((first, second) => first.sequence - second.sequence)
+    .reduce(
+      (state, record) =>
+        applyPlanEvents(
+          state,
+          'sets' in record ? listSessionEvents(record) : listChoiceEvents(record, repsById.get(getTestId(record)))
+        ),
+      INITIAL_PLAN
+    )
+  return applyPlanEvents(plan, [{ type: 'TimePassed', time: now }])
+}

@@ -1,0 +1,33 @@
+import { Fragment, type ReactElement } from 'react'
+
+import { COLUMNS, getColumnDays, WEEKS } from '@/mobile/domain/plan/plan'
+import type { TimelineDay } from '@/mobile/domain/plan/timeline'
+import { formatColumn, formatColumnRange } from '@/mobile/ui/components/plan-text'
+import { Stack } from '@/mobile/ui/ds/layout'
+import { Divider } from '@/mobile/ui/ds/surfaces'
+import { Footnote, Heading } from '@/mobile/ui/ds/typography'
+
+import { Disclosure } from './disclosure'
+import { WeekCard } from './week-card'
+
+const ColumnTable = ({ column }: { column: number }): ReactElement[] => {
+  const days = getColumnDays(column).map<TimelineDay>(planDay => ({ ...planDay, status: 'upcoming' }))
+  return WEEKS.map(week => <WeekCard key={week} week={week} column={column} days={days} />)
+}
+
+export const ColumnGuide = (): ReactElement => (
+  <Stack gap="sm">
+    <Heading>The standard sets</Heading>
+    <Footnote>
+      They come in three columns, and a test picks yours. In Settings you can switch between these and fitted sets.
+    </Footnote>
+    {COLUMNS.map(column => (
+      <Fragment key={column}>
+        <Divider />
+        <Disclosure label={formatColumn(column)} detail={`Test of ${formatColumnRange(column)}`}>
+          <ColumnTable column={column} />
+        </Disclosure>
+      </Fragment>
+    ))}
+  </Stack>
+)

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { GOAL_REPS, isGoalDay } from '@/mobile/domain/plan/plan'
+import type { DayStatus, TimelineDay } from '@/mobile/domain/plan/timeline'
+import { formatPlanDay } from '@/mobile/text/session-text'
+import { usePalette } from '@/mobile/theme/palette-context'
+import type { ColorToken } from '@/mobile/theme/palettes'
+import { SPACING } from '@/mobile/theme/tokens'
+import { formatSetTargets } from '@/mobile/ui/components/plan-text'
+import { SpreadRow, Stack } from '@/mobile/ui/ds/layout'
+import { Card } from '@/mobile/ui/ds/surfaces'
+import { Emphasis, Heading, Overline, Paragraph } from '@/mobile/ui/ds/typography'
+
+const STATUS_STYLES: Record<DayStatus, { label: string; textColor: ColorToken; markerColor: ColorToken }> = {
+  passed: { label: 'Passed', textColor: 'success', markerColor: 'success' },
+  skipped: { label: 'Not needed', textColor: 'textMuted', markerColor: 'outline' },
+  current: { label: 'Up next', textColor: 'accentText', markerColor: 'accentGraphic' },
+  upcoming: { label: 'Later', textColor: 'textMuted', markerColor: 'track' },
+}
+
+const listSetTexts = (planDay: TimelineDay): string[] => {
+  const { sets, status } = planDay
+  if (sets) return sets[0] === GOAL_REPS ? [`One all-out set, aiming for ${GOAL_REPS}`] : formatSetTargets(sets)
+  if (status === 'skipped') return []
+  return [isGoalDay(planDay) ? 'One all-out set' : 'Fitted when you get there']
+}
+
+const DayRow = ({ planDay, column }: { planDay: TimelineDay; column: number }): ReactElement => {
+  const { label, textColor, markerColor } = STATUS_STYLES[planDay.status]
+  const statusText = planDay.column === column ? label : `Passed in column ${planDay.column}`
+  const setTexts = listSetTexts(planDay)
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${formatPlanDay(planDay)}, ${statusText}: ${setTexts.join(', ')}`}
+      style={[styles.day, { borderLeftColor: usePalette()[markerColor] }]}
+    >
+      <SpreadRow>
+        <Emphasis>Day {planDay.day}</Emphasis>
+        {planDay.status !== 'upcoming' && <Overline color={textColor}>{statusText}</Overline>}
+      </SpreadRow>
+      {setTexts.length > 0 && (
+        <Paragraph color={planDay.status === 'current' ? 'text' : 'textMuted'}>{setTexts.join(' · ')}</Paragraph>
+      )}
+    </View>
+  )
+}
+
+type WeekCardProps = { week: number; column: number; days: readonly TimelineDay[]; color?: ColorToken }
+
+/** Shows those of `days` that belong to `week`. */
+export const WeekCard = ({ week, column, days, color }: WeekCardProps): ReactElement => (
+  <Stack gap="sm">
+    <Heading color={color}>Week {week}</Heading>
+    <Card>
+      {days
+        .filter(planDay => planDay.week === week)
+        .map(planDay => (
+          <DayRow key={planDay.day} planDay={planDay} column={column} />
+        ))}
+    </Card>
+  </Stack>
+)
+
+const styles = StyleSheet.create({ day: { paddingLeft: SPACING.md, borderLeftWidth: 3 } })
