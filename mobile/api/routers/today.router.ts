@@ -1,8 +1,10 @@
+import { listForecastSessions } from '@/mobile/db/forecast.dao'
 import { getAllTimeTotals } from '@/mobile/db/statistics.dao'
 import { getAvailability } from '@/mobile/domain/plan/availability'
 import { getLock } from '@/mobile/domain/plan/lock'
 import { estimateMinutes } from '@/mobile/domain/plan/plan'
 import { getAssignedSets } from '@/mobile/domain/plan/plan-state'
+import { computeForecast } from '@/mobile/domain/progress/forecast'
 import { getLevel } from '@/mobile/domain/progress/level'
 import { getStreakDeadline } from '@/mobile/domain/progress/streak-deadline'
 import { recommendOffer } from '@/mobile/domain/recommendation/recommend-offer'
@@ -35,6 +37,7 @@ export const todayRouter = createRouter({
       access: conditions.access,
       level: getLevel(totalReps),
       bestSetReps,
+      forecast: computeForecast(await listForecastSessions(work.transaction), bestSetReps),
       streakDeadline: conditions.blocker
         ? null
         : getStreakDeadline({ ...weekProgress, lockEndsAt: lock?.endsAt ?? null, now }),
