@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest'
 
-import { computeMetrics, listMissedTargets } from './metrics'
+import { ACCEPTED_TARGETS, computeMetrics, listMissedTargets } from './metrics'
 
 /** In `pattern`, `p` is a pass, `f` a failure and `i` an infeasible session. */
 const createOutcome = (pattern: string, weeksToGoal: number | null = null) => ({
   attempts: [...pattern].map(code => ({ isFailed: code !== 'p', isInfeasible: code === 'i', peakExertion: 1 })),
   testCount: 0,
+  forecast: null,
   planOfferCount: 0,
   weeksToGoal,
 })
@@ -23,6 +24,17 @@ describe('computeMetrics', () => {
     expect(computeMetrics(outcomes)).toMatchObject({ blockedTraineeCount: 1, maxInfeasibleRunLength: 12 })
   })
 
+  it('counts a trainee who never reaches 200 as outside a closed forecast range', () => {
+    const forecast = { status: 'projected', week: 4, goal: { minWeeks: 8, expectedWeeks: 12, maxWeeks: 20 } }
+    const outcomes = [14, 24, 28, null].map(weeksToGoal => ({ ...createOutcome('p', weeksToGoal), forecast }))
+    outcomes.push({ ...createOutcome('p'), forecast: { status: 'flat' } }, createOutcome('p', 2))
+    expect(computeMetrics(outcomes)).toMatchObject({
+      forecastRate: 0.8,
+      forecastMedianError: 0.4,
+      forecastCoverage: 0.5,
+    })
+  })
+
   it('includes trainees who did not reach 200 in the median', () => {
     const outcomes = [9, 10, 30, null, null].map(weeksToGoal => createOutcome('p', weeksToGoal))
     expect(computeMetrics(outcomes)).toMatchObject({ goalRate: 0.6, medianWeeksToGoal: 30 })
@@ -37,10 +49,13 @@ describe('listMissedTargets', () => {
     testsPerSession: 0.35,
     meanPeakExertion: 0.87,
     planOffersPerSession: 0.05,
+    forecastRate: 0.9,
+    forecastMedianError: 0.25,
+    forecastCoverage: 0.9,
   }
 
   it('accepts values at their limits', () => {
-    expect(listMissedTargets(accepted)).toEqual([])
+    expect(listMissedTargets(accepted, ACCEPTED_TARGETS)).toEqual([])
   })
 
   it.each([
@@ -51,7 +66,8 @@ describe('listMissedTargets', () => {
     ['testsPerSession', 0.36],
     ['meanPeakExertion', 0.86],
     ['planOffersPerSession', NaN],
+    ['forecastCoverage', 0.91],
   ])('reports %s at %d', (name, value) => {
-    expect(listMissedTargets({ ...accepted, [name]: value })).toEqual([expect.stringContaining(name)])
+    expect(listMissedTargets({ ...accepted, [name]: value }, ACCEPTED_TARGETS)).toEqual([expect.stringContaining(name)])
   })
 })

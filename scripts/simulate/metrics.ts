@@ -1,9 +1,11 @@
 import { sumValues } from '@/mobile/domain/arrays'
 
+import { computeForecastMetrics, type ForecastMetrics } from './forecast-metrics'
+import { getPercentile } from './percentile'
 import type { Outcome } from './simulate-trainee'
 import { SESSIONS_PER_WEEK } from './trainee-model'
 
-export type Metrics = {
+export type Metrics = ForecastMetrics & {
   failedSessionRate: number
   p95FailureRunLength: number
   blockedTraineeCount: number
@@ -19,8 +21,11 @@ export type Metrics = {
 /** A trainee is blocked after this many consecutive infeasible sessions: four weeks of training. */
 const BLOCKED_RUN_LENGTH = 4 * SESSIONS_PER_WEEK
 
-/** Inclusive bounds on the metrics of trainees who take every recommended choice. */
-const TARGETS: [name: keyof Metrics, min: number, max: number][] = [
+/** Both bounds are inclusive. */
+type Target = [name: keyof Metrics, min: number, max: number]
+
+/** For trainees who take every recommended choice. */
+export const ACCEPTED_TARGETS: Target[] = [
   ['failedSessionRate', 0, 0.06],
   ['p95FailureRunLength', 0, 3],
   ['blockedTraineeCount', 0, 0],
@@ -28,7 +33,12 @@ const TARGETS: [name: keyof Metrics, min: number, max: number][] = [
   ['testsPerSession', 0, 0.35],
   ['meanPeakExertion', 0.87, 1],
   ['planOffersPerSession', 0, 0.05],
+  ['forecastRate', 0.9, 1],
+  ['forecastMedianError', 0, 0.25],
+  ['forecastCoverage', 0.75, 0.9],
 ]
+
+export const SLOWING_TARGETS: Target[] = [['forecastCoverage', 0.7, 1]]
 
 /** The length of each maximal run of `true` in `flags`. */
 const listRunLengths = (flags: readonly boolean[]): number[] => {
@@ -40,10 +50,6 @@ const listRunLengths = (flags: readonly boolean[]): number[] => {
   }
   return runLengths
 }
-
-/** Nearest-rank percentile; 0 when `values` is empty. */
-const getPercentile = (values: readonly number[], percent: number): number =>
-  Float64Array.from(values).sort()[Math.ceil((values.length * percent) / 100) - 1] ?? 0
 
 export const computeMetrics = (outcomes: readonly Omit<Outcome, 'trainee'>[]): Metrics => {
   const allAttempts = outcomes.flatMap(({ attempts }) => attempts)
@@ -62,10 +68,11 @@ export const computeMetrics = (outcomes: readonly Omit<Outcome, 'trainee'>[]): M
     meanPeakExertion: sumValues(allAttempts.map(({ peakExertion }) => peakExertion)) / allAttempts.length,
     testsPerSession: sumValues(outcomes.map(({ testCount }) => testCount)) / allAttempts.length,
     planOffersPerSession: sumValues(outcomes.map(({ planOfferCount }) => planOfferCount)) / allAttempts.length,
+    ...computeForecastMetrics(outcomes),
   }
 }
 
-export const listMissedTargets = (accepted: Metrics): string[] =>
-  TARGETS.filter(([name, min, max]) => !(accepted[name] >= min && accepted[name] <= max)).map(
-    ([name, min, max]) => `accepted.${name} is ${accepted[name]}, outside the range ${min} to ${max}`
-  )
+export const listMissedTargets = (metrics: Metrics, targets: readonly Target[]): string[] =>
+  targets
+    .filter(([name, min, max]) => !(metrics[name] >= min && metrics[name] <= max))
+    .map(([name, min, max]) => `${name} is ${metrics[name]}, outside ${min} to ${max}`)

@@ -3,13 +3,15 @@ import { getAccess } from '@/mobile/domain/entitlement/entitlement'
 import { findPlanBlocker } from '@/mobile/domain/plan/availability'
 import { resolveSessionKind, type SessionRequest } from '@/mobile/domain/plan/eligibility'
 import type { Effort } from '@/mobile/domain/plan/fitted-sets'
+import { computeForecast, type Forecast } from '@/mobile/domain/progress/forecast'
 import { decideAnswer, type Offer, type OfferAnswer } from '@/mobile/domain/recommendation/offer'
 import { recommendOffer } from '@/mobile/domain/recommendation/recommend-offer'
-import type { Session } from '@/mobile/domain/session/session'
+import { getBestSetReps, type Session } from '@/mobile/domain/session/session'
 
 export type PlanDriver = Pick<HistoryBuilder, 'getPlan' | 'addChoice' | 'createBackup'> & {
   /** Throws when the domain refuses `request`, for example during the lock. */
   runSession: (request: SessionRequest, setReps: number[], now: number, effort?: Effort) => Session
+  getForecast: () => Forecast
   getOffer: (now: number) => Offer | null
   answerOffer: (offer: Offer, answer: OfferAnswer, now: number) => void
 }
@@ -23,6 +25,7 @@ const createIdCounter = (): (() => string) => {
 /** Runs the domain as the API does, with the history in memory and without the free limit. */
 export const createPlanDriver = (generateId = createIdCounter()): PlanDriver => {
   const { getPlan, addChoice, addSession, createBackup } = createHistoryBuilder(generateId)
+  const sessions: Session[] = []
 
   return {
     getPlan,
@@ -32,8 +35,11 @@ export const createPlanDriver = (generateId = createIdCounter()): PlanDriver => 
       const plan = getPlan(now)
       const conditions = { blocker: findPlanBlocker(plan, getAccess(null, 0, now)), lockEndsAt: plan.lockEndsAt }
       const kind = resolveSessionKind(request, { plan, conditions, now })
-      return addSession({ kind, startedAt: now, getSetReps: () => setReps, effort })
+      const session = addSession({ kind, startedAt: now, getSetReps: () => setReps, effort })
+      if (session.status === 'completed') sessions.push(session)
+      return session
     },
+    getForecast: () => computeForecast(sessions, Math.max(...sessions.map(getBestSetReps))),
     getOffer: now => recommendOffer(getPlan(now), now),
     answerOffer: (offer, answer, now) => addChoice(decideAnswer(offer, answer), now),
   }

@@ -1,5 +1,7 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus, type RandomGenerator } from 'pure-rand'
 
+import { GOAL_REPS } from '@/mobile/domain/plan/plan'
+
 import { SESSIONS_PER_WEEK, type Physiology } from './trainee-model'
 
 /** Multipliers of capacity. They are independent, so a test does not predict the session after it. */
@@ -8,6 +10,8 @@ export type DailyVariation = { testFactor: number; sessionFactor: number }
 /** Every random value is drawn in advance, so both policies see the same trainee on the same calendar. */
 export type Trainee = Physiology & {
   initialTestReps: number
+  /** The gain falls linearly to 0 at this capacity. */
+  maxCapacity: number
   /** The upper bound of the factors in `DailyVariation`. */
   maxDailyFactor: number
   /** The training days of each calendar week; a missed week has none. */
@@ -26,6 +30,7 @@ export const TEST_RANGES = [
 ] as const
 
 const TRAINEES_PER_RANGE = 100
+const PLATEAU_PROBABILITY = 0.15
 const MAX_BREAK_WEEKS = 4
 const MAX_STANDARD_SCORE = 2.5
 const UNIFORM_STEP_COUNT = 2 ** 30
@@ -60,6 +65,7 @@ const drawTrainee = (random: RandomGenerator, initialTestReps: number): Trainee 
   const standardDeviation = drawUniform(random, 0.03, 0.1)
   return {
     initialTestReps,
+    maxCapacity: Infinity,
     weeklyGain: drawUniform(random, 0.05, 0.15),
     weeklyLoss: drawUniform(random, 0.02, 0.06),
     fatigueRetention: drawUniform(random, 0.2, 0.5),
@@ -77,4 +83,17 @@ export const createPopulation = (seed: number): Trainee[] => {
   return TEST_RANGES.flatMap(([min, max]) =>
     Array.from({ length: TRAINEES_PER_RANGE }, (_, index) => drawTrainee(random, min + (index % (max - min + 1))))
   )
+}
+
+/** The same trainees, with gains that fall as capacity grows. Some plateau 20% to 90% of the way to 200. */
+export const createSlowingPopulation = (seed: number): Trainee[] => {
+  const random = xoroshiro128plus(~seed)
+  return createPopulation(seed).map(trainee => {
+    const { initialTestReps } = trainee
+    const hasPlateau = drawUniform(random, 0, 1) < PLATEAU_PROBABILITY
+    const maxCapacity = hasPlateau
+      ? initialTestReps + 1 + (GOAL_REPS - initialTestReps) * drawUniform(random, 0.2, 0.9)
+      : drawUniform(random, 1.1, 3) * GOAL_REPS
+    return { ...trainee, maxCapacity }
+  })
 }

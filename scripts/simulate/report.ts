@@ -1,6 +1,6 @@
 import { computeMetrics } from './metrics'
 import { SIMULATED_WEEK_COUNT, TEST_RANGES, type Trainee } from './population'
-import type { Outcome, Policy } from './simulate-trainee'
+import type { Outcome } from './simulate-trainee'
 
 type Group = { label: string; includesTrainee: (trainee: Trainee) => boolean }
 type Row = Record<string, number | string>
@@ -38,15 +38,18 @@ const createRow = (outcomes: readonly Outcome[]): Row => {
     'exertion %': toPercent(metrics.meanPeakExertion),
     'tests/session': Number(metrics.testsPerSession.toFixed(2)),
     'plan offers/session': Number(metrics.planOffersPerSession.toFixed(3)),
+    'forecast %': toPercent(metrics.forecastRate),
+    'error %': toPercent(metrics.forecastMedianError),
+    'coverage %': toPercent(metrics.forecastCoverage),
   }
 }
 
-/** One row per group and policy, in the format of `console.table`. */
-export const createReportTable = (outcomesByPolicy: Record<Policy, Outcome[]>): Record<string, Row> =>
+/** One row per group and run, in the format of `console.table`. */
+export const createReportTable = (outcomesByRun: Record<string, Outcome[]>): Record<string, Row> =>
   Object.fromEntries(
     GROUPS.flatMap(({ label, includesTrainee }) =>
-      Object.entries(outcomesByPolicy).map(([policy, outcomes]) => [
-        `${label}, ${policy}`,
+      Object.entries(outcomesByRun).map(([runName, outcomes]) => [
+        `${label}, ${runName}`,
         createRow(outcomes.filter(({ trainee }) => includesTrainee(trainee))),
       ])
     )

@@ -7,6 +7,7 @@ import { getAssignedSets } from '@/mobile/domain/plan/plan-state'
 import { KEEP_CHOICE } from '@/mobile/domain/recommendation/offer'
 import type { Session } from '@/mobile/domain/session/session'
 
+import type { ForecastRecord } from './forecast-metrics'
 import { createPlanDriver } from './plan-driver'
 import type { DailyVariation, Trainee } from './population'
 import { getDetrainedCapacity, getTrainedCapacity, performSets } from './trainee-model'
@@ -31,10 +32,13 @@ export type Outcome = {
   planOfferCount: number
   /** Null when the trainee did not reach 200. */
   weeksToGoal: number | null
+  /** Null when the trainee reached 200 within `FORECAST_WORKOUT_COUNT` workouts. */
+  forecast: ForecastRecord | null
 }
 
 const START_TIME = Date.UTC(2027, 0, 4, 8)
 const SESSION_INTERVAL_MS = 2 * millisecondsInDay
+const FORECAST_WORKOUT_COUNT = 12
 const MAX_OFFERS_PER_DAY = 5
 
 /** Runs `trainee` until one set of 200 or the end of `trainee.weeks`. */
@@ -43,6 +47,7 @@ export const simulateTrainee = (trainee: Trainee, policy: Policy): Outcome => {
   const attempts: Attempt[] = []
   const counts = { testCount: 0, planOfferCount: 0 }
   let now = START_TIME
+  let forecast: ForecastRecord | null = null
   // The midpoint of the capacities that round down to `initialTestReps`.
   let capacity = trainee.initialTestReps + 0.5
 
@@ -75,7 +80,8 @@ export const simulateTrainee = (trainee: Trainee, policy: Policy): Outcome => {
     const bestCase = performSets(trainee, capacity * trainee.maxDailyFactor, targets)
     const isInfeasible = bestCase.setReps.some((reps, index) => reps < getElementAt(targets, index))
     attempts.push({ isFailed: !runSession('plan', setReps).passed, isInfeasible, peakExertion })
-    capacity = getTrainedCapacity(trainee, capacity, peakExertion)
+    const fullGain = getTrainedCapacity(trainee, capacity, peakExertion) - capacity
+    capacity += fullGain * (1 - capacity / trainee.maxCapacity)
   }
 
   runSession('initialTest', [capacity])
@@ -85,8 +91,9 @@ export const simulateTrainee = (trainee: Trainee, policy: Policy): Outcome => {
       now = Math.max(now, START_TIME + weekIndex * millisecondsInWeek + dayIndex * SESSION_INTERVAL_MS)
       answerOffers(variation)
       if (!hasReachedGoal()) attemptAssignedSets(variation)
-      if (hasReachedGoal()) return { trainee, attempts, ...counts, weeksToGoal: weekIndex + 1 }
+      if (hasReachedGoal()) return { trainee, attempts, ...counts, forecast, weeksToGoal: weekIndex + 1 }
+      if (attempts.length === FORECAST_WORKOUT_COUNT) forecast = { ...driver.getForecast(), week: weekIndex + 1 }
     }
   }
-  return { trainee, attempts, ...counts, weeksToGoal: null }
+  return { trainee, attempts, ...counts, forecast, weeksToGoal: null }
 }
