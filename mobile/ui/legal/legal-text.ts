@@ -28,7 +28,7 @@ export const TERMS_SECTIONS: LegalSection[] = [
 export const PRIVACY_SECTIONS: LegalSection[] = [
   {
     heading: 'Your training',
-    body: 'Sessions, badges and settings are stored on this phone. Upfold has no account, no server, no ads and no analytics. Your phone’s own backup may include the app’s data. A file you export goes only where you send it, and isn’t encrypted.',
+    body: 'Sessions, badges and settings are stored on this phone, along with safety copies that can still hold a session you deleted. Upfold has no account, no server, no ads and no analytics. Your phone’s own backup may include the app’s data. A file you export goes only where you send it, and isn’t encrypted.',
   },
   {
     heading: 'Camera and motion',
@@ -52,6 +52,6 @@ export const PRIVACY_SECTIONS: LegalSection[] = [
   },
   {
     heading: 'Deleting your data',
-    body: '“Delete all data” in Settings erases everything Upfold stores about your training. Workouts already in your health app and files you exported stay where they are.',
+    body: '“Delete all data” in Settings erases everything Upfold stores about your training, the safety copies included. Workouts already in your health app and files you exported stay where they are.',
   },
 ]
