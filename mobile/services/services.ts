@@ -18,7 +18,7 @@ import type { SqlDriver } from './sql-driver/sql-driver'
 import type { WakeLock } from './wake-lock/wake-lock'
 import type { WidgetPublisher } from './widget-publisher/widget-publisher'
 
-/** Every device capability that the app uses. An entry file builds one and hands it to `App`. */
+/** Every device capability that the app uses. An entry file builds one per process and hands it to `createApp`. */
 export type Services = {
   accelerometer: Accelerometer
   appHost: AppHost

@@ -1,5 +1,5 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query'
-import pLimit from 'p-limit'
+import pLimit, { type LimitFunction } from 'p-limit'
 
 import { showErrorToast } from '@/mobile/ui/ds/surfaces'
 
@@ -21,18 +21,23 @@ const refetchQueries = (queryClient: QueryClient): Promise<void> => {
   return queryClient.invalidateQueries({ predicate: query => query.meta?.refreshMode === undefined })
 }
 
-const enqueueRefresh = pLimit(1)
-let queuedRefresh: Promise<void> | null = null
+type RefreshQueue = { enqueueRefresh: LimitFunction; queuedRefresh: Promise<void> | null }
+
+/** Each mount has its own client, whose refresh must not be merged with one that an earlier mount queued. */
+const refreshQueues = new WeakMap<QueryClient, RefreshQueue>()
 
 /**
  * Resolves once the visible screens hold the database's current state. Calls during a refresh share one further
  * refresh, so a burst of presses cannot fill the database's queue with reads.
  */
-export const refreshQueries = (queryClient: QueryClient): Promise<void> =>
-  (queuedRefresh ??= enqueueRefresh(() => {
-    queuedRefresh = null
+export const refreshQueries = (queryClient: QueryClient): Promise<void> => {
+  const queue = refreshQueues.get(queryClient) ?? { enqueueRefresh: pLimit(1), queuedRefresh: null }
+  refreshQueues.set(queryClient, queue)
+  return (queue.queuedRefresh ??= queue.enqueueRefresh(() => {
+    queue.queuedRefresh = null
     return refetchQueries(queryClient)
   }))
+}
 
 export const createQueryClient = (): QueryClient => {
   const queryClient: QueryClient = new QueryClient({
