@@ -6,7 +6,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen'
 
 import { createApp } from '@/mobile/app'
 
-import { expoAccelerometer } from './services/accelerometer/native/expo-accelerometer'
+import { createExpoAccelerometer } from './services/accelerometer/native/expo-accelerometer'
 import { expoAppHost } from './services/app-host/native/expo-app-host'
 import { runBestEffort } from './services/best-effort'
 import { unavailableBilling } from './services/billing/native/unavailable-billing'
@@ -30,7 +30,7 @@ runBestEffort(preventAutoHideAsync)
 
 const services: Services = {
   ...currentPlatform.createServices(),
-  accelerometer: expoAccelerometer,
+  accelerometer: createExpoAccelerometer(crashReporter),
   appHost: expoAppHost,
   billing: unavailableBilling,
   clock: systemClock,

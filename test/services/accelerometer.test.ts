@@ -3,7 +3,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 import { createFakeAccelerometer } from '@/dev/fakeAccelerometer'
 import { createLyingSegment, createSitUpSegments, generateMotionSamples } from '@/dev/synthetic-motion'
 import { createMotionCounter } from '@/mobile/domain/counting/motion/motion-counter'
-import { expoAccelerometer } from '@/mobile/services/accelerometer/native/expo-accelerometer'
+import { createExpoAccelerometer } from '@/mobile/services/accelerometer/native/expo-accelerometer'
 
 const { sensor, sensorListeners } = vi.hoisted(() => {
   const sensorListeners = new Set<(measurement: object) => void>()
@@ -17,6 +17,9 @@ const { sensor, sensorListeners } = vi.hoisted(() => {
   }
 })
 vi.mock('expo-sensors', () => ({ Accelerometer: sensor }))
+
+const reportError = vi.fn()
+const expoAccelerometer = createExpoAccelerometer({ reportError })
 
 const createListener = () => {
   const counter = createMotionCounter(0)
@@ -88,15 +91,16 @@ describe.each([
 
 describe('expoAccelerometer', () => {
   it.each([
-    ['the availability check rejects', () => sensor.isAvailableAsync.mockRejectedValue(new Error('context lost'))],
-    ['the sensor delivers no sample', () => undefined],
-  ])('fails and releases the sensor when %s', async (_, arrangeSensor) => {
+    ['the availability check rejects', () => sensor.isAvailableAsync.mockRejectedValue(new Error('context lost')), 1],
+    ['the sensor delivers no sample', () => undefined, 0],
+  ])('fails and releases the sensor when %s', async (_, arrangeSensor, reportCount) => {
     const listener = createListener()
     arrangeSensor()
     expoAccelerometer.startSampling(listener)
     await vi.runAllTimersAsync()
     expect(listener.onFailure.mock.calls).toEqual([['sensorUnavailable']])
     expect(sensorListeners.size).toBe(0)
+    expect(reportError).toHaveBeenCalledTimes(reportCount)
   })
 })
 

@@ -1,5 +1,6 @@
 import { Accelerometer as AccelerometerSensor } from 'expo-sensors'
 
+import type { CrashReporter } from '../../crash-reporter/crash-reporter'
 import type { Accelerometer } from '../accelerometer'
 
 // Android 12+ honours this interval only because the manifest declares HIGH_SAMPLING_RATE_SENSORS.
@@ -7,7 +8,7 @@ const UPDATE_INTERVAL_MS = 40
 /** The library reports no error when the sensor fails to start, so the absence of samples is the only signal. */
 const FIRST_SAMPLE_TIMEOUT_MS = 5000
 
-export const expoAccelerometer: Accelerometer = {
+export const createExpoAccelerometer = (crashReporter: CrashReporter): Accelerometer => ({
   startSampling: listener => {
     let isReleased = false
     let subscription: { remove: () => void } | null = null
@@ -41,7 +42,10 @@ export const expoAccelerometer: Accelerometer = {
       })
     }
 
-    subscribeToSensor().catch(reportFailure)
+    subscribeToSensor().catch((error: unknown) => {
+      crashReporter.reportError(error, 'accelerometer.startSampling')
+      reportFailure()
+    })
     return releaseSensor
   },
-}
+})
