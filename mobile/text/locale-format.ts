@@ -30,6 +30,7 @@ export const formatWeekdayAndDate = createTimeFormatter({ weekday: 'short', day:
 export const formatDayOfMonth = createTimeFormatter({ day: 'numeric' })
 export const formatWeekday = createTimeFormatter({ weekday: 'long' })
 export const formatShortWeekday = createTimeFormatter({ weekday: 'short' })
+export const formatWeekdayInitial = createTimeFormatter({ weekday: 'narrow' })
 export const formatMonthAndYear = createTimeFormatter({ month: 'long', year: 'numeric' })
 export const formatMonthInitial = createTimeFormatter({ month: 'narrow' })
 export const formatYear = createTimeFormatter({ year: 'numeric' })

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test'
 
 import { openScenario } from './app-driver'
 import { HISTORY_STATES } from './states/history-states'
+import { IMPORT_STATES } from './states/import-states'
 import { ONBOARDING_STATES } from './states/onboarding-states'
 import { PAYWALL_STATES } from './states/paywall-states'
 import { PLAN_STATES } from './states/plan-states'
@@ -22,6 +23,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   ...PLAN_STATES,
   ...PROGRESS_STATES,
   ...HISTORY_STATES,
+  ...IMPORT_STATES,
   ...PAYWALL_STATES,
   ...SETTINGS_STATES,
   ...RECOVERY_STATES,

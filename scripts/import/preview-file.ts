@@ -1,4 +1,4 @@
-import { extractWorkouts, FAULT_REASONS } from '@/mobile/domain/import/extract-workouts'
+import { extractWorkouts, isFaultReason } from '@/mobile/domain/import/extract-workouts'
 import { summarizeWorkouts, type WorkoutSummary } from '@/mobile/domain/import/file-workout'
 import { ImportRefusal } from '@/mobile/domain/import/import-refusal'
 import { mayHoldSitUps, readImportSource, type ImportFile } from '@/mobile/domain/import/import-source'
@@ -19,7 +19,7 @@ const previewSource = async (file: ImportFile, now: number): Promise<FilePreview
   if (!mayHoldSitUps(source)) return createRefusal('no exercise or column is named as sit-ups or crunches')
   const { workouts, skippedRows } = await extractWorkouts(source, source.defaultAnswers, now)
   const rowNotes = skippedRows
-    .filter(({ reason }) => FAULT_REASONS.some(faultReason => faultReason === reason))
+    .filter(({ reason }) => isFaultReason(reason))
     .slice(0, MAX_ROW_NOTES)
     .map(({ rowNumber, reason, cell }) => `row ${rowNumber} was left out with "${reason}": ${JSON.stringify(cell)}`)
   const questionNotes = source.questions.map(question => `the app would ask for "${question}"`)

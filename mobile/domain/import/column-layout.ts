@@ -22,8 +22,11 @@ export type ColumnLayout = {
   repColumnMatch: SitUpMatch
   /** For each column of reps per set, the column that holds its number of sets. */
   setCountIndexes: Map<number, number>
+  /** A total beside the set columns. It may be their sum or a running total. */
+  totalIndex: number | null
   exerciseIndex: number | null
   setOrderIndex: number | null
+  unitIndex: number | null
   weightIndexes: number[]
   sessionIdIndex: number | null
   sessionStartIndex: number | null
@@ -99,16 +102,19 @@ const mapSetCountColumns = (columns: Column[]): Map<number, number> => {
   )
 }
 
-const assertSingleTable = ({ columns, dateColumn }: Table, repColumns: Column[]): void => {
-  const hasSecondTable = columns.some(
-    column =>
-      column !== dateColumn &&
-      repColumns.some(({ index }) => index > column.index) &&
-      (column.heading === dateColumn.heading || repColumns.some(({ index }) => index < column.index)) &&
-      isNamedDateColumn(column)
-  )
-  if (hasSecondTable) throw new ImportRefusal('adjacentTables')
+/** A second column of dates or exercises between the rep columns would apply to only some of them. */
+const assertSingleTable = (keyColumns: Column[], repColumns: Column[]): void => {
+  const isBetweenRepColumns = (column: Column): boolean =>
+    repColumns.some(({ index }) => index < column.index) && repColumns.some(({ index }) => index > column.index)
+  if (keyColumns.length > 1 && keyColumns.some(isBetweenRepColumns)) throw new ImportRefusal('multipleTables')
 }
+
+const findTotalColumn = (columns: Column[], [firstRepColumn]: Column[]): Column | undefined =>
+  firstRepColumn?.role === 'setReps'
+    ? filterByRole(columns, 'total').find(
+        ({ movement }) => !firstRepColumn.movement || movement === firstRepColumn.movement
+      )
+    : undefined
 
 /** Assigns each column its part. Throws an `ImportRefusal` when no column can hold reps. */
 export const findColumnLayout = (table: Table, fileName: string): ColumnLayout => {
@@ -126,7 +132,8 @@ export const findColumnLayout = (table: Table, fileName: string): ColumnLayout =
     return exerciseColumn ? unnamedChoice : chooseByTitle(title, countColumns, unnamedChoice)
   }
   const choice = chooseRepColumns()
-  assertSingleTable(table, choice.repColumns)
+  assertSingleTable(table.columns.filter(isNamedDateColumn), exerciseColumn ? choice.repColumns : countColumns)
+  assertSingleTable(filterByRole(columns, 'exercise'), choice.repColumns)
 
   const headings = table.columns.map(({ heading }) => normalizeLabel(heading))
   const repCells = (choice.repColumns.length > 0 ? choice.repColumns : countColumns).flatMap(
@@ -140,8 +147,10 @@ export const findColumnLayout = (table: Table, fileName: string): ColumnLayout =
     format,
     countColumns,
     setCountIndexes: mapSetCountColumns(columns),
+    totalIndex: findTotalColumn(columns, choice.repColumns)?.index ?? null,
     exerciseIndex: exerciseColumn?.index ?? null,
     setOrderIndex: filterByRole(columns, 'setOrder')[0]?.index ?? null,
+    unitIndex: filterByRole(columns, 'unit')[0]?.index ?? null,
     weightIndexes: filterByRole(columns, 'weight').map(({ index }) => index),
     sessionIdIndex: findHeadingIndex(format.sessionHeadings?.id),
     sessionStartIndex: findHeadingIndex(format.sessionHeadings?.start),

@@ -11,6 +11,8 @@ export type CsvRow = { rowNumber: number; cells: string[] }
 /** The header is one of this many first rows. */
 export const HEADER_SEARCH_ROW_COUNT = 50
 const HEADER_SEARCH_COLUMN_COUNT = 100
+/** A spreadsheet can pad a file with empty rows, up to its limit of 1,048,576. */
+const MAX_LINE_COUNT = 1_100_000
 const CHUNK_LENGTH = 128 * 1024
 
 /** Empty for a column that the row or the file lacks. */
@@ -37,7 +39,8 @@ const findUnclosedQuoteIndex = ({ data, errors }: Papa.ParseResult<string[]>): n
 /** The rows of `fileText` that are not empty. Rejects with an `ImportRefusal`. */
 export const parseCsvRows = (fileText: string, onProgress: ProgressListener): Promise<CsvRow[]> =>
   new Promise((resolve, reject) => {
-    const text = fileText.replace(/\r\n?/g, '\n')
+    // Papa accepts one kind of line end in a file, and no space before an opening quote.
+    const text = fileText.replace(/\r\n?/g, '\n').replace(/([,;]) "/g, '$1"')
     const rows: CsvRow[] = []
     let rowCount = 0
 
@@ -48,7 +51,7 @@ export const parseCsvRows = (fileText: string, onProgress: ProgressListener): Pr
         rowCount += 1
         if (cells.some(cell => cell.trim() !== '')) rows.push({ rowNumber: rowCount, cells })
       }
-      if (rows.length > MAX_IMPORT_ROWS) throw new ImportRefusal('tooManyRows')
+      if (rows.length > MAX_IMPORT_ROWS || rowCount > MAX_LINE_COUNT) throw new ImportRefusal('tooManyRows')
       await onProgress(chunk.meta.cursor / Math.max(1, text.length))
     }
 

@@ -7,18 +7,22 @@ import { memoizeByText } from './collections'
 import { getCell } from './csv-rows'
 import { parseDateCell } from './date-cell'
 import { deriveWorkoutId, type FileWorkout } from './file-workout'
-import type { ImportAnswers, ImportSource, SourceRow } from './import-source'
+import type { ImportAnswers, ImportSource } from './import-source'
 import { isNearDate, MAX_WORKOUT_REPS, MIN_WORKOUT_DATE } from './past-workout'
 import { scaleProgress, visitItems, type ProgressListener } from './progress'
 import { parseRepsCell, repeatSet } from './reps-cell'
+import type { SourceRow } from './source-rows'
+import { isTotalLabel, MAX_LABEL_LENGTH } from './vocabulary'
 
 /** A row with one of these may hold sit-ups, so the trainee should check it. */
-export const FAULT_REASONS = ['unreadableReps', 'unreadableDate', 'futureDate', 'extraCells', 'tooManyReps'] as const
+const FAULT_REASONS = ['unreadableReps', 'unreadableDate', 'futureDate', 'extraCells', 'tooManyReps'] as const
 
 /** In display order. */
 export const SKIP_REASONS = [...FAULT_REASONS, 'noDate', 'noExercise', 'otherExercise', 'noReps', 'notASet'] as const
 
 export type SkipReason = (typeof SKIP_REASONS)[number]
+
+export const isFaultReason = (reason: SkipReason): boolean => FAULT_REASONS.some(faultReason => faultReason === reason)
 
 /** `cell` is the value at fault, or empty. After `unreadableReps`, the row's other rep cells are still imported. */
 export type SkippedRow = { rowNumber: number; reason: SkipReason; cell: string }
@@ -29,6 +33,8 @@ type RowDate = Pick<FileWorkout, 'localDate' | 'startedAt'>
 type WorkoutDraft = RowDate & { id: string | null; setReps: number[]; totalReps: number }
 type SkipRow = (row: SourceRow, reason: SkipReason, cell: string) => void
 
+const TIME_UNIT_PATTERN = /^(s$|sec|min)/i
+
 const createDateReader = (
   { layout }: ImportSource,
   { dateOrder }: ImportAnswers,
@@ -36,6 +42,7 @@ const createDateReader = (
 ): ((cell: string) => RowDate | SkipReason) => {
   const today = toLocalDate(now)
   return memoizeByText(cell => {
+    if (isTotalLabel(cell)) return 'noDate'
     const date = parseDateCell(cell, dateOrder, now)
     if (!date) return /\d/.test(cell) ? 'unreadableDate' : 'noDate'
     const localDate = toLocalDate(date.time)
@@ -47,7 +54,7 @@ const createDateReader = (
 
 /** The returned function gives a row's sets. It reports every row without sets, and every unreadable cell. */
 const createSetReader = (
-  { layout, table }: ImportSource,
+  { layout, table, rowSumIndex }: ImportSource,
   { repColumnIndexes, isSetCountFactor }: ImportAnswers,
   skipRow: SkipRow
 ): ((row: SourceRow) => number[]) => {
@@ -76,9 +83,9 @@ const createSetReader = (
       return []
     }
     const extraIndexes = hasExtraNumbers ? extraCells.map((_, offset) => headerLength + offset) : []
-    const results = [...repColumnIndexes, ...extraIndexes.filter(index => !repColumnIndexes.includes(index))].map(
-      index => readColumn(row, index)
-    )
+    const hasOnlyTotal = rowSumIndex !== null && repColumnIndexes.every(index => getCell(row, index) === '')
+    const indexes = hasOnlyTotal ? [rowSumIndex] : [...new Set([...repColumnIndexes, ...extraIndexes])]
+    const results = indexes.map(index => readColumn(row, index))
     const unreadableCells = results.filter(({ sets }) => sets === null).map(({ cell }) => cell)
     const setReps = results.flatMap(({ sets }) => sets ?? [])
     if (unreadableCells.length > 0) skipRow(row, 'unreadableReps', unreadableCells.join(', '))
@@ -106,7 +113,8 @@ export const extractWorkouts = async (
 ): Promise<Extraction> => {
   const { layout } = source
   const skippedRows: SkippedRow[] = []
-  const skipRow: SkipRow = ({ rowNumber }, reason, cell) => void skippedRows.push({ rowNumber, reason, cell })
+  const skipRow: SkipRow = ({ rowNumber }, reason, cell) =>
+    void skippedRows.push({ rowNumber, reason, cell: cell.slice(0, MAX_LABEL_LENGTH) })
   const readDate = createDateReader(source, answers, now)
   const readSets = createSetReader(source, answers, skipRow)
   const readSessionId = memoizeByText(cell => idSchema.safeParse(cell.toLowerCase()).data ?? null)
@@ -120,6 +128,8 @@ export const extractWorkouts = async (
     const date = readDate(row.dateCell)
     if (typeof date === 'string') return skipRow(row, date, row.dateCell)
     if (layout.exerciseIndex !== null && !row.exercise) return skipRow(row, 'noExercise', '')
+    const unit = getCell(row, layout.unitIndex)
+    if (TIME_UNIT_PATTERN.test(unit)) return skipRow(row, 'unreadableReps', unit)
     const setReps = readSets(row)
     if (setReps.length === 0) return
 

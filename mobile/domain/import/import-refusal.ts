@@ -7,12 +7,13 @@ export type RefusalCode =
   | 'archiveFile'
   | 'workbookFile'
   | 'jsonFile'
+  | 'binaryFile'
   | 'emptyFile'
   | 'unclosedQuote'
   | 'headerOnly'
   | 'noDates'
   | 'noYear'
-  | 'adjacentTables'
+  | 'multipleTables'
   | 'noCounts'
 
 /** A file that no answer can make readable. */
@@ -32,6 +33,7 @@ const REFUSED_EXTENSIONS: [RefusalCode, RegExp][] = [
   ['archiveFile', /\.zip$/i],
   ['workbookFile', /\.(xlsx?|xlsm|ods|numbers)$/i],
   ['jsonFile', /\.json$/i],
+  ['binaryFile', /\.(pdf|docx?|jpe?g|png|heic|mp4|mov|db|sqlite|fitnotes)$/i],
 ]
 
 /** Throws the refusals that need no content, so that such a file is never read. */

@@ -2,7 +2,8 @@ import { findBestItem } from './collections'
 import { countKnownHeadings, getCell, HEADER_SEARCH_ROW_COUNT, type CsvRow } from './csv-rows'
 import { isDateCell, isDateWithoutYear, isNumberList } from './date-cell'
 import { ImportRefusal } from './import-refusal'
-import { classifyLabel, type LabelMeaning } from './vocabulary'
+import { parseRepsCell } from './reps-cell'
+import { classifyLabel, matchTitle, normalizeLabel, type LabelMeaning } from './vocabulary'
 
 export type Column = LabelMeaning & {
   index: number
@@ -84,7 +85,9 @@ const createColumns = (headings: string[], rows: CsvRow[]): Column[] => {
   return Array.from({ length }, (_, index) => {
     const heading = headings[index] ?? ''
     const sampleCells = [...new Set(sampleRows.map(row => getCell(row, index)))].filter(Boolean)
-    return { ...classifyLabel(heading), index, heading, sampleCells }
+    const { role, movement } = classifyLabel(heading)
+    const listsSets = role === 'setCount' && sampleCells.some(cell => (parseRepsCell(cell)?.length ?? 0) > 1)
+    return { role: listsSets ? 'reps' : role, movement, index, heading, sampleCells }
   })
 }
 
@@ -105,7 +108,19 @@ const findDateColumn = (columns: Column[]): Column => {
   throw new ImportRefusal(lacksYear ? 'noYear' : 'noDates')
 }
 
-/** Locates the header and the dates among `fileRows`. Throws an `ImportRefusal` when there are no dates. */
+/** A header may repeat, as it does for each month. With other headings or another exercise's title, it starts a table. */
+const assertSingleHeader = (header: CsvRow, rows: CsvRow[], dateColumn: Column): void => {
+  const getWords = (row: CsvRow): string => listFilledCells(row).map(normalizeLabel).join()
+  const dateHeading = getCell(header, dateColumn.index)
+  const hasSecondTable = rows.some((row, index) => {
+    if (dateHeading === '' || getCell(row, dateColumn.index) !== dateHeading) return false
+    const [title = '', ...otherCells] = listFilledCells(rows[index - 1] ?? header)
+    return getWords(row) !== getWords(header) || (otherCells.length === 0 && matchTitle(title) === 'none')
+  })
+  if (hasSecondTable) throw new ImportRefusal('multipleTables')
+}
+
+/** Locates the header and the dates among `fileRows`. Throws an `ImportRefusal` unless they hold one dated table. */
 export const findTable = (fileRows: CsvRow[]): Table => {
   if (fileRows.length === 0) throw new ImportRefusal('emptyFile')
   const dateRowIndex = findDateRowIndex(fileRows.slice(0, HEADER_SEARCH_ROW_COUNT))
@@ -118,13 +133,15 @@ export const findTable = (fileRows: CsvRow[]): Table => {
   if (rows.length === 0) throw new ImportRefusal('headerOnly')
 
   const columns = createColumns(header ? qualifyHeadings(header, allRows[headerIndex - 1]) : [], rows)
+  const dateColumn = findDateColumn(columns)
+  if (header) assertSingleHeader(header, rows, dateColumn)
   const titleRows = fileRows.slice(0, Math.max(0, isTransposed ? dateRowIndex : headerIndex))
   return {
     title: titleRows.flatMap(listFilledCells).join(' '),
     columns,
     // A row of one cell is a title over a table that has no header.
     headerLength: header && header.cells.length > 1 ? header.cells.length : null,
-    dateColumn: findDateColumn(columns),
+    dateColumn,
     rows,
     isTransposed,
   }

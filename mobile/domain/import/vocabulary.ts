@@ -8,7 +8,7 @@ export const normalizeLabel = (label: string): string =>
       .slice(0, MAX_LABEL_LENGTH)
       .normalize('NFKD')
       .replace(/[\u0300-\u036f]/g, '')
-      .replace(/([a-z])([A-Z][a-z])/g, '$1 $2')
+      .replace(/[a-z](?=[A-Z][a-z])/g, '$& ')
       .toLowerCase()
       .match(/\d+|[a-z\u00df-\u1fff\u3040-\u9fff]+/g) ?? []
   ).join(' ')
@@ -26,8 +26,7 @@ const MOVEMENT_PATTERNS = {
 
 type Movement = keyof typeof MOVEMENT_PATTERNS
 
-const REP_WORDS =
-  'reps?|repetitions?|repeticiones|repeticoes|ripetizioni|wiederh|wiederholungen|wdh|herhalingen|repeticao'
+const REP_WORDS = 'reps?|repetitions?|repeticiones|repeticoes|ripetizioni|wiederh|wiederholungen|wdh|herh|herhalingen'
 const COUNT_WORDS = 'count|amount|quantity|qty|value|anzahl|cantidad|quantidade|aantal'
 const TOTAL_WORDS = 'totals?|totale|totaal|sum|summe|gesamt'
 const SET_WORDS = 'set|serie|satz|round'
@@ -36,7 +35,7 @@ const DAY_PART_WORDS = 'am|pm|morning|noon|midday|afternoon|evening|night'
 
 /** Words that change neither the exercise nor the meaning of a column. */
 const FILLER_PATTERN = createWordPattern(
-  'body ?weight|bw|(?:number|no|num|nombre|numero) (?:of|de)|how many|per day|of|de|do|my|daily|today|done|completed|actual|regular|standard|normal|plain|full|floor',
+  'body ?weight|bw|(?:number|no|num|nombre|numero) (?:of|de)|n|num|how many|per day|of|de|do|my|daily|today|done|completed|actual|regular|standard|normal|plain|full|floor',
   'g'
 )
 
@@ -59,9 +58,10 @@ const ROLE_PATTERNS = [
       `(?:(?:${SET_WORDS}|${REP_WORDS}|s|r) )*(?:\\d\\d?(?: (?:st|nd|rd|th))?|${DAY_PART_WORDS})(?: (?:${SET_WORDS}|${REP_WORDS}|max))*`
     ),
   ],
-  ['reps', createLabelPattern(`(?:${REP_WORDS})(?: count| (?:per )?set)?|per set`)],
+  ['reps', createLabelPattern(`(?:${REP_WORDS})(?: count| (?:per )?set)?|per set|sets (?:x )?reps`)],
   ['count', createLabelPattern(COUNT_WORDS)],
   ['total', createLabelPattern(`(?:(?:${REP_WORDS}|day) )?(?:${TOTAL_WORDS})(?: (?:${REP_WORDS}|count))?`)],
+  ['unit', createLabelPattern('units?')],
   ['activity', createLabelPattern('activity|movement|habit|type|workout(?: type)?')],
 ] as const
 
@@ -95,6 +95,10 @@ export const matchExerciseName = (name: string): SitUpMatch => {
   if (movement && (role === 'reps' || role === 'setReps')) return 'certain'
   return UNCLEAR_NAME_PATTERN.test(normalizeLabel(name)) ? 'possible' : 'none'
 }
+
+const TOTAL_PATTERN = createWordPattern(TOTAL_WORDS)
+
+export const isTotalLabel = (label: string): boolean => TOTAL_PATTERN.test(normalizeLabel(label))
 
 export const isUnclearHeading = (heading: string): boolean =>
   matchExerciseName(heading) === 'possible' || /^(abs|core|bauch)$/.test(normalizeLabel(heading))

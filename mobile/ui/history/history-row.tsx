@@ -2,24 +2,26 @@ import { memo, useCallback } from 'react'
 import { View } from 'react-native'
 
 import type { ApiOutputs } from '@/mobile/api/app-router'
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { parseLocalDate } from '@/mobile/domain/time/local-date'
-import { formatCount, formatMonthAndYear, formatWeekdayAndDate } from '@/mobile/text/locale-format'
+import { formatCount, formatWeekdayAndDate } from '@/mobile/text/locale-format'
 import { formatSessionTitle } from '@/mobile/text/session-text'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
 import { getSessionStatus } from '@/mobile/ui/components/session-status'
 import { Touchable } from '@/mobile/ui/ds/buttons'
 import { SwipeToDelete } from '@/mobile/ui/ds/controls'
-import { SpreadRow } from '@/mobile/ui/ds/layout'
-import { Emphasis, Footnote, Heading, Overline } from '@/mobile/ui/ds/typography'
+import { Row, SpreadRow } from '@/mobile/ui/ds/layout'
+import { Emphasis, Footnote, Icon, Overline } from '@/mobile/ui/ds/typography'
 import { useRootNavigation } from '@/mobile/ui/root/routes'
 
+import { HISTORY_MARKS, LabelledMark } from './history-marks'
+
 type HistoryRowProps = ApiOutputs['history']['listSessions']['entries'][number] & {
-  isFirstOfMonth: boolean
   onDelete: (sessionId: string) => void
 }
 
-export const HistoryRow = memo(({ isFirstOfMonth, onDelete, ...entry }: HistoryRowProps) => {
+export const HistoryRow = memo(({ onDelete, ...entry }: HistoryRowProps) => {
   const styles = useStyles()
   const navigation = useRootNavigation()
   const sessionId = entry.id
@@ -33,22 +35,27 @@ export const HistoryRow = memo(({ isFirstOfMonth, onDelete, ...entry }: HistoryR
   ]
   return (
     <View style={styles.item}>
-      {isFirstOfMonth && <Heading style={styles.month}>{formatMonthAndYear(date)}</Heading>}
       <SwipeToDelete onDelete={requestDeletion}>
         <Touchable
-          aria-label={`${title}, ${repsText}, ${dateText}, ${status.label}`}
+          aria-label={`${title}, ${repsText}, ${dateText}, ${status.label}${entry.isRecord ? `, ${HISTORY_MARKS.record.label}` : ''}`}
           accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
           onAccessibilityAction={requestDeletion}
           onPress={() => navigation.navigate('SessionDetail', { sessionId })}
           style={styles.row}
         >
           <SpreadRow>
-            <Emphasis>{title}</Emphasis>
+            <Row gap="sm" style={styles.group}>
+              {getKindRules(entry).isTest && <Icon glyph={HISTORY_MARKS.test.glyph} color="accentText" size={18} />}
+              <Emphasis>{title}</Emphasis>
+            </Row>
             <Emphasis>{repsText}</Emphasis>
           </SpreadRow>
           <SpreadRow>
             <Footnote>{dateText}</Footnote>
-            <Overline color={status.color}>{status.label}</Overline>
+            <SpreadRow style={styles.group}>
+              {entry.isRecord && <LabelledMark mark="record" />}
+              <Overline color={status.color}>{status.label}</Overline>
+            </SpreadRow>
           </SpreadRow>
         </Touchable>
       </SwipeToDelete>
@@ -58,7 +65,7 @@ export const HistoryRow = memo(({ isFirstOfMonth, onDelete, ...entry }: HistoryR
 
 const useStyles = createStyleHook(palette => ({
   item: { paddingTop: SPACING.sm },
-  month: { paddingVertical: SPACING.sm },
+  group: { maxWidth: '100%' },
   row: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.lg,

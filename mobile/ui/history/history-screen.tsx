@@ -1,82 +1,104 @@
-import { useIsFocused } from '@react-navigation/native'
-import { useInfiniteQuery } from '@tanstack/react-query'
-import { useMemo, useState, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import type { LucideIcon } from 'lucide-react-native'
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
+import FileDown from 'lucide-react-native/icons/file-down'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
+import { parseLocalDate, toLocalDate, type LocalDate } from '@/mobile/domain/time/local-date'
+import { formatFullDate } from '@/mobile/text/locale-format'
 import { SPACING } from '@/mobile/theme/tokens'
 import { EmptyHistoryIllustration } from '@/mobile/ui/art/empty-history-illustration'
-import { useApi } from '@/mobile/ui/data/api-context'
-import { QueryGate } from '@/mobile/ui/data/query-gate'
-import { useNextPage } from '@/mobile/ui/data/use-next-page'
-import { FilledButton } from '@/mobile/ui/ds/buttons'
-import { SwipeList } from '@/mobile/ui/ds/controls'
-import { PageFrame, PageHeader, pageStyles, Stack } from '@/mobile/ui/ds/layout'
+import { useToday } from '@/mobile/ui/data/use-today'
+import { BorderedButton, FilledButton, Touchable } from '@/mobile/ui/ds/buttons'
+import { RadioGroup } from '@/mobile/ui/ds/controls'
+import { PageFrame, PageHeader, Row, SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { IllustrationFrame } from '@/mobile/ui/ds/surfaces'
-import { Paragraph } from '@/mobile/ui/ds/typography'
+import { Emphasis, Footnote, Icon, Overline, Paragraph } from '@/mobile/ui/ds/typography'
 import { useRootNavigation } from '@/mobile/ui/root/routes'
 
-import { DeleteSessionDialog } from './delete-session-dialog'
-import { HistoryRow } from './history-row'
+import { MonthCalendar } from './calendar/month-calendar'
+import { SessionList } from './session-list'
 
-const getMonthKey = (localDate: string | undefined): string | undefined => localDate?.slice(0, 'yyyy-MM'.length)
+const VIEW_OPTIONS = [
+  { value: 'list', label: 'List' },
+  { value: 'calendar', label: 'Calendar' },
+] as const
+
+const ADD_LABEL = 'Add a past workout'
+
+type HistoryActionProps = { glyph: LucideIcon; label: string; onPress: () => void }
+
+const HistoryAction = ({ glyph, label, onPress }: HistoryActionProps): ReactElement => (
+  <Touchable aria-label={label} onPress={onPress} style={styles.action}>
+    <Row gap="sm">
+      <Icon glyph={glyph} color="accentText" size={18} />
+      <Emphasis color="accentText">{label}</Emphasis>
+    </Row>
+  </Touchable>
+)
 
 const EmptyHistory = (): ReactElement => {
   const navigation = useRootNavigation()
   return (
-    <>
+    <Stack gap="xl" style={styles.emptyHistory}>
       <IllustrationFrame>
         <EmptyHistoryIllustration />
       </IllustrationFrame>
       <Paragraph isCentered>No sessions yet — start today’s workout.</Paragraph>
       <FilledButton label="Go to Today" onPress={() => navigation.navigate('Home', { screen: 'Today' })} />
-    </>
+    </Stack>
   )
 }
 
 export const HistoryScreen = (): ReactElement => {
-  const [deletedSessionId, setDeletedSessionId] = useState<string | null>(null)
-  const query = useInfiniteQuery({
-    ...useApi().history.listSessions.infiniteQueryOptions({}, { getNextPageParam: page => page.nextCursor }),
-    subscribed: useIsFocused(),
-  })
-  const entries = useMemo(() => query.data?.pages.flatMap(page => page.entries) ?? [], [query.data])
-  const fetchNextPage = useNextPage(query)
+  const navigation = useRootNavigation()
+  const today = toLocalDate(useToday().computedAt)
+  const [view, setView] = useState<(typeof VIEW_OPTIONS)[number]['value']>('list')
+  const [chosenDate, setChosenDate] = useState<LocalDate | null>(null)
+  const localDate = view === 'calendar' ? (chosenDate ?? today) : undefined
+  const addWorkout = (): void => navigation.navigate('AddWorkout', localDate ? { localDate } : undefined)
+
+  const header = (
+    <Stack>
+      <PageHeader title="History" subtitle="Every session you’ve done" />
+      <RadioGroup label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      {localDate ? (
+        <>
+          <MonthCalendar selectedDate={localDate} onSelectDate={setChosenDate} />
+          <Overline aria-live="polite">{formatFullDate(parseLocalDate(localDate))}</Overline>
+        </>
+      ) : (
+        <SpreadRow style={styles.actions}>
+          <HistoryAction glyph={CalendarPlus} label={ADD_LABEL} onPress={addWorkout} />
+          <HistoryAction glyph={FileDown} label="Import history" onPress={() => navigation.navigate('Import')} />
+        </SpreadRow>
+      )}
+    </Stack>
+  )
   return (
     <PageFrame>
-      <SwipeList
-        data={entries}
-        renderItem={({ item, index }) => (
-          <HistoryRow
-            {...item}
-            isFirstOfMonth={getMonthKey(item.localDate) !== getMonthKey(entries[index - 1]?.localDate)}
-            onDelete={setDeletedSessionId}
-          />
-        )}
-        initialNumToRender={8}
-        windowSize={5}
-        onEndReached={fetchNextPage}
-        onEndReachedThreshold={1}
-        contentContainerStyle={[pageStyles.column, styles.content]}
-        ListHeaderComponent={<PageHeader title="History" subtitle="Every session you’ve done" />}
-        ListEmptyComponent={
-          <Stack gap="xl" style={styles.status}>
-            <QueryGate query={query}>{() => <EmptyHistory />}</QueryGate>
-          </Stack>
+      <SessionList
+        localDate={localDate}
+        header={header}
+        emptyState={
+          localDate ? <Footnote style={styles.emptyDay}>No sessions on this day.</Footnote> : <EmptyHistory />
         }
-        ListFooterComponent={
-          query.isError && entries.length > 0 ? (
-            <QueryGate query={{ data: undefined, error: query.error, refetch: fetchNextPage }}>{() => null}</QueryGate>
-          ) : null
+        footer={
+          localDate && (
+            <View style={styles.footer}>
+              <BorderedButton label={ADD_LABEL} onPress={addWorkout} />
+            </View>
+          )
         }
       />
-      {deletedSessionId !== null && (
-        <DeleteSessionDialog sessionId={deletedSessionId} onClose={() => setDeletedSessionId(null)} />
-      )}
     </PageFrame>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  status: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.lg },
+  actions: { marginTop: -SPACING.xs },
+  action: { maxWidth: '100%' },
+  emptyHistory: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.lg },
+  emptyDay: { paddingTop: SPACING.xs },
+  footer: { paddingTop: SPACING.md },
 })

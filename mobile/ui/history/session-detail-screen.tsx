@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react'
 
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { parseLocalDate } from '@/mobile/domain/time/local-date'
 import { formatFullDate } from '@/mobile/text/locale-format'
 import { formatSessionTitle } from '@/mobile/text/session-text'
 import { QueryGate } from '@/mobile/ui/data/query-gate'
-import { DangerButton } from '@/mobile/ui/ds/buttons'
+import { BorderedButton, DangerButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
 import { GainsCard } from '@/mobile/ui/summary/gains-card'
@@ -32,6 +33,12 @@ export const SessionDetailScreen = ({ route, navigation }: RootScreenProps<'Sess
             <ResultCard session={report.session} />
             <GainsCard report={report} />
             <HealthStatus session={report.session} />
+            {getKindRules(report.session).setFormat === 'entered' && (
+              <BorderedButton
+                label="Edit date or sets"
+                onPress={() => navigation.navigate('EditWorkout', { sessionId })}
+              />
+            )}
             <DangerButton label="Delete session" onPress={() => setIsDeleting(true)} />
           </>
         )}

@@ -14,6 +14,7 @@ import { BorderedButton, FilledButton, LinkButton } from '@/mobile/ui/ds/buttons
 import { EqualColumns, Page, PageHeader, Row } from '@/mobile/ui/ds/layout'
 import { IllustrationFrame, useAnnouncement } from '@/mobile/ui/ds/surfaces'
 import { Numeral, Paragraph } from '@/mobile/ui/ds/typography'
+import { ImportHistoryLink } from '@/mobile/ui/import/import-history-link'
 import { TestBriefing } from '@/mobile/ui/test-briefing/test-briefing-screen'
 
 const INTRO_CARDS = [
@@ -53,7 +54,12 @@ export const OnboardingScreen = (): ReactElement => {
   const { pickBackup, restoreDialog } = useRestoreFlow()
   const [chosenStepIndex, setStepIndex] = useState<number | null>(null)
   const stepIndex = chosenStepIndex ?? (introFlag.isSet ? INTRO_CARDS.length : 0)
-  const restoreButton = <LinkButton label="Restore a backup" onPress={pickBackup} />
+  const dataLinks = (
+    <View>
+      <LinkButton label="Restore a backup" onPress={pickBackup} />
+      <ImportHistoryLink />
+    </View>
+  )
 
   const showNextStep = (): void => {
     if (stepIndex === INTRO_CARDS.length - 1) introFlag.setFlag()
@@ -64,7 +70,7 @@ export const OnboardingScreen = (): ReactElement => {
   if (stepIndex === INTRO_CARDS.length) {
     return (
       <TestBriefing kind="initialTest" onBack={showPreviousStep}>
-        {restoreButton}
+        {dataLinks}
         {restoreDialog}
       </TestBriefing>
     )
@@ -95,7 +101,7 @@ export const OnboardingScreen = (): ReactElement => {
           ))}
         </View>
       </View>
-      {restoreButton}
+      {dataLinks}
       {restoreDialog}
     </Page>
   )

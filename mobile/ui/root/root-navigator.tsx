@@ -7,7 +7,9 @@ import { PALETTES } from '@/mobile/theme/palettes'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useReducedMotion } from '@/mobile/ui/ds/layout'
 import { FormGuideScreen } from '@/mobile/ui/form-guide/form-guide-screen'
+import { AddWorkoutScreen, EditWorkoutScreen } from '@/mobile/ui/history/past-workout-screens'
 import { SessionDetailScreen } from '@/mobile/ui/history/session-detail-screen'
+import { ImportScreen } from '@/mobile/ui/import/import-screen'
 import { PrivacyScreen, TermsScreen } from '@/mobile/ui/legal/legal-screens'
 import { LifetimeScreen } from '@/mobile/ui/paywall/lifetime-screen'
 import { PaywallScreen } from '@/mobile/ui/paywall/paywall-screen'
@@ -38,10 +40,14 @@ export const RootNavigator = (): ReactElement => (
     <Navigator screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }}>
       <Screen name="Home" component={HomeScreen} />
       <Screen name="TestBriefing" component={TestBriefingScreen} />
-      <Screen name="Workout" component={WorkoutScreen} options={{ fullScreenGestureEnabled: false }} />
+      {/* On iOS, an edge swipe that the quit dialog interrupts can freeze the stack. */}
+      <Screen name="Workout" component={WorkoutScreen} options={{ gestureEnabled: false }} />
       <Screen name="CountingCheck" component={CountingCheckScreen} />
       <Screen name="Summary" component={SummaryScreen} />
       <Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Screen name="AddWorkout" component={AddWorkoutScreen} />
+      <Screen name="EditWorkout" component={EditWorkoutScreen} />
+      <Screen name="Import" component={ImportScreen} />
       <Screen name="Paywall" component={PaywallScreen} />
       <Screen name="Lifetime" component={LifetimeScreen} />
       <Screen name="FormGuide" component={FormGuideScreen} />

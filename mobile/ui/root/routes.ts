@@ -13,6 +13,9 @@ export type RootParamList = {
   CountingCheck: { mode: HandsFreeMode }
   Summary: { sessionId: string }
   SessionDetail: { sessionId: string }
+  AddWorkout: { localDate: string } | undefined
+  EditWorkout: { sessionId: string }
+  Import: undefined
   /** With `intent: 'workout'`, the plan session starts as soon as Pro is active. */
   Paywall: { intent: 'workout' | 'upgrade' }
   Lifetime: undefined

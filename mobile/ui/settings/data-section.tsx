@@ -7,6 +7,7 @@ import { useApi } from '@/mobile/ui/data/api-context'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useSettings } from '@/mobile/ui/data/use-settings'
 import { ActionRow, ToggleRow } from '@/mobile/ui/ds/controls'
+import { useRootNavigation } from '@/mobile/ui/root/routes'
 
 import { DeleteAllDialog } from './delete-all-dialog'
 import { SettingsSection } from './settings-section'
@@ -29,6 +30,7 @@ const HealthSyncToggle = (): ReactElement => {
 }
 
 export const DataSection = (): ReactElement => {
+  const navigation = useRootNavigation()
   const { backup } = useApi()
   const backupExport = useMutation(backup.exportBackup.mutationOptions())
   const csvExport = useMutation(backup.exportCsv.mutationOptions())
@@ -49,6 +51,11 @@ export const DataSection = (): ReactElement => {
         description="A row for each set, for spreadsheets"
         isBusy={csvExport.isPending}
         onPress={csvExport.mutate}
+      />
+      <ActionRow
+        label="Import history"
+        description="From another app or a spreadsheet"
+        onPress={() => navigation.navigate('Import')}
       />
       <ActionRow label="Delete all data" color="danger" onPress={() => setIsDeleting(true)} />
       {restoreDialog}

@@ -6,6 +6,7 @@ import { DefaultCountModePicker } from '@/mobile/ui/components/count-mode-picker
 import { useToday } from '@/mobile/ui/data/use-today'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { Card, InfoBanner, Statistic, StatisticGrid } from '@/mobile/ui/ds/surfaces'
+import { ExtraSetCard } from '@/mobile/ui/extra-set/extra-set-card'
 import { OfferCard } from '@/mobile/ui/offers/offer-card'
 
 import { SessionCard } from './session-card'
@@ -38,6 +39,7 @@ export const TodayScreen = (): ReactElement => {
         </StatisticGrid>
         <WeekProgress sessionCount={today.weekSessionCount} reps={today.weekReps} />
       </Card>
+      <ExtraSetCard />
       {isOfferFirst && !activeSession && (
         <Card>
           <DefaultCountModePicker />

@@ -72,7 +72,9 @@ export const findLayoutFaults = () => {
   for (const control of [...root.querySelectorAll(controlSelector)].filter(isShown)) {
     const box = control.getBoundingClientRect()
     const name = control.ariaLabel ?? control.textContent
-    if (box.width < 47.5 || box.height < 47.5) faults.push(`small control: ${name}`)
+    // Seven days of 48 px do not fit in 320 px.
+    const minWidth = control.closest('[data-testid="month-grid"]') ? Math.min(48, innerWidth / 7) : 48
+    if (box.width < minWidth - 0.5 || box.height < 47.5) faults.push(`small control: ${name}`)
     if (isClipped(box, control.parentElement)) faults.push(`clipped control: ${name}`)
   }
   return faults

@@ -1,0 +1,27 @@
+import { useState, type ReactElement } from 'react'
+
+import { useToday } from '@/mobile/ui/data/use-today'
+import { ActionRow } from '@/mobile/ui/ds/controls'
+import { Card } from '@/mobile/ui/ds/surfaces'
+import { showAboveHome } from '@/mobile/ui/root/routes'
+
+import { ExtraSetDialog } from './extra-set-dialog'
+
+/** Today's entry to an extra set. It works in every state of the plan, and resumes an extra set that is under way. */
+export const ExtraSetCard = (): ReactElement => {
+  const { activeSession } = useToday()
+  const [isDialogOpen, setIsDialogOpen] = useState(false)
+  const extraSet = activeSession?.kind === 'extraSet' ? activeSession : null
+  return (
+    <Card>
+      <ActionRow
+        label="Extra set"
+        description="Any number of reps, outside your plan"
+        onPress={() => (extraSet ? showAboveHome('Workout', { sessionId: extraSet.id }) : setIsDialogOpen(true))}
+      />
+      {isDialogOpen && (
+        <ExtraSetDialog runningSession={extraSet ? null : activeSession} onClose={() => setIsDialogOpen(false)} />
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react'
+
+import { pastWorkoutSchema } from '@/mobile/domain/import/past-workout'
+import { getSetReps } from '@/mobile/domain/session/session'
+import { QueryGate } from '@/mobile/ui/data/query-gate'
+import { useServices } from '@/mobile/ui/data/services-context'
+import { Page, PageHeader } from '@/mobile/ui/ds/layout'
+import type { RootScreenProps } from '@/mobile/ui/root/routes'
+import { useSessionReport } from '@/mobile/ui/summary/use-session-report'
+
+import { PastWorkoutForm } from './past-workout-form'
+
+export const AddWorkoutScreen = ({ route }: RootScreenProps<'AddWorkout'>): ReactElement => {
+  const [id] = useState(useServices().appHost.generateUuid)
+  // A link can carry any text.
+  const initialDate = pastWorkoutSchema.shape.localDate.safeParse(route.params?.localDate).data ?? null
+  return <PastWorkoutForm title="Add a past workout" id={id} initialDate={initialDate} initialReps={[]} />
+}
+
+export const EditWorkoutScreen = ({ route, navigation }: RootScreenProps<'EditWorkout'>): ReactElement => {
+  const query = useSessionReport(route.params.sessionId)
+  const title = 'Edit workout'
+  if (!query.data) {
+    return (
+      <Page>
+        <PageHeader title={title} subtitle="From your history" onBack={navigation.goBack} />
+        <QueryGate query={query}>{() => null}</QueryGate>
+      </Page>
+    )
+  }
+  const { session } = query.data
+  const initialReps = getSetReps(session).filter(reps => reps > 0)
+  return <PastWorkoutForm title={title} id={session.id} initialDate={session.localDate} initialReps={initialReps} />
+}

@@ -1,0 +1,75 @@
+import X from 'lucide-react-native/icons/x'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { MAX_REPS_PER_SET } from '@/mobile/domain/counting/rep-counter'
+import { MAX_WORKOUT_REPS, pastWorkoutSchema } from '@/mobile/domain/import/past-workout'
+import { MAX_SETS_PER_SESSION } from '@/mobile/domain/session/session'
+import { formatNumber } from '@/mobile/text/locale-format'
+import { BorderedButton, IconButton } from '@/mobile/ui/ds/buttons'
+import { NumberField } from '@/mobile/ui/ds/controls'
+import { Fill, Row, Stack } from '@/mobile/ui/ds/layout'
+import { Emphasis, Footnote } from '@/mobile/ui/ds/typography'
+
+/** `key` stays with a field when an earlier one is removed. */
+export type SetField = { key: number; text: string }
+
+const setRepsSchema = pastWorkoutSchema.shape.setReps
+
+/** An empty field is no set. Text that is not a whole number gives NaN. */
+export const parseSetFields = (fields: readonly SetField[]): number[] =>
+  fields.filter(({ text }) => text.trim() !== '').map(({ text }) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN))
+
+export const isFieldInvalid = (field: SetField): boolean =>
+  field.text.trim() !== '' && !setRepsSchema.safeParse(parseSetFields([field])).success
+
+type SetFieldsProps = {
+  fields: SetField[]
+  showsErrors: boolean
+  onChange: (fields: SetField[]) => void
+  onSubmit: () => void
+}
+
+export const SetFields = ({ fields, showsErrors, onChange, onSubmit }: SetFieldsProps): ReactElement => (
+  <>
+    {fields.map((field, index) => (
+      <Stack key={field.key} gap="xs">
+        <Row>
+          <Fill>
+            <Emphasis>Set {index + 1}</Emphasis>
+          </Fill>
+          <View style={styles.field}>
+            <NumberField
+              label={`Set ${index + 1} reps`}
+              text={field.text}
+              onChangeText={text => onChange(fields.map(other => (other === field ? { ...field, text } : other)))}
+              onSubmit={onSubmit}
+            />
+          </View>
+          <IconButton
+            glyph={X}
+            label={`Remove set ${index + 1}`}
+            isDisabled={fields.length === 1}
+            onPress={() => onChange(fields.filter(other => other !== field))}
+          />
+        </Row>
+        {isFieldInvalid(field)
+          ? showsErrors && (
+              <Footnote role="alert" color="danger">
+                Enter a whole number from 1 to {formatNumber(MAX_WORKOUT_REPS)}.
+              </Footnote>
+            )
+          : Number(field.text) > MAX_REPS_PER_SET && (
+              <Footnote>This is saved as sets of up to {MAX_REPS_PER_SET}.</Footnote>
+            )}
+      </Stack>
+    ))}
+    <BorderedButton
+      label="Add a set"
+      isDisabled={fields.length >= MAX_SETS_PER_SESSION}
+      onPress={() => onChange([...fields, { key: (fields.at(-1)?.key ?? 0) + 1, text: '' }])}
+    />
+  </>
+)
+
+const styles = StyleSheet.create({ field: { flex: 2 } })

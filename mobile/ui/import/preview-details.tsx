@@ -1,0 +1,62 @@
+import { useMemo, type ReactElement } from 'react'
+
+import { groupItems } from '@/mobile/domain/import/collections'
+import { isFaultReason, SKIP_REASONS } from '@/mobile/domain/import/extract-workouts'
+import { listEditableQuestions } from '@/mobile/domain/import/import-source'
+import { formatCount } from '@/mobile/text/locale-format'
+import { useToday } from '@/mobile/ui/data/use-today'
+import { ActionRow } from '@/mobile/ui/ds/controls'
+import { Card } from '@/mobile/ui/ds/surfaces'
+import { Footnote, Overline } from '@/mobile/ui/ds/typography'
+
+import { SKIP_REASON_NAMES } from './import-text'
+import { QUESTION_CONTENT } from './question-content'
+import type { ImportFlow, PreviewStep } from './use-import-flow'
+
+export type PreviewProps = { flow: ImportFlow; step: PreviewStep }
+
+export const TakenCard = ({ flow, step: { source, answers } }: PreviewProps): ReactElement => {
+  const now = useToday().computedAt
+  return (
+    <Card>
+      <Overline color="accentText">Counted as sit-ups</Overline>
+      {listEditableQuestions(source, answers).map(question => {
+        const { answerLabel, listOptions } = QUESTION_CONTENT[question]
+        const checkedOptions = listOptions(source, answers, now).filter(({ isChecked }) => isChecked)
+        return (
+          <ActionRow
+            key={question}
+            label={answerLabel}
+            description={checkedOptions.map(({ label }) => label).join(' · ')}
+            onPress={() => flow.openStep({ name: 'question', source, answers, question, laterQuestions: [] })}
+          />
+        )
+      })}
+    </Card>
+  )
+}
+
+export const LeftOutCard = ({ flow, step }: PreviewProps): ReactElement => {
+  const rowsByReason = useMemo(() => groupItems(step.skippedRows, ({ reason }) => reason), [step.skippedRows])
+  const unit = step.source.table.isTransposed ? 'column' : 'row'
+  return (
+    <Card>
+      <Overline color="accentText">Left out</Overline>
+      {rowsByReason.size === 0 && <Footnote>Nothing was left out.</Footnote>}
+      {SKIP_REASONS.map(reason => {
+        const rows = rowsByReason.get(reason)
+        return (
+          rows && (
+            <ActionRow
+              key={reason}
+              label={SKIP_REASON_NAMES[reason]}
+              description={formatCount(rows.length, unit)}
+              color={isFaultReason(reason) ? 'danger' : 'text'}
+              onPress={() => flow.openStep({ name: 'skippedRows', preview: step, reason })}
+            />
+          )
+        )
+      })}
+    </Card>
+  )
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import type { WorkoutSummary } from '@/mobile/domain/import/file-workout'
+import { formatCount, formatNumber } from '@/mobile/text/locale-format'
+import { SpreadRow } from '@/mobile/ui/ds/layout'
+import { Divider, HighlightCard } from '@/mobile/ui/ds/surfaces'
+import { Emphasis, Footnote, HeroNumeral, Overline } from '@/mobile/ui/ds/typography'
+
+import { formatDateRange } from './import-text'
+
+export const SummaryCard = ({ label, summary }: { label: string; summary: WorkoutSummary }): ReactElement => (
+  <HighlightCard>
+    <View accessible role="group" aria-label={`${label}, ${formatNumber(summary.totalReps)}`}>
+      <Overline color="accentText">{label}</Overline>
+      <HeroNumeral numberOfLines={1} adjustsFontSizeToFit>
+        {formatNumber(summary.totalReps)}
+      </HeroNumeral>
+    </View>
+    <Divider />
+    <SpreadRow>
+      <Emphasis>{formatCount(summary.sessionCount, 'workout')}</Emphasis>
+      <Footnote>{formatDateRange(summary)}</Footnote>
+    </SpreadRow>
+  </HighlightCard>
+)
