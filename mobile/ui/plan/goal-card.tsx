@@ -2,14 +2,34 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { GOAL_REPS } from '@/mobile/domain/plan/plan'
+import type { Forecast } from '@/mobile/domain/progress/forecast'
+import { describeForecastBasis, formatForecastRange } from '@/mobile/text/forecast-text'
 import { MilestoneTrack } from '@/mobile/ui/components/milestone-track'
 import { SpreadRow } from '@/mobile/ui/ds/layout'
-import { Card } from '@/mobile/ui/ds/surfaces'
+import { Card, Divider, Statistic, StatisticGrid } from '@/mobile/ui/ds/surfaces'
 import { Footnote, HeroNumeral, Numeral, Overline } from '@/mobile/ui/ds/typography'
 
-type GoalCardProps = { bestSetReps: number; initialTestReps: number }
+const ForecastFigures = ({ forecast }: { forecast: Forecast }): ReactElement | null => {
+  if (forecast.status !== 'projected') return null
+  const { milestone, goal } = forecast
+  return (
+    <StatisticGrid>
+      {milestone.reps < goal.reps && (
+        <Statistic
+          label={`Time to ${milestone.reps}`}
+          value={formatForecastRange(milestone)}
+          color="accentText"
+          isHalfWidth
+        />
+      )}
+      <Statistic label={`Time to ${goal.reps}`} value={formatForecastRange(goal)} isHalfWidth />
+    </StatisticGrid>
+  )
+}
 
-export const GoalCard = ({ bestSetReps, initialTestReps }: GoalCardProps): ReactElement => {
+type GoalCardProps = { bestSetReps: number; initialTestReps: number; forecast: Forecast }
+
+export const GoalCard = ({ bestSetReps, initialTestReps, forecast }: GoalCardProps): ReactElement => {
   const gainedReps = bestSetReps - initialTestReps
   return (
     <Card>
@@ -29,6 +49,9 @@ export const GoalCard = ({ bestSetReps, initialTestReps }: GoalCardProps): React
         )}
       </SpreadRow>
       <MilestoneTrack bestSetReps={bestSetReps} />
+      <Divider />
+      <ForecastFigures forecast={forecast} />
+      <Footnote>{describeForecastBasis(forecast)}</Footnote>
     </Card>
   )
 }

@@ -14,14 +14,18 @@ import { RoundHeader } from './round-header'
 
 export const PlanScreen = (): ReactElement => {
   const query = useQuery({ ...useApi().plan.getPlan.queryOptions(), subscribed: useIsFocused() })
-  const { bestSetReps } = useToday()
+  const { bestSetReps, forecast } = useToday()
   return (
     <Page>
       <PageHeader title="Plan" subtitle="Your way to 200" />
       <QueryGate query={query}>
         {({ plan, days }) => (
           <>
-            <GoalCard bestSetReps={bestSetReps} initialTestReps={plan.initialTestReps ?? bestSetReps} />
+            <GoalCard
+              bestSetReps={bestSetReps}
+              initialTestReps={plan.initialTestReps ?? bestSetReps}
+              forecast={forecast}
+            />
             <RoundHeader plan={plan} />
             <DayTimeline plan={plan} days={days} />
             <ColumnGuide />
