@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals'
+import { screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
 import { activity } from './modules/activity'
@@ -102,6 +103,7 @@ test('a workout that is unmounted and mounted again still saves a rep, with the 
   await advanceTime(2000)
   await pressButton('Start')
   await tapReps(3)
+  expect(screen.UNSAFE_getAllByType('RNSScreen').at(-1).props.gestureEnabled).toBe(false)
 
   await unmountApp()
   await mountApp()
