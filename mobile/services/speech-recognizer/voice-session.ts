@@ -1,4 +1,4 @@
-import { createVoiceCounter, SETTLE_DELAY_MS, type VoiceResult } from '@/mobile/domain/counting/voice/voice-counter'
+import { createVoiceCounter, type VoiceResult } from '@/mobile/domain/counting/voice/voice-counter'
 import { getHintPhrases, type VoiceLanguage } from '@/mobile/domain/counting/voice/voice-language'
 
 import type { SpeechListener, SpeechRecognizer } from './speech-recognizer'
@@ -21,18 +21,27 @@ export const startVoiceSession = (
   { onResult, ...statusListener }: VoiceSessionListener
 ): VoiceSession => {
   const counter = createVoiceCounter(startRepCount, language)
+  const startedAtMs = recognizer.getTimestampMs()
   let settleTimer: ReturnType<typeof setTimeout> | undefined
 
-  const settleTranscript = (): void => {
-    counter.settleTranscript()
-    onResult(counter.takeResult())
+  const getElapsedMs = (): number => recognizer.getTimestampMs() - startedAtMs
+
+  const emitResult = (): void => {
+    const result = counter.takeResult()
+    const settleTimeMs = counter.getSettleTimeMs()
+    clearTimeout(settleTimer)
+    if (settleTimeMs !== null) settleTimer = setTimeout(settlePhrase, settleTimeMs - getElapsedMs())
+    onResult(result)
+  }
+
+  const settlePhrase = (): void => {
+    counter.settlePhrase()
+    emitResult()
   }
 
   const onTranscript: SpeechListener['onTranscript'] = event => {
-    clearTimeout(settleTimer)
-    if (!event.isFinal) settleTimer = setTimeout(settleTranscript, SETTLE_DELAY_MS)
-    counter.processInput(event)
-    onResult(counter.takeResult())
+    counter.processInput({ ...event, timestampMs: event.timestampMs - startedAtMs })
+    emitResult()
   }
 
   const releaseMicrophone = recognizer.startListening(
@@ -43,8 +52,8 @@ export const startVoiceSession = (
   return {
     setRepCount: counter.setRepCount,
     beginAppSpeech: text => {
-      const endAppSpeech = counter.beginAppSpeech(text, recognizer.getTimestampMs())
-      return () => endAppSpeech(recognizer.getTimestampMs())
+      const endAppSpeech = counter.beginAppSpeech(text, getElapsedMs())
+      return () => endAppSpeech(getElapsedMs())
     },
     stopListening: () => {
       clearTimeout(settleTimer)

@@ -1,46 +1,52 @@
 import { clampRepCount } from '../rep-counter'
-import type { TimedToken } from './utterance-window'
+import type { AttributedToken } from './echo-filter'
+import type { Lexicon } from './lexicon'
+import { expandShortForm, MAX_STEP, resemblesNextNumber } from './number-forms'
 
-/** A number may exceed its predecessor by 2, which recovers one lost number. */
-const MAX_STEP = 2
-const MIN_REP_INTERVAL_MS = 800
-/** Numbers that arrive closer together than this were not spoken separately. */
-const MIN_SEPARATION_MS = 500
+export const MIN_REP_INTERVAL_MS = 800
+/** Results closer together than this do not hold separately spoken words. */
+export const MIN_SEPARATION_MS = 500
+/** A trainee who starts a set above this number is continuing the previous set's count. */
+const MAX_FIRST_COUNT = 6
 /** A run of this many ascending numbers resynchronises even when it arrives in one result. */
 const CONCLUSIVE_RUN_LENGTH = 3
-/** Breath and noise are transcribed as up to this many consecutive words; more is talk. */
-const MAX_NOISE_WORD_COUNT = 2
-/** The smallest expected number that counts directly after talk. Sentences often end in a smaller one ("at eight"). */
-const MIN_COUNT_AFTER_TALK = 13
-/** The interval after a count in which the next one is due. An echo of the count arrives earlier. */
-const MIN_DUE_INTERVAL_MS = 1600
-const MAX_DUE_INTERVAL_MS = 5000
-
-type HeardNumber = { value: number; timestampMs: number; runLength: number }
+/** Breath, or one misheard number, is transcribed as up to this many words; more is a sentence. */
+export const MAX_NOISE_WORD_COUNT = 2
 
 export type DecoderState = {
   repCount: number
   countedAtMs: number
-  /** The latest number heard outside talk, whether or not it was counted. */
-  previousNumber: HeardNumber | null
-  /** Other words since the phrase's latest number. */
+  hasCounted: boolean
+  /** The latest number outside a sentence, whether or not it counted. */
+  previousNumber: { value: number; heardAtMs: number; runLength: number } | null
+  /** The other words since the phrase's latest number. */
   otherWordCount: number
   /** Whether the phrase has had another word since its latest count. */
   followsOtherWord: boolean
+  /** The short phrases since the latest count. Each may be a misheard number. */
+  missedPhraseCount: number
+  rejectedNumberCount: number
 }
 
 export const createDecoderState = (repCount: number, countedAtMs: number): DecoderState => ({
   repCount,
   countedAtMs,
+  hasCounted: false,
   previousNumber: null,
   otherWordCount: 0,
   followsOtherWord: false,
+  missedPhraseCount: 0,
+  rejectedNumberCount: 0,
 })
 
-const acceptCount = (value: number, timestampMs: number): DecoderState => ({
-  repCount: clampRepCount(value),
-  countedAtMs: timestampMs,
-  previousNumber: { value, timestampMs, runLength: 1 },
+export const acceptCount = (value: number, heardAtMs: number): DecoderState => ({
+  ...createDecoderState(clampRepCount(value), heardAtMs),
+  hasCounted: true,
+  previousNumber: { value, heardAtMs, runLength: 1 },
+})
+
+export const startPhrase = (state: DecoderState): DecoderState => ({
+  ...state,
   otherWordCount: 0,
   followsOtherWord: false,
 })
@@ -52,96 +58,101 @@ const recordOtherWord = (state: DecoderState): DecoderState => ({
   followsOtherWord: true,
 })
 
-const precedesOtherWord = (tokens: readonly TimedToken[], index: number): boolean => {
-  const next = tokens[index + 1]
-  if (!next || next.startsPhrase) return false
-  return next.token.kind === 'other' || (next.token.isHomophone && precedesOtherWord(tokens, index + 1))
+const isCountToken = ({ meaning: { kind } }: AttributedToken): boolean => kind === 'number' || kind === 'next'
+
+const isTraineeToken = (token: AttributedToken | undefined, kind: AttributedToken['meaning']['kind']): boolean =>
+  token?.meaning.kind === kind && token.speaker !== 'app'
+
+/** A homophone is an ordinary word when another one follows it, as in "one for me". */
+const precedesOtherWord = (tokens: readonly AttributedToken[], index: number): boolean => {
+  const nextToken = tokens[index + 1]
+  if (nextToken?.speaker !== 'trainee') return false
+  return !isCountToken(nextToken) || (!nextToken.isExact && precedesOtherWord(tokens, index + 1))
 }
 
-const isCountDue = ({ countedAtMs }: DecoderState, timestampMs: number): boolean =>
-  timestampMs - countedAtMs >= MIN_DUE_INTERVAL_MS && timestampMs - countedAtMs <= MAX_DUE_INTERVAL_MS
-
-const isTeen = (value: number): boolean => value >= 13 && value <= 19
-
-/** Maps 13 to 30, and so on up to 19 and 90, which recognisers confuse; the hundreds are kept. */
-const convertTeenToTens = (value: number): number => {
-  const remainder = value % 100
-  return isTeen(remainder) ? value - remainder + (remainder - 10) * 10 : value
-}
-
-/** Whether `value` is `expected` with its leading words omitted ("six" for 96) or its "and" heard as a tens word. */
-const isFragmentOf = (value: number, expected: number): boolean => {
-  if (expected <= 20 || value % 10 !== expected % 10) return false
-  if (value < 100) return value < 10 || value === expected % 100
-  const tens = Math.floor((value % 100) / 10) * 10
-  return value % 10 !== 0 && tens >= 20 && value - tens === expected
-}
-
-/** Whether a two-word utterance, spoken when a count was due, is half of it: "twenty <word>" or "<word> teen". */
-const isHalfRecognizedCount = (state: DecoderState, tokens: readonly TimedToken[]): boolean => {
-  const [first, second] = tokens
-  if (!first || !second || tokens.length > 2 || !state.previousNumber) return false
-  if (!isCountDue(state, first.timestampMs)) return false
-  const expected = state.repCount + 1
-  if (second.token.kind === 'other') return expected > 20 && first.token.value === expected - (expected % 10)
-  const { value } = second.token
-  return first.token.kind === 'other' && isTeen(expected) && isTeen(value) && value !== state.repCount
-}
-
-/** Resynchronises on a number that continues the one heard before it; otherwise records it as evidence. */
-const decodeSequence = (state: DecoderState, { token, timestampMs }: TimedToken, isIsolated: boolean): DecoderState => {
-  const { value } = token
-  const { repCount, countedAtMs, previousNumber, otherWordCount } = state
-  if (value <= repCount || otherWordCount > MAX_NOISE_WORD_COUNT) return { ...state, otherWordCount: 0 }
-
-  let runLength = 1
-  if (previousNumber && value > previousNumber.value && value - previousNumber.value <= (isIsolated ? MAX_STEP : 1)) {
-    runLength += previousNumber.runLength
-    const isSeparate = timestampMs - previousNumber.timestampMs >= MIN_SEPARATION_MS
-    const isConclusive = isSeparate || (isIsolated && runLength >= CONCLUSIVE_RUN_LENGTH)
-    const isReachable = (value - repCount) * MIN_REP_INTERVAL_MS <= timestampMs - countedAtMs
-    if (value === repCount + 1 || (isConclusive && isReachable)) return acceptCount(value, timestampMs)
-  }
-  return { ...state, otherWordCount: 0, previousNumber: { value, timestampMs, runLength } }
-}
-
-/** Applies `tokens[index]` to `previousState`. `isFinal` is false while the last token may be half a word. */
-export const decodeToken = (
-  previousState: DecoderState,
-  tokens: readonly TimedToken[],
-  index: number,
-  isFinal: boolean
+/** Follows a number that is out of step when what was heard since the latest count leads up to it. */
+const resynchronize = (
+  state: DecoderState,
+  token: AttributedToken,
+  isAlone: boolean,
+  isOpen: boolean
 ): DecoderState => {
-  const timedToken = tokens[index]
-  if (!timedToken) throw new RangeError(`index ${index} is outside ${tokens.length} tokens`)
-  const { token, position, timestampMs, startsPhrase } = timedToken
-  const state = startsPhrase ? { ...previousState, otherWordCount: 0, followsOtherWord: false } : previousState
-  if (isFinal && index === 1 && isHalfRecognizedCount(state, tokens))
-    return acceptCount(state.repCount + 1, timestampMs)
-  if (token.kind === 'other') return recordOtherWord(state)
+  const { repCount, previousNumber } = state
+  const { meaning, isExact, heardAtMs } = token
+  const value = isAlone ? expandShortForm(meaning.value, repCount) : meaning.value
+  const isLiteral = isExact && value === meaning.value
+  if (state.otherWordCount > MAX_NOISE_WORD_COUNT || (isOpen && !isLiteral)) return { ...state, otherWordCount: 0 }
 
-  const expected = state.repCount + 1
-  const isBeforeOtherWord = precedesOtherWord(tokens, index)
-  if (state.followsOtherWord || isBeforeOtherWord) {
-    if (token.kind === 'next' || token.isHomophone) return recordOtherWord(state)
-    const isCountAfterTalk = !isBeforeOtherWord && token.value === expected && expected >= MIN_COUNT_AFTER_TALK
-    return isCountAfterTalk && isCountDue(state, timestampMs)
-      ? acceptCount(expected, timestampMs)
-      : decodeSequence(state, timedToken, false)
+  const step = previousNumber ? value - previousNumber.value : 0
+  // From the count itself, a larger step would give short forms and homophones a tolerance.
+  const maxStep = isAlone && previousNumber?.value !== repCount ? MAX_STEP : 1
+  const run = previousNumber && step > 0 && step <= maxStep ? previousNumber : null
+  const runLength = (run?.runLength ?? 0) + 1
+  const isSettledAlone = isAlone && !isOpen
+  const hasEvidence =
+    (run && heardAtMs - run.heardAtMs >= MIN_SEPARATION_MS) ||
+    (isAlone && runLength >= CONCLUSIVE_RUN_LENGTH) ||
+    (isSettledAlone && isLiteral && value === repCount + state.missedPhraseCount + 1)
+  const isReachable =
+    (value - repCount) * MIN_REP_INTERVAL_MS <= heardAtMs - state.countedAtMs &&
+    (repCount > 0 || value <= MAX_FIRST_COUNT)
+  if ((run && value === repCount + 1) || (value > repCount && hasEvidence && isReachable)) {
+    return acceptCount(value, heardAtMs)
   }
-
-  const value = token.kind === 'next' ? expected : token.value
-  if (value === expected && !token.isHomophone) return acceptCount(expected, timestampMs)
-
-  // An inexact match waits while it may be the start of a sentence ("two hearts") or of a longer number.
-  const isIncomplete = !isFinal && index === tokens.length - 1
-  // "two ninety two" is also the start of "two ninety, two ninety-one".
-  if (isIncomplete && value > 200 && value % 10 === 2) return state
-  if (isIncomplete && position === 0) return token.isHomophone ? state : decodeSequence(state, timedToken, true)
-  if (convertTeenToTens(value) === convertTeenToTens(expected)) return acceptCount(expected, timestampMs)
-  if (!token.isHomophone) {
-    if (value === state.repCount + MAX_STEP) return acceptCount(value, timestampMs)
-    if (!isIncomplete && isFragmentOf(value, expected)) return acceptCount(expected, timestampMs)
+  return {
+    ...state,
+    otherWordCount: 0,
+    previousNumber: value > repCount ? { value, heardAtMs, runLength } : previousNumber,
+    rejectedNumberCount: state.rejectedNumberCount + (isSettledAlone && isExact && value !== repCount ? 1 : 0),
   }
-  return decodeSequence(state, timedToken, true)
+}
+
+const decodeToken = (
+  state: DecoderState,
+  tokens: readonly AttributedToken[],
+  index: number,
+  isOpen: boolean,
+  lexicon: Lexicon
+): DecoderState => {
+  const token = tokens[index]
+  if (!token) throw new RangeError(`index ${index} is outside ${tokens.length} tokens`)
+  const { meaning, isExact, heardAtMs, speaker } = token
+  if (speaker === 'app') return startPhrase(state)
+
+  const expectedValue = state.repCount + 1
+  const value = meaning.kind === 'next' ? expectedValue : meaning.value
+  const isExpected = isExact && value === expectedValue
+  const endsSentence = !precedesOtherWord(tokens, index)
+  const isAlone = endsSentence && !state.followsOtherWord
+  const isOtherWord =
+    !isCountToken(token) ||
+    isTraineeToken(tokens[index - 1], 'quantityPrefix') ||
+    isTraineeToken(tokens[index + 1], 'quantitySuffix') ||
+    (speaker === 'uncertain' && (isOpen || !isExpected || tokens[index + 1]?.speaker === 'uncertain')) ||
+    (!isAlone && (meaning.kind === 'next' || !isExact))
+  if (isOtherWord) return recordOtherWord(state)
+
+  if (isExpected && isAlone) return acceptCount(value, heardAtMs)
+  // The other rules wait while the token is open, because it may be the start of a longer word or of a sentence.
+  const isCountAwaited = state.hasCounted || tokens.some(other => other.speaker !== 'trainee')
+  if (isExpected && !isOpen && endsSentence && isCountAwaited) return acceptCount(value, heardAtMs)
+  if (isAlone && !isOpen) {
+    if (resemblesNextNumber(value, state.repCount, lexicon)) return acceptCount(expectedValue, heardAtMs)
+    if (isExact && value === state.repCount + MAX_STEP) return acceptCount(value, heardAtMs)
+  }
+  return resynchronize(state, token, isAlone, isOpen)
+}
+
+/** Applies the first `tokenCount` tokens of a phrase to `state`. The last token is open until `isSettled`. */
+export const decodeTokens = (
+  state: DecoderState,
+  tokens: readonly AttributedToken[],
+  { tokenCount, isSettled }: { tokenCount: number; isSettled: boolean },
+  lexicon: Lexicon
+): DecoderState => {
+  let nextState = state
+  for (let index = 0; index < tokenCount; index++) {
+    nextState = decodeToken(nextState, tokens, index, !isSettled && index === tokens.length - 1, lexicon)
+  }
+  return nextState
 }

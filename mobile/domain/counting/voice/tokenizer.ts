@@ -1,83 +1,66 @@
-import { readLexemes, type Lexeme } from './lexer'
-import { OTHER_WORD, type WordMeaning } from './vocabulary'
+import { readLeadingDigits } from './digit-reader'
+import { createNumberMeaning, normalizeText, type Lexicon, type Meaning } from './lexicon'
+import { resemblesNextNumber } from './number-forms'
+import { readPhrase } from './phrase-reader'
 
-/** A whole number phrase, "next", or any other word. `offset` is the index of its first character. */
-export type Token = WordMeaning & { offset: number }
-
-/** `endIndex` is the index of the first lexeme after the phrase. */
-type NumberPhrase = { value: number; endIndex: number }
-
-const ZERO_WORDS = new Set(['oh', 'o', 'zero', '0'])
-const TEEN_SUFFIXES = new Set(['teen', 'team'])
-/** A number before one of these words is a quantity ("five more"), not a count. */
-const QUANTITY_WORDS = new Set(['more', 'left', 'second', 'seconds', 'minutes'])
-
-const getValue = (lexemes: readonly Lexeme[], index: number): number => lexemes[index]?.meaning.value ?? 0
-const getText = (lexemes: readonly Lexeme[], index: number): string => lexemes[index]?.text ?? ''
-
-const isQuantitySuffix = (lexemes: readonly Lexeme[], index: number): boolean => {
-  const text = getText(lexemes, index)
-  return QUANTITY_WORDS.has(text) || (text === 'to' && getText(lexemes, index + 1) === 'go')
+/** A number, another phrase of the language, or an unknown word. */
+export type Token = {
+  meaning: Meaning
+  /** False when the recogniser wrote a homophone. */
+  isExact: boolean
+  /** The index of its first character in the transcript. */
+  offset: number
+  /** The count that the text before it suggests, which decides where joined numbers are split. */
+  referenceValue: number
 }
 
-/** Whether the unit at `index` ends `phraseValue`: not the "one" of another "one hundred", nor the "to" of "to the". */
-const isTrailingUnit = (lexemes: readonly Lexeme[], index: number, phraseValue: number): boolean => {
-  const value = getValue(lexemes, index)
-  if (value < 1 || value > 9) return false
-  const nextText = getText(lexemes, index + 1)
-  if ((nextText === 'hundred' || ZERO_WORDS.has(nextText)) && value === Math.floor(phraseValue / 100)) return false
-  return !(lexemes[index]?.meaning.isHomophone && lexemes[index + 1]?.meaning.kind === 'other')
-}
+// Recognisers format consecutive numbers as times, phone numbers and amounts, so such punctuation separates nothing.
+// Letters that follow digits directly are an ordinal's ending.
+const LEXEME_PATTERN = /(\d(?:(?:[-:,./]|\) ?)?\d)*)\p{L}*|\p{L}[\p{L}\p{M}'’]*/gu
+const DIGITS_END_PATTERN = /\d(?:[-:,./]|\) ?)?$/
 
-/** Adds the unit at `index` to a `value` that ends in twenty to ninety. */
-const appendUnit = (lexemes: readonly Lexeme[], index: number, value: number): NumberPhrase => {
-  const unit = getValue(lexemes, index)
-  // In "two twenty two twenty one", the second "two" starts 221.
-  const startsNextPhrase = unit * 100 + getValue(lexemes, index + 1) === value
-  return value % 10 === 0 && value % 100 >= 20 && isTrailingUnit(lexemes, index, value) && !startsNextPhrase
-    ? { value: value + unit, endIndex: index + 1 }
-    : { value, endIndex: index }
-}
-
-/** Adds the 1 to 99 at `index`, after an optional "and", to `hundreds`. */
-const appendRemainder = (lexemes: readonly Lexeme[], index: number, hundreds: number): NumberPhrase => {
-  const remainderIndex = getText(lexemes, index) === 'and' ? index + 1 : index
-  const remainder = getValue(lexemes, remainderIndex)
-  return (remainder >= 10 && remainder < 100) || isTrailingUnit(lexemes, remainderIndex, hundreds)
-    ? appendUnit(lexemes, remainderIndex + 1, hundreds + remainder)
-    : { value: hundreds, endIndex: index }
-}
-
-const parseNumberPhrase = (lexemes: readonly Lexeme[], index: number): NumberPhrase => {
-  const value = getValue(lexemes, index)
-  if (value % 100 === 0) return appendRemainder(lexemes, index + 1, value)
-  if (value > 9) return appendUnit(lexemes, index + 1, value)
-
-  const nextText = getText(lexemes, index + 1)
-  const nextValue = getValue(lexemes, index + 1)
-  if (nextText === 'hundred') return appendRemainder(lexemes, index + 2, value * 100)
-  if (value > 2) {
-    return TEEN_SUFFIXES.has(nextText) ? { value: value + 10, endIndex: index + 2 } : { value, endIndex: index + 1 }
-  }
-  // The short forms "one twenty-eight" and "one oh five".
-  if (nextValue >= 10 && nextValue < 100) return appendRemainder(lexemes, index + 1, value * 100)
-  if (ZERO_WORDS.has(nextText) && isTrailingUnit(lexemes, index + 2, value * 100)) {
-    return appendRemainder(lexemes, index + 2, value * 100)
-  }
-  return { value, endIndex: index + 1 }
-}
-
-/** Tokenizes `transcript` from `startOffset` on, without fillers. `referenceValue` precedes that offset. */
-export const readTokens = (transcript: string, startOffset: number, referenceValue: number): Token[] => {
-  const lexemes = readLexemes(transcript, startOffset, referenceValue)
+/**
+ * Tokenizes `transcript` from `startOffset` on, without fillers. `startValue` is the count before that offset, or null
+ * for written text, whose digits are never joined numbers.
+ */
+export const readTokens = (
+  transcript: string,
+  startOffset: number,
+  startValue: number | null,
+  lexicon: Lexicon
+): Token[] => {
   const tokens: Token[] = []
+  let referenceValue = startValue ?? 0
+
+  const addToken = (meaning: Meaning, isExact: boolean, offset: number): void => {
+    const { kind, value } = meaning
+    if (kind !== 'filler') tokens.push({ meaning, isExact, offset, referenceValue })
+    if (kind === 'next' || (kind === 'number' && resemblesNextNumber(value, referenceValue, lexicon))) referenceValue++
+    else if (isExact) referenceValue = Math.max(referenceValue, value)
+  }
+
+  const addDigitTokens = (text: string, offset: number): void => {
+    let isContinuation = DIGITS_END_PATTERN.test(transcript.substring(offset - 3, offset))
+    let digits = text.replace(/\D/g, '')
+    for (let index = 0; digits !== '';) {
+      const numberDigits =
+        startValue === null ? digits : readLeadingDigits(digits, referenceValue, isContinuation, lexicon)
+      const key = numberDigits ?? digits.charAt(0)
+      addToken(numberDigits ? createNumberMeaning(Number(key)) : { kind: 'word', key, value: 0 }, true, offset + index)
+      isContinuation = numberDigits !== null
+      digits = digits.slice(key.length)
+      if (digits !== '') for (const digit of key) index = text.indexOf(digit, index) + 1
+    }
+  }
+
+  const lexemes = [...transcript.slice(startOffset).matchAll(LEXEME_PATTERN)]
+  const words = lexemes.map(([text, digitText]) => digitText ?? normalizeText(text))
   let nextIndex = 0
-  lexemes.forEach(({ meaning: { kind, isHomophone }, offset }, index) => {
-    if (index < nextIndex || kind === 'filler') return
-    const { value, endIndex } =
-      kind === 'number' ? parseNumberPhrase(lexemes, index) : { value: 0, endIndex: index + 1 }
-    if (isQuantitySuffix(lexemes, endIndex)) tokens.push({ ...OTHER_WORD, offset })
-    else tokens.push({ kind, value, isHomophone: isHomophone && endIndex === index + 1, offset })
+  lexemes.forEach(({ 1: digitText, index: lexemeOffset }, index) => {
+    if (digitText !== undefined) return addDigitTokens(digitText, startOffset + lexemeOffset)
+    if (index < nextIndex) return
+    const { meaning, isExact, endIndex } = readPhrase(words, index, referenceValue, lexicon)
+    addToken(meaning, isExact, startOffset + lexemeOffset)
     nextIndex = endIndex
   })
   return tokens

@@ -1,11 +1,5 @@
-import type { TimedToken, UtteranceWindow } from './utterance-window'
-
-/** An identical final result within this interval is a duplicate; nobody completes a rep that fast. */
-const MAX_DUPLICATE_INTERVAL_MS = 600
-const MAX_RESET_TOKEN_COUNT = 3
-
-const isSameToken = ({ token }: TimedToken, other: TimedToken | undefined): boolean =>
-  token.kind === other?.token.kind && token.value === other.token.value
+import { MIN_SEPARATION_MS } from './count-decoder'
+import { getTokenCount, isExtension, type UtteranceWindow } from './utterance-window'
 
 /** Whether a result with a new `utteranceIndex` repeats or extends the previous utterance. */
 export const isRepeatedResult = (
@@ -15,10 +9,10 @@ export const isRepeatedResult = (
   intervalMs: number
 ): boolean => {
   const { tokens } = previous
-  if (tokens.length === 0 || !tokens.every((token, index) => isSameToken(token, revised.tokens[index]))) return false
-  if (revised.tokens.length > tokens.length || (isFinal && intervalMs < MAX_DUPLICATE_INTERVAL_MS)) return true
+  if (tokens.length === 0 || !isExtension(previous, revised)) return false
+  if (revised.tokens.length > tokens.length || (isFinal && intervalMs < MIN_SEPARATION_MS)) return true
   // A trainee says "next" again, or one number again after an undo, but not a whole sequence of numbers.
-  return tokens.length > 1 && tokens.some(({ token }) => token.kind === 'number')
+  return tokens.length > 1 && tokens.some(({ meaning }) => meaning.kind === 'number')
 }
 
 /** Whether a result after a pause starts a new transcript, although no final result ended the previous one. */
@@ -27,9 +21,8 @@ export const isTranscriptReset = (
   revised: UtteranceWindow,
   isFinal: boolean,
   repCount: number
-): boolean => {
-  const [first] = revised.tokens
-  if (first?.position !== 0 || revised.tokens.length > MAX_RESET_TOKEN_COUNT) return false
-  const isReplaced = revised.tokens.length < previous.tokens.length || !isSameToken(first, previous.tokens[0])
-  return isReplaced && (!isFinal || first.token.value > repCount)
-}
+): boolean =>
+  getTokenCount(revised) <= Math.ceil(getTokenCount(previous) / 2) &&
+  !isExtension(previous, revised) &&
+  !revised.transcript.startsWith(previous.transcript) &&
+  (!isFinal || revised.tokens.some(({ meaning }) => meaning.value > repCount))

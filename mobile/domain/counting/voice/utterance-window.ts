@@ -1,103 +1,100 @@
+import type { TranscriptEvent } from '../counter-inputs'
+import type { Lexicon } from './lexicon'
 import { readTokens, type Token } from './tokenizer'
 
 /** The number of trailing tokens that a later result can still revise. */
-export const WINDOW_TOKEN_COUNT = 6
+const WINDOW_TOKEN_COUNT = 6
+/** The characters before the window that are compared to detect a rewrite of earlier text. */
 const ANCHOR_LENGTH = 12
 
-export type TimedToken = {
-  token: Token
-  /** The digits and other words before this token. Unlike `offset`, it is the same in "five six" and in "56". */
-  position: number
-  /** When a result first reached `position`. */
-  timestampMs: number
-  /** True for the first token of an utterance, and for the first after a pause. */
-  startsPhrase: boolean
-}
+/** `heardAtMs` is the time of the first result that had a token at this index. */
+export type HeardToken = Token & { heardAtMs: number }
 
-/** The tail of an utterance. Text before `offset` has been decoded and is not read again. */
+/** The tail of an utterance. Text before `offset` is not read again unless the recogniser rewrites it. */
 export type UtteranceWindow = {
-  tokens: readonly TimedToken[]
+  transcript: string
   offset: number
-  position: number
-  /** The characters before `offset`. A mismatch shows that the recogniser rewrote earlier text. */
-  anchor: string
-  /** The count at the start of the utterance. */
+  tokens: readonly HeardToken[]
+  /** The leading `tokens` that have been decoded for good. The others are the open phrase. */
+  committedCount: number
+  /** The utterance's tokens before `offset`. */
+  droppedCount: number
+  /** The count at `offset`, and at the start of the utterance. */
+  referenceValue: number
   startRepCount: number
 }
 
 export const createWindow = (startRepCount: number): UtteranceWindow => ({
-  tokens: [],
+  transcript: '',
   offset: 0,
-  position: 0,
-  anchor: '',
+  tokens: [],
+  committedCount: 0,
+  droppedCount: 0,
+  referenceValue: startRepCount,
   startRepCount,
 })
 
-const getTokenSize = ({ value }: Token): number => (value < 10 ? 1 : value < 100 ? 2 : 3)
+const isSameToken = (token: Token | undefined, otherToken: Token | undefined): boolean =>
+  token?.meaning.key === otherToken?.meaning.key
 
-const getAnchor = (transcript: string, offset: number): string =>
-  transcript.slice(Math.max(0, offset - ANCHOR_LENGTH), offset)
+export const getTokenCount = ({ droppedCount, tokens }: UtteranceWindow): number => droppedCount + tokens.length
 
-export const getEndPosition = ({ tokens, position }: UtteranceWindow): number => {
-  const last = tokens.at(-1)
-  return last ? last.position + getTokenSize(last.token) : position
-}
+/** Whether `revised` starts with all the tokens of `window`. */
+export const isExtension = (window: UtteranceWindow, revised: UtteranceWindow): boolean =>
+  window.tokens.every((token, index) => isSameToken(token, revised.tokens[index]))
 
 /** Locates the window in a transcript whose earlier text changed. Only this reads a long transcript in full. */
-const realignWindow = (window: UtteranceWindow, transcript: string): UtteranceWindow => {
-  const tokens = readTokens(transcript, 0, window.startRepCount)
-  let position = 0
-  for (const [index, token] of tokens.entries()) {
-    if (position >= window.position || tokens.length - index <= window.tokens.length) {
-      return { ...window, position, offset: token.offset, anchor: getAnchor(transcript, token.offset) }
-    }
-    position += getTokenSize(token)
+const realignWindow = (window: UtteranceWindow, transcript: string, lexicon: Lexicon): UtteranceWindow => {
+  const tokens = readTokens(transcript, 0, window.startRepCount, lexicon)
+  const droppedCount = Math.min(window.droppedCount, tokens.length - window.tokens.length)
+  const firstToken = tokens[droppedCount]
+  if (!firstToken) return createWindow(window.startRepCount)
+  return { ...window, droppedCount, offset: firstToken.offset, referenceValue: firstToken.referenceValue }
+}
+
+/** A revision can move the last committed token, so it is looked up. If it was replaced, its replacement is open. */
+const findCommittedCount = ({ tokens, committedCount }: UtteranceWindow, revisedTokens: readonly Token[]): number => {
+  if (committedCount === 0) return 0
+  const lastIndex = committedCount - 1
+  for (let distance = 0; distance < WINDOW_TOKEN_COUNT; distance++) {
+    if (isSameToken(tokens[lastIndex], revisedTokens[lastIndex + distance])) return committedCount + distance
+    if (isSameToken(tokens[lastIndex], revisedTokens[lastIndex - distance])) return committedCount - distance
   }
-  return createWindow(window.startRepCount)
+  return Math.max(0, Math.min(committedCount, revisedTokens.length) - 1)
 }
 
-type Revision = {
-  transcript: string
-  timestampMs: number
-  followsPause: boolean
-  /** The count before the window's first token. */
-  repCount: number
-}
-
-/** Replaces the window's tokens with those of `transcript`. Positions that existed before keep their timing. */
+/** Replaces the window's tokens with those of the result. */
 export const reviseWindow = (
   window: UtteranceWindow,
-  { transcript, timestampMs, followsPause, repCount }: Revision
+  { transcript, timestampMs }: TranscriptEvent,
+  lexicon: Lexicon
 ): UtteranceWindow => {
-  const aligned = getAnchor(transcript, window.offset) === window.anchor ? window : realignWindow(window, transcript)
-  const previousEndPosition = getEndPosition(window)
-  let nextPosition = aligned.position
-  const tokens = readTokens(transcript, aligned.offset, repCount).map((token): TimedToken => {
-    const position = nextPosition
-    nextPosition += getTokenSize(token)
-    const previous = window.tokens.find(candidate => candidate.position >= position)
-    const startsPhrase = previous
-      ? previous.startsPhrase && previous.position < nextPosition
-      : followsPause && position <= previousEndPosition
-    return {
-      token,
-      position,
-      timestampMs: previous?.timestampMs ?? timestampMs,
-      startsPhrase: startsPhrase || position === 0,
-    }
-  })
-  return { ...aligned, tokens }
+  const anchor = window.transcript.substring(window.offset - ANCHOR_LENGTH, window.offset)
+  const isAligned = transcript.startsWith(anchor, window.offset - anchor.length)
+  const aligned = isAligned ? window : realignWindow(window, transcript, lexicon)
+  const revisedTokens = readTokens(transcript, aligned.offset, aligned.referenceValue, lexicon)
+  const committedCount = findCommittedCount(window, revisedTokens)
+  const tokens = revisedTokens.map((token, index) => ({
+    ...token,
+    heardAtMs: window.tokens[index + window.committedCount - committedCount]?.heardAtMs ?? timestampMs,
+  }))
+  return { ...aligned, transcript, tokens, committedCount }
 }
 
-/** Drops all but the last `WINDOW_TOKEN_COUNT` tokens. */
-export const trimWindow = (window: UtteranceWindow, transcript: string): UtteranceWindow => {
-  const first = window.tokens.at(-WINDOW_TOKEN_COUNT)
-  if (!first || first === window.tokens[0]) return window
+/** The number of leading tokens that `trimWindow` drops. */
+export const getOverflowCount = ({ tokens }: UtteranceWindow): number => Math.max(0, tokens.length - WINDOW_TOKEN_COUNT)
+
+/** `repCount` bounds the reference value, which a rejected number may have raised. */
+export const trimWindow = (window: UtteranceWindow, repCount: number): UtteranceWindow => {
+  const overflowCount = getOverflowCount(window)
+  const firstToken = window.tokens[overflowCount]
+  if (overflowCount === 0 || !firstToken) return window
   return {
-    tokens: window.tokens.slice(-WINDOW_TOKEN_COUNT),
-    offset: first.token.offset,
-    position: first.position,
-    anchor: getAnchor(transcript, first.token.offset),
-    startRepCount: window.startRepCount,
+    ...window,
+    offset: firstToken.offset,
+    tokens: window.tokens.slice(overflowCount),
+    committedCount: Math.max(0, window.committedCount - overflowCount),
+    droppedCount: window.droppedCount + overflowCount,
+    referenceValue: Math.min(repCount, firstToken.referenceValue),
   }
 }

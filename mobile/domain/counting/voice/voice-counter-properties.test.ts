@@ -1,22 +1,23 @@
 import fc from 'fast-check'
+import { toCardinal as spellGerman } from 'n2words/de-DE'
+import { toCardinal } from 'n2words/en-US'
+import { toCardinal as spellSpanish } from 'n2words/es-ES'
+import { toCardinal as spellFrench } from 'n2words/fr-FR'
+import { toCardinal as spellPortuguese } from 'n2words/pt-PT'
 import { expect, it } from 'vitest'
 
 import type { TranscriptEvent } from '../counter-inputs'
-import { COUNTING_WORDS } from './vocabulary'
+import { ENGLISH } from './languages/english'
 import { createVoiceCounter } from './voice-counter'
+import { getHintPhrases } from './voice-language'
 
 const PARAMETERS = { seed: 1, numRuns: 150 }
 
-const spellBelowHundred = (value: number): string =>
-  value < 20
-    ? `${COUNTING_WORDS[value]}`
-    : `${COUNTING_WORDS[18 + Math.floor(value / 10)]}${value % 10 ? ` ${spellBelowHundred(value % 10)}` : ''}`
-
 const createSpeller = (getInfix: (remainder: number) => string) => (value: number) => {
-  if (value < 100) return spellBelowHundred(value)
+  if (value < 100) return toCardinal(value)
   const remainder = value % 100
-  const hundreds = spellBelowHundred(Math.floor(value / 100))
-  return remainder ? `${hundreds}${getInfix(remainder)}${spellBelowHundred(remainder)}` : `${hundreds} hundred`
+  const hundreds = toCardinal(Math.floor(value / 100))
+  return remainder ? `${hundreds}${getInfix(remainder)}${toCardinal(remainder)}` : `${hundreds} hundred`
 }
 
 const FORMATS = {
@@ -35,13 +36,19 @@ const createRange = (first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index)
 
 /** One partial result per word, and a final result after every `utteranceLength` numbers. */
-const generateEvents = (values: number[], format: Format, intervalMs: number, utteranceLength: number) => {
+const generateEvents = (
+  values: number[],
+  format: Format,
+  intervalMs: number,
+  utteranceLength: number,
+  spellValue: (value: number) => string = FORMATS[format]
+) => {
   const events: TranscriptEvent[] = []
   let transcript = ''
   values.forEach((value, index) => {
     const utteranceIndex = Math.floor(index / utteranceLength)
     let timestampMs = value * intervalMs
-    for (const word of FORMATS[format](value).split(' ')) {
+    for (const word of spellValue(value).split(' ')) {
       transcript += format === 'joinedDigits' ? word : ` ${word}`
       events.push({ timestampMs: (timestampMs += 100), utteranceIndex, transcript, isFinal: false })
     }
@@ -62,9 +69,31 @@ const setArbitrary = fc.record({
 it.each(FORMAT_NAMES)('counts every value from 1 to 300 as %s, in one utterance and in separate ones', format => {
   for (const utteranceLength of [1, 300]) {
     const counts = generateEvents(createRange(1, 300), format, 1500, utteranceLength).map(
-      createVoiceCounter(0).processInput
+      createVoiceCounter(0, ENGLISH).processInput
     )
     expect([...new Set(counts)]).toEqual(createRange(1, 300))
+  }
+})
+
+it.each([
+  ['Spanish', spellSpanish, (text: string) => text.replace('seis', 'séis')],
+  ['French', spellFrench, (text: string) => text.replaceAll('-', ' ')],
+  ['Portuguese', spellPortuguese, (text: string) => text.toUpperCase().normalize('NFD')],
+  ['German', spellGerman, (text: string) => text],
+  ['German with split compounds', spellGerman, (text: string) => text.replace(/hundert|und/g, ' $& ').trim()],
+])('counts from 1 to 300 in %s, given only its spelling', (_, spellNumber, transcribeText) => {
+  const language = {
+    ...ENGLISH,
+    spellNumber: (value: number) => [spellNumber(value)],
+    getConfusedNumbers: () => [],
+    homophones: {},
+    fillerWords: [],
+  }
+  for (const utteranceLength of [1, 300]) {
+    const events = generateEvents(createRange(1, 300), 'words', 1500, utteranceLength, value =>
+      transcribeText(spellNumber(value))
+    )
+    expect([...new Set(events.map(createVoiceCounter(0, language).processInput))]).toEqual(createRange(1, 300))
   }
 })
 
@@ -73,7 +102,7 @@ it('ends on the last number without overshoot, at any tempo and segmentation', (
     fc.property(setArbitrary, ({ startRepCount, intervalMs, utteranceLength, format }) => {
       const expected = startRepCount + 30
       const events = generateEvents(createRange(startRepCount + 1, expected), format, intervalMs, utteranceLength)
-      const counts = events.map(createVoiceCounter(startRepCount).processInput)
+      const counts = events.map(createVoiceCounter(startRepCount, ENGLISH).processInput)
       expect([counts.at(-1), Math.max(...counts)]).toEqual([expected, expected])
     }),
     PARAMETERS
@@ -88,7 +117,7 @@ it('recovers from a dropout of up to 10 numbers', () => {
       const values = createRange(startRepCount + 1, startRepCount + 20)
       values.splice(5, lostCount)
       const events = generateEvents(values, format, intervalMs, utteranceLength)
-      expect(events.map(createVoiceCounter(startRepCount).processInput).at(-1)).toBe(startRepCount + 20)
+      expect(events.map(createVoiceCounter(startRepCount, ENGLISH).processInput).at(-1)).toBe(startRepCount + 20)
     }),
     PARAMETERS
   )
@@ -99,7 +128,7 @@ it('keeps an undone count when the latest result is repeated', () => {
     fc.property(setArbitrary, fc.integer({ min: 1, max: 30 }), (set, spokenCount) => {
       const { startRepCount, intervalMs, format } = set
       const events = generateEvents(createRange(startRepCount + 1, startRepCount + spokenCount), format, intervalMs, 30)
-      const counter = createVoiceCounter(startRepCount)
+      const counter = createVoiceCounter(startRepCount, ENGLISH)
       events.slice(0, -1).forEach(counter.processInput)
       counter.setRepCount(startRepCount + spokenCount - 1)
       expect(events.slice(-1).map(counter.processInput)).toEqual([startRepCount + spokenCount - 1])
@@ -109,7 +138,11 @@ it('keeps an undone count when the latest result is repeated', () => {
 })
 
 it('returns a count from the start count to 300 for arbitrary text', () => {
-  const wordArbitrary = fc.oneof(fc.constantFrom(...COUNTING_WORDS), fc.stringMatching(/^[\d:,.-]+$/), fc.string())
+  const wordArbitrary = fc.oneof(
+    fc.constantFrom(...getHintPhrases(ENGLISH)),
+    fc.stringMatching(/^[\d:,.-]+$/),
+    fc.string()
+  )
   const resultArbitrary = fc.record({
     words: fc.array(wordArbitrary),
     utteranceIndex: fc.nat(1),
@@ -117,7 +150,7 @@ it('returns a count from the start count to 300 for arbitrary text', () => {
   })
   fc.assert(
     fc.property(fc.nat(300), fc.array(resultArbitrary, { minLength: 1 }), (startRepCount, results) => {
-      const counter = createVoiceCounter(startRepCount)
+      const counter = createVoiceCounter(startRepCount, ENGLISH)
       results.forEach(({ words, ...result }, index) => {
         const repCount = counter.processInput({ ...result, timestampMs: index * 700, transcript: words.join(' ') })
         expect(createRange(startRepCount, 300)).toContain(repCount)

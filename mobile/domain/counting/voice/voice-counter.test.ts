@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest'
 
+import { ENGLISH } from './languages/english'
 import { createVoiceCounter } from './voice-counter'
 
 const createSpeaker = (startRepCount: number) => {
-  const counter = createVoiceCounter(startRepCount)
+  const counter = createVoiceCounter(startRepCount, ENGLISH)
   let timestampMs = 0
   let utteranceIndex = 0
   const emitResult = (transcript: string, isFinal: boolean, intervalMs: number) => {
@@ -38,6 +39,7 @@ describe('the expected number', () => {
     ['eight', 5],
     ['twelve', 5],
     ['12', 5],
+    ['16', 5],
   ])('at 5, "%s" gives %i', (transcript, expected) => {
     expect(countFinals(5, [transcript])).toEqual([expected])
   })
@@ -66,11 +68,15 @@ describe('the expected number', () => {
     [99, 'one hundred one hundred one', 101],
     [101, 'a hundred and two hundred three', 103],
     [219, 'two twenty two twenty one', 221],
+    [269, 'two seventy two seventy five', 270],
     [13, '40', 14],
     [89, 'nineteen', 90],
     [15, 'six team', 16],
     [3, 'for', 4],
-    [11, 'well', 12],
+    [11, 'well', 11],
+    [4, 'fine', 4],
+    [7, 'ugh neck', 7],
+    [100, 'one hundred eighty one', 101],
     [11, 'well done', 11],
     [3, 'net', 4],
     [3, '4th', 4],
@@ -119,17 +125,52 @@ describe('resynchronisation', () => {
     expect(countFinals(4, ['five', 'eight', 'nine'], intervalMs)).toEqual([5, 5, expected])
   })
 
-  it('limits the rate before the first count, whatever the origin of the timestamps', () => {
-    const { emitFinal } = createSpeaker(0)
-    emitFinal('forty', 1_000_000)
-    expect(emitFinal('forty one')).toBe(0)
+  it('goes from 0 to at most 6', () => {
+    expect(countFinals(0, ['five', 'six'], 20_000)).toEqual([0, 6])
+    expect(countFinals(0, ['six', 'seven'], 20_000)).toEqual([0, 0])
+    expect(countFinals(0, ['thirteen', 'fourteen', 'fifteen', 'one'], 20_000)).toEqual([0, 0, 0, 1])
+  })
+
+  it('accepts a number that accounts for the misheard phrases before it', () => {
+    expect(countFinals(2, ['three', 'whoa', 'fine', 'the thing', 'seven'])).toEqual([3, 3, 3, 3, 7])
+    expect(countFinals(2, ['three', 'whoa', 'fine', 'the thing', 'eight'])).toEqual([3, 3, 3, 3, 3])
+  })
+})
+
+describe('counting in tens', () => {
+  const UNITS = 'one two three four five six seven eight nine'.split(' ')
+  const WORDS = ['ten', 'twenty', 'thirty', 'forty'].flatMap(tens => [...UNITS, tens])
+
+  it.each([
+    [10, 'one', 11],
+    [10, 'two', 10],
+    [10, 'ten', 10],
+    [19, 'ten', 20],
+    [8, 'one', 8],
+  ])('at %i, "%s" gives %i', (startRepCount, transcript, expected) => {
+    expect(countFinals(startRepCount, [transcript])).toEqual([expected])
+  })
+
+  it('reaches 40 in separate results, in one transcript and in joined digits', () => {
+    const digits = WORDS.map((_, index) => (index + 1) % 10 || index + 1)
+    const accumulateParts = (parts: unknown[], separator: string) =>
+      parts.map((_, index) => parts.slice(0, index + 1).join(separator))
+    expect(countFinals(0, WORDS)).toEqual(WORDS.map((_, index) => index + 1))
+    expect(countPartials(0, accumulateParts(WORDS, ' ')).at(-1)).toBe(40)
+    expect(countPartials(0, accumulateParts(digits, '')).at(-1)).toBe(40)
+  })
+
+  it('has no ±1, and resynchronises on two numbers', () => {
+    expect(countFinals(9, ['ten', 'two', 'three'])).toEqual([10, 10, 13])
+    expect(countFinals(18, ['nine', 'one', 'two'])).toEqual([19, 19, 22])
   })
 })
 
 describe('"next"', () => {
   it('counts once each time it is said', () => {
     expect(countFinals(0, ['next', 'Next', 'next'], 900)).toEqual([1, 2, 3])
-    expect(countPartials(0, ['next', 'next next', 'next next neck'])).toEqual([1, 2, 3])
+    expect(countPartials(0, ['next', 'next next', 'next next next'])).toEqual([1, 2, 3])
+    expect(countFinals(0, ['next necks'])).toEqual([2])
   })
 
   it('counts once however many results repeat it', () => {
@@ -154,9 +195,9 @@ describe('"next"', () => {
 })
 
 describe('revisions', () => {
-  it('retracts a count whose partial result is revised', () => {
+  it.each([300, 1200, 2500])('retracts a count whose partial result is revised after %i ms', intervalMs => {
     const { emitPartial, emitFinal } = createSpeaker(11)
-    expect([emitPartial('twelve'), emitFinal('shelf', 1200)]).toEqual([12, 11])
+    expect([emitPartial('twelve'), emitFinal('shelf', intervalMs)]).toEqual([12, 11])
     expect(countPartials(5, ['six', 'sixty'], 200)).toEqual([6, 5])
   })
 
@@ -201,14 +242,30 @@ describe('talk', () => {
   it.each([
     [19, 'this is so hard twenty', 2000, 20],
     [12, 'this is so hard 13', 2000, 13],
-    [11, 'we have lunch at twelve', 2000, 11],
+    [6, 'I can do this seven', 2000, 7],
+    [16, 'I can do this seventeen', 5500, 17],
     [19, 'I think that twenty is enough', 2000, 19],
-    [19, 'this is so hard twenty one', 2000, 19],
-    [19, 'the target is twenty', 1000, 19],
-    [19, 'the target is twenty', 6000, 19],
+    [16, 'this is so hard eighteen', 2000, 16],
+    [20, 'that was a good one', 2000, 20],
+    [20, 'good one', 2000, 20],
+    [4, 'another five', 2000, 4],
   ])('after a spoken %i, "%s" %i ms later gives %i', (spokenCount, transcript, intervalMs, expected) => {
     const counts = countFinals(spokenCount - 1, [String(spokenCount), transcript], intervalMs)
     expect(counts).toEqual([spokenCount, expected])
+  })
+
+  it('counts the number after a sentence, and the one after that', () => {
+    expect(countFinals(15, ['sixteen', 'keep going or the set ends seventeen', 'eighteen'], 7000)).toEqual([16, 17, 18])
+  })
+
+  it.each([300, 1200, 2000])('stays at 20 when "one more" follows "twenty" after %i ms', intervalMs => {
+    const { emitPartial, emitFinal } = createSpeaker(19)
+    const counts = [emitPartial('twenty'), emitPartial('twenty one', intervalMs), emitPartial('twenty one more', 300)]
+    expect([...counts, emitFinal('twenty one more', 500)]).toEqual([20, 20, 20, 20])
+  })
+
+  it('keeps a settled count when the recogniser merges it into later words', () => {
+    expect(countPartials(18, ['19', '19 20', '19 21 more'])).toEqual([19, 20, 20])
   })
 
   it('separates talk from counting at pauses within one utterance', () => {

@@ -1,148 +1,172 @@
 import type { TranscriptEvent } from '../counter-inputs'
-import { clampRepCount, type RepCounter } from '../rep-counter'
-import { createDecoderState, decodeToken, type DecoderState } from './count-decoder'
-import { ENGLISH } from './languages/english'
+import type { RepCounter } from '../rep-counter'
+import { createDecoderState, decodeTokens, startPhrase } from './count-decoder'
+import { createEchoFilter, MAX_RECOGNITION_DELAY_MS, type AttributedToken } from './echo-filter'
+import { getLexicon } from './lexicon'
+import { decodeMisheardPhrase } from './misheard-phrase'
 import { isRepeatedResult, isTranscriptReset } from './utterance-boundary'
-import {
-  createWindow,
-  getEndPosition,
-  reviseWindow,
-  trimWindow,
-  WINDOW_TOKEN_COUNT,
-  type UtteranceWindow,
-} from './utterance-window'
+import { createWindow, getOverflowCount, isExtension, reviseWindow, trimWindow } from './utterance-window'
 import type { VoiceCommand, VoiceLanguage } from './voice-language'
 
-/** An interval between results of at least this length separates two phrases. */
+/** Words that are added after an interval of at least this length start a new phrase. */
 const MIN_PAUSE_MS = 900
-/** How long the trainee may have been counting before the first result, for the resynchronisation rate limit. */
-const MAX_INITIAL_GAP_MS = 10_000
-
-/** A partial result that has not changed for this long is treated as final. */
-export const SETTLE_DELAY_MS = 1500
 
 export type VoiceResult = {
   repCount: number
-  /** Whether `repCount` rests on a partial result. */
+  /** Whether `repCount` rests on a partial result that can still be revised. */
   isProvisional: boolean
   /** Set in one result for each time that the command is said alone. */
   command: VoiceCommand | null
-  /** The trainee's latest phrase; empty before the first. */
+  /** The end of the trainee's latest phrase; empty before the first. */
   heardText: string
   /** The numbers that were said alone and rejected since the latest rep. */
   rejectedNumberCount: number
 }
 
-export type VoiceCounter = RepCounter<TranscriptEvent> & {
-  /** Treats the latest result as final. Called after `SETTLE_DELAY_MS` without another result. */
-  settleTranscript: () => void
+/** Timestamps count from the moment at which listening starts. */
+type VoiceCounter = RepCounter<TranscriptEvent> & {
+  /** When to call `settlePhrase` unless another result arrives first; null when nothing waits for it. */
+  getSettleTimeMs: () => number | null
+  /** Decodes the open phrase as final. */
+  settlePhrase: () => void
   /** Declares that the app starts to say `text`. Returns the function to call when that utterance ends. */
   beginAppSpeech: (text: string, startedAtMs: number) => (endedAtMs: number) => void
-  /** Returns the state after the latest input, and consumes its command. */
+  /** Returns the current state, and consumes its command. */
   takeResult: () => VoiceResult
 }
 
-const hasSingleToken = ({ tokens }: UtteranceWindow, kind: 'next' | 'other'): boolean =>
-  tokens.length === 1 && tokens[0]?.token.kind === kind && !tokens[0].token.isHomophone
+const isLoneToken = (tokens: readonly AttributedToken[], kind: 'next' | 'number'): boolean =>
+  tokens.length === 1 && tokens[0]?.meaning.kind === kind
 
-/** Counts spoken numbers and "next". The count decreases when the recogniser revises a result that had counted. */
-export const createVoiceCounter = (startRepCount: number, language: VoiceLanguage = ENGLISH): VoiceCounter => {
-  let heardText = ''
-  let isSettled = true
-  let command: VoiceCommand | null = null
-  let appSpeechEndMs = -Infinity
+/** The tokens after the app's last word. */
+const getReply = (tokens: readonly AttributedToken[]): AttributedToken[] =>
+  tokens.slice(tokens.findLastIndex(({ speaker }) => speaker === 'app') + 1)
+
+/**
+ * Counts spoken numbers and "next", and recognises commands. Speech is divided into phrases at pauses. The open phrase
+ * is decoded again on every result, so its reps can be retracted; a settled phrase is not decoded again.
+ */
+export const createVoiceCounter = (startRepCount: number, language: VoiceLanguage): VoiceCounter => {
+  const lexicon = getLexicon(language)
+  const { beginAppSpeech, attributeTokens } = createEchoFilter(lexicon)
+  const commandQueue: VoiceCommand[] = []
   let window = createWindow(startRepCount)
-  /** The state before the first token that is in `window` and at or after `committedPosition`. */
-  let committedState = createDecoderState(startRepCount, 0)
-  let committedPosition = 0
-  let repCount = startRepCount
   let utteranceIndex: number | null = null
-  let previousTimestampMs = 0
-  let hasHeardLoneNext = false
+  let changedAtMs = 0
+  /** The states before and after the open phrase. */
+  let committed = { state: createDecoderState(startRepCount, 0), heardText: '' }
+  let current = committed
+  /** `committed` before the latest phrase, if that was one number, which the final result can still retract. */
+  let beforeLoneNumber: typeof committed | null = null
+  let wasRecognizedAsNext = false
 
-  const decodeWindow = (tokenCount: number, isFinal: boolean): DecoderState =>
-    window.tokens.reduce(
-      (state, { position }, index, tokens) =>
-        index < tokenCount && position >= committedPosition ? decodeToken(state, tokens, index, isFinal) : state,
-      committedState
-    )
+  const getOpenCount = (): number => window.tokens.length - window.committedCount
 
-  const commitState = (state: DecoderState): void => {
-    committedState = state
-    committedPosition = getEndPosition(window)
-    repCount = state.repCount
-    hasHeardLoneNext = false
+  const readOpenPhrase = (committedCount: number): AttributedToken[] =>
+    attributeTokens(window.tokens.slice(window.committedCount), committedCount)
+
+  const getHeardText = (reply: readonly AttributedToken[], repCount: number): string => {
+    const firstToken = reply.find(({ speaker, meaning }) => speaker === 'trainee' || meaning.key === String(repCount))
+    return firstToken ? window.transcript.slice(firstToken.offset).trim() : committed.heardText
   }
 
+  const commitPhrase = (result: typeof committed): void => {
+    current = committed = result
+    window = { ...window, committedCount: window.tokens.length }
+    wasRecognizedAsNext = false
+    beforeLoneNumber = null
+  }
+
+  const settlePhrase = (): void => {
+    const tokenCount = getOpenCount()
+    if (tokenCount === 0) return
+    const tokens = readOpenPhrase(tokenCount)
+    const reply = getReply(tokens)
+    const command = reply[0]?.meaning.command
+    if (command && reply.every(({ speaker, meaning }) => speaker === 'trainee' && meaning.command === command)) {
+      commandQueue.push(command)
+    }
+    let state = decodeTokens(committed.state, tokens, { tokenCount, isSettled: true }, lexicon)
+    if (state.repCount === committed.state.repCount)
+      state = decodeMisheardPhrase(state, reply, wasRecognizedAsNext, lexicon)
+    const previous = committed
+    commitPhrase({ state: startPhrase(state), heardText: getHeardText(reply, state.repCount) })
+    if (isLoneToken(tokens, 'number')) beforeLoneNumber = previous
+  }
+
+  /** Puts the result into `window`, after settling the open phrase if the result starts a new one. */
   const updateWindow = (event: TranscriptEvent): void => {
-    const { transcript, timestampMs, isFinal } = event
-    const intervalMs = timestampMs - previousTimestampMs
+    const intervalMs = event.timestampMs - changedAtMs
+    if (intervalMs >= MAX_RECOGNITION_DELAY_MS) settlePhrase()
     const followsPause = intervalMs >= MIN_PAUSE_MS
-    const revised = reviseWindow(window, { transcript, timestampMs, followsPause, repCount: committedState.repCount })
-    const isSameUtterance =
+    const revised = reviseWindow(window, event, lexicon)
+    const isNewUtterance =
       event.utteranceIndex === utteranceIndex
-        ? !(followsPause && isTranscriptReset(window, revised, isFinal, repCount))
-        : isRepeatedResult(window, revised, isFinal, intervalMs)
-    if (isSameUtterance) {
+        ? followsPause && isTranscriptReset(window, revised, event.isFinal, current.state.repCount)
+        : !isRepeatedResult(window, revised, event.isFinal, intervalMs)
+    // A recogniser waits for silence before its final result, so the interval before that one shows no pause.
+    const isNewPhrase = followsPause && !event.isFinal && getOpenCount() > 0 && isExtension(window, revised)
+    if (!isNewUtterance && !isNewPhrase) {
+      const replacement = revised.committedCount < window.committedCount && revised.tokens[revised.committedCount]
+      if (event.isFinal && replacement && replacement.meaning.kind === 'word') committed = beforeLoneNumber ?? committed
       window = revised
-      committedPosition = Math.min(committedPosition, getEndPosition(window))
       return
     }
-    commitState(decodeWindow(window.tokens.length, true))
-    window = reviseWindow(createWindow(repCount), { transcript, timestampMs, followsPause, repCount })
-    committedPosition = 0
+    settlePhrase()
+    window = reviseWindow(isNewUtterance ? createWindow(committed.state.repCount) : window, event, lexicon)
   }
 
-  const settleTranscript = (): void => {
-    isSettled = true
-    if (previousTimestampMs < appSpeechEndMs + SETTLE_DELAY_MS) return
-    const commands = Object.keys(language.commands) as VoiceCommand[]
-    command = commands.find(name => language.commands[name].includes(heardText.toLowerCase())) ?? null
+  /** Commits the tokens that leave the window in a long phrase, which keeps the cost of a result constant. */
+  const commitOverflow = (): void => {
+    const tokenCount = getOverflowCount(window) - window.committedCount
+    if (tokenCount > 0) {
+      const state = decodeTokens(committed.state, readOpenPhrase(tokenCount), { tokenCount, isSettled: false }, lexicon)
+      committed = { ...committed, state }
+      beforeLoneNumber = null
+    }
+    window = trimWindow(window, committed.state.repCount)
   }
 
-  const takeResult = (): VoiceResult => {
-    const { previousNumber } = decodeWindow(window.tokens.length, isSettled)
-    const rejectedNumberCount = previousNumber && previousNumber.value > repCount ? previousNumber.runLength : 0
-    const result = { repCount, isProvisional: !isSettled, command, heardText, rejectedNumberCount }
-    command = null
-    return result
-  }
-
-  const beginAppSpeech = (): ((endedAtMs: number) => void) => {
-    appSpeechEndMs = Infinity
-    return endedAtMs => void (appSpeechEndMs = endedAtMs)
+  const decodeOpenPhrase = (): void => {
+    const tokens = readOpenPhrase(0)
+    const state = decodeTokens(committed.state, tokens, { tokenCount: tokens.length, isSettled: false }, lexicon)
+    wasRecognizedAsNext ||= isLoneToken(tokens, 'next') && state.repCount > committed.state.repCount
+    current = { state, heardText: getHeardText(getReply(tokens), state.repCount) }
   }
 
   const processInput = (event: TranscriptEvent): number => {
-    // Recognisers end a session with an empty result, which retracts nothing.
-    if (!/\S/.test(event.transcript)) return repCount
-    if (utteranceIndex === null) {
-      committedState = createDecoderState(repCount, Math.max(0, event.timestampMs - MAX_INITIAL_GAP_MS))
+    // Recognisers repeat partial results, and end a session with an empty one, which retracts nothing.
+    const isUnchanged = event.utteranceIndex === utteranceIndex && event.transcript === window.transcript
+    if (!isUnchanged && /\S/.test(event.transcript)) {
+      updateWindow(event)
+      commitOverflow()
+      changedAtMs = event.timestampMs
+      utteranceIndex = event.utteranceIndex
     }
-    updateWindow(event)
-    utteranceIndex = event.utteranceIndex
-    previousTimestampMs = event.timestampMs
-
-    committedState = decodeWindow(window.tokens.length - WINDOW_TOKEN_COUNT, event.isFinal)
-    window = trimWindow(window, event.transcript)
-    repCount = decodeWindow(window.tokens.length, event.isFinal).repCount
-
-    // A later number recovers a lost number, but nothing recovers a lost "next": it survives a one-word revision.
-    hasHeardLoneNext ||= committedPosition === 0 && hasSingleToken(window, 'next')
-    if (hasHeardLoneNext && event.isFinal && hasSingleToken(window, 'other')) {
-      commitState(createDecoderState(clampRepCount(repCount + 1), event.timestampMs))
+    if (event.isFinal) {
+      changedAtMs = event.timestampMs
+      settlePhrase()
     }
-    heardText = event.transcript.slice(window.offset).trim()
-    isSettled = false
-    if (event.isFinal) settleTranscript()
-    return repCount
+    decodeOpenPhrase()
+    return current.state.repCount
   }
 
   return {
     processInput,
-    settleTranscript,
     beginAppSpeech,
-    takeResult,
-    setRepCount: count => commitState(createDecoderState(count, previousTimestampMs)),
+    settlePhrase,
+    getSettleTimeMs: () =>
+      getOpenCount() > 0 || commandQueue.length > 0 ? changedAtMs + MAX_RECOGNITION_DELAY_MS : null,
+    setRepCount: repCount => {
+      const { hasCounted } = current.state
+      commitPhrase({ ...current, state: { ...createDecoderState(repCount, changedAtMs), hasCounted } })
+    },
+    takeResult: () => ({
+      repCount: current.state.repCount,
+      isProvisional: current.state.repCount !== committed.state.repCount,
+      command: commandQueue.shift() ?? null,
+      heardText: current.heardText,
+      rejectedNumberCount: current.state.rejectedNumberCount,
+    }),
   }
 }

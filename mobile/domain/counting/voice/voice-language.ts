@@ -1,15 +1,35 @@
-export type VoiceCommand = 'done' | 'undo' | 'skip' | 'moreTime'
+export const VOICE_COMMANDS = ['done', 'undo', 'skip', 'moreTime'] as const
+export type VoiceCommand = (typeof VOICE_COMMANDS)[number]
 
-/** The words of one counting language. */
+/** The words of one counting language. Letter case, accents, hyphens and the spaces inside a phrase do not matter. */
 export type VoiceLanguage = {
   /** The recogniser's BCP 47 tag. */
   locale: string
-  countingWords: readonly string[]
+  /** Every way to say `value`, from 1 to 300. The first is the standard one. */
+  spellNumber: (value: number) => readonly string[]
+  /** The other numbers that a recogniser writes when `value` is said. */
+  getConfusedNumbers: (value: number) => readonly number[]
+  /** Each adds one rep. */
+  nextPhrases: readonly string[]
   commands: Readonly<Record<VoiceCommand, readonly string[]>>
+  /**
+   * For a word, or a part of one, the words that sound like it. They count only as the expected number, so none may be
+   * a word that a trainee says by itself, such as "well".
+   */
+  homophones: Readonly<Record<string, readonly string[]>>
+  /** Sounds that accompany counting, and so do not make an adjacent number part of a sentence. */
+  fillerWords: readonly string[]
+  /** A number after a prefix ("last one") or before a suffix ("five more") is a quantity and never a count. */
+  quantityPrefixes: readonly string[]
+  quantitySuffixes: readonly string[]
 }
 
+/** 1 to 20, and the tens up to 100. */
+const HINT_VALUES = Array.from({ length: 100 }, (_, index) => index + 1).filter(value => value < 20 || value % 10 === 0)
+
 /** The phrases toward which the recogniser is biased. */
-export const getHintPhrases = ({ countingWords, commands }: VoiceLanguage): string[] => [
-  ...countingWords,
+export const getHintPhrases = ({ spellNumber, nextPhrases, commands }: VoiceLanguage): string[] => [
+  ...HINT_VALUES.flatMap(value => spellNumber(value).slice(0, 1)),
+  ...nextPhrases,
   ...Object.values(commands).flat(),
 ]

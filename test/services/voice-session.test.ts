@@ -1,0 +1,236 @@
+import fc from 'fast-check'
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
+
+import { createFakeSpeechRecognizer } from '@/dev/fakeSpeechRecognizer'
+import { ENGLISH } from '@/mobile/domain/counting/voice/languages/english'
+import type { VoiceResult } from '@/mobile/domain/counting/voice/voice-counter'
+import type { SpeechListener } from '@/mobile/services/speech-recognizer/speech-recognizer'
+import { startVoiceSession } from '@/mobile/services/speech-recognizer/voice-session'
+
+const WORD_DURATION_MS = 300
+const IDLE_PROMPT = 'You’re at 7. Say done, or keep going.'
+
+beforeEach(() => void vi.useFakeTimers())
+afterEach(() => void vi.useRealTimers())
+
+/** A session whose recogniser runs on the fake timers alone. */
+const startSession = (startRepCount: number) => {
+  const results: VoiceResult[] = []
+  let onTranscript: SpeechListener['onTranscript']
+  let utteranceIndex = 0
+  let transcript = ''
+  const recognizer = {
+    ...createFakeSpeechRecognizer(),
+    startListening: (listener: SpeechListener) => {
+      onTranscript = listener.onTranscript
+      return () => undefined
+    },
+  }
+  const session = startVoiceSession(recognizer, ENGLISH, startRepCount, {
+    onResult: result => results.push(result),
+    onListeningChange: vi.fn(),
+    onFailure: vi.fn(),
+  })
+  const emitResult = (text: string, delayMs: number, isFinal: boolean) => {
+    vi.advanceTimersByTime(delayMs)
+    onTranscript({ timestampMs: performance.now(), utteranceIndex, transcript: text, isFinal })
+    transcript = isFinal ? '' : text
+    if (isFinal) utteranceIndex++
+  }
+  return {
+    ...session,
+    results,
+    emitPartial: (text: string, delayMs = 2000) => emitResult(text, delayMs, false),
+    emitFinal: (text: string, delayMs = 2000) => emitResult(text, delayMs, true),
+    /** Adds `text` to the growing transcript, one partial result per word. */
+    appendWords: (text: string, delayMs = 2000) =>
+      text
+        .split(' ')
+        .forEach((word, index) => emitResult(`${transcript} ${word}`, index ? WORD_DURATION_MS : delayMs, false)),
+    speakText: (text: string) => setTimeout(session.beginAppSpeech(text), text.split(' ').length * WORD_DURATION_MS),
+    getOutcome: () => {
+      vi.runAllTimers()
+      return {
+        repCount: results.at(-1)?.repCount,
+        maxRepCount: Math.max(...results.map(({ repCount }) => repCount)),
+        commands: results.flatMap(({ command }) => command ?? []),
+      }
+    },
+  }
+}
+
+describe('commands', () => {
+  it.each([
+    ['Done.', ['done']],
+    ['okay done', ['done']],
+    ['undo', ['undo']],
+    ['skip', ['skip']],
+    ['more time', ['moreTime']],
+    ['almost done', []],
+    ['done with this soon', []],
+    ['five done', []],
+    ['one more time', []],
+  ])('"%s" gives %j, as a final result and in a growing transcript', (text, expected) => {
+    const separate = startSession(4)
+    separate.emitFinal(text)
+    expect(separate.getOutcome().commands).toEqual(expected)
+    const growing = startSession(0)
+    for (const phrase of ['1 2 3 4', text]) growing.appendWords(phrase)
+    expect(growing.getOutcome().commands).toEqual(expected)
+  })
+
+  it('fires each once while one transcript grows, is rewritten and becomes final', () => {
+    const { appendWords, emitPartial, emitFinal, getOutcome } = startSession(0)
+    for (const phrase of ['do you do', 'undo', 'undo', 'more time', 'skip']) appendWords(phrase, 1000)
+    emitPartial('two undo undo more time skip')
+    emitFinal('I do you do undo undo more time skip')
+    emitFinal('I do you do undo undo more time skip', 100)
+    expect(getOutcome().commands).toEqual(['undo', 'undo', 'moreTime', 'skip'])
+  })
+
+  it.each([200, 1000, 1400])('does not fire on a partial result that is revised after %i ms', delayMs => {
+    const { emitPartial, getOutcome } = startSession(5)
+    emitPartial('done')
+    emitPartial('almost done', delayMs)
+    expect(getOutcome().commands).toEqual([])
+  })
+
+  it('fires although the recogniser keeps repeating the partial result', () => {
+    const { emitPartial, results } = startSession(5)
+    for (let index = 0; index < 10; index++) emitPartial('done', 300)
+    expect(results.flatMap(({ command }) => command ?? [])).toEqual(['done'])
+  })
+
+  it('counts a number again after "undo"', () => {
+    const { appendWords, setRepCount, getOutcome } = startSession(6)
+    for (const phrase of ['seven', 'undo']) appendWords(phrase)
+    vi.runAllTimers()
+    setRepCount(6)
+    appendWords('seven')
+    expect(getOutcome()).toMatchObject({ repCount: 7, commands: ['undo'] })
+  })
+
+  it('leaves no timer once it has stopped', () => {
+    const { emitPartial, stopListening } = startSession(5)
+    emitPartial('done')
+    stopListening()
+    expect(vi.getTimerCount()).toBe(0)
+  })
+})
+
+describe('the app’s own speech', () => {
+  const ECHOES = [
+    [7, IDLE_PROMPT, 'you’re at seven say done or keep going'],
+    [7, IDLE_PROMPT, 'your eight seven say done or keep growing'],
+    [0, 'Count from one.', 'count from one'],
+    [0, 'Set 1 of 5: 12 reps.', 'set 1 of 5:12 raps'],
+    [0, '21 reps. Go!', 'one reps go'],
+    [2, 'Three to go.', 'three to go'],
+    [10, 'Last one.', 'last one'],
+    [11, 'Last one.', 'last one'],
+    [11, 'New record! Keep going.', 'two record keep going'],
+    [16, 'Keep going, or the set ends.', 'keep going or the set ends'],
+    [0, 'Say skip, or more time.', 'say skip or more time'],
+  ] as const
+
+  it.each(ECHOES)('at %i, "%s" heard as "%s" has no effect and hides no number', (repCount, prompt, echo) => {
+    for (const echoDelayMs of [400, 1400, 6000]) {
+      for (const reply of [null, ENGLISH.spellNumber(repCount + 1)[0], String(repCount + 1)]) {
+        const { speakText, appendWords, getOutcome } = startSession(repCount)
+        speakText(prompt)
+        appendWords(reply ? `${echo} ${reply}` : echo, echoDelayMs)
+        expect(getOutcome()).toMatchObject({ repCount: repCount + (reply ? 1 : 0), commands: [] })
+      }
+    }
+  })
+
+  it('never counts or commands, whichever of its words are lost or misheard', () => {
+    const errorsArbitrary = fc.array(fc.constantFrom('none', 'lost', 'misheard'), { minLength: 8, maxLength: 8 })
+    fc.assert(
+      fc.property(fc.constantFrom(...ECHOES), errorsArbitrary, fc.nat(1000), ([repCount, prompt], errors, delayMs) => {
+        const { speakText, appendWords, getOutcome } = startSession(repCount)
+        speakText(prompt)
+        vi.advanceTimersByTime(delayMs)
+        prompt.split(' ').forEach((word, index) => {
+          appendWords({ none: word, lost: '', misheard: 'thing' }[errors[index] ?? 'none'], WORD_DURATION_MS)
+        })
+        expect(getOutcome()).toEqual({ repCount, maxRepCount: repCount, commands: [] })
+      }),
+      { seed: 1, numRuns: 500 }
+    )
+  })
+
+  it('follows an echo that arrives late and in pieces', () => {
+    const { speakText, emitFinal, getOutcome } = startSession(7)
+    speakText(IDLE_PROMPT)
+    for (const text of ['you’re at 7', 'say', 'done', 'or keep going']) emitFinal(text)
+    expect(getOutcome().commands).toEqual([])
+  })
+
+  it('takes the same word for the trainee’s once its echo has been heard', () => {
+    const { speakText, appendWords, getOutcome } = startSession(7)
+    speakText('Keep going, or say done.')
+    appendWords('keep going or say done done', 500)
+    expect(getOutcome().commands).toEqual(['done'])
+  })
+
+  it('accepts an immediate reply on headphones, where there is no echo', () => {
+    const { speakText, emitFinal, getOutcome } = startSession(7)
+    speakText(IDLE_PROMPT)
+    vi.runAllTimers()
+    emitFinal('done', 800)
+    expect(getOutcome().commands).toEqual(['done'])
+  })
+
+  it.each(['eight', 'next'])('counts "%s" while the app is speaking', text => {
+    const { speakText, emitFinal, getOutcome } = startSession(7)
+    speakText(IDLE_PROMPT)
+    emitFinal(text, 1000)
+    expect(getOutcome().repCount).toBe(8)
+  })
+
+  it('keeps the rep that the app answers with the same number', () => {
+    const { speakText, appendWords, getOutcome } = startSession(2)
+    appendWords('three')
+    speakText('Three to go.')
+    appendWords('three to go', 500)
+    expect(getOutcome().repCount).toBe(3)
+  })
+})
+
+describe('status', () => {
+  it('reports the trainee’s latest phrase, without the app’s speech', () => {
+    const { speakText, appendWords, results } = startSession(6)
+    for (const phrase of ['seven', 'so hard']) appendWords(phrase)
+    vi.runAllTimers()
+    speakText(IDLE_PROMPT)
+    appendWords('your at seven say done or keep going', 500)
+    expect([...new Set(results.map(({ heardText }) => heardText))]).toEqual(['seven', 'so', 'so hard'])
+  })
+
+  it('counts each rejected number once, and neither a repeat nor talk, until the next rep', () => {
+    const { emitPartial, emitFinal, results } = startSession(0)
+    const rejectedCounts = ['thirteen', 'fourteen', 'about fifty people', 'one', 'one'].map(text => {
+      emitPartial(text)
+      emitFinal(text, 500)
+      return results.at(-1)?.rejectedNumberCount
+    })
+    expect(rejectedCounts).toEqual([1, 2, 2, 0, 0])
+  })
+
+  it('reports a count as provisional until its partial result has stood for 1.5 s', () => {
+    const { emitPartial, results } = startSession(5)
+    emitPartial('six')
+    vi.advanceTimersByTime(1499)
+    expect(results).toMatchObject([{ repCount: 6, isProvisional: true }])
+    vi.advanceTimersByTime(1)
+    expect(results.at(-1)).toMatchObject({ repCount: 6, isProvisional: false })
+  })
+
+  it('limits a resynchronisation by the time since listening started, whatever the clock’s origin', () => {
+    vi.advanceTimersByTime(1_000_000)
+    const { emitFinal, getOutcome } = startSession(5)
+    for (const text of ['forty', 'forty one']) emitFinal(text)
+    expect(getOutcome().repCount).toBe(5)
+  })
+})
