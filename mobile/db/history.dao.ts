@@ -1,4 +1,4 @@
-import { and, between, desc, eq, sql } from 'drizzle-orm'
+import { and, desc, sql, type SQL } from 'drizzle-orm'
 
 import type { FirstAttainment } from '@/mobile/domain/progress/record-chain'
 import type { LocalDate, MonthKey } from '@/mobile/domain/time/local-date'
@@ -24,18 +24,22 @@ const ENTRY_COLUMNS = {
 export type HistoryEntry = Pick<SessionRow, keyof typeof ENTRY_COLUMNS>
 export type HistoryCursor = Pick<SessionRow, 'localDate' | 'startedAt' | 'sequence'>
 
+/** "~" sorts after every character of a date. */
+const hasDatePrefix = (prefix: string | SQL): SQL => sql`local_date between ${prefix} and ${prefix} || '~'`
+
 /** The newest `limit` entries before `cursor`. Keyset paging keeps the cost independent of the history's length. */
 export const listHistoryEntries = (
   transaction: Transaction,
-  { cursor, localDate }: { cursor?: HistoryCursor | null; localDate?: LocalDate },
+  { cursor, localDate, monthKey }: { cursor?: HistoryCursor | null; localDate?: LocalDate; monthKey?: MonthKey },
   limit: number
 ): Promise<HistoryEntry[]> => {
   const sortKey = sql`(${sessions.localDate}, ${sessions.startedAt}, ${sessions.sequence})`
+  const datePrefix = localDate ?? monthKey
   const isBeforeCursor = cursor && sql`${sortKey} < (${cursor.localDate}, ${cursor.startedAt}, ${cursor.sequence})`
   return transaction
     .select(ENTRY_COLUMNS)
     .from(sessions)
-    .where(and(isBeforeCursor ?? undefined, localDate ? eq(sessions.localDate, localDate) : undefined))
+    .where(and(isBeforeCursor ?? undefined, datePrefix ? hasDatePrefix(datePrefix) : undefined))
     .orderBy(desc(sessions.localDate), desc(sessions.startedAt), desc(sessions.sequence))
     .limit(limit)
 }
@@ -62,11 +66,10 @@ export const getMonthTotals = async (
   transaction: Transaction,
   monthKeys: readonly MonthKey[]
 ): Promise<Record<MonthKey, MonthTotals>> => {
-  // "~" sorts after every character of a date.
   const rows = await transaction.values<[MonthKey, string]>(sql`
     select value, (
       select json_object('sessionCount', count(*) filter (where ${IS_COMPLETED}), 'totalReps', coalesce(sum(total_reps), 0))
-      from sessions where local_date between value and value || '~'
+      from sessions where ${hasDatePrefix(sql`value`)}
     ) from json_each(${JSON.stringify([...new Set(monthKeys)])})`)
   return Object.fromEntries(rows.map(([monthKey, json]) => [monthKey, JSON.parse(json) as MonthTotals]))
 }
@@ -90,5 +93,5 @@ export const listCalendarDays = (
       ),
     })
     .from(sessions)
-    .where(between(sessions.localDate, monthKey, `${monthKey}~`))
+    .where(hasDatePrefix(monthKey))
     .groupBy(sessions.localDate)

@@ -30,7 +30,7 @@ it('totals the whole of each month on a page', async () => {
   })
 })
 
-it('gives each calendar day its reps and marks, and lists the sessions of one day', async () => {
+it('gives each calendar day its reps and marks, and lists the sessions of one day or month', async () => {
   const app = await openPlacedApp(25)
   const testDate = toLocalDate(app.clock.getTime())
   app.clock.advanceTime({ hours: 24 })
@@ -44,4 +44,7 @@ it('gives each calendar day its reps and marks, and lists the sessions of one da
   ])
   const { entries } = await app.client.history.listSessions.query({ localDate })
   expect(entries.map(({ kind }) => kind).sort()).toEqual(['added', 'extraSet'])
+  expect((await app.client.history.listSessions.query({ monthKey: '2026-12' })).entries).toMatchObject([
+    { totalReps: 5 },
+  ])
 })

@@ -4,7 +4,7 @@ import { estimateBackupBytes } from '@/mobile/domain/import/history-capacity'
 import { getSetReps } from '@/mobile/domain/session/session'
 import { toLocalDate } from '@/mobile/domain/time/local-date'
 import { readImportFixture } from '@/test/import/read-text'
-import { importCsv, previewCsv, savePastWorkout } from '@/test/support/import-actions'
+import { exportCsv, importCsv, previewCsv, savePastWorkout } from '@/test/support/import-actions'
 import { getErrorCode, openPlacedApp, openTestApp, passDays } from '@/test/support/test-app'
 
 const STRONG_CSV = readImportFixture('strong-ios.csv')
@@ -13,11 +13,6 @@ const createSheet = (...rows) => ['Date,Sit-ups', ...rows].join('\n')
 const getTotalReps = async app => (await app.getAchievements()).metrics.totalReps
 const listDatedReps = async app => (await app.listHistory()).map(entry => `${entry.localDate}: ${entry.totalReps}`)
 const undoImport = (app, { importId }) => app.client.import.undoImport.mutate({ importId })
-
-const exportCsv = async app => {
-  await app.client.backup.exportCsv.mutate()
-  return app.fileExchange.sharedFiles.pop().content
-}
 
 /** A test, a plan day, an extra set, an added workout and three imported ones. */
 const openMixedApp = async () => {

@@ -1,3 +1,4 @@
+import { getElementAt } from '@/mobile/domain/arrays'
 import { extractWorkouts } from '@/mobile/domain/import/extract-workouts'
 import { readImportSource } from '@/mobile/domain/import/import-source'
 import type { OverlapChoice } from '@/mobile/domain/import/match-workouts'
@@ -31,4 +32,9 @@ export const savePastWorkout = async (
 ) => {
   await app.client.history.savePastWorkout.mutate({ id, localDate, setReps })
   return id
+}
+
+export const exportCsv = async (app: TestApp) => {
+  await app.client.backup.exportCsv.mutate()
+  return getElementAt(app.fileExchange.sharedFiles.splice(0), -1).content
 }

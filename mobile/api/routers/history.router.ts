@@ -18,12 +18,19 @@ import { savePastWorkout } from '../use-cases/log-workouts'
 const PAGE_SIZE = 30
 
 const cursorSchema = z.object({ localDate: z.string().date(), startedAt: timeSchema, sequence: integerSchema })
+const monthKeySchema = z.string().regex(/^\d{4}-\d\d$/)
 const sessionInputSchema = z.object({ sessionId: idSchema })
 
 export const historyRouter = createRouter({
-  /** With `localDate`, only that day's sessions. `monthTotals` covers whole months, also beyond the page. */
+  /** `localDate` or `monthKey` limits the list. `monthTotals` covers whole months, also beyond the page. */
   listSessions: transactionProcedure
-    .input(z.object({ cursor: cursorSchema.nullish(), localDate: z.string().date().optional() }))
+    .input(
+      z.object({
+        cursor: cursorSchema.nullish(),
+        localDate: z.string().date().optional(),
+        monthKey: monthKeySchema.optional(),
+      })
+    )
     .query(async ({ ctx, input }) => {
       const { transaction } = ctx.work
       const rows = await listHistoryEntries(transaction, input, PAGE_SIZE + 1)
@@ -39,12 +46,10 @@ export const historyRouter = createRouter({
       }
     }),
 
-  listCalendarDays: transactionProcedure
-    .input(z.object({ monthKey: z.string().regex(/^\d{4}-\d\d$/) }))
-    .query(async ({ ctx, input }) => {
-      const { transaction } = ctx.work
-      return listCalendarDays(transaction, input.monthKey, listRecordSequences(await listFirstAttainments(transaction)))
-    }),
+  listCalendarDays: transactionProcedure.input(z.object({ monthKey: monthKeySchema })).query(async ({ ctx, input }) => {
+    const { transaction } = ctx.work
+    return listCalendarDays(transaction, input.monthKey, listRecordSequences(await listFirstAttainments(transaction)))
+  }),
 
   /** `id` is chosen by the caller, so that a double press stores one workout. */
   savePastWorkout: transactionProcedure

@@ -2,14 +2,14 @@ import type { LucideIcon } from 'lucide-react-native'
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import FileDown from 'lucide-react-native/icons/file-down'
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
-import { parseLocalDate, toLocalDate, type LocalDate } from '@/mobile/domain/time/local-date'
-import { formatFullDate } from '@/mobile/text/locale-format'
+import { parseLocalDate, toLocalDate, toMonthKey, type LocalDate, type MonthKey } from '@/mobile/domain/time/local-date'
+import { formatWeekdayAndDate } from '@/mobile/text/locale-format'
 import { SPACING } from '@/mobile/theme/tokens'
 import { EmptyHistoryIllustration } from '@/mobile/ui/art/empty-history-illustration'
 import { useToday } from '@/mobile/ui/data/use-today'
-import { BorderedButton, FilledButton, Touchable } from '@/mobile/ui/ds/buttons'
+import { FilledButton, Touchable } from '@/mobile/ui/ds/buttons'
 import { RadioGroup } from '@/mobile/ui/ds/controls'
 import { PageFrame, PageHeader, Row, SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { IllustrationFrame } from '@/mobile/ui/ds/surfaces'
@@ -23,8 +23,6 @@ const VIEW_OPTIONS = [
   { value: 'list', label: 'List' },
   { value: 'calendar', label: 'Calendar' },
 ] as const
-
-const ADD_LABEL = 'Add a past workout'
 
 type HistoryActionProps = { glyph: LucideIcon; label: string; onPress: () => void }
 
@@ -50,46 +48,56 @@ const EmptyHistory = (): ReactElement => {
   )
 }
 
+/** What the calendar lists below it: the selected day, else the whole month. */
+type CalendarSelection = { monthKey: MonthKey; localDate: LocalDate | null }
+
 export const HistoryScreen = (): ReactElement => {
   const navigation = useRootNavigation()
-  const today = toLocalDate(useToday().computedAt)
-  const [view, setView] = useState<(typeof VIEW_OPTIONS)[number]['value']>('list')
-  const [chosenDate, setChosenDate] = useState<LocalDate | null>(null)
-  const localDate = view === 'calendar' ? (chosenDate ?? today) : undefined
-  const addWorkout = (): void => navigation.navigate('AddWorkout', localDate ? { localDate } : undefined)
+  const currentMonthKey = toMonthKey(toLocalDate(useToday().computedAt))
+  const [calendar, setCalendar] = useState<CalendarSelection | null>(null)
+  const localDate = calendar?.localDate
+  const selectMonth = (monthKey: MonthKey): void => setCalendar({ monthKey, localDate: null })
+  const addAction = (
+    <HistoryAction
+      glyph={CalendarPlus}
+      label="Add a past workout"
+      onPress={() => navigation.navigate('AddWorkout', localDate ? { localDate } : undefined)}
+    />
+  )
 
   const header = (
     <Stack>
       <PageHeader title="History" subtitle="Every session you’ve done" />
-      <RadioGroup label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
-      {localDate ? (
-        <>
-          <MonthCalendar selectedDate={localDate} onSelectDate={setChosenDate} />
-          <Overline aria-live="polite">{formatFullDate(parseLocalDate(localDate))}</Overline>
-        </>
-      ) : (
-        <SpreadRow style={styles.actions}>
-          <HistoryAction glyph={CalendarPlus} label={ADD_LABEL} onPress={addWorkout} />
-          <HistoryAction glyph={FileDown} label="Import history" onPress={() => navigation.navigate('Import')} />
-        </SpreadRow>
+      <RadioGroup
+        label="View"
+        options={VIEW_OPTIONS}
+        value={calendar ? 'calendar' : 'list'}
+        onChange={view => (view === 'list' ? setCalendar(null) : selectMonth(calendar?.monthKey ?? currentMonthKey))}
+      />
+      {calendar && (
+        <MonthCalendar
+          selectedDate={calendar.localDate}
+          onSelectDate={date => setCalendar({ ...calendar, localDate: date })}
+          onMonthChange={selectMonth}
+        />
       )}
+      <SpreadRow style={styles.actions}>
+        {addAction}
+        {localDate ? (
+          <Overline>{formatWeekdayAndDate(parseLocalDate(localDate))}</Overline>
+        ) : (
+          <HistoryAction glyph={FileDown} label="Import history" onPress={() => navigation.navigate('Import')} />
+        )}
+      </SpreadRow>
     </Stack>
   )
+  const emptyText = localDate ? 'No sessions on this day.' : 'No sessions in this month.'
   return (
     <PageFrame>
       <SessionList
-        localDate={localDate}
+        filter={calendar && (localDate ? { localDate } : { monthKey: calendar.monthKey })}
         header={header}
-        emptyState={
-          localDate ? <Footnote style={styles.emptyDay}>No sessions on this day.</Footnote> : <EmptyHistory />
-        }
-        footer={
-          localDate && (
-            <View style={styles.footer}>
-              <BorderedButton label={ADD_LABEL} onPress={addWorkout} />
-            </View>
-          )
-        }
+        emptyState={calendar ? <Footnote>{emptyText}</Footnote> : <EmptyHistory />}
       />
     </PageFrame>
   )
@@ -99,6 +107,4 @@ const styles = StyleSheet.create({
   actions: { marginTop: -SPACING.xs },
   action: { maxWidth: '100%' },
   emptyHistory: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.lg },
-  emptyDay: { paddingTop: SPACING.xs },
-  footer: { paddingTop: SPACING.md },
 })

@@ -34,8 +34,10 @@ export const PastWorkoutForm = ({ title, id, initialDate, initialReps }: PastWor
   const { mutate, isPending } = useMutation(useApi().history.savePastWorkout.mutationOptions())
 
   const setReps = parseSetFields(fields)
+  const totalReps = sumValues(parseSetFields(fields.filter(field => !isFieldInvalid(field))))
+  const isNew = initialReps.length === 0
   const workout = pastWorkoutSchema.safeParse({ id, localDate, setReps }).data
-  const hasChanges = setReps.join() !== initialReps.join() || (initialReps.length > 0 && localDate !== initialDate)
+  const hasChanges = setReps.join() !== initialReps.join() || (!isNew && localDate !== initialDate)
 
   usePreventRemove(hasChanges && exitState !== 'leaving', () => setExitState('confirming'))
   useEffect(() => {
@@ -51,9 +53,9 @@ export const PastWorkoutForm = ({ title, id, initialDate, initialReps }: PastWor
     setHasSubmitted(true)
     if (!workout) return
     const handleSuccess = (): void => {
-      showSuccessToast(
-        `Saved: ${formatCount(sumValues(setReps), 'rep')} on ${formatDate(parseLocalDate(workout.localDate))}.`
-      )
+      // A new workout may lie far down the list. An edited one returns to its own screen.
+      if (isNew)
+        showSuccessToast(`Saved: ${formatCount(totalReps, 'rep')} on ${formatDate(parseLocalDate(workout.localDate))}.`)
       setExitState('leaving')
     }
     mutate(workout, { onSuccess: handleSuccess })
@@ -85,7 +87,7 @@ export const PastWorkoutForm = ({ title, id, initialDate, initialReps }: PastWor
           <Card>
             <SpreadRow>
               <Overline>Reps in each set</Overline>
-              <Emphasis color="accentText">{formatCount(workout ? sumValues(setReps) : 0, 'rep')}</Emphasis>
+              <Emphasis color="accentText">{formatCount(totalReps, 'rep')}</Emphasis>
             </SpreadRow>
             <SetFields fields={fields} showsErrors={hasSubmitted} onChange={setFields} onSubmit={Keyboard.dismiss} />
             {hasSubmitted && !workout && !fields.some(isFieldInvalid) && (

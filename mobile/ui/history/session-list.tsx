@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import type { ApiOutputs } from '@/mobile/api/app-router'
-import { parseLocalDate, toMonthKey, type LocalDate } from '@/mobile/domain/time/local-date'
+import { parseLocalDate, toMonthKey, type LocalDate, type MonthKey } from '@/mobile/domain/time/local-date'
 import { formatMonthAndYear } from '@/mobile/text/locale-format'
 import { SPACING } from '@/mobile/theme/tokens'
 import { useApi } from '@/mobile/ui/data/api-context'
@@ -36,17 +36,16 @@ const listItems = (pages: HistoryPage[]): ListItem[] => {
 }
 
 type SessionListProps = {
-  /** Limits the list to one day, without month headings. */
-  localDate: LocalDate | undefined
+  /** Limits the list to one day or month, without month headings. */
+  filter: { localDate: LocalDate } | { monthKey: MonthKey } | null
   header: ReactElement
   emptyState: ReactNode
-  footer: ReactNode
 }
 
-export const SessionList = ({ localDate, header, emptyState, footer }: SessionListProps): ReactElement => {
+export const SessionList = ({ filter, header, emptyState }: SessionListProps): ReactElement => {
   const [deletedSessionId, setDeletedSessionId] = useState<string | null>(null)
   const query = useInfiniteQuery({
-    ...useApi().history.listSessions.infiniteQueryOptions({ localDate }, { getNextPageParam: page => page.nextCursor }),
+    ...useApi().history.listSessions.infiniteQueryOptions(filter ?? {}, { getNextPageParam: page => page.nextCursor }),
     subscribed: useIsFocused(),
     // A spinner in place of the previous day's rows would make the page jump.
     placeholderData: keepPreviousData,
@@ -59,7 +58,7 @@ export const SessionList = ({ localDate, header, emptyState, footer }: SessionLi
         data={items}
         renderItem={({ item: { entry, monthTotals } }) => (
           <>
-            {monthTotals && localDate === undefined && (
+            {monthTotals && filter === null && (
               <SpreadRow style={styles.month}>
                 <Heading>{formatMonthAndYear(parseLocalDate(entry.localDate))}</Heading>
                 <Footnote>{formatMonthTotals(monthTotals)}</Footnote>
@@ -76,14 +75,9 @@ export const SessionList = ({ localDate, header, emptyState, footer }: SessionLi
         ListHeaderComponent={header}
         ListEmptyComponent={<QueryGate query={query}>{() => emptyState}</QueryGate>}
         ListFooterComponent={
-          <>
-            {query.isError && items.length > 0 && (
-              <QueryGate query={{ data: undefined, error: query.error, refetch: fetchNextPage }}>
-                {() => null}
-              </QueryGate>
-            )}
-            {footer}
-          </>
+          query.isError && items.length > 0 ? (
+            <QueryGate query={{ data: undefined, error: query.error, refetch: fetchNextPage }}>{() => null}</QueryGate>
+          ) : null
         }
       />
       {deletedSessionId !== null && (

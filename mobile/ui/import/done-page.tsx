@@ -1,11 +1,12 @@
+import { useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
-import { CelebrationIllustration } from '@/mobile/ui/art/celebration-illustration'
-import { useToday } from '@/mobile/ui/data/use-today'
+import { useApi } from '@/mobile/ui/data/api-context'
+import { QueryGate } from '@/mobile/ui/data/query-gate'
 import { FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
-import { IllustrationFrame } from '@/mobile/ui/ds/surfaces'
-import { Paragraph } from '@/mobile/ui/ds/typography'
+import { SuccessBanner } from '@/mobile/ui/ds/surfaces'
+import { LevelCard } from '@/mobile/ui/progress/level-card'
 import { useRootNavigation } from '@/mobile/ui/root/routes'
 
 import { SummaryCard } from './summary-card'
@@ -20,16 +21,14 @@ export const DonePage = ({
   onUndone: () => void
 }): ReactElement => {
   const navigation = useRootNavigation()
-  const { level } = useToday()
+  const achievements = useQuery(useApi().progress.getAchievements.queryOptions())
   const [isUndoing, setIsUndoing] = useState(false)
   return (
     <Page footer={<FilledButton label="Done" onPress={navigation.goBack} />}>
       <PageHeader title="History imported" subtitle="Every sit-up counts" />
-      <IllustrationFrame maxWidth={240}>
-        <CelebrationIllustration />
-      </IllustrationFrame>
+      <SuccessBanner message="Your workouts now count in History and Progress." />
       <SummaryCard label="Reps added" summary={storedImport} />
-      <Paragraph>They now count in History and Progress, and you’re at level {level}.</Paragraph>
+      <QueryGate query={achievements}>{({ level }) => <LevelCard {...level} />}</QueryGate>
       <LinkButton label="Undo this import" onPress={() => setIsUndoing(true)} />
       {isUndoing && (
         <UndoImportDialog storedImport={storedImport} onClose={() => setIsUndoing(false)} onUndone={onUndone} />

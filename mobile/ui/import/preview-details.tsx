@@ -19,7 +19,7 @@ export const TakenCard = ({ flow, step: { source, answers } }: PreviewProps): Re
   const now = useToday().computedAt
   return (
     <Card>
-      <Overline color="accentText">Counted as sit-ups</Overline>
+      <Overline color="accentText">How it was read</Overline>
       {listEditableQuestions(source, answers).map(question => {
         const { answerLabel, listOptions } = QUESTION_CONTENT[question]
         const checkedOptions = listOptions(source, answers, now).filter(({ isChecked }) => isChecked)

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react'
 
+import { isFaultReason } from '@/mobile/domain/import/extract-workouts'
 import { summarizeWorkouts } from '@/mobile/domain/import/file-workout'
 import { OVERLAP_CHOICES, type OverlapChoice } from '@/mobile/domain/import/match-workouts'
 import { formatCount } from '@/mobile/text/locale-format'
@@ -25,6 +26,7 @@ export const PreviewPage = ({ flow, step }: PreviewProps): ReactElement => {
   const { duplicateCount, overlapCount, additions } = step.comparison
   const [overlapChoice, setOverlapChoice] = useState<OverlapChoice | null>(overlapCount > 0 ? null : 'same')
   const fileSummary = useMemo(() => summarizeWorkouts(step.workouts), [step.workouts])
+  const faultCount = useMemo(() => step.skippedRows.filter(({ reason }) => isFaultReason(reason)).length, [step])
 
   const renderFooter = (): ReactElement => {
     if (overlapChoice === null) return <FilledButton label="Choose same or separate" isDisabled onPress={() => {}} />
@@ -47,6 +49,9 @@ export const PreviewPage = ({ flow, step }: PreviewProps): ReactElement => {
         <ErrorBanner title="No workouts found" message="No row has both a date and reps. The reasons are below." />
       ) : (
         <SummaryCard label="Reps found" summary={fileSummary} />
+      )}
+      {faultCount > 0 && fileSummary.sessionCount > 0 && (
+        <ErrorBanner message={`Upfold couldn’t use ${formatCount(faultCount, 'value')}. Check “Left out” below.`} />
       )}
       {duplicateCount > 0 && (
         <InfoBanner

@@ -16,7 +16,10 @@ const SOURCES = [
   { name: 'Strong, Hevy or FitNotes', instructions: 'Export your workouts as CSV in that app’s settings.' },
   { name: 'Loop Habit Tracker', instructions: 'Export as CSV, unzip the file and choose Checkmarks.csv.' },
   { name: 'Your own spreadsheet', instructions: 'Save it as CSV. It needs dates and numbers of sit-ups.' },
-  { name: 'Upfold on another phone', instructions: 'Use Export CSV in its settings.' },
+  {
+    name: 'Upfold’s own CSV export',
+    instructions: 'It brings only the reps. To move to a new phone, restore a backup.',
+  },
 ]
 
 export const StartPage = ({ flow }: { flow: ImportFlow }): ReactElement => (

@@ -1,10 +1,10 @@
-import { pressDialogButton } from '../app-driver'
+import { pressDialogButton, selectOption } from '../app-driver'
 import { defineState, press, select, showTab, type ScreenState, type Step } from './state-steps'
 
 const openNewestSession = [showTab('History'), press(/^Week 3 · Day 1/)]
 
 const openCalendar = [showTab('History'), select('Calendar')]
-const openForm = [...openCalendar, press('Add a past workout')]
+const openForm: Step[] = [...openCalendar, page => selectOption(page, / 1, \d{4}/), press('Add a past workout')]
 
 const typeSet =
   (setNumber: number, text: string): Step =>

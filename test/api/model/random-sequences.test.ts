@@ -4,7 +4,8 @@ import { expect, it } from 'vitest'
 import { parseBackup } from '@/mobile/domain/backup/parse-backup'
 import { openTestApp } from '@/test/support/test-app'
 
-import { drawElement, STEP_POOL, type RunState } from './random-steps'
+import { STEP_POOL } from './random-steps'
+import { drawElement, type RunState } from './run-state'
 import {
   computeStatistics,
   createTraineeModel,

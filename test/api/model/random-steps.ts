@@ -1,8 +1,9 @@
 import { expect, vi } from 'vitest'
 
-import { getElementAt } from '@/mobile/domain/arrays'
-import { getErrorCode, type TestApp } from '@/test/support/test-app'
+import { getErrorCode } from '@/test/support/test-app'
 
+import { addWorkout, editWorkout, importFile, importOwnExport, undoImport } from './logged-steps'
+import { drawElement, drawReps, pressButton, type RunState, type Step } from './run-state'
 import {
   applyExpiry,
   closeSession,
@@ -16,32 +17,7 @@ import {
   type TraineeModel,
 } from './trainee-model'
 
-export type RunState = {
-  app: TestApp
-  model: TraineeModel
-  backups: { text: string; model: TraineeModel }[]
-  /** The total reps that the health store is due to hold for a session; undefined for no sample. */
-  expectedSampleReps: Map<string, number | undefined>
-  /** Both bounds are inclusive. */
-  drawInteger: (min: number, max: number) => number
-}
-
-type Step = (state: RunState) => Promise<unknown>
-
 const TIME_ZONES = ['UTC', 'America/New_York', 'America/Santiago', 'Asia/Kathmandu', 'Pacific/Kiritimati', 'Etc/GMT+12']
-
-export const drawElement = <Element>({ drawInteger }: RunState, elements: readonly Element[]) =>
-  getElementAt(elements, drawInteger(0, elements.length - 1))
-
-const drawReps = ({ drawInteger }: RunState) => drawInteger(0, drawInteger(0, 19) === 0 ? 300 : 60)
-
-/** Sends the request once, or twice at the same time with a query between. */
-const pressButton = async <Result>({ app, drawInteger }: RunState, sendRequest: () => Promise<Result>) => {
-  if (drawInteger(0, 3) > 0) return sendRequest()
-  const [firstResult, , secondResult] = await Promise.all([sendRequest(), app.getOverview(), sendRequest()])
-  expect(secondResult).toEqual(firstResult)
-  return firstResult
-}
 
 const expectSample = (state: RunState, { id, status, setReps }: ModelSession) => {
   state.expectedSampleReps.set(id, status === 'completed' ? setReps.reduce((sum, reps) => sum + reps) : undefined)
@@ -50,7 +26,8 @@ const expectSample = (state: RunState, { id, status, setReps }: ModelSession) =>
 const startSession = async (state: RunState) => {
   const { app, model, drawInteger } = state
   const { plan, lock, access, sets } = await app.getOverview()
-  const request = plan.initialTestReps === null ? 'initialTest' : drawInteger(0, 7) === 0 ? 'retest' : 'plan'
+  const request =
+    plan.initialTestReps === null ? 'initialTest' : ((['retest', 'extraSet'] as const)[drawInteger(0, 8)] ?? 'plan')
   const isPlan = request === 'plan'
   const needsPro = model.freeWorkoutsUsed === 3 && access.proStatus !== 'active'
   const refusalCode = [
@@ -65,7 +42,15 @@ const startSession = async (state: RunState) => {
   const id = await pressButton(state, () => app.startSession(request))
   const now = app.clock.getTime()
   const times = { localDate: formatLocalDate(now), lastActivityAt: now }
-  model.sessions.push({ id, isPlan, status: 'inProgress', ...times, targets: isPlan ? sets : [0], setReps: [] })
+  model.sessions.push({
+    id,
+    isPlan,
+    isExtra: request === 'extraSet',
+    status: 'inProgress',
+    ...times,
+    targets: isPlan ? sets : [0],
+    setReps: [],
+  })
   return findRunningSession(model)
 }
 
@@ -206,6 +191,11 @@ const WEIGHTED_STEPS: Record<string, [weight: number, runStep: Step]> = {
   quitSession: [30, quitSession],
   correctCount: [30, correctCount],
   deleteSession: [12, deleteSession],
+  addWorkout: [12, addWorkout],
+  editWorkout: [12, editWorkout],
+  importFile: [12, importFile],
+  importOwnExport: [4, importOwnExport],
+  undoImport: [8, undoImport],
   answerOffer: [40, answerOffer],
   setFittedSets: [8, setFittedSets],
   resetPlan: [6, resetPlan],

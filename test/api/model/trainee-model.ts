@@ -6,6 +6,10 @@ const DAY_MS = 24 * HOUR_MS
 export type ModelSession = {
   id: string
   isPlan: boolean
+  isExtra?: boolean
+  /** Added or imported. */
+  isLogged?: boolean
+  importId?: string
   status: 'inProgress' | 'completed' | 'abandoned'
   localDate: string
   lastActivityAt: number
@@ -39,7 +43,8 @@ const isCompletedWorkout = ({ isPlan, status }: ModelSession) => isPlan && statu
 export const isPassed = (session: ModelSession) =>
   isCompletedWorkout(session) && session.targets.every((target, index) => (session.setReps[index] ?? 0) >= target)
 
-const hasGoalSet = ({ status, setReps }: ModelSession) => status !== 'inProgress' && Math.max(...setReps) >= 200
+const hasGoalSet = ({ status, setReps, isLogged }: ModelSession) =>
+  !isLogged && status !== 'inProgress' && Math.max(...setReps) >= 200
 
 export const findRunningSession = (model: TraineeModel) => model.sessions.find(({ status }) => status === 'inProgress')
 
@@ -54,7 +59,7 @@ export const computeStatistics = ({ sessions }: TraineeModel, now: number) => {
     streakWeeks,
     totalReps: sumReps(sessions),
     level: Math.min(20, Math.floor(Math.sqrt(sumReps(sessions) / 50)) + 1),
-    bestSetReps: Math.max(0, ...sessions.flatMap(({ setReps }) => setReps)),
+    bestSetReps: Math.max(0, ...sessions.flatMap(({ setReps, isLogged }) => (isLogged ? [] : setReps))),
     planSessionCount: sessions.filter(isCompletedWorkout).length,
     weekReps: sumReps(listWeekSessions(0)),
     weekSessionCount: countWorkouts(0),
@@ -76,18 +81,23 @@ const listQualifiedBadges = (model: TraineeModel, now: number) => {
 }
 
 export const closeSession = (model: TraineeModel, session: ModelSession, isFinished: boolean, now: number) => {
-  session.status = isFinished && (!session.isPlan || sumReps([session]) > 0) ? 'completed' : 'abandoned'
+  const isTest = !session.isPlan && !session.isExtra
+  session.status = isFinished && (isTest || sumReps([session]) > 0) ? 'completed' : 'abandoned'
   if (isCompletedWorkout(session)) model.freeWorkoutsUsed = Math.min(3, model.freeWorkoutsUsed + 1)
   for (const code of listQualifiedBadges(model, now)) model.badgeCodes.add(code)
 }
 
-export const correctSet = (model: TraineeModel, session: ModelSession, setIndex: number, reps: number, now: number) => {
+/** The badges whose threshold `changeSessions` crosses follow it. */
+export const reviseHistory = (model: TraineeModel, now: number, changeSessions: () => void) => {
   const codesBefore = listQualifiedBadges(model, now)
-  session.setReps[setIndex] = reps
+  changeSessions()
   const codesAfter = listQualifiedBadges(model, now)
   for (const code of codesAfter) if (!codesBefore.includes(code)) model.badgeCodes.add(code)
   for (const code of codesBefore) if (!codesAfter.includes(code)) model.badgeCodes.delete(code)
 }
+
+export const correctSet = (model: TraineeModel, session: ModelSession, setIndex: number, reps: number, now: number) =>
+  reviseHistory(model, now, () => (session.setReps[setIndex] = reps))
 
 export const removeSession = (model: TraineeModel, session: ModelSession) => {
   model.sessions = model.sessions.filter(({ id }) => id !== session.id)

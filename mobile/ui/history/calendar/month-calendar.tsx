@@ -13,7 +13,7 @@ import { useWindowDimensions, View } from 'react-native'
 
 import { sumValues } from '@/mobile/domain/arrays'
 import { MIN_WORKOUT_DATE } from '@/mobile/domain/import/past-workout'
-import { parseLocalDate, toLocalDate, toMonthKey } from '@/mobile/domain/time/local-date'
+import { parseLocalDate, toLocalDate, toMonthKey, type MonthKey } from '@/mobile/domain/time/local-date'
 import { formatMonthAndYear } from '@/mobile/text/locale-format'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/mobile/theme/tokens'
@@ -39,8 +39,10 @@ const CARD_INSET = SPACING.xs + 1
 /** In a narrower window the card spans the screen, so that each day stays as wide as it can be. */
 const MIN_INSET_WINDOW_WIDTH = daysInWeek * MIN_TARGET_SIZE + 2 * (SPACING.xl + CARD_INSET)
 
+type MonthCalendarProps = DateSelection & { onMonthChange?: (monthKey: MonthKey) => void }
+
 /** A month of reps, records and tests. It is also the date picker, and opens on the month of `selectedDate`. */
-export const MonthCalendar = (selection: DateSelection): ReactElement => {
+export const MonthCalendar = ({ onMonthChange, ...selection }: MonthCalendarProps): ReactElement => {
   const styles = useStyles()
   const isFullWidth = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH
   const today = toLocalDate(useToday().computedAt)
@@ -56,6 +58,11 @@ export const MonthCalendar = (selection: DateSelection): ReactElement => {
   }
   const monthRange = { start: parseLocalDate(MIN_WORKOUT_DATE), end: startOfMonth(parseLocalDate(today)) }
 
+  const showMonth = (start: Date): void => {
+    setMonthStart(start)
+    onMonthChange?.(toMonthKey(toLocalDate(start)))
+  }
+
   return (
     <View style={[styles.card, isFullWidth && styles.fullWidthCard]}>
       <SpreadRow style={styles.header}>
@@ -65,12 +72,7 @@ export const MonthCalendar = (selection: DateSelection): ReactElement => {
             const targetStart = clamp(startOfMonth(addMonths(monthStart, monthCount)), monthRange)
             const isDisabled = targetStart.getTime() === monthStart.getTime()
             return (
-              <IconButton
-                key={monthCount}
-                {...button}
-                isDisabled={isDisabled}
-                onPress={() => setMonthStart(targetStart)}
-              />
+              <IconButton key={monthCount} {...button} isDisabled={isDisabled} onPress={() => showMonth(targetStart)} />
             )
           })}
         </View>
