@@ -3,8 +3,8 @@ import { useState, type ComponentType, type ReactElement } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { openApi } from './api/open-api'
-import { cacheOnSuccess } from './services/cache-on-success'
 import type { Services } from './services/services'
+import { ApiProvider } from './ui/data/api-context'
 import { createQueryClient } from './ui/data/query-client'
 import { ServicesContext } from './ui/data/services-context'
 import { ErrorBoundary } from './ui/root/error-boundary'
@@ -16,7 +16,7 @@ import { StartupGate } from './ui/root/startup-gate'
  * activity, and all mounts share `services` and one API.
  */
 export const createApp = (services: Services): ComponentType => {
-  const loadApi = cacheOnSuccess(() => openApi(services))
+  const { client, damageStore } = openApi(services)
 
   return function App(): ReactElement {
     const [queryClient] = useState(createQueryClient)
@@ -27,7 +27,9 @@ export const createApp = (services: Services): ComponentType => {
           <SafeAreaProvider>
             <QueryClientProvider client={queryClient}>
               <ErrorBoundary services={services} Fallback={ThemedFallback}>
-                <StartupGate loadApi={loadApi} />
+                <ApiProvider trpcClient={client} queryClient={queryClient}>
+                  <StartupGate damageStore={damageStore} />
+                </ApiProvider>
               </ErrorBoundary>
             </QueryClientProvider>
           </SafeAreaProvider>

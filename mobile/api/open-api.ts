@@ -21,7 +21,7 @@ export type Api = {
 }
 
 /** An in-process client of the API, whose first call opens the database. A process has one API: see `createApp`. */
-export const openApi = async (services: ApiServices): Promise<Api> => {
+export const openApi = (services: ApiServices): Api => {
   const database = createDatabase(services)
   const damageStore: Api['damageStore'] = createStore<{ error: unknown }>(() => ({ error: null }))
   const copies = createDeviceCopies({ database, services })

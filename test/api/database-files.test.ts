@@ -61,7 +61,7 @@ it.each([
   writeFileSync(filePath, bytes)
   const services = createTestServices({ databaseSource: filePath })
   onTestFinished(() => rmSync(directory, { recursive: true }))
-  const launchApp = async () => (await openApi(services)).client.lifecycle.applyDeadlines.mutate()
+  const launchApp = () => openApi(services).client.lifecycle.applyDeadlines.mutate()
   expect([await getErrorCode(launchApp()), await getErrorCode(launchApp())]).toEqual([expectedCode, expectedCode])
   services.sqlDriver.connection.close()
   expect(readFileSync(filePath).equals(bytes)).toBe(true)

@@ -109,11 +109,11 @@ it.each(FAULTS)('opens after $name at any statement of the first launch', async 
   for (let failureIndex = 0, isReached = true; isReached; failureIndex += 1) {
     const services = createTestServices()
     const removeFault = injectFault(services.sqlDriver, fault, failureIndex)
-    const errorCode = await getErrorCode((await openApi(services)).client.settings.getSettings.query())
+    const errorCode = await getErrorCode(openApi(services).client.settings.getSettings.query())
     isReached = removeFault()
     expect(errorCode, `statement ${failureIndex}`).toBe(isReached ? fault.code : null)
     services.sqlDriver.killProcess()
-    const { client } = await openApi(services)
+    const { client } = openApi(services)
     expect((await client.today.getOverview.query()).plan.initialTestReps).toBeNull()
   }
 })

@@ -22,9 +22,9 @@ const exportBackup = async page => {
 
 const restoreBackup = async (page, filePath) => {
   await pickBackupFile(page, filePath)
-  await expect(page.getByRole('dialog')).toContainText('Column 2 · Week 4 · Day 2')
-  await pressDialogButton(page, 'Restore')
-  await expect(page.getByRole('dialog')).toHaveCount(0)
+  await expectGroup(page, 'Sessions, 11')
+  await pressButton(page, 'Restore')
+  await expectText(page, 'Backup restored: 11 sessions.')
 }
 
 test('a backup restores twice after all data is deleted, with no duplicates', async ({ page }) => {
@@ -37,11 +37,16 @@ test('a backup restores twice after all data is deleted, with no duplicates', as
   await pollPage(page, () => window.upfoldDev.services.widgetPublisher.getSnapshot()).toBeNull()
 
   await restoreBackup(page, original.filePath)
+  await expectHeading(page, 'Set up this phone')
+  await pressButton(page, 'Turn on sync')
+  await expectText(page, 'Sync is on.')
+  await pressButton(page, 'Done')
   await expectHeading(page, 'Week 4 · Day 2')
   await expectGroup(page, 'Streak, 3 weeks')
   await openTab(page, 'Settings')
   await expectText(page, 'Pro is active: Yearly')
   await restoreBackup(page, original.filePath)
+  await expect(getButton(page, 'Restore the earlier copy')).toBeVisible()
   expect((await exportBackup(page)).content).toEqual(original.content)
   await openTab(page, 'History')
   await expect(getButton(page, /\d+ reps/)).toHaveCount(11)
@@ -54,8 +59,8 @@ test('a truncated backup names its fault and changes nothing', async ({ page }) 
   await openTab(page, 'Settings')
   const original = await exportBackup(page)
   await pickBackupFile(page, readFileSync(original.filePath).subarray(0, 2000))
-  await expect(page.getByRole('dialog')).toContainText('cut off or damaged')
-  await pressDialogButton(page, 'Close')
+  await expect(page.getByRole('alert')).toContainText('cut off or damaged')
+  await pressButton(page, 'Back')
   expect((await exportBackup(page)).content).toEqual(original.content)
 })
 

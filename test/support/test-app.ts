@@ -19,7 +19,7 @@ export const openTestApp = async (options?: ServiceOptions) => {
   const services = createTestServices(options)
   const { clock } = services
   const launchApi = async () => {
-    const newApi = await openApi(services)
+    const newApi = openApi(services)
     await getErrorCode(newApi.client.settings.getSettings.query())
     return newApi
   }

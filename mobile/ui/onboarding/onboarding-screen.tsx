@@ -51,7 +51,7 @@ const CardText = ({ title, subtitle, body }: Record<'title' | 'subtitle' | 'body
 export const OnboardingScreen = (): ReactElement => {
   const styles = useStyles()
   const introFlag = useFlag('introSeen')
-  const { pickBackup, restoreDialog } = useRestoreFlow()
+  const { pickBackup } = useRestoreFlow()
   const [chosenStepIndex, setStepIndex] = useState<number | null>(null)
   const stepIndex = chosenStepIndex ?? (introFlag.isSet ? INTRO_CARDS.length : 0)
   const dataLinks = (
@@ -71,7 +71,6 @@ export const OnboardingScreen = (): ReactElement => {
     return (
       <TestBriefing kind="initialTest" onBack={showPreviousStep}>
         {dataLinks}
-        {restoreDialog}
       </TestBriefing>
     )
   }
@@ -102,7 +101,6 @@ export const OnboardingScreen = (): ReactElement => {
         </View>
       </View>
       {dataLinks}
-      {restoreDialog}
     </Page>
   )
 }

@@ -25,6 +25,8 @@ export const linking: LinkingOptions<RootParamList> = {
       Import: 'import',
       Paywall: 'pro/:intent(workout|upgrade)',
       Lifetime: 'pro/lifetime',
+      Restore: 'restore',
+      PhoneSetup: 'setup',
       FormGuide: 'form',
       Terms: 'terms',
       Privacy: 'privacy',

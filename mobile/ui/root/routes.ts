@@ -19,6 +19,8 @@ export type RootParamList = {
   /** With `intent: 'workout'`, the plan session starts as soon as Pro is active. */
   Paywall: { intent: 'workout' | 'upgrade' }
   Lifetime: undefined
+  Restore: undefined
+  PhoneSetup: undefined
   FormGuide: undefined
   Terms: undefined
   Privacy: undefined

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
-import { useRestoreFlow } from '@/mobile/ui/backup/use-restore-flow'
+import { ExportRow, RestoreRows } from '@/mobile/ui/backup/backup-rows'
 import { useHealthOptIn } from '@/mobile/ui/components/use-health-opt-in'
-import { useApi } from '@/mobile/ui/data/api-context'
+import { useApi, useApiClient } from '@/mobile/ui/data/api-context'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useSettings } from '@/mobile/ui/data/use-settings'
 import { ActionRow, ToggleRow } from '@/mobile/ui/ds/controls'
@@ -31,26 +31,21 @@ const HealthSyncToggle = (): ReactElement => {
 
 export const DataSection = (): ReactElement => {
   const navigation = useRootNavigation()
-  const { backup } = useApi()
-  const backupExport = useMutation(backup.exportBackup.mutationOptions())
-  const csvExport = useMutation(backup.exportCsv.mutationOptions())
-  const { pickBackup, isReading, restoreDialog } = useRestoreFlow()
+  const { backup } = useApiClient()
   const [isDeleting, setIsDeleting] = useState(false)
   return (
     <SettingsSection title="Your data">
       <HealthSyncToggle />
-      <ActionRow
+      <ExportRow
         label="Export backup"
         description="One file with everything, to keep or move"
-        isBusy={backupExport.isPending}
-        onPress={backupExport.mutate}
+        exportFile={() => backup.exportBackup.mutate()}
       />
-      <ActionRow label="Restore a backup" isBusy={isReading} onPress={pickBackup} />
-      <ActionRow
+      <RestoreRows />
+      <ExportRow
         label="Export CSV"
         description="A row for each set, for spreadsheets"
-        isBusy={csvExport.isPending}
-        onPress={csvExport.mutate}
+        exportFile={() => backup.exportCsv.mutate()}
       />
       <ActionRow
         label="Import history"
@@ -58,7 +53,6 @@ export const DataSection = (): ReactElement => {
         onPress={() => navigation.navigate('Import')}
       />
       <ActionRow label="Delete all data" color="danger" onPress={() => setIsDeleting(true)} />
-      {restoreDialog}
       {isDeleting && <DeleteAllDialog onClose={() => setIsDeleting(false)} />}
     </SettingsSection>
   )

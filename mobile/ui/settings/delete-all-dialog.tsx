@@ -7,7 +7,7 @@ import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { Paragraph } from '@/mobile/ui/ds/typography'
 
-export const DeleteAllDialog = ({ onClose }: { onClose: () => void }): ReactElement => {
+export const DeleteAllDialog = (callbacks: { onClose: () => void; onDone?: () => void }): ReactElement => {
   const api = useApi()
   const { displayName } = useServices().healthStore
   const entitlement = useMutation(api.billing.refreshEntitlement.mutationOptions(NO_ERROR_TOAST))
@@ -17,10 +17,11 @@ export const DeleteAllDialog = ({ onClose }: { onClose: () => void }): ReactElem
       confirmLabel="Delete all data"
       mutationOptions={api.lifecycle.deleteAllData.mutationOptions({ onSuccess: () => entitlement.mutate() })}
       variables={undefined}
-      onClose={onClose}
+      {...callbacks}
     >
       <Paragraph>
-        Every session, badge and setting is erased from this phone. This can’t be undone without a backup.
+        Every session, badge and setting is erased from this phone, along with the copies that Upfold keeps. This can’t
+        be undone without a backup file.
       </Paragraph>
       <Paragraph>A subscription is not cancelled, and workouts already in {displayName} stay there.</Paragraph>
     </MutationDialog>

@@ -1,5 +1,8 @@
-import { downloadExport, pickBackupFile } from '../app-driver'
-import { defineState, openSettings, type ScreenState, type Step } from './state-steps'
+import { pickBackupFile } from '../app-driver'
+import { damageDatabase, waitForLatestCopy } from '../database-driver'
+import { defineState, openSettings, press, type ScreenState, type Step } from './state-steps'
+
+const OTHER_PHONE_BACKUP_PATH = 'test/fixtures/backup-v1.json'
 
 const reloadWithFailingStorage: Step = async page => {
   await page.addInitScript(
@@ -8,12 +11,21 @@ const reloadWithFailingStorage: Step = async page => {
   await page.reload()
 }
 
+const reloadWithDamage: Step = async page => {
+  await waitForLatestCopy(page)
+  await damageDatabase(page, 'sessions')
+  await page.reload()
+}
+
+const pickOtherBackup: Step = page => pickBackupFile(page, OTHER_PHONE_BACKUP_PATH)
+
 export const RECOVERY_STATES: Record<string, ScreenState> = {
-  'startup-failure': defineState('ready', 'can’t be opened', reloadWithFailingStorage),
-  'restore-dialog': defineState('week-4', 'It replaces', openSettings, async page =>
-    pickBackupFile(page, await downloadExport(page, 'Export backup'))
-  ),
+  'startup-failure': defineState('ready', 'Automatic copy', waitForLatestCopy, reloadWithFailingStorage),
+  recovery: defineState('week-4', 'Automatic copy', reloadWithDamage),
+  'recovery-start-dialog': defineState('ready', 'Start again?', reloadWithDamage, press('Start again')),
+  'restore-preview': defineState('week-4', 'It replaces', openSettings, pickOtherBackup),
   'restore-error': defineState('fresh', 'isn’t an Upfold backup', page =>
     pickBackupFile(page, Buffer.from('date,reps'))
   ),
+  'restore-phone-setup': defineState('fresh', 'Set up this phone', pickOtherBackup, press('Restore')),
 }

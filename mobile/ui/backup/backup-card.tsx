@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactElement } from 'react'
+
+import type { BackupSummary } from '@/mobile/domain/backup/backup-summary'
+import type { DatabaseName } from '@/mobile/services/sql-driver/sql-driver'
+import { formatDate, formatNumber, formatTime } from '@/mobile/text/locale-format'
+import { formatPlanSource, formatPlanTitle } from '@/mobile/ui/components/plan-text'
+import { Stack } from '@/mobile/ui/ds/layout'
+import { Card, HighlightCard, Statistic, StatisticGrid } from '@/mobile/ui/ds/surfaces'
+import { Heading, Overline, Paragraph } from '@/mobile/ui/ds/typography'
+
+type BackupOrigin = DatabaseName | 'file'
+
+const ORIGIN_NAMES: Record<BackupOrigin, string> = {
+  file: 'Backup file',
+  latestCopy: 'Automatic copy',
+  earlierCopy: 'Earlier copy',
+  live: 'The current file',
+}
+
+type BackupCardProps = PropsWithChildren<{ origin: BackupOrigin; summary: BackupSummary; isHighlighted?: boolean }>
+
+export const BackupCard = ({ origin, summary, isHighlighted, children }: BackupCardProps): ReactElement => {
+  const { exportedAt, plan } = summary
+  const Surface = isHighlighted ? HighlightCard : Card
+  return (
+    <Surface>
+      <Stack gap="xs">
+        <Overline color="accentText">{ORIGIN_NAMES[origin]}</Overline>
+        <Heading>
+          {origin === 'live' ? 'What can still be read' : `${formatDate(exportedAt)} · ${formatTime(exportedAt)}`}
+        </Heading>
+        <Paragraph>
+          {formatPlanSource(plan)} · {formatPlanTitle(plan)}
+        </Paragraph>
+      </Stack>
+      <StatisticGrid>
+        <Statistic label="Sessions" value={formatNumber(summary.sessionCount)} />
+        <Statistic label="Reps" value={formatNumber(summary.totalReps)} />
+        <Statistic label="Badges" value={formatNumber(summary.badgeCount)} />
+      </StatisticGrid>
+      {children}
+    </Surface>
+  )
+}

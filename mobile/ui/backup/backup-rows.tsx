@@ -1,0 +1,52 @@
+import { useMutation, useQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+
+import type { RepairCounts } from '@/mobile/api/use-cases/load-backup'
+import { formatCount, formatDate } from '@/mobile/text/locale-format'
+import { useApi } from '@/mobile/ui/data/api-context'
+import { DEVICE_QUERY } from '@/mobile/ui/data/query-client'
+import { ActionRow } from '@/mobile/ui/ds/controls'
+import { ErrorBanner, InfoBanner } from '@/mobile/ui/ds/surfaces'
+
+import { useRestoreFlow } from './use-restore-flow'
+
+type ExportRowProps = { label: string; description: string; exportFile: () => Promise<RepairCounts> }
+
+/** Says afterwards whether the file lacks anything, or holds anything that had to be rebuilt. */
+export const ExportRow = ({ exportFile, ...text }: ExportRowProps): ReactElement => {
+  const { mutate, reset, isPending, data } = useMutation({ mutationFn: () => exportFile() })
+  return (
+    <>
+      <ActionRow {...text} isBusy={isPending} onPress={mutate} />
+      {data && data.omittedCount > 0 && (
+        <ErrorBanner
+          message={`The file leaves out ${formatCount(data.omittedCount, 'damaged record')}. Everything else is in it.`}
+          onDismiss={reset}
+        />
+      )}
+      {data && data.repairedCount > 0 && (
+        <InfoBanner
+          message={`Upfold rebuilt ${formatCount(data.repairedCount, 'damaged session')} for this file. Targets and rest times there may differ.`}
+          onDismiss={reset}
+        />
+      )}
+    </>
+  )
+}
+
+export const RestoreRows = (): ReactElement => {
+  const { previewSource, pickBackup, isPicking } = useRestoreFlow()
+  const { data: copyTime } = useQuery(useApi().backup.getEarlierCopyTime.queryOptions(undefined, DEVICE_QUERY))
+  return (
+    <>
+      <ActionRow label="Restore a backup" isBusy={isPicking} onPress={pickBackup} />
+      {typeof copyTime === 'number' && (
+        <ActionRow
+          label="Restore the earlier copy"
+          description={`Kept on ${formatDate(copyTime)}, before the last restore, update or new start`}
+          onPress={() => previewSource({ databaseName: 'earlierCopy' })}
+        />
+      )}
+    </>
+  )
+}

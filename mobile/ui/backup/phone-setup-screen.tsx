@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react'
+
+import { useHealthOptIn } from '@/mobile/ui/components/use-health-opt-in'
+import { useServices } from '@/mobile/ui/data/services-context'
+import { useNotificationPermission } from '@/mobile/ui/data/use-notification-permission'
+import { useSettings } from '@/mobile/ui/data/use-settings'
+import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
+import { Page, PageHeader } from '@/mobile/ui/ds/layout'
+import { Card, SuccessBanner } from '@/mobile/ui/ds/surfaces'
+import { Footnote, Heading, Paragraph } from '@/mobile/ui/ds/typography'
+import type { RootScreenProps } from '@/mobile/ui/root/routes'
+
+const HealthCard = (): ReactElement => {
+  const { displayName } = useServices().healthStore
+  const { healthSyncEnabled } = useSettings()
+  const { enableSync, isPending, refusalBanner } = useHealthOptIn()
+  return (
+    <Card>
+      <Heading>{displayName}</Heading>
+      <Paragraph>Add your next sessions as workouts, and put back any that you had synced before.</Paragraph>
+      {refusalBanner}
+      {healthSyncEnabled ? (
+        <SuccessBanner message="Sync is on." />
+      ) : (
+        <BorderedButton label="Turn on sync" isBusy={isPending} onPress={() => enableSync()} />
+      )}
+    </Card>
+  )
+}
+
+const NotificationsCard = (): ReactElement => {
+  const { appHost } = useServices()
+  const { remindersEnabled } = useSettings()
+  const { status, requestPermission } = useNotificationPermission()
+  return (
+    <Card>
+      <Heading>Notifications</Heading>
+      <Paragraph>
+        {remindersEnabled
+          ? 'Your reminders need them, and so does the alert when a rest ends while you’re in another app.'
+          : 'Get an alert when a rest ends while you’re in another app.'}
+      </Paragraph>
+      {status === 'granted' ? (
+        <SuccessBanner message="Notifications are allowed." />
+      ) : (
+        <BorderedButton
+          label={status === 'denied' ? 'Open settings' : 'Allow alerts'}
+          onPress={status === 'denied' ? appHost.openSystemSettings : requestPermission}
+        />
+      )}
+    </Card>
+  )
+}
+
+/** Follows a restore on a new phone. Permissions belong to a device, so no backup carries them. */
+export const PhoneSetupScreen = ({ navigation }: RootScreenProps<'PhoneSetup'>): ReactElement => (
+  <Page footer={<FilledButton label="Done" onPress={navigation.goBack} />}>
+    <PageHeader title="Set up this phone" subtitle="Welcome back" onBack={navigation.goBack} />
+    <Paragraph>Permissions don’t move with a backup, so choose them again here.</Paragraph>
+    <HealthCard />
+    <NotificationsCard />
+    <Footnote>You can change both later in Settings.</Footnote>
+  </Page>
+)

@@ -1,0 +1,101 @@
+import { useQuery } from '@tanstack/react-query'
+import { useState, type ReactElement, type ReactNode } from 'react'
+
+import type { DatabaseName } from '@/mobile/services/sql-driver/sql-driver'
+import { BackupCard } from '@/mobile/ui/backup/backup-card'
+import { useRestoreFlow } from '@/mobile/ui/backup/use-restore-flow'
+import { useApi } from '@/mobile/ui/data/api-context'
+import { describeError, getErrorCode } from '@/mobile/ui/data/error-text'
+import { MutationDialog } from '@/mobile/ui/data/mutation-dialog'
+import { MANUAL_QUERY } from '@/mobile/ui/data/query-client'
+import { QueryGate } from '@/mobile/ui/data/query-gate'
+import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
+import { ActionRow } from '@/mobile/ui/ds/controls'
+import { Page, PageHeader } from '@/mobile/ui/ds/layout'
+import { ErrorBanner, showErrorToast } from '@/mobile/ui/ds/surfaces'
+import { Paragraph } from '@/mobile/ui/ds/typography'
+import { DeleteAllDialog } from '@/mobile/ui/settings/delete-all-dialog'
+import { SettingsSection } from '@/mobile/ui/settings/settings-section'
+
+export type RecoveryProps = {
+  error: unknown
+  /** Reads the data again, and shows the app if that succeeds. Resolves to whether it did. */
+  reopenData: () => Promise<boolean>
+}
+
+const RESTORE_LABELS: Record<DatabaseName, string> = {
+  live: 'Keep this data',
+  latestCopy: 'Use this copy',
+  earlierCopy: 'Use the earlier copy',
+}
+
+const SourceList = ({ isDamaged }: { isDamaged: boolean }): ReactNode => {
+  const { previewSource } = useRestoreFlow()
+  const query = useQuery(useApi().recovery.listSources.queryOptions(undefined, { ...MANUAL_QUERY, gcTime: 0 }))
+  return (
+    <QueryGate query={query}>
+      {sources => {
+        if (sources.length === 0) {
+          return <Paragraph>This phone holds no copy to go back to. You can restore a backup or start again.</Paragraph>
+        }
+        return sources.map(({ databaseName, ...summary }, index) => {
+          const isRecommended = isDamaged && index === 0
+          const Button = isRecommended ? FilledButton : BorderedButton
+          return (
+            <BackupCard key={databaseName} origin={databaseName} summary={summary} isHighlighted={isRecommended}>
+              <Button label={RESTORE_LABELS[databaseName]} onPress={() => previewSource({ databaseName })} />
+            </BackupCard>
+          )
+        })
+      }}
+    </QueryGate>
+  )
+}
+
+/** With a damaged file the main action is to restore. After any other failure it is Retry, which may be enough. */
+export const RecoveryScreen = ({ error, reopenData }: RecoveryProps): ReactElement => {
+  const api = useApi()
+  const { pickBackup, isPicking } = useRestoreFlow()
+  const [openDialog, setOpenDialog] = useState<'startOver' | 'deleteAll' | null>(null)
+  const isDamaged = getErrorCode(error) === 'databaseCorrupt'
+  const closeDialog = (): void => setOpenDialog(null)
+  const retryOpening = async (): Promise<void> => {
+    if (!(await reopenData())) showErrorToast('Your data still can’t be opened.')
+  }
+  return (
+    <Page footer={!isDamaged && <FilledButton label="Retry" onPress={retryOpening} />}>
+      <PageHeader title={isDamaged ? 'Get your data back' : 'Your data can’t be opened'} subtitle="Upfold" />
+      <ErrorBanner title={describeError(error)} message="Upfold hasn’t deleted anything." />
+      <SourceList isDamaged={isDamaged} />
+      <SettingsSection title="Other options">
+        <ActionRow
+          label="Restore a backup"
+          description="From a file that you exported"
+          isBusy={isPicking}
+          onPress={pickBackup}
+        />
+        <ActionRow label="Start again" description="With no history" onPress={() => setOpenDialog('startOver')} />
+        {isDamaged && <ActionRow label="Retry" description="Open the damaged file as it is" onPress={retryOpening} />}
+        <ActionRow label="Delete all data" color="danger" onPress={() => setOpenDialog('deleteAll')} />
+      </SettingsSection>
+      {openDialog === 'startOver' && (
+        <MutationDialog
+          title="Start again?"
+          confirmLabel="Start again"
+          mutationOptions={api.recovery.startOver.mutationOptions()}
+          variables={undefined}
+          onClose={closeDialog}
+          onDone={reopenData}
+        >
+          <Paragraph>
+            You begin with the first test and no history. Pro and your free workouts stay as they are.
+          </Paragraph>
+          <Paragraph>
+            The old file is set aside on this phone. If there is a copy, Settings will still offer it.
+          </Paragraph>
+        </MutationDialog>
+      )}
+      {openDialog === 'deleteAll' && <DeleteAllDialog onClose={closeDialog} onDone={reopenData} />}
+    </Page>
+  )
+}
