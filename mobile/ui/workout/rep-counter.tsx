@@ -1,14 +1,13 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react'
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
+import { useEffect, useState, type ReactElement } from 'react'
+import { Platform, StyleSheet, View } from 'react-native'
 
+import { GOAL_REPS } from '@/mobile/domain/plan/plan'
 import { getCurrentSet, isOnLastSet } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { SPACING } from '@/mobile/theme/tokens'
 import { COUNT_MODE_CONTENT } from '@/mobile/ui/components/count-modes'
-import { isMaxSet } from '@/mobile/ui/components/plan-text'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { SpreadRow } from '@/mobile/ui/ds/layout'
-import { usePressGuard } from '@/mobile/ui/ds/press-guard'
 import { FillBar } from '@/mobile/ui/ds/surfaces'
 import { FittedNumeral, Footnote, Numeral } from '@/mobile/ui/ds/typography'
 import { runAfterFrame } from '@/mobile/workout/runtime/run-after-frame'
@@ -31,7 +30,7 @@ const selectTargetText = (state: WorkoutState): string | null => {
   const { session } = state
   if (getKindRules(session).setFormat === 'open') return selectRepsToBeat(state) === null ? 'Your max' : null
   const { targetReps } = getCurrentSet(session)
-  return isMaxSet(session.currentSetIndex, session.sets.length) ? `Max ${targetReps}+` : `Target ${targetReps}`
+  return isOnLastSet(session) && targetReps < GOAL_REPS ? `Max ${targetReps}+` : `Target ${targetReps}`
 }
 
 const selectHint = (state: WorkoutState): string => {
@@ -102,25 +101,12 @@ export const RepCounter = (): ReactElement => {
   const isTargetReached = useWorkoutState(selectIsTargetReached)
   const targetText = useWorkoutState(selectTargetText)
   const digitCount = useWorkoutState(state => String(selectRepCount(state)).length)
-  const counterRef = useRef<View>(null)
-  const { isGuarded, acceptPress } = usePressGuard(counterRef)
-  const touchCounter = (): void => {
-    if (acceptPress()) sendEvent({ type: 'CounterTouched' })
-  }
   useRepAnnouncements()
-  useEffect(() => {
-    const counter = counterRef.current
-    if (!counter || isGuarded) return
-    if (Platform.OS === 'web') counter.focus()
-    else AccessibilityInfo.sendAccessibilityEvent(counter, 'focus')
-  }, [isGuarded])
   return (
     <TouchSurface
-      ref={counterRef}
       testID="rep-counter"
-      disabled={isGuarded}
-      touchHandlers={{ onResponderStart: touchCounter }}
-      onActivate={touchCounter}
+      activatesOnTouchDown
+      onActivate={() => sendEvent({ type: 'CounterTouched' })}
       style={styles.counter}
     >
       <View style={styles.content}>

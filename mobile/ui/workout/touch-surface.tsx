@@ -1,29 +1,62 @@
-import type { PropsWithChildren, ReactElement, Ref } from 'react'
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react'
 import {
+  AccessibilityInfo,
+  Platform,
   Pressable,
   StyleSheet,
   View,
   type GestureResponderEvent,
-  type GestureResponderHandlers,
   type PressableProps,
 } from 'react-native'
+
+import { usePressGuard } from '@/mobile/ui/ds/press-guard'
 
 /** A mouse or a touch also ends in a click, which must not count as an activation. The declarations omit `onClick`. */
 const CLICK_BLOCKER = { onClick: (event: GestureResponderEvent) => event.stopPropagation() }
 
-type TouchSurfaceProps = PropsWithChildren<Pick<PressableProps, 'aria-label' | 'disabled' | 'style' | 'testID'>> & {
-  ref?: Ref<View>
-  touchHandlers?: GestureResponderHandlers
+type TouchSurfaceProps = PropsWithChildren<Pick<PressableProps, 'aria-label' | 'style' | 'testID'>> & {
   onActivate: () => void
+  /** Every finger that lands activates it. Otherwise no touch does. */
+  activatesOnTouchDown?: boolean
 }
 
-/** A button for a screen reader or a keyboard, whose touches go to `touchHandlers` or to its children instead. */
-export const TouchSurface = ({ touchHandlers, onActivate, children, ...props }: TouchSurfaceProps): ReactElement => (
-  <Pressable role="button" onPress={onActivate} onAccessibilityTap={onActivate} {...props}>
-    <View onStartShouldSetResponder={() => true} {...touchHandlers} {...CLICK_BLOCKER} style={styles.surface}>
-      {children}
-    </View>
-  </Pressable>
-)
+/** A button for a screen reader or a keyboard, which no release of a finger presses. It takes the focus when enabled. */
+export const TouchSurface = ({
+  onActivate,
+  activatesOnTouchDown,
+  children,
+  ...props
+}: TouchSurfaceProps): ReactElement => {
+  const viewRef = useRef<View>(null)
+  const { isGuarded, acceptPress } = usePressGuard(viewRef)
+  const handleActivation = (): void => {
+    if (acceptPress()) onActivate()
+  }
+  useEffect(() => {
+    const view = viewRef.current
+    if (!view || isGuarded) return
+    if (Platform.OS === 'web') view.focus()
+    else AccessibilityInfo.sendAccessibilityEvent(view, 'focus')
+  }, [isGuarded])
+  return (
+    <Pressable
+      {...props}
+      ref={viewRef}
+      role="button"
+      disabled={isGuarded}
+      onPress={handleActivation}
+      onAccessibilityTap={handleActivation}
+    >
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderStart={activatesOnTouchDown ? handleActivation : undefined}
+        {...CLICK_BLOCKER}
+        style={styles.surface}
+      >
+        {children}
+      </View>
+    </Pressable>
+  )
+}
 
 const styles = StyleSheet.create({ surface: { flexGrow: 1, flexShrink: 1, userSelect: 'none' } })

@@ -37,14 +37,14 @@ const listRemarks = (...args: Parameters<typeof listRepUtterances>) =>
 
 describe('a rep', () => {
   it('has one remark in a set with a target', () => {
-    expect(listRemarks(createTestSession(), 12)).toEqual(['9. Three to go.'])
+    expect(listRemarks(createTestSession(), 12)).toEqual(['9. Last three.'])
   })
 
   it('leads through the minimum, the record and a milestone in the max set', () => {
     expect(listRemarks(MAX_SET, 31)).toEqual([
-      '11. Three to go.',
-      '14. Keep going!',
-      '23. Three more for a record.',
+      '11. Just three to the minimum.',
+      '14. Now keep going!',
+      '23. Just three to a record.',
       '26. New record!',
       '30. That’s a milestone!',
     ])
@@ -52,7 +52,7 @@ describe('a rep', () => {
 
   it('is no record in a first test, but 200 has its moment', () => {
     expect(listRemarks(createTestSession('initialTest'), 201, { records: { bestSetReps: 0 } })).toEqual([
-      '197. Three to go.',
+      '197. Just three to the goal.',
       '200 in a row! You did it!',
     ])
   })
@@ -75,9 +75,9 @@ describe('a rep', () => {
   })
 
   it.each([
-    { options: { settings: { spokenReps: 'everyFifth' } }, expectedTexts: ['5', 'Three to go.', '10'] },
-    { options: { settings: { spokenReps: 'never' } }, expectedTexts: ['Three to go.'] },
-    { options: { isScreenReaderEnabled: true }, expectedTexts: ['Three to go.'] },
+    { options: { settings: { spokenReps: 'everyFifth' } }, expectedTexts: ['5', 'Last three.', '10'] },
+    { options: { settings: { spokenReps: 'never' } }, expectedTexts: ['Last three.'] },
+    { options: { isScreenReaderEnabled: true }, expectedTexts: ['Last three.'] },
   ] as const)('is spoken as $expectedTexts with $options', ({ options, expectedTexts }) => {
     expect(listRepUtterances(createTestSession(), 12, options).map(({ text }) => text)).toEqual(expectedTexts)
   })

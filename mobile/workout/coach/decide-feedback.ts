@@ -43,11 +43,14 @@ export type CoachEvent =
   | { type: 'SessionCompleted' }
   | { type: 'SessionAbandoned'; isEmptyFinish: boolean }
 
-const MODE_SENTENCES: Record<CountMode, { placement: Sentence; ready: Sentence }> = {
-  tap: { placement: null, ready: null },
-  voice: { placement: 'Count out loud.', ready: 'Listening again.' },
-  camera: { placement: 'Lie down side-on to the camera.', ready: 'You’re in view.' },
-  motion: { placement: 'Phone on your chest, then lie still.', ready: 'Ready.' },
+const STOP_SENTENCE = 'To finish, just stop and wait.'
+
+/** `ending` explains how a set with no target is ended. */
+const MODE_SENTENCES: Record<CountMode, Record<'ending' | 'placement' | 'ready', Sentence>> = {
+  tap: { ending: null, placement: null, ready: null },
+  voice: { ending: 'Say “done” to finish.', placement: 'Count out loud.', ready: 'Listening again.' },
+  camera: { ending: STOP_SENTENCE, placement: 'Lie down side-on to the camera.', ready: 'You’re in view.' },
+  motion: { ending: STOP_SENTENCE, placement: 'Phone on your chest, then lie still.', ready: 'Ready.' },
 }
 
 const isCountingByVoice = (state: WorkoutState): boolean => selectCountMode(state) === 'voice'
@@ -61,10 +64,20 @@ const listSetSentences = (state: WorkoutState): Sentence[] => {
   return [`${describeCurrentSet(state.session)}.`, isBestAhead && `Your best is ${repsToBeat}.`, describeCount(state)]
 }
 
-const describePlacement = (state: WorkoutState): Sentence =>
-  isCountingByVoice(state) && getKindRules(state.session).setFormat === 'open'
-    ? 'Count out loud, and say “done” when you’ve finished.'
-    : MODE_SENTENCES[selectCountMode(state)].placement
+const listModeSentences = (state: WorkoutState): Sentence[] => {
+  const { ending, placement } = MODE_SENTENCES[selectCountMode(state)]
+  return [getKindRules(state.session).setFormat === 'open' && ending, placement]
+}
+
+const announceReadiness = (state: WorkoutState): Feedback => ({
+  cue: state.settings.voiceEnabled ? undefined : 'restEnded',
+  ...saySentences(
+    'instruction',
+    MODE_SENTENCES[selectCountMode(state)].ready,
+    // After a prompt about a problem, the trainee cannot know how many reps were counted.
+    (state.promptCount > 0 && describeCount(state)) || 'Go!'
+  ),
+})
 
 const describeReminder = (state: WorkoutState): Sentence[] => {
   if (state.problem) return [describeProblem(state.problem)]
@@ -110,7 +123,7 @@ export const decideFeedback = (state: WorkoutState, event: CoachEvent, isScreenR
       decideRepFeedback(state, previousCount, isScreenReaderEnabled)
     )
     .with({ type: 'SetResumed' }, () =>
-      saySentences('announcement', ...listSetSentences(state), describePlacement(state))
+      saySentences('announcement', ...listSetSentences(state), ...listModeSentences(state))
     )
     .with({ type: 'SetStarted' }, () => saySentences('announcement', ...listSetSentences(state)))
     .with({ type: 'SetFinished' }, () => announceRest(state))
@@ -124,16 +137,9 @@ export const decideFeedback = (state: WorkoutState, event: CoachEvent, isScreenR
     .with({ type: 'CountModeChanged' }, () =>
       selectCountMode(state) === 'tap'
         ? { utterance: null }
-        : saySentences('announcement', describeCount(state), describePlacement(state))
+        : saySentences('announcement', describeCount(state), ...listModeSentences(state))
     )
-    .with({ type: 'SourceReady' }, () =>
-      saySentences(
-        'instruction',
-        MODE_SENTENCES[selectCountMode(state)].ready,
-        // After a prompt about a problem, the trainee cannot know how many reps were counted.
-        (state.promptCount > 0 && describeCount(state)) || 'Go!'
-      )
-    )
+    .with({ type: 'SourceReady' }, () => announceReadiness(state))
     .with({ type: 'NumbersRejected' }, () =>
       saySentences('instruction', describeCount(state) || 'Count from one in each set.')
     )

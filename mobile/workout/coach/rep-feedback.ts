@@ -8,11 +8,12 @@ import { selectBestSetReps, selectCountMode, selectRepCount, type WorkoutState }
 import { saySentences, type Feedback } from './feedback'
 
 const LAST_REP_COUNT = 3
-/** In a shorter set, "three to go" would come with the first rep. */
+/** In a shorter set, "last three" would come with the first rep. */
 const MIN_REPS_FOR_LAST_REPS_REMARK = 5
 
 const SPOKEN_REP_INTERVALS: Record<Settings['spokenReps'], number> = { everyRep: 1, everyFifth: 5, never: Infinity }
 
+/** `text` is null for the rep that completes a set with a fixed target. */
 type Remark = { text: string | null; cue?: SoundCue }
 
 /** At most one remark for a rep, the rarest first, so that it ends before the next rep. */
@@ -34,9 +35,11 @@ const findRemark = (state: WorkoutState, previousCount: number): Remark | null =
     if (isMilestone) return { text: 'That’s a milestone!', cue: 'record' }
   }
   const cue = hasReached(targetReps) ? 'targetReached' : undefined
-  if (isLastSet && isApproaching(bestSetReps + 1)) return { text: 'Three more for a record.', cue }
-  if (cue) return { text: isLastSet ? 'Keep going!' : null, cue }
-  return isApproaching(targetReps) || isApproaching(GOAL_REPS) ? { text: 'Three to go.' } : null
+  // No remark starts with a number: after the count, "20. Three to go" would be heard as 23.
+  if (isApproaching(GOAL_REPS)) return { text: 'Just three to the goal.', cue }
+  if (isLastSet && isApproaching(bestSetReps + 1)) return { text: 'Just three to a record.', cue }
+  if (cue) return { text: isLastSet ? 'Now keep going!' : null, cue }
+  return isApproaching(targetReps) ? { text: isLastSet ? 'Just three to the minimum.' : 'Last three.' } : null
 }
 
 export const decideRepFeedback = (
@@ -53,14 +56,13 @@ export const decideRepFeedback = (
   const { voiceEnabled, spokenReps } = state.settings
   const interval = SPOKEN_REP_INTERVALS[spokenReps]
   const canSpeak = state.speechKind !== 'priority'
-  // A screen reader reads the counter itself, and in voice mode the trainee says the number.
-  const isNumberSpoken =
-    canSpeak &&
-    voiceEnabled &&
-    !isScreenReaderEnabled &&
-    selectCountMode(state) !== 'voice' &&
-    Math.floor(repCount / interval) !== Math.floor(previousCount / interval)
+  const countMode = selectCountMode(state)
   const remark = isRep ? findRemark(state, previousCount) : null
+  // The trainee, a screen reader or, a moment later, the announcement of the rest says the number.
+  const isNumberRedundant =
+    countMode === 'voice' || isScreenReaderEnabled || (countMode !== 'tap' && remark?.text === null)
+  const isNumberDue = Math.floor(repCount / interval) !== Math.floor(previousCount / interval)
+  const isNumberSpoken = canSpeak && voiceEnabled && isNumberDue && !isNumberRedundant
   const remarkText = canSpeak && remark && remark.text
   const cue = remark?.cue ?? (isRep && !isNumberSpoken ? 'rep' : undefined)
   const feedback = { cue, haptic: cue ?? 'rep' }

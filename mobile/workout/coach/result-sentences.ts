@@ -35,7 +35,7 @@ export const listResultSentences = ({ session, records }: WorkoutInput): Sentenc
     newBestSetReps !== null &&
       (session.sets.length > 1 ? `Your new record is ${newBestSetReps}.` : 'That’s a new record.'),
     badgeNames.length === 1 && `You’ve earned a badge: ${badgeNames[0]}.`,
-    badgeNames.length > 1 && `You’ve earned ${badgeNames.length} badges.`,
+    badgeNames.length > 1 && `You’ve earned ${badgeNames.length} badges: ${badgeNames.join(', ')}.`,
     newLevel !== null && `You’re now level ${newLevel}.`,
   ]
 }

@@ -18,6 +18,14 @@ const REJECTED_NUMBERS_PER_PROMPT = 2
 /** A set in tap mode has no deadline but the session's expiry. */
 const EXPIRY_TICK_INTERVAL_MS = 5000
 
+/** A counted rep shows that the phone is in position, even if the source does not report that it is tracking. */
+const IN_POSITION_STATE = {
+  isReadinessPending: false,
+  isPlacingPhone: false,
+  sourceFaultStartTime: null,
+  relockTime: null,
+}
+
 const applyRejectedNumbers = (step: Step, previousCount: number): Step => {
   const { rejectedNumberCount } = step.state.source
   if (rejectedNumberCount <= previousCount) return step
@@ -35,7 +43,7 @@ export const applySourceReport = (step: Step, status: Partial<SourceStatus>): St
   const reported = updateState(step, { source, hasSourceReported: true, isPlacingPhone })
   if (!selectIsSetRunning(state)) return reported
   if (source.repCount === state.source.repCount) return applyRejectedNumbers(reported, state.source.rejectedNumberCount)
-  return recordCount(updateState(reported, { isReadinessPending: false, relockTime: null }), source.repCount)
+  return recordCount(updateState(reported, IN_POSITION_STATE), source.repCount)
 }
 
 export const undoRep = (step: Step): Step => recordCount(step, clampRepCount(selectRepCount(step.state) - 1))
