@@ -33,8 +33,8 @@ export const readLeadingDigits = (
     prefix => isInStep(prefix, Math.max(...steps)) && (isContinuation || startsRun(prefix, steps)),
     // It goes on after lost numbers.
     prefix => isJoined && startsRun(prefix, [1]),
-    // It goes on in short forms.
-    prefix => resemblesNext(prefix) && (isContinuation || startsRun(prefix, [1])),
+    // It goes on in short forms. Two digits alone are more likely one number.
+    prefix => resemblesNext(prefix) && (isContinuation || (digits.length > 2 && startsRun(prefix, [1]))),
     // It goes on after a misheard number.
     prefix => precedesValue(prefix, referenceValue + MAX_STEP) && (isContinuation || resemblesNext(prefix)),
   ]

@@ -70,6 +70,7 @@ describe('the expected number', () => {
     [219, 'two twenty two twenty one', 221],
     [269, 'two seventy two seventy five', 270],
     [13, '40', 14],
+    [13, 'for', 14],
     [89, 'nineteen', 90],
     [15, 'six team', 16],
     [3, 'for', 4],
@@ -146,6 +147,7 @@ describe('counting in tens', () => {
     [10, 'two', 10],
     [10, 'ten', 10],
     [19, 'ten', 20],
+    [55, '67', 55],
     [8, 'one', 8],
   ])('at %i, "%s" gives %i', (startRepCount, transcript, expected) => {
     expect(countFinals(startRepCount, [transcript])).toEqual([expected])
