@@ -15,7 +15,7 @@ export const MODEL_STATES = [
   'downloadFails',
   'unsupported',
 ] as const
-type ModelState = (typeof MODEL_STATES)[number]
+export type ModelState = (typeof MODEL_STATES)[number]
 
 export type FakeSpeechRecognizer = SpeechRecognizer &
   FakeSourceControls & {

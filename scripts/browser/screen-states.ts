@@ -9,6 +9,7 @@ import { PLAN_STATES } from './states/plan-states'
 import { PROGRESS_STATES } from './states/progress-states'
 import { RECOVERY_STATES } from './states/recovery-states'
 import { SETTINGS_STATES } from './states/settings-states'
+import { SPEECH_CONSENT_STATES } from './states/speech-consent-states'
 import { waitForText, type ScreenState } from './states/state-steps'
 import { SUMMARY_STATES } from './states/summary-states'
 import { TODAY_STATES } from './states/today-states'
@@ -19,6 +20,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   ...ONBOARDING_STATES,
   ...TODAY_STATES,
   ...WORKOUT_STATES,
+  ...SPEECH_CONSENT_STATES,
   ...SUMMARY_STATES,
   ...PLAN_STATES,
   ...PROGRESS_STATES,

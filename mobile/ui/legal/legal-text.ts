@@ -36,7 +36,7 @@ export const PRIVACY_SECTIONS: LegalSection[] = [
   },
   {
     heading: 'Voice',
-    body: 'The microphone is on only during a set. Upfold asks your phone’s speech service to work on the phone. Where it can’t, that service may send the audio to its provider, such as Apple or Google. Upfold keeps no audio and none of your words, only the count.',
+    body: 'The microphone is on only while you count by voice, including the rests between sets. Your phone recognises the speech by itself. If it can’t, Upfold asks you first, and only if you allow it does the audio go to your phone’s speech provider, such as Apple or Google. Turn off “Online voice counting” in Settings to take that back. Upfold keeps no audio and none of your words, only the count.',
   },
   {
     heading: 'Health',
