@@ -6,6 +6,8 @@ import path from 'node:path'
 import { PROJECT_ROOT, runExpoTool } from './expo-cli'
 
 const PATCH_DIRECTORY = path.join(PROJECT_ROOT, 'patches')
+/** Whitespace is ignored because patch-package inserts LF lines into CRLF files. */
+const REVERSE_CHECK_ARGS = ['apply', '--reverse', '--check', '--ignore-whitespace']
 
 /** Asserts that every patch is applied, and that Gradle compiles the patched source instead of a prebuilt archive. */
 export const checkPatches = (): void => {
@@ -14,7 +16,7 @@ export const checkPatches = (): void => {
 
   for (const fileName of readdirSync(PATCH_DIRECTORY)) {
     const patch = readFileSync(path.join(PATCH_DIRECTORY, fileName), 'utf8')
-    const { status } = spawnSync('git', ['apply', '--reverse', '--check'], { cwd: PROJECT_ROOT, input: patch })
+    const { status } = spawnSync('git', REVERSE_CHECK_ARGS, { cwd: PROJECT_ROOT, input: patch })
     assert.equal(status, 0, `${fileName} is not applied to node_modules; run \`npm run postinstall\``)
 
     const packageName = patch.match(/^\+{3} b\/node_modules\/(.+?)\/android\//m)?.[1]
