@@ -1,5 +1,3 @@
-import '@testing-library/react-native/dont-cleanup-after-each'
-
 import { expect, jest } from '@jest/globals'
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native'
 import { createElement, type ComponentType } from 'react'
@@ -13,6 +11,7 @@ const TIME_STEP_MS = 100
 const SAFE_AREA = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 47, right: 0, bottom: 34, left: 0 } }
 
 let RootComponent: ComponentType
+let unmountRoot: () => void
 
 /** Evaluates the production entry. One test file is one process. */
 export const startProcess = () => {
@@ -39,14 +38,14 @@ export const layOutRoot = async () => {
 export const mountApp = async (launchUrl: string | null = null) => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(launchUrl)
   activity.isAlive = true
-  render(createElement(RootComponent))
+  unmountRoot = render(createElement(RootComponent)).unmount
   await layOutRoot()
 }
 
 /** Android destroys the activity before JavaScript runs the cleanups. */
 export const unmountApp = async () => {
   destroyActivity()
-  screen.unmount()
+  unmountRoot()
   await advanceTime()
 }
 
