@@ -114,7 +114,7 @@ export const createHistoryBuilder = (generateUuid: () => string): HistoryBuilder
       }
       sessions.push(session)
       if (session.status !== 'inProgress') {
-        plan = applyPlanEvents(plan, listSessionEvents(session))
+        plan = applyPlanEvents(plan, listSessionEvents(session, session.startedAt))
         const placement = decidePlacement(session)
         if (placement) addChoice(placement, getEndTime(session))
         awardBadges(session)

@@ -63,3 +63,13 @@ it('refuses an effort for a session with the table’s sets', async () => {
   const sessionId = await app.performWorkout()
   await expectRefusal(app, 'invalidInput', () => app.client.plan.rateEffort.mutate({ sessionId, effort: 'right' }))
 })
+
+it('sees no break before an extra set that a wrong clock dated ten years ahead', async () => {
+  const app = await openPlacedApp(60)
+  await setFittedSets(app, true)
+  const { sets } = await app.getOverview()
+  app.clock.advanceTime({ years: 10 })
+  await app.performSets(await app.startSession('extraSet'), [10])
+  app.clock.advanceTime({ years: -10 })
+  expect((await app.getOverview()).sets).toEqual(sets)
+})

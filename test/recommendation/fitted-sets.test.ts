@@ -151,3 +151,18 @@ it('still offers a retest after two failures', () => {
   trainee.failDay(2)
   expect(trainee.getOffer()?.reason).toEqual({ type: 'secondFailure' })
 })
+
+it('eases off from a retest, not from the pass before it', () => {
+  const trainee = createFittedTrainee(30)
+  trainee.passDay()
+  trainee.takeTest('retest', 100)
+  trainee.advanceDays(10)
+  expect(trainee.getSets()).toEqual(createFittedTrainee(95).getSets())
+})
+
+it('takes a passed day of the table as proof of its load', () => {
+  const trainee = createTrainee(25, { week: 6 })
+  const passedLoad = getLoad(trainee.getSets())
+  trainee.passDay()
+  expect(trainee.getPlan().fit.estimatedReps).toBeGreaterThan(passedLoad)
+})

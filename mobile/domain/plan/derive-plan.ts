@@ -60,13 +60,15 @@ const createResultEvent = (session: SessionRecord): PlanEvent | null => {
     .exhaustive()
 }
 
-export const listSessionEvents = (session: SessionRecord): PlanEvent[] => {
+/** A session dated after `now` shows a wrong clock, not a break before it. */
+export const listSessionEvents = (session: SessionRecord, now: number): PlanEvent[] => {
   if (session.status === 'inProgress') return []
   const goalEvents: PlanEvent[] = getBestSetReps(session) >= GOAL_REPS ? [{ type: 'GoalReached' }] : []
   const resultEvent = session.status === 'completed' ? createResultEvent(session) : null
   if (!resultEvent) return goalEvents
+  const timeEvents: PlanEvent[] = session.startedAt <= now ? [{ type: 'TimePassed', time: session.startedAt }] : []
   return [
-    { type: 'TimePassed', time: session.startedAt },
+    ...timeEvents,
     resultEvent,
     { type: 'SessionEnded', sessionId: session.id, endedAt: getEndTime(session) },
     ...goalEvents,
@@ -100,7 +102,7 @@ export const derivePlan = ({ sessions, choices }: PlanHistory, now: number): Pla
       (state, record) =>
         applyPlanEvents(
           state,
-          'sets' in record ? listSessionEvents(record) : listChoiceEvents(record, repsById.get(getTestId(record)))
+          'sets' in record ? listSessionEvents(record, now) : listChoiceEvents(record, repsById.get(getTestId(record)))
         ),
       INITIAL_PLAN
     )
