@@ -16,6 +16,7 @@ import {
   type Session,
   type SessionKind,
 } from '@/mobile/domain/session/session'
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { executeSessionCommand, type SessionCommand } from '@/mobile/domain/session/session.commands'
 import { DEFAULT_SETTINGS, type Settings } from '@/mobile/domain/settings/settings'
 import { getWeekIndex } from '@/mobile/domain/time/local-date'
@@ -75,7 +76,7 @@ export const createHistoryBuilder = (generateUuid: () => string): HistoryBuilder
   const awardBadges = (session: Session): void => {
     metrics.totalReps += getTotalReps(session)
     metrics.bestSetReps = Math.max(metrics.bestSetReps, getBestSetReps(session))
-    if (session.type === 'plan' && session.status === 'completed') {
+    if (getKindRules(session).isPlanWorkout && session.status === 'completed') {
       const weekIndex = getWeekIndex(session.localDate)
       metrics.planSessionCount += 1
       weekSessionCounts.set(weekIndex, (weekSessionCounts.get(weekIndex) ?? 0) + 1)

@@ -11,9 +11,9 @@ const MAX_DATE_DISTANCE_MS = 2 * millisecondsInDay
 
 const hasValidSetCount = (session: Session): boolean => {
   const { length } = session.sets
-  const { setFormat } = getKindRules(session)
+  const { setFormat, isPlanDay } = getKindRules(session)
   const expectedCount = {
-    assigned: getTableSets(session, session.kind === 'maintenance').length,
+    assigned: getTableSets(session, !isPlanDay).length,
     open: 1,
     entered: length,
   }[setFormat]

@@ -37,7 +37,8 @@ const rebuildSets = (
     missingReps -= actualReps
     if (set && matchesSchema(setSchema, { ...set, actualReps })) return { ...set, actualReps }
     // The target is lost. This one keeps the session's result.
-    const targetReps = session.type !== 'plan' ? 0 : session.passed ? actualReps : clampRepCount(actualReps + 1)
+    const targetReps =
+      getKindRules(session).setFormat !== 'assigned' ? 0 : session.passed ? actualReps : clampRepCount(actualReps + 1)
     return { id: generateUuid(), targetReps, actualReps, countMode: 'tap', restTakenSeconds: 0 }
   })
 }

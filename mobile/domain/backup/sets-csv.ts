@@ -23,13 +23,13 @@ const CSV_FIELDS = [
 ]
 
 const createSessionRows = (session: Session): unknown[][] => {
-  const { csvType, isPlanWorkout, setFormat } = getKindRules(session)
+  const { csvType, isPlanDay, isPlanWorkout, setFormat } = getKindRules(session)
   const sessionCells = [
     session.localDate,
     new Date(session.startedAt).toISOString(),
     session.id,
     csvType,
-    ...(session.kind === 'day' ? [session.column, session.week, session.day] : [null, null, null]),
+    ...(isPlanDay ? [session.column, session.week, session.day] : [null, null, null]),
     session.status,
     isPlanWorkout ? session.passed : null,
   ]

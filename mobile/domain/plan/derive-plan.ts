@@ -1,6 +1,6 @@
 import { match } from 'ts-pattern'
 
-import { getBestSetReps, getEndTime, getSetReps, type Session } from '../session/session'
+import { getBestSetReps, getEndTime, getSetReps, isRoundEnd, type Session } from '../session/session'
 import { getKindRules } from '../session/session-kinds'
 import { fitAfterPass, type Attempt } from './fitted-sets'
 import { LOCK_DURATION_MS } from './lock'
@@ -39,7 +39,7 @@ const createPassEvent = (session: SessionRecord): PlanEvent => {
     fit: fitAfterPass(toAttempt(session), session.estimatedReps, session.effort ?? 'right'),
     lockEndsAt: getEndTime(session) + LOCK_DURATION_MS,
   }
-  return session.kind === 'day'
+  return getKindRules(session).isPlanDay
     ? { type: 'DayPassed', sequence, outcome: { ...outcome, ...getDayAfterPass(session) } }
     : { type: 'MaintenancePassed', sequence, outcome }
 }
@@ -52,7 +52,13 @@ const createResultEvent = (session: SessionRecord): PlanEvent | null => {
     .with('plan', () =>
       session.passed
         ? createPassEvent(session)
-        : { type: 'SessionMissed', sequence, day: session, attempt: toAttempt(session) }
+        : {
+            type: 'SessionMissed',
+            sequence,
+            position: session,
+            isRoundEnd: isRoundEnd(session),
+            attempt: toAttempt(session),
+          }
     )
     .with('test', () => ({ type: 'TestTaken', test: { id, sequence, kind, reps } }))
     .with('extra', () => ({ type: 'ExtraSetDone', reps }))

@@ -121,7 +121,10 @@ const addLargestStep = (sets: readonly number[]): number[] =>
 /** Depends on the passed session alone. `startEstimate` is the estimate that it stores, which version 1 did not. */
 export const fitAfterPass = ({ targets, setReps }: Attempt, startEstimate: number | null, effort: Effort): Fit => {
   const shownReps = getShownReps(setReps)
-  const baseReps = Math.max(startEstimate ?? shownReps, effort === 'tooEasy' ? getImpliedReps(targets) : getLoad(targets))
+  const baseReps = Math.max(
+    startEstimate ?? shownReps,
+    effort === 'tooEasy' ? getImpliedReps(targets) : getLoad(targets)
+  )
   // Sets far below the estimate are no evidence of a gain.
   const gain = getLoad(targets) < MIN_TRAINING_SHARE * baseReps ? 0 : GAIN_BY_EFFORT[effort]
   const grownReps = toEstimate(baseReps + gain * Math.max(baseReps, MIN_GAIN_BASE_REPS))

@@ -2,6 +2,7 @@ import { z } from 'zod/v3'
 
 import { idSchema, integerSchema, repCountSchema, sequenceSchema, timeSchema } from '../schemas'
 import { getBestSetReps, type Session } from '../session/session'
+import { getKindRules } from '../session/session-kinds'
 import { GOAL_REPS, positionSchema } from './plan'
 import { PLAN_PHASES } from './plan-state'
 
@@ -41,7 +42,9 @@ export type StoredChoice = z.infer<typeof storedChoiceSchema>
 export const decidePlacement = (session: Session): PlanChoice | null => {
   const reps = getBestSetReps(session)
   const hasResult = session.status === 'completed' || reps >= GOAL_REPS
-  return session.kind === 'initialTest' && hasResult ? { type: 'placement', test: { id: session.id, reps } } : null
+  return getKindRules(session).testEffect === 'place' && hasResult
+    ? { type: 'placement', test: { id: session.id, reps } }
+    : null
 }
 
 export const getTestId = (choice: PlanChoice): string | null => ('test' in choice ? (choice.test?.id ?? null) : null)

@@ -1,6 +1,6 @@
 import { match } from 'ts-pattern'
 
-import type { Session } from '../session/session'
+import { getKindRules } from '../session/session-kinds'
 import {
   createFit,
   fitAfterBreak,
@@ -11,7 +11,7 @@ import {
   removeBounds,
   type Attempt,
 } from './fitted-sets'
-import { getColumnForTest, isGoalDay, isSamePosition, type Position } from './plan'
+import { getColumnForTest, isSamePosition, type Position } from './plan'
 import { findAbsence, type PlanState, type TestResult } from './plan-state'
 import { applyBaseline, type Baseline } from './version-1'
 
@@ -26,7 +26,7 @@ export type PlanEvent =
   | { type: 'SessionEnded'; sessionId: string; endedAt: number }
   | { type: 'DayPassed'; sequence: number; outcome: PassOutcome }
   | { type: 'MaintenancePassed'; sequence: number; outcome: Pick<PassOutcome, 'isFitted' | 'fit' | 'lockEndsAt'> }
-  | { type: 'SessionMissed'; sequence: number; day: Position & Pick<Session, 'sizing'>; attempt: Attempt }
+  | { type: 'SessionMissed'; sequence: number; position: Position; isRoundEnd: boolean; attempt: Attempt }
   | { type: 'TestTaken'; test: TestResult }
   | { type: 'ExtraSetDone'; reps: number }
   | { type: 'GoalReached' }
@@ -50,20 +50,19 @@ const getAnchorChanges = (sequence: number): Partial<PlanState> => ({ anchorSequ
 
 const getMissChanges = (
   plan: PlanState,
-  { sequence, day, attempt }: Extract<PlanEvent, { type: 'SessionMissed' }>
+  { sequence, position, isRoundEnd, attempt }: Extract<PlanEvent, { type: 'SessionMissed' }>
 ): Partial<PlanState> => {
   const changes = { fit: fitAfterMiss(plan.fit, attempt), latestTest: null, endedWeek: null }
   // A correction or a deletion can move the plan away from the day that was missed.
-  if (!isSamePosition(plan, day)) return changes
-  const hasEndedRound = plan.phase === 'training' && isGoalDay(day) && day.sizing === 'fitted'
-  return hasEndedRound
+  if (!isSamePosition(plan, position)) return changes
+  return isRoundEnd
     ? { ...changes, ...getAnchorChanges(sequence), ...getNextRound(plan.round, Math.max(...attempt.setReps)) }
     : { ...changes, failureCount: plan.failureCount + 1 }
 }
 
 const getFitAfterTest = ({ fit, isFitted }: PlanState, { kind, reps }: TestResult): PlanState['fit'] => {
   if (!isFitted) return createFit(reps)
-  return kind === 'weekEndTest' ? fitAfterWeekEndTest(fit, reps) : fitAfterRetest(fit, reps)
+  return getKindRules({ kind }).testEffect === 'adjust' ? fitAfterWeekEndTest(fit, reps) : fitAfterRetest(fit, reps)
 }
 
 const getChanges = (plan: PlanState, event: PlanEvent): Partial<PlanState> =>

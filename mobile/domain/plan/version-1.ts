@@ -1,4 +1,5 @@
 import type { Session } from '../session/session'
+import { getKindRules } from '../session/session-kinds'
 import { createPinnedFit } from './fitted-sets'
 import { getTableSets } from './plan'
 import type { PlanChoice } from './plan-choice'
@@ -11,7 +12,7 @@ export type Baseline = Extract<PlanChoice, { type: 'baseline' }>
 /** A pass of a scaled day kept that day, unless its reps met the table's sets. */
 export const isPartialPass = (session: Session): boolean =>
   session.sizing === 'scaled' &&
-  getTableSets(session, session.kind === 'maintenance').some(
+  getTableSets(session, !getKindRules(session).isPlanDay).some(
     (targetReps, index) => (session.sets[index]?.actualReps ?? 0) < targetReps
   )
 

@@ -1,5 +1,6 @@
 import { getColumnDays, getColumnForTest, getRequiredReps, isGoalDay } from '../plan/plan'
 import { getAssignedSets, type PlanState, type TestResult } from '../plan/plan-state'
+import { getKindRules } from '../session/session-kinds'
 import { createFitChoice, createMoveChoice, KEEP_CHOICE, type MoveChoice, type Offer, type OfferRule } from './offer'
 
 type Proposal = Pick<Offer, 'reason' | 'choices'>
@@ -16,7 +17,7 @@ const findMisfit = (sets: readonly number[], testReps: number): 'testBelowDay' |
 /** An end-of-week test moves at most one column from the one in which the week ended. */
 const getTargetColumn = (plan: PlanState, { kind, reps }: TestResult): number => {
   const bandColumn = getColumnForTest(reps)
-  if (kind !== 'weekEndTest') return bandColumn
+  if (getKindRules({ kind }).testEffect !== 'adjust') return bandColumn
   const { column } = plan.endedWeek ?? plan
   return Math.min(column + 1, Math.max(column - 1, bandColumn))
 }

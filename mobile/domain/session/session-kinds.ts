@@ -12,8 +12,12 @@ type KindRules = {
   setFormat: 'assigned' | 'open' | 'entered'
   /** It is passed or failed, starts the lock, counts for the streak and uses a free workout. */
   isPlanWorkout: boolean
+  /** It is one of the 24 days of a column, and a pass moves on to the next. */
+  isPlanDay: boolean
   /** Its result can lower the plan and bring an offer, and 0 is a valid result. */
   isTest: boolean
+  /** `place` sets the column. `adjust` moves one column, or fitted sets a few reps. `refit` has no such limit. */
+  testEffect: 'place' | 'adjust' | 'refit' | null
   /** Its sets count for the best set, the best-set badges and the goal. */
   countsForBestSet: boolean
   syncsToHealth: boolean
@@ -25,7 +29,9 @@ const PLAN_RULES = {
   type: 'plan',
   setFormat: 'assigned',
   isPlanWorkout: true,
+  isPlanDay: false,
   isTest: false,
+  testEffect: null,
   countsForBestSet: true,
   syncsToHealth: true,
 } as const
@@ -36,17 +42,19 @@ const LOGGED_RULES = {
   type: 'logged',
   setFormat: 'entered',
   isPlanWorkout: false,
+  isPlanDay: false,
   isTest: false,
+  testEffect: null,
   countsForBestSet: false,
   syncsToHealth: false,
 } as const
 
 const RULES_BY_KIND: Record<SessionKind, KindRules> = {
-  day: { ...PLAN_RULES, csvType: 'plan' },
+  day: { ...PLAN_RULES, isPlanDay: true, csvType: 'plan' },
   maintenance: { ...PLAN_RULES, csvType: 'maintenance' },
-  initialTest: { ...TEST_RULES, csvType: 'test' },
-  weekEndTest: { ...TEST_RULES, csvType: 'test' },
-  retest: { ...TEST_RULES, csvType: 'test' },
+  initialTest: { ...TEST_RULES, testEffect: 'place', csvType: 'test' },
+  weekEndTest: { ...TEST_RULES, testEffect: 'adjust', csvType: 'test' },
+  retest: { ...TEST_RULES, testEffect: 'refit', csvType: 'test' },
   extraSet: { ...TEST_RULES, type: 'extra', isTest: false, csvType: 'extra' },
   added: { ...LOGGED_RULES, csvType: 'added' },
   imported: { ...LOGGED_RULES, csvType: 'imported' },

@@ -4,7 +4,7 @@ import { z } from 'zod/v3'
 import { getElementAt, sumValues } from '../arrays'
 import { MAX_REPS_PER_SET, type CountMode } from '../counting/rep-counter'
 import { EFFORTS } from '../plan/fitted-sets'
-import { pickPosition, positionSchema } from '../plan/plan'
+import { isGoalDay, pickPosition, positionSchema } from '../plan/plan'
 import { getAssignedSets, type PlanState } from '../plan/plan-state'
 import { countModeSchema, idSchema, integerSchema, repCountSchema, timeSchema } from '../schemas'
 import { toLocalDate } from '../time/local-date'
@@ -121,6 +121,10 @@ export const hasReachedTarget = ({ actualReps, targetReps }: SetRecord): boolean
 /** A completed plan session is passed when every set reached its target. No other kind is passed or failed. */
 export const isPassedPlanSession = (session: Session): boolean =>
   getKindRules(session).isPlanWorkout && session.status === 'completed' && session.sets.every(hasReachedTarget)
+
+/** The all-out set of fitted sets. Passed or not, it is never repeated. */
+export const isRoundEnd = (session: Session): boolean =>
+  getKindRules(session).isPlanDay && session.sizing === 'fitted' && isGoalDay(session)
 
 /** A pass with at most one rep to spare in its last set, which does not show how many more were possible. */
 export const hasStoppedAtMinimum = ({ passed, sets }: Session): boolean => {

@@ -2,7 +2,7 @@ import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { getTotalReps, hasReachedTarget, type Session } from '@/mobile/domain/session/session'
+import { getTotalReps, hasReachedTarget, isRoundEnd, type Session } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { formatMinutesAndSeconds } from '@/mobile/ui/components/duration-text'
 import { getSessionStatus } from '@/mobile/ui/components/session-status'
@@ -30,7 +30,12 @@ export const ResultCard = ({ session }: { session: Session }): ReactElement => {
     <Card>
       <Heading color={status.color}>{status.label}</Heading>
       {isFailed && (
-        <Paragraph>{describeMissedSets(session)} Repeating a day is normal, and every rep counts.</Paragraph>
+        <Paragraph>
+          {describeMissedSets(session)}{' '}
+          {isRoundEnd(session)
+            ? 'Your next round starts from this result.'
+            : 'Repeating a day is normal, and every rep counts.'}
+        </Paragraph>
       )}
       <SpreadRow style={styles.figures}>
         <View accessible role="group" aria-label={`${totalLabel}, ${totalReps}`}>

@@ -1,7 +1,7 @@
 import { GOAL_REPS } from '@/mobile/domain/plan/plan'
 import { getSessionGains } from '@/mobile/domain/progress/session-gains'
 import { listNewBadges } from '@/mobile/domain/progress/trainee-records'
-import { getBestSetReps, getTotalReps, type Session } from '@/mobile/domain/session/session'
+import { getBestSetReps, getTotalReps, isRoundEnd, type Session } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { BADGE_NAMES } from '@/mobile/text/badge-names'
 import { formatCount } from '@/mobile/text/locale-format'
@@ -12,7 +12,7 @@ import type { Sentence } from './feedback'
 const describeOutcome = (session: Session): string => {
   const reps = formatCount(getTotalReps(session), 'rep')
   const { isPlanWorkout, isTest } = getKindRules(session)
-  if (!isPlanWorkout) return isTest ? `Test finished. ${reps}.` : `Set finished. ${reps}.`
+  if (!isPlanWorkout || isRoundEnd(session)) return isTest ? `Test finished. ${reps}.` : `Set finished. ${reps}.`
   return session.passed
     ? `Workout finished. ${reps}. Day passed.`
     : `Workout finished. ${reps}. Not passed this time. Repeating a day is normal.`
