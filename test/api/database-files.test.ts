@@ -39,6 +39,23 @@ it('opens a version 1 database whole', async () => {
   await expectFixtureContent(app)
 })
 
+it('opens a version 2 database and restores a version 2 backup whole', async () => {
+  const text = readFixture('backup-v2.json').toString()
+  const { version, ...expectedContent } = JSON.parse(text)
+  const openedApp = await openTestApp({ databaseSource: readFixture('database-v2.sqlite') })
+  const restoredApp = await openTestApp()
+  for (const app of [openedApp, restoredApp]) app.clock.setTime(expectedContent.exportedAt)
+  await restoredApp.restoreBackup(text)
+  for (const app of [openedApp, restoredApp]) {
+    expect(JSON.parse(await app.exportBackup())).toMatchObject(expectedContent)
+    expect(await app.getOverview()).toMatchObject({
+      plan: { phase: 'training', column: 3, week: 2, day: 1, isFitted: true },
+      activeSession: { currentSetIndex: 1 },
+    })
+    expect(new Set((await app.listHistory()).map(({ kind }) => kind)).size).toBe(8)
+  }
+})
+
 it('restores a version 1 backup whole', async () => {
   const app = await openTestApp()
   app.clock.setTime(backupContent.exportedAt)
