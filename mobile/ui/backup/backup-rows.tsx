@@ -6,24 +6,26 @@ import { formatCount, formatDate } from '@/mobile/text/locale-format'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { DEVICE_QUERY } from '@/mobile/ui/data/query-client'
 import { ActionRow } from '@/mobile/ui/ds/controls'
-import { ErrorBanner, InfoBanner } from '@/mobile/ui/ds/surfaces'
+import { ErrorBanner, InfoBanner, showErrorToast } from '@/mobile/ui/ds/surfaces'
 
 import { useRestoreFlow } from './use-restore-flow'
 
 type ExportRowProps = { label: string; description: string; exportFile: () => Promise<RepairCounts> }
 
+const describeOmission = (omittedCount: number): string =>
+  `The file leaves out ${formatCount(omittedCount, 'damaged record')}. Everything else is in it.`
+
 /** Says afterwards whether the file lacks anything, or holds anything that had to be rebuilt. */
 export const ExportRow = ({ exportFile, ...text }: ExportRowProps): ReactElement => {
-  const { mutate, reset, isPending, data } = useMutation({ mutationFn: () => exportFile() })
+  const { mutate, reset, isPending, data } = useMutation({
+    mutationFn: () => exportFile(),
+    // The banner can be scrolled out of view.
+    onSuccess: ({ omittedCount }) => omittedCount > 0 && showErrorToast(describeOmission(omittedCount)),
+  })
   return (
     <>
       <ActionRow {...text} isBusy={isPending} onPress={mutate} />
-      {data && data.omittedCount > 0 && (
-        <ErrorBanner
-          message={`The file leaves out ${formatCount(data.omittedCount, 'damaged record')}. Everything else is in it.`}
-          onDismiss={reset}
-        />
-      )}
+      {data && data.omittedCount > 0 && <ErrorBanner message={describeOmission(data.omittedCount)} onDismiss={reset} />}
       {data && data.repairedCount > 0 && (
         <InfoBanner
           message={`Upfold rebuilt ${formatCount(data.repairedCount, 'damaged session')} for this file. Targets and rest times there may differ.`}
