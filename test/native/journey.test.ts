@@ -7,7 +7,13 @@ import { audioOutput } from './modules/audio'
 import { crashlytics, linkFirebase } from './modules/firebase'
 import { getHealthReps } from './modules/health'
 import { notifications } from './modules/notifications'
-import { collectDatabaseWrappers, findFilesContaining, getOpenConnectionCount, queryDatabase } from './modules/sqlite'
+import {
+  collectDatabaseWrappers,
+  findFilesContaining,
+  getOpenConnectionCount,
+  queryDatabase,
+  zeroDatabaseHeader,
+} from './modules/sqlite'
 import { systemSurfaces } from './modules/widgets'
 import {
   advanceTime,
@@ -116,6 +122,19 @@ test('a workout that is unmounted and mounted again still saves a rep, with the 
   expect(getStoredReps()).toEqual([25, 61, 4])
   expect(audioOutput.utterances.at(-1)).toBe('4')
   expect([activity.isScreenKeptOn, getLiveActivityCount()]).toEqual([true, 1])
+})
+
+test('a file whose header is lost is set aside, and the automatic copy takes its place', async () => {
+  const [{ id: sessionId }] = queryDatabase('select id from sessions order by started_at')
+  zeroDatabaseHeader()
+  await openTab('History')
+  await pressButton('Use this copy')
+  await pressButton('Restore')
+  expectHeading('Week 1 · Day 2')
+  expect(getStoredReps()).toEqual([25, 61])
+  expect(findFilesContaining(sessionId)).toContainEqual(expect.stringMatching(/^upfold-damaged-\d+\.db$/))
+  expect(getOpenConnectionCount()).toBe(1)
+  expect(crashlytics.nonFatalErrors.splice(0)).not.toEqual([])
 })
 
 test('Delete all data leaves no session in any database file, and returns to onboarding', async () => {

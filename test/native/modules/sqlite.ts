@@ -73,8 +73,11 @@ const APP_DATABASE_PATH = path.join(databaseDirectory, 'upfold.db')
 export const sqliteModule = {
   defaultDatabaseDirectory: databaseDirectory,
   ensureDatabasePathExistsAsync: async () => void mkdirSync(databaseDirectory, { recursive: true }),
-  backupDatabaseAsync: async (destination: NativeDatabase, _schemaName: string, source: NativeDatabase) =>
-    replacePages(destination.handle, source.handle.connection.serialize()),
+  backupDatabaseAsync: async (destination: NativeDatabase, _schemaName: string, source: NativeDatabase) => {
+    // The backup API starts by reading both headers.
+    for (const { handle } of [source, destination]) handle.connection.pragma('schema_version')
+    replacePages(destination.handle, source.handle.connection.serialize())
+  },
   NativeDatabase,
   NativeStatement,
 }
@@ -95,6 +98,8 @@ export const queryDatabase = (query: string) => {
     connection.close()
   }
 }
+
+export const zeroDatabaseHeader = () => writeFileSync(APP_DATABASE_PATH, Buffer.alloc(100), { flag: 'r+' })
 
 export const findFilesContaining = (text: string) =>
   readdirSync(databaseDirectory).filter(name => readFileSync(path.join(databaseDirectory, name)).includes(text))
