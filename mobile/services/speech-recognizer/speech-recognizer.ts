@@ -14,7 +14,7 @@ export type SpeechListener = {
 export type RecognitionRequest = { locale: string; hintPhrases: readonly string[] }
 
 /** 'pending': the system has queued the download, or shows a dialog of its own for it. */
-export type ModelDownloadStatus = 'installed' | 'pending'
+type ModelDownloadStatus = 'installed' | 'pending'
 
 export type SpeechRecognizer = {
   /**

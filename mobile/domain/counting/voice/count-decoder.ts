@@ -3,7 +3,7 @@ import type { AttributedToken } from './echo-filter'
 import type { Lexicon } from './lexicon'
 import { expandShortForm, MAX_STEP, resemblesNextNumber } from './number-forms'
 
-export const MIN_REP_INTERVAL_MS = 800
+const MIN_REP_INTERVAL_MS = 800
 /** Results closer together than this do not hold separately spoken words. */
 export const MIN_SEPARATION_MS = 500
 /** A trainee who starts a set above this number is continuing the previous set's count. */
