@@ -49,7 +49,7 @@ export const unmountApp = async () => {
   await advanceTime()
 }
 
-export const pressControl = async (role: string, name: string | RegExp) => {
+const pressControl = async (role: string, name: string | RegExp) => {
   await userEvent.setup({ advanceTimers }).press(await screen.findByRole(role, { name, disabled: false }))
   await advanceTime()
 }
