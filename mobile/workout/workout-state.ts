@@ -54,6 +54,8 @@ export type WorkoutState = WorkoutInput &
     restSecondsLeft: number | null
     /** A rep was counted since the set started, was reopened or was resumed. */
     hasCountedRep: boolean
+    /** The last rep came from a partial result, which the recogniser can revise even after it has settled. */
+    isProvisional: boolean
     lastTapTime: number
     /** The trainee has yet to hear that the source is tracking. */
     isReadinessPending: boolean
@@ -79,6 +81,7 @@ export const createWorkoutState = (input: WorkoutInput): WorkoutState => ({
   ...INITIAL_IDLE_STATE,
   restSecondsLeft: null,
   hasCountedRep: false,
+  isProvisional: false,
   lastTapTime: -Infinity,
   sourceFaultStartTime: null,
   problem: null,

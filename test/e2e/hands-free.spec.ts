@@ -186,6 +186,8 @@ test('on the chest, only a full slide or an accessibility action unlocks the scr
   await pressButton(page, 'Undo')
   await expectRepCount(page, 6)
   await page.clock.runFor(6100)
+  await expectText(page, 'Slide to unlock')
+  await page.clock.runFor(500)
   await getButton(page, 'Screen locked. Slide to unlock').press('Enter')
   await expect(getButton(page, 'Undo')).toBeVisible()
   expect(await getCues(page, 'sound')).toEqual(['unlock', 'unlock'])
@@ -196,7 +198,7 @@ test('a counting check is offered once, stores nothing, and leads to a mode that
   await enableSimulatedInput(page)
   await pressButton(page, 'Resume')
   await switchCountMode(page, 'Camera')
-  await pressButton(page, 'Check counting')
+  await pressButton(page, 'Start check')
   await expectText(page, '0 of 3')
   await page.evaluate(() => window.upfoldDev.simulatedCamera.setFailure('cameraInUse'))
   await pressButton(page, 'Try Chest')
@@ -206,7 +208,7 @@ test('a counting check is offered once, stores nothing, and leads to a mode that
   await pressButton(page, 'Done')
   await expectText(page, 'Slide to unlock')
   await expectRepCount(page, 7)
-  await expect(getButton(page, 'Check counting')).toHaveCount(0)
+  await expect(getButton(page, 'Start check')).toHaveCount(0)
 })
 
 test('every failure names its cause, falls back to tap and keeps the count', async ({ page }) => {

@@ -1,5 +1,7 @@
 import { describe, expect, it, vi } from 'vitest'
 
+import { createSitUpSegments } from '@/dev/synthetic-motion'
+
 import { HANDS_FREE_MODES, startWorkout } from './workout-harness'
 
 describe.each(HANDS_FREE_MODES)('%s mode', countMode => {
@@ -95,6 +97,24 @@ describe('a set that the trainee may still be working on', () => {
     await workout.waitMs(60_000)
     expect(workout.speech.filter(text => text.startsWith('The microphone isn’t listening.'))).toHaveLength(3)
     expect(workout.getState()).toMatchObject({ isPaused: true, session: { status: 'inProgress' } })
+  })
+
+  it('stays open while numbers are rejected, and says the count', async () => {
+    const workout = await startWorkout({ countMode: 'voice', setReps: MAX_SET_REPS })
+    await workout.sayPhrases('ninety', 'thirty', 'seventy', 'thirty', 'ninety', 'seventy')
+    expect(workout.getSession().status).toBe('inProgress')
+    expect(workout.speech.at(-1)).toBe('You’re at 14.')
+  })
+
+  it('stays open while movement is rejected, and says what to change', async () => {
+    const workout = await startWorkout({ countMode: 'motion', setReps: MAX_SET_REPS })
+    await workout.performReps(3)
+    const halfReps = [25, 34, 25, 34, 25, 34].flatMap(amplitudeDegrees =>
+      createSitUpSegments(1, { amplitudeDegrees, movementMs: 600, bottomPauseMs: 1800 })
+    )
+    await workout.movePhone(halfReps)
+    expect([workout.getRepCount(), workout.getSession().status]).toEqual([17, 'inProgress'])
+    expect(workout.speech.at(-1)).toMatch(/^Those aren’t counting\./)
   })
 
   it('does not end behind a dialog', async () => {

@@ -1,27 +1,34 @@
-import type { PropsWithChildren, ReactNode } from 'react'
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react'
 
 import { useFlag } from '@/mobile/ui/data/use-flag'
 import { InfoBanner } from '@/mobile/ui/ds/surfaces'
 import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 
-/** Set once the offer for `mode` has been answered, or that mode has counted a rep. */
-export const useCountingCheckFlag = (mode: HandsFreeMode): ReturnType<typeof useFlag> => useFlag(`${mode}CheckOffered`)
+const useOfferFlag = (mode: HandsFreeMode): ReturnType<typeof useFlag> => useFlag(`${mode}CheckOffered`)
 
-type CountingCheckOfferProps = PropsWithChildren<{ mode: HandsFreeMode; onStart: () => void }>
+/** Withdraws the offer for `mode` for good, once `hasUsedMode` is true. */
+export const useCheckOfferWithdrawal = (mode: HandsFreeMode, hasUsedMode: boolean): void => {
+  const { isSet, setFlag } = useOfferFlag(mode)
+  const withdrawOffer = useEffectEvent(setFlag)
+  useEffect(() => {
+    if (hasUsedMode && isSet === false) withdrawOffer()
+  }, [hasUsedMode, isSet])
+}
+
+/** `onStart` is null while the touch lock is on. */
+type CountingCheckOfferProps = PropsWithChildren<{ mode: HandsFreeMode; onStart: (() => void) | null }>
 
 /** The offer for a mode that is new to the trainee, and `children` after that. It never stands in the way of a set. */
 export const CountingCheckOffer = ({ mode, onStart, children }: CountingCheckOfferProps): ReactNode => {
-  const { isSet, setFlag } = useCountingCheckFlag(mode)
+  const { isSet, setFlag } = useOfferFlag(mode)
   if (isSet !== false) return isSet && children
-  const startCheck = (): void => {
-    setFlag()
-    onStart()
-  }
-  return (
+  return onStart ? (
     <InfoBanner
-      message="First time? Try three practice reps."
-      action={{ label: 'Check counting', onPress: startCheck }}
+      message="First time? Check that it counts, with three practice reps."
+      action={{ label: 'Start check', onPress: onStart }}
       onDismiss={setFlag}
     />
+  ) : (
+    <InfoBanner message="First time? Unlock to try three practice reps." />
   )
 }

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { SPACING } from '@/mobile/theme/tokens'
-import { CountingCheckOffer, useCountingCheckFlag } from '@/mobile/ui/components/counting-check-offer'
+import { CountingCheckOffer, useCheckOfferWithdrawal } from '@/mobile/ui/components/counting-check-offer'
 import { describeError } from '@/mobile/ui/data/error-text'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { ErrorBanner, InfoBanner } from '@/mobile/ui/ds/surfaces'
@@ -62,11 +62,7 @@ const HandsFreeNotice = ({ mode }: { mode: HandsFreeMode }): ReactElement | null
   const isSetRunning = useWorkoutState(selectIsSetRunning)
   const problem = useWorkoutState(state => state.problem)
   const hasCountedRep = useWorkoutState(state => state.hasCountedRep)
-  const checkFlag = useCountingCheckFlag(mode)
-  const withdrawOffer = useEffectEvent(checkFlag.setFlag)
-  useEffect(() => {
-    if (hasCountedRep && checkFlag.isSet === false) withdrawOffer()
-  }, [hasCountedRep, checkFlag.isSet])
+  useCheckOfferWithdrawal(mode, hasCountedRep)
 
   if (isPaused) {
     return (
@@ -78,16 +74,17 @@ const HandsFreeNotice = ({ mode }: { mode: HandsFreeMode }): ReactElement | null
     )
   }
   if (problem) {
+    const chooseTap = (): void => sendEvent({ type: 'CountModeChosen', countMode: 'tap' })
     return (
       <InfoBanner
         title={PROBLEM_TEXTS[problem].title}
         message={PROBLEM_TEXTS[problem].advice}
-        action={{ label: 'Count by tap', onPress: () => sendEvent({ type: 'CountModeChosen', countMode: 'tap' }) }}
+        action={isTouchLocked ? undefined : { label: 'Count by tap', onPress: chooseTap }}
       />
     )
   }
   const startCheck = (): void => sendEvent({ type: 'DialogOpened', dialog: { type: 'countingCheck', mode } })
-  return isSetRunning ? <CountingCheckOffer mode={mode} onStart={startCheck} /> : null
+  return isSetRunning ? <CountingCheckOffer mode={mode} onStart={isTouchLocked ? null : startCheck} /> : null
 }
 
 export const WorkoutNotices = (): ReactElement => {

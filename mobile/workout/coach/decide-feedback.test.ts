@@ -69,6 +69,7 @@ describe('a rep', () => {
   it('ticks instead of interrupting a priority utterance', () => {
     const state = { ...createStateAtRep(MAX_SET, 5), speechKind: 'priority' as const }
     expect(decideFeedback(state, { type: 'CountChanged', previousCount: 4 }, false)).toEqual({
+      isDeferred: true,
       cue: 'rep',
       haptic: 'rep',
     })

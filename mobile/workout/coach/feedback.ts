@@ -16,6 +16,8 @@ export type Feedback = {
   haptic?: SoundCue
   /** Null stops the current utterance. */
   utterance?: Utterance | null
+  /** Starting a sound or an utterance is the slowest part of a tap, so they can follow its frame. */
+  isDeferred?: boolean
 }
 
 /** An absent sentence is skipped. */
@@ -27,14 +29,14 @@ export const saySentences = (kind: SpeechKind, ...sentences: Sentence[]): Feedba
 
 export const applyFeedback = <State extends DeviceState & { settings: Settings }>(
   state: State,
-  { cue, haptic = cue, utterance }: Feedback,
+  { cue, haptic = cue, utterance, isDeferred = false }: Feedback,
   { isScreenReaderEnabled }: EventContext
 ): Transition<State> => {
   const { soundEnabled, voiceEnabled } = state.settings
   const effects: Effect[] = []
   if (haptic) effects.push({ type: 'playHaptic', cue: haptic })
-  if (cue && soundEnabled) effects.push({ type: 'playSound', cue })
+  if (cue && soundEnabled) effects.push({ type: 'playSound', cue, isDeferred })
   if (utterance === undefined || !(voiceEnabled || isScreenReaderEnabled)) return { state, effects }
-  effects.push(utterance ? { type: 'speak', utterance } : { type: 'stopSpeech' })
+  effects.push(utterance ? { type: 'speakUtterance', utterance, isDeferred } : { type: 'stopSpeech' })
   return { state: { ...state, speechKind: utterance && utterance.kind }, effects }
 }

@@ -49,14 +49,15 @@ export const decideRepFeedback = (
 ): Feedback => {
   const repCount = selectRepCount(state)
   const isRep = repCount > previousCount
+  const countMode = selectCountMode(state)
+  const isDeferred = countMode === 'tap'
   if (previousCount < GOAL_REPS && repCount >= GOAL_REPS) {
-    return { cue: 'goal', ...saySentences('priority', `${GOAL_REPS} in a row! You did it!`) }
+    return { cue: 'goal', isDeferred, ...saySentences('priority', `${GOAL_REPS} in a row! You did it!`) }
   }
 
   const { voiceEnabled, spokenReps } = state.settings
   const interval = SPOKEN_REP_INTERVALS[spokenReps]
   const canSpeak = state.speechKind !== 'priority'
-  const countMode = selectCountMode(state)
   const remark = isRep ? findRemark(state, previousCount) : null
   // The trainee, a screen reader or, a moment later, the announcement of the rest says the number.
   const isNumberRedundant =
@@ -65,7 +66,7 @@ export const decideRepFeedback = (
   const isNumberSpoken = canSpeak && voiceEnabled && isNumberDue && !isNumberRedundant
   const remarkText = canSpeak && remark && remark.text
   const cue = remark?.cue ?? (isRep && !isNumberSpoken ? 'rep' : undefined)
-  const feedback = { cue, haptic: cue ?? 'rep' }
+  const feedback = { cue, haptic: cue ?? 'rep', isDeferred }
   if (remarkText) {
     return { ...feedback, ...saySentences('instruction', isNumberSpoken && `${repCount}.`, remarkText) }
   }

@@ -33,9 +33,10 @@ const checkSource = (step: Step, mode: HandsFreeMode): Step => {
 }
 
 const checkAutoFinish = (step: Step): Step => {
-  const { session, source, dialog, hasCountedRep, isFinishImminent } = step.state
+  const { session, source, dialog, hasCountedRep, isProvisional, isFinishImminent } = step.state
   const isMissingReps = source.cameraHint !== null || source.isRejectingMovement
-  const delays = dialog ? null : getAutoFinishDelays(session, { ...source, isMissingReps, hasCountedRep })
+  const countingState = { isTracking: source.isTracking, isProvisional, isMissingReps, hasCountedRep }
+  const delays = dialog ? null : getAutoFinishDelays(session, countingState)
   if (!delays) return updateState(step, { idleStartTime: null, isFinishImminent: false })
 
   const now = step.context.monotonicTime

@@ -35,13 +35,14 @@ const restartCounting = (step: Step, coachEvent: CoachEvent): Step => {
 }
 
 const applyCountChange = (step: Step, previousCount: number): Step => {
-  const { hasCountedRep, silenceStartTime, dialog } = step.state
+  const { hasCountedRep, silenceStartTime, source, dialog } = step.state
   const isRep = selectRepCount(step.state) > previousCount
   const changed = updateState(step, {
     ...INITIAL_IDLE_STATE,
     // A decrease can be silent.
     silenceStartTime: isRep ? null : silenceStartTime,
     hasCountedRep: hasCountedRep || isRep,
+    isProvisional: source.isProvisional,
     dialog: dialog?.type === 'emptyFinish' ? null : dialog,
   })
   return notifyCoach(changed, { type: 'CountChanged', previousCount })
@@ -80,7 +81,7 @@ export const runCommand = (step: Step, command: SessionCommand): Step => {
 
 export const recordCount = (step: Step, reps: number): Step => {
   const { state } = step
-  if (reps === selectRepCount(state)) return step
+  if (!selectIsSetRunning(state) || reps === selectRepCount(state)) return step
   const setIndex = state.session.currentSetIndex
   return runCommand(step, { type: 'recordCount', setIndex, reps, countMode: selectCountMode(state) })
 }

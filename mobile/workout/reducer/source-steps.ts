@@ -71,7 +71,7 @@ export const syncSourceCount = (step: Step, previous: WorkoutState): Step => {
   if (!state.devices.sourceMode || !selectIsSetRunning(state)) return step
   const repCount = selectRepCount(state)
   if (repCount === state.source.repCount && selectIsSetRunning(previous)) return step
-  const source = { ...state.source, repCount, isProvisional: false }
+  const source = { ...state.source, repCount }
   return addEffect(updateState(step, { source }), { type: 'setSourceCount', repCount })
 }
 

@@ -6,6 +6,7 @@ import type { Services } from '@/mobile/services/services'
 import { createCommandOutbox } from './command-outbox'
 import { SOURCE_STARTERS, type CountingSource, type FrameProcessor, type SourceServices } from './counting-sources'
 import type { DeviceEvent, Effect, HandsFreeMode } from './messages'
+import { runAfterFrame } from './run-after-frame'
 import { createSpeechOutput, type SpeechServices } from './speech-output'
 
 export type ExecutorServices = SourceServices & SpeechServices & Pick<Services, 'haptics' | 'soundPlayer' | 'wakeLock'>
@@ -68,8 +69,12 @@ export const createEffectExecutor = (
       match(effect)
         .with({ type: 'enqueueWrite' }, ({ write }) => outbox.enqueueWrite(write))
         .with({ type: 'playHaptic' }, ({ cue }) => haptics.playHaptic(cue))
-        .with({ type: 'speak' }, ({ utterance }) => speechOutput.speak(utterance))
-        .with({ type: 'playSound' }, ({ cue }) => soundPlayer.playSound(cue))
+        .with({ type: 'speakUtterance' }, ({ utterance, isDeferred }) =>
+          speechOutput.speakUtterance(utterance, isDeferred)
+        )
+        .with({ type: 'playSound' }, ({ cue, isDeferred }) =>
+          isDeferred ? runAfterFrame(() => soundPlayer.playSound(cue)) : soundPlayer.playSound(cue)
+        )
         .with({ type: 'stopSpeech' }, speechOutput.stopSpeech)
         .with({ type: 'flushWrites' }, () => void outbox.flushWrites())
         .with({ type: 'discardWrites' }, outbox.discardWrites)

@@ -52,8 +52,9 @@ export type Effect =
   | { type: 'setAudioOpen'; isAudioOpen: boolean }
   | { type: 'setScreenAwake'; isScreenAwake: boolean }
   | { type: 'playHaptic'; cue: SoundCue }
-  | { type: 'playSound'; cue: SoundCue }
-  | { type: 'speak'; utterance: Utterance }
+  /** With `isDeferred`, these two wait until the current frame is painted. */
+  | { type: 'playSound'; cue: SoundCue; isDeferred: boolean }
+  | { type: 'speakUtterance'; utterance: Utterance; isDeferred: boolean }
   | { type: 'stopSpeech' }
   | { type: 'enqueueWrite'; write: Write }
   | { type: 'flushWrites' }

@@ -15,7 +15,7 @@ type SpeechListener = {
   onEnd: () => void
 }
 
-type SpeechOutput = { speak: (utterance: Utterance) => void; stopSpeech: () => void }
+type SpeechOutput = { speakUtterance: (utterance: Utterance, isDeferred: boolean) => void; stopSpeech: () => void }
 
 /** Says one utterance at a time, through the screen reader while one is on. */
 export const createSpeechOutput = (
@@ -40,10 +40,9 @@ export const createSpeechOutput = (
   }
 
   return {
-    speak: utterance => {
+    speakUtterance: (utterance, isDeferred) => {
       latestUtterance = utterance
-      // Starting an utterance is the slowest part of a rep.
-      if (utterance.kind === 'count') runAfterFrame(() => void startUtterance(utterance))
+      if (isDeferred) runAfterFrame(() => void startUtterance(utterance))
       else void startUtterance(utterance)
     },
     stopSpeech: () => {

@@ -26,12 +26,7 @@ const skipPromptsUntil =
     }
   }
 
-const startCheck = (label: string): Step[] => [
-  enableSimulatedInput,
-  openSettings,
-  select(label),
-  press('Check counting'),
-]
+const startCheck = (label: string): Step[] => [enableSimulatedInput, openSettings, select(label), press('Start check')]
 
 export const WORKOUT_STATES: Record<string, ScreenState> = {
   workout: defineState('resume', 'Set 3 of 5', press('Resume')),
