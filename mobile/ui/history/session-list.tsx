@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
+import { useInfiniteQuery } from '@tanstack/react-query'
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
@@ -47,8 +47,6 @@ export const SessionList = ({ filter, header, emptyState }: SessionListProps): R
   const query = useInfiniteQuery({
     ...useApi().history.listSessions.infiniteQueryOptions(filter ?? {}, { getNextPageParam: page => page.nextCursor }),
     subscribed: useIsFocused(),
-    // A spinner in place of the previous day's rows would make the page jump.
-    placeholderData: keepPreviousData,
   })
   const items = useMemo(() => listItems(query.data?.pages ?? []), [query.data])
   const fetchNextPage = useNextPage(query)

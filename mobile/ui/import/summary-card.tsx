@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { WorkoutSummary } from '@/mobile/domain/import/file-workout'
 import { formatCount, formatNumber } from '@/mobile/text/locale-format'
@@ -13,7 +13,7 @@ export const SummaryCard = ({ label, summary }: { label: string; summary: Workou
   <HighlightCard>
     <View accessible role="group" aria-label={`${label}, ${formatNumber(summary.totalReps)}`}>
       <Overline color="accentText">{label}</Overline>
-      <HeroNumeral numberOfLines={1} adjustsFontSizeToFit>
+      <HeroNumeral numberOfLines={1} adjustsFontSizeToFit style={styles.total}>
         {formatNumber(summary.totalReps)}
       </HeroNumeral>
     </View>
@@ -24,3 +24,6 @@ export const SummaryCard = ({ label, summary }: { label: string; summary: Workou
     </SpreadRow>
   </HighlightCard>
 )
+
+// Years of reps have six digits.
+const styles = StyleSheet.create({ total: { fontSize: 40, lineHeight: 48 } })
