@@ -70,14 +70,21 @@ export const listBestSets = async (transaction: Transaction, ranges: readonly Da
   return rows.map(([json]) => JSON.parse(json) as DatedReps).filter(({ reps }) => reps > 0)
 }
 
-/** The dates of the first and the last session, or null without any. */
-export const findHistoryRange = async (transaction: Transaction): Promise<DateRange | null> => {
+const findDateRange = async (transaction: Transaction, whereClause?: SQL): Promise<DateRange | null> => {
+  const source = sql`from sessions indexed by sessions_by_date ${whereClause}`
   const rows = await transaction.values<[LocalDate | null, LocalDate | null]>(
-    sql`select (select min(local_date) from sessions), (select max(local_date) from sessions)`
+    sql`select (select min(local_date) ${source}), (select max(local_date) ${source})`
   )
   const [startDate, endDate] = getElementAt(rows, 0)
   return startDate === null || endDate === null ? null : { startDate, endDate }
 }
+
+/** The dates of the first and the last session, or null without any. */
+export const findHistoryRange = (transaction: Transaction): Promise<DateRange | null> => findDateRange(transaction)
+
+/** The same for the sessions that have a best set, which leaves out added and imported workouts. */
+export const findBestSetRange = (transaction: Transaction): Promise<DateRange | null> =>
+  findDateRange(transaction, sql`where best_set_reps > 0`)
 
 export const listFullWeekIndexes = async (transaction: Transaction): Promise<number[]> => {
   const fullWeeks = transaction

@@ -41,6 +41,15 @@ describe('import', () => {
     expect([session.kind, getSetReps(session), session.health.state]).toEqual(['imported', [300, 300, 100], 'off'])
   })
 
+  it('leaves the best-set chart as it was', async () => {
+    const app = await openPlacedApp()
+    await passDays(app, 3)
+    const { bestSets } = await app.getAchievements()
+    await importCsv(app, STRONG_CSV)
+    expect(bestSets).toHaveLength(3)
+    expect((await app.getAchievements()).bestSets).toEqual(bestSets)
+  })
+
   it('is undone as a whole, later too, with the badges that rested on it', async () => {
     const app = await openPlacedApp()
     const largeImport = await importCsv(app, createSheet('2023-03-04,400', '2023-03-05,400'))

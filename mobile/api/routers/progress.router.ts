@@ -1,7 +1,13 @@
 import { z } from 'zod/v3'
 
 import { listBadgeAwards } from '@/mobile/db/badge.dao'
-import { findHistoryRange, getRangeTotals, listBestSets, listBucketReps } from '@/mobile/db/statistics.dao'
+import {
+  findBestSetRange,
+  findHistoryRange,
+  getRangeTotals,
+  listBestSets,
+  listBucketReps,
+} from '@/mobile/db/statistics.dao'
 import { BADGE_RULES } from '@/mobile/domain/progress/badges'
 import { getLevelProgress } from '@/mobile/domain/progress/level'
 import { getAllTimePeriod, getCalendarPeriod, PERIOD_TYPES, splitDateRange } from '@/mobile/domain/progress/periods'
@@ -43,11 +49,11 @@ export const progressRouter = createRouter({
     const { transaction } = work
     const metrics = await loadBadgeMetrics(work)
     const awards = await listBadgeAwards(transaction)
-    const historyRange = await findHistoryRange(transaction)
+    const bestSetRange = await findBestSetRange(transaction)
     return {
       metrics,
       level: getLevelProgress(metrics.totalReps),
-      bestSets: historyRange ? await listBestSets(transaction, splitDateRange(historyRange, MAX_BEST_SET_POINTS)) : [],
+      bestSets: bestSetRange ? await listBestSets(transaction, splitDateRange(bestSetRange, MAX_BEST_SET_POINTS)) : [],
       badges: BADGE_RULES.map(({ code, metric, threshold }) => ({
         code,
         threshold,
