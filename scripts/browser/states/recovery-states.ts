@@ -1,8 +1,8 @@
+import { readFileSync } from 'node:fs'
+
 import { pickBackupFile } from '../app-driver'
 import { damageDatabase, waitForLatestCopy } from '../database-driver'
 import { defineState, openSettings, press, type ScreenState, type Step } from './state-steps'
-
-const OTHER_PHONE_BACKUP_PATH = 'test/fixtures/backup-v1.json'
 
 const reloadWithFailingStorage: Step = async page => {
   await page.addInitScript(
@@ -17,7 +17,11 @@ const reloadWithDamage: Step = async page => {
   await page.reload()
 }
 
-const pickOtherBackup: Step = page => pickBackupFile(page, OTHER_PHONE_BACKUP_PATH)
+const pickOtherBackup: Step = page => {
+  // The fixture's own theme would override the colour scheme under test.
+  const text = readFileSync('test/fixtures/backup-v1.json', 'utf8').replace('"theme":"dark"', '"theme":"system"')
+  return pickBackupFile(page, Buffer.from(text))
+}
 
 export const RECOVERY_STATES: Record<string, ScreenState> = {
   'startup-failure': defineState('ready', 'Automatic copy', waitForLatestCopy, reloadWithFailingStorage),
