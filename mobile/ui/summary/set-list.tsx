@@ -43,6 +43,15 @@ const StoredSetCorrection = ({ session, setIndex, onClose }: CorrectionProps): R
   )
 }
 
+const formatSetResult = (session: Session, setIndex: number): string => {
+  const { actualReps, targetReps } = getElementAt(session.sets, setIndex)
+  if (getKindRules(session).setFormat !== 'assigned') return formatCount(actualReps, 'rep')
+  if (actualReps <= targetReps) return `${actualReps} of ${targetReps}`
+  return isMaxSet(setIndex, session.sets.length)
+    ? `${actualReps} (minimum ${targetReps})`
+    : `${actualReps} (target ${targetReps})`
+}
+
 export const SetList = ({ session }: { session: Session }): ReactElement => {
   const styles = useStyles()
   const [correctedSetIndex, setCorrectedSetIndex] = useState<number | null>(null)
@@ -51,10 +60,7 @@ export const SetList = ({ session }: { session: Session }): ReactElement => {
     <View>
       {session.sets.map((set, index) => {
         const setName = getSetName(session, index)
-        const repsText =
-          getKindRules(session).setFormat !== 'assigned'
-            ? formatCount(set.actualReps, 'rep')
-            : `${set.actualReps} of ${set.targetReps}${isMaxSet(index, session.sets.length) ? '+' : ''}`
+        const repsText = formatSetResult(session, index)
         return (
           <Touchable
             key={set.id}
