@@ -4,20 +4,24 @@ const DARK_PALETTE = {
   background: '#121212',
   card: '#1e1e1e',
   border: '#2a2a2a',
-  /** Unfilled part of a bar, ring or square. */
+  /** An unfilled square, ring or chart column. */
   track: '#363636',
+  /** Unfilled part and edge of a bar; 3:1 against `accent`. */
+  barTrack: '#363636',
   /** Boundary of a control; 3:1 against `background` and `card`. */
   outline: '#7c7c7c',
   text: '#ffffff',
   textMuted: '#adadad',
-  /** Fill behind `onAccent`. */
+  /** Gold in both palettes. A fill that carries meaning has an `accentGraphic` edge. */
   accent: '#ffc300',
   onAccent: '#161200',
-  /** Gold for text; 4.5:1 against `background`, `card` and `accentSurface`. */
+  /** Accented text; 4.5:1 against `background`, `card`, `accentSurface` and `textHighlight`. */
   accentText: '#ffc300',
-  /** Gold for strokes, bars and icons; 3:1 against `background` and `card`. */
+  /** Accented strokes, edges and icons; 3:1 against `background` and `card`. */
   accentGraphic: '#ffc300',
   accentSurface: '#2e2710',
+  /** Behind a key phrase. */
+  textHighlight: 'transparent',
   success: '#4ade80',
   successSurface: '#14291c',
   danger: '#ff7a70',
@@ -28,20 +32,23 @@ const DARK_PALETTE = {
 export type ColorToken = keyof typeof DARK_PALETTE
 export type Palette = Record<ColorToken, string>
 
+/** A gold that is dark enough for a light ground is brown. Here gold is only a fill, and accented text and strokes are ink. */
 const LIGHT_PALETTE: Palette = {
   background: '#f4f3ef',
   card: '#ffffff',
   border: '#e0ded6',
   track: '#dddacf',
+  barTrack: '#3a372f',
   outline: '#858278',
   text: '#171613',
   textMuted: '#5c5a52',
   accent: '#ffc300',
   onAccent: '#161200',
-  accentText: '#7a5a00',
-  accentGraphic: '#b08100',
-  accentSurface: '#fff3c9',
-  success: '#146c36',
+  accentText: '#171613',
+  accentGraphic: '#26231b',
+  accentSurface: '#ffeca8',
+  textHighlight: '#ffdd66',
+  success: '#0b7538',
   successSurface: '#ddf3e3',
   danger: '#b3261e',
   dangerSurface: '#fde7e4',

@@ -8,5 +8,20 @@ export const FONT_FAMILIES = {
   display: 'SairaCondensed_700Bold',
 } as const
 
+/** Font sizes, each with its line height. */
+export const TEXT_SIZES = {
+  caption: { fontSize: 12, lineHeight: 18 },
+  small: { fontSize: 14, lineHeight: 20 },
+  button: { fontSize: 15, lineHeight: 20 },
+  body: { fontSize: 16, lineHeight: 24 },
+  heading: { fontSize: 22, lineHeight: 28 },
+  numeral: { fontSize: 26, lineHeight: 32 },
+  title: { fontSize: 28, lineHeight: 34 },
+  large: { fontSize: 30, lineHeight: 36 },
+  hero: { fontSize: 60, lineHeight: 72 },
+} as const
+
+export const DURATIONS_MS = { stagger: 60, rep: 140, enter: 280, grow: 700, celebrate: 1100 } as const
+
 export const MIN_TARGET_SIZE = 48
 export const MAX_CONTENT_WIDTH = 640

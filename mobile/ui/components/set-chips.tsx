@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { RADII, SPACING } from '@/mobile/theme/tokens'
+import { RADII, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { Numeral } from '@/mobile/ui/ds/typography'
 
 import { formatSetTargets } from './plan-text'
@@ -37,5 +37,5 @@ const useStyles = createStyleHook(palette => ({
     backgroundColor: palette.background,
   },
   lastChip: { backgroundColor: palette.accentSurface },
-  label: { fontSize: 24, textTransform: 'none' },
+  label: { fontSize: TEXT_SIZES.heading.fontSize, textTransform: 'none' },
 }))

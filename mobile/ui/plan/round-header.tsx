@@ -47,6 +47,6 @@ const useStyles = createStyleHook(palette => ({
     backgroundColor: palette.track,
   },
   weekStart: { marginLeft: SPACING.xs },
-  finishedSquare: { borderColor: palette.accentGraphic, backgroundColor: palette.accentGraphic },
+  finishedSquare: { borderColor: palette.accentGraphic, backgroundColor: palette.accent },
   currentSquare: { borderColor: palette.accentGraphic, backgroundColor: palette.background },
 }))

@@ -54,7 +54,8 @@ export const RepsChart = ({ report }: { report: PeriodReport }): ReactElement =>
                   width={`${slotPercent * BAR_WIDTH_FRACTION}%`}
                   height={height}
                   rx={2}
-                  fill={reps > 0 ? palette.accentGraphic : palette.track}
+                  fill={reps > 0 ? palette.accent : palette.track}
+                  stroke={reps > 0 ? palette.accentGraphic : undefined}
                 />
                 {valueText && (
                   <ChartLabel

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, Text, View } from 'react-native'
 
 import { PALETTES } from '@/mobile/theme/palettes'
-import { MIN_TARGET_SIZE, RADII, SPACING } from '@/mobile/theme/tokens'
+import { MIN_TARGET_SIZE, RADII, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 
 import type { FallbackProps } from './error-boundary'
 import { FailureScreen } from './failure-screen'
@@ -32,9 +32,15 @@ export const StaticFallback = ({ onRetry }: FallbackProps): ReactElement => (
 const palette = PALETTES.dark
 
 const styles = StyleSheet.create({
-  page: { flex: 1, justifyContent: 'center', gap: SPACING.lg, padding: SPACING.xl, backgroundColor: palette.background },
-  text: { color: palette.text, fontSize: 16, textAlign: 'center' },
-  title: { fontSize: 24, fontWeight: 'bold' },
+  page: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.xl,
+    backgroundColor: palette.background,
+  },
+  text: { color: palette.text, ...TEXT_SIZES.body, textAlign: 'center' },
+  title: { ...TEXT_SIZES.heading, fontWeight: 'bold' },
   button: {
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',

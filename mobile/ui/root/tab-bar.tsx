@@ -9,7 +9,7 @@ import type { ReactElement } from 'react'
 import { Platform, View } from 'react-native'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { FONT_FAMILIES, MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
+import { FONT_FAMILIES, MAX_CONTENT_WIDTH, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { Touchable } from '@/mobile/ui/ds/buttons'
 import { Icon, Overline } from '@/mobile/ui/ds/typography'
 
@@ -69,6 +69,6 @@ const useStyles = createStyleHook(palette => ({
     borderTopWidth: 2,
     borderTopColor: palette.background,
   },
-  selectedTab: { borderTopColor: palette.accentGraphic },
-  label: { fontFamily: FONT_FAMILIES.display, fontSize: 13, letterSpacing: 0.4 },
+  selectedTab: { borderTopColor: palette.accent },
+  label: { fontFamily: FONT_FAMILIES.display, fontSize: TEXT_SIZES.small.fontSize, letterSpacing: 0.2 },
 }))

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { TextInput } from 'react-native'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { FONT_FAMILIES, RADII } from '@/mobile/theme/tokens'
+import { FONT_FAMILIES, RADII, TEXT_SIZES } from '@/mobile/theme/tokens'
 
 import { useAutoFocus } from '../modals'
 
@@ -32,7 +32,7 @@ const useStyles = createStyleHook(palette => ({
     backgroundColor: palette.background,
     color: palette.text,
     fontFamily: FONT_FAMILIES.display,
-    fontSize: 34,
+    fontSize: TEXT_SIZES.large.fontSize,
     textAlign: 'center',
   },
 }))

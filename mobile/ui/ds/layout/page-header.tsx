@@ -30,7 +30,7 @@ export const PageHeader = ({ title, subtitle, onBack }: PageHeaderProps): ReactE
 }
 
 const useStyles = createStyleHook(palette => ({
-  header: { gap: 2, paddingBottom: SPACING.sm, borderBottomWidth: 1, borderBottomColor: palette.accentGraphic },
+  header: { gap: 2, paddingBottom: SPACING.sm, borderBottomWidth: 1, borderBottomColor: palette.accent },
   back: { alignSelf: 'flex-start', marginLeft: -SPACING.md, marginTop: -SPACING.md },
-  marker: { width: 3, height: 20, borderRadius: RADII.control, backgroundColor: palette.accentGraphic },
+  marker: { width: 3, height: 20, borderRadius: RADII.control, backgroundColor: palette.accent },
 }))

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
+import { ColorSchemeContext } from '@/mobile/theme/palette-context'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
 
 export const Card = ({ children }: PropsWithChildren): ReactElement => <View style={useStyles().card}>{children}</View>
@@ -11,6 +12,13 @@ export const HighlightCard = ({ children }: PropsWithChildren): ReactElement => 
   const styles = useStyles()
   return <View style={[styles.card, styles.highlight]}>{children}</View>
 }
+
+/** The main card of a screen. Its subtree takes the dark palette in both themes, so gold text stays gold. */
+export const HeroCard = ({ children }: PropsWithChildren): ReactElement => (
+  <ColorSchemeContext value="dark">
+    <Card>{children}</Card>
+  </ColorSchemeContext>
+)
 
 export const Divider = (): ReactElement => <View style={useStyles().divider} />
 
@@ -23,6 +31,6 @@ const useStyles = createStyleHook(palette => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  highlight: { borderColor: palette.accentGraphic },
+  highlight: { borderColor: palette.accent },
   divider: { height: 1, backgroundColor: palette.border },
 }))

@@ -1,25 +1,46 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { Animated, View } from 'react-native'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { usePalette } from '@/mobile/theme/palette-context'
 import type { ColorToken } from '@/mobile/theme/palettes'
-import { RADII } from '@/mobile/theme/tokens'
+import { DURATIONS_MS, RADII } from '@/mobile/theme/tokens'
 
-type FillBarProps = { fraction: number; color?: ColorToken; height: number }
+import { useAnimatedTransition } from '../motion'
 
-/** Decorative. It fills by a transform, so a change costs no layout. */
-export const FillBar = ({ fraction, color = 'accentGraphic', height }: FillBarProps): ReactElement => {
+/** The bar grows from `initialFraction` when it mounts, and follows each change of `fraction`. */
+type FractionProps = { fraction: number; initialFraction?: number }
+type BarStyleProps = { color?: ColorToken; height: number }
+
+/** Decorative. It fills by a transform, so a change costs no layout. `fraction` is between 0 and 1. */
+export const BarTrack = ({
+  fraction,
+  color = 'accent',
+  height,
+}: BarStyleProps & { fraction: Animated.Value }): ReactElement => {
   const styles = useStyles()
-  const fillStyle = { height, backgroundColor: usePalette()[color], transform: [{ scaleX: Math.min(1, fraction) }] }
+  const fillStyle = { height, backgroundColor: usePalette()[color], transform: [{ scaleX: fraction }] }
   return (
     <View style={styles.track}>
-      <View style={[styles.fill, fillStyle]} />
+      <Animated.View style={[styles.fill, fillStyle]} />
     </View>
   )
 }
 
-export const ProgressBar = ({ fraction, label }: { fraction: number; label: string }): ReactElement => (
+/** Decorative: the text beside it gives the same figure. */
+export const FillBar = ({
+  fraction,
+  initialFraction = fraction,
+  ...styleProps
+}: FractionProps & BarStyleProps): ReactElement => {
+  const animatedFraction = useAnimatedTransition(Math.min(1, fraction), {
+    initialValue: Math.min(1, initialFraction),
+    durationMs: DURATIONS_MS.grow,
+  })
+  return <BarTrack fraction={animatedFraction} {...styleProps} />
+}
+
+export const ProgressBar = ({ fraction, initialFraction, label }: FractionProps & { label: string }): ReactElement => (
   <View
     accessible
     role="progressbar"
@@ -28,11 +49,18 @@ export const ProgressBar = ({ fraction, label }: { fraction: number; label: stri
     aria-valuemax={100}
     aria-valuenow={Math.floor(fraction * 100)}
   >
-    <FillBar fraction={fraction} height={10} />
+    <FillBar fraction={fraction} initialFraction={initialFraction} height={10} />
   </View>
 )
 
 const useStyles = createStyleHook(palette => ({
-  track: { alignSelf: 'stretch', overflow: 'hidden', borderRadius: RADII.control, backgroundColor: palette.track },
+  track: {
+    alignSelf: 'stretch',
+    overflow: 'hidden',
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: palette.barTrack,
+    backgroundColor: palette.barTrack,
+  },
   fill: { transformOrigin: 'left' },
 }))

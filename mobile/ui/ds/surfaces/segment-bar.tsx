@@ -1,29 +1,25 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 
-import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { SPACING } from '@/mobile/theme/tokens'
+import { Fill, Row } from '../layout'
+import { FillBar } from './progress-bar'
 
-/** Decorative: the text beside it gives the same figures. */
+type SegmentBarProps = { segmentCount: number; filledCount: number; initialFilledCount?: number }
+
+/** Decorative: the text beside it gives the same figures. Segments after `initialFilledCount` fill when it mounts. */
 export const SegmentBar = ({
   segmentCount,
   filledCount,
-}: {
-  segmentCount: number
-  filledCount: number
-}): ReactElement => {
-  const styles = useStyles()
-  return (
-    <View style={styles.bar}>
-      {Array.from({ length: segmentCount }, (_, index) => (
-        <View key={index} style={[styles.segment, index < filledCount && styles.filledSegment]} />
-      ))}
-    </View>
-  )
-}
-
-const useStyles = createStyleHook(palette => ({
-  bar: { flexDirection: 'row', gap: SPACING.xs },
-  segment: { flex: 1, height: 6, borderRadius: 2, backgroundColor: palette.track },
-  filledSegment: { backgroundColor: palette.accentGraphic },
-}))
+  initialFilledCount = filledCount,
+}: SegmentBarProps): ReactElement => (
+  <Row gap="xs">
+    {Array.from({ length: segmentCount }, (_, index) => (
+      <Fill key={index}>
+        <FillBar
+          fraction={Number(index < filledCount)}
+          initialFraction={Number(index < initialFilledCount)}
+          height={5}
+        />
+      </Fill>
+    ))}
+  </Row>
+)

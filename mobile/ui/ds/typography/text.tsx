@@ -3,13 +3,13 @@ import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'reac
 
 import { usePalette } from '@/mobile/theme/palette-context'
 import type { ColorToken } from '@/mobile/theme/palettes'
-import { FONT_FAMILIES } from '@/mobile/theme/tokens'
+import { FONT_FAMILIES, TEXT_SIZES } from '@/mobile/theme/tokens'
 
 import { useLayoutCheck } from '../press-guard'
 import { applyNaturalLineHeight } from './natural-line-height'
 
-type StyledTextProps = TextProps & { color?: ColorToken; isCentered?: boolean }
-type StyledText = (props: StyledTextProps) => ReactElement
+export type StyledTextProps = TextProps & { color?: ColorToken; isCentered?: boolean }
+export type StyledText = (props: StyledTextProps) => ReactElement
 
 const createTextComponent = (baseStyle: TextStyle, defaultColor: ColorToken, headingLevel?: number): StyledText => {
   const styles = StyleSheet.create({ base: { flexShrink: 1, ...baseStyle }, centered: { textAlign: 'center' } })
@@ -31,16 +31,13 @@ const createTextComponent = (baseStyle: TextStyle, defaultColor: ColorToken, hea
 const DISPLAY_STYLE: TextStyle = { fontFamily: FONT_FAMILIES.display, textTransform: 'uppercase' }
 const SPACED_STYLE: TextStyle = { fontFamily: FONT_FAMILIES.strong, textTransform: 'uppercase', letterSpacing: 1.4 }
 
-export const Title = createTextComponent({ ...DISPLAY_STYLE, fontSize: 28, lineHeight: 34 }, 'text', 1)
-export const Heading = createTextComponent({ ...DISPLAY_STYLE, fontSize: 22, lineHeight: 28 }, 'text', 2)
-export const LargeHeading = createTextComponent({ ...DISPLAY_STYLE, fontSize: 30, lineHeight: 36 }, 'text', 2)
-export const Numeral = createTextComponent({ ...DISPLAY_STYLE, fontSize: 26, lineHeight: 32 }, 'text')
-export const HeroNumeral = createTextComponent({ ...DISPLAY_STYLE, fontSize: 60, lineHeight: 72 }, 'text')
-export const Overline = createTextComponent({ ...SPACED_STYLE, fontSize: 12, lineHeight: 18 }, 'textMuted')
-export const ButtonLabel = createTextComponent({ ...SPACED_STYLE, fontSize: 15, lineHeight: 20 }, 'text')
-export const Paragraph = createTextComponent({ fontFamily: FONT_FAMILIES.body, fontSize: 16, lineHeight: 24 }, 'text')
-export const Emphasis = createTextComponent({ fontFamily: FONT_FAMILIES.strong, fontSize: 16, lineHeight: 24 }, 'text')
-export const Footnote = createTextComponent(
-  { fontFamily: FONT_FAMILIES.body, fontSize: 14, lineHeight: 20 },
-  'textMuted'
-)
+export const Title = createTextComponent({ ...DISPLAY_STYLE, ...TEXT_SIZES.title }, 'text', 1)
+export const Heading = createTextComponent({ ...DISPLAY_STYLE, ...TEXT_SIZES.heading }, 'text', 2)
+export const LargeHeading = createTextComponent({ ...DISPLAY_STYLE, ...TEXT_SIZES.large }, 'text', 2)
+export const Numeral = createTextComponent({ ...DISPLAY_STYLE, ...TEXT_SIZES.numeral }, 'text')
+export const HeroNumeral = createTextComponent({ ...DISPLAY_STYLE, ...TEXT_SIZES.hero }, 'text')
+export const Overline = createTextComponent({ ...SPACED_STYLE, ...TEXT_SIZES.caption }, 'textMuted')
+export const ButtonLabel = createTextComponent({ ...SPACED_STYLE, ...TEXT_SIZES.button }, 'text')
+export const Paragraph = createTextComponent({ fontFamily: FONT_FAMILIES.body, ...TEXT_SIZES.body }, 'text')
+export const Emphasis = createTextComponent({ fontFamily: FONT_FAMILIES.strong, ...TEXT_SIZES.body }, 'text')
+export const Footnote = createTextComponent({ fontFamily: FONT_FAMILIES.body, ...TEXT_SIZES.small }, 'textMuted')

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import type { ApiOutputs } from '@/mobile/api/app-router'
 import { formatCount, formatFullDate } from '@/mobile/text/locale-format'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { FONT_FAMILIES, RADII } from '@/mobile/theme/tokens'
+import { FONT_FAMILIES, RADII, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { Touchable } from '@/mobile/ui/ds/buttons'
 import { Footnote, Icon } from '@/mobile/ui/ds/typography'
 
@@ -71,6 +71,6 @@ const useStyles = createStyleHook(palette => ({
   trained: { backgroundColor: palette.accentSurface },
   today: { borderColor: palette.accentGraphic },
   selected: { backgroundColor: palette.accent, borderColor: palette.accentGraphic },
-  reps: { fontFamily: FONT_FAMILIES.display, fontSize: 14, lineHeight: 17 },
+  reps: { fontFamily: FONT_FAMILIES.display, fontSize: TEXT_SIZES.small.fontSize, lineHeight: 17 },
   marks: { flexDirection: 'row', gap: 2, paddingBottom: 2 },
 }))

@@ -1,0 +1,5 @@
+export * from './animated-values'
+export * from './celebration'
+export * from './count-up'
+export * from './fade-in'
+export * from './pulse'
