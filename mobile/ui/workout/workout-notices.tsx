@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { SPACING } from '@/mobile/theme/tokens'
