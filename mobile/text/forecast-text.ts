@@ -6,7 +6,7 @@ import { formatCount, formatNumber } from './locale-format'
 
 const WEEKS_PER_MONTH = 4.35
 /** A range that starts sooner is given in weeks. */
-const MIN_WEEKS_FOR_MONTHS = 8
+const MIN_WEEKS_FOR_MONTHS = 14
 
 /** "3–7 weeks", "5–14 months", "20 months or more" or "More than 3 years". Rounding only widens the range. */
 export const formatForecastRange = ({ minWeeks, maxWeeks }: TargetForecast): string => {
