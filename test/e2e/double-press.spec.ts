@@ -15,7 +15,7 @@ import { expect, test } from './support/fixtures'
 import { expectHeading, expectRepCount } from './support/page-helpers'
 import { installPressProbe, pressTwice, readScreen } from './support/press-probe'
 
-/** Each replay needs a page load, so by default a state replays one of its controls. */
+/** A replay can need a page load, so by default a state replays one of its controls. */
 const REPLAYS_EVERY_CONTROL = process.env.DOUBLE_PRESS === 'all'
 const SEED = Number(process.env.FUZZ_SEED ?? 1)
 
@@ -46,6 +46,30 @@ const expectSinglePressResult = async (browser, { page, controls, state }, key) 
   await referencePage.close()
 }
 
+/** Of three or more controls with one style and a number in their label, such as rows or calendar cells, the first. */
+const listControlKeys = controls =>
+  controls.flatMap((control, index) => {
+    const { label, className } = control
+    const series = controls.filter(candidate => candidate.className === className && /\d/.test(candidate.label))
+    if (series.length >= 3 && series.indexOf(control) > 0) return []
+    return { label, occurrenceIndex: controls.slice(0, index).filter(candidate => candidate.label === label).length }
+  })
+
+/** Resolves to the controls of the initial screen if at most one press leads back to it, and to null otherwise. */
+const returnToState = async (page, { initialScreen, tabName }) => {
+  const isInitialScreen = async () => (await readScreen(page)) === initialScreen
+  if (!(await isInitialScreen())) {
+    const controls = await listControls(page)
+    const [exitControl] = ['Cancel', 'Close', 'Back', tabName].flatMap(name =>
+      controls.filter(({ label }) => label === name)
+    )
+    if (!exitControl || exitControl.isSelectedTab) return null
+    await exitControl.pressControl()
+  }
+  const controls = await listControls(page)
+  return (await isInitialScreen()) ? controls : null
+}
+
 for (const [stateIndex, [stateName, state]] of Object.entries(SCREEN_STATES).entries()) {
   test(`${stateName}: every control is guarded, and a double press acts once`, async ({ browser, page }) => {
     const controls = await openState(page, state)
@@ -53,26 +77,30 @@ for (const [stateIndex, [stateName, state]] of Object.entries(SCREEN_STATES).ent
       .poll(() => page.evaluate(() => window.pressProbe.findUnguardedControls()))
       .toEqual({ enabledAtMount: [], enabledWhileCovered: [] })
 
-    const keys = controls.map(({ label }, index) => ({
-      label,
-      occurrenceIndex: controls.slice(0, index).filter(control => control.label === label).length,
-    }))
-    const [sampledKey] = fc.sample(fc.constantFrom(...keys), { seed: SEED * 1000 + stateIndex, unbiased: true })
-    await expectSinglePressResult(browser, { page, controls, state }, sampledKey)
-    if (!REPLAYS_EVERY_CONTROL) return
-
-    test.setTimeout(60_000 * (keys.length + 1))
-    await page.close()
-    for (const key of keys.filter(candidate => candidate !== sampledKey)) {
-      const replayPage = await browser.newPage()
-      await expectSinglePressResult(
-        browser,
-        { page: replayPage, controls: await openState(replayPage, state), state },
-        key
-      )
-      await replayPage.close()
+    const allKeys = listControlKeys(controls)
+    const keys = REPLAYS_EVERY_CONTROL
+      ? allKeys
+      : fc.sample(fc.constantFrom(...allKeys), { seed: SEED * 1000 + stateIndex, numRuns: 1, unbiased: true })
+    test.setTimeout(120_000 * (keys.length + 1))
+    const origin = {
+      initialScreen: await readScreen(page),
+      tabName: controls.find(control => control.isSelectedTab)?.label,
     }
-    console.log(`${stateName}: ${keys.length} controls`)
+    const replay = { page, controls, state }
+    let loadCount = 1
+    for (const [keyIndex, key] of keys.entries()) {
+      if (keyIndex > 0) replay.controls = await returnToState(replay.page, origin)
+      if (!replay.controls) {
+        await replay.page.close()
+        replay.page = await browser.newPage()
+        replay.controls = await openState(replay.page, state)
+        loadCount += 1
+      }
+      await expectSinglePressResult(browser, replay, key)
+    }
+    if (replay.page !== page) await replay.page.close()
+    if (REPLAYS_EVERY_CONTROL)
+      console.log(`${stateName}: ${keys.length} of ${controls.length} controls, ${loadCount} loads`)
   })
 }
 

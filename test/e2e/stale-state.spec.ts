@@ -5,6 +5,7 @@ import {
   openTab,
   pressButton,
   pressDialogButton,
+  selectOption,
 } from '@/scripts/browser/app-driver'
 
 import { expect, test } from './support/fixtures'
@@ -33,12 +34,16 @@ test('after a workout, every tab that was already open shows it', async ({ brows
   }
   await openTab(page, 'History')
   await expect(getButton(page, /^Week 1 · Day 1, 60 reps.*Passed/)).toBeVisible()
+  await selectOption(page, 'Calendar')
+  await pressButton(page, 'Previous month')
+  await page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').first().click()
+  await expectFreshContent()
 })
 
 test('a tab that fails to refresh says that it may be out of date', async ({ page }) => {
   await openScenario(page, 'resume')
   await openTab(page, 'Plan')
-  await expect(page.getByRole('radio').first()).toBeVisible()
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0)
   await openTab(page, 'Today')
   await advanceClock(page, 3 * 3_600_000)
   await expect(getButton(page, 'Start')).toBeEnabled()

@@ -25,9 +25,15 @@ export const listControls = async (page, selector = CONTROL_SELECTOR) => {
       return handle.evaluate(elements => elements.length)
     }, 'the screen has an enabled control')
     .toBeGreaterThan(0)
-  const labels = await handle.evaluate(elements => elements.map(element => element.ariaLabel ?? element.textContent))
-  return labels.map((label, index) => ({
-    label,
+  const descriptions = await handle.evaluate(elements =>
+    elements.map(element => ({
+      label: element.ariaLabel ?? element.textContent,
+      className: element.className,
+      isSelectedTab: element.role === 'tab' && element.ariaSelected === 'true',
+    }))
+  )
+  return descriptions.map((description, index) => ({
+    ...description,
     /** Presses at the control's position, so whatever covers it gets the press, as on a phone. */
     pressControl: async (clickOptions = {}) => {
       const { x, y, width, height } = await handle.evaluate((elements, controlIndex) => {

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util'
 import { expect } from '@playwright/test'
 
-import { openTab, pressButton, selectOption } from '@/scripts/browser/app-driver'
+import { getButton, openTab, selectOption, waitForPressGuard } from '@/scripts/browser/app-driver'
 
 /** On these tabs a radio button selects a view. Elsewhere it changes a stored setting. */
 const TABS_WITH_VIEWS = ['Plan', 'Progress', 'History']
@@ -22,7 +22,8 @@ const readVisibleTab = () => {
     name,
     lines: getLines(main),
     bannerLines: listValues('[role="alert"], [role="status"]', getLines),
-    checkedLabels: listValues('[aria-checked="true"]', element => element.ariaLabel),
+    activeLabels: listValues('[aria-checked="true"], [aria-expanded="true"]', element => element.ariaLabel),
+    inactiveLabels: listValues('[aria-checked="false"], [aria-expanded="false"]', element => element.ariaLabel),
     periodTitle: main.querySelector('[aria-live]')?.textContent,
   }
 }
@@ -63,16 +64,24 @@ const restoreNotificationPermission = () =>
     set: ({ services }) => sessionStorage.hasNotificationPermission === 'true' && services.notifier.requestPermission(),
   })
 
-const selectView = async (freshPage, { name, checkedLabels, periodTitle }) => {
-  if (!TABS_WITH_VIEWS.includes(name)) return
-  const readTab = () => freshPage.evaluate(readVisibleTab)
-  for (const label of checkedLabels) {
-    const option = freshPage.getByRole('radio', { name: label, exact: true })
-    if (!(await option.isChecked())) await selectOption(freshPage, label)
-  }
-  while (periodTitle && (await readTab()).periodTitle !== periodTitle) {
-    await freshPage.getByRole('button', { name: /^Previous / }).click({ trial: true, timeout: 5000 })
-    if ((await readTab()).periodTitle !== periodTitle) await pressButton(freshPage, /^Previous /)
+/** The control that takes the view of `freshTab` one step towards that of `tab`, or null if they are the same. */
+const findViewControl = (freshPage, freshTab, tab) => {
+  const label = tab.activeLabels.find(activeLabel => freshTab.inactiveLabels.includes(activeLabel))
+  if (label) return freshPage.getByRole('main').getByLabel(label, { exact: true })
+  if (freshTab.periodTitle === tab.periodTitle) return null
+  const direction = Date.parse(`1 ${tab.periodTitle}`) > Date.parse(`1 ${freshTab.periodTitle}`) ? 'Next' : 'Previous'
+  return getButton(freshPage, tab.name === 'History' ? `${direction} month` : /^Previous /)
+}
+
+/** Repeats the trainee's choice of view: the checked options, the expanded rows and the period. */
+const selectView = async (freshPage, tab) => {
+  if (!TABS_WITH_VIEWS.includes(tab.name)) return
+  await expect(freshPage.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0)
+  const findControl = async () => findViewControl(freshPage, await freshPage.evaluate(readVisibleTab), tab)
+  while (await findControl()) {
+    // The previous press may not have been rendered yet.
+    await waitForPressGuard(freshPage)
+    await (await findControl())?.click({ timeout: 5000 })
   }
 }
 
@@ -100,8 +109,8 @@ export const createFreshLoadCheck = async (browser, page) => {
   const showFreshTab = async tab => {
     const device = await page.evaluate(exportDevice)
     const shownTab = await freshPage.evaluate(readVisibleTab)
-    // `selectView` only steps backwards, so a tab with periods is loaded anew.
-    const isReusable = isDeepStrictEqual(roundClockOffset(device), loadedDevice) && !tab.periodTitle
+    // `selectView` starts from the default view.
+    const isReusable = isDeepStrictEqual(roundClockOffset(device), loadedDevice) && !TABS_WITH_VIEWS.includes(tab.name)
     loadedDevice = null
     if (!isReusable) {
       await freshPage.goto(IDLE_PATH)
@@ -120,9 +129,9 @@ export const createFreshLoadCheck = async (browser, page) => {
       tab.name === previousTab?.name &&
       tab.bannerLines.includes(line) &&
       ![...previousTab.lines, ...freshTab.lines].includes(line)
-    expect([...tab.lines.filter(line => !isExempt(line)), ...tab.checkedLabels]).toEqual([
+    expect([...tab.lines.filter(line => !isExempt(line)), ...tab.activeLabels]).toEqual([
       ...freshTab.lines,
-      ...freshTab.checkedLabels,
+      ...freshTab.activeLabels,
     ])
     previousTab = freshTab
   }
