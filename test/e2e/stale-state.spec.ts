@@ -8,8 +8,8 @@ import {
   selectOption,
 } from '@/scripts/browser/app-driver'
 
-import { expect, test } from './support/fixtures'
-import { createFreshLoadCheck } from './support/fresh-load'
+import { expect } from './support/fixtures'
+import { test } from './support/fresh-load'
 import { expectText, getText, setStorageFault } from './support/page-helpers'
 
 const TAB_NAMES = ['History', 'Progress', 'Plan', 'Settings', 'Today']
@@ -19,8 +19,7 @@ const expectAbandonedSession = async page => {
   await expect(getButton(page, /33 reps.*Abandoned/)).toBeVisible()
 }
 
-test('after a workout, every tab that was already open shows it', async ({ browser, page }) => {
-  const expectFreshContent = await createFreshLoadCheck(browser, page)
+test('after a workout, every tab that was already open shows it', async ({ expectFreshContent, page }) => {
   await openScenario(page, 'last-set')
   await page.goto('/')
   for (const name of TAB_NAMES) {

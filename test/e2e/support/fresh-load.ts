@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util'
-import { expect } from '@playwright/test'
 
-import { getButton, openTab, selectOption, waitForPressGuard } from '@/scripts/browser/app-driver'
+import { getButton, openTab, waitForPressGuard } from '@/scripts/browser/app-driver'
+
+import { test as base, expect } from './fixtures'
 
 /** On these tabs a radio button selects a view. Elsewhere it changes a stored setting. */
 const TABS_WITH_VIEWS = ['Plan', 'Progress', 'History']
@@ -98,10 +99,7 @@ const roundClockOffset = device => ({
  * Returns a check that the visible tab of `page` shows what a launch on a copy of its device shows. Call it after every
  * step. A banner that came up while the tab was in view may answer a press, so it is exempt until the tab is left.
  */
-export const createFreshLoadCheck = async (browser, page) => {
-  const freshPage = await browser.newPage()
-  page.once('close', () => freshPage.close())
-  await freshPage.addInitScript(restoreNotificationPermission)
+const createFreshLoadCheck = (page, freshPage) => {
   let loadedDevice = null
   /** The fresh load of the previous check, unless the tab has been left since. */
   let previousTab = null
@@ -147,3 +145,12 @@ export const createFreshLoadCheck = async (browser, page) => {
       loadedDevice = device
     }, 'the visible tab shows what a fresh load shows').toPass({ intervals: [50], timeout: 45_000 })
 }
+
+export const test = base.extend({
+  expectFreshContent: async ({ browser, page }, use) => {
+    const freshPage = await browser.newPage()
+    await freshPage.addInitScript(restoreNotificationPermission)
+    await use(createFreshLoadCheck(page, freshPage))
+    await freshPage.close()
+  },
+})
