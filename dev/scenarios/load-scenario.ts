@@ -31,6 +31,7 @@ export const loadScenario = async (name: string, { services }: DevEnvironment): 
   services.clock.setTime(now)
   services.billing.resetAccount()
   if (scenario.product) services.billing.grantProduct(scenario.product)
+  if (scenario.isSubscriptionExpired) services.billing.expireSubscription()
   const entitlement = await services.billing.getEntitlement()
   await services.flagStore.clearFlags()
   await database.deleteAllFiles()

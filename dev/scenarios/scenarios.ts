@@ -10,7 +10,12 @@ import type { HistoryBuilder } from './history-builder'
 /** `now` is a Thursday at 18:00. */
 type ScenarioStep = (builder: HistoryBuilder, now: number) => void
 
-export type Scenario = { steps: ScenarioStep[]; product?: ProductId; opensWorkout?: boolean }
+export type Scenario = {
+  steps: ScenarioStep[]
+  product?: ProductId
+  isSubscriptionExpired?: boolean
+  opensWorkout?: boolean
+}
 
 type Script = Omit<Parameters<HistoryBuilder['addSession']>[0], 'kind' | 'startedAt'>
 
@@ -73,7 +78,11 @@ export const SCENARIOS: Record<string, Scenario> = {
     product: 'yearly',
   },
   'week-4': { steps: [addTest(25, 580), ...addDays([24, 22, 20, 17, 15, 13, 10, 8, 6, 3], 9)], product: 'yearly' },
-  'beginner-week-12': { steps: [addBeginnerHistory], product: 'yearly' },
+  'beginner-week-12': { steps: [addBeginnerHistory], product: 'monthly', isSubscriptionExpired: true },
+  'beginner-with-pro': { steps: [addBeginnerHistory], product: 'yearly' },
+  'flat-results': {
+    steps: [addTest(25, 850), ...[24, 25, 23, 25, 24].map((reps, index) => addTest(reps, 700 - index * 168, 'retest'))],
+  },
   'total-1950': {
     steps: [
       addTest(25, 900),
@@ -81,6 +90,7 @@ export const SCENARIOS: Record<string, Scenario> = {
       moveTo(2, 1, 1),
     ],
   },
+  'test-0': { steps: [addTest(0, 1)] },
   'test-4': { steps: [addTest(4, 1)] },
   'test-120': { steps: [addTest(120, 1)] },
   'last-day': { steps: [addTest(15, 240), moveTo(1, 8, 2), ...addDays([2], 14)] },

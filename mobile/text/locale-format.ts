@@ -5,6 +5,10 @@ let numberFormat: Intl.NumberFormat | undefined
 
 export const formatNumber = (value: number): string => (numberFormat ??= new Intl.NumberFormat()).format(value)
 
+/** `currencyCode` is an ISO 4217 code. */
+export const formatCurrency = (amount: number, currencyCode: string): string =>
+  new Intl.NumberFormat(undefined, { style: 'currency', currency: currencyCode }).format(amount)
+
 /** "1 rep", "1,200 reps". */
 export const formatCount = (count: number, noun: string): string =>
   `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`
