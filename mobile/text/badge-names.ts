@@ -3,7 +3,7 @@ import type { BadgeCode } from '@/mobile/domain/progress/badges'
 import { formatNumber } from './locale-format'
 
 export const BADGE_NAMES: Record<BadgeCode, string> = {
-  firstSession: 'First session',
+  firstSession: 'First workout',
   total100: '100 total reps',
   total1000: `${formatNumber(1000)} total reps`,
   streak4: '4-week streak',

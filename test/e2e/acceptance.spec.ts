@@ -165,7 +165,7 @@ test('acceptance 10: 60 reps on top of 1,950 give level 7', async ({ page }) => 
   await openTab(page, 'Today')
   await pressButton(page, 'Start')
   await tapSets(page, DAY_ONE_SETS)
-  await expect(page.getByRole('group', { name: 'New badge' })).toHaveText([/First session/])
+  await expect(page.getByRole('group', { name: 'New badge' })).toHaveText([/First workout/])
   await pressButton(page, 'Done')
   await expectGroup(page, 'Level, 7')
   await openTab(page, 'Progress')

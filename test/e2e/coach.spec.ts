@@ -112,7 +112,7 @@ for (const mode of Object.keys(REP_PERFORMERS)) {
       'New record!',
       'That’s a milestone!',
       'Keep going, or the set ends.',
-      'Workout finished. 76 reps. Day passed. Your new record is 30. You’ve earned 2 badges: First session, 100 total reps. You’re now level 2.',
+      'Workout finished. 76 reps. Day passed. Your new record is 30. You’ve earned 2 badges: First workout, 100 total reps. You’re now level 2.',
     ])
   })
 }

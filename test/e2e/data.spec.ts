@@ -51,7 +51,7 @@ test('a backup restores twice after all data is deleted, with no duplicates', as
   await openTab(page, 'History')
   await expect(getButton(page, /\d+ reps/)).toHaveCount(11)
   await openTab(page, 'Progress')
-  await expectImage(page, 'First session, earned')
+  await expectImage(page, 'First workout, earned')
 })
 
 test('a truncated backup names its fault and changes nothing', async ({ page }) => {

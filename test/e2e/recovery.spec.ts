@@ -20,7 +20,7 @@ test('damage that one screen meets leads to the automatic copy, and sets the fil
   await expectGroup(page, 'Sessions, 11')
   await pressButton(page, 'Use this copy')
   await pressButton(page, 'Restore')
-  await expectImage(page, 'First session, earned')
+  await expectImage(page, 'First workout, earned')
   expect(await listKeptFiles(page)).toContainEqual(expect.stringMatching(/^damaged-/))
   await page.goto('/')
   await expectHeading(page, 'Week 4 · Day 2')

@@ -14,7 +14,7 @@ const ORIGIN_NAMES: Record<BackupOrigin, string> = {
   file: 'Backup file',
   latestCopy: 'Automatic copy',
   earlierCopy: 'Earlier copy',
-  live: 'The current file',
+  live: 'Data on this phone',
 }
 
 type BackupCardProps = PropsWithChildren<{ origin: BackupOrigin; summary: BackupSummary; isHighlighted?: boolean }>

@@ -13,7 +13,7 @@ import { useRestoreFlow } from './use-restore-flow'
 type ExportRowProps = { label: string; description: string; exportFile: () => Promise<RepairCounts> }
 
 const describeOmission = (omittedCount: number): string =>
-  `The file leaves out ${formatCount(omittedCount, 'damaged record')}. Everything else is in it.`
+  `The file leaves out ${formatCount(omittedCount, 'damaged item')}. Everything else is in it.`
 
 /** Says afterwards whether the file lacks anything, or holds anything that had to be rebuilt. */
 export const ExportRow = ({ exportFile, ...text }: ExportRowProps): ReactElement => {
@@ -45,7 +45,7 @@ export const RestoreRows = (): ReactElement => {
       {typeof copyTime === 'number' && (
         <ActionRow
           label="Restore the earlier copy"
-          description={`Kept on ${formatDate(copyTime)}, before the last restore, update or new start`}
+          description={`Your data as it was on ${formatDate(copyTime)}, before you last restored, updated or started again`}
           onPress={() => previewSource({ databaseName: 'earlierCopy' })}
         />
       )}

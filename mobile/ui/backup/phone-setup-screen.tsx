@@ -17,7 +17,7 @@ const HealthCard = (): ReactElement => {
   return (
     <Card>
       <Heading>{displayName}</Heading>
-      <Paragraph>Add your next sessions as workouts, and put back any that you had synced before.</Paragraph>
+      <Paragraph>Sync your next sessions, and put back any that you had synced before.</Paragraph>
       {refusalBanner}
       {healthSyncEnabled ? (
         <SuccessBanner message="Sync is on." />
@@ -44,7 +44,7 @@ const NotificationsCard = (): ReactElement => {
         <SuccessBanner message="Notifications are allowed." />
       ) : (
         <BorderedButton
-          label={status === 'denied' ? 'Open settings' : 'Allow alerts'}
+          label={status === 'denied' ? 'Open settings' : 'Allow notifications'}
           onPress={status === 'denied' ? appHost.openSystemSettings : requestPermission}
         />
       )}

@@ -6,15 +6,17 @@ import { Card } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Overline, Paragraph } from '@/mobile/ui/ds/typography'
 
 const ChangeList = ({ localSessionCount, lostSessionCount, changedSessionCount }: RestoreChanges): ReactElement => {
-  if (localSessionCount === 0) return <Paragraph>Only the settings. This phone has no sessions yet.</Paragraph>
+  if (localSessionCount === 0)
+    return <Paragraph>Only the settings are replaced. This phone has no sessions yet.</Paragraph>
   return (
     <>
       <Paragraph>
-        The {formatCount(localSessionCount, 'session')}, badges, plan position and settings on this phone.
+        The backup replaces your history, badges, plan and settings. This phone has{' '}
+        {formatCount(localSessionCount, 'session')} now.
       </Paragraph>
       {lostSessionCount > 0 && (
         <Emphasis color="danger">
-          You’ll lose {formatCount(lostSessionCount, 'session')} that the backup doesn’t have, or has only unfinished.
+          You’ll lose {formatCount(lostSessionCount, 'session')} missing from the backup, or unfinished in it.
         </Emphasis>
       )}
       {changedSessionCount > 0 && (
@@ -27,7 +29,11 @@ const ChangeList = ({ localSessionCount, lostSessionCount, changedSessionCount }
 /** `changes` is null when the data on this phone cannot be read. */
 export const ReplacedDataCard = ({ changes }: { changes: RestoreChanges | null }): ReactElement => (
   <Card>
-    <Overline color="accentText">It replaces</Overline>
-    {changes ? <ChangeList {...changes} /> : <Paragraph>The data on this phone, which can’t be read.</Paragraph>}
+    <Overline color="accentText">What changes</Overline>
+    {changes ? (
+      <ChangeList {...changes} />
+    ) : (
+      <Paragraph>The backup replaces the data on this phone, which can’t be read.</Paragraph>
+    )}
   </Card>
 )

@@ -22,7 +22,7 @@ export const describeFit = (plan: PlanState): string | null => {
   if (plan.phase === 'training' && isGoalDay(plan))
     return 'Do as many as you can. Your next round starts from the result.'
   if (plan.fit.easedAfter === 'break') return 'Welcome back. Your sets are lighter after the break.'
-  return plan.fit.easedAfter === 'miss' ? 'Your sets have eased off to fit your last session.' : null
+  return plan.fit.easedAfter === 'miss' ? 'Your sets are lighter, to fit your last workout.' : null
 }
 
 export const formatPlanTitle = (plan: PlanState): string =>

@@ -34,7 +34,7 @@ export const DeleteSessionDialog = ({ sessionId, onClose, onDeleted }: DeleteSes
             <Paragraph>
               Your stats, streak and level are recalculated.
               {badgeCodes.includes('goal200')
-                ? ' The goal badge needs a set of 200. Other badges stay.'
+                ? ' The “200 in a row” badge stays only if another set reached 200. Other badges stay.'
                 : ' Badges stay.'}
               {planAfterDeletion &&
                 ` Your plan goes back to ${formatPlanTitle(planAfterDeletion)} (${formatPlanSource(planAfterDeletion)}).`}

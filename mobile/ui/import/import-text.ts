@@ -22,7 +22,7 @@ export const FORMAT_NAMES: Record<FileFormat['name'], string> = {
 
 export const SKIP_REASON_NAMES: Record<SkipReason, string> = {
   unreadableReps: 'Not a clear number of reps',
-  unreadableDate: 'Not a possible date',
+  unreadableDate: 'Not a valid date',
   futureDate: 'Dated after today',
   extraCells: 'More numbers than columns',
   tooManyReps: `Over ${formatNumber(MAX_WORKOUT_REPS)} reps in one workout`,
@@ -41,8 +41,8 @@ const describeRefusal = ({ code, rowNumber }: ImportRefusal): string =>
       'archiveFile',
       () => 'It’s a ZIP archive. Unzip it and choose the CSV file inside. From Loop, that’s Checkmarks.csv.'
     )
-    .with('workbookFile', () => 'It’s a workbook. Open it in your spreadsheet app and save it as CSV.')
-    .with('jsonFile', () => 'It’s not a CSV file. If it’s an Upfold backup, use Restore a backup instead.')
+    .with('workbookFile', () => 'It’s a spreadsheet in its app’s own format. Open it there and save it as CSV.')
+    .with('jsonFile', () => 'It’s not a CSV file. If it’s an Upfold backup, choose “Restore a backup” instead.')
     .with('binaryFile', () => 'It’s a picture, a document or a database. Upfold needs a CSV export.')
     .with('emptyFile', () => 'It’s empty. Export it again.')
     .with('headerOnly', () => 'It has column names but no rows below them. Export it again.')

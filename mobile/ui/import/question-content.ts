@@ -58,7 +58,7 @@ export const QUESTION_CONTENT: Record<ImportQuestion, QuestionContent> = {
       })),
   },
   isSetCountFactor: {
-    title: 'Per set or in all?',
+    title: 'Per set or in total?',
     answerLabel: 'Sets',
     prompt: 'The file has a column of sets. How many sit-ups is a row with 3 sets and 20 reps?',
     role: 'radio',

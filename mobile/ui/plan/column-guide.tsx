@@ -19,12 +19,13 @@ export const ColumnGuide = (): ReactElement => (
   <Stack gap="sm">
     <Heading>The standard sets</Heading>
     <Footnote>
-      They come in three columns, and a test picks yours. In Settings you can switch between these and fitted sets.
+      They come in three columns of difficulty, and your test result picks yours. Fitted sets follow your own results
+      instead. You can switch between the two in Settings.
     </Footnote>
     {COLUMNS.map(column => (
       <Fragment key={column}>
         <Divider />
-        <Disclosure label={formatColumn(column)} detail={`Test of ${formatColumnRange(column)}`}>
+        <Disclosure label={formatColumn(column)} detail={`Test result ${formatColumnRange(column)}`}>
           <ColumnTable column={column} />
         </Disclosure>
       </Fragment>

@@ -65,7 +65,9 @@ export const DayTimeline = ({ plan, days }: { plan: PlanState; days: readonly Ti
       {isTraining && isFitted && plan.week < WEEK_COUNT && (
         <TimelineItem status="upcoming">
           <Heading>{formatWeekRange(plan.week + 1, WEEK_COUNT)}</Heading>
-          <Footnote>Each day’s sets follow from the one before. Week {WEEK_COUNT} ends with one all-out set.</Footnote>
+          <Footnote>
+            Each workout is fitted to the result of the one before. Week {WEEK_COUNT} ends with one all-out set.
+          </Footnote>
         </TimelineItem>
       )}
       {isTraining && (
@@ -73,8 +75,8 @@ export const DayTimeline = ({ plan, days }: { plan: PlanState; days: readonly Ti
           <Heading>{isFitted ? `Round ${plan.round + 1}` : 'After that'}</Heading>
           <Footnote>
             {isFitted
-              ? `Short of ${GOAL_REPS}, a new round starts from your result. Most people need several.`
-              : `Most people need longer than this to reach ${GOAL_REPS}. Fitted sets take you on from wherever you are.`}
+              ? `If you haven’t reached ${GOAL_REPS} by then, another round of ${WEEK_COUNT} weeks starts from your result. Most people need several.`
+              : `Most people need longer than this to reach ${GOAL_REPS}. The plan then carries on with sets fitted to your own results.`}
           </Footnote>
         </TimelineItem>
       )}

@@ -7,7 +7,7 @@ import { formatPlanDay } from '@/mobile/text/session-text'
 import { usePalette } from '@/mobile/theme/palette-context'
 import type { ColorToken } from '@/mobile/theme/palettes'
 import { SPACING } from '@/mobile/theme/tokens'
-import { formatSetTargets } from '@/mobile/ui/components/plan-text'
+import { formatColumn, formatSetTargets } from '@/mobile/ui/components/plan-text'
 import { SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { Card } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Heading, Overline, Paragraph } from '@/mobile/ui/ds/typography'
@@ -23,12 +23,12 @@ const listSetTexts = (planDay: TimelineDay): string[] => {
   const { sets, status } = planDay
   if (sets) return sets[0] === GOAL_REPS ? [`One all-out set, aiming for ${GOAL_REPS}`] : formatSetTargets(sets)
   if (status === 'skipped') return []
-  return [isGoalDay(planDay) ? 'One all-out set' : 'Fitted when you get there']
+  return [isGoalDay(planDay) ? 'One all-out set' : 'Sets follow the workout before']
 }
 
 const DayRow = ({ planDay, column }: { planDay: TimelineDay; column: number }): ReactElement => {
   const { label, textColor, markerColor } = STATUS_STYLES[planDay.status]
-  const statusText = planDay.column === column ? label : `Passed in column ${planDay.column}`
+  const statusText = planDay.column === column ? label : `Passed · ${formatColumn(planDay.column)}`
   const setTexts = listSetTexts(planDay)
   return (
     <View

@@ -75,7 +75,7 @@ export const RecoveryScreen = ({ error, reopenData }: RecoveryProps): ReactEleme
           onPress={pickBackup}
         />
         <ActionRow label="Start again" description="With no history" onPress={() => setOpenDialog('startOver')} />
-        {isDamaged && <ActionRow label="Retry" description="Open the damaged file as it is" onPress={retryOpening} />}
+        {isDamaged && <ActionRow label="Retry" description="Try to open your data again" onPress={retryOpening} />}
         <ActionRow label="Delete all data" color="danger" onPress={() => setOpenDialog('deleteAll')} />
       </SettingsSection>
       {openDialog === 'startOver' && (
@@ -91,7 +91,7 @@ export const RecoveryScreen = ({ error, reopenData }: RecoveryProps): ReactEleme
             You begin with the first test and no history. Pro and your free workouts stay as they are.
           </Paragraph>
           <Paragraph>
-            The old file is set aside on this phone. If there is a copy, Settings will still offer it.
+            Your old data is set aside on this phone. If it has a readable copy, you can still restore that in Settings.
           </Paragraph>
         </MutationDialog>
       )}

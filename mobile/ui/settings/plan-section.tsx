@@ -42,8 +42,8 @@ const FittedSetsRow = (): ReactElement => {
       label={FIT_LABEL}
       description={
         plan.isFitted
-          ? `Your sets follow your own results. Next: ${targets}`
-          : `You follow the standard sets. Next: ${targets}`
+          ? `Fitted sets follow your own results. Next workout: ${targets}`
+          : `Fitted sets follow your own results. Now you have the standard sets: ${targets}`
       }
       value={plan.isFitted}
       onChange={isFitted => mutate({ isFitted })}

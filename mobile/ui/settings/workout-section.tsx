@@ -32,9 +32,9 @@ export const WorkoutSection = (): ReactElement => {
       />
       {settings.voiceEnabled && (
         <Stack gap="sm">
-          <Overline>Say the count</Overline>
+          <Overline>Reps called out</Overline>
           <RadioGroup
-            label="Say the count"
+            label="Reps called out"
             options={SPOKEN_REPS_OPTIONS.map(value => ({ value, label: SPOKEN_REPS_LABELS[value] }))}
             value={settings.spokenReps}
             onChange={spokenReps => updateSettings({ spokenReps })}

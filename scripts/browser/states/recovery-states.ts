@@ -27,7 +27,7 @@ export const RECOVERY_STATES: Record<string, ScreenState> = {
   'startup-failure': defineState('ready', 'Automatic copy', waitForLatestCopy, reloadWithFailingStorage),
   recovery: defineState('week-4', 'Automatic copy', reloadWithDamage),
   'recovery-start-dialog': defineState('ready', 'Start again?', reloadWithDamage, press('Start again')),
-  'restore-preview': defineState('week-4', 'It replaces', openSettings, pickOtherBackup),
+  'restore-preview': defineState('week-4', 'What changes', openSettings, pickOtherBackup),
   'restore-error': defineState('fresh', 'isn’t an Upfold backup', page =>
     pickBackupFile(page, Buffer.from('date,reps'))
   ),
