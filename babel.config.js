@@ -1,4 +1,7 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  plugins: [['inline-import', { extensions: ['.sql'] }]],
+  plugins: [
+    ['@lingui/babel-plugin-lingui-macro', { stripMessageField: false }],
+    ['inline-import', { extensions: ['.sql'] }],
+  ],
 }

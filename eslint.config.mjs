@@ -6,6 +6,8 @@ import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import tseslint from 'typescript-eslint'
 
+import { translationLint } from './config/translation-lint.mjs'
+
 const resolveLayers = (...layers) => layers.map(layer => `./mobile/${layer}`)
 
 // Imports point one way: ui → workout → api → db → domain. Only entry files import a service's `native/` directory.
@@ -79,12 +81,19 @@ export default defineConfig(
       'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: 'Pass the time in.' }],
     },
   },
+  translationLint,
   {
     files: ['mobile/ui/**'],
     rules: {
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Use a palette token.' },
+        // `translationLint` takes a single lower-case word for an identifier.
+        {
+          selector:
+            'JSXText[value=/^\\s*[a-z]+\\s*$/], JSXAttribute[name.name=/(label|title)$/i] > Literal[value=/^[a-z]+$/]',
+          message: 'Mark the text for translation.',
+        },
       ],
     },
   }

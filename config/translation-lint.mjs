@@ -1,0 +1,45 @@
+import lingui from 'eslint-plugin-lingui'
+
+/** An identifier, an SVG path and the product's names. */
+const TECHNICAL_PATTERNS = ['^[^A-Z\\s]\\S*$', '^([A-Z][a-z]+){2,}$', '^M-?\\d', '^Upfold( Pro)?$']
+
+/** Props, keys and variables whose strings are for programmers. */
+const TECHNICAL_NAMES = [
+  'initialRouteName',
+  'name',
+  'routeName',
+  'screen',
+  'timeZone',
+  'transform',
+  { regex: { pattern: '_(ID|KEY|URL)S?$' } },
+]
+
+/** Functions and classes whose string arguments are for programmers. */
+const TECHNICAL_FUNCTIONS = [
+  '*Error',
+  'RegExp',
+  'require',
+  'super',
+  '*.{navigate,replace,popTo,reset,refine,includes,startsWith}',
+  'navigation.{push,dispatch}',
+]
+
+/** The ESLint rules that find a text that is not marked for translation, or is translated at module load. */
+export const translationLint = {
+  files: ['mobile/{api/effects,services,text,ui,widgets,workout}/**/*.{ts,tsx}'],
+  ignores: ['**/*.test.{ts,tsx}', 'mobile/services/{crash-reporter,pose-camera,sql-driver}/**', 'mobile/ui/art/*.ts'],
+  plugins: { lingui },
+  rules: {
+    'lingui/no-expression-in-message': 'error',
+    'lingui/no-single-variables-to-translate': 'error',
+    'lingui/no-unlocalized-strings': [
+      'error',
+      {
+        ignore: TECHNICAL_PATTERNS,
+        ignoreNames: TECHNICAL_NAMES,
+        ignoreFunctions: TECHNICAL_FUNCTIONS,
+      },
+    ],
+    'lingui/t-call-in-function': 'error',
+  },
+}
