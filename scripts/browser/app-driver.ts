@@ -65,6 +65,12 @@ export const switchCountMode = async (page: Page, label: string): Promise<void> 
   await selectOption(page.getByRole('dialog'), label)
 }
 
+/** Sets the mode with the control beside Today's Start, whose dialog stays open to show the mode's instructions. */
+export const selectDefaultCountMode = async (page: Page, label: string): Promise<void> => {
+  await switchCountMode(page, label)
+  await pressDialogButton(page, 'Done')
+}
+
 export const enterReps = async (page: Page, reps: number | string): Promise<void> => {
   await page.getByRole('textbox', { name: 'Reps' }).fill(String(reps))
   await pressDialogButton(page, 'Save')

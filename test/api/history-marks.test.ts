@@ -11,7 +11,8 @@ it('marks the sessions whose report shows a personal best', async () => {
   await savePastWorkout(app, '2026-01-05', [90])
   const listRecordReps = async () => {
     const entries = await app.listHistory()
-    for (const { id, isRecord } of entries) expect(isRecord).toBe((await app.getReport(id)).newBestSetReps !== null)
+    for (const { id, isRecord } of entries)
+      expect(isRecord).toBe((await app.getReport(id)).highlights[0]?.type === 'bestSet')
     return entries.filter(({ isRecord }) => isRecord).map(({ totalReps }) => totalReps)
   }
   expect(await listRecordReps()).toEqual([45, 40])

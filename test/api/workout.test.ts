@@ -62,8 +62,12 @@ describe('plan session', () => {
     expect(await app.getOverview()).toMatchObject({ plan: { day: 2 }, lock: { status: 'done' }, weekReps: 101 })
     expect(await app.getReport(sessionId)).toMatchObject({
       session: { passed: true, activeMs: 240_000 },
-      newLevel: 2,
-      newBestSetReps: 30,
+      highlights: [
+        { type: 'bestSet', reps: 30, previousReps: 25, milestoneReps: 30 },
+        { type: 'badge', code: 'total100' },
+        { type: 'badge', code: 'firstSession' },
+        { type: 'level', level: 2 },
+      ],
       badgeCodes: ['firstSession', 'total100'],
     })
     app.clock.advanceTime({ hours: 24, seconds: -1 })

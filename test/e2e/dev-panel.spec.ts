@@ -1,4 +1,4 @@
-import { pressButton, selectOption } from '@/scripts/browser/app-driver'
+import { pressButton, selectDefaultCountMode } from '@/scripts/browser/app-driver'
 
 import { expect, test } from './support/fixtures'
 import { findLayoutFaults } from './support/layout-checks'
@@ -15,7 +15,7 @@ test('on a desktop the app has a phone’s width, and the panel loads a scenario
   await panel.getByLabel('Replace all data by').selectOption('done')
   await expectText(page, 'Done — next session tomorrow')
   await pressButton(panel, '+1 day')
-  await selectOption(page, 'Chest')
+  await selectDefaultCountMode(page, 'Chest')
   await pressButton(page, 'Start')
   await expectText(page, 'Counting on your chest')
   await pressButton(panel, 'Simulate one rep')

@@ -166,7 +166,7 @@ test.describe('at 412 × 915', () => {
   test('a double press on Keep my plan starts no workout', async ({ page }) => {
     await openScenario(page, 'test-120')
     await expect(getButton(page, 'Start')).toBeEnabled()
-    const startStates = await getButton(page, 'Start').evaluateHandle(button => {
+    const movedStates = await getButton(page, /^Counting mode/).evaluateHandle(button => {
       const states = []
       const recordState = () => states.push({ isDisabled: button.disabled, opacity: getComputedStyle(button).opacity })
       new MutationObserver(recordState).observe(button, { attributeFilter: ['disabled'] })
@@ -174,7 +174,7 @@ test.describe('at 412 × 915', () => {
     })
     await pressButtonTwice(page, 'Keep my plan')
     await expect
-      .poll(() => startStates.jsonValue(), 'Start has moved, so it is disabled for a moment without being dimmed')
+      .poll(() => movedStates.jsonValue(), 'the row of Start has moved, so it is briefly disabled without being dimmed')
       .toEqual([
         { isDisabled: true, opacity: '1' },
         { isDisabled: false, opacity: '1' },

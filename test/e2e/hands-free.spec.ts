@@ -4,7 +4,7 @@ import {
   getButton,
   openScenario,
   pressButton,
-  selectOption,
+  selectDefaultCountMode,
   switchCountMode,
   tapReps,
 } from '@/scripts/browser/app-driver'
@@ -85,7 +85,7 @@ for (const [mode, performReps] of Object.entries(REP_PERFORMERS)) {
     context.on('request', request => requestOrigins.add(new URL(request.url()).origin))
     await openScenario(page, 'ready')
     await enableSimulatedInput(page)
-    await selectOption(page, mode)
+    await selectDefaultCountMode(page, mode)
     const initialLength = (await page.evaluate(readBrowserStorage)).content.length
     await pressButton(page, 'Start')
     for (const [setIndex, repCount] of DAY_ONE_SETS.entries()) {

@@ -10,7 +10,7 @@ import {
 } from '@/scripts/browser/app-driver'
 
 import { expect, test } from './support/fixtures'
-import { expectGroup, expectHeading, getText, toggleSwitch } from './support/page-helpers'
+import { expectGroup, expectHeading, toggleSwitch } from './support/page-helpers'
 
 const typeTestResult = async (page, testReps) => {
   await pressButton(page, 'Type my result')
@@ -81,7 +81,7 @@ test('a retest from Settings can be declined', async ({ page }) => {
   await pressButton(page, 'Done')
   await expectHeading(page, 'Today')
   await expectHeading(page, 'Week 3 · Day 2')
-  await expect(getText(page, 'Recommended')).toHaveCount(0)
+  await expect(getButton(page, 'Keep my plan')).toHaveCount(0)
 })
 
 test('the Plan tab opens at the current week, and follows a reset that keeps the history', async ({ page }) => {

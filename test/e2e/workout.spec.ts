@@ -177,9 +177,10 @@ test('a correction that outlasts the rest is still saved', async ({ page }) => {
 test('a correction on the summary changes the result, the position and the health sample', async ({ page }) => {
   await openScenario(page, 'last-set')
   await pressButton(page, 'Finish set')
+  await pressButton(page, 'No reminder')
   await pressButton(page, 'Turn on sync')
   await expectText(page, /^Saved to Health/)
-  await pressButton(page, /^Set 2, 14 of 14/)
+  await pressButton(page, /^Set 2, 14 reps, target 14/)
   await enterReps(page, '1.5')
   await expectText(page, 'Enter a whole number from 0 to 300.')
   await enterReps(page, 12)

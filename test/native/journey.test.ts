@@ -75,6 +75,7 @@ test('Week 1 Day 1 runs to its summary, and then releases the device', async () 
     await pressButton('Finish set')
   }
   expectHeading('Passed')
+  await pressButton('No reminder')
   await pressButton('Turn on sync')
   await advanceTime(10_000)
 

@@ -13,8 +13,11 @@ const loadSnapshot = async (work: UnitOfWork): Promise<WidgetSnapshot | null> =>
   const { blocker, lockEndsAt } = await loadStartConditions(work, await loadProfile(work))
   if (blocker === 'testRequired') return null
   const lock = getLock(lockEndsAt, work.now)
+  const { streakWeeks, weekReps, weekSessionCount } = await loadWeekProgress(work)
   return {
-    ...(await loadWeekProgress(work)),
+    streakWeeks,
+    weekReps,
+    weekSessionCount,
     todayDone: lock?.status === 'done',
     blocker,
     lockEndsAt: lock?.endsAt ?? null,

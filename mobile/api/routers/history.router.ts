@@ -2,11 +2,12 @@ import { z } from 'zod/v3'
 
 import { listBadgeAwards } from '@/mobile/db/badge.dao'
 import { getMonthTotals, listCalendarDays, listFirstAttainments, listHistoryEntries } from '@/mobile/db/history.dao'
+import { findPreviousResult } from '@/mobile/db/recent-activity.dao'
 import { findSessionById } from '@/mobile/db/session.dao'
 import { getTotalsBeforeSession } from '@/mobile/db/statistics.dao'
 import { pastWorkoutSchema } from '@/mobile/domain/import/past-workout'
 import { listRecordSequences } from '@/mobile/domain/progress/record-chain'
-import { getSessionGains } from '@/mobile/domain/progress/session-gains'
+import { getRepChange, listHighlights } from '@/mobile/domain/progress/session-highlights'
 import { idSchema, integerSchema, timeSchema } from '@/mobile/domain/schemas'
 import { toMonthKey } from '@/mobile/domain/time/local-date'
 
@@ -59,10 +60,12 @@ export const historyRouter = createRouter({
   getReport: transactionProcedure.input(sessionInputSchema).query(async ({ ctx: { work }, input: { sessionId } }) => {
     const session = await loadSession(work, sessionId)
     const awards = await listBadgeAwards(work.transaction)
+    const badgeCodes = awards.filter(award => award.sessionId === sessionId).map(({ badgeCode }) => badgeCode)
     return {
       session,
-      ...getSessionGains(session, await getTotalsBeforeSession(work.transaction, sessionId)),
-      badgeCodes: awards.filter(award => award.sessionId === sessionId).map(({ badgeCode }) => badgeCode),
+      badgeCodes,
+      highlights: listHighlights(session, await getTotalsBeforeSession(work.transaction, sessionId), badgeCodes),
+      repChange: getRepChange(session, await findPreviousResult(work.transaction, session)),
       planAfterDeletion: await loadPlanAfterDeletion(work, session),
     }
   }),

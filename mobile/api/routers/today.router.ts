@@ -1,4 +1,5 @@
 import { listForecastSessions } from '@/mobile/db/forecast.dao'
+import { listDayTotals } from '@/mobile/db/recent-activity.dao'
 import { getAllTimeTotals } from '@/mobile/db/statistics.dao'
 import { getAvailability } from '@/mobile/domain/plan/availability'
 import { getLock } from '@/mobile/domain/plan/lock'
@@ -6,7 +7,9 @@ import { estimateMinutes } from '@/mobile/domain/plan/plan'
 import { getAssignedSets } from '@/mobile/domain/plan/plan-state'
 import { computeForecast } from '@/mobile/domain/progress/forecast'
 import { getLevel } from '@/mobile/domain/progress/level'
+import { getCalendarPeriod } from '@/mobile/domain/progress/periods'
 import { getStreakDeadline } from '@/mobile/domain/progress/streak-deadline'
+import { listWeekDays } from '@/mobile/domain/progress/week-days'
 import { recommendOffer } from '@/mobile/domain/recommendation/recommend-offer'
 
 import { createRouter, transactionProcedure } from '../trpc'
@@ -21,10 +24,12 @@ export const todayRouter = createRouter({
     const weekProgress = await loadWeekProgress(work)
     const { totalReps, bestSetReps } = await getAllTimeTotals(work.transaction)
     const { plan, ...conditions } = await loadStartConditions(work, profile)
+    const dayTotals = await listDayTotals(work.transaction, getCalendarPeriod('week', 0, now))
     const lock = getLock(conditions.lockEndsAt, now)
     const sets = getAssignedSets(plan)
     return {
       ...weekProgress,
+      weekDays: listWeekDays({ ...conditions, dayTotals, trainingWeekdays: profile.settings.reminderWeekdays }, now),
       computedAt: now,
       plan,
       sets,

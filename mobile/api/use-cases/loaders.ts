@@ -8,7 +8,7 @@ import type { PlanState } from '@/mobile/domain/plan/plan-state'
 import { createProfile, type Profile } from '@/mobile/domain/profile/profile'
 import type { BadgeMetrics } from '@/mobile/domain/progress/badges'
 import { getCalendarPeriod } from '@/mobile/domain/progress/periods'
-import { countStreakWeeks } from '@/mobile/domain/progress/streak'
+import { countLongestStreakWeeks, countStreakWeeks } from '@/mobile/domain/progress/streak'
 import { getExpiryTime } from '@/mobile/domain/session/session'
 import type { StoredSession } from '@/mobile/domain/session/stored-session'
 import { getWeekIndex, toLocalDate } from '@/mobile/domain/time/local-date'
@@ -30,21 +30,27 @@ export const loadResumableSession = async ({ transaction, now }: UnitOfWork): Pr
   return session && now <= getExpiryTime(session, now) ? session : null
 }
 
-const loadStreakWeeks = async ({ transaction, now }: UnitOfWork): Promise<number> =>
-  countStreakWeeks(await listFullWeekIndexes(transaction), getWeekIndex(toLocalDate(now)))
+type Streaks = { streakWeeks: number; longestStreakWeeks: number }
+
+const loadStreaks = async ({ transaction, now }: UnitOfWork): Promise<Streaks> => {
+  const fullWeekIndexes = await listFullWeekIndexes(transaction)
+  return {
+    streakWeeks: countStreakWeeks(fullWeekIndexes, getWeekIndex(toLocalDate(now))),
+    longestStreakWeeks: countLongestStreakWeeks(fullWeekIndexes),
+  }
+}
 
 export const loadBadgeMetrics = async (work: UnitOfWork): Promise<BadgeMetrics> => ({
   ...(await getAllTimeTotals(work.transaction)),
   planSessionCount: await countPlanSessions(work.transaction),
-  streakWeeks: await loadStreakWeeks(work),
+  streakWeeks: (await loadStreaks(work)).streakWeeks,
 })
 
-type WeekProgress = { streakWeeks: number; weekReps: number; weekSessionCount: number }
+type WeekProgress = Streaks & { weekReps: number; weekSessionCount: number }
 
 export const loadWeekProgress = async (work: UnitOfWork): Promise<WeekProgress> => {
   const totals = await getRangeTotals(work.transaction, getCalendarPeriod('week', 0, work.now))
-  const streakWeeks = await loadStreakWeeks(work)
-  return { streakWeeks, weekReps: totals.totalReps, weekSessionCount: totals.planSessionCount }
+  return { ...(await loadStreaks(work)), weekReps: totals.totalReps, weekSessionCount: totals.planSessionCount }
 }
 
 export const loadPlan = async ({ transaction, now }: UnitOfWork): Promise<PlanState> =>

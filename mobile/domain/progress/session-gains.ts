@@ -1,9 +1,9 @@
 import { getBestSetReps, getTotalReps, type Session } from '../session/session'
 import { getLevel } from './level'
 
-type EarlierTotals = { totalReps: number; bestSetReps: number }
+export type EarlierTotals = { totalReps: number; bestSetReps: number }
 
-/** Each is null when the session did not raise it. The very first set is no personal best. */
+/** Each is null when the session did not raise it. The very first set is no record. */
 type SessionGains = { newLevel: number | null; newBestSetReps: number | null }
 
 export const getSessionGains = (session: Session, earlier: EarlierTotals): SessionGains => {

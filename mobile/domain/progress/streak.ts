@@ -11,3 +11,16 @@ export const countStreakWeeks = (fullWeekIndexes: readonly number[], currentWeek
   while (fullWeeks.has(lastWeekIndex - weekCount)) weekCount += 1
   return weekCount
 }
+
+/** The longest run of consecutive entries of `fullWeekIndexes`, which may be in any order. */
+export const countLongestStreakWeeks = (fullWeekIndexes: readonly number[]): number => {
+  const fullWeeks = new Set(fullWeekIndexes)
+  let longestCount = 0
+  for (const startIndex of fullWeekIndexes) {
+    if (fullWeeks.has(startIndex - 1)) continue
+    let weekCount = 1
+    while (fullWeeks.has(startIndex + weekCount)) weekCount += 1
+    longestCount = Math.max(longestCount, weekCount)
+  }
+  return longestCount
+}

@@ -1,5 +1,6 @@
 export type FlagName =
   | 'introSeen'
+  | 'scheduleOfferAnswered'
   | 'healthOfferAnswered'
   | 'restAlertOfferAnswered'
   | `${'voice' | 'camera' | 'motion'}CheckOffered`

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
 import { useToday } from '@/mobile/ui/data/use-today'
@@ -11,6 +12,8 @@ import { ExtraSetDialog } from './extra-set-dialog'
 export const ExtraSetCard = (): ReactElement => {
   const { activeSession } = useToday()
   const [isDialogOpen, setIsDialogOpen] = useState(false)
+  // The dialog can open the counting check, which it would cover while mounted.
+  const isFocused = useIsFocused()
   const extraSet = activeSession?.kind === 'extraSet' ? activeSession : null
   return (
     <Card>
@@ -19,7 +22,7 @@ export const ExtraSetCard = (): ReactElement => {
         description="Any number of reps, outside your plan"
         onPress={() => (extraSet ? showAboveHome('Workout', { sessionId: extraSet.id }) : setIsDialogOpen(true))}
       />
-      {isDialogOpen && (
+      {isDialogOpen && isFocused && (
         <ExtraSetDialog runningSession={extraSet ? null : activeSession} onClose={() => setIsDialogOpen(false)} />
       )}
     </Card>

@@ -8,9 +8,8 @@ import { QueryGate } from '@/mobile/ui/data/query-gate'
 import { BorderedButton, DangerButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
-import { GainsCard } from '@/mobile/ui/summary/gains-card'
 import { HealthStatus } from '@/mobile/ui/summary/health-status'
-import { ResultCard } from '@/mobile/ui/summary/result-card'
+import { ResultCards, SingleSetAwardsCard } from '@/mobile/ui/summary/result-card'
 import { useSessionReport } from '@/mobile/ui/summary/use-session-report'
 
 import { DeleteSessionDialog } from './delete-session-dialog'
@@ -30,8 +29,8 @@ export const SessionDetailScreen = ({ route, navigation }: RootScreenProps<'Sess
       <QueryGate query={query}>
         {report => (
           <>
-            <ResultCard session={report.session} />
-            <GainsCard report={report} />
+            <ResultCards report={report} />
+            <SingleSetAwardsCard report={report} />
             <HealthStatus session={report.session} />
             {getKindRules(report.session).setFormat === 'entered' && (
               <BorderedButton

@@ -1,51 +1,30 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 
-import type { PlanState } from '@/mobile/domain/plan/plan-state'
 import type { Offer, OfferChoice } from '@/mobile/domain/recommendation/offer'
-import { formatSetTargets } from '@/mobile/ui/components/plan-text'
+import { SPACING } from '@/mobile/theme/tokens'
 import { SetChips } from '@/mobile/ui/components/set-chips'
 import { useApi } from '@/mobile/ui/data/api-context'
+import { useToday } from '@/mobile/ui/data/use-today'
 import { BorderedButton, FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
 import { Stack } from '@/mobile/ui/ds/layout'
-import { Divider, HighlightCard } from '@/mobile/ui/ds/surfaces'
-import { Emphasis, Footnote, Heading, Overline, Paragraph } from '@/mobile/ui/ds/typography'
+import { HighlightCard } from '@/mobile/ui/ds/surfaces'
+import { Footnote, Heading, Paragraph } from '@/mobile/ui/ds/typography'
 import { useRootNavigation } from '@/mobile/ui/root/routes'
 
 import { describeChoiceSets, describeOffer, getChoiceLabel } from './offer-text'
 
-type ChoiceProps = { choice: OfferChoice; label: string; isDisabled: boolean; onPress: () => void }
-
-const RecommendedChoice = ({ choice, ...buttonProps }: ChoiceProps): ReactElement => {
-  const preview = describeChoiceSets(choice)
-  return (
-    <Stack gap="sm">
-      <Overline color="accentText">Recommended</Overline>
-      {preview && <SetChips sets={preview.sets} />}
-      {preview && <Footnote>{preview.caption}</Footnote>}
-      <FilledButton {...buttonProps} />
-    </Stack>
-  )
-}
-
-const AlternativeChoice = ({ choice, ...buttonProps }: ChoiceProps): ReactElement => {
-  const preview = describeChoiceSets(choice)
-  if (!preview) return <LinkButton {...buttonProps} />
-  return (
-    <>
-      <Divider />
-      <Stack gap="xs">
-        <Emphasis>{formatSetTargets(preview.sets).join(' · ')}</Emphasis>
-        <Footnote>{preview.caption}</Footnote>
-      </Stack>
-      <BorderedButton {...buttonProps} />
-    </>
-  )
+type OfferCardProps = {
+  offer: Offer
+  /** Shows the recommended sets as chips, for a screen that has no other row of sets. */
+  hasSetChips?: boolean
 }
 
 /** Give it `key={offer.key}`, so that a double press cannot also answer the offer that follows. */
-export const OfferCard = ({ offer, plan }: { offer: Offer; plan: PlanState }): ReactElement => {
+export const OfferCard = ({ offer, hasSetChips = false }: OfferCardProps): ReactElement => {
   const navigation = useRootNavigation()
+  const { plan, sets } = useToday()
   const answer = useMutation(useApi().plan.answerOffer.mutationOptions())
   const { title, body } = describeOffer(offer.reason, plan)
 
@@ -56,20 +35,28 @@ export const OfferCard = ({ offer, plan }: { offer: Offer; plan: PlanState }): R
 
   return (
     <HighlightCard>
-      <Heading>{title}</Heading>
-      <Paragraph>{body}</Paragraph>
+      <Stack gap="xs">
+        <Heading>{title}</Heading>
+        <Paragraph>{body}</Paragraph>
+      </Stack>
       {offer.choices.map((choice, index) => {
-        const Choice = index === 0 ? RecommendedChoice : AlternativeChoice
+        const isRecommended = index === 0
+        const AlternativeButton = 'sets' in choice ? BorderedButton : LinkButton
+        const Button = isRecommended ? FilledButton : AlternativeButton
         return (
-          <Choice
-            key={choice.type}
-            choice={choice}
-            label={getChoiceLabel(choice, offer.reason, plan)}
-            isDisabled={answer.isPending}
-            onPress={() => selectChoice(choice)}
-          />
+          <Stack key={choice.type} gap="sm" style={Button === LinkButton && styles.link}>
+            {'sets' in choice && isRecommended && hasSetChips && <SetChips sets={choice.sets} />}
+            {'sets' in choice && <Footnote>{describeChoiceSets(choice, sets)}</Footnote>}
+            <Button
+              label={getChoiceLabel(choice, offer.reason, plan)}
+              isDisabled={answer.isPending}
+              onPress={() => selectChoice(choice)}
+            />
+          </Stack>
         )
       })}
     </HighlightCard>
   )
 }
+
+const styles = StyleSheet.create({ link: { marginVertical: -SPACING.sm } })

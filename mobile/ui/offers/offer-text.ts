@@ -1,5 +1,6 @@
 import { match } from 'ts-pattern'
 
+import { sumValues } from '@/mobile/domain/arrays'
 import type { PlanState } from '@/mobile/domain/plan/plan-state'
 import type { OfferChoice, OfferReason } from '@/mobile/domain/recommendation/offer'
 import { formatCount } from '@/mobile/text/locale-format'
@@ -13,32 +14,32 @@ export const describeOffer = (reason: OfferReason, plan: PlanState): OfferText =
     .returnType<OfferText>()
     .with({ type: 'goalReached' }, () => ({
       title: 'Keep what you built',
-      body: 'Maintenance sessions spread 200 reps over five sets. Three a week keep your streak going.',
+      body: 'Maintenance workouts spread 200 reps over five sets. Three a week keep your streak going.',
     }))
     .with({ type: 'longAbsence' }, ({ dayCount }) => ({
       title: 'Welcome back',
       body: `Your last session was ${formatCount(dayCount, 'day')} ago. A quick test finds the right place to pick up.`,
     }))
-    .with({ type: 'columnChange' }, ({ testReps }) => ({
+    .with({ type: 'columnChange' }, () => ({
       title: 'Other sets fit you better',
-      body: `A test of ${testReps} belongs in a different column from yours.`,
+      body: 'Your test belongs in another of the plan’s three columns.',
     }))
-    .with({ type: 'promotionOutOfRange' }, ({ testReps, requiredReps }) => ({
+    .with({ type: 'promotionOutOfRange' }, ({ requiredReps }) => ({
       title: 'Best to stay for now',
-      body: `Your test of ${testReps} reaches a higher column, but by this week it needs about ${requiredReps} in a row.`,
+      body: `Your test reaches a higher column, but by this week it needs about ${requiredReps} in a row.`,
       keepLabel: `Keep my plan in column ${plan.column}`,
     }))
-    .with({ type: 'testAboveDay' }, ({ testReps }) => ({
+    .with({ type: 'testAboveDay' }, () => ({
       title: 'You’re ahead of the plan',
-      body: `With a test of ${testReps}, your next sets would be too easy.`,
+      body: 'The standard sets would be too easy.',
     }))
     .with({ type: 'testBelowDay', testReps: 0 }, () => ({
       title: 'Start where you are',
-      body: 'Everyone starts somewhere. Until a full sit-up comes, count each time your shoulders leave the floor.',
+      body: 'Until a full sit-up comes, count each time your shoulders leave the floor.',
     }))
-    .with({ type: 'testBelowDay' }, ({ testReps, requiredReps }) => ({
+    .with({ type: 'testBelowDay' }, ({ requiredReps }) => ({
       title: 'Build up to it',
-      body: `You did ${testReps}, and your next sets suit someone who can do about ${requiredReps}.`,
+      body: `The standard sets need about ${requiredReps} in a row.`,
     }))
     .with({ type: 'goalOutOfRange' }, ({ recentBestReps }) => ({
       title: 'More to build before 200',
@@ -60,19 +61,17 @@ export const describeOffer = (reason: OfferReason, plan: PlanState): OfferText =
     }))
     .exhaustive()
 
-/** The sets that `choice` would assign, with what they are. Null for a choice that assigns none. */
-export const describeChoiceSets = (choice: OfferChoice): { caption: string; sets: readonly number[] } | null =>
-  match(choice)
-    .with({ type: 'move' }, ({ position, sets }) => ({
-      caption: `${formatColumn(position.column)}, ${formatPlanDay(position)}`,
-      sets,
-    }))
-    .with({ type: 'fit' }, ({ sets }) => ({
-      caption: 'Fitted sets grow when you pass, and ease off after a miss or a break.',
-      sets,
-    }))
-    .with({ type: 'test' }, { type: 'maintain' }, { type: 'keep' }, () => null)
-    .exhaustive()
+/** How the sets that `choice` would assign compare with `currentSets`. */
+export const describeChoiceSets = (
+  choice: Extract<OfferChoice, { sets: unknown }>,
+  currentSets: readonly number[]
+): string => {
+  const repsText = formatCount(sumValues(choice.sets), 'rep')
+  const currentReps = sumValues(currentSets)
+  return choice.type === 'move'
+    ? `${formatColumn(choice.position.column)}, ${formatPlanDay(choice.position)}, has ${repsText} instead of ${currentReps}.`
+    : `Fitted sets start at ${repsText} instead of ${currentReps}. They grow when you pass, and ease off when you don’t.`
+}
 
 export const getChoiceLabel = (choice: OfferChoice, reason: OfferReason, plan: PlanState): string =>
   match(choice)

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react'
 
 import { runBestEffort } from '@/mobile/services/best-effort'
+import { ReminderTimePicker, TrainingDayPicker } from '@/mobile/ui/components/training-schedule'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useNotificationPermission } from '@/mobile/ui/data/use-notification-permission'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
 import { ActionRow, ToggleRow } from '@/mobile/ui/ds/controls'
+import { Stack } from '@/mobile/ui/ds/layout'
+import { Emphasis } from '@/mobile/ui/ds/typography'
 
-import { ReminderSchedule } from './reminder-schedule'
 import { SettingsSection } from './settings-section'
 
 export const AlertsSection = (): ReactElement => {
@@ -20,14 +22,18 @@ export const AlertsSection = (): ReactElement => {
       ? requestPermission(() => updateSettings({ remindersEnabled: true }))
       : updateSettings({ remindersEnabled: false })
   return (
-    <SettingsSection title="Alerts">
+    <SettingsSection title="Days and alerts">
+      <Stack gap="sm">
+        <Emphasis>Training days</Emphasis>
+        <TrainingDayPicker />
+      </Stack>
       <ToggleRow
         label="Reminders"
-        description="Only when a session is ready for you"
+        description="Only when a workout is ready for you"
         value={remindersEnabled}
         onChange={setRemindersEnabled}
       />
-      {remindersEnabled && <ReminderSchedule />}
+      {remindersEnabled && <ReminderTimePicker />}
       {(status === 'denied' || status === 'undetermined') && (
         <ActionRow
           label="Allow notifications"

@@ -1,16 +1,23 @@
 import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds'
-import type { ReactElement } from 'react'
+import Timer from 'lucide-react-native/icons/timer'
+import type { PropsWithChildren, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { getTotalReps, hasReachedTarget, isRoundEnd, type Session } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { formatMinutesAndSeconds } from '@/mobile/ui/components/duration-text'
 import { getSessionStatus } from '@/mobile/ui/components/session-status'
-import { SpreadRow } from '@/mobile/ui/ds/layout'
-import { Card, Divider, Statistic } from '@/mobile/ui/ds/surfaces'
-import { Heading, HeroNumeral, Overline, Paragraph } from '@/mobile/ui/ds/typography'
+import { Row, SpreadRow, Stack } from '@/mobile/ui/ds/layout'
+import { Celebration, CountUp } from '@/mobile/ui/ds/motion'
+import { Card, Divider, HeroCard } from '@/mobile/ui/ds/surfaces'
+import { Emphasis, Footnote, Heading, Icon, Overline, Paragraph } from '@/mobile/ui/ds/typography'
 
-import { SetList } from './set-list'
+import { describeHighlight, GoalArt, HighlightArt, HighlightList, LeadHighlight } from './highlights'
+import { RepChange } from './rep-change'
+import { ResultCorrectionButton, SetList } from './set-list'
+import type { SessionReport } from './use-session-report'
+
+type ReportProps = { report: SessionReport }
 
 const describeMissedSets = ({ sets }: Session): string =>
   sets
@@ -19,16 +26,50 @@ const describeMissedSets = ({ sets }: Session): string =>
     )
     .join(' ')
 
-export const ResultCard = ({ session }: { session: Session }): ReactElement => {
-  const status = getSessionStatus(session)
+/** Renders nothing for a typed result, which has no duration. */
+const Duration = ({ session }: { session: Session }): ReactElement | null => {
+  if (session.activeMs === 0) return null
+  const durationText = formatMinutesAndSeconds(millisecondsToSeconds(session.activeMs))
+  return (
+    <Row accessible role="group" aria-label={`Duration, ${durationText}`} gap="xs">
+      <Icon glyph={Timer} color="textMuted" size={18} />
+      <Emphasis color="textMuted">{durationText}</Emphasis>
+    </Row>
+  )
+}
+
+/** The total, which counts up from the previous one, and the change between them. `children` follow the total. */
+const TotalRow = ({ report, label, children }: PropsWithChildren<ReportProps & { label: string }>): ReactElement => {
+  const { session, repChange } = report
   const totalReps = getTotalReps(session)
-  const { setFormat, isPlanWorkout } = getKindRules(session)
-  const totalLabel = setFormat === 'open' ? 'Reps in a row' : 'Total reps'
-  const durationSeconds = millisecondsToSeconds(session.activeMs)
-  const isFailed = isPlanWorkout && session.status === 'completed' && !session.passed
+  return (
+    <SpreadRow>
+      <Row gap="xs" style={styles.wrappingRow}>
+        <View accessible role="group" aria-label={`${label}, ${totalReps}`}>
+          <Overline>{label}</Overline>
+          <CountUp value={totalReps} initialValue={totalReps - Math.max(0, repChange ?? totalReps)} />
+        </View>
+        {children}
+      </Row>
+      {repChange !== null && <RepChange session={session} repChange={repChange} />}
+    </SpreadRow>
+  )
+}
+
+const WorkoutResultCard = ({ report }: ReportProps): ReactElement => {
+  const { session } = report
+  const status = getSessionStatus(session)
+  const isFailed = getKindRules(session).isPlanWorkout && session.status === 'completed' && !session.passed
   return (
     <Card>
-      <Heading color={status.color}>{status.label}</Heading>
+      <Stack gap="xs">
+        <SpreadRow>
+          <Heading color={status.color}>{status.label}</Heading>
+          <Duration session={session} />
+        </SpreadRow>
+        <TotalRow report={report} label="Total reps" />
+        <SetList session={session} />
+      </Stack>
       {isFailed && (
         <Paragraph>
           {describeMissedSets(session)}{' '}
@@ -37,22 +78,78 @@ export const ResultCard = ({ session }: { session: Session }): ReactElement => {
             : 'Repeating a day is normal, and every rep counts.'}
         </Paragraph>
       )}
-      <SpreadRow style={styles.figures}>
-        <View accessible role="group" aria-label={`${totalLabel}, ${totalReps}`}>
-          <Overline>{totalLabel}</Overline>
-          <HeroNumeral>{totalReps}</HeroNumeral>
-        </View>
-        {/* A typed test result has no duration. */}
-        {session.activeMs > 0 && (
-          <View>
-            <Statistic label="Duration" value={formatMinutesAndSeconds(durationSeconds)} />
-          </View>
-        )}
-      </SpreadRow>
-      <Divider />
-      <SetList session={session} />
     </Card>
   )
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-start' } })
+/** A test or an extra set. Its total is also its only set and its record, so the number appears once. */
+const SingleSetResult = ({ report }: ReportProps): ReactElement => {
+  const { session, highlights, repChange } = report
+  const record = highlights.find(({ type }) => type === 'bestSet')
+  const recordText = record && describeHighlight(record)
+  const isPlacement = session.kind === 'initialTest' && session.status === 'completed'
+  const status = getSessionStatus(session)
+  return (
+    <Stack gap="xs">
+      {record && <GoalArt highlight={record} />}
+      <SpreadRow>
+        <Row gap="sm" style={styles.wrappingRow}>
+          {record && (
+            <Celebration radius={64}>
+              <HighlightArt highlight={record} size={40} />
+            </Celebration>
+          )}
+          <Heading color={record || isPlacement ? 'accentText' : status.color}>
+            {recordText?.label ?? (isPlacement ? 'Your starting point' : status.label)}
+          </Heading>
+        </Row>
+        <Duration session={session} />
+      </SpreadRow>
+      <TotalRow report={report} label="Reps in a row">
+        <ResultCorrectionButton session={session} />
+      </TotalRow>
+      {repChange === null && recordText?.note && <Footnote color="success">{recordText.note}</Footnote>}
+    </Stack>
+  )
+}
+
+/** A session's result, best first. `children` go in the hero card, which a workout without highlights lacks. */
+export const ResultCards = ({ report, children }: PropsWithChildren<ReportProps>): ReactElement => {
+  if (getKindRules(report.session).setFormat === 'open') {
+    return (
+      <HeroCard>
+        <View>
+          <SingleSetResult report={report} />
+          {children}
+        </View>
+      </HeroCard>
+    )
+  }
+  const [leadHighlight, ...otherHighlights] = report.highlights
+  return (
+    <>
+      {leadHighlight && (
+        <HeroCard>
+          <LeadHighlight highlight={leadHighlight} />
+          {children}
+          {otherHighlights.length > 0 && <Divider />}
+          {otherHighlights.length > 0 && <HighlightList highlights={otherHighlights} />}
+        </HeroCard>
+      )}
+      <WorkoutResultCard report={report} />
+    </>
+  )
+}
+
+/** The badges and level of a test or an extra set. They have a card of their own, so that an offer can precede it. */
+export const SingleSetAwardsCard = ({ report }: ReportProps): ReactElement | null => {
+  const awards = report.highlights.filter(({ type }) => type !== 'bestSet')
+  if (getKindRules(report.session).setFormat !== 'open' || awards.length === 0) return null
+  return (
+    <Card>
+      <HighlightList highlights={awards} />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({ wrappingRow: { flexWrap: 'wrap', maxWidth: '100%' } })

@@ -1,22 +1,22 @@
 import { useMutation } from '@tanstack/react-query'
+import Check from 'lucide-react-native/icons/check'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { getElementAt } from '@/mobile/domain/arrays'
-import { hasReachedTarget, type Session } from '@/mobile/domain/session/session'
+import { hasReachedTarget, type Session, type SetRecord } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { formatCount } from '@/mobile/text/locale-format'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { RADII } from '@/mobile/theme/tokens'
-import { isMaxSet } from '@/mobile/ui/components/plan-text'
+import { RADII, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { SetCorrectionDialog } from '@/mobile/ui/components/rep-entry-dialog'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { Touchable } from '@/mobile/ui/ds/buttons'
-import { Fill, Row, SpreadRow } from '@/mobile/ui/ds/layout'
-import { Emphasis, Icon, Paragraph } from '@/mobile/ui/ds/typography'
+import { Row, Stack } from '@/mobile/ui/ds/layout'
+import { Footnote, Icon, Numeral } from '@/mobile/ui/ds/typography'
 
 const getSetName = (session: Session, setIndex: number): string =>
   getKindRules(session).setFormat === 'open' ? 'Result' : `Set ${setIndex + 1}`
@@ -43,44 +43,70 @@ const StoredSetCorrection = ({ session, setIndex, onClose }: CorrectionProps): R
   )
 }
 
-const formatSetResult = (session: Session, setIndex: number): string => {
-  const { actualReps, targetReps } = getElementAt(session.sets, setIndex)
-  if (getKindRules(session).setFormat !== 'assigned') return formatCount(actualReps, 'rep')
-  if (actualReps <= targetReps) return `${actualReps} of ${targetReps}`
-  return isMaxSet(setIndex, session.sets.length)
-    ? `${actualReps} (minimum ${targetReps})`
-    : `${actualReps} (target ${targetReps})`
+/** Corrects the only set of a test or an extra set. */
+export const ResultCorrectionButton = ({ session }: { session: Session }): ReactElement => {
+  const [isDialogOpen, setIsDialogOpen] = useState(false)
+  return (
+    <>
+      <Touchable
+        aria-label="Correct the result"
+        disabled={session.status === 'inProgress'}
+        onPress={() => setIsDialogOpen(true)}
+        style={useStyles().correction}
+      >
+        <Icon glyph={Pencil} color="textMuted" size={18} />
+      </Touchable>
+      {isDialogOpen && <StoredSetCorrection session={session} setIndex={0} onClose={() => setIsDialogOpen(false)} />}
+    </>
+  )
+}
+
+const TargetOutcome = ({ set }: { set: SetRecord }): ReactElement => {
+  if (!hasReachedTarget(set)) return <Footnote color="accentText">of {set.targetReps}</Footnote>
+  const surplusReps = set.actualReps - set.targetReps
+  return surplusReps > 0 ? (
+    <Footnote color="success">{surplusReps} over</Footnote>
+  ) : (
+    <Icon glyph={Check} color="success" />
+  )
 }
 
 export const SetList = ({ session }: { session: Session }): ReactElement => {
   const styles = useStyles()
   const [correctedSetIndex, setCorrectedSetIndex] = useState<number | null>(null)
   const isEditable = session.status !== 'inProgress'
+  const hasTargets = getKindRules(session).setFormat === 'assigned'
   return (
-    <View>
-      {session.sets.map((set, index) => {
-        const setName = getSetName(session, index)
-        const repsText = formatSetResult(session, index)
-        return (
-          <Touchable
-            key={set.id}
-            aria-label={`${setName}, ${repsText}. Correct`}
-            disabled={!isEditable}
-            onPress={() => setCorrectedSetIndex(index)}
-          >
-            <Row>
-              <View style={[styles.marker, hasReachedTarget(set) && styles.reachedMarker]} />
-              <Fill>
-                <SpreadRow>
-                  <Paragraph>{setName}</Paragraph>
-                  <Emphasis>{repsText}</Emphasis>
-                </SpreadRow>
-              </Fill>
-              {isEditable && <Icon glyph={Pencil} color="textMuted" size={16} />}
-            </Row>
-          </Touchable>
-        )
-      })}
+    <Stack gap="sm">
+      <View style={styles.tiles}>
+        {session.sets.map((set, index) => {
+          const setName = getSetName(session, index)
+          const repsText = formatCount(set.actualReps, 'rep')
+          return (
+            <Touchable
+              key={set.id}
+              aria-label={
+                hasTargets
+                  ? `${setName}, ${repsText}, target ${set.targetReps}. Correct`
+                  : `${setName}, ${repsText}. Correct`
+              }
+              disabled={!isEditable}
+              onPress={() => setCorrectedSetIndex(index)}
+              style={[styles.tile, !hasReachedTarget(set) && styles.missedTile]}
+            >
+              <Footnote style={styles.caption}>{setName}</Footnote>
+              <Numeral>{set.actualReps}</Numeral>
+              {hasTargets && <TargetOutcome set={set} />}
+            </Touchable>
+          )
+        })}
+      </View>
+      {isEditable && (
+        <Row gap="xs">
+          <Icon glyph={Pencil} color="textMuted" size={12} />
+          <Footnote style={styles.caption}>Miscounted? Tap a set to change it.</Footnote>
+        </Row>
+      )}
       {correctedSetIndex !== null && (
         <StoredSetCorrection
           session={session}
@@ -88,11 +114,22 @@ export const SetList = ({ session }: { session: Session }): ReactElement => {
           onClose={() => setCorrectedSetIndex(null)}
         />
       )}
-    </View>
+    </Stack>
   )
 }
 
 const useStyles = createStyleHook(palette => ({
-  marker: { width: 3, height: 18, borderRadius: RADII.control, backgroundColor: palette.outline },
-  reachedMarker: { backgroundColor: palette.success },
+  correction: { alignItems: 'center' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  tile: {
+    flexGrow: 1,
+    minWidth: 56,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    padding: SPACING.xs,
+    borderRadius: RADII.control,
+    backgroundColor: palette.background,
+  },
+  missedTile: { backgroundColor: palette.accentSurface },
+  caption: TEXT_SIZES.caption,
 }))

@@ -1,40 +1,79 @@
 import type { ReactElement } from 'react'
 
+import { canHaveHealthSample } from '@/mobile/domain/health/health-span'
+import type { Offer } from '@/mobile/domain/recommendation/offer'
+import type { Session } from '@/mobile/domain/session/session'
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
+import { canRateEffort } from '@/mobile/domain/session/summary-question'
 import { formatSessionTitle } from '@/mobile/text/session-text'
+import { ForecastFigures } from '@/mobile/ui/components/forecast-figures'
+import { NextMilestone } from '@/mobile/ui/components/next-milestone'
 import { QueryGate } from '@/mobile/ui/data/query-gate'
-import { FilledButton } from '@/mobile/ui/ds/buttons'
-import { Page, PageHeader } from '@/mobile/ui/ds/layout'
+import { useServices } from '@/mobile/ui/data/services-context'
+import { useToday } from '@/mobile/ui/data/use-today'
+import { BorderedButton, FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
+import { Page, PageHeader, Stack } from '@/mobile/ui/ds/layout'
+import { Footnote } from '@/mobile/ui/ds/typography'
+import { OfferCard } from '@/mobile/ui/offers/offer-card'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
 
-import { FittedOutcome } from './fitted-outcome'
-import { GainsCard } from './gains-card'
-import { HealthOffer, HealthStatus } from './health-status'
-import { ResultCard } from './result-card'
-import { TestOutcome } from './test-outcome'
-import { useSessionReport } from './use-session-report'
+import { HealthStatus } from './health-status'
+import { NextWorkoutCard } from './next-workout-card'
+import { EffortQuestion, HealthQuestion, ScheduleQuestion } from './questions'
+import { ResultCards, SingleSetAwardsCard } from './result-card'
+import { useDueQuestion } from './use-due-question'
+import { useSessionReport, type SessionReport } from './use-session-report'
+
+/** Any other offer waits on Today, until the trainee has rested. */
+const isOfferDue = (offer: Offer, session: Session): boolean =>
+  getKindRules(session).isTest || offer.reason.type === 'goalReached'
+
+const SummaryContent = ({ report, offer }: { report: SessionReport; offer: Offer | null }): ReactElement => {
+  const { session, highlights } = report
+  const { plan, bestSetReps, forecast } = useToday()
+  const { displayName } = useServices().healthStore
+  const question = useDueQuestion(report)
+  const { isTest } = getKindRules(session)
+  const hasOutlook = forecast.status !== 'goalReached' && (isTest || highlights[0]?.type === 'bestSet')
+  // An answered effort question stays, so that the answer can be changed.
+  const hasEffortQuestion = question === 'effort' || (session.effort !== null && canRateEffort(session, plan))
+  return (
+    <>
+      <ResultCards report={report}>
+        {hasOutlook && (
+          <Stack gap="sm">
+            <NextMilestone bestSetReps={bestSetReps} isFirst={session.kind === 'initialTest'} />
+            {isTest && <ForecastFigures forecast={forecast} />}
+          </Stack>
+        )}
+      </ResultCards>
+      {offer && <OfferCard key={offer.key} offer={offer} hasSetChips />}
+      <SingleSetAwardsCard report={report} />
+      {hasEffortQuestion && <EffortQuestion session={session} />}
+      <NextWorkoutCard session={session} hasOffer={offer !== null} />
+      {question === 'schedule' && <ScheduleQuestion />}
+      {question === 'health' && <HealthQuestion session={session} />}
+      <HealthStatus session={session} />
+      {question !== 'health' && session.health.state === 'off' && canHaveHealthSample(session) && (
+        <Footnote isCentered>{displayName} sync is off. You can turn it on in Settings.</Footnote>
+      )}
+    </>
+  )
+}
 
 export const SummaryScreen = ({ route, navigation }: RootScreenProps<'Summary'>): ReactElement => {
   const query = useSessionReport(route.params.sessionId)
-  const showToday = (): void => navigation.popTo('Home', { screen: 'Today' })
+  const session = query.data?.session
+  const { offer } = useToday()
+  const dueOffer = offer && session && isOfferDue(offer, session) ? offer : null
+  const DoneButton = dueOffer ? BorderedButton : FilledButton
   return (
-    <Page footer={<FilledButton label="Done" onPress={showToday} />}>
-      <PageHeader title="Summary" subtitle={query.data ? formatSessionTitle(query.data.session) : 'Your session'} />
-      <QueryGate query={query}>
-        {report => {
-          const hasReachedGoal = report.badgeCodes.includes('goal200')
-          return (
-            <>
-              {hasReachedGoal && <GainsCard report={report} />}
-              <ResultCard session={report.session} />
-              <TestOutcome session={report.session} />
-              {!hasReachedGoal && <GainsCard report={report} />}
-              <FittedOutcome session={report.session} />
-              <HealthStatus session={report.session} />
-              <HealthOffer session={report.session} />
-            </>
-          )
-        }}
-      </QueryGate>
+    <Page footer={<DoneButton label="Done" onPress={() => navigation.popTo('Home', { screen: 'Today' })} />}>
+      <PageHeader title="Summary" subtitle={session ? formatSessionTitle(session) : 'Your session'} />
+      <QueryGate query={query}>{report => <SummaryContent report={report} offer={dueOffer} />}</QueryGate>
+      {session?.kind === 'weekEndTest' && (
+        <LinkButton label="Test again" onPress={() => navigation.navigate('TestBriefing', { kind: 'weekEndTest' })} />
+      )}
     </Page>
   )
 }

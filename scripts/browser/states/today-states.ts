@@ -1,10 +1,21 @@
 import { advanceClock } from '../app-driver'
-import { defineState, select, type ScreenState } from './state-steps'
+import { defineState, press, select, waitForText, type ScreenState } from './state-steps'
 
 export const TODAY_STATES: Record<string, ScreenState> = {
   'today-ready': defineState('week-3', 'Week 3 · Day 2'),
-  'today-camera': defineState('ready', 'two metres', select('Camera')),
+  'today-camera': defineState('ready', 'two metres', press(/^Counting mode/), select('Camera')),
   'today-resume': defineState('resume', 'set 3, rep 7'),
+  'today-resting': defineState(
+    'resume',
+    'Under way',
+    press('Resume'),
+    press('Finish set'),
+    waitForText('Next set'),
+    page => page.goto('/')
+  ),
+  'today-gain': defineState('beginner-week-12', 'since your first test'),
+  'today-lost-streak': defineState('week-3', 'Your longest streak', page => advanceClock(page, 5 * 24 * 3_600_000)),
+  'today-trial-used': defineState('trial-used', 'always free'),
   'today-done': defineState('done', 'next session tomorrow'),
   'today-rest-day': defineState('rest-day', 'Rest day'),
   'today-retest': defineState('two-failures', 'Time for a retest?'),
@@ -15,4 +26,5 @@ export const TODAY_STATES: Record<string, ScreenState> = {
   'today-absence': defineState('long-absence', 'Welcome back'),
   'today-streak-deadline': defineState('week-3', 'Just enough time', page => advanceClock(page, 40 * 3_600_000)),
   'today-complete': defineState('plan-complete', 'Plan complete'),
+  'today-maintenance': defineState('plan-complete', 'Today’s sets', press('Start maintenance')),
 }

@@ -1,0 +1,79 @@
+import { minutesInDay, minutesInHour } from 'date-fns/constants'
+import type { PropsWithChildren, ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { formatShortWeekday, formatTime, formatWeekday } from '@/mobile/text/locale-format'
+import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
+import { MultiSelectGroup, Stepper } from '@/mobile/ui/ds/controls'
+import { SpreadRow } from '@/mobile/ui/ds/layout'
+import { Emphasis, Footnote, Numeral } from '@/mobile/ui/ds/typography'
+
+const MINUTE_STEP = 5
+
+/** 1 January 2024 was a Monday, so its day of the month is the ISO weekday. */
+const createSampleDate = (weekday: number, minuteOfDay = 0): Date => new Date(2024, 0, weekday, 0, minuteOfDay)
+
+/** The weekdays that Today shows as planned, and on which reminders come. */
+export const TrainingDayPicker = (): ReactElement => {
+  const { reminderWeekdays } = useSettings()
+  const updateSettings = useUpdateSettings()
+  const weekdayOptions = [1, 2, 3, 4, 5, 6, 7].map(value => ({
+    value,
+    label: formatShortWeekday(createSampleDate(value)),
+    spokenLabel: formatWeekday(createSampleDate(value)),
+  }))
+  return (
+    <>
+      <MultiSelectGroup
+        label="Training days"
+        options={weekdayOptions}
+        value={reminderWeekdays}
+        onChange={weekdays => updateSettings({ reminderWeekdays: weekdays })}
+      />
+      {reminderWeekdays.length === 0 && (
+        <Footnote color="accentText">Choose at least one day to get reminders.</Footnote>
+      )}
+    </>
+  )
+}
+
+export const ReminderTime = (): ReactElement => (
+  <Numeral isCentered accessibilityLiveRegion="polite" color="accentText">
+    {formatTime(createSampleDate(1, useSettings().reminderMinuteOfDay))}
+  </Numeral>
+)
+
+export const ReminderTimeStepper = ({
+  stepMinutes,
+  children,
+}: PropsWithChildren<{ stepMinutes: number }>): ReactElement => {
+  const { reminderMinuteOfDay } = useSettings()
+  const updateSettings = useUpdateSettings()
+  const isHourStep = stepMinutes === minutesInHour
+  const shiftTime = (minutes: number): void =>
+    updateSettings({ reminderMinuteOfDay: (reminderMinuteOfDay + minutes + minutesInDay) % minutesInDay })
+  return (
+    <Stepper
+      decrementLabel={isHourStep ? 'An hour earlier' : `${stepMinutes} minutes earlier`}
+      incrementLabel={isHourStep ? 'An hour later' : `${stepMinutes} minutes later`}
+      onStep={direction => shiftTime(direction * stepMinutes)}
+    >
+      {children}
+    </Stepper>
+  )
+}
+
+export const ReminderTimePicker = (): ReactElement => (
+  <View>
+    <SpreadRow>
+      <Emphasis>Remind me at</Emphasis>
+      <ReminderTime />
+    </SpreadRow>
+    <ReminderTimeStepper stepMinutes={minutesInHour}>
+      <Footnote isCentered>Hour</Footnote>
+    </ReminderTimeStepper>
+    <ReminderTimeStepper stepMinutes={MINUTE_STEP}>
+      <Footnote isCentered>Minutes</Footnote>
+    </ReminderTimeStepper>
+  </View>
+)

@@ -1,0 +1,59 @@
+import Clock from 'lucide-react-native/icons/clock'
+import type { ReactElement } from 'react'
+
+import type { Session } from '@/mobile/domain/session/session'
+import { describeUnlock } from '@/mobile/text/lock-text'
+import { NextSets } from '@/mobile/ui/components/next-sets'
+import { formatColumnRange, getColumnName } from '@/mobile/ui/components/plan-text'
+import { useToday } from '@/mobile/ui/data/use-today'
+import { Row, Stack } from '@/mobile/ui/ds/layout'
+import { Card, Divider } from '@/mobile/ui/ds/surfaces'
+import { Footnote, Heading, Icon } from '@/mobile/ui/ds/typography'
+import { AccessNote } from '@/mobile/ui/paywall/access-note'
+
+const Placement = ({ column }: { column: number }): ReactElement => (
+  <Stack gap="xs">
+    <Heading>You start in column {column}</Heading>
+    <Footnote>
+      {`The plan has three columns, from gentle to hard. ${getColumnName(column)} suits a first test of ${formatColumnRange(column)}.`}
+    </Footnote>
+  </Stack>
+)
+
+const StartTime = (): ReactElement => {
+  const { lock, access, computedAt } = useToday()
+  return (
+    <>
+      {(lock || access.canStartPlanSession) && (
+        <Row gap="sm">
+          <Icon glyph={Clock} color="accentGraphic" size={16} />
+          <Footnote color="text">
+            {lock ? describeUnlock(lock, computedAt) : 'It’s open as soon as you feel rested.'}
+          </Footnote>
+        </Row>
+      )}
+      {!access.canStartPlanSession && <AccessNote />}
+    </>
+  )
+}
+
+/** With `hasOffer`, the next sets depend on the answer, so they are omitted. */
+type NextWorkoutCardProps = { session: Session; hasOffer: boolean }
+
+export const NextWorkoutCard = ({ session, hasOffer }: NextWorkoutCardProps): ReactElement | null => {
+  const { plan } = useToday()
+  const hasPlacement = session.kind === 'initialTest' && plan.phase === 'training' && !plan.isFitted
+  if (hasOffer && !hasPlacement) return null
+  return (
+    <Card>
+      {hasPlacement && <Placement column={plan.column} />}
+      {hasPlacement && !hasOffer && <Divider />}
+      {!hasOffer && (
+        <Stack gap="sm">
+          <NextSets />
+          <StartTime />
+        </Stack>
+      )}
+    </Card>
+  )
+}

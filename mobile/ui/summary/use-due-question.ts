@@ -1,0 +1,21 @@
+import { findDueQuestion, type SummaryQuestion } from '@/mobile/domain/session/summary-question'
+import { useFlag } from '@/mobile/ui/data/use-flag'
+import { useSettings } from '@/mobile/ui/data/use-settings'
+import { useToday } from '@/mobile/ui/data/use-today'
+
+import type { SessionReport } from './use-session-report'
+
+/** Null until the earlier answers have loaded, so that no question is replaced as it appears. */
+export const useDueQuestion = ({ session, badgeCodes }: SessionReport): SummaryQuestion | null => {
+  const { plan } = useToday()
+  const { remindersEnabled } = useSettings()
+  const isScheduleAnswered = useFlag('scheduleOfferAnswered').isSet
+  const isHealthAnswered = useFlag('healthOfferAnswered').isSet
+  if (isScheduleAnswered === undefined || isHealthAnswered === undefined) return null
+  return findDueQuestion(session, {
+    plan,
+    isFirstWorkout: badgeCodes.includes('firstSession'),
+    isScheduleAnswered: isScheduleAnswered || remindersEnabled,
+    isHealthAnswered: isHealthAnswered || session.health.state !== 'off',
+  })
+}

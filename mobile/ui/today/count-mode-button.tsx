@@ -1,0 +1,47 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useState, type ReactElement } from 'react'
+
+import { createStyleHook } from '@/mobile/theme/create-style-hook'
+import { RADII, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
+import { DefaultCountModePicker } from '@/mobile/ui/components/count-mode-picker'
+import { COUNT_MODE_CONTENT } from '@/mobile/ui/components/count-modes'
+import { useSettings } from '@/mobile/ui/data/use-settings'
+import { FilledButton, Touchable } from '@/mobile/ui/ds/buttons'
+import { Dialog } from '@/mobile/ui/ds/modals'
+import { Emphasis, Icon } from '@/mobile/ui/ds/typography'
+
+export const CountModeButton = (): ReactElement => {
+  const styles = useStyles()
+  const { label, glyph } = COUNT_MODE_CONTENT[useSettings().defaultCountMode]
+  const [isDialogOpen, setIsDialogOpen] = useState(false)
+  // The picker can open the counting check, which a mounted dialog would cover.
+  const isFocused = useIsFocused()
+  const closeDialog = (): void => setIsDialogOpen(false)
+  return (
+    <>
+      <Touchable aria-label={`Counting mode, ${label}`} onPress={() => setIsDialogOpen(true)} style={styles.button}>
+        <Icon glyph={glyph} color="text" />
+        <Emphasis style={styles.label}>{label}</Emphasis>
+      </Touchable>
+      {isDialogOpen && isFocused && (
+        <Dialog title="Counting mode" onClose={closeDialog}>
+          <DefaultCountModePicker />
+          <FilledButton label="Done" onPress={closeDialog} />
+        </Dialog>
+      )}
+    </>
+  )
+}
+
+const useStyles = createStyleHook(palette => ({
+  button: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    minWidth: 68,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: palette.outline,
+  },
+  label: TEXT_SIZES.caption,
+}))

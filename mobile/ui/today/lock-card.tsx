@@ -1,0 +1,66 @@
+import { millisecondsInMinute, minutesInHour } from 'date-fns/constants'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import MoonStar from 'lucide-react-native/icons/moon-star'
+import type { ReactElement } from 'react'
+
+import { LOCK_DURATION_MS, type Lock } from '@/mobile/domain/plan/lock'
+import { describeUnlock, formatLockTitle } from '@/mobile/text/lock-text'
+import { NextSets } from '@/mobile/ui/components/next-sets'
+import { Fill, Row, SpreadRow, Stack } from '@/mobile/ui/ds/layout'
+import { Card, Divider, FillBar } from '@/mobile/ui/ds/surfaces'
+import { Emphasis, Footnote, Icon, LargeHeading, RichParagraph } from '@/mobile/ui/ds/typography'
+import { AccessNote } from '@/mobile/ui/paywall/access-note'
+
+import { getRestDayTip } from './rest-day-tips'
+import { useClockValue } from './use-clock-value'
+
+type LockProps = { lock: Lock; now: number }
+
+const formatTimeLeft = (minuteCount: number): string =>
+  minuteCount < minutesInHour
+    ? `${minuteCount} min left`
+    : `${Math.floor(minuteCount / minutesInHour)} h ${minuteCount % minutesInHour} min left`
+
+const DoneStatus = ({ lock, now }: LockProps): ReactElement => (
+  <Row>
+    <Icon glyph={CircleCheck} color="success" size={36} />
+    <Fill>
+      <Emphasis color="success">{formatLockTitle(lock, now)}</Emphasis>
+      <Footnote>{describeUnlock(lock, now)}</Footnote>
+    </Fill>
+  </Row>
+)
+
+const RestDayStatus = ({ lock, now }: LockProps): ReactElement => {
+  const minutesLeft = useClockValue(time => Math.max(0, Math.ceil((lock.endsAt - time) / millisecondsInMinute)))
+  return (
+    <Stack gap="sm">
+      <SpreadRow>
+        <Row gap="sm">
+          <Icon glyph={MoonStar} color="accentGraphic" size={26} />
+          <LargeHeading>{formatLockTitle(lock, now)}</LargeHeading>
+        </Row>
+        <Emphasis color="accentText">{formatTimeLeft(minutesLeft)}</Emphasis>
+      </SpreadRow>
+      <FillBar
+        fraction={Math.max(0, 1 - (minutesLeft * millisecondsInMinute) / LOCK_DURATION_MS)}
+        initialFraction={0}
+        height={10}
+      />
+      <Footnote>{describeUnlock(lock, now)}</Footnote>
+      <RichParagraph text={getRestDayTip(now)} />
+    </Stack>
+  )
+}
+
+export const LockCard = ({ lock, now }: LockProps): ReactElement => {
+  const Status = lock.status === 'done' ? DoneStatus : RestDayStatus
+  return (
+    <Card>
+      <Status lock={lock} now={now} />
+      <Divider />
+      <NextSets />
+      <AccessNote />
+    </Card>
+  )
+}

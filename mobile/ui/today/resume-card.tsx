@@ -1,0 +1,64 @@
+import { millisecondsInSecond } from 'date-fns/constants'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import {
+  getCurrentSet,
+  getRemainingRestMs,
+  getTotalReps,
+  type Rest,
+  type Session,
+} from '@/mobile/domain/session/session'
+import { formatCount } from '@/mobile/text/locale-format'
+import { describeCurrentSet, formatSessionTitle } from '@/mobile/text/session-text'
+import { formatMinutesAndSeconds } from '@/mobile/ui/components/duration-text'
+import { FilledButton } from '@/mobile/ui/ds/buttons'
+import { Stack } from '@/mobile/ui/ds/layout'
+import { HighlightCard, SegmentBar } from '@/mobile/ui/ds/surfaces'
+import { Emphasis, Footnote, HeroNumeral, LargeHeading, Overline, Paragraph } from '@/mobile/ui/ds/typography'
+import { useRootNavigation } from '@/mobile/ui/root/routes'
+
+import { useClockValue } from './use-clock-value'
+
+const RestCountdown = ({ rest }: { rest: Rest }): ReactElement => {
+  const secondsLeft = useClockValue(now => Math.ceil(getRemainingRestMs(rest, now) / millisecondsInSecond))
+  const title = secondsLeft > 0 ? 'Rest' : 'Your rest is over'
+  const label = secondsLeft > 0 ? `Rest, ${formatCount(secondsLeft, 'second')} left` : title
+  return (
+    <View accessible role="timer" aria-label={label}>
+      <Overline>{title}</Overline>
+      <HeroNumeral color={secondsLeft > 0 ? 'accentText' : 'success'}>
+        {secondsLeft > 0 ? formatMinutesAndSeconds(secondsLeft) : 'Go'}
+      </HeroNumeral>
+    </View>
+  )
+}
+
+const describeStop = (session: Session): string =>
+  session.sets.length > 1
+    ? `You stopped at set ${session.currentSetIndex + 1}, rep ${getCurrentSet(session).actualReps}.`
+    : `You stopped at rep ${getCurrentSet(session).actualReps}.`
+
+export const ResumeCard = ({ session }: { session: Session }): ReactElement => {
+  const navigation = useRootNavigation()
+  const { sets, rest } = session
+  return (
+    <HighlightCard>
+      <Stack gap="xs">
+        <Overline color="accentText">Under way</Overline>
+        <LargeHeading>{formatSessionTitle(session)}</LargeHeading>
+      </Stack>
+      {sets.length > 1 && <SegmentBar segmentCount={sets.length} filledCount={session.currentSetIndex} />}
+      {rest ? (
+        <View>
+          <RestCountdown rest={rest} />
+          <Emphasis>{describeCurrentSet(session)}</Emphasis>
+        </View>
+      ) : (
+        <Paragraph>{describeStop(session)}</Paragraph>
+      )}
+      <FilledButton label="Resume" onPress={() => navigation.navigate('Workout', { sessionId: session.id })} />
+      <Footnote isCentered>{formatCount(getTotalReps(session), 'rep')} saved</Footnote>
+    </HighlightCard>
+  )
+}
