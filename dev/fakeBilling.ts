@@ -32,9 +32,9 @@ export type FakeBilling = Billing & {
 const PERIOD_MONTHS = { monthly: 1, yearly: 12 }
 
 const PRODUCTS: Product[] = [
-  { id: 'monthly', formattedPrice: '$2.99' },
-  { id: 'yearly', formattedPrice: '$14.99' },
-  { id: 'lifetime', formattedPrice: '$29.99' },
+  { id: 'monthly', formattedPrice: '$2.99', amountMicros: 2_990_000, currencyCode: 'USD' },
+  { id: 'yearly', formattedPrice: '$14.99', amountMicros: 14_990_000, currencyCode: 'USD' },
+  { id: 'lifetime', formattedPrice: '$29.99', amountMicros: 29_990_000, currencyCode: 'USD' },
 ]
 
 /** A subscription renews until `expireSubscription` is called. */

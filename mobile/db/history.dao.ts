@@ -44,11 +44,12 @@ export const listHistoryEntries = (
     .limit(limit)
 }
 
-/** Takes two index seeks for each distinct best set, however long the history is. */
+/** Takes three index seeks for each distinct best set, however long the history is. */
 export const listFirstAttainments = async (transaction: Transaction): Promise<FirstAttainment[]> => {
   const rows = await transaction.values<[string]>(sql`
     select json_group_array(json_object(
-      'reps', reps, 'sequence', (select min(sequence) from sessions where best_set_reps = reps)
+      'reps', reps, 'sequence', (select min(sequence) from sessions where best_set_reps = reps),
+      'date', (select local_date from sessions where best_set_reps = reps order by sequence limit 1)
     )) from (
       with recursive best_sets(reps) as (
         select max(best_set_reps) from sessions

@@ -59,32 +59,15 @@ export const listBucketReps = async (transaction: Transaction, period: Period): 
   return period.bucketStartDates.map((date, index) => ({ date, reps: getElementAt(rows, index)[0] }))
 }
 
-/** The best set of each range that holds a rep, dated at that set's session. */
-export const listBestSets = async (transaction: Transaction, ranges: readonly DateRange[]): Promise<DatedReps[]> => {
-  // With `max`, SQLite takes the bare column `local_date` from the row that holds the maximum.
-  const rows = await transaction.values<[string]>(sql`
-    select (
-      select json_object('date', local_date, 'reps', coalesce(max(best_set_reps), 0)) from sessions
-      where local_date between value ->> 'startDate' and value ->> 'endDate'
-    ) from json_each(${JSON.stringify(ranges)}) order by key`)
-  return rows.map(([json]) => JSON.parse(json) as DatedReps).filter(({ reps }) => reps > 0)
-}
-
-const findDateRange = async (transaction: Transaction, whereClause?: SQL): Promise<DateRange | null> => {
-  const source = sql`from sessions indexed by sessions_by_date ${whereClause}`
+/** The dates of the first and the last session, or null without any. */
+export const findHistoryRange = async (transaction: Transaction): Promise<DateRange | null> => {
+  const source = sql`from sessions indexed by sessions_by_date`
   const rows = await transaction.values<[LocalDate | null, LocalDate | null]>(
     sql`select (select min(local_date) ${source}), (select max(local_date) ${source})`
   )
   const [startDate, endDate] = getElementAt(rows, 0)
   return startDate === null || endDate === null ? null : { startDate, endDate }
 }
-
-/** The dates of the first and the last session, or null without any. */
-export const findHistoryRange = (transaction: Transaction): Promise<DateRange | null> => findDateRange(transaction)
-
-/** The same for the sessions that have a best set, which leaves out added and imported workouts. */
-export const findBestSetRange = (transaction: Transaction): Promise<DateRange | null> =>
-  findDateRange(transaction, sql`where best_set_reps > 0`)
 
 export const listFullWeekIndexes = async (transaction: Transaction): Promise<number[]> => {
   const fullWeeks = transaction

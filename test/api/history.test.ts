@@ -31,10 +31,29 @@ describe('statistics', () => {
     expect(await app.getAchievements()).toMatchObject({
       level: { level: 7, repsToNextLevel: 440 },
       bestSets: [
+        { date: '2027-01-04', reps: 30 },
         { date: '2027-01-04', reps: 192 },
-        { date: '2027-01-05', reps: 14 },
       ],
     })
+  })
+
+  it('compare a running week with the same days of the week before, and today only once it has reps', async () => {
+    const app = await openPlacedApp(25)
+    const getComparison = async (periodsAgo = 0) =>
+      (await app.client.progress.getPeriod.query({ type: 'week', periodsAgo })).comparison
+    for (const reps of [30, 40]) {
+      app.clock.advanceTime({ days: 2 })
+      await app.enterTest(reps)
+    }
+    expect(await getComparison()).toBeNull()
+    app.clock.setTime('2027-01-11T09:00')
+    expect(await getComparison()).toBeNull()
+    app.clock.setTime('2027-01-13T09:00')
+    expect(await getComparison()).toMatchObject({ isPartial: true, endDate: '2027-01-05', totals: { totalReps: 25 } })
+    await app.enterTest(41)
+    expect(await getComparison()).toMatchObject({ isPartial: true, endDate: '2027-01-06', totals: { totalReps: 55 } })
+    app.clock.setTime('2027-01-18T09:00')
+    expect(await getComparison(1)).toMatchObject({ isPartial: false, totals: { totalReps: 95 } })
   })
 
   it('keep a Sunday in Los Angeles on Sunday in Tokyo, also past midnight', async () => {

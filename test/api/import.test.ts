@@ -46,7 +46,7 @@ describe('import', () => {
     await passDays(app, 3)
     const { bestSets } = await app.getAchievements()
     await importCsv(app, STRONG_CSV)
-    expect(bestSets).toHaveLength(3)
+    expect(bestSets).toEqual([{ date: '2027-01-04', reps: 25 }])
     expect((await app.getAchievements()).bestSets).toEqual(bestSets)
   })
 

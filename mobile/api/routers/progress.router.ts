@@ -1,23 +1,19 @@
 import { z } from 'zod/v3'
 
 import { listBadgeAwards } from '@/mobile/db/badge.dao'
-import {
-  findBestSetRange,
-  findHistoryRange,
-  getRangeTotals,
-  listBestSets,
-  listBucketReps,
-} from '@/mobile/db/statistics.dao'
+import { listFirstAttainments } from '@/mobile/db/history.dao'
+import { findHistoryRange, getRangeTotals, listBucketReps } from '@/mobile/db/statistics.dao'
 import { BADGE_RULES } from '@/mobile/domain/progress/badges'
 import { getLevelProgress } from '@/mobile/domain/progress/level'
-import { getAllTimePeriod, getCalendarPeriod, PERIOD_TYPES, splitDateRange } from '@/mobile/domain/progress/periods'
+import { getAllTimePeriod, getCalendarPeriod, PERIOD_TYPES } from '@/mobile/domain/progress/periods'
+import { listBestSets } from '@/mobile/domain/progress/record-chain'
 import { integerSchema } from '@/mobile/domain/schemas'
 import { toLocalDate } from '@/mobile/domain/time/local-date'
 
 import { createRouter, transactionProcedure } from '../trpc'
+import { loadPeriodComparison } from '../use-cases/load-period-comparison'
 import { loadBadgeMetrics } from '../use-cases/loaders'
 
-const MAX_BEST_SET_POINTS = 30
 /** The bounds keep the year of every period positive. */
 const MAX_PERIODS_AGO = { week: 10_000, month: 10_000, year: 1000, allTime: 10_000 }
 
@@ -41,6 +37,14 @@ export const progressRouter = createRouter({
       today,
       hasEarlierPeriod: historyRange.startDate < period.startDate,
       totals: await getRangeTotals(transaction, period),
+      comparison:
+        input.type === 'allTime'
+          ? null
+          : await loadPeriodComparison(ctx.work, {
+              type: input.type,
+              period,
+              historyStartDate: historyRange.startDate,
+            }),
       buckets: await listBucketReps(transaction, period),
     }
   }),
@@ -49,11 +53,10 @@ export const progressRouter = createRouter({
     const { transaction } = work
     const metrics = await loadBadgeMetrics(work)
     const awards = await listBadgeAwards(transaction)
-    const bestSetRange = await findBestSetRange(transaction)
     return {
       metrics,
       level: getLevelProgress(metrics.totalReps),
-      bestSets: bestSetRange ? await listBestSets(transaction, splitDateRange(bestSetRange, MAX_BEST_SET_POINTS)) : [],
+      bestSets: listBestSets(await listFirstAttainments(transaction)).map(({ date, reps }) => ({ date, reps })),
       badges: BADGE_RULES.map(({ code, metric, threshold }) => ({
         code,
         threshold,

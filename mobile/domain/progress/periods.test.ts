@@ -1,7 +1,7 @@
 import { expect, it, vi } from 'vitest'
 
 import { getWeekIndex } from '../time/local-date'
-import { getAllTimePeriod, getCalendarPeriod, splitDateRange } from './periods'
+import { findComparisonRange, getAllTimePeriod, getCalendarPeriod } from './periods'
 
 it.each([
   ['America/New_York', '2027-03-08', '2027-03-14'],
@@ -31,10 +31,14 @@ it('spans the whole history for all time, with sessions dated in the future', ()
   expect(period.bucketStartDates).toEqual(['2025-01-01', '2026-01-01', '2027-01-01', '2028-01-01'])
 })
 
-it('splits a range without a gap or an overlap', () => {
-  vi.stubEnv('TZ', 'America/New_York')
-  expect(splitDateRange({ startDate: '2027-03-12', endDate: '2027-03-17' }, 2)).toEqual([
-    { startDate: '2027-03-12', endDate: '2027-03-14' },
-    { startDate: '2027-03-15', endDate: '2027-03-17' },
-  ])
+it.each([
+  ['week', '2027-01-07', '2027-01-06', { startDate: '2026-12-28', endDate: '2026-12-30' }],
+  ['week', '2027-01-07', '2027-01-03', null],
+  ['week', '2027-01-07', '2027-02-01', { startDate: '2026-12-28', endDate: '2027-01-03' }],
+  ['month', '2027-03-30', '2027-03-30', { startDate: '2027-02-01', endDate: '2027-02-28' }],
+  ['month', '2027-02-28', '2027-02-28', { startDate: '2027-01-01', endDate: '2027-01-31' }],
+  ['year', '2028-02-29', '2028-02-29', { startDate: '2027-01-01', endDate: '2027-02-28' }],
+] as const)('compares the %s of %s, counted up to %s, with %j', (type, date, lastCountedDate, expectedRange) => {
+  const period = getCalendarPeriod(type, 0, Date.parse(`${date}T12:00`))
+  expect(findComparisonRange(type, period, lastCountedDate)).toEqual(expectedRange)
 })

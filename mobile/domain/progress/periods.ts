@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays'
 import { addMonths } from 'date-fns/addMonths'
 import { addWeeks } from 'date-fns/addWeeks'
 import { addYears } from 'date-fns/addYears'
@@ -19,6 +18,7 @@ import { parseLocalDate, toLocalDate, type LocalDate } from '../time/local-date'
 
 export const PERIOD_TYPES = ['week', 'month', 'year', 'allTime'] as const
 export type PeriodType = (typeof PERIOD_TYPES)[number]
+export type CalendarPeriodType = Exclude<PeriodType, 'allTime'>
 
 export type BucketUnit = 'day' | 'month' | 'year'
 
@@ -50,7 +50,7 @@ const createPeriod = (start: Date, end: Date, bucketUnit: BucketUnit): Period =>
 })
 
 /** The week, month or year that lies `periodsAgo` before the one that holds `now`. */
-export const getCalendarPeriod = (type: keyof typeof CALENDAR_PERIODS, periodsAgo: number, now: number): Period => {
+export const getCalendarPeriod = (type: CalendarPeriodType, periodsAgo: number, now: number): Period => {
   const { addPeriods, getStart, getEnd, bucketUnit } = CALENDAR_PERIODS[type]
   const date = addPeriods(now, -periodsAgo)
   return createPeriod(getStart(date), getEnd(date), bucketUnit)
@@ -65,13 +65,18 @@ export const getAllTimePeriod = (historyRange: DateRange, now: number): Period =
   return createPeriod(start, end, addMonths(start, MAX_MONTH_BUCKET_COUNT) > end ? 'month' : 'year')
 }
 
-/** Splits `range` into at most `maxRangeCount` consecutive ranges of equal length. */
-export const splitDateRange = (range: DateRange, maxRangeCount: number): DateRange[] => {
-  const start = parseLocalDate(range.startDate)
-  const dayCount = differenceInCalendarDays(parseLocalDate(range.endDate), start) + 1
-  const stepDays = Math.ceil(dayCount / maxRangeCount)
-  return Array.from({ length: Math.ceil(dayCount / stepDays) }, (_, index) => ({
-    startDate: toLocalDate(addDays(start, index * stepDays)),
-    endDate: toLocalDate(addDays(start, (index + 1) * stepDays - 1)),
-  }))
+/**
+ * The part of the preceding period that corresponds to `period` up to `lastCountedDate`: all of it once `period` is
+ * over, and null before `period` has a counted day.
+ */
+export const findComparisonRange = (
+  type: CalendarPeriodType,
+  period: DateRange,
+  lastCountedDate: LocalDate
+): DateRange | null => {
+  if (lastCountedDate < period.startDate) return null
+  const { addPeriods, getEnd } = CALENDAR_PERIODS[type]
+  const start = addPeriods(parseLocalDate(period.startDate), -1)
+  const end = lastCountedDate < period.endDate ? addPeriods(parseLocalDate(lastCountedDate), -1) : getEnd(start)
+  return { startDate: toLocalDate(start), endDate: toLocalDate(end) }
 }

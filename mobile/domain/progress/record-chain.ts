@@ -1,14 +1,22 @@
-/** The first session, in creation order, whose best set was exactly `reps`. */
-export type FirstAttainment = { reps: number; sequence: number }
+import type { LocalDate } from '../time/local-date'
 
-/** The sessions that beat every earlier best set. As in `getSessionGains`, the very first set is no record. */
-export const listRecordSequences = (attainments: readonly FirstAttainment[]): number[] => {
+/** The first session, in creation order, whose best set was exactly `reps`. */
+export type FirstAttainment = { reps: number; sequence: number; date: LocalDate }
+
+/** The very first set, then each one that beat every earlier set. */
+export const listBestSets = (attainments: readonly FirstAttainment[]): FirstAttainment[] => {
   let bestReps = 0
   return [...attainments]
     .sort((first, second) => first.sequence - second.sequence)
-    .flatMap(({ reps, sequence }) => {
-      const isRecord = bestReps > 0 && reps > bestReps
+    .filter(({ reps }) => {
+      const isBestSet = reps > bestReps
       bestReps = Math.max(bestReps, reps)
-      return isRecord ? sequence : []
+      return isBestSet
     })
 }
+
+/** As in `getSessionGains`, the very first set is no record. */
+export const listRecordSequences = (attainments: readonly FirstAttainment[]): number[] =>
+  listBestSets(attainments)
+    .slice(1)
+    .map(({ sequence }) => sequence)

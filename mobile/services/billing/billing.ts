@@ -1,6 +1,8 @@
 import type { ProductId, StoreEntitlement } from '@/mobile/domain/entitlement/entitlement'
+import type { Price } from '@/mobile/domain/entitlement/yearly-value'
 
-export type Product = { id: ProductId; formattedPrice: string }
+/** `formattedPrice` is the store's own text, for display only. */
+export type Product = Price & { id: ProductId; formattedPrice: string }
 
 /** `pending` is a purchase that awaits approval or payment, such as Ask to Buy. */
 export type PurchaseResult =

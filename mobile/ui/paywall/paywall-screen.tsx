@@ -1,26 +1,20 @@
-import Check from 'lucide-react-native/icons/check'
 import { useEffect, useEffectEvent, type ReactElement } from 'react'
 
 import { PRODUCT_IDS } from '@/mobile/domain/entitlement/entitlement'
 import { useStartSession } from '@/mobile/ui/components/use-start-session'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { LinkButton } from '@/mobile/ui/ds/buttons'
-import { Page, PageHeader, Row, Stack } from '@/mobile/ui/ds/layout'
+import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { SuccessBanner } from '@/mobile/ui/ds/surfaces'
-import { Footnote, Icon, Paragraph } from '@/mobile/ui/ds/typography'
+import { Footnote, RichParagraph } from '@/mobile/ui/ds/typography'
 import { RENEWAL_TERMS } from '@/mobile/ui/legal/legal-text'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
 
+import { AchievementCard } from './achievement-card'
 import { ConfirmPurchasePage } from './confirm-purchase-page'
 import { LegalLinks } from './legal-links'
 import { PurchaseForm } from './purchase-form'
 import { useRestorePurchases } from './use-restore-purchases'
-
-const BENEFITS = [
-  'The whole plan, all the way to 200',
-  'Sets that adapt to your results',
-  'Hands-free counting in every workout',
-]
 
 export const PaywallScreen = ({ route, navigation }: RootScreenProps<'Paywall'>): ReactElement => {
   const { proStatus } = useToday().access
@@ -43,18 +37,12 @@ export const PaywallScreen = ({ route, navigation }: RootScreenProps<'Paywall'>)
         subtitle={proStatus === 'expired' ? 'Your subscription has ended' : 'Keep the plan going'}
         onBack={navigation.goBack}
       />
-      <Stack gap="xs">
-        {BENEFITS.map(benefit => (
-          <Row key={benefit} gap="sm">
-            <Icon glyph={Check} color="success" />
-            <Paragraph>{benefit}</Paragraph>
-          </Row>
-        ))}
-      </Stack>
+      <AchievementCard />
+      <RichParagraph text="Pro unlocks **every workout on the way to 200**. History, stats and tests stay free." />
       {proStatus === 'active' ? <SuccessBanner message="Pro is active." /> : <PurchaseForm productIds={PRODUCT_IDS} />}
       <LinkButton label="Restore purchases" isBusy={isRestoring} onPress={restorePurchases} />
       {restoreBanner}
-      <Footnote>{RENEWAL_TERMS} History, stats and tests stay free.</Footnote>
+      <Footnote>{RENEWAL_TERMS}</Footnote>
       <LegalLinks />
     </Page>
   )

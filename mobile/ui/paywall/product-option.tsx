@@ -1,45 +1,89 @@
+import Circle from 'lucide-react-native/icons/circle'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
 import type { Product } from '@/mobile/services/billing/billing'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { RADII, SPACING } from '@/mobile/theme/tokens'
+import { FONT_FAMILIES, RADII, SPACING } from '@/mobile/theme/tokens'
 import { Touchable } from '@/mobile/ui/ds/buttons'
-import { SpreadRow } from '@/mobile/ui/ds/layout'
-import { Footnote, Numeral } from '@/mobile/ui/ds/typography'
+import { Fill, Row, SpreadRow } from '@/mobile/ui/ds/layout'
+import { Footnote, Icon, Numeral } from '@/mobile/ui/ds/typography'
 
-import { PRODUCT_TEXTS } from './product-text'
+import { describeYearlyValue, PRODUCT_TEXTS } from './product-text'
 
-type ProductOptionProps = { product: Product; isSelected: boolean; isLocked: boolean; onSelect: () => void }
+type ProductOptionProps = {
+  product: Product
+  /** The base of Yearly's saving. */
+  monthlyProduct: Product | undefined
+  isSelected: boolean
+  isLocked: boolean
+  onSelect: () => void
+}
 
-export const ProductOption = ({ product, isSelected, isLocked, onSelect }: ProductOptionProps): ReactElement => {
+export const ProductOption = ({
+  product,
+  monthlyProduct,
+  isSelected,
+  isLocked,
+  onSelect,
+}: ProductOptionProps): ReactElement => {
   const styles = useStyles()
   const { name, terms } = PRODUCT_TEXTS[product.id]
+  const valueText = product.id === 'yearly' ? describeYearlyValue(product, monthlyProduct) : null
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${name}, ${product.formattedPrice}, ${terms}`}
+      aria-label={[name, product.formattedPrice, terms, valueText?.monthlyCost, valueText?.saving]
+        .filter(Boolean)
+        .join(', ')}
       disabled={isLocked}
       onPress={onSelect}
       style={[styles.option, isSelected && styles.selectedOption]}
     >
-      <SpreadRow>
-        <Numeral>{name}</Numeral>
-        <Numeral color={isSelected ? 'accentText' : 'text'}>{product.formattedPrice}</Numeral>
-      </SpreadRow>
-      <Footnote>{terms}</Footnote>
+      <Row>
+        <Icon glyph={isSelected ? CircleCheck : Circle} color={isSelected ? 'accentGraphic' : 'outline'} size={22} />
+        <Fill>
+          <SpreadRow>
+            <Numeral>{name}</Numeral>
+            <Numeral color={isSelected ? 'accentText' : 'text'}>{product.formattedPrice}</Numeral>
+          </SpreadRow>
+          <SpreadRow>
+            <Footnote>{terms}</Footnote>
+            {valueText && <Footnote color="text">{valueText.monthlyCost}</Footnote>}
+          </SpreadRow>
+          {valueText?.saving && (
+            <View style={styles.saving}>
+              <Footnote color="onAccent" style={styles.savingText}>
+                {valueText.saving}
+              </Footnote>
+            </View>
+          )}
+        </Fill>
+      </Row>
     </Touchable>
   )
 }
 
 const useStyles = createStyleHook(palette => ({
   option: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
     borderRadius: RADII.card,
     borderWidth: 2,
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
+  saving: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginTop: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.control,
+    backgroundColor: palette.accent,
+  },
+  savingText: { fontFamily: FONT_FAMILIES.strong },
   selectedOption: { borderColor: palette.accentGraphic, backgroundColor: palette.accentSurface },
 }))

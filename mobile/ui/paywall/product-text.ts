@@ -1,10 +1,22 @@
 import type { Access, ProductId } from '@/mobile/domain/entitlement/entitlement'
-import { formatCount, formatDate } from '@/mobile/text/locale-format'
+import { computeYearlyValue, type Price } from '@/mobile/domain/entitlement/yearly-value'
+import { formatCount, formatCurrency, formatDate } from '@/mobile/text/locale-format'
 
 export const PRODUCT_TEXTS: Record<ProductId, { name: string; terms: string }> = {
   monthly: { name: 'Monthly', terms: 'Renews every month' },
   yearly: { name: 'Yearly', terms: 'Renews every year' },
   lifetime: { name: 'Lifetime', terms: 'One payment, yours for good' },
+}
+
+export const describeYearlyValue = (
+  yearly: Price,
+  monthly: Price | undefined
+): { monthlyCost: string; saving: string | null } => {
+  const { monthlyAmount, savingPercent } = computeYearlyValue(yearly, monthly)
+  return {
+    monthlyCost: `About ${formatCurrency(monthlyAmount, yearly.currencyCode)} a month`,
+    saving: savingPercent === null ? null : `${savingPercent}% less than paying monthly`,
+  }
 }
 
 export const describeAccess = ({ proStatus, product, expiresAt, freeWorkoutsLeft }: Access): string => {

@@ -56,11 +56,12 @@ export const PurchaseForm = ({ productIds }: { productIds: readonly ProductId[] 
         />
       )}
       {products.data && (
-        <Stack gap="sm" role="radiogroup" aria-label="Pro plans">
+        <Stack gap="sm" role="radiogroup" aria-label="Ways to pay">
           {products.data.map(product => (
             <ProductOption
               key={product.id}
               product={product}
+              monthlyProduct={products.data.find(({ id }) => id === 'monthly')}
               isSelected={product.id === productId}
               isLocked={isBuying}
               onSelect={() => selectProduct(product.id)}

@@ -7,14 +7,22 @@ import { formatDate, formatNumber } from '@/mobile/text/locale-format'
 import { SPACING } from '@/mobile/theme/tokens'
 import { BadgeArt } from '@/mobile/ui/art/badge-art'
 import { SpreadRow } from '@/mobile/ui/ds/layout'
-import { Card } from '@/mobile/ui/ds/surfaces'
+import { Card, FillBar } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Heading } from '@/mobile/ui/ds/typography'
 
 type Badge = ApiOutputs['progress']['getAchievements']['badges'][number]
 
-const BadgeTile = ({ code, earnedAt, progress, threshold }: Badge): ReactElement => {
+const ART_SIZE = 72
+
+const describeBadgeStatus = ({ code, earnedAt, progress, threshold }: Badge): string => {
+  if (earnedAt !== null) return formatDate(earnedAt)
+  return code === 'firstSession' ? 'Finish a plan day' : `${formatNumber(progress)} of ${formatNumber(threshold)}`
+}
+
+const BadgeTile = (badge: Badge): ReactElement => {
+  const { code, earnedAt, progress, threshold } = badge
   const isEarned = earnedAt !== null
-  const detail = isEarned ? formatDate(earnedAt) : `${formatNumber(progress)} of ${formatNumber(threshold)}`
+  const detail = describeBadgeStatus(badge)
   return (
     <View
       accessible
@@ -22,13 +30,18 @@ const BadgeTile = ({ code, earnedAt, progress, threshold }: Badge): ReactElement
       aria-label={`${BADGE_NAMES[code]}, ${isEarned ? 'earned' : 'locked'}, ${detail}`}
       style={styles.tile}
     >
-      <BadgeArt code={code} isEarned={isEarned} size={72} />
+      <BadgeArt code={code} isEarned={isEarned} size={ART_SIZE} />
       <Footnote isCentered color="text">
         {BADGE_NAMES[code]}
       </Footnote>
       <Footnote isCentered color={isEarned ? 'accentText' : 'textMuted'}>
         {detail}
       </Footnote>
+      {!isEarned && (
+        <View style={styles.bar}>
+          <FillBar fraction={progress / threshold} height={3} />
+        </View>
+      )}
     </View>
   )
 }
@@ -51,5 +64,6 @@ export const BadgeGrid = ({ badges }: { badges: Badge[] }): ReactElement => (
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg },
+  bar: { width: ART_SIZE, marginTop: 2 },
   tile: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', alignItems: 'center', gap: 2 },
 })

@@ -10,18 +10,20 @@ import { BadgeGrid } from './badge-grid'
 import { BestSetCard } from './best-set-card'
 import { LevelCard } from './level-card'
 import { PeriodSection } from './period-section'
+import { usePeriodReport } from './use-period-report'
 
 export const ProgressScreen = (): ReactElement => {
   const query = useQuery({ ...useApi().progress.getAchievements.queryOptions(), subscribed: useIsFocused() })
+  const periodState = usePeriodReport()
   return (
     <Page>
       <PageHeader title="Progress" subtitle="How far you’ve come" />
-      {!query.isLoadingError && <PeriodSection />}
       <QueryGate query={query}>
         {({ bestSets, metrics, level, badges }) => (
           <>
+            <BestSetCard bestSets={bestSets} metrics={metrics} />
+            <PeriodSection {...periodState} />
             <LevelCard {...level} />
-            <BestSetCard points={bestSets} bestSetReps={metrics.bestSetReps} />
             <BadgeGrid badges={badges} />
           </>
         )}

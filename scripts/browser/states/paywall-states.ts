@@ -6,6 +6,7 @@ const openLifetime = [openSettings, press('Switch to Lifetime')]
 
 export const PAYWALL_STATES: Record<string, ScreenState> = {
   paywall: defineState('trial-used', 'Buy Yearly', press('Start')),
+  'paywall-gain': defineState('beginner-week-12', 'Buy Yearly', press('Start')),
   'paywall-pending': defineState(
     'trial-used',
     'Waiting for approval',

@@ -1,14 +1,48 @@
-import { defineState, evaluate, press, select, showTab, type ScreenState } from './state-steps'
+import { pickImportFile } from '../import-driver'
+import { defineState, evaluate, press, select, showTab, type ScreenState, type Step } from './state-steps'
+
+const openProgress = showTab('Progress')
+
+const scrollToPeriod: Step = page =>
+  page.getByRole('radiogroup', { name: 'Period' }).evaluate(group => group.scrollIntoView())
+
+const pressLastBar: Step = page =>
+  page
+    .getByRole('img', { name: /, [1-9][\d,]* reps$/ })
+    .last()
+    .click()
 
 export const PROGRESS_STATES: Record<string, ScreenState> = {
-  progress: defineState('week-3', 'Last week', showTab('Progress'), press('Previous week')),
-  'progress-month': defineState('week-4', 'Badges', showTab('Progress'), select('Month')),
-  'progress-year': defineState('week-4', 'Badges', showTab('Progress'), select('Year')),
-  'progress-all-time': defineState('week-4', 'Badges', showTab('Progress'), select('All time')),
+  progress: defineState('beginner-week-12', 'Next milestone: 30', openProgress),
+  'progress-one-result': defineState('ready', 'Next milestone: 30', openProgress),
+  'progress-flat': defineState('flat-results', 'holding steady', openProgress),
+  'progress-goal': defineState('plan-complete', 'Goal: 200', openProgress),
+  'progress-imported': defineState(
+    'test-0',
+    'count for the totals below',
+    showTab('History'),
+    press('Import history'),
+    page => pickImportFile(page, 'strong-ios.csv'),
+    press('Import 3 workouts'),
+    press('Done'),
+    openProgress
+  ),
+  'progress-week': defineState('week-3', 'Last week', openProgress, press('Previous week'), scrollToPeriod),
+  'progress-month': defineState(
+    'beginner-week-12',
+    'Badges',
+    openProgress,
+    select('Month'),
+    press('Previous month'),
+    scrollToPeriod,
+    pressLastBar
+  ),
+  'progress-year': defineState('week-4', 'Badges', openProgress, select('Year'), scrollToPeriod),
+  'progress-all-time': defineState('week-4', 'Badges', openProgress, select('All time'), scrollToPeriod),
   'progress-error': defineState(
     'ready',
     'couldn’t be loaded',
     evaluate(() => window.upfoldDev.services.sqlDriver.fault.setValue('failing')),
-    showTab('Progress')
+    openProgress
   ),
 }

@@ -1,0 +1,58 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { formatNumber } from '@/mobile/text/locale-format'
+import type { ColorToken } from '@/mobile/theme/palettes'
+import { Row } from '@/mobile/ui/ds/layout'
+import { Statistic, StatisticGrid } from '@/mobile/ui/ds/surfaces'
+import { Footnote, Icon } from '@/mobile/ui/ds/typography'
+
+import { describeComparison, type PeriodReport } from './period-text'
+
+/** A decrease is muted, not red: a lighter week is no fault. */
+const ChangeLabel = ({ change }: { change: number }): ReactElement => {
+  if (change === 0) return <Footnote>No change</Footnote>
+  const color = change > 0 ? 'success' : 'textMuted'
+  const amount = formatNumber(Math.abs(change))
+  return (
+    <Row gap="xs">
+      <Icon glyph={change > 0 ? ArrowUp : ArrowDown} color={color} size={14} />
+      <Footnote color={color}>{change > 0 ? `${amount} more` : `${amount} fewer`}</Footnote>
+    </Row>
+  )
+}
+
+/** In these totals, 0 means that the period has no value to compare. */
+const OPTIONAL_TOTAL_KEYS: TotalKey[] = ['bestSetReps', 'averageReps']
+
+type TotalKey = keyof PeriodReport['totals']
+
+export const PeriodTotals = ({ report: { totals, comparison } }: { report: PeriodReport }): ReactElement => {
+  const renderTotal = (key: TotalKey, label: string, color?: ColorToken): ReactElement => {
+    const isComparable =
+      comparison && (!OPTIONAL_TOTAL_KEYS.includes(key) || (totals[key] > 0 && comparison.totals[key] > 0))
+    return (
+      <View style={styles.total}>
+        <View>
+          <Statistic label={label} value={formatNumber(totals[key])} color={color} />
+        </View>
+        {isComparable && <ChangeLabel change={totals[key] - comparison.totals[key]} />}
+      </View>
+    )
+  }
+  return (
+    <>
+      {comparison && <Footnote>{describeComparison(comparison)}</Footnote>}
+      <StatisticGrid>
+        {renderTotal('totalReps', 'Total reps', 'accentText')}
+        {renderTotal('sessionCount', 'Sessions')}
+        {renderTotal('bestSetReps', 'Best set')}
+        {renderTotal('averageReps', 'Reps per session')}
+      </StatisticGrid>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ total: { minWidth: '47%', maxWidth: '100%' } })
