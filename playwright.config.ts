@@ -8,7 +8,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   // A worker is idle while it waits for the press guard.
-  workers: '100%',
+  workers: '150%',
   timeout: 240_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

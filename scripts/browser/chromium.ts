@@ -3,6 +3,26 @@ import which from 'which'
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 
+/** Each new context would otherwise load the address bar's pop-up pages, which doubles its CPU time. */
+const OMNIBOX_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup']
+
+/** Chromium reads only the last `--disable-features`, so these entries of Playwright's own switch are repeated. */
+const PLAYWRIGHT_DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+]
+
 const findChromiumPath = (): string => {
   const executablePath =
     process.env.CHROMIUM_PATH ?? EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean)
@@ -10,6 +30,9 @@ const findChromiumPath = (): string => {
   return executablePath
 }
 
-export const getLaunchOptions = (args: string[] = []): LaunchOptions => ({ executablePath: findChromiumPath(), args })
+export const getLaunchOptions = (args: string[] = []): LaunchOptions => ({
+  executablePath: findChromiumPath(),
+  args: [`--disable-features=${[...PLAYWRIGHT_DISABLED_FEATURES, ...OMNIBOX_FEATURES].join()}`, ...args],
+})
 
 export const launchChromium = (args?: string[]): Promise<Browser> => chromium.launch(getLaunchOptions(args))

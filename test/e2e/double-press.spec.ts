@@ -1,5 +1,3 @@
-import fc from 'fast-check'
-
 import {
   advanceClock,
   getButton,
@@ -8,100 +6,23 @@ import {
   pressButton,
   waitForPressGuard,
 } from '@/scripts/browser/app-driver'
-import { SCREEN_STATES, showScreenState } from '@/scripts/browser/screen-states'
+import { SCREEN_STATES } from '@/scripts/browser/screen-states'
 
-import { answerFileChoosers, listControls } from './support/controls'
+import { expectDoublePressesToActOnce, listControlKeys, openState } from './support/double-press'
 import { expect, test } from './support/fixtures'
 import { expectHeading, expectRepCount } from './support/page-helpers'
-import { installPressProbe, pressTwice, readScreen } from './support/press-probe'
+import { installPressProbe, pressTwice } from './support/press-probe'
 
-/** A replay can need a page load, so by default a state replays one of its controls. */
-const REPLAYS_EVERY_CONTROL = process.env.DOUBLE_PRESS === 'all'
-const SEED = Number(process.env.FUZZ_SEED ?? 1)
-
-const openState = async (page, state) => {
-  await installPressProbe(page)
-  await showScreenState(page, state)
-  answerFileChoosers(page)
-  return listControls(page)
-}
-
-/** A control is identified by its label and its index among those with that label, since a toast's Dismiss may be gone. */
-const findControl = (controls, { label, occurrenceIndex }) =>
-  controls.filter(control => control.label === label)[occurrenceIndex]
-
-const expectSinglePressResult = async (browser, { page, controls, state }, key) => {
-  const control = findControl(controls, key)
-  if (!control) return
-  const { isDeliberate, previousScreen } = await pressTwice(page, control.pressControl)
-  if (isDeliberate) return
-  await waitForPressGuard(page)
-  if ((await readScreen(page)) === previousScreen) return
-  // The first press may still have been taking effect, so the result is compared with a run that presses once.
-  const referencePage = await browser.newPage()
-  await findControl(await openState(referencePage, state), key).pressControl()
-  await expect(async () => expect(await readScreen(page)).toBe(await readScreen(referencePage)), key.label).toPass({
-    timeout: 20_000,
-  })
-  await referencePage.close()
-}
-
-/** Of three or more controls with one style and a number in their label, such as rows or calendar cells, the first. */
-const listControlKeys = controls =>
-  controls.flatMap((control, index) => {
-    const { label, className } = control
-    const series = controls.filter(candidate => candidate.className === className && /\d/.test(candidate.label))
-    if (series.length >= 3 && series.indexOf(control) > 0) return []
-    return { label, occurrenceIndex: controls.slice(0, index).filter(candidate => candidate.label === label).length }
-  })
-
-/** Resolves to the controls of the initial screen if at most one press leads back to it, and to null otherwise. */
-const returnToState = async (page, { initialScreen, tabName }) => {
-  const isInitialScreen = async () => (await readScreen(page)) === initialScreen
-  if (!(await isInitialScreen())) {
-    const controls = await listControls(page)
-    const [exitControl] = ['Cancel', 'Close', 'Back', tabName].flatMap(name =>
-      controls.filter(({ label }) => label === name)
-    )
-    if (!exitControl || exitControl.isSelectedTab) return null
-    await exitControl.pressControl()
+// The long form of the double press in screen-states.spec.ts.
+if (process.env.DOUBLE_PRESS === 'all') {
+  for (const [stateName, state] of Object.entries(SCREEN_STATES)) {
+    test(`${stateName}: a double press on any control acts once`, async ({ browser, page }) => {
+      const openedState = await openState(page, state)
+      const keys = listControlKeys(openedState.controls)
+      test.setTimeout(120_000 * (keys.length + 1))
+      await expectDoublePressesToActOnce(browser, openedState, keys)
+    })
   }
-  const controls = await listControls(page)
-  return (await isInitialScreen()) ? controls : null
-}
-
-for (const [stateIndex, [stateName, state]] of Object.entries(SCREEN_STATES).entries()) {
-  test(`${stateName}: every control is guarded, and a double press acts once`, async ({ browser, page }) => {
-    const controls = await openState(page, state)
-    await expect
-      .poll(() => page.evaluate(() => window.pressProbe.findUnguardedControls()))
-      .toEqual({ enabledAtMount: [], enabledWhileCovered: [] })
-
-    const allKeys = listControlKeys(controls)
-    const keys = REPLAYS_EVERY_CONTROL
-      ? allKeys
-      : fc.sample(fc.constantFrom(...allKeys), { seed: SEED * 1000 + stateIndex, numRuns: 1, unbiased: true })
-    test.setTimeout(120_000 * (keys.length + 1))
-    const origin = {
-      initialScreen: await readScreen(page),
-      tabName: controls.find(control => control.isSelectedTab)?.label,
-    }
-    const replay = { page, controls, state }
-    let loadCount = 1
-    for (const [keyIndex, key] of keys.entries()) {
-      if (keyIndex > 0) replay.controls = await returnToState(replay.page, origin)
-      if (!replay.controls) {
-        await replay.page.close()
-        replay.page = await browser.newPage()
-        replay.controls = await openState(replay.page, state)
-        loadCount += 1
-      }
-      await expectSinglePressResult(browser, replay, key)
-    }
-    if (replay.page !== page) await replay.page.close()
-    if (REPLAYS_EVERY_CONTROL)
-      console.log(`${stateName}: ${keys.length} of ${controls.length} controls, ${loadCount} loads`)
-  })
 }
 
 test.describe('at 412 × 915', () => {

@@ -1,23 +1,31 @@
+import { expect } from '@playwright/test'
+
+export const TABLET = { width: 820, height: 1180 }
+export const LANDSCAPE = { width: 568, height: 320 }
+export const SMALL_PHONE = { width: 320, height: 568 }
+
 /**
  * Runs in the page. Scales text as a phone's text size would: the fitted numerals and the charts opt out of it, and
- * the tab labels limit it.
+ * the tab labels limit it. Returns a function that restores the sizes.
  */
-export const scaleText = scale => {
+const scaleText = scale => {
   const elements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input')].filter(
     element => !element.closest('svg, [role="timer"], [data-testid="rep-count"]')
   )
   const sizes = elements.map(element =>
     ['fontSize', 'lineHeight'].map(name => parseFloat(getComputedStyle(element)[name]))
   )
+  const inlineSizes = elements.map(({ style: { fontSize, lineHeight } }) => ({ fontSize, lineHeight }))
   elements.forEach((element, index) => {
     const factor = element.closest('[role="tab"]') ? 1.15 : scale
     const [fontSize, lineHeight] = sizes[index].map(size => `${size * factor}px`)
     Object.assign(element.style, { fontSize, lineHeight })
   })
+  return () => elements.forEach((element, index) => Object.assign(element.style, inlineSizes[index]))
 }
 
 /** Runs in the page. Lists clipped, split and overlapping words, and controls that are cut off or under 48 px. */
-export const findLayoutFaults = () => {
+const findLayoutFaults = () => {
   const root = document.querySelector('[aria-modal="true"]') ?? document.getElementById('root')
   const isShown = element => element.checkVisibility() && !element.closest('[aria-hidden="true"], svg')
   const isScrollable = element => /auto|scroll/.test(getComputedStyle(element).overflowY)
@@ -78,4 +86,20 @@ export const findLayoutFaults = () => {
     if (isClipped(box, control.parentElement)) faults.push(`clipped control: ${name}`)
   }
   return faults
+}
+
+/** Leaves the page at `viewport`, with its text at the normal size. */
+export const expectNoLayoutFaults = async (page, viewport, textScale = 1) => {
+  await page.setViewportSize(viewport)
+  const restoreHandle = textScale > 1 ? await page.evaluateHandle(scaleText, textScale) : null
+  // React Native applies a new size over several frames, and the layout in between can pass by accident.
+  await page.evaluate(async () => {
+    for (let frameIndex = 0; frameIndex < 8; frameIndex += 1) await new Promise(requestAnimationFrame)
+  })
+  const message = `${viewport.width} × ${viewport.height} with text at ${textScale}×`
+  await expect
+    .configure({ soft: true })
+    .poll(() => page.evaluate(findLayoutFaults), { message, timeout: 5000 })
+    .toEqual([])
+  await restoreHandle?.evaluate(restoreSizes => restoreSizes())
 }

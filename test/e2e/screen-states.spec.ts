@@ -1,0 +1,35 @@
+import fc from 'fast-check'
+
+import { PHONE_VIEWPORT } from '@/scripts/browser/app-driver'
+import { SCREEN_STATES } from '@/scripts/browser/screen-states'
+
+import { expectNoAxeViolations } from './support/axe-checks'
+import { expectDoublePressesToActOnce, listControlKeys, openState } from './support/double-press'
+import { expect, test } from './support/fixtures'
+import { expectNoLayoutFaults, LANDSCAPE, SMALL_PHONE, TABLET } from './support/layout-checks'
+
+const SEED = Number(process.env.FUZZ_SEED ?? 1)
+
+// Contrast and layout are measured on a screen that does not animate.
+test.use({ contextOptions: { reducedMotion: 'reduce' } })
+
+// Loading a state costs more than any check, so the checks share one load.
+for (const [stateIndex, [stateName, state]] of Object.entries(SCREEN_STATES).entries()) {
+  test(`${stateName} passes the press guard, axe, layout and double-press checks`, async ({ browser, page }) => {
+    const openedState = await openState(page, state)
+    await expect
+      .poll(() => page.evaluate(() => window.pressProbe.findUnguardedControls()))
+      .toEqual({ enabledAtMount: [], enabledWhileCovered: [] })
+
+    await expectNoAxeViolations(page)
+    await expectNoLayoutFaults(page, TABLET)
+    await expectNoLayoutFaults(page, LANDSCAPE)
+    await expectNoLayoutFaults(page, SMALL_PHONE, 2)
+
+    await page.setViewportSize(PHONE_VIEWPORT)
+    await page.emulateMedia({ reducedMotion: 'no-preference' })
+    const keyArbitrary = fc.constantFrom(...listControlKeys(openedState.controls))
+    const keys = fc.sample(keyArbitrary, { seed: SEED * 1000 + stateIndex, numRuns: 1, unbiased: true })
+    await expectDoublePressesToActOnce(browser, openedState, keys)
+  })
+}
