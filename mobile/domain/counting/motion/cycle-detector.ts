@@ -67,6 +67,7 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
     startedAtMs = timestampMs
   }
 
+  /** A cycle ends before the chest is down, so `restDirection` follows the remaining descent to its lowest point. */
   const followDescent = (gravity: Vector): void => {
     if (descentDegrees === null) return
     const angleDegrees = getAngleDegrees(gravity, peakDirection)
@@ -82,9 +83,11 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
 
   const isInCycle = (): boolean => amplitudeDegrees >= MIN_AMPLITUDE_DEGREES
 
+  /** When the rise passed `amplitudeRatio` of its amplitude. */
   const getCrossingTime = (amplitudeRatio: number): number =>
     crossingTimesMs[Math.round(amplitudeDegrees * amplitudeRatio)] ?? startedAtMs
 
+  /** Records a tilt above the cycle's amplitude so far. */
   const updatePeak = (gravity: Vector, tiltDegrees: number, timestampMs: number): void => {
     const msPerDegree = (timestampMs - previousTimestampMs) / (tiltDegrees - amplitudeDegrees)
     for (let degrees = Math.ceil(amplitudeDegrees); degrees <= tiltDegrees; degrees++) {
@@ -99,6 +102,7 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
   }
 
   const accumulateStatistics = (gravity: Vector, tiltDegrees: number): void => {
+    // Weighting by the squared tilt makes the samples near the peak dominate the mean.
     weightedAccelerationSum += tiltDegrees ** 2 * getMagnitude(gravity)
     weightSum += tiltDegrees ** 2
     const stepG = getDistance(gravity, pathEnd)

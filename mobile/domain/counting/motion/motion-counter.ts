@@ -25,6 +25,7 @@ type Alternative = {
 const hasTimedOut = (detector: CycleDetector, timestampMs: number): boolean =>
   timestampMs - detector.getStartTime() > MAX_REP_DURATION_MS
 
+/** Whether a newer stillness may replace the alternative: the phone has left it, and no current evidence supports it. */
 const isReplaceable = ({ detector, firstCycle, deferredCycle }: Alternative, timestampMs: number): boolean => {
   const hasEvidence = firstCycle !== null || isScreenHorizontal(detector.restDirection)
   return detector.isInCycle() && !deferredCycle && (!hasEvidence || hasTimedOut(detector, timestampMs))
@@ -54,16 +55,22 @@ export const createMotionCounter = (startRepCount: number): MotionCounter => {
 
   /** Until the set shows the lying direction, a horizontal screen is the best evidence of it, and a rest the next. */
   const shouldReplaceDetector = (detector: CycleDetector, stillness: Stillness, timestampMs: number): boolean => {
-    if (!detector.isInCycle() || alternative?.firstCycle || alternative?.deferredCycle) return false
+    const hasPendingCycle = Boolean(alternative?.firstCycle ?? alternative?.deferredCycle)
+    if (!detector.isInCycle() || hasPendingCycle) return false
     const isHorizontal = isScreenHorizontal(gravity)
     const wasHorizontal = isScreenHorizontal(detector.restDirection)
     const hasSatUp = wasHorizontal && !isHorizontal
-    if (hasTimedOut(detector, timestampMs))
-      return !alternative?.detector.isInCycle() && !(hasSatUp && isSetEstablished())
+
+    // A cycle that never ends means that the phone was moved, unless the trainee is sitting up in the middle of a set.
+    if (hasTimedOut(detector, timestampMs)) {
+      const isSittingInSet = hasSatUp && isSetEstablished()
+      return !isSittingInSet && !alternative?.detector.isInCycle()
+    }
     if (hasSatUp || isSetEstablished()) return false
-    return isHorizontal === wasHorizontal
-      ? stillness === 'rest' && !detector.hasRested()
-      : stillness === 'rest' || !detector.hasRested()
+
+    const isResting = stillness === 'rest'
+    const hasBecomeHorizontal = isHorizontal && !wasHorizontal
+    return hasBecomeHorizontal ? isResting || !detector.hasRested() : isResting && !detector.hasRested()
   }
 
   const handleStillness = (stillness: Stillness, timestampMs: number): void => {
@@ -73,6 +80,7 @@ export const createMotionCounter = (startRepCount: number): MotionCounter => {
     }
     if (!mainDetector.isInCycle()) {
       if (stillness === 'rest') mainDetector.recordRest(gravity)
+      // The phone is still at the main direction again, so the stillness within the deferred cycle was a pause at the top.
       if (alternative?.deferredCycle && !isScreenHorizontal(alternative.detector.restDirection)) {
         completeCycle(alternative.deferredCycle)
       }
@@ -84,6 +92,7 @@ export const createMotionCounter = (startRepCount: number): MotionCounter => {
     if (stillness === 'rest' && !alternative.detector.isInCycle()) alternative.detector.recordRest(gravity)
   }
 
+  /** A cycle is deferred while the alternative may be the real lying direction. */
   const advanceMainDetector = (detector: CycleDetector, timestampMs: number): void => {
     const cycle = detector.processGravity(gravity, timestampMs)
     if (!cycle) return
@@ -92,6 +101,7 @@ export const createMotionCounter = (startRepCount: number): MotionCounter => {
     else alternative.deferredCycle ??= cycle
   }
 
+  /** The alternative replaces `detector` at its second cycle, or at its first if other evidence supports it. */
   const advanceAlternative = (detector: CycleDetector, hypothesis: Alternative, timestampMs: number): void => {
     const cycle = hypothesis.detector.processGravity(gravity, timestampMs)
     if (!cycle) return

@@ -1,6 +1,5 @@
 import type { TiltCycle } from './cycle-detector'
 import { MIN_REST_MS } from './gravity-filter'
-import { addRepToProfile, type SetProfile } from './set-profile'
 import { getAngleDegrees } from './vector'
 
 /** A first cycle of this amplitude is a sit-up. A smaller one is a crunch only if it is repeated. */
@@ -9,7 +8,10 @@ export const SIT_UP_DEGREES = 55
 const MAX_SQUAT_DEGREES = 85
 /** The chest decelerates at the top of a rise, so the phone reads no more than gravity there. */
 const MAX_PEAK_ACCELERATION_G = 1.02
+/** A cycle with a longer `pathRatio` is jerky. A slow rep is allowed some tremor. */
 const MAX_PATH_RATIO = 2.5
+const MAX_RELAXED_PATH_RATIO = 3.125
+/** Two axes or directions within this angle are the same. */
 const MAX_DEVIATION_DEGREES = 45
 const MIN_REP_DURATION_MS = 300
 /** A trainee who stays up for longer than this has got up, unless more reps follow. */
@@ -21,6 +23,32 @@ const EQUAL_RATIO = 0.8
 const SIMILAR_RATIO = 0.5
 /** Up to this many reps are withdrawn when the set shows that they were part of getting down. */
 const MAX_WITHDRAWN_REP_COUNT = 2
+
+/** A set's own range and tempo. */
+type SetProfile = Pick<
+  TiltCycle,
+  'amplitudeDegrees' | 'durationMs' | 'riseMs' | 'restDirection' | 'rotationAxis' | 'endedAtMs'
+> & {
+  repCount: number
+  /** The time between the ends of the latest two reps; Infinity after the first. */
+  periodMs: number
+}
+
+/** Range and duration follow the latest reps. The rise is the mean of all, so that the slow reps at the end of a set stay above it. */
+const addRepToProfile = (profile: SetProfile | null, rep: TiltCycle): SetProfile => {
+  const { amplitudeDegrees, durationMs, riseMs } = profile ?? rep
+  const repCount = (profile?.repCount ?? 0) + 1
+  return {
+    amplitudeDegrees: (amplitudeDegrees + rep.amplitudeDegrees) / 2,
+    durationMs: (durationMs + rep.durationMs) / 2,
+    riseMs: riseMs + (rep.riseMs - riseMs) / repCount,
+    restDirection: rep.restDirection,
+    rotationAxis: rep.rotationAxis,
+    endedAtMs: rep.endedAtMs,
+    periodMs: profile ? rep.endedAtMs - profile.endedAtMs : Infinity,
+    repCount,
+  }
+}
 
 const getRatio = (left: number, right: number): number => Math.min(left, right) / Math.max(left, right)
 
@@ -57,10 +85,10 @@ const keepsTempo = (cycle: TiltCycle, { durationMs }: SetProfile): boolean =>
  * tilting the phone to read it rise as quickly as a rep, and then stay up.
  */
 const continuesSet = (cycle: TiltCycle, profile: SetProfile): boolean => {
-  const isTired =
+  const isSlowRep =
     cycle.riseMs > profile.riseMs / EQUAL_RATIO &&
     cycle.durationMs <= MAX_REP_DURATION_MS &&
-    cycle.pathRatio <= MAX_PATH_RATIO / EQUAL_RATIO
+    cycle.pathRatio <= MAX_RELAXED_PATH_RATIO
   const isOnTime = cycle.endedAtMs - profile.endedAtMs <= profile.periodMs / EQUAL_RATIO
   const isShortRep =
     cycle.amplitudeDegrees >= profile.amplitudeDegrees * SIMILAR_RATIO &&
@@ -69,7 +97,7 @@ const continuesSet = (cycle: TiltCycle, profile: SetProfile): boolean => {
   return (
     getAxisDeviation(cycle, profile) <= MAX_DEVIATION_DEGREES &&
     (hasFullRange(cycle, profile) || isShortRep) &&
-    (keepsTempo(cycle, profile) || isTired)
+    (keepsTempo(cycle, profile) || isSlowRep)
   )
 }
 
@@ -83,9 +111,11 @@ const isRepetition = (cycle: TiltCycle, earlierCycle: TiltCycle): boolean =>
 /** Whether `nextRep` shows that what has counted so far was getting down or placing the phone. */
 const isFalseStart = (profile: SetProfile, nextRep: TiltCycle): boolean => {
   const deviationDegrees = getAxisDeviation(nextRep, profile)
+  // The opposite axis, soon after, is the same movement measured from its other end, so the reps were real.
   const wasMeasuredFromTop =
     deviationDegrees >= 180 - MAX_DEVIATION_DEGREES && getGapMs(profile, nextRep) <= MAX_REP_DURATION_MS / 2
   if (profile.repCount > MAX_WITHDRAWN_REP_COUNT || wasMeasuredFromTop) return false
+  // The screen was further from horizontal between the earlier cycles than it is now.
   const wasUpright =
     getAngleDegrees(profile.restDirection, nextRep.restDirection) > MAX_DEVIATION_DEGREES &&
     Math.abs(profile.restDirection.z) < Math.abs(nextRep.restDirection.z)
@@ -95,16 +125,21 @@ const isFalseStart = (profile: SetProfile, nextRep: TiltCycle): boolean => {
   return wasUpright || wasFarShorter || wasOtherMovement
 }
 
+/** Whether two cycles of the same shape start a set, or change its range or tempo. */
+const startsNewPattern = (cycle: TiltCycle, earlierCycle: TiltCycle, profile: SetProfile | null): boolean => {
+  if (getRatio(cycle.durationMs, earlierCycle.durationMs) < SIMILAR_RATIO) return false
+  if (!profile || profile.repCount === 1) return true
+  // A movement that differs in both range and tempo is another look at the phone.
+  return hasFullRange(cycle, profile) || keepsTempo(cycle, profile)
+}
+
 /** The reps among `cycle` and the cycle before it, if that one has not counted. */
 const findReps = (cycle: TiltCycle, unconfirmedCycle: TiltCycle | null, profile: SetProfile | null): TiltCycle[] => {
   const isRep = profile && !isFalseStart(profile, cycle) ? continuesSet(cycle, profile) : isFirstSitUp(cycle)
   if (unconfirmedCycle && isRepetition(cycle, unconfirmedCycle)) {
+    // The earlier cycle rose no more quickly than a rep, so it was one with a rest at the top.
     const followsRestAtTop = profile && isRep && unconfirmedCycle.riseMs >= profile.riseMs * EQUAL_RATIO
-    // A trainee changes the range or the tempo. A movement that differs in both is another look at the phone.
-    const isNewMovement =
-      getRatio(cycle.durationMs, unconfirmedCycle.durationMs) >= SIMILAR_RATIO &&
-      (!profile || profile.repCount === 1 || hasFullRange(cycle, profile) || keepsTempo(cycle, profile))
-    if (followsRestAtTop || isNewMovement) return [unconfirmedCycle, cycle]
+    if (followsRestAtTop || startsNewPattern(cycle, unconfirmedCycle, profile)) return [unconfirmedCycle, cycle]
   }
   return isRep ? [cycle] : []
 }
