@@ -1,5 +1,9 @@
 import type { FlagStore } from '@/mobile/services/flag-store/flag-store'
-import type { SpeechListener, SpeechRecognizer } from '@/mobile/services/speech-recognizer/speech-recognizer'
+import type {
+  RecognitionRequest,
+  SpeechListener,
+  SpeechRecognizer,
+} from '@/mobile/services/speech-recognizer/speech-recognizer'
 
 import { createFakeCountingSource, type FakeSourceControls } from './fake-counting-source'
 import { createMemoryCell, type StorageCell } from './storage-cell'
@@ -23,13 +27,18 @@ export type FakeSpeechRecognizer = SpeechRecognizer &
     emitTranscript: (transcript: string, isFinal?: boolean) => void
     /** Reports that the recogniser is down and retrying (false), or has recovered (true). */
     setListening: (isListening: boolean) => void
+    /** Applies to every language whose model has not been downloaded since it was set. */
     modelState: StorageCell<ModelState>
+    /** The latest request to listen; null before the first. */
+    getRequest: () => RecognitionRequest | null
   }
 
 /** Without a `flagStore`, the network recogniser is never allowed. */
 export const createFakeSpeechRecognizer = (flagStore?: FlagStore): FakeSpeechRecognizer => {
   const { attachListener, getListener, ...controls } = createFakeCountingSource<SpeechListener>()
   const modelState = createMemoryCell<ModelState>('installed')
+  const downloadedLocales = new Set<string>()
+  let latestRequest: RecognitionRequest | null = null
   let clockOffsetMs = 0
   let utteranceIndex = -1
   let isUtteranceOpen = false
@@ -38,19 +47,29 @@ export const createFakeSpeechRecognizer = (flagStore?: FlagStore): FakeSpeechRec
 
   return {
     ...controls,
-    modelState,
+    modelState: {
+      ...modelState,
+      setValue: value => {
+        downloadedLocales.clear()
+        modelState.setValue(value)
+      },
+    },
+    getRequest: () => latestRequest,
     getTimestampMs,
     canDownloadModel: () => modelState.getValue() !== 'unsupported',
-    downloadModel: async () => {
+    downloadModel: async ([locale]) => {
       if (modelState.getValue() === 'downloadFails') throw new Error('Simulated model download failure')
       if (modelState.getValue() === 'downloadIsQueued') return 'pending'
-      modelState.setValue('installed')
+      downloadedLocales.add(locale)
       return 'installed'
     },
-    startListening: listener => {
+    startListening: (listener, request) => {
+      latestRequest = request
       isUtteranceOpen = false
       const reportStart = async (): Promise<void> => {
-        const isAllowed = modelState.getValue() === 'installed' || (await flagStore?.getFlag('networkSpeechAllowed'))
+        const hasModel =
+          modelState.getValue() === 'installed' || request.locales.some(locale => downloadedLocales.has(locale))
+        const isAllowed = hasModel || (await flagStore?.getFlag('networkSpeechAllowed'))
         if (getListener() !== listener) return
         if (isAllowed) return listener.onListeningChange(true)
         releaseMicrophone()

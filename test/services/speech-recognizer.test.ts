@@ -12,7 +12,7 @@ const { emitter, library, platform } = await vi.hoisted(async () => {
       emitter.on(eventName, listener)
       return { remove: () => emitter.off(eventName, listener) }
     },
-    start: vi.fn<(options: { requiresOnDeviceRecognition: boolean }) => void>(
+    start: vi.fn<(options: { lang: string; requiresOnDeviceRecognition: boolean }) => void>(
       () => void setTimeout(() => emitter.emit('start'))
     ),
     abort: vi.fn(() => {
@@ -26,13 +26,14 @@ const { emitter, library, platform } = await vi.hoisted(async () => {
     getAudioSessionCategoryAndOptionsIOS: () => ({ category: 'playback' }),
     setCategoryIOS: vi.fn(),
     androidTriggerOfflineModelDownload: vi.fn(),
+    getSupportedLocales: async () => ({ locales: ['en-US', 'es-US'], installedLocales: [] }),
   }
   return { emitter, library, platform: { OS: 'ios' } }
 })
 vi.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: library }))
 vi.mock('react-native', () => ({ Platform: platform }))
 
-const REQUEST = { locale: 'en-US', hintPhrases: [] }
+const REQUEST = { locales: ['en-US'], hintPhrases: [] }
 const reportError = vi.fn()
 const getFlag = vi.fn(async () => true)
 const expoSpeechRecognizer = createExpoSpeechRecognizer({ crashReporter: { reportError }, flagStore: { getFlag } })
@@ -40,20 +41,20 @@ const releaseFunctions: (() => void)[] = []
 
 const advanceTime = (durationMs = 50) => vi.advanceTimersByTimeAsync(durationMs)
 
-const startSession = (recognizer = expoSpeechRecognizer) => {
+const startSession = (recognizer = expoSpeechRecognizer, request = REQUEST) => {
   const events: TranscriptEvent[] = []
   const listener = {
     onTranscript: (event: TranscriptEvent) => events.push(event),
     onListeningChange: vi.fn(),
     onFailure: vi.fn(),
   }
-  const release = recognizer.startListening(listener, REQUEST)
+  const release = recognizer.startListening(listener, request)
   releaseFunctions.push(release)
   return { ...listener, events, release }
 }
 
-const startListeningSession = async (recognizer = expoSpeechRecognizer) => {
-  const session = startSession(recognizer)
+const startListeningSession = async (recognizer = expoSpeechRecognizer, request = REQUEST) => {
+  const session = startSession(recognizer, request)
   await advanceTime()
   return session
 }
@@ -313,13 +314,38 @@ describe('expoSpeechRecognizer consent', () => {
     ['opened_dialog', 'pending'],
   ])('maps the download status %s to %s', async (status, expected) => {
     library.androidTriggerOfflineModelDownload.mockResolvedValue({ status })
-    expect(await expoSpeechRecognizer.downloadModel('en-US')).toBe(expected)
+    expect(await expoSpeechRecognizer.downloadModel(['en-US'])).toBe(expected)
+  })
+
+  it.each([
+    ['es-MX on the device', 1],
+    ['es-US on the device', 2],
+    ['es-MX on the network', 3],
+    ['es-US on the network', 4],
+  ])('reaches %s at attempt %i', async (_, attemptCount) => {
+    getFlag.mockResolvedValue(true)
+    for (let index = 1; index < attemptCount; index++) {
+      library.start.mockImplementationOnce(() => void setTimeout(() => endTaskWithError('language-not-supported')))
+    }
+    const request = { locales: ['es-MX', 'es-US'], hintPhrases: ['uno'] }
+    const { onListeningChange } = await startListeningSession(expoSpeechRecognizer, request)
+    const attempts = [true, false].flatMap(requiresOnDeviceRecognition =>
+      request.locales.map(lang => [{ lang, requiresOnDeviceRecognition, contextualStrings: ['uno'] }])
+    )
+    expect(library.start.mock.calls).toMatchObject(attempts.slice(0, attemptCount))
+    expect(onListeningChange.mock.calls).toEqual([[true]])
+  })
+
+  it('downloads the model of the first supported locale', async () => {
+    library.androidTriggerOfflineModelDownload.mockResolvedValue({ status: 'download_success' })
+    await expoSpeechRecognizer.downloadModel(['es-MX', 'es-US'])
+    expect(library.androidTriggerOfflineModelDownload.mock.calls).toEqual([[{ locale: 'es-US' }]])
   })
 
   it('reports and rethrows a failed download', async () => {
     const error = new Error('error_12')
     library.androidTriggerOfflineModelDownload.mockRejectedValue(error)
-    await expect(expoSpeechRecognizer.downloadModel('en-US')).rejects.toBe(error)
+    await expect(expoSpeechRecognizer.downloadModel(['en-US'])).rejects.toBe(error)
     expect(reportError.mock.calls).toEqual([[error, 'speechRecognizer.downloadModel']])
   })
 })

@@ -7,6 +7,7 @@ import type { VoiceResult } from '@/mobile/domain/counting/voice/voice-counter'
 import type { SpeechListener } from '@/mobile/services/speech-recognizer/speech-recognizer'
 import { startVoiceSession } from '@/mobile/services/speech-recognizer/voice-session'
 
+const ENGLISH_LOCALE = { language: 'en', countingLanguage: 'en', recognitionTag: 'en-US' }
 const WORD_DURATION_MS = 300
 const IDLE_PROMPT = 'You’re at 7. Say done, or keep going.'
 
@@ -14,19 +15,19 @@ beforeEach(() => void vi.useFakeTimers())
 afterEach(() => void vi.useRealTimers())
 
 /** A session whose recogniser runs on the fake timers alone. */
-const startSession = (startRepCount: number) => {
+const startSession = (startRepCount: number, locale = ENGLISH_LOCALE) => {
   const results: VoiceResult[] = []
   let onTranscript: SpeechListener['onTranscript']
   let utteranceIndex = 0
   let transcript = ''
   const recognizer = {
     ...createFakeSpeechRecognizer(),
-    startListening: (listener: SpeechListener) => {
+    startListening: vi.fn((listener: SpeechListener) => {
       onTranscript = listener.onTranscript
       return () => undefined
-    },
+    }),
   }
-  const session = startVoiceSession(recognizer, ENGLISH, startRepCount, {
+  const session = startVoiceSession(recognizer, locale, startRepCount, {
     onResult: result => results.push(result),
     onListeningChange: vi.fn(),
     onFailure: vi.fn(),
@@ -40,6 +41,7 @@ const startSession = (startRepCount: number) => {
   return {
     ...session,
     results,
+    recognizer,
     emitPartial: (text: string, delayMs = 2000) => emitResult(text, delayMs, false),
     emitFinal: (text: string, delayMs = 2000) => emitResult(text, delayMs, true),
     /** Adds `text` to the growing transcript, one partial result per word. */
@@ -58,6 +60,19 @@ const startSession = (startRepCount: number) => {
     },
   }
 }
+
+it('listens in the counting language, and ignores the echo of the interface’s', () => {
+  const locale = { language: 'en', countingLanguage: 'fr', recognitionTag: 'fr-CA' }
+  const { recognizer, speakText, emitFinal, results } = startSession(6, locale)
+  expect(recognizer.startListening).toHaveBeenCalledWith(expect.anything(), {
+    locales: ['fr-CA', 'fr-FR'],
+    hintPhrases: expect.arrayContaining(['sept', 'quatre-vingt-dix', 'terminé']),
+  })
+  speakText('Last set.')
+  emitFinal('sept', 900)
+  emitFinal('sept')
+  expect(results.map(({ repCount }) => repCount)).toEqual([6, 7])
+})
 
 describe('commands', () => {
   it.each([

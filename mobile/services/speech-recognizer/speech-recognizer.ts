@@ -10,8 +10,11 @@ export type SpeechListener = {
   onFailure: (failure: CountingFailure) => void
 }
 
-/** `locale` is a BCP 47 tag. The recogniser is biased toward `hintPhrases`. */
-export type RecognitionRequest = { locale: string; hintPhrases: readonly string[] }
+/** The BCP 47 tags of one language, in order of preference. */
+type Locales = readonly [string, ...string[]]
+
+/** The recogniser uses the first of `locales` that it supports, and is biased toward `hintPhrases`. */
+export type RecognitionRequest = { locales: Locales; hintPhrases: readonly string[] }
 
 /** 'pending': the system has queued the download, or shows a dialog of its own for it. */
 type ModelDownloadStatus = 'installed' | 'pending'
@@ -25,6 +28,6 @@ export type SpeechRecognizer = {
   /** The current time on the clock of `TranscriptEvent.timestampMs`. */
   getTimestampMs: () => number
   canDownloadModel: () => boolean
-  /** Asks the system for the on-device model of `locale`. Rejects when the download fails. */
-  downloadModel: (locale: string) => Promise<ModelDownloadStatus>
+  /** Asks the system for the on-device model of the first supported of `locales`. Rejects when the download fails. */
+  downloadModel: (locales: Locales) => Promise<ModelDownloadStatus>
 }

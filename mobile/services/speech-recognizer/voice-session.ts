@@ -1,9 +1,14 @@
+import { VOICE_LANGUAGES } from '@/mobile/domain/counting/voice/languages/registry'
 import { createVoiceCounter, type VoiceResult } from '@/mobile/domain/counting/voice/voice-counter'
-import { getHintPhrases, type VoiceLanguage } from '@/mobile/domain/counting/voice/voice-language'
+import { getHintPhrases, listRecognizerLocales } from '@/mobile/domain/counting/voice/voice-language'
+import type { Language } from '@/mobile/domain/settings/languages'
 
-import type { SpeechListener, SpeechRecognizer } from './speech-recognizer'
+import type { RecognitionRequest, SpeechListener, SpeechRecognizer } from './speech-recognizer'
 
 type VoiceSessionListener = Omit<SpeechListener, 'onTranscript'> & { onResult: (result: VoiceResult) => void }
+
+/** The app speaks `language`. `recognitionTag` is `countingLanguage` with the device's region. */
+type VoiceLocale = { language: Language; countingLanguage: Language; recognitionTag: string }
 
 export type VoiceSession = {
   /** Continues from `repCount` after an undo or a tap. */
@@ -13,14 +18,21 @@ export type VoiceSession = {
   stopListening: () => void
 }
 
+export const createRecognitionRequest = ({ countingLanguage, recognitionTag }: VoiceLocale): RecognitionRequest => ({
+  locales: listRecognizerLocales(VOICE_LANGUAGES[countingLanguage], recognitionTag),
+  hintPhrases: getHintPhrases(VOICE_LANGUAGES[countingLanguage]),
+})
+
 /** Feeds `recognizer` to a voice counter, and tells the counter when a partial result has stopped changing. */
 export const startVoiceSession = (
   recognizer: SpeechRecognizer,
-  language: VoiceLanguage,
+  locale: VoiceLocale,
   startRepCount: number,
   { onResult, ...statusListener }: VoiceSessionListener
 ): VoiceSession => {
-  const counter = createVoiceCounter(startRepCount, language)
+  const counter = createVoiceCounter(startRepCount, VOICE_LANGUAGES[locale.countingLanguage], {
+    isAppSpeechForeign: locale.language !== locale.countingLanguage,
+  })
   const startedAtMs = recognizer.getTimestampMs()
   let settleTimer: ReturnType<typeof setTimeout> | undefined
 
@@ -46,7 +58,7 @@ export const startVoiceSession = (
 
   const releaseMicrophone = recognizer.startListening(
     { ...statusListener, onTranscript },
-    { locale: language.locale, hintPhrases: getHintPhrases(language) }
+    createRecognitionRequest(locale)
   )
 
   return {

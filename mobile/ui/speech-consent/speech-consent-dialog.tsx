@@ -19,7 +19,7 @@ type SpeechConsentDialogProps = {
 
 const ModelDownloadOffer = ({ onReady }: Pick<SpeechConsentDialogProps, 'onReady'>): ReactElement => {
   const { speechRecognizer } = useServices()
-  const download = useMutation({ mutationFn: () => speechRecognizer.downloadModel(ENGLISH.locale), ...NO_ERROR_TOAST })
+  const download = useMutation({ mutationFn: () => speechRecognizer.downloadModel(ENGLISH.locales), ...NO_ERROR_TOAST })
   if (download.data === 'pending') {
     return (
       <InfoBanner

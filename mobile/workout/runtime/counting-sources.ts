@@ -2,7 +2,6 @@ import type { TrackedJoints } from '@/mobile/domain/counting/camera/body'
 import { createCameraCounter } from '@/mobile/domain/counting/camera/camera-counter'
 import type { PoseFrame } from '@/mobile/domain/counting/counter-inputs'
 import { createMotionCounter } from '@/mobile/domain/counting/motion/motion-counter'
-import { ENGLISH } from '@/mobile/domain/counting/voice/languages/english'
 import type { Services } from '@/mobile/services/services'
 import { startVoiceSession } from '@/mobile/services/speech-recognizer/voice-session'
 
@@ -29,7 +28,8 @@ type SourceStarter = (
 ) => CountingSource
 
 const startVoiceSource: SourceStarter = (startRepCount, sendEvent, { speechRecognizer }) => {
-  const { stopListening, ...session } = startVoiceSession(speechRecognizer, ENGLISH, startRepCount, {
+  const locale = { language: 'en', countingLanguage: 'en', recognitionTag: 'en-US' } as const
+  const { stopListening, ...session } = startVoiceSession(speechRecognizer, locale, startRepCount, {
     onResult: ({ command, ...status }) => {
       sendEvent({ type: 'SourceReported', status })
       if (command) sendEvent({ type: 'CommandHeard', command })

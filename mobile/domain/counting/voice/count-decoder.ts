@@ -1,21 +1,21 @@
 import { clampRepCount } from '../rep-counter'
-import type { AttributedToken } from './echo-filter'
+import { MAX_RECOGNITION_DELAY_MS, type AttributedToken } from './echo-filter'
 import type { Lexicon } from './lexicon'
 import { expandShortForm, MAX_STEP, resemblesNextNumber } from './number-forms'
+import { MIN_SEPARATION_MS } from './utterance-window'
 
 const MIN_REP_INTERVAL_MS = 800
-/** Results closer together than this do not hold separately spoken words. */
-export const MIN_SEPARATION_MS = 500
 /** A trainee who starts a set above this number is continuing the previous set's count. */
 const MAX_FIRST_COUNT = 6
 /** A run of this many ascending numbers resynchronises even when it arrives in one result. */
 const CONCLUSIVE_RUN_LENGTH = 3
 /** Breath, or one misheard number, is transcribed as up to this many words; more is a sentence. */
-export const MAX_NOISE_WORD_COUNT = 2
+const MAX_NOISE_WORD_COUNT = 2
 
-export type DecoderState = {
+type DecoderState = {
   repCount: number
   countedAtMs: number
+  /** Whether a spoken number or "next" has counted in this set. */
   hasCounted: boolean
   /** The latest number outside a sentence, whether or not it counted. */
   previousNumber: { value: number; heardAtMs: number; runLength: number } | null
@@ -39,7 +39,7 @@ export const createDecoderState = (repCount: number, countedAtMs: number): Decod
   rejectedNumberCount: 0,
 })
 
-export const acceptCount = (value: number, heardAtMs: number): DecoderState => ({
+const acceptCount = (value: number, heardAtMs: number): DecoderState => ({
   ...createDecoderState(clampRepCount(value), heardAtMs),
   hasCounted: true,
   previousNumber: { value, heardAtMs, runLength: 1 },
@@ -70,42 +70,72 @@ const precedesOtherWord = (tokens: readonly AttributedToken[], index: number): b
   return !isCountToken(nextToken) || (!nextToken.isExact && precedesOtherWord(tokens, index + 1))
 }
 
-/** Follows a number that is out of step when what was heard since the latest count leads up to it. */
-const resynchronize = (
-  state: DecoderState,
-  token: AttributedToken,
-  isAlone: boolean,
+/** A token's position in its phrase. */
+type TokenContext = {
+  /** Whether the token is outside a sentence: no other word precedes it since the latest count, or follows it. */
+  isAlone: boolean
+  /** Whether a later result can still make it the start of a longer word or of a sentence. */
   isOpen: boolean
+}
+
+/** Returns `state.previousNumber` if `value` continues an ascending run from it. */
+const findRunPredecessor = (
+  { previousNumber, repCount }: DecoderState,
+  value: number,
+  isAlone: boolean
+): DecoderState['previousNumber'] => {
+  if (!previousNumber) return null
+  // From the count itself, a larger step would give short forms and homophones a tolerance.
+  const maxStep = isAlone && previousNumber.value !== repCount ? MAX_STEP : 1
+  const step = value - previousNumber.value
+  return step > 0 && step <= maxStep ? previousNumber : null
+}
+
+/** Whether the trainee can have advanced to `value` between the latest count and `heardAtMs`. */
+const isReachable = ({ repCount, countedAtMs }: DecoderState, value: number, heardAtMs: number): boolean =>
+  value > repCount &&
+  (value - repCount) * MIN_REP_INTERVAL_MS <= heardAtMs - countedAtMs &&
+  (repCount > 0 || value <= MAX_FIRST_COUNT)
+
+/**
+ * Accepts an unexpected number if the tokens since the latest count lead up to it. Otherwise records it as
+ * `previousNumber`, so that its successor can.
+ */
+const resynchronizeCount = (
+  state: DecoderState,
+  { meaning, isExact, heardAtMs }: AttributedToken,
+  { isAlone, isOpen }: TokenContext
 ): DecoderState => {
-  const { repCount, previousNumber } = state
-  const { meaning, isExact, heardAtMs } = token
+  const { repCount } = state
   const value = isAlone ? expandShortForm(meaning.value, repCount) : meaning.value
   const isLiteral = isExact && value === meaning.value
-  if (state.otherWordCount > MAX_NOISE_WORD_COUNT || (isOpen && !isLiteral)) return { ...state, otherWordCount: 0 }
+  const followsSentence = state.otherWordCount > MAX_NOISE_WORD_COUNT
+  if (followsSentence || (isOpen && !isLiteral)) return { ...state, otherWordCount: 0 }
 
-  const step = previousNumber ? value - previousNumber.value : 0
-  // From the count itself, a larger step would give short forms and homophones a tolerance.
-  const maxStep = isAlone && previousNumber?.value !== repCount ? MAX_STEP : 1
-  const run = previousNumber && step > 0 && step <= maxStep ? previousNumber : null
-  const runLength = (run?.runLength ?? 0) + 1
+  const predecessor = findRunPredecessor(state, value, isAlone)
+  if (predecessor && value === repCount + 1) return acceptCount(value, heardAtMs)
+
+  const runLength = (predecessor?.runLength ?? 0) + 1
   const isSettledAlone = isAlone && !isOpen
-  const hasEvidence =
-    (run && heardAtMs - run.heardAtMs >= MIN_SEPARATION_MS) ||
-    (isAlone && runLength >= CONCLUSIVE_RUN_LENGTH) ||
-    (isSettledAlone && isLiteral && value === repCount + state.missedPhraseCount + 1)
-  const isReachable =
-    (value - repCount) * MIN_REP_INTERVAL_MS <= heardAtMs - state.countedAtMs &&
-    (repCount > 0 || value <= MAX_FIRST_COUNT)
-  if ((run && value === repCount + 1) || (value > repCount && hasEvidence && isReachable)) {
+  const isSpokenSeparately = predecessor !== null && heardAtMs - predecessor.heardAtMs >= MIN_SEPARATION_MS
+  const isConclusiveRun = isAlone && runLength >= CONCLUSIVE_RUN_LENGTH
+  const matchesMissedPhrases = isSettledAlone && isLiteral && value === repCount + state.missedPhraseCount + 1
+  if ((isSpokenSeparately || isConclusiveRun || matchesMissedPhrases) && isReachable(state, value, heardAtMs)) {
     return acceptCount(value, heardAtMs)
   }
+
+  const isRejected = isSettledAlone && isExact && value !== repCount
   return {
     ...state,
     otherWordCount: 0,
-    previousNumber: value > repCount ? { value, heardAtMs, runLength } : previousNumber,
-    rejectedNumberCount: state.rejectedNumberCount + (isSettledAlone && isExact && value !== repCount ? 1 : 0),
+    previousNumber: value > repCount ? { value, heardAtMs, runLength } : state.previousNumber,
+    rejectedNumberCount: state.rejectedNumberCount + (isRejected ? 1 : 0),
   }
 }
+
+/** Whether `tokens[index]` is part of a quantity, such as "last one" or "five more". */
+const isQuantity = (tokens: readonly AttributedToken[], index: number): boolean =>
+  isTraineeToken(tokens[index - 1], 'quantityPrefix') || isTraineeToken(tokens[index + 1], 'quantitySuffix')
 
 const decodeToken = (
   state: DecoderState,
@@ -118,41 +148,94 @@ const decodeToken = (
   if (!token) throw new RangeError(`index ${index} is outside ${tokens.length} tokens`)
   const { meaning, isExact, heardAtMs, speaker } = token
   if (speaker === 'app') return startPhrase(state)
+  if (!isCountToken(token) || isQuantity(tokens, index)) return recordOtherWord(state)
 
   const expectedValue = state.repCount + 1
   const value = meaning.kind === 'next' ? expectedValue : meaning.value
   const isExpected = isExact && value === expectedValue
   const endsSentence = !precedesOtherWord(tokens, index)
   const isAlone = endsSentence && !state.followsOtherWord
-  const isOtherWord =
-    !isCountToken(token) ||
-    isTraineeToken(tokens[index - 1], 'quantityPrefix') ||
-    isTraineeToken(tokens[index + 1], 'quantitySuffix') ||
-    (speaker === 'uncertain' && (isOpen || !isExpected || tokens[index + 1]?.speaker === 'uncertain')) ||
-    (!isAlone && (meaning.kind === 'next' || !isExact))
-  if (isOtherWord) return recordOtherWord(state)
+
+  // Of the tokens that may be a misrecognised echo, only the last can count, and only as the exact expected number.
+  const isPossibleEcho =
+    speaker === 'uncertain' && (isOpen || !isExpected || tokens[index + 1]?.speaker === 'uncertain')
+  // In a sentence, "next" and the homophones have their ordinary meanings.
+  const isOrdinaryWord = !isAlone && (meaning.kind === 'next' || !isExact)
+  if (isPossibleEcho || isOrdinaryWord) return recordOtherWord(state)
 
   if (isExpected && isAlone) return acceptCount(value, heardAtMs)
-  // The other rules wait while the token is open, because it may be the start of a longer word or of a sentence.
-  const isCountAwaited = state.hasCounted || tokens.some(other => other.speaker !== 'trainee')
-  if (isExpected && !isOpen && endsSentence && isCountAwaited) return acceptCount(value, heardAtMs)
-  if (isAlone && !isOpen) {
-    if (resemblesNextNumber(value, state.repCount, lexicon)) return acceptCount(expectedValue, heardAtMs)
-    if (isExact && value === state.repCount + MAX_STEP) return acceptCount(value, heardAtMs)
+  if (!isOpen) {
+    // A sentence can end in a count once the trainee has begun counting, or in reply to the app.
+    const isCountAwaited = state.hasCounted || tokens.some(other => other.speaker !== 'trainee')
+    if (isExpected && endsSentence && isCountAwaited) return acceptCount(value, heardAtMs)
+    if (isAlone && resemblesNextNumber(value, state.repCount, lexicon)) return acceptCount(expectedValue, heardAtMs)
+    if (isAlone && isExact && value === state.repCount + MAX_STEP) return acceptCount(value, heardAtMs)
   }
-  return resynchronize(state, token, isAlone, isOpen)
+  return resynchronizeCount(state, token, { isAlone, isOpen })
 }
 
-/** Applies the first `tokenCount` tokens of a phrase to `state`. The last token is open until `isSettled`. */
+/**
+ * Applies the first `tokenCount` tokens of a phrase to `state`. Until `isSettled`, the last token is open. So is the one
+ * before a trailing homophone, because "one to" can become "one to go".
+ */
 export const decodeTokens = (
   state: DecoderState,
   tokens: readonly AttributedToken[],
   { tokenCount, isSettled }: { tokenCount: number; isSettled: boolean },
   lexicon: Lexicon
 ): DecoderState => {
+  const firstOpenIndex = tokens.length - (tokens.at(-1)?.isExact ? 1 : 2)
   let nextState = state
   for (let index = 0; index < tokenCount; index++) {
-    nextState = decodeToken(nextState, tokens, index, !isSettled && index === tokens.length - 1, lexicon)
+    nextState = decodeToken(nextState, tokens, index, !isSettled && index >= firstOpenIndex, lexicon)
   }
   return nextState
+}
+
+/** A shorter piece of a number is too common a word, as in "good one". */
+const MIN_FRAGMENT_LENGTH = 4
+
+/** The token as a piece of a number's spelling, or null when it can be none. */
+const getFragment = ({ meaning, isExact }: AttributedToken, lexicon: Lexicon): string | null => {
+  const fragment =
+    meaning.kind === 'word'
+      ? [...lexicon.homophones].find(pair => pair.includes(meaning.key))?.[1]
+      : lexicon.spellings[meaning.value]?.[0]
+  return isExact && fragment && fragment.length >= MIN_FRAGMENT_LENGTH ? fragment : null
+}
+
+/** Whether one token is an unknown word and the other is half of `value`: "twenty floor" or "the teen". */
+const isHalfRecognized = ([first, second]: readonly AttributedToken[], value: number, lexicon: Lexicon): boolean => {
+  const spelling = lexicon.spellings[value]?.[0]
+  if (!first || !second || !spelling) return false
+  const beginning = second.meaning.kind === 'word' && getFragment(first, lexicon)
+  const ending = first.meaning.kind === 'word' && getFragment(second, lexicon)
+  return Boolean((beginning && spelling.startsWith(beginning)) || (ending && spelling.endsWith(ending)))
+}
+
+/**
+ * Decodes a settled phrase that counted nothing. A short one may be a misheard count. It is a rep when half of it is
+ * the expected number, or when it had been recognised as "next", which no later number could recover. Otherwise it is
+ * remembered, so that the next recognised number can account for it.
+ */
+export const decodeMisheardPhrase = (
+  state: DecoderState,
+  tokens: readonly AttributedToken[],
+  wasRecognizedAsNext: boolean,
+  lexicon: Lexicon
+): DecoderState => {
+  const [first] = tokens
+  const isUnderstood = ({ speaker, meaning: { kind, value } }: AttributedToken): boolean =>
+    speaker !== 'trainee' || (kind === 'number' ? value === state.repCount : kind !== 'word')
+  if (!first || tokens.length > MAX_NOISE_WORD_COUNT || tokens.some(isUnderstood)) return state
+
+  // Sooner after a count, the phrase may be the rest of that number, or a screen reader that repeats it.
+  const followsCount =
+    state.previousNumber?.value === state.repCount && first.heardAtMs - state.countedAtMs > MAX_RECOGNITION_DELAY_MS
+  const isRep =
+    (wasRecognizedAsNext && tokens.length === 1) ||
+    (followsCount && isHalfRecognized(tokens, state.repCount + 1, lexicon))
+  return isRep
+    ? acceptCount(state.repCount + 1, first.heardAtMs)
+    : { ...state, missedPhraseCount: state.missedPhraseCount + 1 }
 }

@@ -1,6 +1,7 @@
+import { getElementAt } from '../../arrays'
 import type { Lexicon, Meaning } from './lexicon'
 import { readTokens } from './tokenizer'
-import type { HeardToken } from './utterance-window'
+import { MIN_SEPARATION_MS, type HeardToken } from './utterance-window'
 
 /** A recogniser delivers a word, and stops revising it, within this time. */
 export const MAX_RECOGNITION_DELAY_MS = 1500
@@ -11,8 +12,12 @@ export const MAX_RECOGNITION_DELAY_MS = 1500
  */
 export type AttributedToken = HeardToken & { speaker: 'trainee' | 'app' | 'uncertain' }
 
-type AppUtterance = { startedAtMs: number; endedAtMs: number; wordCount: number }
+/** `endedAtMs` is Infinity while the app is speaking. */
+type SpeechInterval = { startedAtMs: number; endedAtMs: number }
+type AppUtterance = SpeechInterval & { wordCount: number }
 type AppWord = { meaning: Meaning; utterance: AppUtterance; wordIndex: number }
+/** `endIndex` is the index after the last token of the match. */
+type WordMatch = { wordIndex: number; endIndex: number }
 
 type EchoFilter = {
   /** Returns the function to call when the utterance ends. */
@@ -20,6 +25,9 @@ type EchoFilter = {
   /** Attributes the tokens of a phrase. The app's words among the first `committedCount` never match again. */
   attributeTokens: (tokens: readonly HeardToken[], committedCount: number) => AttributedToken[]
 }
+
+const isWithinInterval = (timestampMs: number, { startedAtMs, endedAtMs }: SpeechInterval, marginMs: number): boolean =>
+  timestampMs > startedAtMs && timestampMs <= endedAtMs + marginMs
 
 const estimateWordEndMs = ({ utterance: { startedAtMs, endedAtMs, wordCount }, wordIndex }: AppWord): number =>
   startedAtMs + ((endedAtMs - startedAtMs) * (wordIndex + 1)) / wordCount
@@ -34,8 +42,34 @@ const findWordEnd = ({ meaning }: AppWord, tokens: readonly HeardToken[], startI
   return null
 }
 
+/**
+ * `matchedWords` holds, for each token of the phrase, the app's word that it echoes. `pendingWords` are the app's words
+ * after the last of those.
+ */
+const identifySpeaker = (
+  { heardAtMs }: HeardToken,
+  index: number,
+  matchedWords: readonly (AppWord | undefined)[],
+  pendingWords: readonly AppWord[]
+): AttributedToken['speaker'] => {
+  if (matchedWords[index]) return 'app'
+
+  // Before an echoed word, the token is a misrecognised echo if the text has a word missing at its position.
+  const wordAfter = matchedWords.slice(index).find(word => word && heardAtMs > word.utterance.startedAtMs)
+  if (wordAfter) {
+    const wordBefore = matchedWords.slice(0, index).findLast(word => word?.utterance === wordAfter.utterance)
+    const replacesWord = wordAfter.wordIndex > (wordBefore?.wordIndex ?? -1) + 1
+    return replacesWord ? 'app' : 'uncertain'
+  }
+
+  const adjacentWord = matchedWords[index - 1]
+  const interruptsEcho = adjacentWord && adjacentWord.wordIndex < adjacentWord.utterance.wordCount - 1
+  const isDuringSpeech = pendingWords.some(({ utterance }) => isWithinInterval(heardAtMs, utterance, 0))
+  return interruptsEcho || isDuringSpeech ? 'uncertain' : 'trainee'
+}
+
 /** Aligns what the recogniser hears with what the app has said, in order and each word once. */
-export const createEchoFilter = (lexicon: Lexicon): EchoFilter => {
+export const createTextEchoFilter = (lexicon: Lexicon): EchoFilter => {
   let unheardWords: AppWord[] = []
   /** The app's word that the latest committed token matched. */
   let previousWord: AppWord | undefined
@@ -56,55 +90,85 @@ export const createEchoFilter = (lexicon: Lexicon): EchoFilter => {
   }
 
   /** A word matches while its echo is due, and at any later time beside another word of its utterance. */
+  const findMatch = (tokens: readonly HeardToken[], tokenIndex: number, lastWordIndex: number): WordMatch | null => {
+    const { meaning, heardAtMs } = getElementAt(tokens, tokenIndex)
+    for (const [wordIndex, word] of unheardWords.entries()) {
+      if (wordIndex <= lastWordIndex || heardAtMs <= word.utterance.startedAtMs) continue
+      const endIndex = findWordEnd(word, tokens, tokenIndex)
+      if (endIndex === null) continue
+      const isDue = heardAtMs < estimateWordEndMs(word) + MAX_RECOGNITION_DELAY_MS
+      const lastMatchedWord = wordIndex === 0 ? previousWord : unheardWords[lastWordIndex]
+      const continuesEcho = word.utterance === lastMatchedWord?.utterance
+      const nextMeaning = tokens[endIndex]?.meaning
+      // Two numbers in a row are also what the trainee says.
+      const isNumberPair = meaning.kind === 'number' && nextMeaning?.kind === 'number'
+      const startsEcho = nextMeaning && !isNumberPair && nextMeaning.key === unheardWords[wordIndex + 1]?.meaning.key
+      if (isDue || continuesEcho || startsEcho) return { wordIndex, endIndex }
+    }
+    return null
+  }
+
+  /** For each token, the index in `unheardWords` of the word that it echoes, or -1. */
   const findWordIndexes = (tokens: readonly HeardToken[]): number[] => {
     const wordIndexes = tokens.map(() => -1)
-    let lastIndex = -1
-    tokens.forEach(({ meaning, heardAtMs }, tokenIndex) => {
-      for (const [index, word] of unheardWords.entries()) {
-        if (wordIndexes[tokenIndex] !== -1) return
-        const endIndex =
-          index > lastIndex && heardAtMs > word.utterance.startedAtMs && findWordEnd(word, tokens, tokenIndex)
-        if (!endIndex) continue
-        const isDue = heardAtMs < estimateWordEndMs(word) + MAX_RECOGNITION_DELAY_MS
-        const continuesEcho = word.utterance === (index === 0 ? previousWord : unheardWords[lastIndex])?.utterance
-        const nextMeaning = tokens[endIndex]?.meaning
-        // Two numbers in a row are also what the trainee says.
-        const isNumberPair = meaning.kind === 'number' && nextMeaning?.kind === 'number'
-        const startsEcho = nextMeaning && !isNumberPair && nextMeaning.key === unheardWords[index + 1]?.meaning.key
-        if (!isDue && !continuesEcho && !startsEcho) continue
-        wordIndexes.fill(index, tokenIndex, endIndex)
-        lastIndex = index
+    let lastWordIndex = -1
+    let tokenIndex = 0
+    while (tokenIndex < tokens.length) {
+      const match = findMatch(tokens, tokenIndex, lastWordIndex)
+      if (match) {
+        wordIndexes.fill(match.wordIndex, tokenIndex, match.endIndex)
+        lastWordIndex = match.wordIndex
       }
-    })
+      tokenIndex = match?.endIndex ?? tokenIndex + 1
+    }
     return wordIndexes
   }
 
   const attributeTokens: EchoFilter['attributeTokens'] = (tokens, committedCount) => {
     const wordIndexes = findWordIndexes(tokens)
-    const words = wordIndexes.map(index => unheardWords[index])
-    const getSpeaker = ({ heardAtMs }: HeardToken, index: number): AttributedToken['speaker'] => {
-      if (words[index]) return 'app'
-      const wordAfter = words.slice(index).find(word => word && heardAtMs > word.utterance.startedAtMs)
-      if (wordAfter) {
-        const wordBefore = words.slice(0, index).findLast(word => word?.utterance === wordAfter.utterance)
-        const replacesWord = wordAfter.wordIndex > (wordBefore?.wordIndex ?? -1) + 1
-        return replacesWord ? 'app' : 'uncertain'
-      }
-      const adjacentWord = words[index - 1]
-      const interruptsEcho = adjacentWord && adjacentWord.wordIndex < adjacentWord.utterance.wordCount - 1
-      const isConcurrent = unheardWords.some(
-        ({ utterance }, wordIndex) =>
-          wordIndex > Math.max(...wordIndexes) && heardAtMs > utterance.startedAtMs && heardAtMs <= utterance.endedAtMs
-      )
-      return interruptsEcho || isConcurrent ? 'uncertain' : 'trainee'
-    }
-    const attributedTokens = tokens.map((token, index) => ({ ...token, speaker: getSpeaker(token, index) }))
+    const matchedWords = wordIndexes.map(index => unheardWords[index])
+    const pendingWords = unheardWords.slice(Math.max(-1, ...wordIndexes) + 1)
+    const attributedTokens = tokens.map((token, index) => ({
+      ...token,
+      speaker: identifySpeaker(token, index, matchedWords, pendingWords),
+    }))
     if (committedCount > 0) {
-      previousWord = words[committedCount - 1]
+      previousWord = matchedWords[committedCount - 1]
       unheardWords = unheardWords.slice(Math.max(...wordIndexes.slice(0, committedCount)) + 1)
     }
     return attributedTokens
   }
 
   return { beginAppSpeech, attributeTokens }
+}
+
+/**
+ * For speech in another language than the recogniser's, whose echo is transcribed as arbitrary words: a French
+ * recogniser writes "sept" for "set". Only the time at which a token is heard can attribute it.
+ */
+export const createTimingEchoFilter = (): EchoFilter => {
+  const intervals: SpeechInterval[] = []
+
+  const isDuringSpeech = ({ heardAtMs }: HeardToken, marginMs: number): boolean =>
+    intervals.some(interval => isWithinInterval(heardAtMs, interval, marginMs))
+
+  const attributeToken = (token: HeardToken, index: number, tokens: readonly HeardToken[]): AttributedToken => {
+    if (!isDuringSpeech(token, MAX_RECOGNITION_DELAY_MS)) return { ...token, speaker: 'trainee' }
+    const isIsolated = [tokens[index - 1], tokens[index + 1]].every(
+      neighbor => !neighbor || Math.abs(neighbor.heardAtMs - token.heardAtMs) >= MIN_SEPARATION_MS
+    )
+    const isPossibleReply = isIsolated && !isDuringSpeech(token, MIN_SEPARATION_MS)
+    return { ...token, speaker: isPossibleReply ? 'uncertain' : 'app' }
+  }
+
+  return {
+    beginAppSpeech: (_text, startedAtMs) => {
+      const interval = { startedAtMs, endedAtMs: Infinity }
+      intervals.push(interval)
+      return endedAtMs => {
+        interval.endedAtMs = endedAtMs
+      }
+    },
+    attributeTokens: tokens => tokens.map(attributeToken),
+  }
 }

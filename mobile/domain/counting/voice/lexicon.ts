@@ -3,7 +3,7 @@ import { VOICE_COMMANDS, type VoiceCommand, type VoiceLanguage } from './voice-l
 
 export type Meaning = {
   kind: 'number' | 'next' | 'command' | 'filler' | 'quantityPrefix' | 'quantitySuffix' | 'word'
-  /** Equal for all spellings of one meaning, such as "21" and "twenty-one". */
+  /** Equal for all spellings of one meaning, such as "21" and "twenty-one", and for the synonyms of a command. */
   key: string
   /** 0 unless `kind` is 'number'. */
   value: number
@@ -19,24 +19,30 @@ export type Lexicon = {
   homophones: ReadonlyMap<string, string>
   /** The phrases of each number, indexed by its value. */
   spellings: readonly (readonly string[])[]
-  getConfusedNumbers: VoiceLanguage['getConfusedNumbers']
+  getSubstituteNumbers: VoiceLanguage['getSubstituteNumbers']
 }
 
-/** Keeps only the letters, in lower case and without accents. */
-export const normalizeText = (text: string): string => text.toLowerCase().normalize('NFD').replace(/\P{L}/gu, '')
+/** Keeps only the letters, in lower case and without accents. Converting to upper case first turns "ß" into "ss". */
+export const normalizeText = (text: string): string =>
+  text.toUpperCase().toLowerCase().normalize('NFD').replace(/\P{L}/gu, '')
 
 export const createNumberMeaning = (value: number): Meaning => ({ kind: 'number', key: String(value), value })
 
 const compileLexicon = (language: VoiceLanguage): Lexicon => {
   const meanings = new Map<string, Meaning>()
-  const addPhrases = (phrases: readonly string[], kind: Meaning['kind'], command?: VoiceCommand): void => {
-    for (const key of phrases.map(normalizeText)) meanings.set(key, { kind, key, value: 0, command })
+  const addPhrases = (phrases: readonly string[], kind: Meaning['kind']): void => {
+    for (const key of phrases.map(normalizeText)) meanings.set(key, { kind, key, value: 0 })
+  }
+  // With one key, a result that revises "suivant" to "suivante" holds no new token.
+  const addSynonyms = (phrases: VoiceLanguage['nextPhrases'], kind: Meaning['kind'], command?: VoiceCommand): void => {
+    const meaning = { kind, key: normalizeText(phrases[0]), value: 0, command }
+    for (const phrase of phrases) meanings.set(normalizeText(phrase), meaning)
   }
   addPhrases(language.fillerWords, 'filler')
   addPhrases(language.quantityPrefixes, 'quantityPrefix')
   addPhrases(language.quantitySuffixes, 'quantitySuffix')
-  addPhrases(language.nextPhrases, 'next')
-  for (const command of VOICE_COMMANDS) addPhrases(language.commands[command], 'command', command)
+  addSynonyms(language.nextPhrases, 'next')
+  for (const command of VOICE_COMMANDS) addSynonyms(language.commands[command], 'command', command)
 
   const spellings = Array.from({ length: MAX_REPS_PER_SET + 1 }, (_, value) =>
     value === 0 ? [] : language.spellNumber(value).map(normalizeText)
@@ -54,7 +60,7 @@ const compileLexicon = (language: VoiceLanguage): Lexicon => {
       variants.map(variant => [normalizeText(variant), normalizeText(word)] as const)
     )
   )
-  return { meanings, phrasePrefixes, homophones, spellings, getConfusedNumbers: language.getConfusedNumbers }
+  return { meanings, phrasePrefixes, homophones, spellings, getSubstituteNumbers: language.getSubstituteNumbers }
 }
 
 const lexiconCache = new WeakMap<VoiceLanguage, Lexicon>()

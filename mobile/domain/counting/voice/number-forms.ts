@@ -12,4 +12,4 @@ export const expandShortForm = (value: number, repCount: number): number => {
 
 /** Whether `value` is the number after `repCount`, a short form of it, or a number that recognisers write for it. */
 export const resemblesNextNumber = (value: number, repCount: number, lexicon: Lexicon): boolean =>
-  expandShortForm(value, repCount) === repCount + 1 || lexicon.getConfusedNumbers(repCount + 1).includes(value)
+  expandShortForm(value, repCount) === repCount + 1 || lexicon.getSubstituteNumbers(repCount + 1).includes(value)

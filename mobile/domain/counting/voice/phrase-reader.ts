@@ -1,7 +1,10 @@
 import type { Lexicon, Meaning } from './lexicon'
+import { expandShortForm, MAX_STEP } from './number-forms'
 
 /** `endIndex` is the index of the first word after the phrase. `isExact` is false when one of its words is a homophone. */
 type Reading = { meaning: Meaning; isExact: boolean; endIndex: number }
+
+const isNumberReading = ({ meaning }: Reading): boolean => meaning.kind === 'number'
 
 /** The phrases of `lexicon` that start at `words[startIndex]`, shortest first. */
 const findReadings = (words: readonly string[], startIndex: number, lexicon: Lexicon): Reading[] => {
@@ -22,9 +25,49 @@ const findReadings = (words: readonly string[], startIndex: number, lexicon: Lex
   return readings
 }
 
+/** The numbers that can be read directly after `reading`. */
+const findFollowingValues = (words: readonly string[], reading: Reading, lexicon: Lexicon): number[] =>
+  findReadings(words, reading.endIndex, lexicon)
+    .filter(isNumberReading)
+    .map(({ meaning }) => meaning.value)
+
+/** Whether `reading` and the words after it are the two numbers after `referenceValue`, in full or as short forms. */
+const startsConsecutivePair = (
+  words: readonly string[],
+  reading: Reading,
+  referenceValue: number,
+  lexicon: Lexicon
+): boolean =>
+  expandShortForm(reading.meaning.value, referenceValue) === referenceValue + 1 &&
+  findFollowingValues(words, reading, lexicon).some(
+    value => expandShortForm(value, referenceValue + 1) === referenceValue + 2
+  )
+
+/** Whether the words after `reading` continue the count, although they could also extend `reading`. */
+const precedesNextCount = (
+  words: readonly string[],
+  reading: Reading,
+  expectedValue: number,
+  lexicon: Lexicon
+): boolean => {
+  const { value } = reading.meaning
+  if (value > expectedValue) return false
+  if (value < expectedValue) return findFollowingValues(words, reading, lexicon).includes(expectedValue)
+  // The text ends with the beginning of the successor: "two twenty, two".
+  const remainingText = words.slice(reading.endIndex).join('')
+  return (lexicon.spellings[value + 1] ?? []).some(spelling => spelling.startsWith(remainingText))
+}
+
+/** No number ends in one of its own magnitude, so "two twenty two twenty-five" does not start with 222. */
+const precedesSimilarNumber = (words: readonly string[], reading: Reading, lexicon: Lexicon): boolean => {
+  const { value } = reading.meaning
+  return findFollowingValues(words, reading, lexicon).some(other => other >= value && other <= 2 * value)
+}
+
 /**
  * Reads the longest phrase at `words[startIndex]`, unless a shorter one leaves words that continue the count from
- * `referenceValue`: "one hundred one hundred one" is 100 and 101.
+ * `referenceValue`. After 19, "twenty one" is 20 and a short form of 21; after 99, "one hundred one hundred one" is 100
+ * and 101.
  */
 export const readPhrase = (
   words: readonly string[],
@@ -39,18 +82,14 @@ export const readPhrase = (
     isExact: true,
     endIndex: startIndex + 1,
   }
+  const shorterNumbers = readings.filter(isNumberReading)
+  const pairStart = shorterNumbers.findLast(reading => startsConsecutivePair(words, reading, referenceValue, lexicon))
+  if (pairStart) return pairStart
   if (longestReading.meaning.value === expectedValue) return longestReading
-
-  const precedesCount = ({ meaning: { kind, value }, endIndex }: Reading): boolean => {
-    if (kind !== 'number') return false
-    const nextValues = findReadings(words, endIndex, lexicon).map(({ meaning }) => meaning.value)
-    // No number ends in a larger one of the same magnitude.
-    if (nextValues.some(nextValue => nextValue > value && nextValue <= 2 * value)) return true
-    if (value !== expectedValue) return value < expectedValue && nextValues.includes(expectedValue)
-    // The successor's last digit ("twenty, one"), or its first word at the end of the text ("two twenty, two").
-    const remainingText = words.slice(endIndex).join('')
-    const successorSpellings = lexicon.spellings[value + 1] ?? []
-    return nextValues.includes((value + 1) % 10) || successorSpellings.some(text => text.startsWith(remainingText))
-  }
-  return readings.findLast(precedesCount) ?? longestReading
+  // After a lost 101, "cent deux cent trois" starts with 102, not with 100 and 203.
+  const isLongestInStep = longestReading.meaning.value === referenceValue + MAX_STEP
+  const precedesSeparateNumber = (reading: Reading): boolean =>
+    precedesNextCount(words, reading, expectedValue, lexicon) ||
+    (!isLongestInStep && precedesSimilarNumber(words, reading, lexicon))
+  return shorterNumbers.findLast(precedesSeparateNumber) ?? longestReading
 }

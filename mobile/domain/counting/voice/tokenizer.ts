@@ -39,29 +39,38 @@ export const readTokens = (
     else if (isExact) referenceValue = Math.max(referenceValue, value)
   }
 
+  /** Splits `text`, a run of digits and punctuation at `offset`, into numbers. */
   const addDigitTokens = (text: string, offset: number): void => {
     let isContinuation = DIGITS_END_PATTERN.test(transcript.substring(offset - 3, offset))
-    let digits = text.replace(/\D/g, '')
-    for (let index = 0; digits !== '';) {
+    let unreadDigits = text.replace(/\D/g, '')
+    let textIndex = 0
+    while (unreadDigits !== '') {
       const numberDigits =
-        startValue === null ? digits : readLeadingDigits(digits, referenceValue, isContinuation, lexicon)
-      const key = numberDigits ?? digits.charAt(0)
-      addToken(numberDigits ? createNumberMeaning(Number(key)) : { kind: 'word', key, value: 0 }, true, offset + index)
+        startValue === null ? unreadDigits : readLeadingDigits(unreadDigits, referenceValue, isContinuation, lexicon)
+      // A digit that starts no number becomes an unknown word.
+      const key = numberDigits ?? unreadDigits.charAt(0)
+      const meaning: Meaning = numberDigits ? createNumberMeaning(Number(key)) : { kind: 'word', key, value: 0 }
+      addToken(meaning, true, offset + textIndex)
       isContinuation = numberDigits !== null
-      digits = digits.slice(key.length)
-      if (digits !== '') for (const digit of key) index = text.indexOf(digit, index) + 1
+      unreadDigits = unreadDigits.slice(key.length)
+      for (const digit of key) textIndex = text.indexOf(digit, textIndex) + 1
     }
   }
 
+  // A lexeme is a run of digits or a word. A phrase can span several words.
   const lexemes = [...transcript.slice(startOffset).matchAll(LEXEME_PATTERN)]
   const words = lexemes.map(([text, digitText]) => digitText ?? normalizeText(text))
-  let nextIndex = 0
-  lexemes.forEach(({ 1: digitText, index: lexemeOffset }, index) => {
-    if (digitText !== undefined) return addDigitTokens(digitText, startOffset + lexemeOffset)
-    if (index < nextIndex) return
-    const { meaning, isExact, endIndex } = readPhrase(words, index, referenceValue, lexicon)
-    addToken(meaning, isExact, startOffset + lexemeOffset)
-    nextIndex = endIndex
+  let phraseEndIndex = 0
+  lexemes.forEach((lexeme, index) => {
+    const digitText = lexeme[1]
+    const offset = startOffset + lexeme.index
+    if (digitText !== undefined) {
+      addDigitTokens(digitText, offset)
+    } else if (index >= phraseEndIndex) {
+      const { meaning, isExact, endIndex } = readPhrase(words, index, referenceValue, lexicon)
+      addToken(meaning, isExact, offset)
+      phraseEndIndex = endIndex
+    }
   })
   return tokens
 }

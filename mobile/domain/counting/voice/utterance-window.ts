@@ -2,6 +2,8 @@ import type { TranscriptEvent } from '../counter-inputs'
 import type { Lexicon } from './lexicon'
 import { readTokens, type Token } from './tokenizer'
 
+/** Results closer together than this do not hold separately spoken words. */
+export const MIN_SEPARATION_MS = 500
 /** The number of trailing tokens that a later result can still revise. */
 const WINDOW_TOKEN_COUNT = 6
 /** The characters before the window that are compared to detect a rewrite of earlier text. */
@@ -37,7 +39,7 @@ export const createWindow = (startRepCount: number): UtteranceWindow => ({
 const isSameToken = (token: Token | undefined, otherToken: Token | undefined): boolean =>
   token?.meaning.key === otherToken?.meaning.key
 
-export const getTokenCount = ({ droppedCount, tokens }: UtteranceWindow): number => droppedCount + tokens.length
+const getTokenCount = ({ droppedCount, tokens }: UtteranceWindow): number => droppedCount + tokens.length
 
 /** Whether `revised` starts with all the tokens of `window`. */
 export const isExtension = (window: UtteranceWindow, revised: UtteranceWindow): boolean =>
@@ -97,4 +99,32 @@ export const trimWindow = (window: UtteranceWindow, repCount: number): Utterance
     droppedCount: window.droppedCount + overflowCount,
     referenceValue: Math.min(repCount, firstToken.referenceValue),
   }
+}
+
+/** Whether a result with a new `utteranceIndex` repeats or extends the previous utterance. */
+export const isRepeatedResult = (
+  previous: UtteranceWindow,
+  revised: UtteranceWindow,
+  isFinal: boolean,
+  intervalMs: number
+): boolean => {
+  const { tokens } = previous
+  if (tokens.length === 0 || !isExtension(previous, revised)) return false
+  if (revised.tokens.length > tokens.length || (isFinal && intervalMs < MIN_SEPARATION_MS)) return true
+  // A trainee says "next" again, or one number again after an undo, but not a whole sequence of numbers.
+  return tokens.length > 1 && tokens.some(({ meaning }) => meaning.kind === 'number')
+}
+
+/** Whether a result after a pause starts a new transcript, although no final result ended the previous one. */
+export const isTranscriptReset = (
+  previous: UtteranceWindow,
+  revised: UtteranceWindow,
+  isFinal: boolean,
+  repCount: number
+): boolean => {
+  const hasShrunkByHalf = getTokenCount(revised) <= Math.ceil(getTokenCount(previous) / 2)
+  if (!hasShrunkByHalf) return false
+  if (isExtension(previous, revised) || revised.transcript.startsWith(previous.transcript)) return false
+  // A short final result corrects the transcript, unless it holds a number that has not counted yet.
+  return !isFinal || revised.tokens.some(({ meaning }) => meaning.value > repCount)
 }

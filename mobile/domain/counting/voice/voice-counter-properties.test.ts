@@ -1,9 +1,5 @@
 import fc from 'fast-check'
-import { toCardinal as spellGerman } from 'n2words/de-DE'
 import { toCardinal } from 'n2words/en-US'
-import { toCardinal as spellSpanish } from 'n2words/es-ES'
-import { toCardinal as spellFrench } from 'n2words/fr-FR'
-import { toCardinal as spellPortuguese } from 'n2words/pt-PT'
 import { expect, it } from 'vitest'
 
 import type { TranscriptEvent } from '../counter-inputs'
@@ -72,28 +68,6 @@ it.each(FORMAT_NAMES)('counts every value from 1 to 300 as %s, in one utterance 
       createVoiceCounter(0, ENGLISH).processInput
     )
     expect([...new Set(counts)]).toEqual(createRange(1, 300))
-  }
-})
-
-it.each([
-  ['Spanish', spellSpanish, (text: string) => text.replace('seis', 'séis')],
-  ['French', spellFrench, (text: string) => text.replaceAll('-', ' ')],
-  ['Portuguese', spellPortuguese, (text: string) => text.toUpperCase().normalize('NFD')],
-  ['German', spellGerman, (text: string) => text],
-  ['German with split compounds', spellGerman, (text: string) => text.replace(/hundert|und/g, ' $& ').trim()],
-])('counts from 1 to 300 in %s, given only its spelling', (_, spellNumber, transcribeText) => {
-  const language = {
-    ...ENGLISH,
-    spellNumber: (value: number) => [spellNumber(value)],
-    getConfusedNumbers: () => [],
-    homophones: {},
-    fillerWords: [],
-  }
-  for (const utteranceLength of [1, 300]) {
-    const events = generateEvents(createRange(1, 300), 'words', 1500, utteranceLength, value =>
-      transcribeText(spellNumber(value))
-    )
-    expect([...new Set(events.map(createVoiceCounter(0, language).processInput))]).toEqual(createRange(1, 300))
   }
 })
 

@@ -1,11 +1,23 @@
 import type { TranscriptEvent } from '../counter-inputs'
 import type { RepCounter } from '../rep-counter'
-import { createDecoderState, decodeTokens, startPhrase } from './count-decoder'
-import { createEchoFilter, MAX_RECOGNITION_DELAY_MS, type AttributedToken } from './echo-filter'
+import { createDecoderState, decodeMisheardPhrase, decodeTokens, startPhrase } from './count-decoder'
+import {
+  createTextEchoFilter,
+  createTimingEchoFilter,
+  MAX_RECOGNITION_DELAY_MS,
+  type AttributedToken,
+} from './echo-filter'
 import { getLexicon } from './lexicon'
-import { decodeMisheardPhrase } from './misheard-phrase'
-import { isRepeatedResult, isTranscriptReset } from './utterance-boundary'
-import { createWindow, getOverflowCount, isExtension, reviseWindow, trimWindow } from './utterance-window'
+import {
+  createWindow,
+  getOverflowCount,
+  isExtension,
+  isRepeatedResult,
+  isTranscriptReset,
+  reviseWindow,
+  trimWindow,
+  type UtteranceWindow,
+} from './utterance-window'
 import type { VoiceCommand, VoiceLanguage } from './voice-language'
 
 /** Words that are added after an interval of at least this length start a new phrase. */
@@ -42,13 +54,37 @@ const isLoneToken = (tokens: readonly AttributedToken[], kind: 'next' | 'number'
 const getReply = (tokens: readonly AttributedToken[]): AttributedToken[] =>
   tokens.slice(tokens.findLastIndex(({ speaker }) => speaker === 'app') + 1)
 
+/** The command in `reply`, if the trainee said it, once or repeatedly, and nothing else. */
+const findLoneCommand = (reply: readonly AttributedToken[]): VoiceCommand | undefined => {
+  const command = reply[0]?.meaning.command
+  const isAlone = reply.every(({ speaker, meaning }) => speaker === 'trainee' && meaning.command === command)
+  return isAlone ? command : undefined
+}
+
+const replacesCommittedTokenWithWord = (previous: UtteranceWindow, revised: UtteranceWindow): boolean =>
+  revised.committedCount < previous.committedCount && revised.tokens[revised.committedCount]?.meaning.kind === 'word'
+
 /**
  * Counts spoken numbers and "next", and recognises commands. Speech is divided into phrases at pauses. The open phrase
  * is decoded again on every result, so its reps can be retracted; a settled phrase is not decoded again.
+ *
+ * Each result passes through four stages:
+ * 1. `utterance-window` keeps the end of the transcript that the recogniser can still revise.
+ * 2. `tokenizer` turns that text into numbers, commands and other words, using the language's `lexicon`.
+ * 3. `echo-filter` attributes each token to the trainee or the app.
+ * 4. `count-decoder` applies the trainee's tokens to the count.
+ *
+ * `isAppSpeechForeign` is true when the app speaks another language than `language`.
  */
-export const createVoiceCounter = (startRepCount: number, language: VoiceLanguage): VoiceCounter => {
+export const createVoiceCounter = (
+  startRepCount: number,
+  language: VoiceLanguage,
+  { isAppSpeechForeign = false } = {}
+): VoiceCounter => {
   const lexicon = getLexicon(language)
-  const { beginAppSpeech, attributeTokens } = createEchoFilter(lexicon)
+  const { beginAppSpeech, attributeTokens } = isAppSpeechForeign
+    ? createTimingEchoFilter()
+    : createTextEchoFilter(lexicon)
   const commandQueue: VoiceCommand[] = []
   let window = createWindow(startRepCount)
   let utteranceIndex: number | null = null
@@ -58,6 +94,7 @@ export const createVoiceCounter = (startRepCount: number, language: VoiceLanguag
   let current = committed
   /** `committed` before the latest phrase, if that was one number, which the final result can still retract. */
   let beforeLoneNumber: typeof committed | null = null
+  /** Whether a partial result of the open phrase was a lone "next" that counted. */
   let wasRecognizedAsNext = false
 
   const getOpenCount = (): number => window.tokens.length - window.committedCount
@@ -82,10 +119,8 @@ export const createVoiceCounter = (startRepCount: number, language: VoiceLanguag
     if (tokenCount === 0) return
     const tokens = readOpenPhrase(tokenCount)
     const reply = getReply(tokens)
-    const command = reply[0]?.meaning.command
-    if (command && reply.every(({ speaker, meaning }) => speaker === 'trainee' && meaning.command === command)) {
-      commandQueue.push(command)
-    }
+    const command = findLoneCommand(reply)
+    if (command) commandQueue.push(command)
     let state = decodeTokens(committed.state, tokens, { tokenCount, isSettled: true }, lexicon)
     if (state.repCount === committed.state.repCount)
       state = decodeMisheardPhrase(state, reply, wasRecognizedAsNext, lexicon)
@@ -107,8 +142,9 @@ export const createVoiceCounter = (startRepCount: number, language: VoiceLanguag
     // A recogniser waits for silence before its final result, so the interval before that one shows no pause.
     const isNewPhrase = followsPause && !event.isFinal && getOpenCount() > 0 && isExtension(window, revised)
     if (!isNewUtterance && !isNewPhrase) {
-      const replacement = revised.committedCount < window.committedCount && revised.tokens[revised.committedCount]
-      if (event.isFinal && replacement && replacement.meaning.kind === 'word') committed = beforeLoneNumber ?? committed
+      if (event.isFinal && beforeLoneNumber && replacesCommittedTokenWithWord(window, revised)) {
+        committed = beforeLoneNumber
+      }
       window = revised
       return
     }

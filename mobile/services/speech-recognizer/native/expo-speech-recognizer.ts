@@ -49,6 +49,10 @@ const ensurePermission = async (): Promise<boolean> =>
   (await ExpoSpeechRecognitionModule.getPermissionsAsync()).granted ||
   (await ExpoSpeechRecognitionModule.requestPermissionsAsync()).granted
 
+/** iOS reports a locale without an on-device model as an unavailable recogniser. */
+const isUnavailable = (failure: CountingFailure | null): boolean =>
+  failure === 'recognizerUnavailable' || failure === 'languageUnavailable'
+
 const startListening = (
   listener: SpeechListener,
   request: RecognitionRequest,
@@ -87,8 +91,8 @@ const startListening = (
   }
 
   /** Restarts one recogniser until the session is released (null) or that recogniser has failed for good. */
-  const runTasks = async (isOnDevice: boolean): Promise<CountingFailure | null> => {
-    const options = createRecognitionOptions(request, isOnDevice)
+  const runTasks = async (locale: string, isOnDevice: boolean): Promise<CountingFailure | null> => {
+    const options = createRecognitionOptions(locale, request.hintPhrases, isOnDevice)
     const decideRestart = createRestartPolicy()
     while (!isReleased) {
       utteranceIndex++
@@ -111,12 +115,22 @@ const startListening = (
     return null
   }
 
+  /** Runs the first available of `request.locales`. */
+  const runLocales = async (isOnDevice: boolean): Promise<CountingFailure | null> => {
+    let failure: CountingFailure | null = null
+    for (const locale of request.locales) {
+      failure = await runTasks(locale, isOnDevice)
+      if (!isUnavailable(failure)) break
+    }
+    return failure
+  }
+
   const runRecognizers = async (): Promise<CountingFailure | null> => {
-    const onDeviceFailure = canRequireOnDeviceRecognition() ? await runTasks(true) : 'recognizerUnavailable'
-    if (onDeviceFailure !== 'recognizerUnavailable' && onDeviceFailure !== 'languageUnavailable') return onDeviceFailure
+    const onDeviceFailure = canRequireOnDeviceRecognition() ? await runLocales(true) : 'recognizerUnavailable'
+    if (!isUnavailable(onDeviceFailure)) return onDeviceFailure
     setListening(false)
     if (!(await flagStore.getFlag('networkSpeechAllowed'))) return 'speechConsentRequired'
-    return runTasks(false)
+    return runLocales(false)
   }
 
   const runSession = async (previousCompletion: Promise<unknown> | undefined): Promise<CountingFailure | null> => {
@@ -144,8 +158,10 @@ export const createExpoSpeechRecognizer = (dependencies: Dependencies): SpeechRe
   startListening: (listener, request) => startListening(listener, request, dependencies),
   getTimestampMs: () => performance.now(),
   canDownloadModel: () => Platform.OS === 'android' && canRequireOnDeviceRecognition(),
-  downloadModel: async locale => {
+  downloadModel: async locales => {
     try {
+      const { locales: supportedLocales } = await ExpoSpeechRecognitionModule.getSupportedLocales({})
+      const locale = locales.find(candidate => supportedLocales.includes(candidate)) ?? locales[0]
       const { status } = await ExpoSpeechRecognitionModule.androidTriggerOfflineModelDownload({ locale })
       return status === 'download_success' ? 'installed' : 'pending'
     } catch (error) {

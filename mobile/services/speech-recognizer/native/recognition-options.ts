@@ -1,9 +1,8 @@
 import type { ExpoSpeechRecognitionOptions } from 'expo-speech-recognition'
 
-import type { RecognitionRequest } from '../speech-recognizer'
-
 export const createRecognitionOptions = (
-  { locale, hintPhrases }: RecognitionRequest,
+  locale: string,
+  hintPhrases: readonly string[],
   isOnDevice: boolean
 ): ExpoSpeechRecognitionOptions => ({
   lang: locale,

@@ -1,6 +1,7 @@
 import { toCardinal } from 'n2words/en-US'
 
 import type { VoiceLanguage } from '../voice-language'
+import { getTeenConfusions } from './number-variants'
 
 /** Recognisers turn the breath after a number into "th". 128 is also "a hundred and twenty-eight" and "one twenty-eight". */
 const spellNumber = (value: number): string[] => {
@@ -17,18 +18,15 @@ const spellNumber = (value: number): string[] => {
 }
 
 /** "Thirteen" sounds like "thirty", and "hundred and one" like "hundred eighty-one". */
-const getConfusedNumbers = (value: number): number[] => {
+const getSubstituteNumbers = (value: number): number[] => {
   const remainder = value % 100
-  const hundreds = value - remainder
-  if (remainder >= 13 && remainder <= 19) return [hundreds + (remainder - 10) * 10]
-  if (remainder >= 30 && remainder % 10 === 0) return [hundreds + remainder / 10 + 10]
-  return hundreds > 0 && remainder > 0 && remainder < 10 ? [value + 80] : []
+  return value > 100 && remainder > 0 && remainder < 10 ? [value + 80] : getTeenConfusions(value)
 }
 
 export const ENGLISH: VoiceLanguage = {
-  locale: 'en-US',
+  locales: ['en-US', 'en-AU', 'en-CA', 'en-GB', 'en-IE', 'en-IN', 'en-NZ', 'en-SG', 'en-ZA'],
   spellNumber,
-  getConfusedNumbers,
+  getSubstituteNumbers,
   nextPhrases: ['next'],
   commands: { done: ['done'], undo: ['undo'], skip: ['skip'], moreTime: ['more time'] },
   homophones: {
