@@ -1,8 +1,8 @@
-import { getButton, openScenario, openTab, pressButton, pressDialogButton } from '@/scripts/browser/app-driver'
+import { getButton, openScenario, openTab, pressButton, pressDialogButton, tapReps } from '@/scripts/browser/app-driver'
 import { damageDatabase, waitForLatestCopy } from '@/scripts/browser/database-driver'
 
 import { expect, test } from './support/fixtures'
-import { expectGroup, expectHeading, expectImage } from './support/page-helpers'
+import { expectGroup, expectHeading, expectImage, expectRepCount } from './support/page-helpers'
 
 const listKeptFiles = page =>
   page.evaluate(async () => {
@@ -24,6 +24,17 @@ test('damage that one screen meets leads to the automatic copy, and sets the fil
   expect(await listKeptFiles(page)).toContainEqual(expect.stringMatching(/^damaged-/))
   await page.goto('/')
   await expectHeading(page, 'Week 4 · Day 2')
+})
+
+test('a workout resumes with the rep whose write failed on a damaged index', async ({ page }) => {
+  await openScenario(page, 'resume')
+  await pressButton(page, 'Resume')
+  await expect(page.getByTestId('rep-counter')).toBeEnabled()
+  await damageDatabase(page, 'sessions_id_unique')
+  await tapReps(page, 1)
+  await pressButton(page, 'Keep this data')
+  await pressButton(page, 'Restore')
+  await expectRepCount(page, 8)
 })
 
 test('all data is deleted from the recovery screen, with the copies', async ({ page }) => {

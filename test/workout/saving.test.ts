@@ -1,6 +1,7 @@
 import { expect, it, vi } from 'vitest'
 
 import { BADGE_NAMES } from '@/mobile/text/badge-names'
+import { loadBriefing } from '@/mobile/workout/load-briefing'
 
 import { openPlacedApp, passDays } from '../support/test-app'
 import { startWorkout } from './workout-harness'
@@ -32,6 +33,20 @@ it('reports a refused write until a later one has brought the database up to dat
   await workout.waitMs(100)
   expect(workout.getState().saveFailure).toBeNull()
   expect(await workout.getStoredReps()).toEqual([2, 0, 0, 0, 0])
+})
+
+it('resumes with a rep that the closed screen had not yet saved', async () => {
+  const workout = await startWorkout({ setReps: [7] })
+  workout.app.sqlDriver.setStatementHook(() => {
+    throw new Error('database disk image is malformed')
+  })
+  await workout.performReps(1)
+  workout.closeScreen()
+  await workout.waitMs(100)
+  workout.app.sqlDriver.setStatementHook(null)
+  expect(await workout.getStoredReps()).toEqual([7, 0, 0, 0, 0])
+  const { session } = await loadBriefing(workout.app.client, workout.getSession().id)
+  expect(session.sets[0]?.actualReps).toBe(8)
 })
 
 it('announces the streak badge that the database then awards', async () => {

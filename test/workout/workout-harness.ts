@@ -4,6 +4,7 @@ import type { CountMode } from '@/mobile/domain/counting/rep-counter'
 import type { SessionRequest } from '@/mobile/domain/plan/eligibility'
 import { getSetReps } from '@/mobile/domain/session/session'
 import type { Settings } from '@/mobile/domain/settings/settings'
+import { loadBriefing } from '@/mobile/workout/load-briefing'
 import { reduceWorkout } from '@/mobile/workout/reduce-workout'
 import { createRuntime } from '@/mobile/workout/runtime/runtime'
 import { createWorkoutState, selectCountMode, selectRepCount } from '@/mobile/workout/workout-state'
@@ -19,7 +20,7 @@ const openWorkout = async (app: TestApp, sessionId: string, isBodyVisible: boole
   const devices = createFakeDevices(frame => runtime.processFrame(frame))
   devices.status.isBodyVisible = isBodyVisible
   const initialState = createWorkoutState({
-    ...(await client.workout.getBriefing.query({ sessionId })),
+    ...(await loadBriefing(client, sessionId)),
     settings: await client.settings.getSettings.query(),
   })
   const runtime = createRuntime(reduceWorkout, initialState, { services: devices.services, client })

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '@/mobile/theme/tokens'
-import { useApi } from '@/mobile/ui/data/api-context'
+import { useApi, useApiClient } from '@/mobile/ui/data/api-context'
 import { QueryGate } from '@/mobile/ui/data/query-gate'
 import { useSettings } from '@/mobile/ui/data/use-settings'
 import { Page, PageFrame, PageHeader } from '@/mobile/ui/ds/layout'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
+import { loadBriefing } from '@/mobile/workout/load-briefing'
 import { reduceWorkout } from '@/mobile/workout/reduce-workout'
 import { createWorkoutState, type WorkoutInput } from '@/mobile/workout/workout-state'
 
@@ -73,8 +74,14 @@ const RunningWorkout = (briefing: Omit<WorkoutInput, 'settings'>): ReactElement 
 
 export const WorkoutScreen = ({ route, navigation }: RootScreenProps<'Workout'>): ReactElement => {
   const { sessionId } = route.params
+  const client = useApiClient()
   // The session is read once; from then on the workout store is ahead of the database.
-  const query = useQuery(useApi().workout.getBriefing.queryOptions({ sessionId }, { staleTime: 'static', gcTime: 0 }))
+  const query = useQuery({
+    queryKey: useApi().workout.getBriefing.queryKey({ sessionId }),
+    queryFn: () => loadBriefing(client, sessionId),
+    staleTime: 'static',
+    gcTime: 0,
+  })
   if (query.data) return <RunningWorkout key={sessionId} {...query.data} />
   return (
     <Page>

@@ -16,6 +16,16 @@ type CommandOutbox = {
   discardWrites: () => void
 }
 
+/** An outbox keeps retrying after its screen has unmounted, for example under the recovery screen. */
+const pendingOutboxes = new Map<CommandOutbox, ApiClient>()
+
+/** Resolves after one more attempt at every write of `client` that is still queued. */
+export const flushPendingWrites = async (client: ApiClient): Promise<void> => {
+  for (const [outbox, outboxClient] of [...pendingOutboxes]) {
+    if (outboxClient === client) await outbox.flushWrites()
+  }
+}
+
 const serializeResult = (session: Session): string =>
   [session.status, session.currentSetIndex, ...getSetReps(session)].join()
 
@@ -27,6 +37,7 @@ export const createCommandOutbox = (client: ApiClient, sendEvent: (event: Device
   const writes: Write[] = []
   let timer: ReturnType<typeof setTimeout> | undefined
   let isFlushing = false
+  let latestFlush = Promise.resolve()
   let refusal: unknown = null
 
   const sendWrite = async ({ command, occurredAt, expectedSession }: Write): Promise<void> => {
@@ -44,16 +55,14 @@ export const createCommandOutbox = (client: ApiClient, sendEvent: (event: Device
     }
   }
 
-  const flushWrites = async (): Promise<void> => {
-    clearTimeout(timer)
-    timer = undefined
-    if (isFlushing) return
+  const sendQueuedWrites = async (): Promise<void> => {
     isFlushing = true
     try {
       for (let write = writes[0]; write; write = writes[0]) {
         await sendWrite(write)
         writes.shift()
       }
+      pendingOutboxes.delete(outbox)
       if (refusal === null) sendEvent({ type: 'WritesDrained' })
       else sendEvent({ type: 'WriteFailed', saveFailure: { error: refusal, isRetrying: false } })
     } catch (error) {
@@ -66,16 +75,26 @@ export const createCommandOutbox = (client: ApiClient, sendEvent: (event: Device
     }
   }
 
-  return {
+  const flushWrites = (): Promise<void> => {
+    clearTimeout(timer)
+    timer = undefined
+    if (!isFlushing) latestFlush = sendQueuedWrites()
+    return latestFlush
+  }
+
+  const outbox: CommandOutbox = {
     flushWrites,
     enqueueWrite: write => {
       writes.push(write)
+      pendingOutboxes.set(outbox, client)
       // While a retry is scheduled, it sends this write too.
       if (timer === undefined) runAfterFrame(flushWrites)
     },
     discardWrites: () => {
       clearTimeout(timer)
       writes.length = 0
+      pendingOutboxes.delete(outbox)
     },
   }
+  return outbox
 }
