@@ -1,7 +1,7 @@
 import { sumValues } from '@/mobile/domain/arrays'
 
+import { getPercentile } from '../percentile'
 import { computeForecastMetrics, type ForecastMetrics } from './forecast-metrics'
-import { getPercentile } from './percentile'
 import type { Outcome } from './simulate-trainee'
 import { SESSIONS_PER_WEEK } from './trainee-model'
 
@@ -60,7 +60,7 @@ export const computeMetrics = (outcomes: readonly Omit<Outcome, 'trainee'>[]): M
   const goalWeeks = outcomes.map(({ weeksToGoal }) => weeksToGoal ?? Infinity)
   return {
     failedSessionRate: sumValues(failureRunLengths) / allAttempts.length,
-    p95FailureRunLength: getPercentile(failureRunLengths, 95),
+    p95FailureRunLength: failureRunLengths.length === 0 ? 0 : getPercentile(failureRunLengths, 95),
     blockedTraineeCount: infeasibleRunLengths.filter(runLength => runLength >= BLOCKED_RUN_LENGTH).length,
     maxInfeasibleRunLength: Math.max(...infeasibleRunLengths),
     goalRate: goalWeeks.filter(Number.isFinite).length / outcomes.length,

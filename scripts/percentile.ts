@@ -1,0 +1,3 @@
+/** Nearest-rank percentile; NaN when `values` is empty. */
+export const getPercentile = (values: readonly number[], percent: number): number =>
+  Float64Array.from(values).sort()[Math.ceil((values.length * percent) / 100) - 1] ?? NaN

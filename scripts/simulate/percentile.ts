@@ -1,3 +1,0 @@
-/** Nearest-rank percentile; 0 when `values` is empty. */
-export const getPercentile = (values: readonly number[], percent: number): number =>
-  Float64Array.from(values).sort()[Math.ceil((values.length * percent) / 100) - 1] ?? 0
