@@ -10,7 +10,7 @@ type Cue = { channel: 'haptic' | 'sound' | 'speech' | 'screenReader'; value: str
 export type CueRecorder = {
   services: Pick<Services, 'haptics' | 'screenReader' | 'soundPlayer' | 'speaker'>
   getCues: () => readonly Cue[]
-  /** A page cannot detect a screen reader, so this stands in for the system's answer. */
+  /** A page cannot detect a screen reader, so this simulates the system setting. */
   isScreenReaderEnabled: StorageCell<boolean>
 }
 

@@ -8,7 +8,7 @@ const SECOND_TAB_MESSAGE = 'Upfold is already open in another tab or window. Clo
 const { background, text, accent, onAccent } = PALETTES.dark
 
 /**
- * Stands in for the app when the browser refuses the database's files. The data is sound, so the app's recovery screen
+ * Replaces the app when the browser cannot open the database files. The data is intact, so the app's recovery screen
  * must not appear. Retry reloads, because expo-sqlite's worker cannot open a file after a failure.
  */
 export const showOpenFailurePage = (error: unknown): void =>

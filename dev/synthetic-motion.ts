@@ -1,10 +1,10 @@
 import type { AccelerationSample } from '@/mobile/domain/counting/counter-inputs'
 
-const GRAVITY_METRES_PER_SECOND_SQUARED = 9.81
-const HIP_TO_PHONE_METRES = 0.3
+const GRAVITY_METERS_PER_SECOND_SQUARED = 9.81
+const HIP_TO_PHONE_METERS = 0.3
 
-/** The torso moves to `tiltDegrees` above the floor while the hips rise by `liftMetres`, both with cosine easing. */
-export type MotionSegment = { durationMs: number; tiltDegrees: number; liftMetres?: number }
+/** The torso moves to `tiltDegrees` above the floor while the hips rise by `liftMeters`, both with cosine easing. */
+export type MotionSegment = { durationMs: number; tiltDegrees: number; liftMeters?: number }
 
 type SitUpOptions = { movementMs?: number; amplitudeDegrees?: number; topPauseMs?: number; bottomPauseMs?: number }
 
@@ -35,20 +35,20 @@ export const generateMotionSamples = (
   let startTilt = convertToRadians(segments[0]?.tiltDegrees ?? 0)
   let segmentStartMs = startTimestampMs
   let timestampMs = startTimestampMs + 1000 / sampleRateHz
-  for (const { durationMs, tiltDegrees, liftMetres = 0 } of segments) {
+  for (const { durationMs, tiltDegrees, liftMeters = 0 } of segments) {
     const tiltChange = convertToRadians(tiltDegrees) - startTilt
     const phaseRate = (Math.PI * 1000) / durationMs
     for (; timestampMs <= segmentStartMs + durationMs; timestampMs += 1000 / sampleRateHz) {
       const phase = (Math.PI * (timestampMs - segmentStartMs)) / durationMs
       const tilt = startTilt + (tiltChange * (1 - Math.cos(phase))) / 2
       const tiltRate = (tiltChange * phaseRate * Math.sin(phase)) / 2
-      const easingAcceleration = (phaseRate ** 2 * Math.cos(phase)) / 2 / GRAVITY_METRES_PER_SECOND_SQUARED
-      const verticalG = 1 + liftMetres * easingAcceleration
+      const easingAcceleration = (phaseRate ** 2 * Math.cos(phase)) / 2 / GRAVITY_METERS_PER_SECOND_SQUARED
+      const verticalG = 1 + liftMeters * easingAcceleration
       samples.push({
         timestampMs,
         x: 0,
-        y: verticalG * Math.sin(tilt) - (HIP_TO_PHONE_METRES * tiltRate ** 2) / GRAVITY_METRES_PER_SECOND_SQUARED,
-        z: verticalG * Math.cos(tilt) + HIP_TO_PHONE_METRES * tiltChange * easingAcceleration,
+        y: verticalG * Math.sin(tilt) - (HIP_TO_PHONE_METERS * tiltRate ** 2) / GRAVITY_METERS_PER_SECOND_SQUARED,
+        z: verticalG * Math.cos(tilt) + HIP_TO_PHONE_METERS * tiltChange * easingAcceleration,
       })
     }
     startTilt += tiltChange

@@ -1,5 +1,6 @@
 import { copyLiteRtRuntime } from './browser/litert-runtime'
-import { runExpo } from './expo-cli'
+import { runExpoInForeground } from './expo-cli'
 
 copyLiteRtRuntime()
-runExpo(['export', '--platform', 'web', ...process.argv.slice(2), 'dev'])
+// Expo reads a directory that follows a boolean flag, such as --clear, as that flag's value.
+runExpoInForeground(['export', ...process.argv.slice(2), '--platform', 'web', 'dev'])

@@ -23,6 +23,8 @@ const SETTLE_DELAY_MS = 700
 const captureScreenshots = async (): Promise<void> => {
   const { values, positionals } = parseArgs({ options: { 'output-dir': { type: 'string' } }, allowPositionals: true })
   const outputDirectory = values['output-dir']
+  const unknownName = positionals.find(name => !(name in SCREEN_STATES))
+  if (unknownName) throw new Error(`state "${unknownName}" is not one of ${Object.keys(SCREEN_STATES).join(', ')}`)
   const server = await startStaticServer(WEB_BUILD_DIRECTORY)
   const browser = await launchChromium()
   try {

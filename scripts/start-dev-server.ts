@@ -1,5 +1,5 @@
 import { copyLiteRtRuntime } from './browser/litert-runtime'
-import { runExpo } from './expo-cli'
+import { runExpoInForeground } from './expo-cli'
 
 copyLiteRtRuntime()
-runExpo(['start', 'dev', '--web', ...process.argv.slice(2)])
+runExpoInForeground(['start', 'dev', '--web', ...process.argv.slice(2)])

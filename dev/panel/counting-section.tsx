@@ -4,21 +4,21 @@ import type { CountingFailure } from '@/mobile/services/counting-failure'
 
 import { INPUT_SOURCES, type DevEnvironment } from '../dev-environment'
 import { MODEL_STATES } from '../fakeSpeechRecognizer'
-import { Choice, Lines, PanelSection } from './panel-controls'
+import { LineList, PanelSection, SelectField } from './panel-controls'
 
-type FailureChoiceProps = {
+type FailureSelectProps = {
   label: string
   failures: CountingFailure[]
   onChange: (failure: CountingFailure | null) => void
 }
 
-const FailureChoice = ({ label, failures, onChange }: FailureChoiceProps): ReactElement => {
+const FailureSelect = ({ label, failures, onChange }: FailureSelectProps): ReactElement => {
   const [value, setValue] = useState<CountingFailure | 'none'>('none')
   const selectFailure = (failure: typeof value): void => {
     setValue(failure)
     onChange(failure === 'none' ? null : failure)
   }
-  return <Choice label={label} values={['none', ...failures]} value={value} onChange={selectFailure} />
+  return <SelectField label={label} values={['none', ...failures]} value={value} onChange={selectFailure} />
 }
 
 export const CountingSection = (environment: DevEnvironment): ReactElement => {
@@ -31,26 +31,26 @@ export const CountingSection = (environment: DevEnvironment): ReactElement => {
   }
   return (
     <PanelSection title="Hands-free input">
-      <Choice
+      <SelectField
         label="Microphone and webcam"
         values={INPUT_SOURCES}
         value={inputSource.getValue()}
         onChange={inputSource.setValue}
       />
       <button onClick={simulateRep}>Simulate one rep</button>
-      <FailureChoice label="Sensor fault" failures={['sensorUnavailable']} onChange={accelerometer.setFailure} />
+      <FailureSelect label="Sensor fault" failures={['sensorUnavailable']} onChange={accelerometer.setFailure} />
       {inputSource.getValue() === 'simulated' && (
         <>
           <form action={formData => simulatedRecognizer.emitTranscript(String(formData.get('transcript')))}>
             <input name="transcript" aria-label="Transcript" placeholder="Transcript, then Enter" />
           </form>
-          <Choice
+          <SelectField
             label="On-device speech model"
             values={MODEL_STATES}
             value={simulatedRecognizer.modelState.getValue()}
             onChange={simulatedRecognizer.modelState.setValue}
           />
-          <FailureChoice
+          <FailureSelect
             label="Recogniser fault"
             failures={[
               'microphoneDenied',
@@ -61,7 +61,7 @@ export const CountingSection = (environment: DevEnvironment): ReactElement => {
             ]}
             onChange={simulatedRecognizer.setFailure}
           />
-          <FailureChoice
+          <FailureSelect
             label="Webcam fault"
             failures={['cameraDenied', 'cameraUnavailable', 'cameraInUse', 'modelLoadFailed']}
             onChange={simulatedCamera.setFailure}
@@ -76,7 +76,7 @@ export const CountingSection = (environment: DevEnvironment): ReactElement => {
           </label>
         </>
       )}
-      <Lines
+      <LineList
         lines={cueRecorder
           .getCues()
           .slice(-4)

@@ -8,7 +8,7 @@ import { BILLING_MODES } from '../fakeBilling'
 import { SCENARIOS } from '../scenarios/scenarios'
 import { CountingSection } from './counting-section'
 import { IntegrationSections } from './integration-sections'
-import { Choice, formatTimestamp, Lines, PanelSection } from './panel-controls'
+import { formatTimestamp, LineList, PanelSection, SelectField } from './panel-controls'
 
 const REFRESH_INTERVAL_MS = 500
 
@@ -36,19 +36,19 @@ const DevPanel = ({ environment, container }: DevPanelProps): ReactElement | nul
   return (
     <div onClick={refreshPanel} onChange={refreshPanel}>
       <PanelSection title="Scenario">
-        <Choice
+        <SelectField
           label="Replace all data by"
           values={['', ...Object.keys(SCENARIOS)]}
           value=""
           onChange={name => location.assign(`/?scenario=${name}`)}
         />
-        <Choice
+        <SelectField
           label="Storage fault"
           values={STORAGE_FAULTS}
           value={sqlDriver.fault.getValue()}
           onChange={sqlDriver.fault.setValue}
         />
-        <Choice
+        <SelectField
           label="Zero a page of"
           values={['', ...DAMAGE_TARGETS]}
           value=""
@@ -56,7 +56,7 @@ const DevPanel = ({ environment, container }: DevPanelProps): ReactElement | nul
         />
       </PanelSection>
       <PanelSection title="Clock">
-        <Lines lines={[formatTimestamp(clock.getTime())]} />
+        <LineList lines={[formatTimestamp(clock.getTime())]} />
         {Object.entries(CLOCK_STEPS).map(([label, durationMs]) => (
           <button key={label} onClick={() => clock.advanceTime(durationMs)}>
             {label}
@@ -66,12 +66,12 @@ const DevPanel = ({ environment, container }: DevPanelProps): ReactElement | nul
       </PanelSection>
       <CountingSection {...environment} />
       <PanelSection title="Billing">
-        <Choice label="Store answer" values={BILLING_MODES} value={account.mode} onChange={billing.setMode} />
+        <SelectField label="Store answer" values={BILLING_MODES} value={account.mode} onChange={billing.setMode} />
         <button onClick={billing.approvePendingPurchase}>Approve pending</button>
         <button onClick={billing.declinePendingPurchase}>Decline pending</button>
         <button onClick={billing.expireSubscription}>Expire</button>
         <button onClick={billing.resetAccount}>New account</button>
-        <Lines
+        <LineList
           lines={
             account.purchase
               ? [`owned: ${account.purchase.product}${account.purchase.isExpired ? ' (expired)' : ''}`]

@@ -2,19 +2,19 @@ import type { ReactElement } from 'react'
 
 import type { DevEnvironment } from '../dev-environment'
 import { FAULT_MODES, type FaultControls } from '../fault-injector'
-import { Choice, formatTimestamp, Lines, PanelSection } from './panel-controls'
+import { formatTimestamp, LineList, PanelSection, SelectField } from './panel-controls'
 
-type IntegrationProps = { title: string; service: FaultControls; lines: string[] }
+type IntegrationSectionProps = { title: string; service: FaultControls; lines: string[] }
 
-const Integration = ({ title, service, lines }: IntegrationProps): ReactElement => (
+const IntegrationSection = ({ title, service, lines }: IntegrationSectionProps): ReactElement => (
   <PanelSection title={title}>
-    <Choice
+    <SelectField
       label={`${title} fault`}
       values={FAULT_MODES}
       value={service.getFaultMode()}
       onChange={service.setFaultMode}
     />
-    <Lines lines={lines} />
+    <LineList lines={lines} />
   </PanelSection>
 )
 
@@ -24,14 +24,14 @@ export const IntegrationSections = ({ services }: DevEnvironment): ReactElement 
   const restText = activity?.rest ? `, rest until ${new Date(activity.rest.endsAt).toLocaleTimeString()}` : ''
   return (
     <>
-      <Integration
+      <IntegrationSection
         title="Health store"
         service={healthStore}
         lines={healthStore
           .getSamples()
           .map(sample => `${formatTimestamp(sample.startedAt)}: reps ${sample.totalReps}, v${sample.version}`)}
       />
-      <Integration
+      <IntegrationSection
         title="Widgets"
         service={widgetPublisher}
         lines={widgetPublisher
@@ -41,20 +41,20 @@ export const IntegrationSections = ({ services }: DevEnvironment): ReactElement 
               `${formatTimestamp(entry.startsAt)}: ${entry.status}, streak ${entry.streakWeeks}, reps ${entry.weekReps}`
           )}
       />
-      <Integration
+      <IntegrationSection
         title="Live activity"
         service={liveActivity}
         lines={
           activity ? [`set ${activity.setNumber}/${activity.setCount}, reps ${activity.totalReps}${restText}`] : []
         }
       />
-      <Integration
+      <IntegrationSection
         title="Alerts"
         service={notifier}
         lines={notifier.getPending().map(({ at, id }) => `${formatTimestamp(at)}: ${id}`)}
       />
       <PanelSection title="Crash reports">
-        <Lines lines={crashReporter.getReports().map(report => JSON.stringify(report))} />
+        <LineList lines={crashReporter.getReports().map(report => JSON.stringify(report))} />
       </PanelSection>
     </>
   )

@@ -7,9 +7,19 @@ export const PanelSection = ({ title, children }: PropsWithChildren<{ title: str
   </fieldset>
 )
 
-type ChoiceProps<Value> = { label: string; values: readonly Value[]; value: Value; onChange: (value: Value) => void }
+type SelectFieldProps<Value> = {
+  label: string
+  values: readonly Value[]
+  value: Value
+  onChange: (value: Value) => void
+}
 
-export const Choice = <Value extends string>({ label, values, value, onChange }: ChoiceProps<Value>): ReactElement => (
+export const SelectField = <Value extends string>({
+  label,
+  values,
+  value,
+  onChange,
+}: SelectFieldProps<Value>): ReactElement => (
   <label>
     {label}
     <select value={value} onChange={event => onChange(event.target.value as Value)}>
@@ -20,7 +30,7 @@ export const Choice = <Value extends string>({ label, values, value, onChange }:
   </label>
 )
 
-export const Lines = ({ lines }: { lines: string[] }): ReactElement => <pre>{lines.join('\n') || '(none)'}</pre>
+export const LineList = ({ lines }: { lines: string[] }): ReactElement => <pre>{lines.join('\n') || '(none)'}</pre>
 
 export const formatTimestamp = (time: number): string =>
   new Date(time).toLocaleString(undefined, {

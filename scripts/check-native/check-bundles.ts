@@ -2,8 +2,8 @@ import assert from 'node:assert/strict'
 import { readFileSync, statSync } from 'node:fs'
 import path from 'node:path'
 
+import { runExpoTool } from '../expo-cli'
 import { PLATFORM_MODULES, PLATFORMS, type Platform } from './expectations'
-import { runExpoTool } from './expo-cli'
 
 type ExportMetadata = { fileMetadata: Record<Platform, { bundle: string; assets: { path: string; ext: string }[] }> }
 

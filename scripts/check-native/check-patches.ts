@@ -3,7 +3,8 @@ import { spawnSync } from 'node:child_process'
 import { existsSync, readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 
-import { PROJECT_ROOT, runExpoTool } from './expo-cli'
+import { runExpoTool } from '../expo-cli'
+import { PROJECT_ROOT } from '../project-root'
 
 const PATCH_DIRECTORY = path.join(PROJECT_ROOT, 'patches')
 /** Whitespace is ignored because patch-package inserts LF lines into CRLF files. */

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 
+import { runExpoTool } from '../expo-cli'
 import {
   FIREBASE_MODULES,
   PARTLY_NATIVE_MODULES,
@@ -8,7 +9,6 @@ import {
   type BuildVariant,
   type Platform,
 } from './expectations'
-import { runExpoTool } from './expo-cli'
 
 /** Returns the sorted names of the Expo modules and React Native libraries that autolinking finds. */
 export const findLinkedModules = (projectDirectory: string, platform: Platform): string[] => {

@@ -4,8 +4,9 @@ import plist from '@expo/plist'
 
 import { FIREBASE_FILES } from '@/config/firebase-files'
 
+import { runExpoTool } from '../expo-cli'
+import { PROJECT_ROOT } from '../project-root'
 import type { BuildVariant } from './expectations'
-import { PROJECT_ROOT, runExpoTool } from './expo-cli'
 
 const PREBUILD_INPUTS = [
   'app.config.ts',

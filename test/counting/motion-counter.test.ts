@@ -15,12 +15,12 @@ const PARAMETERS = { seed: 1, numRuns: 40 }
 const LYING = createLyingSegment(2000)
 const STAND_UP = [
   { durationMs: 1000, tiltDegrees: 120 },
-  { durationMs: 1500, tiltDegrees: 90, liftMetres: 0.9 },
+  { durationMs: 1500, tiltDegrees: 90, liftMeters: 0.9 },
   { durationMs: 3000, tiltDegrees: 90 },
 ]
 const LIE_DOWN = [
   { durationMs: 3000, tiltDegrees: 90 },
-  { durationMs: 1500, tiltDegrees: 130, liftMetres: -0.9 },
+  { durationMs: 1500, tiltDegrees: 130, liftMeters: -0.9 },
   createLyingSegment(1500),
   LYING,
 ]
@@ -185,8 +185,8 @@ describe('movements that are not reps', () => {
 
   it.each([1, 2])('withdraws %i deep stoops on the way down once the set begins', stoopCount => {
     const stoop = [
-      { durationMs: 1000, tiltDegrees: 190, liftMetres: -0.3 },
-      { durationMs: 1000, tiltDegrees: 90, liftMetres: 0.3 },
+      { durationMs: 1000, tiltDegrees: 190, liftMeters: -0.3 },
+      { durationMs: 1000, tiltDegrees: 90, liftMeters: 0.3 },
     ]
     const stoops = Array.from({ length: stoopCount }).flatMap(() => stoop)
     expectRepCount([{ durationMs: 2000, tiltDegrees: 90 }, ...stoops, ...LIE_DOWN, ...createSitUpSegments(7)], 7)
@@ -203,8 +203,8 @@ describe('movements that are not reps', () => {
 
   it('ignores squats', () => {
     const squat = [
-      { durationMs: 1000, tiltDegrees: 130, liftMetres: -0.5 },
-      { durationMs: 1000, tiltDegrees: 90, liftMetres: 0.5 },
+      { durationMs: 1000, tiltDegrees: 130, liftMeters: -0.5 },
+      { durationMs: 1000, tiltDegrees: 90, liftMeters: 0.5 },
     ]
     expectRepCount([{ durationMs: 2000, tiltDegrees: 90 }, ...squat, ...squat, ...squat], 0)
   })

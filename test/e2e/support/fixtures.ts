@@ -5,9 +5,6 @@ import { startStaticServer } from '@/scripts/browser/static-server'
 
 export { expect }
 
-/** The browser's pose runtime writes its informational log to `console.error`. */
-const LITERT_LOG_PATTERN = /^(INFO|WARNING): /
-
 /** Serves the web build, and fails any test whose page logs an error. */
 export const test = base.extend({
   server: [
@@ -25,6 +22,6 @@ export const test = base.extend({
     page.on('pageerror', error => errors.push(error.stack))
     page.on('console', message => message.type() === 'error' && errors.push(message.text()))
     await use(page)
-    expect(errors.filter(text => !LITERT_LOG_PATTERN.test(text))).toEqual([])
+    expect(errors).toEqual([])
   },
 })
