@@ -91,7 +91,7 @@ test('settings survive a reload and reach the workout', async ({ page }) => {
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(18, 18, 18)')
 })
 
-test('reminders follow the chosen days and time, and skip the lock', async ({ page }) => {
+test('reminders follow the chosen days and time, and wait for the end of the lock', async ({ page }) => {
   const readFirstReminders = () =>
     window.upfoldDev.services.notifier
       .getPending()
@@ -104,7 +104,7 @@ test('reminders follow the chosen days and time, and skip the lock', async ({ pa
   await pollPage(page, readFirstReminders).toEqual(['Fri 18:00', 'Mon 18:00'])
   await pressButton(page, 'An hour earlier')
   await page.getByRole('checkbox', { name: 'Sunday' }).click()
-  await pollPage(page, readFirstReminders).toEqual(['Sun 17:00', 'Mon 17:00'])
+  await pollPage(page, readFirstReminders).toEqual(['Fri 17:52', 'Sun 17:00'])
   await toggleSwitch(page, 'Reminders')
   await pollPage(page, readFirstReminders).toEqual([])
 })

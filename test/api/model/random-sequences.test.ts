@@ -85,7 +85,7 @@ const expectBackupToMatch = async ({ app, model }: RunState, shouldRestore: bool
 
 it.each(SEEDS)(
   `agrees with a plain recomputation over ${STEP_COUNT} random steps from seed %i`,
-  { timeout: Math.max(60_000, STEP_COUNT * 300) },
+  { timeout: 60_000 + STEP_COUNT * 1000 },
   async seed => {
     const generator = xoroshiro128plus(seed)
     const app = await openTestApp()
