@@ -124,6 +124,8 @@ CREATE INDEX `sessions_by_import` ON `sessions` (`import_id`) WHERE import_id is
 CREATE INDEX `sessions_health_pending` ON `sessions` (`health_sync_state`) WHERE health_sync_state = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX `sessions_in_progress` ON `sessions` (`status`) WHERE status = 'inProgress';--> statement-breakpoint
 ALTER TABLE `user_profile` ADD `spoken_reps` text DEFAULT 'everyRep' NOT NULL;--> statement-breakpoint
+ALTER TABLE `user_profile` ADD `language` text DEFAULT 'system' NOT NULL;--> statement-breakpoint
+ALTER TABLE `user_profile` ADD `counting_language` text DEFAULT 'interface' NOT NULL;--> statement-breakpoint
 ALTER TABLE `user_profile` DROP COLUMN `initial_test_reps`;--> statement-breakpoint
 ALTER TABLE `user_profile` DROP COLUMN `plan_column`;--> statement-breakpoint
 ALTER TABLE `user_profile` DROP COLUMN `current_week`;--> statement-breakpoint
@@ -133,4 +135,5 @@ ALTER TABLE `user_profile` DROP COLUMN `phase`;--> statement-breakpoint
 ALTER TABLE `user_profile` DROP COLUMN `position_id`;--> statement-breakpoint
 ALTER TABLE `user_profile` DROP COLUMN `lock_ends_at`;--> statement-breakpoint
 ALTER TABLE `user_profile` DROP COLUMN `answered_offer_keys`;--> statement-breakpoint
-ALTER TABLE `widget_snapshot` ADD `blocker` text;
+ALTER TABLE `widget_snapshot` ADD `blocker` text;--> statement-breakpoint
+ALTER TABLE `widget_snapshot` ADD `format_tag` text DEFAULT '' NOT NULL;

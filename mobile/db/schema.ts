@@ -31,6 +31,8 @@ export const userProfile = sqliteTable('user_profile', {
   soundEnabled: integer('sound_enabled', { mode: 'boolean' }).notNull(),
   voiceEnabled: integer('voice_enabled', { mode: 'boolean' }).notNull(),
   spokenReps: text('spoken_reps').$type<Settings['spokenReps']>().notNull().default('everyRep'),
+  language: text('language').$type<Settings['language']>().notNull().default('system'),
+  countingLanguage: text('counting_language').$type<Settings['countingLanguage']>().notNull().default('interface'),
   theme: text('theme').$type<Settings['theme']>().notNull(),
   remindersEnabled: integer('reminders_enabled', { mode: 'boolean' }).notNull(),
   reminderWeekdays: text('reminder_weekdays', { mode: 'json' }).$type<number[]>().notNull(),
@@ -164,4 +166,5 @@ export const widgetSnapshot = sqliteTable('widget_snapshot', {
   blocker: text('blocker').$type<PlanBlocker>(),
   lockEndsAt: integer('lock_ends_at'),
   updatedAt: integer('updated_at').notNull(),
+  formatTag: text('format_tag').notNull().default(''),
 })

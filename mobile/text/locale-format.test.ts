@@ -13,9 +13,11 @@ it.each(['America/Los_Angeles', 'Asia/Tokyo', 'Asia/Kathmandu'])('follows a chan
   vi.stubEnv('TZ', timeZone)
   for (const date of [new Date('2027-03-14T09:59Z'), new Date('2027-03-14T10:00Z')]) {
     expect(formatTime(date)).toBe(
-      new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', timeZone }).format(date)
+      new Intl.DateTimeFormat('en-US', { hour: 'numeric', minute: '2-digit', timeZone })
+        .format(date)
+        .replace('\u202f', '\u00a0')
     )
   }
-  const sunday = new Date('2027-01-17T12:00Z').toLocaleDateString(undefined, { weekday: 'long', timeZone: 'UTC' })
+  const sunday = new Date('2027-01-17T12:00Z').toLocaleDateString('en-US', { weekday: 'long', timeZone: 'UTC' })
   expect(formatWeekday(parseLocalDate('2027-01-17'))).toBe(sunday)
 })

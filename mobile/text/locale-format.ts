@@ -1,13 +1,25 @@
+import { getActiveLocale } from './active-locale'
+import { replaceMissingGlyphs } from './missing-glyphs'
+
+type Formatter = (value: number) => string
 type TimeFormatter = (time: number | Date) => string
 
-/** Constructing an `Intl` formatter is slow on Hermes, so each is built once, on first use. */
-let numberFormat: Intl.NumberFormat | undefined
+/** Constructing an `Intl` formatter is slow on Hermes, so each is built once per locale, on first use. */
+const createFormatter = (createFormat: (formatTag: string) => { format: Formatter }): Formatter => {
+  const formats = new Map<string, { format: Formatter }>()
+  return value => {
+    const { formatTag } = getActiveLocale()
+    const intlFormat = formats.get(formatTag) ?? createFormat(formatTag)
+    formats.set(formatTag, intlFormat)
+    return replaceMissingGlyphs(intlFormat.format(value))
+  }
+}
 
-export const formatNumber = (value: number): string => (numberFormat ??= new Intl.NumberFormat()).format(value)
+export const formatNumber = createFormatter(formatTag => new Intl.NumberFormat(formatTag))
 
-/** `currencyCode` is an ISO 4217 code. */
-export const formatCurrency = (amount: number, currencyCode: string): string =>
-  new Intl.NumberFormat(undefined, { style: 'currency', currency: currencyCode }).format(amount)
+/** `currency` is an ISO 4217 code. */
+export const formatCurrency = (amount: number, currency: string): string =>
+  replaceMissingGlyphs(amount.toLocaleString(getActiveLocale().formatTag, { style: 'currency', currency }))
 
 /** "1 rep", "1,200 reps". */
 export const formatCount = (count: number, noun: string): string =>
@@ -18,11 +30,10 @@ export const formatCount = (count: number, noun: string): string =>
  * keeps the cache valid when the device changes zone.
  */
 const createTimeFormatter = (options: Intl.DateTimeFormatOptions): TimeFormatter => {
-  let timeFormat: Intl.DateTimeFormat | undefined
+  const formatUtc = createFormatter(formatTag => new Intl.DateTimeFormat(formatTag, { ...options, timeZone: 'UTC' }))
   return time => {
-    timeFormat ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' })
     const date = new Date(time)
-    return timeFormat.format(date.getTime() - date.getTimezoneOffset() * 60_000)
+    return formatUtc(date.getTime() - date.getTimezoneOffset() * 60_000)
   }
 }
 

@@ -1,9 +1,10 @@
 import { isSameHour } from 'date-fns/isSameHour'
 import { isMatching } from 'ts-pattern'
 
-import { findWidgetSnapshot, saveWidgetSnapshot } from '@/mobile/db/widget-snapshot.dao'
+import { findWidgetSnapshot, saveWidgetSnapshot, type PublishedSnapshot } from '@/mobile/db/widget-snapshot.dao'
 import { getLock } from '@/mobile/domain/plan/lock'
 import type { WidgetSnapshot } from '@/mobile/domain/widget/widget-snapshot'
+import { getActiveLocale } from '@/mobile/text/active-locale'
 
 import type { ApiRuntime, UnitOfWork } from '../unit-of-work'
 import { loadProfile, loadWeekProgress } from '../use-cases/loaders'
@@ -26,19 +27,21 @@ const loadSnapshot = async (work: UnitOfWork): Promise<WidgetSnapshot | null> =>
 }
 
 /** An unchanged snapshot is still published once an hour, which renews its entries after a change of time zone. */
-const isUpToDate = (published: WidgetSnapshot, { updatedAt, ...values }: WidgetSnapshot): boolean =>
+const isUpToDate = (published: PublishedSnapshot, { updatedAt, ...values }: PublishedSnapshot): boolean =>
   isSameHour(published.updatedAt, updatedAt) && isMatching(values)(published)
 
 export const syncWidgets = async ({ services, runUnitOfWork }: ApiRuntime): Promise<void> => {
+  const { formatTag } = getActiveLocale()
   const update = await runUnitOfWork(async work => {
     const snapshot = await loadSnapshot(work)
     const published = await findWidgetSnapshot(work.transaction)
-    if (snapshot && published && isUpToDate(published, snapshot)) return null
+    if (snapshot && published && isUpToDate(published, { ...snapshot, formatTag })) return null
     // Until the publisher confirms, what the widgets show is unknown.
     if (published) await saveWidgetSnapshot(work.transaction, null)
     return { snapshot }
   })
   if (!update) return
-  await services.widgetPublisher.publishSnapshot(update.snapshot)
-  if (update.snapshot) await runUnitOfWork(({ transaction }) => saveWidgetSnapshot(transaction, update.snapshot))
+  const { snapshot } = update
+  await services.widgetPublisher.publishSnapshot(snapshot)
+  if (snapshot) await runUnitOfWork(({ transaction }) => saveWidgetSnapshot(transaction, { ...snapshot, formatTag }))
 }
