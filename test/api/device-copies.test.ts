@@ -46,6 +46,26 @@ describe('the latest copy', () => {
     expect(await app.listHistory()).toHaveLength(2)
   })
 
+  it('is aborted by the start of a session, and repeated after its end', async () => {
+    const app = await openCopiedApp(0)
+    await passDays(app, 1)
+    const { openInMemory } = app.sqlDriver
+    let sessionId = ''
+    vi.spyOn(app.sqlDriver, 'openInMemory').mockImplementationOnce(async source => {
+      const connection = await openInMemory(source)
+      const executeSql = async (query, params) => {
+        sessionId ||= await app.startSession('extraSet')
+        return connection.executeSql(query, params)
+      }
+      return { ...connection, executeSql, saveAs: expect.unreachable }
+    })
+    await app.waitUntilIdle()
+    expect(app.crashReporter.getReports()).toEqual([])
+    await app.performSets(sessionId, [20])
+    await app.waitUntilIdle()
+    expect(await listSources(app)).toEqual([['latestCopy', 3]])
+  })
+
   it('is written again after its own header is damaged', async () => {
     const app = await openCopiedApp(0)
     damageCopy(app, zeroPage(1))

@@ -4,7 +4,7 @@ import type { ApiServices } from '../unit-of-work'
 import type { DeviceCopies } from './device-copies'
 
 export type CopyScheduler = {
-  /** Refreshes the latest copy once the database is idle. Returns at once. */
+  /** Refreshes the latest copy once the database is idle, and aborts a refresh that is running. Returns at once. */
   requestRefresh: () => void
   /** Restarts the wait of a requested refresh. */
   postponeRefresh: () => void
@@ -17,15 +17,17 @@ export const createCopyScheduler = (
   onDamage: (error: unknown) => void
 ): CopyScheduler => {
   let cancelRefresh: (() => void) | null = null
+  let abortController: AbortController | null = null
   let isDamageKnown = false
 
   const runRefresh = async (): Promise<void> => {
     cancelRefresh = null
+    const { signal } = (abortController = new AbortController())
     try {
-      await copies.refreshLatestCopy()
+      await copies.refreshLatestCopy(signal)
       isDamageKnown = false
     } catch (error) {
-      if (isDamageKnown) return
+      if (isDamageKnown || signal.aborted) return
       crashReporter.reportError(error, 'copies.refreshLatestCopy')
       isDamageKnown = isCorruptionError(error)
       if (isDamageKnown) onDamage(error)
@@ -33,6 +35,7 @@ export const createCopyScheduler = (
   }
 
   const requestRefresh = (): void => {
+    abortController?.abort()
     cancelRefresh?.()
     cancelRefresh = appHost.scheduleIdleTask(runRefresh)
   }

@@ -22,7 +22,7 @@ type ReplaceOptions = {
 /** Everything that reads or writes a copy. Calls run one at a time, beside the live file's transactions. */
 export type DeviceCopies = {
   /** Verifies the live file and saves it as the latest copy. Does nothing during a workout. */
-  refreshLatestCopy: () => Promise<void>
+  refreshLatestCopy: (signal: AbortSignal) => Promise<void>
   getEarlierCopyTime: () => Promise<number | null>
   readBackup: (source: DatabaseName | null) => Promise<Backup>
   /** Restores `backup`, and keeps the data that it replaces as the earlier copy. */
@@ -49,10 +49,10 @@ export const createDeviceCopies = (storage: Storage): DeviceCopies => {
     await database.runTransaction(transaction => setRotationPending(transaction, false))
   }
 
-  const saveLatestCopy = async (): Promise<void> => {
+  const saveLatestCopy = async (signal?: AbortSignal): Promise<void> => {
     await finishRotation()
     await database.withSnapshot('live', async snapshot => {
-      await verifySnapshot(snapshot)
+      await verifySnapshot(snapshot, signal)
       await saveCopy(sqlDriver, snapshot, 'latestCopy', clock.getTime())
     })
   }
@@ -74,9 +74,9 @@ export const createDeviceCopies = (storage: Storage): DeviceCopies => {
   }
 
   return {
-    refreshLatestCopy: () =>
+    refreshLatestCopy: signal =>
       enqueueTask(async () => {
-        if (!(await database.runTransaction(findActiveSession))) await saveLatestCopy()
+        if (!(await database.runTransaction(findActiveSession))) await saveLatestCopy(signal)
       }),
     getEarlierCopyTime: async () => {
       if (earlierCopyTime !== undefined) return earlierCopyTime

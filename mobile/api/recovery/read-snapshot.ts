@@ -17,16 +17,20 @@ export type Storage = { database: Database; services: ApiServices }
 /** Small, so that a press is handled between two batches. */
 const VERIFICATION_BATCH_SIZE = 25
 
-const assertIntactSessions = (records: SessionRecord[]): void => {
-  if (!records.every(isIntactSession)) throw new AppError('databaseCorrupt', 'a stored session is not intact')
-}
-
-/** Throws `databaseCorrupt` for a damaged page, and for a missing or impossible row. The schema must be current. */
-export const verifySnapshot = async (snapshot: Snapshot): Promise<void> => {
+/**
+ * Throws `databaseCorrupt` for a damaged page, and for a missing or invalid row. The schema must be current. Once
+ * `signal` is aborted, it rejects before the next batch: validation uses the JavaScript thread, as counting does.
+ */
+export const verifySnapshot = async (snapshot: Snapshot, signal?: AbortSignal): Promise<void> => {
+  const assertIntactSessions = (records: SessionRecord[]): void => {
+    if (signal?.aborted) throw new Error('signal is aborted')
+    const record = records.find(record => !isIntactSession(record))
+    if (record) throw new AppError('databaseCorrupt', `the session with sequence ${record.session.sequence} is invalid`)
+  }
   await assertIntegrity(snapshot)
   await findProfile(snapshot.handle)
   const { damagedCount } = await listChoices(snapshot.handle)
-  if (damagedCount > 0) throw new AppError('databaseCorrupt', `${damagedCount} stored choices are not intact`)
+  if (damagedCount > 0) throw new AppError('databaseCorrupt', `${damagedCount} rows of plan_choices are invalid`)
   await visitSessionRecords(snapshot.handle, assertIntactSessions, VERIFICATION_BATCH_SIZE)
 }
 

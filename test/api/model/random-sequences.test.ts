@@ -1,6 +1,8 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand'
 import { expect, it } from 'vitest'
 
+import { verifySnapshot } from '@/mobile/api/recovery/read-snapshot'
+import { withSnapshot } from '@/mobile/db/snapshot'
 import { parseBackup } from '@/mobile/domain/backup/parse-backup'
 import { openTestApp } from '@/test/support/test-app'
 
@@ -104,6 +106,8 @@ it.each(SEEDS)(
         await runStep(state)
         await app.waitForEffects()
         expectDeviceToMatch(state)
+        // An export repairs an invalid row, so only this detects a state that would open the recovery screen.
+        await withSnapshot(app.sqlDriver.openInMemory('live'), verifySnapshot)
         const profileRow = app.sqlDriver.connection.prepare('select * from user_profile').get()
         const choiceCount = app.sqlDriver.connection.prepare('select count(*) from plan_choices').pluck().get()
         const stateKey = JSON.stringify([profileRow, choiceCount, state.model.sessions, name === 'restoreBackup'])
