@@ -55,3 +55,25 @@ it('limits the lock to 24 h and the entitlement cache to 7 days while the clock 
   await relaunchWithOffset(app, 7 * 24)
   expect((await app.getOverview()).access.proStatus).toBe('unconfirmed')
 })
+
+it('keeps Pro offline after an entitlement check with the clock a year behind', async () => {
+  const app = await openPlacedApp()
+  await app.buyPro()
+  await relaunchWithOffset(app, -8760)
+  await app.client.billing.refreshEntitlement.mutate()
+  await relaunchWithOffset(app, 8760)
+  expect((await app.getOverview()).access.proStatus).toBe('active')
+})
+
+it('caches the entitlement for 7 days from each check after one with the clock a year ahead', async () => {
+  const app = await openPlacedApp()
+  await relaunchWithOffset(app, 8760)
+  await app.buyPro()
+  await relaunchWithOffset(app, -8760)
+  await relaunchWithOffset(app, 6 * 24)
+  await app.client.billing.refreshEntitlement.mutate()
+  await relaunchWithOffset(app, 6 * 24)
+  expect((await app.getOverview()).access.proStatus).toBe('active')
+  await relaunchWithOffset(app, 2 * 24)
+  expect((await app.getOverview()).access.proStatus).toBe('unconfirmed')
+})

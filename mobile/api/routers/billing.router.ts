@@ -1,13 +1,14 @@
 import pTimeout from 'p-timeout'
 import { z } from 'zod/v3'
 
-import { findEntitlement, saveEntitlement } from '@/mobile/db/entitlement.dao'
+import { findEntitlement } from '@/mobile/db/entitlement.dao'
 import { AppError, rethrowAs } from '@/mobile/domain/app-error'
 import { PRODUCT_IDS, type ProductId, type StoreEntitlement } from '@/mobile/domain/entitlement/entitlement'
 import type { PurchaseResult } from '@/mobile/services/billing/billing'
 
 import { baseProcedure, createRouter } from '../trpc'
-import type { ApiRuntime, UnitOfWork } from '../unit-of-work'
+import type { ApiRuntime } from '../unit-of-work'
+import { cacheEntitlement } from '../use-cases/start-conditions'
 
 /** Applies to the calls that show no store sheet. */
 const STORE_TIMEOUT_MS = 15_000
@@ -15,37 +16,34 @@ const STORE_TIMEOUT_MS = 15_000
 const RESTORE_TIMEOUT_MS = 30_000
 const PURCHASE_TIMEOUT_MS = 300_000
 
-/** `operation` runs on after the timeout, so a late answer of the store is still saved. */
-const limitDuration = <Result>(operation: Promise<Result>, milliseconds: number): Promise<Result> =>
+/** `operation` runs on after the timeout, so a late response is still cached. */
+const withTimeout = <Result>(operation: Promise<Result>, milliseconds: number): Promise<Result> =>
   pTimeout(operation, {
     milliseconds,
-    message: new AppError('storeUnreachable', `the store did not answer within ${milliseconds} ms`),
+    message: new AppError('storeUnreachable', `the billing service did not respond within ${milliseconds} ms`),
   })
 
 const queryStore = <Result>(request: Promise<Result>): Promise<Result> =>
-  limitDuration(request.catch(rethrowAs('storeUnreachable')), STORE_TIMEOUT_MS)
-
-const saveStoreAnswer = ({ transaction, now }: UnitOfWork, answer: StoreEntitlement): Promise<void> =>
-  saveEntitlement(transaction, { ...answer, lastCheckedAt: now })
+  withTimeout(request.catch(rethrowAs('storeUnreachable')), STORE_TIMEOUT_MS)
 
 const purchaseProduct = async (runtime: ApiRuntime, productId: ProductId): Promise<PurchaseResult['status']> => {
   const result = await runtime.services.billing.purchase(productId).catch(rethrowAs('storeUnreachable'))
-  if (result.status === 'success') await runtime.runUnitOfWork(work => saveStoreAnswer(work, result.entitlement))
+  if (result.status === 'success') await runtime.runUnitOfWork(work => cacheEntitlement(work, result.entitlement))
   return result.status
 }
 
-/** Caches the store's answer, unless it is older than an active entitlement that was stored in the meantime. */
+/** Caches the response to `request`, unless it is older than an active entitlement that was stored in the meantime. */
 const syncEntitlement = async (
   runtime: ApiRuntime,
   request: () => Promise<StoreEntitlement>
 ): Promise<StoreEntitlement> => {
   const cachedAtRequest = await runtime.runUnitOfWork(({ transaction }) => findEntitlement(transaction))
-  const answer = await request()
+  const response = await request()
   return runtime.runUnitOfWork(async work => {
     const cached = await findEntitlement(work.transaction)
     if (cached?.active && JSON.stringify(cached) !== JSON.stringify(cachedAtRequest)) return cached
-    await saveStoreAnswer(work, answer)
-    return answer
+    await cacheEntitlement(work, response)
+    return response
   })
 }
 
@@ -60,7 +58,7 @@ export const billingRouter = createRouter({
     const { productId } = input
     const purchase = (ctx.activePurchase.current ??= {
       productId,
-      status: limitDuration(purchaseProduct(ctx, productId), PURCHASE_TIMEOUT_MS).finally(() => {
+      status: withTimeout(purchaseProduct(ctx, productId), PURCHASE_TIMEOUT_MS).finally(() => {
         ctx.activePurchase.current = null
       }),
     })
@@ -72,7 +70,7 @@ export const billingRouter = createRouter({
 
   restorePurchases: baseProcedure.mutation(async ({ ctx }) => {
     const restore = syncEntitlement(ctx, () => ctx.services.billing.restore().catch(rethrowAs('storeUnreachable')))
-    const { active } = await limitDuration(restore, RESTORE_TIMEOUT_MS)
+    const { active } = await withTimeout(restore, RESTORE_TIMEOUT_MS)
     return { isRestored: active }
   }),
 

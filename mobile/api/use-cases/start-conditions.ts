@@ -1,6 +1,6 @@
-import { findEntitlement } from '@/mobile/db/entitlement.dao'
-import { findObservationTime, replaceFutureTimes } from '@/mobile/db/future-time.dao'
-import { getAccess, type Access } from '@/mobile/domain/entitlement/entitlement'
+import { findEntitlement, saveEntitlement } from '@/mobile/db/entitlement.dao'
+import { findObservationTime, replaceFutureTimes, saveObservationTime } from '@/mobile/db/future-time.dao'
+import { getAccess, type Access, type StoreEntitlement } from '@/mobile/domain/entitlement/entitlement'
 import { findPlanBlocker, type StartConditions } from '@/mobile/domain/plan/availability'
 import { LOCK_DURATION_MS } from '@/mobile/domain/plan/lock'
 import type { PlanState } from '@/mobile/domain/plan/plan-state'
@@ -23,6 +23,16 @@ export const observeFutureTimes = async ({ transaction, now }: UnitOfWork, plan:
   const storedTimes = [getLockStartTime(plan), (await findEntitlement(transaction))?.lastCheckedAt]
   const times = storedTimes.flatMap(time => (time && time > now ? time : []))
   await replaceFutureTimes(transaction, times, now)
+}
+
+/** `lastCheckedAt` never decreases, so a check while the clock is behind cannot expire the cache after its correction. */
+export const cacheEntitlement = async (
+  { transaction, now }: UnitOfWork,
+  entitlement: StoreEntitlement
+): Promise<void> => {
+  const lastCheckedAt = Math.max(now, (await findEntitlement(transaction))?.lastCheckedAt ?? now)
+  await saveEntitlement(transaction, { ...entitlement, lastCheckedAt })
+  if (lastCheckedAt > now) await saveObservationTime(transaction, lastCheckedAt, now)
 }
 
 const loadAccess = async (work: UnitOfWork, { freeWorkoutsUsed }: Profile): Promise<Access> => {
