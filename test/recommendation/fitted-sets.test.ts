@@ -2,6 +2,7 @@ import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 
 import { getElementAt, sumValues } from '@/mobile/domain/arrays'
+import { fitAfterMiss } from '@/mobile/domain/plan/fitted-sets'
 import { getLoad, GOAL_REPS } from '@/mobile/domain/plan/plan'
 import { getBestSetReps } from '@/mobile/domain/session/session'
 
@@ -118,9 +119,22 @@ it('keeps the sets of a pass after a weak end-of-week test', () => {
   expect(trainee.getOffer()).toBeNull()
 })
 
-it.each([20, 120])('refits to a retest of %i in one step', testReps => {
+it('keeps the sets of a pass after a low retest, and drops to that result after one miss', () => {
   const trainee = createFittedTrainee(60)
+  const passedSets = trainee.getSets()
   trainee.passDay()
+  trainee.takeTest('retest', 20)
+  expect(trainee.getSets()).toEqual(passedSets)
+  const fit = fitAfterMiss(trainee.getPlan().fit, { targets: passedSets, setReps: [18, 12, 10, 8, 8] })
+  expect(fit.estimatedReps).toBe(20)
+})
+
+it.each([
+  [20, 'failDay'],
+  [120, 'passDay'],
+] as const)('refits to a retest of %i in one step after %s', (testReps, actionName) => {
+  const trainee = createFittedTrainee(60)
+  trainee[actionName]()
   trainee.takeTest('retest', testReps)
   expect(trainee.getSets()).toEqual(createFittedTrainee(testReps).getSets())
 })

@@ -2,7 +2,7 @@ import { daysInWeek } from 'date-fns/constants'
 
 import { sumValues } from '../arrays'
 import { MAX_REPS_PER_SET } from '../counting/rep-counter'
-import { FATIGUE_SHARE, getLoad, GOAL_REPS, MAINTENANCE_SETS, type DayFormat } from './plan'
+import { estimateTestReps, FATIGUE_SHARE, getLoad, GOAL_REPS, MAINTENANCE_SETS, type DayFormat } from './plan'
 
 export const EFFORTS = ['tooEasy', 'right', 'tooHard'] as const
 
@@ -109,8 +109,6 @@ export const removeBounds = (fit: Fit): Fit => ({ ...fit, minSets: null, maxSets
 const blendEstimate = (estimatedReps: number, resultReps: number, weight: number): number =>
   toEstimate(estimatedReps + weight * (resultReps - estimatedReps))
 
-const getShownReps = (setReps: readonly number[]): number => Math.max(getLoad(setReps), ...setReps)
-
 const addLargestStep = (sets: readonly number[]): number[] =>
   sets.map((reps, index) => {
     const step = Math.floor(reps * MAX_STEP_SHARE)
@@ -120,9 +118,9 @@ const addLargestStep = (sets: readonly number[]): number[] =>
 
 /** Depends on the passed session alone. `startEstimate` is the estimate that it stores, which version 1 did not. */
 export const fitAfterPass = ({ targets, setReps }: Attempt, startEstimate: number | null, effort: Effort): Fit => {
-  const shownReps = getShownReps(setReps)
+  const resultReps = estimateTestReps(setReps)
   const baseReps = Math.max(
-    startEstimate ?? shownReps,
+    startEstimate ?? resultReps,
     effort === 'tooEasy' ? getImpliedReps(targets) : getLoad(targets)
   )
   // Sets far below the estimate are no evidence of a gain.
@@ -130,7 +128,7 @@ export const fitAfterPass = ({ targets, setReps }: Attempt, startEstimate: numbe
   const grownReps = toEstimate(baseReps + gain * Math.max(baseReps, MIN_GAIN_BASE_REPS))
   const minSets = expandTargets(targets)
   return {
-    estimatedReps: Math.max(grownReps, blendEstimate(grownReps, shownReps, SESSION_WEIGHT)),
+    estimatedReps: Math.max(grownReps, blendEstimate(grownReps, resultReps, SESSION_WEIGHT)),
     recentBestReps: Math.max(...setReps),
     minSets,
     maxSets: effort === 'tooHard' ? minSets : addLargestStep(minSets),
@@ -139,12 +137,12 @@ export const fitAfterPass = ({ targets, setReps }: Attempt, startEstimate: numbe
 }
 
 export const fitAfterMiss = (fit: Fit, { targets, setReps }: Attempt): Fit => {
-  const shownReps = getShownReps(setReps)
+  const resultReps = estimateTestReps(setReps)
   const attemptedReps = Math.min(fit.estimatedReps, getImpliedReps(targets))
-  const upperBound = Math.min(Math.max(fit.estimatedReps, shownReps), MISS_RETENTION.max * getImpliedReps(targets))
+  const upperBound = Math.min(Math.max(fit.estimatedReps, resultReps), MISS_RETENTION.max * getImpliedReps(targets))
   return {
     estimatedReps: toEstimate(
-      Math.min(upperBound, Math.max(MISS_RETENTION.min * attemptedReps, WEAK_DAY_FACTOR * shownReps))
+      Math.min(upperBound, Math.max(MISS_RETENTION.min * attemptedReps, WEAK_DAY_FACTOR * resultReps))
     ),
     recentBestReps: Math.max(fit.recentBestReps, ...setReps),
     minSets: null,
@@ -160,11 +158,12 @@ export const fitAfterWeekEndTest = (fit: Fit, reps: number): Fit => {
   return { ...fit, estimatedReps, recentBestReps: reps, minSets: getFittedSets(fit, 'day') }
 }
 
-/** Refits in one step. A result that may be a record lowers nothing. */
-export const fitAfterRetest = (fit: Fit, reps: number): Fit =>
-  reps <= fit.recentBestReps
-    ? { ...createFit(reps), recentBestReps: fit.recentBestReps }
-    : { ...createFit(reps), estimatedReps: Math.max(fit.estimatedReps, reps), minSets: fit.minSets }
+/** Refits in one step, but not below the sets of a pass that no miss or break has followed. */
+export const fitAfterRetest = ({ estimatedReps, recentBestReps, minSets }: Fit, reps: number): Fit => ({
+  ...createFit(reps > recentBestReps ? Math.max(estimatedReps, reps) : reps),
+  recentBestReps: Math.max(recentBestReps, reps),
+  minSets,
+})
 
 export const fitAfterExtraSet = (fit: Fit, reps: number): Fit => ({
   ...fit,

@@ -72,7 +72,7 @@ export const getLoad = (sets: readonly number[]): number =>
 export const getRequiredReps = (sets: readonly number[]): number => Math.ceil(getLoad(sets))
 
 /** The test result that the reps of one session demonstrate. */
-export const estimateTestReps = (setReps: readonly number[]): number => Math.max(getRequiredReps(setReps), ...setReps)
+export const estimateTestReps = (setReps: readonly number[]): number => Math.max(getLoad(setReps), ...setReps)
 
 export const estimateMinutes = (sets: readonly number[], restSeconds: number): number =>
   Math.ceil((sumValues(sets) * ESTIMATED_SECONDS_PER_REP + (sets.length - 1) * restSeconds) / 60)
