@@ -46,6 +46,13 @@ it('ignores an easy extra set and an easy workout', () => {
   expect(forecastResults([...tests, ...easyResults])).toEqual(forecastResults(tests))
 })
 
+it('ignores an extra set below the workouts when there is no recent test', () => {
+  const workouts = [30, 33, 36, 40].map((reps, week) => createResult('day', week, [20, 20, 20, 20, reps]))
+  expect(
+    forecastResults([...workouts, createResult('extraSet', 3.1, [10]), createResult('extraSet', 4, [30])])
+  ).toEqual(forecastResults(workouts))
+})
+
 it('counts a break as one week', () => {
   const tests = createWeeklyTests([30, 33, 36])
   expect(forecastResults([...tests, createResult('retest', 30, [39])])).toEqual(forecastTests([30, 33, 36, 39]))

@@ -1,5 +1,6 @@
 import { GOAL_REPS } from '../plan/plan'
 import type { Session } from '../session/session'
+import { getKindRules } from '../session/session-kinds'
 import { findNextMilestone } from './milestones'
 import { fitTrend, REPS_OFFSET, type Trend } from './trend'
 
@@ -63,11 +64,19 @@ const projectTarget = (reps: number, currentReps: number, rate: number, rateDevi
   }
 }
 
-/** `sessions` are completed, counted by the app and in creation order. Only the last `FORECAST_SESSION_COUNT` are read. */
+/** The last `FORECAST_SESSION_COUNT` workouts and tests, and the extra sets since the first of them. */
+const selectRecentSessions = (sessions: readonly Session[]): readonly Session[] => {
+  const [firstSession] = sessions
+    .filter(session => getKindRules(session).type !== 'extra')
+    .slice(-FORECAST_SESSION_COUNT)
+  return firstSession ? sessions.slice(sessions.indexOf(firstSession)) : []
+}
+
+/** `sessions` are completed, counted by the app and in creation order. */
 export const computeForecast = (sessions: readonly Session[], bestSetReps: number): Forecast => {
   const milestoneReps = findNextMilestone(bestSetReps)
   if (milestoneReps === null) return { status: 'goalReached' }
-  const trend = fitTrend(sessions.slice(-FORECAST_SESSION_COUNT))
+  const trend = fitTrend(selectRecentSessions(sessions))
   if (!trend) return { status: 'noResults' }
   if (isFlat(trend)) return { status: 'flat' }
   const precision = PRIOR_PRECISION + trend.ratePrecision

@@ -1,8 +1,8 @@
 import { millisecondsInWeek } from 'date-fns/constants'
 
 import { sumValues } from '../arrays'
-import { getLoad } from '../plan/plan'
-import { getBestSetReps, getSetReps, type Session } from '../session/session'
+import { estimateTestReps } from '../plan/plan'
+import { getSetReps, type Session } from '../session/session'
 import { getKindRules } from '../session/session-kinds'
 
 /** Growth is measured on `log(reps + REPS_OFFSET)`, so that one rep is not a large share of a result near 0. */
@@ -32,15 +32,17 @@ export type Trend = {
 const listObservations = (sessions: readonly Session[]): Observation[] => {
   let week = 0
   let latestTestReps = 0
+  let bestReps = 0
   return sessions.flatMap((session, index) => {
     const gapMs = session.startedAt - (sessions[index - 1] ?? session).startedAt
     week += Math.min(1, Math.max(0, gapMs / millisecondsInWeek))
     const { isTest, isPlanWorkout } = getKindRules(session)
-    const reps = Math.max(getBestSetReps(session), getLoad(getSetReps(session)))
+    const reps = estimateTestReps(getSetReps(session))
     const isSubmaximal = isPlanWorkout
       ? session.passed && reps < MIN_WORKOUT_SHARE * latestTestReps
-      : !isTest && reps <= latestTestReps
+      : !isTest && reps <= bestReps
     if (isSubmaximal) return []
+    bestReps = Math.max(bestReps, reps)
     if (!isPlanWorkout) latestTestReps = reps
     return { week, logReps: Math.log(reps + REPS_OFFSET), isTest: !isPlanWorkout }
   })
