@@ -150,8 +150,32 @@ it('leaves out each doubtful row with its reason', async () => {
   ])
 })
 
+describe('a column of names', () => {
+  it.each([
+    ['Date,Name,Sit-ups\n2024-03-14,Anna,20\n2024-03-14,Ben,35\n2024-03-15,anna,25', ['Anna', 'Ben']],
+    [
+      'Athlete,Date,Exercise,Reps\nAnna,2024-03-14,Crunch,20\n,2024-03-15,Crunch,25\nBen,2024-03-14,Crunch,35',
+      ['Crunch · Anna', 'Crunch · Ben'],
+    ],
+  ])('with several people asks whose rows to take, and suggests none (%#)', async (text, expectedNames) => {
+    const { source, questions, datedSets } = await readText(text)
+    expect([questions, datedSets]).toEqual([['exerciseKeys'], []])
+    expect(source.exercises.map(({ name }) => name)).toEqual(expectedNames)
+    const answers = { exerciseKeys: [source.exercises[0].key] }
+    expect((await readText(text, { answers })).datedSets).toEqual(['2024-03-14: 20', '2024-03-15: 25'])
+  })
+
+  it.each([
+    ['one person', 'Date,Name,Sit-ups\n2024-03-14,Anna,20\n2024-03-14,ANNA,25\n,Total,45'],
+    ['exercises', 'Date,Name,Reps\n2024-03-14,Sit-ups,20\n2024-03-14,Dips,9\n2024-03-14,Crunch,25'],
+  ])('with %s needs no question', async (_, text) => {
+    expect(await readText(text)).toMatchObject({ questions: [], datedSets: ['2024-03-14: 20 25'] })
+  })
+})
+
 describe('refusals', () => {
   it.each([
+    ['wrongEncoding', Buffer.from('\ufeffDate\tSit-ups\r\n2024-03-14\t20', 'utf16le').toString()],
     ['emptyFile', ''],
     ['emptyFile', ' \n,,\n'],
     ['headerOnly', 'Date,Sit-ups\n'],

@@ -4,6 +4,8 @@ import { ImportRefusal } from './import-refusal'
 import { parseRepsCell } from './reps-cell'
 import { isNamedDateColumn, type Column, type Table } from './table'
 import {
+  isPersonHeading,
+  isTotalLabel,
   isUnclearHeading,
   matchExerciseName,
   matchTitle,
@@ -25,6 +27,8 @@ export type ColumnLayout = {
   /** A total beside the set columns. It may be their sum or a running total. */
   totalIndex: number | null
   exerciseIndex: number | null
+  /** A column of a spreadsheet that names more than one person. */
+  personIndex: number | null
   setOrderIndex: number | null
   unitIndex: number | null
   weightIndexes: number[]
@@ -92,6 +96,10 @@ const findExerciseColumn = (columns: Column[]): Column | undefined => {
   return findSitUpNames(textColumns.filter(column => !hasCounts(column))) ?? filterByRole(textColumns, 'activity')[0]
 }
 
+const hasSeveralPeople = ({ heading, sampleCells }: Column): boolean =>
+  isPersonHeading(heading) &&
+  new Set(sampleCells.filter(cell => cell !== heading && !isTotalLabel(cell)).map(normalizeLabel)).size > 1
+
 const mapSetCountColumns = (columns: Column[]): Map<number, number> => {
   const repColumns = filterByRole(columns, 'reps').concat(filterByRole(columns, 'count'))
   return new Map(
@@ -140,6 +148,8 @@ export const findColumnLayout = (table: Table, fileName: string): ColumnLayout =
     ({ sampleCells }) => sampleCells
   )
   const format = detectFileFormat({ headings, roles: columns.map(({ role }) => role), repCells, fileName })
+  const personColumn =
+    format.name === 'spreadsheet' ? columns.find(column => column !== exerciseColumn && hasSeveralPeople(column)) : null
   const findHeadingIndex = (heading: string | undefined): number | null =>
     table.columns.find(({ index }) => headings[index] === heading)?.index ?? null
   return {
@@ -149,6 +159,7 @@ export const findColumnLayout = (table: Table, fileName: string): ColumnLayout =
     setCountIndexes: mapSetCountColumns(columns),
     totalIndex: findTotalColumn(columns, choice.repColumns)?.index ?? null,
     exerciseIndex: exerciseColumn?.index ?? null,
+    personIndex: personColumn?.index ?? null,
     setOrderIndex: filterByRole(columns, 'setOrder')[0]?.index ?? null,
     unitIndex: filterByRole(columns, 'unit')[0]?.index ?? null,
     weightIndexes: filterByRole(columns, 'weight').map(({ index }) => index),

@@ -39,6 +39,8 @@ const findUnclosedQuoteIndex = ({ data, errors }: Papa.ParseResult<string[]>): n
 /** The rows of `fileText` that are not empty. Rejects with an `ImportRefusal`. */
 export const parseCsvRows = (fileText: string, onProgress: ProgressListener): Promise<CsvRow[]> =>
   new Promise((resolve, reject) => {
+    // UTF-16 that was decoded as UTF-8 has a NUL beside each ASCII character.
+    if (/\0[^\0]\0/.test(fileText.slice(0, CHUNK_LENGTH))) throw new ImportRefusal('wrongEncoding')
     // Papa accepts one kind of line end in a file, and no space before an opening quote.
     const text = fileText.replace(/\r\n?/g, '\n').replace(/([,;]) "/g, '$1"')
     const rows: CsvRow[] = []

@@ -8,6 +8,7 @@ export type RefusalCode =
   | 'workbookFile'
   | 'jsonFile'
   | 'binaryFile'
+  | 'wrongEncoding'
   | 'emptyFile'
   | 'unclosedQuote'
   | 'headerOnly'

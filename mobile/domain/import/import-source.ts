@@ -66,7 +66,7 @@ export const readImportSource = async (file: ImportFile, onProgress?: ProgressLi
     rowSumIndex: (matchingTotalShare ?? 1) > 0.5 ? layout.totalIndex : null,
     questions,
     defaultAnswers: {
-      exerciseKeys: certainKeys.length > 0 ? certainKeys : possibleKeys,
+      exerciseKeys: certainKeys.length > 0 || layout.personIndex !== null ? certainKeys : possibleKeys,
       repColumnIndexes: layout.repColumns.map(({ index }) => index),
       isSetCountFactor: true,
       dateOrder: evidence.dateOrders[0],

@@ -5,7 +5,10 @@ import { visitItems, type ProgressListener } from './progress'
 import type { Table } from './table'
 import { classifyLabel, matchExerciseName, normalizeLabel, type SitUpMatch } from './vocabulary'
 
-/** The rows that share a name, in any letter case. A sit-up name with a weight above zero is an exercise of its own. */
+/**
+ * The rows that share a name, in any letter case. A sit-up name with a weight above zero is an exercise of its own, and
+ * so is that of each person in a shared sheet.
+ */
 export type Exercise = { key: string; name: string; isWeighted: boolean; match: SitUpMatch; rowCount: number }
 
 /** A row with the date and exercise that apply to it, which may be those of the row above. */
@@ -36,8 +39,10 @@ export const resolveRows = async (
 ): Promise<{ rows: SourceRow[]; exercises: Exercise[] }> => {
   const exercisesByKey = new Map<string, Exercise>()
   const describeName = memoizeByText(name => ({ words: normalizeLabel(name) || name, match: matchExerciseName(name) }))
-  const resolveExercise = (name: string, row: CsvRow): Exercise => {
-    const { words, match } = describeName(name)
+  const resolveExercise = (exerciseCell: string, personCell: string, row: CsvRow): Exercise => {
+    const name = [exerciseCell, personCell].filter(Boolean).join(' · ')
+    const { words } = describeName(name)
+    const match = exerciseCell === '' ? 'possible' : describeName(exerciseCell).match
     const isWeighted =
       match !== 'none' && layout.weightIndexes.some(index => parseFloat(getCell(row, index).replace(',', '.')) > 0)
     const key = isWeighted ? `${words} +weight` : words
@@ -45,7 +50,7 @@ export const resolveRows = async (
       key,
       name,
       isWeighted,
-      match: isWeighted ? 'possible' : match,
+      match: match === 'certain' && (isWeighted || personCell !== '') ? 'possible' : match,
       rowCount: 0,
     }
     exercise.rowCount += 1
@@ -54,14 +59,18 @@ export const resolveRows = async (
   }
 
   const rows: SourceRow[] = []
+  let name = ''
+  let personCell = ''
   await visitItems(table.rows, onProgress, fileRow => {
     const row = layout.format.hasUnquotedNames ? joinUnquotedName(fileRow, table, layout) : fileRow
     const previousRow = rows.at(-1)
     // A log may write a date or a name only on its first row. A totals row has no name or set number, and inherits none.
     const hasSetOrder = getCell(row, layout.setOrderIndex) !== ''
-    const name = getCell(row, layout.exerciseIndex) || (hasSetOrder && previousRow?.exercise?.name) || ''
+    name = getCell(row, layout.exerciseIndex) || (hasSetOrder ? name : '')
+    personCell = getCell(row, layout.personIndex) || personCell
     const dateCell = getCell(row, table.dateColumn.index) || ((name || hasSetOrder) && previousRow?.dateCell) || ''
-    const exercise = name === '' ? null : resolveExercise(name, row)
+    const hasExercise = (layout.exerciseIndex === null ? personCell : name) !== ''
+    const exercise = hasExercise ? resolveExercise(name, personCell, row) : null
     rows.push({ rowNumber: row.rowNumber, cells: row.cells, dateCell, exercise })
   })
   return { rows, exercises: sortExercises([...exercisesByKey.values()]) }

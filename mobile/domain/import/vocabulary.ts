@@ -100,6 +100,12 @@ const TOTAL_PATTERN = createWordPattern(TOTAL_WORDS)
 
 export const isTotalLabel = (label: string): boolean => TOTAL_PATTERN.test(normalizeLabel(label))
 
+const PERSON_PATTERN = createLabelPattern(
+  '(?:person|who|athlete|member|participant|player|user|client|student|trainee)(?: ?name)?|(?:first |full |vor)?name|(?:pre)?nom|nombre|nome|persona|personne|pessoa'
+)
+
+export const isPersonHeading = (heading: string): boolean => PERSON_PATTERN.test(normalizeLabel(heading))
+
 export const isUnclearHeading = (heading: string): boolean =>
   matchExerciseName(heading) === 'possible' || /^(abs|core|bauch)$/.test(normalizeLabel(heading))
 

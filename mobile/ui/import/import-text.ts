@@ -44,6 +44,7 @@ const describeRefusal = ({ code, rowNumber }: ImportRefusal): string =>
     .with('workbookFile', () => 'It’s a spreadsheet in its app’s own format. Open it there and save it as CSV.')
     .with('jsonFile', () => 'It’s not a CSV file. If it’s an Upfold backup, choose “Restore a backup” instead.')
     .with('binaryFile', () => 'It’s a picture, a document or a database. Upfold needs a CSV export.')
+    .with('wrongEncoding', () => 'It’s saved as “Unicode text” (UTF-16). Save it again as “CSV UTF-8”.')
     .with('emptyFile', () => 'It’s empty. Export it again.')
     .with('headerOnly', () => 'It has column names but no rows below them. Export it again.')
     .with(
