@@ -102,6 +102,18 @@ describe(adapter.displayName, () => {
     expect(getHealthReps()).toEqual([60])
   })
 
+  if (Platform.OS === 'ios') {
+    it.each([
+      ['replaces', () => adapter.writeWorkout(WORKOUT), [60]],
+      ['removes', () => adapter.removeWorkout(WORKOUT.sessionId), []],
+    ])('%s a sample with the metadata keys of version 1.0', async (_name, sendRequest, expectedReps) => {
+      const metadata = { HKSyncIdentifier: WORKOUT.sessionId, HKSyncVersion: 1 }
+      healthDatabase.samples.push({ uuid: 'sample-1', version: 1, totalReps: 55, metadata })
+      await sendRequest()
+      expect(getHealthReps()).toEqual(expectedReps)
+    })
+  }
+
   if (Platform.OS === 'android') {
     it('does not start the settings activity when the store is not installed', async () => {
       healthDatabase.isAvailable = false
