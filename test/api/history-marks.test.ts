@@ -1,7 +1,9 @@
 import { expect, it } from 'vitest'
 
-import { toLocalDate } from '@/mobile/domain/time/local-date'
+import { sumValues } from '@/mobile/domain/arrays'
+import { toLocalDate, toMonthKey } from '@/mobile/domain/time/local-date'
 import { importCsv, savePastWorkout } from '@/test/support/import-actions'
+import { openScenarioApp } from '@/test/support/plan-actions'
 import { openPlacedApp } from '@/test/support/test-app'
 
 it('marks the sessions whose report shows a personal best', async () => {
@@ -29,6 +31,20 @@ it('totals the whole of each month on a page', async () => {
     '2026-02': { sessionCount: 28, totalReps: 280 },
     '2026-01': { sessionCount: 31, totalReps: 310 },
   })
+})
+
+it('gives a month the same totals in the list, the calendar and Progress', async () => {
+  const { client } = await openScenarioApp('beginner-week-12')
+  const { totals, startDate } = await client.progress.getPeriod.query({ type: 'month', periodsAgo: 1 })
+  const monthKey = toMonthKey(startDate)
+  const days = await client.history.listCalendarDays.query({ monthKey })
+  const calendarTotals = {
+    sessionCount: sumValues(days.map(day => day.sessionCount)),
+    totalReps: sumValues(days.map(day => day.totalReps)),
+  }
+  expect(calendarTotals.sessionCount).toBeGreaterThan(12)
+  expect(totals).toMatchObject(calendarTotals)
+  expect((await client.history.listSessions.query({})).monthTotals[monthKey]).toEqual(calendarTotals)
 })
 
 it('gives each calendar day its reps and marks, and lists the sessions of one day or month', async () => {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { PropsWithChildren, ReactElement } from 'react'
 
 import type { BackupSummary } from '@/mobile/domain/backup/backup-summary'
@@ -10,12 +11,12 @@ import { Heading, Overline, Paragraph } from '@/mobile/ui/ds/typography'
 
 type BackupOrigin = DatabaseName | 'file'
 
-const ORIGIN_NAMES: Record<BackupOrigin, string> = {
-  file: 'Backup file',
-  latestCopy: 'Automatic copy',
-  earlierCopy: 'Earlier copy',
-  live: 'Data on this phone',
-}
+const getOriginNames = (): Record<BackupOrigin, string> => ({
+  file: t`Backup file`,
+  latestCopy: t`Automatic copy`,
+  earlierCopy: t`Earlier copy`,
+  live: t`Data on this phone`,
+})
 
 type BackupCardProps = PropsWithChildren<{ origin: BackupOrigin; summary: BackupSummary; isHighlighted?: boolean }>
 
@@ -25,18 +26,18 @@ export const BackupCard = ({ origin, summary, isHighlighted, children }: BackupC
   return (
     <Surface>
       <Stack gap="xs">
-        <Overline color="accentText">{ORIGIN_NAMES[origin]}</Overline>
+        <Overline color="accentText">{getOriginNames()[origin]}</Overline>
         <Heading>
-          {origin === 'live' ? 'What can still be read' : `${formatDate(exportedAt)} · ${formatTime(exportedAt)}`}
+          {origin === 'live' ? t`What can still be read` : `${formatDate(exportedAt)} · ${formatTime(exportedAt)}`}
         </Heading>
         <Paragraph>
           {formatPlanSource(plan)} · {formatPlanTitle(plan)}
         </Paragraph>
       </Stack>
       <StatisticGrid>
-        <Statistic label="Sessions" value={formatNumber(summary.sessionCount)} />
-        <Statistic label="Reps" value={formatNumber(summary.totalReps)} />
-        <Statistic label="Badges" value={formatNumber(summary.badgeCount)} />
+        <Statistic label={t`Sessions`} value={formatNumber(summary.sessionCount)} />
+        <Statistic label={t`Reps`} value={formatNumber(summary.totalReps)} />
+        <Statistic label={t`Badges`} value={formatNumber(summary.badgeCount)} />
       </StatisticGrid>
       {children}
     </Surface>

@@ -1,8 +1,9 @@
+import { plural, t } from '@lingui/core/macro'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
 import type { RepairCounts } from '@/mobile/api/use-cases/load-backup'
-import { formatCount, formatDate } from '@/mobile/text/locale-format'
+import { formatDate } from '@/mobile/text/locale-format'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { DEVICE_QUERY } from '@/mobile/ui/data/query-client'
 import { ActionRow } from '@/mobile/ui/ds/controls'
@@ -13,7 +14,10 @@ import { useRestoreFlow } from './use-restore-flow'
 type ExportRowProps = { label: string; description: string; exportFile: () => Promise<RepairCounts> }
 
 const describeOmission = (omittedCount: number): string =>
-  `The file leaves out ${formatCount(omittedCount, 'damaged item')}. Everything else is in it.`
+  plural(omittedCount, {
+    one: 'The file leaves out # damaged item. Everything else is in it.',
+    other: 'The file leaves out # damaged items. Everything else is in it.',
+  })
 
 /** Says afterwards whether the file lacks anything, or holds anything that had to be rebuilt. */
 export const ExportRow = ({ exportFile, ...text }: ExportRowProps): ReactElement => {
@@ -28,7 +32,13 @@ export const ExportRow = ({ exportFile, ...text }: ExportRowProps): ReactElement
       {data && data.omittedCount > 0 && <ErrorBanner message={describeOmission(data.omittedCount)} onDismiss={reset} />}
       {data && data.repairedCount > 0 && (
         <InfoBanner
-          message={`Upfold rebuilt ${formatCount(data.repairedCount, 'damaged session')} for this file. Targets and rest times there may differ.`}
+          message={plural(
+            { sessionCount: data.repairedCount },
+            {
+              one: 'Upfold rebuilt # damaged session for this file. Targets and rest times there may differ.',
+              other: 'Upfold rebuilt # damaged sessions for this file. Targets and rest times there may differ.',
+            }
+          )}
           onDismiss={reset}
         />
       )}
@@ -41,11 +51,11 @@ export const RestoreRows = (): ReactElement => {
   const { data: copyTime } = useQuery(useApi().backup.getEarlierCopyTime.queryOptions(undefined, DEVICE_QUERY))
   return (
     <>
-      <ActionRow label="Restore a backup" isBusy={isPicking} onPress={pickBackup} />
+      <ActionRow label={t`Restore a backup`} isBusy={isPicking} onPress={pickBackup} />
       {typeof copyTime === 'number' && (
         <ActionRow
-          label="Restore the earlier copy"
-          description={`Your data as it was on ${formatDate(copyTime)}, before you last restored, updated or started again`}
+          label={t`Restore the earlier copy`}
+          description={t`Your data as it was on ${{ date: formatDate(copyTime) }}, before you last restored, updated or started again`}
           onPress={() => previewSource({ databaseName: 'earlierCopy' })}
         />
       )}

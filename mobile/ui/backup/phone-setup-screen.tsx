@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { useHealthOptIn } from '@/mobile/ui/components/use-health-opt-in'
@@ -17,12 +18,12 @@ const HealthCard = (): ReactElement => {
   return (
     <Card>
       <Heading>{displayName}</Heading>
-      <Paragraph>Sync your next sessions, and put back any that you had synced before.</Paragraph>
+      <Paragraph>{t`Sync your next sessions, and put back any that you had synced before.`}</Paragraph>
       {refusalBanner}
       {healthSyncEnabled ? (
-        <SuccessBanner message="Sync is on." />
+        <SuccessBanner message={t`Sync is on.`} />
       ) : (
-        <BorderedButton label="Turn on sync" isBusy={isPending} onPress={() => enableSync()} />
+        <BorderedButton label={t`Turn on sync`} isBusy={isPending} onPress={() => enableSync()} />
       )}
     </Card>
   )
@@ -34,17 +35,17 @@ const NotificationsCard = (): ReactElement => {
   const { status, requestPermission } = useNotificationPermission()
   return (
     <Card>
-      <Heading>Notifications</Heading>
+      <Heading>{t`Notifications`}</Heading>
       <Paragraph>
         {remindersEnabled
-          ? 'Your reminders need them, and so does the alert when a rest ends while you’re in another app.'
-          : 'Get an alert when a rest ends while you’re in another app.'}
+          ? t`Your reminders need them, and so does the alert when a rest ends while you’re in another app.`
+          : t`Get an alert when a rest ends while you’re in another app.`}
       </Paragraph>
       {status === 'granted' ? (
-        <SuccessBanner message="Notifications are allowed." />
+        <SuccessBanner message={t`Notifications are allowed.`} />
       ) : (
         <BorderedButton
-          label={status === 'denied' ? 'Open settings' : 'Allow notifications'}
+          label={status === 'denied' ? t`Open settings` : t`Allow notifications`}
           onPress={status === 'denied' ? appHost.openSystemSettings : requestPermission}
         />
       )}
@@ -54,11 +55,11 @@ const NotificationsCard = (): ReactElement => {
 
 /** Follows a restore on a new phone. Permissions belong to a device, so no backup carries them. */
 export const PhoneSetupScreen = ({ navigation }: RootScreenProps<'PhoneSetup'>): ReactElement => (
-  <Page footer={<FilledButton label="Done" onPress={navigation.goBack} />}>
-    <PageHeader title="Set up this phone" subtitle="Welcome back" onBack={navigation.goBack} />
-    <Paragraph>Permissions don’t move with a backup, so choose them again here.</Paragraph>
+  <Page footer={<FilledButton label={t`Done`} onPress={navigation.goBack} />}>
+    <PageHeader title={t`Set up this phone`} subtitle={t`Welcome back`} onBack={navigation.goBack} />
+    <Paragraph>{t`Permissions don’t move with a backup, so choose them again here.`}</Paragraph>
     <HealthCard />
     <NotificationsCard />
-    <Footnote>You can change both later in Settings.</Footnote>
+    <Footnote>{t`You can change both later in Settings.`}</Footnote>
   </Page>
 )

@@ -1,10 +1,10 @@
+import { plural, t } from '@lingui/core/macro'
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query'
 import { useEffect, type ReactElement, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 
 import type { ApiOutputs } from '@/mobile/api/app-router'
 import type { RestoreSource } from '@/mobile/api/recovery/restore-source'
-import { formatCount } from '@/mobile/text/locale-format'
 import { useApiClient } from '@/mobile/ui/data/api-context'
 import { describeError } from '@/mobile/ui/data/error-text'
 import { MANUAL_QUERY } from '@/mobile/ui/data/query-client'
@@ -47,32 +47,37 @@ export const RestorePage = ({ safetyNote, restoreSource, onRestored }: RestorePa
     gcTime: 0,
     mutationFn: (request: RestoreRequest) => restoreSource(request.source),
     onSuccess: (_, request) =>
-      showSuccessToast(`Backup restored: ${formatCount(request.preview.sessionCount, 'session')}.`),
+      showSuccessToast(
+        plural(
+          { sessionCount: request.preview.sessionCount },
+          { one: 'Backup restored: # session.', other: 'Backup restored: # sessions.' }
+        )
+      ),
   })
 
   const renderPage = (content: ReactNode, footer?: ReactNode): ReactElement => (
     <Page footer={footer}>
-      <PageHeader title="Restore" subtitle="Your data" onBack={navigation.goBack} />
+      <PageHeader title={t`Restore`} subtitle={t`Your data`} onBack={navigation.goBack} />
       {content}
     </Page>
   )
 
   if (!source) {
     return renderPage(
-      <Paragraph>Choose a backup that you exported. Its name starts with “upfold-backup”.</Paragraph>,
-      <FilledButton label="Choose a file" isBusy={isPicking} onPress={pickBackup} />
+      <Paragraph>{t`Choose a backup that you exported. Its name starts with “upfold-backup”.`}</Paragraph>,
+      <FilledButton label={t`Choose a file`} isBusy={isPicking} onPress={pickBackup} />
     )
   }
   if (error) {
     return renderPage(
       <>
-        <ErrorBanner title="This can’t be restored" message={describeError(error)} />
-        <Paragraph>Nothing on this phone was changed.</Paragraph>
+        <ErrorBanner title={t`This can’t be restored`} message={describeError(error)} />
+        <Paragraph>{t`Nothing on this phone was changed.`}</Paragraph>
       </>,
-      <FilledButton label="Choose another file" isBusy={isPicking} onPress={pickBackup} />
+      <FilledButton label={t`Choose another file`} isBusy={isPicking} onPress={pickBackup} />
     )
   }
-  if (!preview) return renderPage(<Spinner label="Reading the backup" />)
+  if (!preview) return renderPage(<Spinner label={t`Reading the backup`} />)
 
   const request = { source, preview }
   const ConfirmButton = preview.changes?.lostSessionCount ? DangerButton : FilledButton
@@ -83,7 +88,7 @@ export const RestorePage = ({ safetyNote, restoreSource, onRestored }: RestorePa
       {preview.changes?.localSessionCount !== 0 && <Footnote>{safetyNote}</Footnote>}
     </>,
     <ConfirmButton
-      label="Restore"
+      label={t`Restore`}
       isBusy={restore.isPending}
       onPress={() => restore.mutate(request, { onSuccess: () => onRestored?.(request) })}
     />

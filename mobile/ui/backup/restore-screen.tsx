@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { useApiClient } from '@/mobile/ui/data/api-context'
@@ -13,7 +14,7 @@ export const RestoreScreen = ({ navigation }: RootScreenProps<'Restore'>): React
   const client = useApiClient()
   return (
     <RestorePage
-      safetyNote="Upfold keeps a copy of what is here now. You can go back to it from Settings."
+      safetyNote={t`Upfold keeps a copy of what is here now. You can go back to it from Settings.`}
       restoreSource={source => client.backup.restoreBackup.mutate(source)}
       onRestored={request => (isFromOtherInstall(request) ? navigation.replace('PhoneSetup') : navigation.goBack())}
     />

@@ -1,8 +1,9 @@
+import { plural, t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { getTotalReps } from '@/mobile/domain/session/session'
 import { parseLocalDate } from '@/mobile/domain/time/local-date'
-import { formatCount, formatFullDate } from '@/mobile/text/locale-format'
+import { formatFullDate } from '@/mobile/text/locale-format'
 import { formatPlanSource, formatPlanTitle } from '@/mobile/ui/components/plan-text'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { MutationDialog } from '@/mobile/ui/data/mutation-dialog'
@@ -18,8 +19,8 @@ export const DeleteSessionDialog = ({ sessionId, onClose, onDeleted }: DeleteSes
   const reportQuery = useSessionReport(sessionId)
   return (
     <MutationDialog
-      title="Delete this session?"
-      confirmLabel="Delete"
+      title={t`Delete this session?`}
+      confirmLabel={t`Delete`}
       mutationOptions={useApi().history.deleteSession.mutationOptions()}
       variables={{ sessionId }}
       onClose={onClose}
@@ -29,16 +30,21 @@ export const DeleteSessionDialog = ({ sessionId, onClose, onDeleted }: DeleteSes
         {({ session, badgeCodes, planAfterDeletion }) => (
           <>
             <Emphasis>
-              {formatFullDate(parseLocalDate(session.localDate))} · {formatCount(getTotalReps(session), 'rep')}
+              {formatFullDate(parseLocalDate(session.localDate))} ·{' '}
+              {plural({ reps: getTotalReps(session) }, { one: '# rep', other: '# reps' })}
             </Emphasis>
             <Paragraph>
-              Your stats, streak and level are recalculated.
-              {badgeCodes.includes('goal200')
-                ? ' The “200 in a row” badge stays only if another set reached 200. Other badges stay.'
-                : ' Badges stay.'}
-              {planAfterDeletion &&
-                ` Your plan goes back to ${formatPlanTitle(planAfterDeletion)} (${formatPlanSource(planAfterDeletion)}).`}
-              {session.health.state !== 'off' && ` It’s also removed from ${healthStore.displayName}.`}
+              {[
+                t`Your stats, streak and level are recalculated.`,
+                badgeCodes.includes('goal200')
+                  ? t`The “200 in a row” badge stays only if another set reached 200. Other badges stay.`
+                  : t`Badges stay.`,
+                planAfterDeletion &&
+                  t`Your plan goes back to ${{ planDay: formatPlanTitle(planAfterDeletion) }} (${{ planSource: formatPlanSource(planAfterDeletion) }}).`,
+                session.health.state !== 'off' && t`It’s also removed from ${{ healthApp: healthStore.displayName }}.`,
+              ]
+                .filter(Boolean)
+                .join(' ')}
             </Paragraph>
           </>
         )}

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro'
+import type { LucideIcon } from 'lucide-react-native'
 import Gauge from 'lucide-react-native/icons/gauge'
 import Trophy from 'lucide-react-native/icons/trophy'
 import type { ReactElement } from 'react'
@@ -5,14 +7,16 @@ import type { ReactElement } from 'react'
 import { Row } from '@/mobile/ui/ds/layout'
 import { Icon, Overline } from '@/mobile/ui/ds/typography'
 
-export const HISTORY_MARKS = {
-  record: { glyph: Trophy, label: 'Record' },
-  test: { glyph: Gauge, label: 'Test' },
-}
+type HistoryMark = 'record' | 'test'
 
-export const LabelledMark = ({ mark }: { mark: keyof typeof HISTORY_MARKS }): ReactElement => (
+export const getHistoryMarks = (): Record<HistoryMark, { glyph: LucideIcon; label: string }> => ({
+  record: { glyph: Trophy, label: t({ message: 'Record', comment: 'Noun: a new best set.' }) },
+  test: { glyph: Gauge, label: t({ message: 'Test', comment: 'Noun: one set of as many reps as possible.' }) },
+})
+
+export const LabelledMark = ({ mark }: { mark: HistoryMark }): ReactElement => (
   <Row gap="xs">
-    <Icon glyph={HISTORY_MARKS[mark].glyph} color="accentText" size={14} />
-    <Overline color="accentText">{HISTORY_MARKS[mark].label}</Overline>
+    <Icon glyph={getHistoryMarks()[mark].glyph} color="accentText" size={14} />
+    <Overline color="accentText">{getHistoryMarks()[mark].label}</Overline>
   </Row>
 )

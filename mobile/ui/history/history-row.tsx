@@ -1,10 +1,11 @@
+import { plural, t } from '@lingui/core/macro'
 import { memo, useCallback } from 'react'
 import { View } from 'react-native'
 
 import type { ApiOutputs } from '@/mobile/api/app-router'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { parseLocalDate } from '@/mobile/domain/time/local-date'
-import { formatCount, formatWeekdayAndDate } from '@/mobile/text/locale-format'
+import { formatWeekdayAndDate } from '@/mobile/text/locale-format'
 import { formatSessionTitle } from '@/mobile/text/session-text'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
@@ -15,7 +16,7 @@ import { Row, SpreadRow } from '@/mobile/ui/ds/layout'
 import { Emphasis, Footnote, Icon, Overline } from '@/mobile/ui/ds/typography'
 import { useRootNavigation } from '@/mobile/ui/root/routes'
 
-import { HISTORY_MARKS, LabelledMark } from './history-marks'
+import { getHistoryMarks, LabelledMark } from './history-marks'
 
 type HistoryRowProps = ApiOutputs['history']['listSessions']['entries'][number] & {
   onDelete: (sessionId: string) => void
@@ -31,21 +32,21 @@ export const HistoryRow = memo(({ onDelete, ...entry }: HistoryRowProps) => {
   const [title, dateText, repsText] = [
     formatSessionTitle(entry),
     formatWeekdayAndDate(date),
-    formatCount(entry.totalReps, 'rep'),
+    plural({ reps: entry.totalReps }, { one: '# rep', other: '# reps' }),
   ]
   return (
     <View style={styles.item}>
       <SwipeToDelete onDelete={requestDeletion}>
         <Touchable
-          aria-label={`${title}, ${repsText}, ${dateText}, ${status.label}${entry.isRecord ? `, ${HISTORY_MARKS.record.label}` : ''}`}
-          accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
+          aria-label={`${title}, ${repsText}, ${dateText}, ${status.label}${entry.isRecord ? `, ${getHistoryMarks().record.label}` : ''}`}
+          accessibilityActions={[{ name: 'delete', label: t`Delete` }]}
           onAccessibilityAction={requestDeletion}
           onPress={() => navigation.navigate('SessionDetail', { sessionId })}
           style={styles.row}
         >
           <SpreadRow>
             <Row gap="sm" style={styles.group}>
-              {getKindRules(entry).isTest && <Icon glyph={HISTORY_MARKS.test.glyph} color="accentText" size={18} />}
+              {getKindRules(entry).isTest && <Icon glyph={getHistoryMarks().test.glyph} color="accentText" size={18} />}
               <Emphasis>{title}</Emphasis>
             </Row>
             <Emphasis>{repsText}</Emphasis>

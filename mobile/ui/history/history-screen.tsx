@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { LucideIcon } from 'lucide-react-native'
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import FileDown from 'lucide-react-native/icons/file-down'
@@ -19,10 +20,10 @@ import { useRootNavigation } from '@/mobile/ui/root/routes'
 import { MonthCalendar } from './calendar/month-calendar'
 import { SessionList } from './session-list'
 
-const VIEW_OPTIONS = [
-  { value: 'list', label: 'List' },
-  { value: 'calendar', label: 'Calendar' },
-] as const
+const getViewOptions = (): { value: 'list' | 'calendar'; label: string }[] => [
+  { value: 'list', label: t`List` },
+  { value: 'calendar', label: t`Calendar` },
+]
 
 type HistoryActionProps = { glyph: LucideIcon; label: string; onPress: () => void }
 
@@ -42,8 +43,8 @@ const EmptyHistory = (): ReactElement => {
       <IllustrationFrame>
         <EmptyHistoryIllustration />
       </IllustrationFrame>
-      <Paragraph isCentered>No sessions yet — start today’s workout.</Paragraph>
-      <FilledButton label="Go to Today" onPress={() => navigation.navigate('Home', { screen: 'Today' })} />
+      <Paragraph isCentered>{t`No sessions yet — start today’s workout.`}</Paragraph>
+      <FilledButton label={t`Go to Today`} onPress={() => navigation.navigate('Home', { screen: 'Today' })} />
     </Stack>
   )
 }
@@ -60,17 +61,17 @@ export const HistoryScreen = (): ReactElement => {
   const addAction = (
     <HistoryAction
       glyph={CalendarPlus}
-      label="Add a past workout"
+      label={t`Add a past workout`}
       onPress={() => navigation.navigate('AddWorkout', localDate ? { localDate } : undefined)}
     />
   )
 
   const header = (
     <Stack>
-      <PageHeader title="History" subtitle="Every session you’ve done" />
+      <PageHeader title={t`History`} subtitle={t`Every session you’ve done`} />
       <RadioGroup
-        label="View"
-        options={VIEW_OPTIONS}
+        label={t`View`}
+        options={getViewOptions()}
         value={calendar ? 'calendar' : 'list'}
         onChange={view => (view === 'list' ? setCalendar(null) : selectMonth(calendar?.monthKey ?? currentMonthKey))}
       />
@@ -86,12 +87,12 @@ export const HistoryScreen = (): ReactElement => {
         {localDate ? (
           <Overline>{formatWeekdayAndDate(parseLocalDate(localDate))}</Overline>
         ) : (
-          <HistoryAction glyph={FileDown} label="Import history" onPress={() => navigation.navigate('Import')} />
+          <HistoryAction glyph={FileDown} label={t`Import history`} onPress={() => navigation.navigate('Import')} />
         )}
       </SpreadRow>
     </Stack>
   )
-  const emptyText = localDate ? 'No sessions on this day.' : 'No sessions in this month.'
+  const emptyText = localDate ? t`No sessions on this day.` : t`No sessions in this month.`
   return (
     <PageFrame>
       <SessionList

@@ -1,6 +1,6 @@
-import { formatCount } from '@/mobile/text/locale-format'
+import { plural } from '@lingui/core/macro'
 
 export type MonthTotals = { sessionCount: number; totalReps: number }
 
 export const formatMonthTotals = ({ sessionCount, totalReps }: MonthTotals): string =>
-  `${formatCount(sessionCount, 'session')} · ${formatCount(totalReps, 'rep')}`
+  `${plural(sessionCount, { one: '# session', other: '# sessions' })} · ${plural({ reps: totalReps }, { one: '# rep', other: '# reps' })}`

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro'
 import { usePreventRemove } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect, useState, type ReactElement } from 'react'
@@ -6,7 +7,7 @@ import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native'
 import { sumValues } from '@/mobile/domain/arrays'
 import { MAX_WORKOUT_REPS, pastWorkoutSchema } from '@/mobile/domain/import/past-workout'
 import { parseLocalDate, type LocalDate } from '@/mobile/domain/time/local-date'
-import { formatCount, formatDate, formatFullDate, formatNumber } from '@/mobile/text/locale-format'
+import { formatDate, formatFullDate } from '@/mobile/text/locale-format'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { ActionRow } from '@/mobile/ui/ds/controls'
@@ -53,9 +54,10 @@ export const PastWorkoutForm = ({ title, id, initialDate, initialReps }: PastWor
     setHasSubmitted(true)
     if (!workout) return
     const handleSuccess = (): void => {
+      const date = formatDate(parseLocalDate(workout.localDate))
       // A new workout may lie far down the list. An edited one returns to its own screen.
       if (isNew)
-        showSuccessToast(`Saved: ${formatCount(totalReps, 'rep')} on ${formatDate(parseLocalDate(workout.localDate))}.`)
+        showSuccessToast(plural(totalReps, { one: `Saved: # rep on ${date}.`, other: `Saved: # reps on ${date}.` }))
       setExitState('leaving')
     }
     mutate(workout, { onSuccess: handleSuccess })
@@ -63,10 +65,10 @@ export const PastWorkoutForm = ({ title, id, initialDate, initialReps }: PastWor
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-      <Page footer={localDate && <FilledButton label="Save workout" isBusy={isPending} onPress={submitWorkout} />}>
+      <Page footer={localDate && <FilledButton label={t`Save workout`} isBusy={isPending} onPress={submitWorkout} />}>
         <PageHeader
           title={title}
-          subtitle={localDate ? 'Every sit-up counts' : 'Choose the day'}
+          subtitle={localDate ? t`Every sit-up counts` : t`Choose the day`}
           onBack={navigation.goBack}
         />
         {isPickingDate || localDate === null ? (
@@ -75,7 +77,7 @@ export const PastWorkoutForm = ({ title, id, initialDate, initialReps }: PastWor
           <Card>
             <ActionRow
               label={formatFullDate(parseLocalDate(localDate))}
-              description="Change the date"
+              description={t`Change the date`}
               onPress={() => {
                 Keyboard.dismiss()
                 setIsPickingDate(true)
@@ -86,32 +88,33 @@ export const PastWorkoutForm = ({ title, id, initialDate, initialReps }: PastWor
         {localDate && (
           <Card>
             <SpreadRow>
-              <Overline>Reps in each set</Overline>
-              <Emphasis color="accentText">{formatCount(totalReps, 'rep')}</Emphasis>
+              <Overline>{t`Reps in each set`}</Overline>
+              <Emphasis color="accentText">{plural({ reps: totalReps }, { one: '# rep', other: '# reps' })}</Emphasis>
             </SpreadRow>
             <SetFields fields={fields} showsErrors={hasSubmitted} onChange={setFields} onSubmit={Keyboard.dismiss} />
             {hasSubmitted && !workout && !fields.some(isFieldInvalid) && (
               <ErrorBanner
                 message={
                   setReps.length === 0
-                    ? 'Enter the reps of at least one set.'
-                    : `A workout can have at most ${formatNumber(MAX_WORKOUT_REPS)} reps.`
+                    ? t`Enter the reps of at least one set.`
+                    : plural(
+                        { reps: MAX_WORKOUT_REPS },
+                        { one: 'A workout can have at most # rep.', other: 'A workout can have at most # reps.' }
+                      )
                 }
               />
             )}
           </Card>
         )}
-        <Footnote>
-          It counts for your totals, charts and level. Your plan, streak and best set stay as they are.
-        </Footnote>
+        <Footnote>{t`It counts for your totals, charts and level. Your plan, streak and best set stay as they are.`}</Footnote>
         {exitState === 'confirming' && (
           <DestructiveDialog
-            title="Discard your changes?"
-            confirmLabel="Discard"
+            title={t`Discard your changes?`}
+            confirmLabel={t`Discard`}
             onConfirm={() => setExitState('leaving')}
             onCancel={() => setExitState('editing')}
           >
-            <Paragraph>What you entered here isn’t saved yet.</Paragraph>
+            <Paragraph>{t`What you entered here isn’t saved yet.`}</Paragraph>
           </DestructiveDialog>
         )}
       </Page>

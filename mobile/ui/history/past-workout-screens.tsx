@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useState, type ReactElement } from 'react'
 
 import { pastWorkoutSchema } from '@/mobile/domain/import/past-workout'
@@ -14,16 +15,16 @@ export const AddWorkoutScreen = ({ route }: RootScreenProps<'AddWorkout'>): Reac
   const [id] = useState(useServices().appHost.generateUuid)
   // A link can carry any text.
   const initialDate = pastWorkoutSchema.shape.localDate.safeParse(route.params?.localDate).data ?? null
-  return <PastWorkoutForm title="Add a past workout" id={id} initialDate={initialDate} initialReps={[]} />
+  return <PastWorkoutForm title={t`Add a past workout`} id={id} initialDate={initialDate} initialReps={[]} />
 }
 
 export const EditWorkoutScreen = ({ route, navigation }: RootScreenProps<'EditWorkout'>): ReactElement => {
   const query = useSessionReport(route.params.sessionId)
-  const title = 'Edit workout'
+  const title = t`Edit workout`
   if (!query.data) {
     return (
       <Page>
-        <PageHeader title={title} subtitle="From your history" onBack={navigation.goBack} />
+        <PageHeader title={title} subtitle={t`From your history`} onBack={navigation.goBack} />
         <QueryGate query={query}>{() => null}</QueryGate>
       </Page>
     )

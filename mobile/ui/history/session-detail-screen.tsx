@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useState, type ReactElement } from 'react'
 
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
@@ -22,8 +23,8 @@ export const SessionDetailScreen = ({ route, navigation }: RootScreenProps<'Sess
   return (
     <Page>
       <PageHeader
-        title={session ? formatSessionTitle(session) : 'Session'}
-        subtitle={session ? formatFullDate(parseLocalDate(session.localDate)) : 'From your history'}
+        title={session ? formatSessionTitle(session) : t`Session`}
+        subtitle={session ? formatFullDate(parseLocalDate(session.localDate)) : t`From your history`}
         onBack={navigation.goBack}
       />
       <QueryGate query={query}>
@@ -34,11 +35,11 @@ export const SessionDetailScreen = ({ route, navigation }: RootScreenProps<'Sess
             <HealthStatus session={report.session} />
             {getKindRules(report.session).setFormat === 'entered' && (
               <BorderedButton
-                label="Edit date or sets"
+                label={t`Edit date or sets`}
                 onPress={() => navigation.navigate('EditWorkout', { sessionId })}
               />
             )}
-            <DangerButton label="Delete session" onPress={() => setIsDeleting(true)} />
+            <DangerButton label={t`Delete session`} onPress={() => setIsDeleting(true)} />
           </>
         )}
       </QueryGate>

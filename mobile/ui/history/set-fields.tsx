@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -36,11 +37,14 @@ export const SetFields = ({ fields, showsErrors, onChange, onSubmit }: SetFields
       <Stack key={field.key} gap="xs">
         <Row>
           <Fill>
-            <Emphasis>Set {index + 1}</Emphasis>
+            <Emphasis>{t`Set ${{ setNumber: index + 1 }}`}</Emphasis>
           </Fill>
           <View style={styles.field}>
             <NumberField
-              label={`Set ${index + 1} reps`}
+              label={t({
+                message: `Set ${{ setNumber: index + 1 }} reps`,
+                comment: 'Names the field for the reps of that set.',
+              })}
               text={field.text}
               onChangeText={text => onChange(fields.map(other => (other === field ? { ...field, text } : other)))}
               onSubmit={onSubmit}
@@ -48,7 +52,7 @@ export const SetFields = ({ fields, showsErrors, onChange, onSubmit }: SetFields
           </View>
           <IconButton
             glyph={X}
-            label={`Remove set ${index + 1}`}
+            label={t`Remove set ${{ setNumber: index + 1 }}`}
             isDisabled={fields.length === 1}
             onPress={() => onChange(fields.filter(other => other !== field))}
           />
@@ -56,16 +60,16 @@ export const SetFields = ({ fields, showsErrors, onChange, onSubmit }: SetFields
         {isFieldInvalid(field)
           ? showsErrors && (
               <Footnote role="alert" color="danger">
-                Enter a whole number from 1 to {formatNumber(MAX_WORKOUT_REPS)}.
+                {t`Enter a whole number from 1 to ${{ maxReps: formatNumber(MAX_WORKOUT_REPS) }}.`}
               </Footnote>
             )
           : Number(field.text) > MAX_REPS_PER_SET && (
-              <Footnote>This is saved as sets of up to {MAX_REPS_PER_SET}.</Footnote>
+              <Footnote>{t`This is saved as sets of up to ${MAX_REPS_PER_SET}.`}</Footnote>
             )}
       </Stack>
     ))}
     <BorderedButton
-      label="Add a set"
+      label={t`Add a set`}
       isDisabled={fields.length >= MAX_SETS_PER_SESSION}
       onPress={() => onChange([...fields, { key: (fields.at(-1)?.key ?? 0) + 1, text: '' }])}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import Circle from 'lucide-react-native/icons/circle'
 import CircleDot from 'lucide-react-native/icons/circle-dot'
 import Square from 'lucide-react-native/icons/square'
@@ -45,7 +46,7 @@ export const ChoiceList = ({ label, role, choices }: ChoiceListProps): ReactElem
         ))}
       </Stack>
       {choices.length > visibleCount && (
-        <LinkButton label="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        <LinkButton label={t`Show more`} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
       )}
     </>
   )

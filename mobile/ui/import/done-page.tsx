@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
@@ -24,12 +25,12 @@ export const DonePage = ({
   const achievements = useQuery(useApi().progress.getAchievements.queryOptions())
   const [isUndoing, setIsUndoing] = useState(false)
   return (
-    <Page footer={<FilledButton label="Done" onPress={navigation.goBack} />}>
-      <PageHeader title="History imported" subtitle="Every sit-up counts" />
-      <SuccessBanner message="Your workouts now count in History and Progress." />
-      <SummaryCard label="Reps added" summary={storedImport} />
+    <Page footer={<FilledButton label={t`Done`} onPress={navigation.goBack} />}>
+      <PageHeader title={t`History imported`} subtitle={t`Every sit-up counts`} />
+      <SuccessBanner message={t`Your workouts now count in History and Progress.`} />
+      <SummaryCard label={t`Reps added`} summary={storedImport} />
       <QueryGate query={achievements}>{({ level }) => <LevelCard {...level} />}</QueryGate>
-      <LinkButton label="Undo this import" onPress={() => setIsUndoing(true)} />
+      <LinkButton label={t`Undo this import`} onPress={() => setIsUndoing(true)} />
       {isUndoing && (
         <UndoImportDialog storedImport={storedImport} onClose={() => setIsUndoing(false)} onUndone={onUndone} />
       )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -24,17 +25,17 @@ export const EarlierImports = (): ReactElement | null => {
         {imports =>
           imports.length > 0 && (
             <Card>
-              <Overline color="accentText">Earlier imports</Overline>
+              <Overline color="accentText">{t`Earlier imports`}</Overline>
               {imports.map(storedImport => (
                 <SpreadRow key={storedImport.importId}>
                   <View style={styles.description}>
                     <Emphasis>{formatImportSize(storedImport)}</Emphasis>
                     <Footnote>{formatDateRange(storedImport)}</Footnote>
-                    <Footnote>Imported on {formatDate(storedImport.importedAt)}</Footnote>
+                    <Footnote>{t`Imported on ${{ date: formatDate(storedImport.importedAt) }}`}</Footnote>
                   </View>
                   <LinkButton
-                    label="Undo"
-                    spokenLabel={`Undo the import of ${formatImportSize(storedImport)}`}
+                    label={t`Undo`}
+                    spokenLabel={t`Undo the import of ${{ workoutsAndReps: formatImportSize(storedImport) }}`}
                     onPress={() => setUndoneImport(storedImport)}
                   />
                 </SpreadRow>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import type { ImportSource } from '@/mobile/domain/import/import-source'
@@ -20,14 +21,18 @@ export const NoSitUpsPage = ({ flow, source }: { flow: ImportFlow; source: Impor
       laterQuestions: source.questions,
     })
   return (
-    <Page footer={<FilledButton label="Choose another file" isBusy={flow.isBusy} onPress={flow.pickFile} />}>
-      <PageHeader title="Import history" subtitle={FORMAT_NAMES[source.layout.format.name]} onBack={flow.closeStep} />
-      <ErrorBanner
-        title="No sit-ups found"
-        message="Nothing in this file is named as plain sit-ups or crunches. Nothing was changed."
+    <Page footer={<FilledButton label={t`Choose another file`} isBusy={flow.isBusy} onPress={flow.pickFile} />}>
+      <PageHeader
+        title={t`Import history`}
+        subtitle={FORMAT_NAMES[source.layout.format.name]}
+        onBack={flow.closeStep}
       />
-      <Paragraph>If you logged them under another name, you can point them out.</Paragraph>
-      <BorderedButton label="Choose them myself" onPress={chooseManually} />
+      <ErrorBanner
+        title={t`No sit-ups found`}
+        message={t`Nothing in this file is named as plain sit-ups or crunches. Nothing was changed.`}
+      />
+      <Paragraph>{t`If you logged them under another name, you can point them out.`}</Paragraph>
+      <BorderedButton label={t`Choose them myself`} onPress={chooseManually} />
     </Page>
   )
 }

@@ -1,16 +1,16 @@
+import { plural, t } from '@lingui/core/macro'
 import { useMemo, type ReactElement } from 'react'
 
 import { groupItems } from '@/mobile/domain/import/collections'
 import { isFaultReason, SKIP_REASONS } from '@/mobile/domain/import/extract-workouts'
 import { listEditableQuestions } from '@/mobile/domain/import/import-source'
-import { formatCount } from '@/mobile/text/locale-format'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { ActionRow } from '@/mobile/ui/ds/controls'
 import { Card } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Overline } from '@/mobile/ui/ds/typography'
 
 import { SKIP_REASON_NAMES } from './import-text'
-import { QUESTION_CONTENT } from './question-content'
+import { getQuestionContent } from './question-content'
 import type { ImportFlow, PreviewStep } from './use-import-flow'
 
 export type PreviewProps = { flow: ImportFlow; step: PreviewStep }
@@ -19,9 +19,9 @@ export const TakenCard = ({ flow, step: { source, answers } }: PreviewProps): Re
   const now = useToday().computedAt
   return (
     <Card>
-      <Overline color="accentText">How it was read</Overline>
+      <Overline color="accentText">{t`How it was read`}</Overline>
       {listEditableQuestions(source, answers).map(question => {
-        const { answerLabel, listOptions } = QUESTION_CONTENT[question]
+        const { answerLabel, listOptions } = getQuestionContent()[question]
         const checkedOptions = listOptions(source, answers, now).filter(({ isChecked }) => isChecked)
         return (
           <ActionRow
@@ -38,11 +38,11 @@ export const TakenCard = ({ flow, step: { source, answers } }: PreviewProps): Re
 
 export const LeftOutCard = ({ flow, step }: PreviewProps): ReactElement => {
   const rowsByReason = useMemo(() => groupItems(step.skippedRows, ({ reason }) => reason), [step.skippedRows])
-  const unit = step.source.table.isTransposed ? 'column' : 'row'
+  const { isTransposed } = step.source.table
   return (
     <Card>
-      <Overline color="accentText">Left out</Overline>
-      {rowsByReason.size === 0 && <Footnote>Nothing was left out.</Footnote>}
+      <Overline color="accentText">{t`Left out`}</Overline>
+      {rowsByReason.size === 0 && <Footnote>{t`Nothing was left out.`}</Footnote>}
       {SKIP_REASONS.map(reason => {
         const rows = rowsByReason.get(reason)
         return (
@@ -50,7 +50,11 @@ export const LeftOutCard = ({ flow, step }: PreviewProps): ReactElement => {
             <ActionRow
               key={reason}
               label={SKIP_REASON_NAMES[reason]}
-              description={formatCount(rows.length, unit)}
+              description={
+                isTransposed
+                  ? plural({ columnCount: rows.length }, { one: '# column', other: '# columns' })
+                  : plural({ rowCount: rows.length }, { one: '# row', other: '# rows' })
+              }
               color={isFaultReason(reason) ? 'danger' : 'text'}
               onPress={() => flow.openStep({ name: 'skippedRows', preview: step, reason })}
             />

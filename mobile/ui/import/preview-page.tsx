@@ -1,9 +1,9 @@
+import { plural, t } from '@lingui/core/macro'
 import { useMemo, useState, type ReactElement } from 'react'
 
 import { isFaultReason } from '@/mobile/domain/import/extract-workouts'
 import { summarizeWorkouts } from '@/mobile/domain/import/file-workout'
 import { OVERLAP_CHOICES, type OverlapChoice } from '@/mobile/domain/import/match-workouts'
-import { formatCount } from '@/mobile/text/locale-format'
 import { MutationError } from '@/mobile/ui/data/query-gate'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader, Stack } from '@/mobile/ui/ds/layout'
@@ -15,12 +15,17 @@ import { FORMAT_NAMES } from './import-text'
 import { LeftOutCard, TakenCard, type PreviewProps } from './preview-details'
 import { SummaryCard } from './summary-card'
 
-const OVERLAP_TITLE = 'Same or separate?'
-
-const OVERLAP_TEXTS: Record<OverlapChoice, { label: string; describeReps: (repsText: string) => string }> = {
-  same: { label: 'The same workouts', describeReps: repsText => `Add only what’s missing: ${repsText}` },
-  separate: { label: 'Separate workouts', describeReps: repsText => `Add them in full: ${repsText}` },
-}
+const getOverlapTexts = (): Record<OverlapChoice, { label: string; describeReps: (reps: number) => string }> => ({
+  same: {
+    label: t`The same workouts`,
+    describeReps: reps =>
+      plural(reps, { one: 'Add only what’s missing: # rep', other: 'Add only what’s missing: # reps' }),
+  },
+  separate: {
+    label: t`Separate workouts`,
+    describeReps: reps => plural(reps, { one: 'Add them in full: # rep', other: 'Add them in full: # reps' }),
+  },
+})
 
 export const PreviewPage = ({ flow, step }: PreviewProps): ReactElement => {
   const { duplicateCount, overlapCount, additions } = step.comparison
@@ -29,13 +34,13 @@ export const PreviewPage = ({ flow, step }: PreviewProps): ReactElement => {
   const faultCount = useMemo(() => step.skippedRows.filter(({ reason }) => isFaultReason(reason)).length, [step])
 
   const renderFooter = (): ReactElement => {
-    if (overlapChoice === null) return <FilledButton label="Choose same or separate" isDisabled onPress={() => {}} />
+    if (overlapChoice === null) return <FilledButton label={t`Choose same or separate`} isDisabled onPress={() => {}} />
     const { sessionCount } = additions[overlapChoice]
     return sessionCount === 0 ? (
-      <FilledButton label="Choose another file" isBusy={flow.isBusy} onPress={flow.pickFile} />
+      <FilledButton label={t`Choose another file`} isBusy={flow.isBusy} onPress={flow.pickFile} />
     ) : (
       <FilledButton
-        label={`Import ${formatCount(sessionCount, 'workout')}`}
+        label={plural(sessionCount, { one: 'Import # workout', other: 'Import # workouts' })}
         onPress={() => flow.storeWorkouts(step, overlapChoice)}
       />
     )
@@ -43,35 +48,48 @@ export const PreviewPage = ({ flow, step }: PreviewProps): ReactElement => {
 
   return (
     <Page footer={renderFooter()}>
-      <PageHeader title="Preview" subtitle={FORMAT_NAMES[step.source.layout.format.name]} onBack={flow.closeStep} />
+      <PageHeader title={t`Preview`} subtitle={FORMAT_NAMES[step.source.layout.format.name]} onBack={flow.closeStep} />
       <MutationError error={flow.error} />
       {fileSummary.sessionCount === 0 ? (
-        <ErrorBanner title="No workouts found" message="No row has both a date and reps. The reasons are below." />
+        <ErrorBanner
+          title={t`No workouts found`}
+          message={t`No row has both a date and reps. The reasons are below.`}
+        />
       ) : (
-        <SummaryCard label="Reps found" summary={fileSummary} />
+        <SummaryCard label={t`Reps found`} summary={fileSummary} />
       )}
       {faultCount > 0 && fileSummary.sessionCount > 0 && (
-        <ErrorBanner message={`Upfold couldn’t use ${formatCount(faultCount, 'value')}. Check “Left out” below.`} />
+        <ErrorBanner
+          message={plural(faultCount, {
+            one: 'Upfold couldn’t use # value. Check “Left out” below.',
+            other: 'Upfold couldn’t use # values. Check “Left out” below.',
+          })}
+        />
       )}
       {duplicateCount > 0 && (
         <InfoBanner
-          title={duplicateCount === fileSummary.sessionCount ? 'Nothing new to import' : undefined}
-          message={`Already in your history: ${formatCount(duplicateCount, 'workout')}. Nothing is added twice.`}
+          title={duplicateCount === fileSummary.sessionCount ? t`Nothing new to import` : undefined}
+          message={plural(duplicateCount, {
+            one: 'Already in your history: # workout. Nothing is added twice.',
+            other: 'Already in your history: # workouts. Nothing is added twice.',
+          })}
         />
       )}
       {overlapCount > 0 && (
         <Stack gap="sm">
-          <Heading>{OVERLAP_TITLE}</Heading>
+          <Heading>{t`Same or separate?`}</Heading>
           <Paragraph>
-            For {formatCount(overlapCount, 'workout')} in this file, your history has a different number of reps on the
-            same day.
+            {plural(overlapCount, {
+              one: 'For # workout in this file, your history has a different number of reps on the same day.',
+              other: 'For # workouts in this file, your history has a different number of reps on the same day.',
+            })}
           </Paragraph>
           <ChoiceList
-            label={OVERLAP_TITLE}
+            label={t`Same or separate?`}
             role="radio"
             choices={OVERLAP_CHOICES.map(choice => ({
-              label: OVERLAP_TEXTS[choice].label,
-              description: OVERLAP_TEXTS[choice].describeReps(formatCount(additions[choice].totalReps, 'rep')),
+              label: getOverlapTexts()[choice].label,
+              description: getOverlapTexts()[choice].describeReps(additions[choice].totalReps),
               isChecked: choice === overlapChoice,
               onPress: () => setOverlapChoice(choice),
             }))}
@@ -80,9 +98,7 @@ export const PreviewPage = ({ flow, step }: PreviewProps): ReactElement => {
       )}
       <TakenCard flow={flow} step={step} />
       <LeftOutCard flow={flow} step={step} />
-      <Footnote>
-        Imported workouts count for your totals, charts and level. Your plan, streak and best set stay as they are.
-      </Footnote>
+      <Footnote>{t`Imported workouts count for your totals, charts and level. Your plan, streak and best set stay as they are.`}</Footnote>
     </Page>
   )
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
@@ -6,18 +7,23 @@ import { Footnote, HeroNumeral } from '@/mobile/ui/ds/typography'
 
 import type { TaskProgress } from './use-task-progress'
 
-const TASK_TEXTS = {
-  reading: { label: 'Reading your file', note: 'Nothing is added until you’ve seen the preview.' },
-  storing: { label: 'Adding your workouts', note: 'Keep Upfold open. If it closes before the end, nothing is added.' },
-}
+type ImportTask = 'reading' | 'storing'
+
+const getTaskTexts = (): Record<ImportTask, { label: string; note: string }> => ({
+  reading: { label: t`Reading your file`, note: t`Nothing is added until you’ve seen the preview.` },
+  storing: {
+    label: t`Adding your workouts`,
+    note: t`Keep Upfold open. If it closes before the end, nothing is added.`,
+  },
+})
 
 export const ProgressPage = ({ task, fraction }: TaskProgress): ReactElement => (
   <Page>
-    <PageHeader title="Import history" subtitle={TASK_TEXTS[task].label} />
+    <PageHeader title={t`Import history`} subtitle={getTaskTexts()[task].label} />
     <Card>
       <HeroNumeral aria-hidden>{Math.floor(fraction * 100)}%</HeroNumeral>
-      <ProgressBar fraction={fraction} label={TASK_TEXTS[task].label} />
-      <Footnote>{TASK_TEXTS[task].note}</Footnote>
+      <ProgressBar fraction={fraction} label={getTaskTexts()[task].label} />
+      <Footnote>{getTaskTexts()[task].note}</Footnote>
     </Card>
   </Page>
 )

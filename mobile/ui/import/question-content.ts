@@ -1,6 +1,8 @@
+import { plural, t } from '@lingui/core/macro'
+
 import { parseDateCell, type DateOrder } from '@/mobile/domain/import/date-cell'
 import type { ImportAnswers, ImportQuestion, ImportSource } from '@/mobile/domain/import/import-source'
-import { formatCount, formatFullDate } from '@/mobile/text/locale-format'
+import { formatFullDate } from '@/mobile/text/locale-format'
 
 import { formatCell, formatColumnName, formatExerciseName } from './import-text'
 
@@ -16,41 +18,40 @@ type QuestionContent = {
   listOptions: (source: ImportSource, answers: ImportAnswers, now: number) => AnswerOption[]
 }
 
-const DATE_ORDER_NAMES: Record<DateOrder, string> = {
-  dayFirst: 'Day first',
-  monthFirst: 'Month first',
-  yearFirst: 'Year first',
-}
+const getDateOrderNames = (): Record<DateOrder, string> => ({
+  dayFirst: t`Day first`,
+  monthFirst: t`Month first`,
+  yearFirst: t`Year first`,
+})
 
 const EXAMPLE_CELL_COUNT = 3
 
 const toggleValue = <Value>(values: Value[], toggled: Value): Value[] =>
   values.includes(toggled) ? values.filter(value => value !== toggled) : [...values, toggled]
 
-export const QUESTION_CONTENT: Record<ImportQuestion, QuestionContent> = {
+export const getQuestionContent = (): Record<ImportQuestion, QuestionContent> => ({
   exerciseKeys: {
-    title: 'Which exercises?',
-    answerLabel: 'Exercises',
-    prompt: 'Tick the exercises that you count as sit-ups. The others are left out.',
+    title: t`Which exercises?`,
+    answerLabel: t`Exercises`,
+    prompt: t`Tick the exercises that you count as sit-ups. The others are left out.`,
     role: 'checkbox',
     listOptions: ({ exercises }, { exerciseKeys }) =>
       exercises.map(exercise => ({
         label: formatExerciseName(exercise),
-        description: formatCount(exercise.rowCount, 'row'),
+        description: plural({ rowCount: exercise.rowCount }, { one: '# row', other: '# rows' }),
         isChecked: exerciseKeys.includes(exercise.key),
         changes: { exerciseKeys: toggleValue(exerciseKeys, exercise.key) },
       })),
   },
   repColumnIndexes: {
-    title: 'Which columns?',
-    answerLabel: 'Columns',
-    prompt:
-      'Tick the columns that hold your numbers of sit-ups. They’re added together, so leave out a total of the others.',
+    title: t`Which columns?`,
+    answerLabel: t`Columns`,
+    prompt: t`Tick the columns that hold your numbers of sit-ups. They’re added together, so leave out a total of the others.`,
     role: 'checkbox',
     listOptions: ({ layout }, { repColumnIndexes }) =>
       layout.countColumns.map(column => ({
         label: formatColumnName(column),
-        description: formatCell(column.sampleCells.slice(0, EXAMPLE_CELL_COUNT).join(' · ')) || 'Empty',
+        description: formatCell(column.sampleCells.slice(0, EXAMPLE_CELL_COUNT).join(' · ')) || t`Empty`,
         isChecked: repColumnIndexes.includes(column.index),
         changes: {
           repColumnIndexes: toggleValue(repColumnIndexes, column.index).sort((first, second) => first - second),
@@ -58,14 +59,14 @@ export const QUESTION_CONTENT: Record<ImportQuestion, QuestionContent> = {
       })),
   },
   isSetCountFactor: {
-    title: 'Per set or in total?',
-    answerLabel: 'Sets',
-    prompt: 'The file has a column of sets. How many sit-ups is a row with 3 sets and 20 reps?',
+    title: t`Per set or in total?`,
+    answerLabel: t`Sets`,
+    prompt: t`The file has a column of sets. How many sit-ups is a row with 3 sets and 20 reps?`,
     role: 'radio',
     listOptions: (_, answers) =>
       [
-        { isSetCountFactor: true, label: 'Reps are per set', description: 'That row is 60 sit-ups' },
-        { isSetCountFactor: false, label: 'Reps are the row’s total', description: 'That row is 20 sit-ups' },
+        { isSetCountFactor: true, label: t`Reps are per set`, description: t`That row is 60 sit-ups` },
+        { isSetCountFactor: false, label: t`Reps are the row’s total`, description: t`That row is 20 sit-ups` },
       ].map(({ isSetCountFactor, ...text }) => ({
         ...text,
         isChecked: isSetCountFactor === answers.isSetCountFactor,
@@ -73,19 +74,21 @@ export const QUESTION_CONTENT: Record<ImportQuestion, QuestionContent> = {
       })),
   },
   dateOrder: {
-    title: 'Which date is it?',
-    answerLabel: 'Dates',
-    prompt: 'The dates in this file can be read in more than one way. Your answer applies to all of them.',
+    title: t`Which date is it?`,
+    answerLabel: t`Dates`,
+    prompt: t`The dates in this file can be read in more than one way. Your answer applies to all of them.`,
     role: 'radio',
     listOptions: ({ dateOrders, exampleCell }, answers, now) =>
       dateOrders.map(dateOrder => {
         const date = parseDateCell(exampleCell, dateOrder, now)
         return {
-          label: DATE_ORDER_NAMES[dateOrder],
-          description: date ? `${exampleCell} is ${formatFullDate(date.time)}` : `${exampleCell} is left out`,
+          label: getDateOrderNames()[dateOrder],
+          description: date
+            ? t`${exampleCell} is ${{ date: formatFullDate(date.time) }}`
+            : t`${exampleCell} is left out`,
           isChecked: dateOrder === answers.dateOrder,
           changes: { dateOrder },
         }
       }),
   },
-}
+})

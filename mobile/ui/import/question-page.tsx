@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useState, type ReactElement } from 'react'
 
 import type { ImportAnswers } from '@/mobile/domain/import/import-source'
@@ -8,11 +9,11 @@ import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { Paragraph } from '@/mobile/ui/ds/typography'
 
 import { ChoiceList } from './choice-list'
-import { QUESTION_CONTENT } from './question-content'
+import { getQuestionContent } from './question-content'
 import type { ImportFlow, QuestionStep } from './use-import-flow'
 
 export const QuestionPage = ({ flow, step }: { flow: ImportFlow; step: QuestionStep }): ReactElement => {
-  const { title, prompt, role, listOptions } = QUESTION_CONTENT[step.question]
+  const { title, prompt, role, listOptions } = getQuestionContent()[step.question]
   const [changes, setChanges] = useState<Partial<ImportAnswers> | null>(null)
   const answers = { ...step.answers, ...changes }
   const choices = listOptions(step.source, answers, useToday().computedAt).map(option => ({
@@ -25,10 +26,10 @@ export const QuestionPage = ({ flow, step }: { flow: ImportFlow; step: QuestionS
   return (
     <Page
       footer={
-        <FilledButton label="Continue" isDisabled={!isAnswered} onPress={() => flow.submitAnswers(step, answers)} />
+        <FilledButton label={t`Continue`} isDisabled={!isAnswered} onPress={() => flow.submitAnswers(step, answers)} />
       }
     >
-      <PageHeader title={title} subtitle="Import history" onBack={flow.closeStep} />
+      <PageHeader title={title} subtitle={t`Import history`} onBack={flow.closeStep} />
       <MutationError error={flow.error} />
       <Paragraph>{prompt}</Paragraph>
       <ChoiceList label={title} role={role} choices={choices} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useMemo, type ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 
@@ -19,12 +20,16 @@ export const SkippedRowsPage = ({ preview, reason, onBack }: SkippedRowsPageProp
       <FlatList
         data={rows}
         contentContainerStyle={pageStyles.column}
-        ListHeaderComponent={<PageHeader title="Left out" subtitle={SKIP_REASON_NAMES[reason]} onBack={onBack} />}
+        ListHeaderComponent={<PageHeader title={t`Left out`} subtitle={SKIP_REASON_NAMES[reason]} onBack={onBack} />}
         ItemSeparatorComponent={Divider}
         renderItem={({ item: { rowNumber, cell } }) => (
           <SpreadRow accessible style={styles.row}>
-            <Footnote>{preview.source.table.isTransposed ? `Column ${rowNumber}` : `Row ${rowNumber}`}</Footnote>
-            <Paragraph color={cell ? 'text' : 'textMuted'}>{formatCell(cell) || 'Empty'}</Paragraph>
+            <Footnote>
+              {preview.source.table.isTransposed
+                ? t({ message: `Column ${{ columnNumber: rowNumber }}`, context: 'spreadsheet' })
+                : t`Row ${rowNumber}`}
+            </Footnote>
+            <Paragraph color={cell ? 'text' : 'textMuted'}>{formatCell(cell) || t`Empty`}</Paragraph>
           </SpreadRow>
         )}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -12,36 +13,37 @@ import { EarlierImports } from './earlier-imports'
 import { describeImportError } from './import-text'
 import type { ImportFlow } from './use-import-flow'
 
-const SOURCES = [
-  { name: 'Strong, Hevy or FitNotes', instructions: 'Export your workouts as CSV in that app’s settings.' },
-  { name: 'Loop Habit Tracker', instructions: 'Export as CSV, unzip the file and choose Checkmarks.csv.' },
-  { name: 'Your own spreadsheet', instructions: 'Save it as CSV. It needs dates and numbers of sit-ups.' },
+const getSources = (): { name: string; instructions: string }[] => [
+  { name: t`Strong, Hevy or FitNotes`, instructions: t`Export your workouts as CSV in that app’s settings.` },
+  { name: 'Loop Habit Tracker', instructions: t`Export as CSV, unzip the file and choose Checkmarks.csv.` },
+  { name: t`Your own spreadsheet`, instructions: t`Save it as CSV. It needs dates and numbers of sit-ups.` },
   {
-    name: 'Upfold’s own CSV export',
-    instructions: 'It brings only the reps. To move to a new phone, restore a backup.',
+    name: t`Upfold’s own CSV export`,
+    instructions: t`It brings only the reps. To move to a new phone, restore a backup.`,
   },
 ]
 
 export const StartPage = ({ flow }: { flow: ImportFlow }): ReactElement => (
-  <Page footer={<FilledButton label="Choose a file" isBusy={flow.isBusy} onPress={flow.pickFile} />}>
-    <PageHeader title="Import history" subtitle="Every sit-up counts" onBack={useRootNavigation().goBack} />
+  <Page footer={<FilledButton label={t`Choose a file`} isBusy={flow.isBusy} onPress={flow.pickFile} />}>
+    <PageHeader title={t`Import history`} subtitle={t`Every sit-up counts`} onBack={useRootNavigation().goBack} />
     {flow.error ? (
-      <ErrorBanner title="Can’t import this file" message={`${describeImportError(flow.error)} Nothing was changed.`} />
+      <ErrorBanner
+        title={t`Can’t import this file`}
+        message={`${describeImportError(flow.error)} ${t`Nothing was changed.`}`}
+      />
     ) : (
-      <Paragraph>
-        Bring in the sit-ups and crunches you’ve already done. An import only adds to your history, and you can undo it.
-      </Paragraph>
+      <Paragraph>{t`Bring in the sit-ups and crunches you’ve already done. An import only adds to your history, and you can undo it.`}</Paragraph>
     )}
     <EarlierImports />
     <Card>
-      <Overline color="accentText">Where from</Overline>
-      {SOURCES.map(({ name, instructions }) => (
+      <Overline color="accentText">{t`Where from`}</Overline>
+      {getSources().map(({ name, instructions }) => (
         <View key={name}>
           <Emphasis>{name}</Emphasis>
           <Footnote>{instructions}</Footnote>
         </View>
       ))}
     </Card>
-    <Footnote>A file can be up to {MAX_IMPORT_MEGABYTES} MB. It’s read on this phone and sent nowhere.</Footnote>
+    <Footnote>{t`A file can be up to ${MAX_IMPORT_MEGABYTES} MB. It’s read on this phone and sent nowhere.`}</Footnote>
   </Page>
 )

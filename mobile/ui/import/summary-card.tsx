@@ -1,8 +1,9 @@
+import { plural } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { WorkoutSummary } from '@/mobile/domain/import/file-workout'
-import { formatCount, formatNumber } from '@/mobile/text/locale-format'
+import { formatNumber } from '@/mobile/text/locale-format'
 import { SpreadRow } from '@/mobile/ui/ds/layout'
 import { Divider, HighlightCard } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Footnote, HeroNumeral, Overline } from '@/mobile/ui/ds/typography'
@@ -19,7 +20,7 @@ export const SummaryCard = ({ label, summary }: { label: string; summary: Workou
     </View>
     <Divider />
     <SpreadRow>
-      <Emphasis>{formatCount(summary.sessionCount, 'workout')}</Emphasis>
+      <Emphasis>{plural({ workoutCount: summary.sessionCount }, { one: '# workout', other: '# workouts' })}</Emphasis>
       <Footnote>{formatDateRange(summary)}</Footnote>
     </SpreadRow>
   </HighlightCard>

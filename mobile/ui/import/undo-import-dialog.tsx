@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { useApi } from '@/mobile/ui/data/api-context'
@@ -12,19 +13,16 @@ type UndoImportDialogProps = { storedImport: StoredImport; onClose: () => void; 
 
 export const UndoImportDialog = ({ storedImport, onClose, onUndone }: UndoImportDialogProps): ReactElement => (
   <MutationDialog
-    title="Undo this import?"
-    confirmLabel="Undo import"
+    title={t`Undo this import?`}
+    confirmLabel={t`Undo import`}
     mutationOptions={useApi().import.undoImport.mutationOptions({
-      onSuccess: () => showSuccessToast('Import undone.'),
+      onSuccess: () => showSuccessToast(t`Import undone.`),
     })}
     variables={{ importId: storedImport.importId }}
     onClose={onClose}
     onDone={onUndone}
   >
     <Emphasis>{formatImportSize(storedImport)}</Emphasis>
-    <Paragraph>
-      These workouts leave your history, even those you’ve edited, and so does any badge that needed their reps.
-      Everything else stays.
-    </Paragraph>
+    <Paragraph>{t`These workouts leave your history, even those you’ve edited, and so does any badge that needed their reps. Everything else stays.`}</Paragraph>
   </MutationDialog>
 )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -15,7 +16,7 @@ export const AccessNote = (): ReactElement | null => {
       <Footnote isCentered color={access.canStartPlanSession ? 'textMuted' : 'text'}>
         {describeAccess(access)}
       </Footnote>
-      {!access.canStartPlanSession && <Footnote isCentered>Tests and extra sets are always free.</Footnote>}
+      {!access.canStartPlanSession && <Footnote isCentered>{t`Tests and extra sets are always free.`}</Footnote>}
     </View>
   )
 }

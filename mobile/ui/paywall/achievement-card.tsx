@@ -1,12 +1,13 @@
+import { plural, t } from '@lingui/core/macro'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
-import { formatCount } from '@/mobile/text/locale-format'
 import { BestSetGain } from '@/mobile/ui/components/best-set-gain'
 import { ForecastFigures } from '@/mobile/ui/components/forecast-figures'
+import { MilestoneTrack } from '@/mobile/ui/components/milestone-track'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { useToday } from '@/mobile/ui/data/use-today'
-import { Divider, HeroCard } from '@/mobile/ui/ds/surfaces'
+import { HeroCard } from '@/mobile/ui/ds/surfaces'
 import { RichParagraph } from '@/mobile/ui/ds/typography'
 
 /** Three free workouts rarely beat the first test, so the card also totals the work done. */
@@ -16,12 +17,12 @@ export const AchievementCard = (): ReactElement => {
   return (
     <HeroCard>
       <BestSetGain bestSetReps={bestSetReps} initialTestReps={plan.initialTestReps} />
+      <MilestoneTrack bestSetReps={bestSetReps} />
       {metrics && metrics.planSessionCount > 0 && (
         <RichParagraph
-          text={`So far: **${formatCount(metrics.planSessionCount, 'workout')}** and **${formatCount(metrics.totalReps, 'rep')}**.`}
+          text={t`So far: **${plural({ workoutCount: metrics.planSessionCount }, { one: '# workout', other: '# workouts' })}** and **${plural({ reps: metrics.totalReps }, { one: '# rep', other: '# reps' })}**.`}
         />
       )}
-      <Divider />
       <ForecastFigures forecast={forecast} />
     </HeroCard>
   )

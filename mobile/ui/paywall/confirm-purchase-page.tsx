@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
@@ -12,11 +13,9 @@ import { Paragraph } from '@/mobile/ui/ds/typography'
 export const ConfirmPurchasePage = ({ onBack }: { onBack: () => void }): ReactElement => {
   const refresh = useMutation(useApi().billing.refreshEntitlement.mutationOptions(NO_ERROR_TOAST))
   return (
-    <Page footer={<FilledButton label="Check now" isBusy={refresh.isPending} onPress={refresh.mutate} />}>
-      <PageHeader title="Connect once to confirm your purchase" subtitle="Upfold Pro" onBack={onBack} />
-      <Paragraph>
-        Upfold hasn’t reached the store for over a week. Go online for a moment, and your plan carries on.
-      </Paragraph>
+    <Page footer={<FilledButton label={t`Check now`} isBusy={refresh.isPending} onPress={refresh.mutate} />}>
+      <PageHeader title={t`Connect once to confirm your purchase`} subtitle="Upfold Pro" onBack={onBack} />
+      <Paragraph>{t`Upfold hasn’t reached the store for over a week. Go online for a moment, and your plan carries on.`}</Paragraph>
       <MutationError error={refresh.error} />
     </Page>
   )

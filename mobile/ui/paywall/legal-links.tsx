@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
@@ -9,8 +10,8 @@ export const LegalLinks = (): ReactElement => {
   const navigation = useRootNavigation()
   return (
     <SpreadRow style={styles.links}>
-      <LinkButton label="Terms of use" onPress={() => navigation.navigate('Terms')} />
-      <LinkButton label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+      <LinkButton label={t`Terms of use`} onPress={() => navigation.navigate('Terms')} />
+      <LinkButton label={t`Privacy`} onPress={() => navigation.navigate('Privacy')} />
     </SpreadRow>
   )
 }

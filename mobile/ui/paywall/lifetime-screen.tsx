@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { useToday } from '@/mobile/ui/data/use-today'
@@ -18,27 +19,27 @@ export const LifetimeScreen = ({ navigation }: RootScreenProps<'Lifetime'>): Rea
   const { product, proStatus } = useToday().access
   const { isSubscriptionRenewing } = useStoreStatus()
   const manageProps = useManageSubscription()
-  const header = <PageHeader title="Switch to Lifetime" subtitle="Upfold Pro" onBack={navigation.goBack} />
+  const header = <PageHeader title={t`Switch to Lifetime`} subtitle="Upfold Pro" onBack={navigation.goBack} />
 
   if (product === 'lifetime' && proStatus !== 'expired') {
     const DoneButton = isSubscriptionRenewing ? LinkButton : FilledButton
     return (
       <Page>
         {header}
-        <SuccessBanner title="Lifetime is yours" message="Pro stays active for good." />
+        <SuccessBanner title={t`Lifetime is yours`} message={t`Pro stays active for good.`} />
         {isSubscriptionRenewing && <RenewalBanner />}
         {isSubscriptionRenewing && <FilledButton {...manageProps} />}
-        <DoneButton label="Done" onPress={navigation.goBack} />
+        <DoneButton label={t`Done`} onPress={navigation.goBack} />
       </Page>
     )
   }
   return (
     <Page>
       {header}
-      <Paragraph>Pay once and keep Pro, with nothing to renew.</Paragraph>
+      <Paragraph>{t`Pay once and keep Pro, with nothing to renew.`}</Paragraph>
       <InfoBanner
-        title="Lifetime doesn’t cancel your subscription"
-        message="Only you can cancel it, in the store. Upfold takes you there after the purchase."
+        title={t`Lifetime doesn’t cancel your subscription`}
+        message={t`Only you can cancel it, in the store. Upfold takes you there after the purchase.`}
       />
       <PurchaseForm productIds={['lifetime']} />
       <LegalLinks />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useEffect, useEffectEvent, type ReactElement } from 'react'
 
 import { PRODUCT_IDS } from '@/mobile/domain/entitlement/entitlement'
@@ -34,13 +35,17 @@ export const PaywallScreen = ({ route, navigation }: RootScreenProps<'Paywall'>)
     <Page>
       <PageHeader
         title="Upfold Pro"
-        subtitle={proStatus === 'expired' ? 'Your subscription has ended' : 'Keep the plan going'}
+        subtitle={proStatus === 'expired' ? t`Your subscription has ended` : t`Keep the plan going`}
         onBack={navigation.goBack}
       />
       <AchievementCard />
-      <RichParagraph text="Pro unlocks **every workout on the way to 200**. History, stats and tests stay free." />
-      {proStatus === 'active' ? <SuccessBanner message="Pro is active." /> : <PurchaseForm productIds={PRODUCT_IDS} />}
-      <LinkButton label="Restore purchases" isBusy={isRestoring} onPress={restorePurchases} />
+      <RichParagraph text={t`Pro unlocks **every workout on the way to 200**. History, stats and tests stay free.`} />
+      {proStatus === 'active' ? (
+        <SuccessBanner message={t`Pro is active.`} />
+      ) : (
+        <PurchaseForm productIds={PRODUCT_IDS} />
+      )}
+      <LinkButton label={t`Restore purchases`} isBusy={isRestoring} onPress={restorePurchases} />
       {restoreBanner}
       <Footnote>{RENEWAL_TERMS}</Footnote>
       <LegalLinks />

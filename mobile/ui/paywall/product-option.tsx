@@ -10,7 +10,7 @@ import { Touchable } from '@/mobile/ui/ds/buttons'
 import { Fill, Row, SpreadRow } from '@/mobile/ui/ds/layout'
 import { Footnote, Icon, Numeral } from '@/mobile/ui/ds/typography'
 
-import { describeYearlyValue, PRODUCT_TEXTS } from './product-text'
+import { describeYearlyValue, getProductTexts } from './product-text'
 
 type ProductOptionProps = {
   product: Product
@@ -29,7 +29,7 @@ export const ProductOption = ({
   onSelect,
 }: ProductOptionProps): ReactElement => {
   const styles = useStyles()
-  const { name, terms } = PRODUCT_TEXTS[product.id]
+  const { name, terms } = getProductTexts()[product.id]
   const valueText = product.id === 'yearly' ? describeYearlyValue(product, monthlyProduct) : null
   return (
     <Touchable

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useState, type ReactElement } from 'react'
 
 import type { ProductId } from '@/mobile/domain/entitlement/entitlement'
@@ -6,7 +7,7 @@ import { Stack } from '@/mobile/ui/ds/layout'
 import { ErrorBanner, Spinner } from '@/mobile/ui/ds/surfaces'
 
 import { ProductOption } from './product-option'
-import { PRODUCT_TEXTS } from './product-text'
+import { getProductTexts } from './product-text'
 import { PendingPurchaseBanner, PurchaseOutcome } from './store-banners'
 import { useProducts } from './use-products'
 import { usePurchase } from './use-purchase'
@@ -40,23 +41,23 @@ export const PurchaseForm = ({ productIds }: { productIds: readonly ProductId[] 
       <>
         <PendingPurchaseBanner productId={pendingProduct} />
         {outcome}
-        <BorderedButton label="Show prices" onPress={() => setPricesRequested(true)} />
+        <BorderedButton label={t`Show prices`} onPress={() => setPricesRequested(true)} />
       </>
     )
   }
   return (
     <>
       {pendingProduct && <PendingPurchaseBanner productId={pendingProduct} />}
-      {products.isPending && <Spinner label="Loading prices" />}
+      {products.isPending && <Spinner label={t`Loading prices`} />}
       {products.isError && (
         <ErrorBanner
-          title="Prices unavailable"
-          message="The store can’t be reached. Check your connection."
-          action={{ label: 'Retry', onPress: products.refetch }}
+          title={t`Prices unavailable`}
+          message={t`The store can’t be reached. Check your connection.`}
+          action={{ label: t`Retry`, onPress: products.refetch }}
         />
       )}
       {products.data && (
-        <Stack gap="sm" role="radiogroup" aria-label="Ways to pay">
+        <Stack gap="sm" role="radiogroup" aria-label={t`Ways to pay`}>
           {products.data.map(product => (
             <ProductOption
               key={product.id}
@@ -71,7 +72,7 @@ export const PurchaseForm = ({ productIds }: { productIds: readonly ProductId[] 
       )}
       {outcome}
       <FilledButton
-        label={productId ? `Buy ${PRODUCT_TEXTS[productId].name}` : 'Buy'}
+        label={productId ? getProductTexts()[productId].buyLabel : t`Buy`}
         isDisabled={!productId}
         isBusy={isBuying}
         onPress={buySelection}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 
 import { rethrowAs } from '@/mobile/domain/app-error'
@@ -9,5 +10,5 @@ export const useManageSubscription = (): { label: string; isBusy: boolean; onPre
   const { mutate, isPending } = useMutation({
     mutationFn: () => billing.openSubscriptionSettings().catch(rethrowAs('storeUnreachable')),
   })
-  return { label: 'Manage subscription', isBusy: isPending, onPress: () => mutate() }
+  return { label: t`Manage subscription`, isBusy: isPending, onPress: () => mutate() }
 }

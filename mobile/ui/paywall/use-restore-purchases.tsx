@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactNode } from 'react'
 
 import { useApi } from '@/mobile/ui/data/api-context'
@@ -13,7 +14,7 @@ export const useRestorePurchases = (): PurchaseRestore => {
   const { mutate, isPending, data, error } = useInlineMutation(
     useApi().billing.restorePurchases.mutationOptions({
       onSuccess: ({ isRestored }) => {
-        if (isRestored) showSuccessToast('Your purchase is restored. Pro is active.')
+        if (isRestored) showSuccessToast(t`Your purchase is restored. Pro is active.`)
       },
     }),
     proStatus
@@ -23,7 +24,7 @@ export const useRestorePurchases = (): PurchaseRestore => {
     isRestoring: isPending,
     restoreBanner:
       data?.isRestored === false ? (
-        <InfoBanner message="No active purchase was found for this store account." />
+        <InfoBanner message={t`No active purchase was found for this store account.`} />
       ) : (
         <MutationError error={error} />
       ),

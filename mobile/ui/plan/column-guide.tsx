@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { Fragment, type ReactElement } from 'react'
 
 import { COLUMNS, getColumnDays, WEEKS } from '@/mobile/domain/plan/plan'
@@ -17,15 +18,12 @@ const ColumnTable = ({ column }: { column: number }): ReactElement[] => {
 
 export const ColumnGuide = (): ReactElement => (
   <Stack gap="sm">
-    <Heading>The standard sets</Heading>
-    <Footnote>
-      They come in three columns of difficulty, and your test result picks yours. Fitted sets follow your own results
-      instead. You can switch between the two in Settings.
-    </Footnote>
+    <Heading>{t`The standard sets`}</Heading>
+    <Footnote>{t`They come in three columns of difficulty, and your test result picks yours. Fitted sets follow your own results instead. You can switch between the two in Settings.`}</Footnote>
     {COLUMNS.map(column => (
       <Fragment key={column}>
         <Divider />
-        <Disclosure label={formatColumn(column)} detail={`Test result ${formatColumnRange(column)}`}>
+        <Disclosure label={formatColumn(column)} detail={t`Test result ${{ repRange: formatColumnRange(column) }}`}>
           <ColumnTable column={column} />
         </Disclosure>
       </Fragment>

@@ -1,10 +1,10 @@
+import { plural, t } from '@lingui/core/macro'
 import type { PropsWithChildren, ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { GOAL_REPS, WEEK_COUNT, WEEKS } from '@/mobile/domain/plan/plan'
 import type { PlanState } from '@/mobile/domain/plan/plan-state'
 import type { TimelineDay } from '@/mobile/domain/plan/timeline'
-import { formatCount } from '@/mobile/text/locale-format'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/mobile/theme/tokens'
 import { Stack } from '@/mobile/ui/ds/layout'
@@ -34,7 +34,7 @@ const TimelineItem = ({ status, isLast, children }: TimelineItemProps): ReactEle
 }
 
 const formatWeekRange = (firstWeek: number, lastWeek: number): string =>
-  firstWeek === lastWeek ? `Week ${firstWeek}` : `Weeks ${firstWeek}–${lastWeek}`
+  firstWeek === lastWeek ? t`Week ${{ week: firstWeek }}` : t`Weeks ${firstWeek}–${lastWeek}`
 
 /** Starts at the current week: the weeks before it are collapsed into one row. */
 export const DayTimeline = ({ plan, days }: { plan: PlanState; days: readonly TimelineDay[] }): ReactElement => {
@@ -49,7 +49,7 @@ export const DayTimeline = ({ plan, days }: { plan: PlanState; days: readonly Ti
         <TimelineItem status="finished" isLast={!isTraining}>
           <Disclosure
             label={formatWeekRange(1, finishedWeeks.length)}
-            detail={`${formatCount(passedCount, 'day')} passed`}
+            detail={plural(passedCount, { one: '# day passed', other: '# days passed' })}
           >
             {finishedWeeks.map(week => (
               <WeekCard key={week} week={week} column={column} days={days} color="success" />
@@ -66,17 +66,17 @@ export const DayTimeline = ({ plan, days }: { plan: PlanState; days: readonly Ti
         <TimelineItem status="upcoming">
           <Heading>{formatWeekRange(plan.week + 1, WEEK_COUNT)}</Heading>
           <Footnote>
-            Each workout is fitted to the result of the one before. Week {WEEK_COUNT} ends with one all-out set.
+            {t`Each workout is fitted to the result of the one before. Week ${WEEK_COUNT} ends with one all-out set.`}
           </Footnote>
         </TimelineItem>
       )}
       {isTraining && (
         <TimelineItem status="upcoming" isLast>
-          <Heading>{isFitted ? `Round ${plan.round + 1}` : 'After that'}</Heading>
+          <Heading>{isFitted ? t`Round ${{ round: plan.round + 1 }}` : t`After that`}</Heading>
           <Footnote>
             {isFitted
-              ? `If you haven’t reached ${GOAL_REPS} by then, another round of ${WEEK_COUNT} weeks starts from your result. Most people need several.`
-              : `Most people need longer than this to reach ${GOAL_REPS}. The plan then carries on with sets fitted to your own results.`}
+              ? t`If you haven’t reached ${GOAL_REPS} by then, a new round starts from your result. Most people need several.`
+              : t`Most people need longer than this to reach ${GOAL_REPS}. The plan then carries on with sets fitted to your own results.`}
           </Footnote>
         </TimelineItem>
       )}

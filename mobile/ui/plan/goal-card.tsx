@@ -4,15 +4,15 @@ import type { Forecast } from '@/mobile/domain/progress/forecast'
 import { BestSetGain } from '@/mobile/ui/components/best-set-gain'
 import { ForecastFigures } from '@/mobile/ui/components/forecast-figures'
 import { MilestoneTrack } from '@/mobile/ui/components/milestone-track'
-import { Card, Divider } from '@/mobile/ui/ds/surfaces'
+import { Divider, HeroCard } from '@/mobile/ui/ds/surfaces'
 
 type GoalCardProps = { bestSetReps: number; initialTestReps: number; forecast: Forecast }
 
 export const GoalCard = ({ bestSetReps, initialTestReps, forecast }: GoalCardProps): ReactElement => (
-  <Card>
+  <HeroCard>
     <BestSetGain bestSetReps={bestSetReps} initialTestReps={initialTestReps} />
     <MilestoneTrack bestSetReps={bestSetReps} />
     <Divider />
     <ForecastFigures forecast={forecast} />
-  </Card>
+  </HeroCard>
 )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useIsFocused } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
@@ -17,7 +18,7 @@ export const PlanScreen = (): ReactElement => {
   const { bestSetReps, forecast } = useToday()
   return (
     <Page>
-      <PageHeader title="Plan" subtitle="Your way to 200" />
+      <PageHeader title={t`Plan`} subtitle={t`Your way to 200`} />
       <QueryGate query={query}>
         {({ plan, days }) => (
           <>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -12,23 +13,27 @@ import { SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { Card } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Heading, Overline, Paragraph } from '@/mobile/ui/ds/typography'
 
-const STATUS_STYLES: Record<DayStatus, { label: string; textColor: ColorToken; markerColor: ColorToken }> = {
-  passed: { label: 'Passed', textColor: 'success', markerColor: 'success' },
-  skipped: { label: 'Not needed', textColor: 'textMuted', markerColor: 'outline' },
-  current: { label: 'Up next', textColor: 'accentText', markerColor: 'accentGraphic' },
-  upcoming: { label: 'Later', textColor: 'textMuted', markerColor: 'track' },
-}
+const getStatusStyles = (): Record<DayStatus, { label: string; textColor: ColorToken; markerColor: ColorToken }> => ({
+  passed: { label: t`Passed`, textColor: 'success', markerColor: 'success' },
+  skipped: {
+    label: t({ message: 'Not needed', comment: 'A plan day that the trainee started beyond.' }),
+    textColor: 'textMuted',
+    markerColor: 'outline',
+  },
+  current: { label: t`Up next`, textColor: 'accentText', markerColor: 'accentGraphic' },
+  upcoming: { label: t`Later`, textColor: 'textMuted', markerColor: 'track' },
+})
 
 const listSetTexts = (planDay: TimelineDay): string[] => {
   const { sets, status } = planDay
-  if (sets) return sets[0] === GOAL_REPS ? [`One all-out set, aiming for ${GOAL_REPS}`] : formatSetTargets(sets)
+  if (sets) return sets[0] === GOAL_REPS ? [t`One all-out set, aiming for ${GOAL_REPS}`] : formatSetTargets(sets)
   if (status === 'skipped') return []
-  return [isGoalDay(planDay) ? 'One all-out set' : 'Sets follow the workout before']
+  return [isGoalDay(planDay) ? t`One all-out set` : t`Sets follow the workout before`]
 }
 
 const DayRow = ({ planDay, column }: { planDay: TimelineDay; column: number }): ReactElement => {
-  const { label, textColor, markerColor } = STATUS_STYLES[planDay.status]
-  const statusText = planDay.column === column ? label : `Passed · ${formatColumn(planDay.column)}`
+  const { label, textColor, markerColor } = getStatusStyles()[planDay.status]
+  const statusText = planDay.column === column ? label : `${t`Passed`} · ${formatColumn(planDay.column)}`
   const setTexts = listSetTexts(planDay)
   return (
     <View
@@ -38,7 +43,7 @@ const DayRow = ({ planDay, column }: { planDay: TimelineDay; column: number }): 
       style={[styles.day, { borderLeftColor: usePalette()[markerColor] }]}
     >
       <SpreadRow>
-        <Emphasis>Day {planDay.day}</Emphasis>
+        <Emphasis>{t`Day ${{ day: planDay.day }}`}</Emphasis>
         {planDay.status !== 'upcoming' && <Overline color={textColor}>{statusText}</Overline>}
       </SpreadRow>
       {setTexts.length > 0 && (
@@ -53,7 +58,7 @@ type WeekCardProps = { week: number; column: number; days: readonly TimelineDay[
 /** Shows those of `days` that belong to `week`. */
 export const WeekCard = ({ week, column, days, color }: WeekCardProps): ReactElement => (
   <Stack gap="sm">
-    <Heading color={color}>Week {week}</Heading>
+    <Heading color={color}>{t`Week ${week}`}</Heading>
     <Card>
       {days
         .filter(planDay => planDay.week === week)

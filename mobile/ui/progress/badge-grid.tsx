@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -16,23 +17,26 @@ const ART_SIZE = 72
 
 const describeBadgeStatus = ({ code, earnedAt, progress, threshold }: Badge): string => {
   if (earnedAt !== null) return formatDate(earnedAt)
-  return code === 'firstSession' ? 'Finish a plan day' : `${formatNumber(progress)} of ${formatNumber(threshold)}`
+  return code === 'firstSession'
+    ? t`Finish a plan day`
+    : t`${{ count: formatNumber(progress) }} of ${{ total: formatNumber(threshold) }}`
 }
 
 const BadgeTile = (badge: Badge): ReactElement => {
   const { code, earnedAt, progress, threshold } = badge
   const isEarned = earnedAt !== null
+  const badgeName = BADGE_NAMES[code]
   const detail = describeBadgeStatus(badge)
   return (
     <View
       accessible
       role="img"
-      aria-label={`${BADGE_NAMES[code]}, ${isEarned ? 'earned' : 'locked'}, ${detail}`}
+      aria-label={isEarned ? t`${badgeName}, earned, ${detail}` : t`${badgeName}, locked, ${detail}`}
       style={styles.tile}
     >
       <BadgeArt code={code} isEarned={isEarned} size={ART_SIZE} />
       <Footnote isCentered color="text">
-        {BADGE_NAMES[code]}
+        {badgeName}
       </Footnote>
       <Footnote isCentered color={isEarned ? 'accentText' : 'textMuted'}>
         {detail}
@@ -49,9 +53,9 @@ const BadgeTile = (badge: Badge): ReactElement => {
 export const BadgeGrid = ({ badges }: { badges: Badge[] }): ReactElement => (
   <Card>
     <SpreadRow>
-      <Heading>Badges</Heading>
+      <Heading>{t`Badges`}</Heading>
       <Footnote>
-        {badges.filter(({ earnedAt }) => earnedAt !== null).length} of {badges.length} earned
+        {t`${{ earnedCount: badges.filter(({ earnedAt }) => earnedAt !== null).length }} of ${{ badgeCount: badges.length }} earned`}
       </Footnote>
     </SpreadRow>
     <View style={styles.grid}>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import type { ApiOutputs } from '@/mobile/api/app-router'
@@ -20,10 +21,7 @@ export const BestSetCard = ({ bestSets, metrics }: BestSetCardProps): ReactEleme
     <HeroCard>
       <BestSetGain bestSetReps={metrics.bestSetReps} initialTestReps={plan.initialTestReps} />
       {metrics.bestSetReps === 0 && metrics.totalReps > 0 && (
-        <Footnote>
-          Added and imported workouts count for the totals below. Your best set comes from a plan workout, a test or an
-          extra set.
-        </Footnote>
+        <Footnote>{t`Added and imported workouts count for the totals below. Your best set comes from a plan workout, a test or an extra set.`}</Footnote>
       )}
       <BestSetChart plot={computeBestSetPlot(bestSets, forecast, today)} today={today} />
       <Divider />

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -28,7 +29,10 @@ const scaleY = (y: number): number => PLOT.bottom - y * (PLOT.bottom - PLOT.top)
 const formatPoints = (points: PlotPoint[], scaleX: LayerProps['scaleX']): string =>
   points.map(({ x, y }) => `${scaleX(x)},${scaleY(y)}`).join(' ')
 
-const formatTarget = (reps: number): string => (reps === GOAL_REPS ? `Goal: ${reps}` : `Next milestone: ${reps}`)
+const formatTarget = (reps: number): string =>
+  reps === GOAL_REPS
+    ? t`Goal: ${reps}`
+    : t({ message: `Next milestone: ${reps}`, comment: 'A chart label. At most 22 characters.' })
 
 const formatAxisDate = (localDate: LocalDate, today: LocalDate): string => {
   const date = parseLocalDate(localDate)
@@ -38,7 +42,9 @@ const formatAxisDate = (localDate: LocalDate, today: LocalDate): string => {
 
 const describePlot = ({ points, target }: BestSetPlot): string => {
   const [first, last] = [getElementAt(points, 0), getElementAt(points, -1)]
-  return `Best set over time: ${first.reps} on ${formatDate(parseLocalDate(first.date))}, and ${last.reps} now. ${formatTarget(target.reps)}`
+  const firstDate = formatDate(parseLocalDate(first.date))
+  const summary = t`Best set over time: ${{ firstReps: first.reps }} on ${firstDate}, and ${{ bestReps: last.reps }} now.`
+  return `${summary} ${formatTarget(target.reps)}`
 }
 
 const Axes = ({ plot: { points, todayX, target, band }, today, scaleX }: LayerProps & ChartProps): ReactElement => {
@@ -50,6 +56,7 @@ const Axes = ({ plot: { points, todayX, target, band }, today, scaleX }: LayerPr
   return (
     <>
       <Line x1={PLOT.left} x2={scaleX(1)} y1={PLOT.bottom} y2={PLOT.bottom} stroke={palette.track} />
+      <Line x1={PLOT.left} x2={scaleX(todayX)} y1={lastY} y2={lastY} stroke={palette.track} />
       <Line x1={scaleX(todayX)} x2={scaleX(todayX)} y1={lastY} y2={PLOT.bottom + 4} stroke={palette.outline} />
       <Line
         x1={PLOT.left}
@@ -71,16 +78,19 @@ const Axes = ({ plot: { points, todayX, target, band }, today, scaleX }: LayerPr
         <ChartLabel x={valueX} y={firstY + 4} textAnchor="end" text={String(first.reps)} />
       )}
       {first.date < today && <ChartLabel x={PLOT.left} y={dateY} text={formatAxisDate(first.date, today)} />}
-      <ChartLabel x={scaleX(todayX)} y={dateY} textAnchor={band ? 'middle' : 'end'} text="Today" color="text" />
+      <ChartLabel x={scaleX(todayX)} y={dateY} textAnchor={band ? 'middle' : 'end'} text={t`Today`} color="text" />
       {band && <ChartLabel x={scaleX(1)} y={dateY} textAnchor="end" text={formatAxisDate(band.endDate, today)} />}
     </>
   )
 }
 
 /** Widens from today's best set to the earliest and the latest arrival at the target. */
-const ForecastBand = ({ plot: { points, todayX, target, band }, scaleX }: LayerProps): ReactElement | null => {
+const ForecastBand = ({
+  plot: { points, todayX, target },
+  band,
+  scaleX,
+}: LayerProps & { band: NonNullable<BestSetPlot['band']> }): ReactElement => {
   const { accent } = usePalette()
-  if (!band) return null
   const origin = { x: todayX, y: getElementAt(points, -1).y }
   const arrivals = [band.startX, 1].map(x => ({ x, y: target.y }))
   const outline = [origin, ...arrivals, ...(band.isOpenEnded ? [{ ...origin, x: 1 }] : [])]
@@ -94,7 +104,34 @@ const ForecastBand = ({ plot: { points, todayX, target, band }, scaleX }: LayerP
         strokeDasharray="2 4"
       />
       <Polyline points={formatPoints(arrivals, scaleX)} stroke={accent} strokeWidth={2} strokeLinecap="round" />
-      <ChartLabel x={scaleX(1)} y={scaleY(target.y) - 9} textAnchor="end" text="Estimate" color="accentText" />
+      <ChartLabel
+        x={scaleX(1)}
+        y={scaleY(target.y) - 9}
+        textAnchor="end"
+        text={t({ message: 'Estimate', comment: 'Noun. A chart label of at most 11 characters.' })}
+        color="accentText"
+      />
+    </>
+  )
+}
+
+/** Marks the distance to the target. Omitted when its label would not fit. */
+const TargetGap = ({ plot: { points, todayX, target }, scaleX }: LayerProps): ReactElement | null => {
+  const { accent } = usePalette()
+  const last = getElementAt(points, -1)
+  const [x, lastY, targetY] = [scaleX(todayX), scaleY(last.y), scaleY(target.y)]
+  if (lastY - targetY < LABEL_HEIGHT) return null
+  return (
+    <>
+      <Line x1={x} x2={x} y1={lastY} y2={targetY} stroke={accent} strokeDasharray="2 4" />
+      <Circle cx={x} cy={targetY} r={3} fill={accent} />
+      <ChartLabel
+        x={x - 10}
+        y={(lastY + targetY) / 2 + 4}
+        textAnchor="end"
+        color="accentText"
+        text={plural({ reps: target.reps - last.reps }, { one: '# rep to go', other: '# reps to go' })}
+      />
     </>
   )
 }
@@ -138,7 +175,11 @@ export const BestSetChart = ({ plot, today }: ChartProps): ReactElement => {
         <View accessible role="img" aria-label={describePlot(plot)}>
           <Svg width="100%" height={CHART_HEIGHT}>
             <Axes plot={plot} today={today} scaleX={scaleX} />
-            <ForecastBand plot={plot} scaleX={scaleX} />
+            {plot.band ? (
+              <ForecastBand plot={plot} band={plot.band} scaleX={scaleX} />
+            ) : (
+              <TargetGap plot={plot} scaleX={scaleX} />
+            )}
             <RecordLine plot={plot} scaleX={scaleX} />
           </Svg>
         </View>

@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement } from 'react'
 
-import type { PeriodType } from '@/mobile/domain/progress/periods'
+import type { CalendarPeriodType, PeriodType } from '@/mobile/domain/progress/periods'
 import { QueryGate } from '@/mobile/ui/data/query-gate'
 import { IconButton } from '@/mobile/ui/ds/buttons'
 import { RadioGroup } from '@/mobile/ui/ds/controls'
@@ -15,25 +16,34 @@ import { PeriodTotals } from './period-totals'
 import { RepsChart } from './reps-chart'
 import type { PeriodState } from './use-period-report'
 
-const PERIOD_OPTIONS: { value: PeriodType; label: string }[] = [
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-  { value: 'year', label: 'Year' },
-  { value: 'allTime', label: 'All time' },
+const getPeriodOptions = (): { value: PeriodType; label: string }[] => [
+  { value: 'week', label: t`Week` },
+  { value: 'month', label: t`Month` },
+  { value: 'year', label: t`Year` },
+  {
+    value: 'allTime',
+    label: t({ message: 'All time', comment: 'A period beside Week, Month and Year. At most 10 characters.' }),
+  },
 ]
+
+const getStepLabels = (): Record<CalendarPeriodType, { previous: string; next: string }> => ({
+  week: { previous: t`Previous week`, next: t`Next week` },
+  month: { previous: t`Previous month`, next: t`Next month` },
+  year: { previous: t`Previous year`, next: t`Next year` },
+})
 
 type PeriodCardProps = { report: PeriodReport; onShowPeriod: (periodsAgo: number) => void }
 
 const PeriodCard = ({ report, onShowPeriod }: PeriodCardProps): ReactElement => {
   const { type, periodsAgo } = report
-  const hasSteps = type !== 'allTime'
+  const stepLabels = type === 'allTime' ? null : getStepLabels()[type]
   return (
     <Card>
       <Row gap="xs">
-        {hasSteps && (
+        {stepLabels && (
           <IconButton
             glyph={ChevronLeft}
-            label={`Previous ${type}`}
+            label={stepLabels.previous}
             isDisabled={!report.hasEarlierPeriod}
             onPress={() => onShowPeriod(periodsAgo + 1)}
           />
@@ -43,10 +53,10 @@ const PeriodCard = ({ report, onShowPeriod }: PeriodCardProps): ReactElement => 
             {formatPeriodTitle(report)}
           </Emphasis>
         </Fill>
-        {hasSteps && (
+        {stepLabels && (
           <IconButton
             glyph={ChevronRight}
-            label={`Next ${type}`}
+            label={stepLabels.next}
             isDisabled={periodsAgo === 0}
             onPress={() => onShowPeriod(periodsAgo - 1)}
           />
@@ -62,8 +72,8 @@ const PeriodCard = ({ report, onShowPeriod }: PeriodCardProps): ReactElement => 
 export const PeriodSection = ({ selection, setSelection, query }: PeriodState): ReactElement => (
   <>
     <RadioGroup
-      label="Period"
-      options={PERIOD_OPTIONS}
+      label={t`Period`}
+      options={getPeriodOptions()}
       value={selection.type}
       onChange={type => setSelection({ type, periodsAgo: 0 })}
     />

@@ -1,9 +1,10 @@
+import { plural, t } from '@lingui/core/macro'
 import { match } from 'ts-pattern'
 
 import type { ApiOutputs } from '@/mobile/api/app-router'
+import type { CalendarPeriodType } from '@/mobile/domain/progress/periods'
 import { parseLocalDate } from '@/mobile/domain/time/local-date'
 import {
-  formatCount,
   formatDate,
   formatDayAndMonth,
   formatDayOfMonth,
@@ -21,10 +22,10 @@ type Bucket = PeriodReport['buckets'][number]
 export const formatPeriodTitle = ({ type, periodsAgo, startDate, endDate }: PeriodReport): string => {
   const [start, end] = [parseLocalDate(startDate), parseLocalDate(endDate)]
   return match(type)
-    .with('week', () => ['This week', 'Last week'][periodsAgo] ?? `${formatDayAndMonth(start)} – ${formatDate(end)}`)
+    .with('week', () => [t`This week`, t`Last week`][periodsAgo] ?? `${formatDayAndMonth(start)} – ${formatDate(end)}`)
     .with('month', () => formatMonthAndYear(start))
     .with('year', () => formatYear(start))
-    .with('allTime', () => 'All time')
+    .with('allTime', () => t`All time`)
     .exhaustive()
 }
 
@@ -48,34 +49,41 @@ export const getBucketFormat = (report: PeriodReport): BucketFormat =>
 
 /** "Monday, 60 reps". */
 export const describeBucket = (report: PeriodReport, { date, reps }: Bucket): string =>
-  `${getBucketFormat(report).formatName(parseLocalDate(date))}, ${formatCount(reps, 'rep')}`
+  `${getBucketFormat(report).formatName(parseLocalDate(date))}, ${plural(reps, { one: '# rep', other: '# reps' })}`
 
-const EMPTY_PERIOD_TEXTS = { week: 'No reps that week.', month: 'No reps that month.', year: 'No reps that year.' }
+const getEmptyPeriodTexts = (): Record<CalendarPeriodType, string> => ({
+  week: t`No reps that week.`,
+  month: t`No reps that month.`,
+  year: t`No reps that year.`,
+})
 
 /** `peak` is the bucket with the most reps, or undefined when the period has none. */
 export const describePeak = (report: PeriodReport, peak: Bucket | undefined): string => {
   const { type, periodsAgo, bucketUnit } = report
   if (!peak) {
     return type === 'allTime' || periodsAgo === 0
-      ? 'No reps yet. Your next session will show here.'
-      : EMPTY_PERIOD_TEXTS[type]
+      ? t`No reps yet. Your next session will show here.`
+      : getEmptyPeriodTexts()[type]
   }
-  const bucketText = describeBucket(report, peak)
+  const dateAndReps = describeBucket(report, peak)
   return match(bucketUnit)
-    .with('day', () => `Best day: ${bucketText}`)
-    .with('month', () => `Best month: ${bucketText}`)
-    .with('year', () => `Best year: ${bucketText}`)
+    .with('day', () => t`Best day: ${dateAndReps}`)
+    .with('month', () => t`Best month: ${dateAndReps}`)
+    .with('year', () => t`Best year: ${dateAndReps}`)
     .exhaustive()
 }
 
 export const describeComparison = (comparison: NonNullable<PeriodReport['comparison']>): string => {
   const end = parseLocalDate(comparison.endDate)
   return match(comparison)
-    .with({ type: 'week', isPartial: true }, () => `Compared with last week up to ${formatWeekday(end)}`)
-    .with({ type: 'month', isPartial: true }, () => `Compared with last month up to ${formatDayAndMonth(end)}`)
-    .with({ type: 'year', isPartial: true }, () => `Compared with last year up to ${formatDayAndMonth(end)}`)
-    .with({ type: 'week' }, () => 'Compared with the week before')
-    .with({ type: 'month' }, () => 'Compared with the month before')
-    .with({ type: 'year' }, () => 'Compared with the year before')
+    .with({ type: 'week', isPartial: true }, () => t`Compared with last week up to ${{ weekday: formatWeekday(end) }}`)
+    .with(
+      { type: 'month', isPartial: true },
+      () => t`Compared with last month up to ${{ date: formatDayAndMonth(end) }}`
+    )
+    .with({ type: 'year', isPartial: true }, () => t`Compared with last year up to ${{ date: formatDayAndMonth(end) }}`)
+    .with({ type: 'week' }, () => t`Compared with the week before`)
+    .with({ type: 'month' }, () => t`Compared with the month before`)
+    .with({ type: 'year' }, () => t`Compared with the year before`)
     .exhaustive()
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import type { ReactElement } from 'react'
@@ -13,13 +14,17 @@ import { describeComparison, type PeriodReport } from './period-text'
 
 /** A decrease is muted, not red: a lighter week is no fault. */
 const ChangeLabel = ({ change }: { change: number }): ReactElement => {
-  if (change === 0) return <Footnote>No change</Footnote>
+  if (change === 0) return <Footnote>{t`No change`}</Footnote>
   const color = change > 0 ? 'success' : 'textMuted'
   const amount = formatNumber(Math.abs(change))
   return (
     <Row gap="xs">
       <Icon glyph={change > 0 ? ArrowUp : ArrowDown} color={color} size={14} />
-      <Footnote color={color}>{change > 0 ? `${amount} more` : `${amount} fewer`}</Footnote>
+      <Footnote color={color}>
+        {change > 0
+          ? t({ message: `${amount} more`, comment: 'Than in the period before.' })
+          : t({ message: `${amount} fewer`, comment: 'Than in the period before.' })}
+      </Footnote>
     </Row>
   )
 }
@@ -46,10 +51,10 @@ export const PeriodTotals = ({ report: { totals, comparison } }: { report: Perio
     <>
       {comparison && <Footnote>{describeComparison(comparison)}</Footnote>}
       <StatisticGrid>
-        {renderTotal('totalReps', 'Total reps', 'accentText')}
-        {renderTotal('sessionCount', 'Sessions')}
-        {renderTotal('bestSetReps', 'Best set')}
-        {renderTotal('averageReps', 'Reps per session')}
+        {renderTotal('totalReps', t`Total reps`, 'accentText')}
+        {renderTotal('sessionCount', t`Sessions`)}
+        {renderTotal('bestSetReps', t`Best set`)}
+        {renderTotal('averageReps', t`Reps per session`)}
       </StatisticGrid>
     </>
   )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useIsFocused } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
@@ -17,7 +18,7 @@ export const ProgressScreen = (): ReactElement => {
   const periodState = usePeriodReport()
   return (
     <Page>
-      <PageHeader title="Progress" subtitle="How far you’ve come" />
+      <PageHeader title={t`Progress`} subtitle={t`How far you’ve come`} />
       <QueryGate query={query}>
         {({ bestSets, metrics, level, badges }) => (
           <>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { runBestEffort } from '@/mobile/services/best-effort'
@@ -22,29 +23,29 @@ export const AlertsSection = (): ReactElement => {
       ? requestPermission(() => updateSettings({ remindersEnabled: true }))
       : updateSettings({ remindersEnabled: false })
   return (
-    <SettingsSection title="Days and alerts">
+    <SettingsSection title={t`Days and alerts`}>
       <Stack gap="sm">
-        <Emphasis>Training days</Emphasis>
+        <Emphasis>{t`Training days`}</Emphasis>
         <TrainingDayPicker />
       </Stack>
       <ToggleRow
-        label="Reminders"
-        description="Only when a workout is ready for you"
+        label={t`Reminders`}
+        description={t`Only when a workout is ready for you`}
         value={remindersEnabled}
         onChange={setRemindersEnabled}
       />
       {remindersEnabled && <ReminderTimePicker />}
       {(status === 'denied' || status === 'undetermined') && (
         <ActionRow
-          label="Allow notifications"
-          description="Needed for reminders, and for rest alerts while you’re in another app"
+          label={t`Allow notifications`}
+          description={t`Needed for reminders, and for rest alerts while you’re in another app`}
           onPress={status === 'denied' ? appHost.openSystemSettings : requestPermission}
         />
       )}
       {status === 'granted' && openExactAlarmSettings && (
         <ActionRow
-          label="On-time rest alerts"
-          description="Allow “Alarms & reminders”, or alerts can come late"
+          label={t`On-time rest alerts`}
+          description={t`Allow “Alarms & reminders”, or alerts can come late`}
           onPress={() => runBestEffort(openExactAlarmSettings)}
         />
       )}

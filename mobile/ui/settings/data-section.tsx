@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
@@ -19,8 +20,8 @@ const HealthSyncToggle = (): ReactElement => {
   return (
     <>
       <ToggleRow
-        label="Health sync"
-        description={`Add finished sessions to ${displayName}`}
+        label={t`Health sync`}
+        description={t`Add finished sessions to ${displayName}`}
         value={useSettings().healthSyncEnabled}
         onChange={isEnabled => (isEnabled ? enableSync() : optOut.mutate())}
       />
@@ -34,25 +35,25 @@ export const DataSection = (): ReactElement => {
   const { backup } = useApiClient()
   const [isDeleting, setIsDeleting] = useState(false)
   return (
-    <SettingsSection title="Your data">
+    <SettingsSection title={t`Your data`}>
       <HealthSyncToggle />
       <ExportRow
-        label="Export backup"
-        description="One file with everything, to keep or move"
+        label={t`Export backup`}
+        description={t`One file with everything, to keep or move`}
         exportFile={() => backup.exportBackup.mutate()}
       />
       <RestoreRows />
       <ExportRow
-        label="Export CSV"
-        description="A row for each set, for spreadsheets"
+        label={t`Export CSV`}
+        description={t`A row for each set, for spreadsheets`}
         exportFile={() => backup.exportCsv.mutate()}
       />
       <ActionRow
-        label="Import history"
-        description="From another app or a spreadsheet"
+        label={t`Import history`}
+        description={t`From another app or a spreadsheet`}
         onPress={() => navigation.navigate('Import')}
       />
-      <ActionRow label="Delete all data" color="danger" onPress={() => setIsDeleting(true)} />
+      <ActionRow label={t`Delete all data`} color="danger" onPress={() => setIsDeleting(true)} />
       {isDeleting && <DeleteAllDialog onClose={() => setIsDeleting(false)} />}
     </SettingsSection>
   )

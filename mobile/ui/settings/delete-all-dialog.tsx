@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
@@ -13,17 +14,14 @@ export const DeleteAllDialog = (callbacks: { onClose: () => void; onDone?: () =>
   const entitlement = useMutation(api.billing.refreshEntitlement.mutationOptions(NO_ERROR_TOAST))
   return (
     <MutationDialog
-      title="Delete all data?"
-      confirmLabel="Delete all data"
+      title={t`Delete all data?`}
+      confirmLabel={t`Delete all data`}
       mutationOptions={api.lifecycle.deleteAllData.mutationOptions({ onSuccess: () => entitlement.mutate() })}
       variables={undefined}
       {...callbacks}
     >
-      <Paragraph>
-        Every session, badge and setting is erased from this phone, along with the copies that Upfold keeps. This can’t
-        be undone without a backup file.
-      </Paragraph>
-      <Paragraph>A subscription is not cancelled, and workouts already in {displayName} stay there.</Paragraph>
+      <Paragraph>{t`Every session, badge and setting is erased from this phone, along with the copies that Upfold keeps. This can’t be undone without a backup file.`}</Paragraph>
+      <Paragraph>{t`A subscription is not cancelled, and workouts already in ${displayName} stay there.`}</Paragraph>
     </MutationDialog>
   )
 }

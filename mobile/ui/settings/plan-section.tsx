@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
@@ -15,19 +16,19 @@ import { SettingsSection } from './settings-section'
 const ResetPlanDialog = ({ onClose }: { onClose: () => void }): ReactElement => {
   const { activeSession } = useToday()
   const resetOptions = useApi().plan.resetPlan.mutationOptions({
-    onSuccess: () => showSuccessToast('Your plan starts again at Week 1 · Day 1.'),
+    onSuccess: () => showSuccessToast(t`Your plan starts again at Week 1 · Day 1.`),
   })
   return (
     <MutationDialog
-      title="Reset your plan?"
-      confirmLabel="Reset plan"
+      title={t`Reset your plan?`}
+      confirmLabel={t`Reset plan`}
       mutationOptions={resetOptions}
       variables={undefined}
       onClose={onClose}
     >
-      <Paragraph>You go back to Week 1 · Day 1. Your history, badges and Pro stay.</Paragraph>
+      <Paragraph>{t`You go back to Week 1 · Day 1. Your history, badges and Pro stay.`}</Paragraph>
       {activeSession && (
-        <Emphasis>This ends the session you have under way. Its reps are kept in your history.</Emphasis>
+        <Emphasis>{t`This ends the session you have under way. Its reps are kept in your history.`}</Emphasis>
       )}
     </MutationDialog>
   )
@@ -42,8 +43,8 @@ const FittedSetsRow = (): ReactElement => {
       label={FIT_LABEL}
       description={
         plan.isFitted
-          ? `Fitted sets follow your own results. Next workout: ${targets}`
-          : `Fitted sets follow your own results. Now you have the standard sets: ${targets}`
+          ? t`Fitted sets follow your own results. Next workout: ${targets}`
+          : t`Fitted sets follow your own results. Now you have the standard sets: ${targets}`
       }
       value={plan.isFitted}
       onChange={isFitted => mutate({ isFitted })}
@@ -55,11 +56,11 @@ export const PlanSection = (): ReactElement => {
   const navigation = useRootNavigation()
   const [isResetting, setIsResetting] = useState(false)
   return (
-    <SettingsSection title="Your plan">
+    <SettingsSection title={t`Your plan`}>
       <FittedSetsRow />
-      <ActionRow label="Form and safety" onPress={() => navigation.navigate('FormGuide')} />
-      <ActionRow label="Retake test" onPress={() => navigation.navigate('TestBriefing', { kind: 'retest' })} />
-      <ActionRow label="Reset plan" color="danger" onPress={() => setIsResetting(true)} />
+      <ActionRow label={t`Form and safety`} onPress={() => navigation.navigate('FormGuide')} />
+      <ActionRow label={t`Retake test`} onPress={() => navigation.navigate('TestBriefing', { kind: 'retest' })} />
+      <ActionRow label={t`Reset plan`} color="danger" onPress={() => setIsResetting(true)} />
       {isResetting && <ResetPlanDialog onClose={() => setIsResetting(false)} />}
     </SettingsSection>
   )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { useToday } from '@/mobile/ui/data/use-today'
@@ -27,18 +28,18 @@ export const ProSection = (): ReactElement => {
       {isActive && isLifetime && isSubscriptionRenewing && <RenewalBanner />}
       {isActive && !isLifetime && (
         <ActionRow
-          label="Switch to Lifetime"
-          description="One payment instead of a subscription"
+          label={t`Switch to Lifetime`}
+          description={t`One payment instead of a subscription`}
           onPress={() => navigation.navigate('Lifetime')}
         />
       )}
       {!isActive && (
         <BorderedButton
-          label={access.proStatus === 'unconfirmed' ? 'Confirm purchase' : 'Get Pro'}
+          label={access.proStatus === 'unconfirmed' ? t`Confirm purchase` : t`Get Pro`}
           onPress={() => navigation.navigate('Paywall', { intent: 'upgrade' })}
         />
       )}
-      <ActionRow label="Restore purchases" isBusy={isRestoring} onPress={restorePurchases} />
+      <ActionRow label={t`Restore purchases`} isBusy={isRestoring} onPress={restorePurchases} />
       {restoreBanner}
       <ActionRow {...useManageSubscription()} />
     </SettingsSection>

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro'
 import Slider from '@react-native-community/slider'
 import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -32,19 +33,19 @@ export const RestLengthControl = ({
   return (
     <View>
       <SpreadRow>
-        <Emphasis>Rest length</Emphasis>
+        <Emphasis>{t`Rest length`}</Emphasis>
         <Numeral color="accentText">{formatMinutesAndSeconds(seconds)}</Numeral>
       </SpreadRow>
       <Stepper
-        decrementLabel="Shorter rest"
-        incrementLabel="Longer rest"
+        decrementLabel={t`Shorter rest`}
+        incrementLabel={t`Longer rest`}
         onStep={direction => commitSeconds(value + direction * STEP_SECONDS)}
       >
         {/* A disabled native slider is dimmed, so the guard only keeps touches from it. */}
         <View ref={sliderRef} collapsable={false} aria-disabled={isGuarded} style={isGuarded && styles.guarded}>
           <Slider
-            accessibilityLabel="Rest length"
-            accessibilityValue={{ text: `${seconds} seconds` }}
+            accessibilityLabel={t`Rest length`}
+            accessibilityValue={{ text: plural(seconds, { one: '# second', other: '# seconds' }) }}
             aria-valuenow={seconds}
             minimumValue={MIN_REST_SECONDS}
             maximumValue={MAX_REST_SECONDS}

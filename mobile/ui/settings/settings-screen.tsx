@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import type { Settings } from '@/mobile/domain/settings/settings'
@@ -15,10 +16,10 @@ import { ProSection } from './pro-section'
 import { SettingsSection } from './settings-section'
 import { WorkoutSection } from './workout-section'
 
-const THEME_OPTIONS: { value: Settings['theme']; label: string }[] = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
+const getThemeOptions = (): { value: Settings['theme']; label: string }[] => [
+  { value: 'system', label: t`System` },
+  { value: 'light', label: t({ message: 'Light', comment: 'A colour theme.' }) },
+  { value: 'dark', label: t`Dark` },
 ]
 
 export const SettingsScreen = (): ReactElement => {
@@ -26,13 +27,13 @@ export const SettingsScreen = (): ReactElement => {
   const updateSettings = useUpdateSettings()
   return (
     <Page>
-      <PageHeader title="Settings" subtitle="Train your way" />
+      <PageHeader title={t`Settings`} subtitle={t`Train your way`} />
       <WorkoutSection />
       <AlertsSection />
-      <SettingsSection title="Theme">
+      <SettingsSection title={t`Theme`}>
         <RadioGroup
-          label="Theme"
-          options={THEME_OPTIONS}
+          label={t`Theme`}
+          options={getThemeOptions()}
           value={useSettings().theme}
           onChange={theme => updateSettings({ theme })}
         />
@@ -40,9 +41,9 @@ export const SettingsScreen = (): ReactElement => {
       <PlanSection />
       <ProSection />
       <DataSection />
-      <SettingsSection title="About">
-        <ActionRow label="Privacy" onPress={() => navigation.navigate('Privacy')} />
-        <ActionRow label="Terms of use" onPress={() => navigation.navigate('Terms')} />
+      <SettingsSection title={t({ message: 'About', comment: 'The heading of the legal links in Settings.' })}>
+        <ActionRow label={t`Privacy`} onPress={() => navigation.navigate('Privacy')} />
+        <ActionRow label={t`Terms of use`} onPress={() => navigation.navigate('Terms')} />
       </SettingsSection>
       <Footnote isCentered>Upfold {useServices().appHost.version}</Footnote>
     </Page>

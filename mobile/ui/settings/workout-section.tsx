@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { SPOKEN_REPS_OPTIONS, type Settings } from '@/mobile/domain/settings/settings'
@@ -11,39 +12,39 @@ import { NetworkSpeechToggle } from '@/mobile/ui/speech-consent/network-speech-t
 import { RestLengthControl } from './rest-length-control'
 import { SettingsSection } from './settings-section'
 
-const SPOKEN_REPS_LABELS: Record<Settings['spokenReps'], string> = {
-  everyRep: 'Every rep',
-  everyFifth: 'Every fifth',
-  never: 'Never',
-}
+const getSpokenRepsLabels = (): Record<Settings['spokenReps'], string> => ({
+  everyRep: t`Every rep`,
+  everyFifth: t`Every fifth`,
+  never: t`Never`,
+})
 
 export const WorkoutSection = (): ReactElement => {
   const settings = useSettings()
   const updateSettings = useUpdateSettings()
   return (
-    <SettingsSection title="Workout">
+    <SettingsSection title={t`Workout`}>
       <RestLengthControl value={settings.restSeconds} onChange={restSeconds => updateSettings({ restSeconds })} />
       <DefaultCountModePicker />
       <ToggleRow
-        label="Spoken cues"
-        description="A voice calls out reps, sets and rests"
+        label={t`Spoken cues`}
+        description={t`A voice calls out reps, sets and rests`}
         value={settings.voiceEnabled}
         onChange={voiceEnabled => updateSettings({ voiceEnabled })}
       />
       {settings.voiceEnabled && (
         <Stack gap="sm">
-          <Overline>Reps called out</Overline>
+          <Overline>{t`Reps called out`}</Overline>
           <RadioGroup
-            label="Reps called out"
-            options={SPOKEN_REPS_OPTIONS.map(value => ({ value, label: SPOKEN_REPS_LABELS[value] }))}
+            label={t`Reps called out`}
+            options={SPOKEN_REPS_OPTIONS.map(value => ({ value, label: getSpokenRepsLabels()[value] }))}
             value={settings.spokenReps}
             onChange={spokenReps => updateSettings({ spokenReps })}
           />
         </Stack>
       )}
       <ToggleRow
-        label="Sounds"
-        description="Chimes at the target and after a rest"
+        label={t`Sounds`}
+        description={t`Chimes at the target and after a rest`}
         value={settings.soundEnabled}
         onChange={soundEnabled => updateSettings({ soundEnabled })}
       />

@@ -1,14 +1,15 @@
+import { plural, t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import type { ApiOutputs } from '@/mobile/api/app-router'
-import { formatCount, formatFullDate } from '@/mobile/text/locale-format'
+import { formatFullDate } from '@/mobile/text/locale-format'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { FONT_FAMILIES, RADII, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { Touchable } from '@/mobile/ui/ds/buttons'
 import { Footnote, Icon } from '@/mobile/ui/ds/typography'
 
-import { HISTORY_MARKS } from '../history-marks'
+import { getHistoryMarks } from '../history-marks'
 
 export type CalendarDay = ApiOutputs['history']['listCalendarDays'][number]
 
@@ -23,12 +24,24 @@ type DayCellProps = {
 }
 
 /** Four digits fit in a cell at the largest text size. */
-const formatCellReps = (reps: number): string => (reps < 10_000 ? String(reps) : `${Math.floor(reps / 1000)}k`)
+const formatCellReps = (reps: number): string =>
+  reps < 10_000
+    ? String(reps)
+    : t({
+        message: `${{ thousands: Math.floor(reps / 1000) }}k`,
+        comment: 'Thousands of reps in a calendar cell. One letter.',
+      })
 
 export const DayCell = ({ date, day, isToday, isFuture, isSelected, onPress }: DayCellProps): ReactElement => {
   const styles = useStyles()
-  const marks = [day?.hasTest && HISTORY_MARKS.test, day?.hasRecord && HISTORY_MARKS.record].filter(mark => !!mark)
-  const labels = [formatFullDate(date), day && formatCount(day.totalReps, 'rep'), ...marks.map(({ label }) => label)]
+  const marks = [day?.hasTest && getHistoryMarks().test, day?.hasRecord && getHistoryMarks().record].filter(
+    mark => !!mark
+  )
+  const labels = [
+    formatFullDate(date),
+    day && plural({ reps: day.totalReps }, { one: '# rep', other: '# reps' }),
+    ...marks.map(({ label }) => label),
+  ]
   const accentColor = isSelected ? 'onAccent' : 'accentText'
   return (
     <Touchable

@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro'
 import { useIsFocused } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { addMonths } from 'date-fns/addMonths'
 import { clamp } from 'date-fns/clamp'
 import { daysInWeek, monthsInYear } from 'date-fns/constants'
 import { startOfMonth } from 'date-fns/startOfMonth'
+import type { LucideIcon } from 'lucide-react-native'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left'
@@ -28,11 +30,11 @@ import { LabelledMark } from '../history-marks'
 import { formatMonthTotals } from '../month-text'
 import { MonthGrid, type DateSelection } from './month-grid'
 
-const STEP_BUTTONS = [
-  { label: 'Previous year', glyph: ChevronsLeft, monthCount: -monthsInYear },
-  { label: 'Previous month', glyph: ChevronLeft, monthCount: -1 },
-  { label: 'Next month', glyph: ChevronRight, monthCount: 1 },
-  { label: 'Next year', glyph: ChevronsRight, monthCount: monthsInYear },
+const getStepButtons = (): { label: string; glyph: LucideIcon; monthCount: number }[] => [
+  { label: t`Previous year`, glyph: ChevronsLeft, monthCount: -monthsInYear },
+  { label: t`Previous month`, glyph: ChevronLeft, monthCount: -1 },
+  { label: t`Next month`, glyph: ChevronRight, monthCount: 1 },
+  { label: t`Next year`, glyph: ChevronsRight, monthCount: monthsInYear },
 ]
 
 const CARD_INSET = SPACING.xs + 1
@@ -68,7 +70,7 @@ export const MonthCalendar = ({ onMonthChange, ...selection }: MonthCalendarProp
       <SpreadRow style={styles.header}>
         <Heading aria-live="polite">{formatMonthAndYear(monthStart)}</Heading>
         <View style={styles.steps}>
-          {STEP_BUTTONS.map(({ monthCount, ...button }) => {
+          {getStepButtons().map(({ monthCount, ...button }) => {
             const targetStart = clamp(startOfMonth(addMonths(monthStart, monthCount)), monthRange)
             const isDisabled = targetStart.getTime() === monthStart.getTime()
             return (
@@ -82,7 +84,7 @@ export const MonthCalendar = ({ onMonthChange, ...selection }: MonthCalendarProp
         <QueryGate query={{ data: undefined, error: query.error, refetch: query.refetch }}>{() => null}</QueryGate>
       ) : (
         <SpreadRow style={styles.footer}>
-          <Footnote color="text">{query.data ? formatMonthTotals(totals) : 'Loading…'}</Footnote>
+          <Footnote color="text">{query.data ? formatMonthTotals(totals) : t`Loading…`}</Footnote>
           <Row aria-hidden>
             <LabelledMark mark="test" />
             <LabelledMark mark="record" />

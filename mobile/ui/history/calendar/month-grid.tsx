@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { addDays } from 'date-fns/addDays'
 import { daysInWeek } from 'date-fns/constants'
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval'
@@ -42,7 +43,7 @@ export const MonthGrid = ({ monthStart, today, days, selectedDate, onSelectDate 
     )
   }
   return (
-    <View role="radiogroup" aria-label="Day" testID="month-grid">
+    <View role="radiogroup" aria-label={t`Day`} testID="month-grid">
       <View aria-hidden style={[styles.week, styles.weekdays]}>
         {getElementAt(weeks, 0).map(date => (
           <Fill key={date.getDay()}>
