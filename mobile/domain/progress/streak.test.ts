@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
 
 import { getWeekIndex } from '../time/local-date'
-import { countStreakWeeks } from './streak'
+import { countLongestStreakWeeks, countStreakWeeks } from './streak'
 
 const FULL_WEEKS = ['2026-12-07', '2026-12-21', '2026-12-28', '2027-01-04'].map(getWeekIndex)
 
@@ -13,4 +13,13 @@ it.each([
   ['2026-12-27', 1],
 ])('on %s the streak is %i', (today, expectedWeeks) => {
   expect(countStreakWeeks(FULL_WEEKS, getWeekIndex(today))).toBe(expectedWeeks)
+})
+
+it.each([
+  [[], 0],
+  [[7], 1],
+  [[1, 2, 3, 5, 6], 3],
+  [[9, 1, 8, 2, 7, 10], 4],
+])('the longest streak of the weeks %j is %i', (weekIndexes, expectedCount) => {
+  expect(countLongestStreakWeeks(weekIndexes)).toBe(expectedCount)
 })
