@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -12,17 +13,22 @@ export const BestSetGain = ({ bestSetReps, initialTestReps }: BestSetGainProps):
   const gainedReps = bestSetReps - (initialTestReps ?? bestSetReps)
   return (
     <SpreadRow>
-      <View accessible role="group" aria-label={`Best set, ${bestSetReps} of ${GOAL_REPS}`} style={styles.figure}>
-        <Overline>Best set</Overline>
+      <View accessible role="group" aria-label={t`Best set, ${bestSetReps} of ${GOAL_REPS}`} style={styles.figure}>
+        <Overline>{t`Best set`}</Overline>
         <HeroNumeral>
           {bestSetReps}
           <Numeral color="textMuted"> / {GOAL_REPS}</Numeral>
         </HeroNumeral>
       </View>
       {gainedReps > 0 && (
-        <View accessible role="group" aria-label={`${gainedReps} more than your first test`} style={styles.figure}>
+        <View
+          accessible
+          role="group"
+          aria-label={plural(gainedReps, { one: '# more than your first test', other: '# more than your first test' })}
+          style={styles.figure}
+        >
           <Numeral color="success">+{gainedReps}</Numeral>
-          <Footnote>since your first test</Footnote>
+          <Footnote>{t({ message: 'since your first test', comment: 'Under a gain such as +15.' })}</Footnote>
         </View>
       )}
     </SpreadRow>

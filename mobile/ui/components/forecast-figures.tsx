@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import type { Forecast } from '@/mobile/domain/progress/forecast'
@@ -13,13 +14,23 @@ export const ForecastFigures = ({ forecast }: { forecast: Forecast }): ReactElem
       <StatisticGrid>
         {forecast.milestone.reps < forecast.goal.reps && (
           <Statistic
-            label={`Time to ${forecast.milestone.reps}`}
+            label={t({
+              message: `Time to ${{ reps: forecast.milestone.reps }}`,
+              comment: 'Above the time until a set of this many reps. At most 16 characters.',
+            })}
             value={formatForecastRange(forecast.milestone)}
             color="accentText"
             isHalfWidth
           />
         )}
-        <Statistic label={`Time to ${forecast.goal.reps}`} value={formatForecastRange(forecast.goal)} isHalfWidth />
+        <Statistic
+          label={t({
+            message: `Time to ${{ reps: forecast.goal.reps }}`,
+            comment: 'Above the time until a set of this many reps. At most 16 characters.',
+          })}
+          value={formatForecastRange(forecast.goal)}
+          isHalfWidth
+        />
       </StatisticGrid>
     )}
     <Footnote>{describeForecastBasis(forecast)}</Footnote>

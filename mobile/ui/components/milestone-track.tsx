@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -14,7 +15,10 @@ export const MilestoneTrack = ({ bestSetReps }: { bestSetReps: number }): ReactE
     <View
       accessible
       role="img"
-      aria-label={`${reachedCount} of ${MILESTONE_REPS.length} milestones reached`}
+      aria-label={plural(
+        { milestoneCount: MILESTONE_REPS.length },
+        { one: `${reachedCount} of # milestone reached`, other: `${reachedCount} of # milestones reached` }
+      )}
       style={styles.track}
     >
       {MILESTONE_REPS.map((reps, index) => {
@@ -22,7 +26,11 @@ export const MilestoneTrack = ({ bestSetReps }: { bestSetReps: number }): ReactE
         const pendingColor = reps === nextMilestone ? 'text' : 'textMuted'
         return (
           <View key={reps} style={styles.segment}>
-            <FillBar fraction={Math.max(0, bestSetReps - startReps) / (reps - startReps)} height={10} />
+            <FillBar
+              fraction={Math.max(0, bestSetReps - startReps) / (reps - startReps)}
+              initialFraction={0}
+              height={10}
+            />
             <Overline color={index < reachedCount ? 'accentText' : pendingColor} style={styles.label}>
               {reps}
             </Overline>

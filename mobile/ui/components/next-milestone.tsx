@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { GOAL_REPS } from '@/mobile/domain/plan/plan'
@@ -8,10 +9,17 @@ import { RichParagraph } from '@/mobile/ui/ds/typography'
 import { MilestoneTrack } from './milestone-track'
 
 const describeDistance = (remainingReps: number, milestoneReps: number, isFirst: boolean): string => {
-  if (milestoneReps === GOAL_REPS) return `**${remainingReps} more** to your goal of ${GOAL_REPS}.`
+  if (milestoneReps === GOAL_REPS)
+    return plural(remainingReps, {
+      one: `**# more** to your goal of ${GOAL_REPS}.`,
+      other: `**# more** to your goal of ${GOAL_REPS}.`,
+    })
   return isFirst
-    ? `Your first milestone is **${milestoneReps} in a row**.`
-    : `**${remainingReps} more** to your next milestone, ${milestoneReps}.`
+    ? t`Your first milestone is **${milestoneReps} in a row**.`
+    : plural(remainingReps, {
+        one: `**# more** to your next milestone, ${milestoneReps}.`,
+        other: `**# more** to your next milestone, ${milestoneReps}.`,
+      })
 }
 
 type NextMilestoneProps = { bestSetReps: number; isFirst?: boolean }

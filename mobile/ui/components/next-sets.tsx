@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { useToday } from '@/mobile/ui/data/use-today'
@@ -16,7 +17,7 @@ export const NextSets = ({ isDue = false }: { isDue?: boolean }): ReactElement =
     <Stack gap="sm">
       <Stack gap="xs">
         <SpreadRow>
-          <Overline color="accentText">{isDue ? 'Today’s sets' : 'Up next'}</Overline>
+          <Overline color="accentText">{isDue ? t`Today’s sets` : t`Up next`}</Overline>
           {plan.phase === 'training' && <Footnote>{formatPlanSource(plan)}</Footnote>}
         </SpreadRow>
         <SpreadRow>
@@ -28,7 +29,7 @@ export const NextSets = ({ isDue = false }: { isDue?: boolean }): ReactElement =
       {isDue && (
         <SpreadRow>
           <Emphasis>{formatSetsTotal(sets)}</Emphasis>
-          <Footnote>About {estimatedMinutes} min</Footnote>
+          <Footnote>{t`About ${estimatedMinutes} min`}</Footnote>
         </SpreadRow>
       )}
       {fitText && <Footnote>{fitText}</Footnote>}

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro'
 import { minutesInDay, minutesInHour } from 'date-fns/constants'
 import type { PropsWithChildren, ReactElement } from 'react'
 import { View } from 'react-native'
@@ -25,13 +26,13 @@ export const TrainingDayPicker = (): ReactElement => {
   return (
     <>
       <MultiSelectGroup
-        label="Training days"
+        label={t`Training days`}
         options={weekdayOptions}
         value={reminderWeekdays}
         onChange={weekdays => updateSettings({ reminderWeekdays: weekdays })}
       />
       {reminderWeekdays.length === 0 && (
-        <Footnote color="accentText">Choose at least one day to get reminders.</Footnote>
+        <Footnote color="accentText">{t`Choose at least one day to get reminders.`}</Footnote>
       )}
     </>
   )
@@ -54,8 +55,12 @@ export const ReminderTimeStepper = ({
     updateSettings({ reminderMinuteOfDay: (reminderMinuteOfDay + minutes + minutesInDay) % minutesInDay })
   return (
     <Stepper
-      decrementLabel={isHourStep ? 'An hour earlier' : `${stepMinutes} minutes earlier`}
-      incrementLabel={isHourStep ? 'An hour later' : `${stepMinutes} minutes later`}
+      decrementLabel={
+        isHourStep ? t`An hour earlier` : plural(stepMinutes, { one: '# minute earlier', other: '# minutes earlier' })
+      }
+      incrementLabel={
+        isHourStep ? t`An hour later` : plural(stepMinutes, { one: '# minute later', other: '# minutes later' })
+      }
       onStep={direction => shiftTime(direction * stepMinutes)}
     >
       {children}
@@ -66,14 +71,14 @@ export const ReminderTimeStepper = ({
 export const ReminderTimePicker = (): ReactElement => (
   <View>
     <SpreadRow>
-      <Emphasis>Remind me at</Emphasis>
+      <Emphasis>{t`Remind me at`}</Emphasis>
       <ReminderTime />
     </SpreadRow>
     <ReminderTimeStepper stepMinutes={minutesInHour}>
-      <Footnote isCentered>Hour</Footnote>
+      <Footnote isCentered>{t`Hour`}</Footnote>
     </ReminderTimeStepper>
     <ReminderTimeStepper stepMinutes={MINUTE_STEP}>
-      <Footnote isCentered>Minutes</Footnote>
+      <Footnote isCentered>{t`Minutes`}</Footnote>
     </ReminderTimeStepper>
   </View>
 )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useIsFocused } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
@@ -18,8 +19,8 @@ export const ExtraSetCard = (): ReactElement => {
   return (
     <Card>
       <ActionRow
-        label="Extra set"
-        description="Any number of reps, outside your plan"
+        label={t`Extra set`}
+        description={t`Any number of reps, outside your plan`}
         onPress={() => (extraSet ? showAboveHome('Workout', { sessionId: extraSet.id }) : setIsDialogOpen(true))}
       />
       {isDialogOpen && isFocused && (

@@ -1,8 +1,8 @@
+import { plural, t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
 import { getTotalReps } from '@/mobile/domain/session/session'
-import { formatCount } from '@/mobile/text/locale-format'
 import { formatSessionTitle } from '@/mobile/text/session-text'
 import { DefaultCountModePicker } from '@/mobile/ui/components/count-mode-picker'
 import { useApiClient } from '@/mobile/ui/data/api-context'
@@ -41,24 +41,28 @@ export const ExtraSetDialog = ({ runningSession, onClose }: ExtraSetDialogProps)
   })
   const StartButton = runningSession ? DangerButton : FilledButton
   return (
-    <Dialog title="Extra set" onClose={onClose}>
-      <Paragraph>
-        One set, as many or as few as you like. It’s free, and it counts for your totals and your best set.
-      </Paragraph>
+    <Dialog title={t`Extra set`} onClose={onClose}>
+      <Paragraph>{t`One set, as many or as few as you like. It’s free, and it counts for your totals and your best set.`}</Paragraph>
       <DefaultCountModePicker />
       {runningSession && (
         <InfoBanner
-          title={`${formatSessionTitle(runningSession)} is under way`}
-          message={`An extra set ends it early. Your history keeps its ${formatCount(getTotalReps(runningSession), 'rep')}.`}
+          title={t`${{ sessionTitle: formatSessionTitle(runningSession) }} is under way`}
+          message={plural(
+            { reps: getTotalReps(runningSession) },
+            {
+              one: 'An extra set ends it early. Your history keeps its # rep.',
+              other: 'An extra set ends it early. Your history keeps its # reps.',
+            }
+          )}
         />
       )}
       <MutationError error={error} />
       <StartButton
-        label={runningSession ? 'End it and start' : 'Start extra set'}
+        label={runningSession ? t`End it and start` : t`Start extra set`}
         isBusy={isPending}
         onPress={mutate}
       />
-      <LinkButton label="Cancel" onPress={onClose} />
+      <LinkButton label={t`Cancel`} onPress={onClose} />
     </Dialog>
   )
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { match } from 'ts-pattern'
@@ -14,14 +15,14 @@ export const HealthStatus = ({ session }: { session: StoredSession }): ReactElem
   const retry = useMutation(useApi().health.retryWrite.mutationOptions(NO_ERROR_TOAST))
   return match(session.health.state)
     .with('off', () => null)
-    .with('pending', () => <InfoBanner message={`Saving to ${displayName}…`} />)
-    .with('synced', () => <SuccessBanner message={`Saved to ${displayName}`} />)
+    .with('pending', () => <InfoBanner message={t`Saving to ${displayName}…`} />)
+    .with('synced', () => <SuccessBanner message={t`Saved to ${displayName}`} />)
     .with('failed', () => (
       <>
         <ErrorBanner
-          title={`Not saved to ${displayName}`}
-          message="The session is safe in your history."
-          action={{ label: 'Retry', onPress: () => retry.mutate({ sessionId: session.id }) }}
+          title={t`Not saved to ${displayName}`}
+          message={t`The session is safe in your history.`}
+          action={{ label: t`Retry`, onPress: () => retry.mutate({ sessionId: session.id }) }}
         />
         <HealthAccessError error={retry.error} />
       </>

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro'
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up'
 import Flag from 'lucide-react-native/icons/flag'
 import Trophy from 'lucide-react-native/icons/trophy'
@@ -24,16 +25,22 @@ export const describeHighlight = (highlight: Highlight): HighlightText =>
     .returnType<HighlightText>()
     .with({ type: 'bestSet' }, ({ reps, previousReps, milestoneReps }) => ({
       label: match(milestoneReps)
-        .with(null, () => 'New record')
-        .with(GOAL_REPS, () => 'Goal reached')
-        .with(reps, () => 'Milestone reached')
-        .with(P.number, milestone => `Milestone ${milestone} passed`)
+        .with(null, () => t`New record`)
+        .with(GOAL_REPS, () => t`Goal reached`)
+        .with(reps, () => t`Milestone reached`)
+        .with(P.number, milestone => t`Milestone ${milestone} passed`)
         .exhaustive(),
-      value: `${reps} in a row`,
-      note: previousReps > 0 ? `${reps - previousReps} more than your old record` : undefined,
+      value: plural(reps, { one: '# in a row', other: '# in a row' }),
+      note:
+        previousReps > 0
+          ? plural(
+              { gainedReps: reps - previousReps },
+              { one: '# more than your old record', other: '# more than your old record' }
+            )
+          : undefined,
     }))
-    .with({ type: 'badge' }, ({ code }) => ({ label: 'New badge', value: BADGE_NAMES[code] }))
-    .with({ type: 'level' }, ({ level }) => ({ label: 'Level up', value: `Level ${level}` }))
+    .with({ type: 'badge' }, ({ code }) => ({ label: t`New badge`, value: BADGE_NAMES[code] }))
+    .with({ type: 'level' }, ({ level }) => ({ label: t`Level up`, value: t`Level ${level}` }))
     .exhaustive()
 
 export const HighlightArt = ({ highlight, size }: { highlight: Highlight; size: number }): ReactElement => {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import Clock from 'lucide-react-native/icons/clock'
 import type { ReactElement } from 'react'
 
@@ -13,9 +14,9 @@ import { AccessNote } from '@/mobile/ui/paywall/access-note'
 
 const Placement = ({ column }: { column: number }): ReactElement => (
   <Stack gap="xs">
-    <Heading>You start in column {column}</Heading>
+    <Heading>{t`You start in column ${column}`}</Heading>
     <Footnote>
-      {`The plan has three columns, from gentle to hard. ${getColumnName(column)} suits a first test of ${formatColumnRange(column)}.`}
+      {t`The plan has three columns, from gentle to hard. ${{ columnName: getColumnName(column) }} suits a first test of ${{ repRange: formatColumnRange(column) }}.`}
     </Footnote>
   </Stack>
 )
@@ -28,7 +29,7 @@ const StartTime = (): ReactElement => {
         <Row gap="sm">
           <Icon glyph={Clock} color="accentGraphic" size={16} />
           <Footnote color="text">
-            {lock ? describeUnlock(lock, computedAt) : 'It’s open as soon as you feel rested.'}
+            {lock ? describeUnlock(lock, computedAt) : t`It’s open as soon as you feel rested.`}
           </Footnote>
         </Row>
       )}

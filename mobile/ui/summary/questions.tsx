@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
@@ -15,22 +16,23 @@ import { RadioGroup } from '@/mobile/ui/ds/controls'
 import { Card, HighlightCard } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Heading, Paragraph } from '@/mobile/ui/ds/typography'
 
-const EFFORT_LABELS: Record<Effort, string> = { tooEasy: 'Too easy', right: 'Just right', tooHard: 'Too hard' }
-const EFFORT_OPTIONS = EFFORTS.map(value => ({ value, label: EFFORT_LABELS[value] }))
 const REMINDER_STEP_MINUTES = 30
+
+const getEffortLabel = (effort: Effort): string =>
+  ({ tooEasy: t`Too easy`, right: t`Just right`, tooHard: t`Too hard` })[effort]
 
 export const EffortQuestion = ({ session }: { session: Session }): ReactElement => {
   const { mutate } = useMutation(useApi().plan.rateEffort.mutationOptions())
   return (
     <Card>
-      <Heading>How did that feel?</Heading>
+      <Heading>{t`How did that feel?`}</Heading>
       <RadioGroup
-        label="How did that feel?"
-        options={EFFORT_OPTIONS}
+        label={t`How did that feel?`}
+        options={EFFORTS.map(value => ({ value, label: getEffortLabel(value) }))}
         value={session.effort}
         onChange={effort => effort && mutate({ sessionId: session.id, effort })}
       />
-      <Footnote>This is optional. It adjusts your next sets.</Footnote>
+      <Footnote>{t`This is optional. It adjusts your next sets.`}</Footnote>
     </Card>
   )
 }
@@ -43,18 +45,18 @@ export const ScheduleQuestion = (): ReactElement => {
   const { setFlag: markAnswered } = useFlag('scheduleOfferAnswered')
   return (
     <HighlightCard>
-      <Heading>When will you train?</Heading>
+      <Heading>{t`When will you train?`}</Heading>
       <TrainingDayPicker />
-      <Footnote>Three days a week build your streak.</Footnote>
+      <Footnote>{t`Three days a week build your streak.`}</Footnote>
       <ReminderTimeStepper stepMinutes={REMINDER_STEP_MINUTES}>
         <ReminderTime />
       </ReminderTimeStepper>
       <BorderedButton
-        label="Remind me"
+        label={t`Remind me`}
         isDisabled={reminderWeekdays.length === 0}
         onPress={() => requestPermission(() => updateSettings({ remindersEnabled: true }))}
       />
-      <LinkButton label="No reminder" onPress={markAnswered} />
+      <LinkButton label={t`No reminder`} onPress={markAnswered} />
     </HighlightCard>
   )
 }
@@ -65,11 +67,11 @@ export const HealthQuestion = ({ session }: { session: Session }): ReactElement 
   const { setFlag: markAnswered } = useFlag('healthOfferAnswered')
   return (
     <HighlightCard>
-      <Heading>Save to {displayName}?</Heading>
-      <Paragraph>Upfold can add this workout and the next ones, with their time and reps.</Paragraph>
+      <Heading>{t`Save to ${displayName}?`}</Heading>
+      <Paragraph>{t`Upfold can add this workout and the next ones, with their time and reps.`}</Paragraph>
       {refusalBanner}
-      <BorderedButton label="Turn on sync" isBusy={isPending} onPress={() => enableSync(session.id)} />
-      <LinkButton label="Not now" onPress={markAnswered} />
+      <BorderedButton label={t`Turn on sync`} isBusy={isPending} onPress={() => enableSync(session.id)} />
+      <LinkButton label={t`Not now`} onPress={markAnswered} />
     </HighlightCard>
   )
 }

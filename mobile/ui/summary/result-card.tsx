@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds'
 import Timer from 'lucide-react-native/icons/timer'
 import type { PropsWithChildren, ReactElement } from 'react'
@@ -22,7 +23,9 @@ type ReportProps = { report: SessionReport }
 const describeMissedSets = ({ sets }: Session): string =>
   sets
     .flatMap((set, index) =>
-      hasReachedTarget(set) ? [] : [`Set ${index + 1}: ${set.actualReps} of ${set.targetReps}.`]
+      hasReachedTarget(set)
+        ? []
+        : [t`Set ${{ setNumber: index + 1 }}: ${{ reps: set.actualReps }} of ${{ targetReps: set.targetReps }}.`]
     )
     .join(' ')
 
@@ -31,7 +34,7 @@ const Duration = ({ session }: { session: Session }): ReactElement | null => {
   if (session.activeMs === 0) return null
   const durationText = formatMinutesAndSeconds(millisecondsToSeconds(session.activeMs))
   return (
-    <Row accessible role="group" aria-label={`Duration, ${durationText}`} gap="xs">
+    <Row accessible role="group" aria-label={t`Duration, ${durationText}`} gap="xs">
       <Icon glyph={Timer} color="textMuted" size={18} />
       <Emphasis color="textMuted">{durationText}</Emphasis>
     </Row>
@@ -67,15 +70,15 @@ const WorkoutResultCard = ({ report }: ReportProps): ReactElement => {
           <Heading color={status.color}>{status.label}</Heading>
           <Duration session={session} />
         </SpreadRow>
-        <TotalRow report={report} label="Total reps" />
+        <TotalRow report={report} label={t`Total reps`} />
         <SetList session={session} />
       </Stack>
       {isFailed && (
         <Paragraph>
           {describeMissedSets(session)}{' '}
           {isRoundEnd(session)
-            ? 'Your next round starts from this result.'
-            : 'Repeating a day is normal, and every rep counts.'}
+            ? t`Your next round starts from this result.`
+            : t`Repeating a day is normal, and every rep counts.`}
         </Paragraph>
       )}
     </Card>
@@ -100,12 +103,12 @@ const SingleSetResult = ({ report }: ReportProps): ReactElement => {
             </Celebration>
           )}
           <Heading color={record || isPlacement ? 'accentText' : status.color}>
-            {recordText?.label ?? (isPlacement ? 'Your starting point' : status.label)}
+            {recordText?.label ?? (isPlacement ? t`Your starting point` : status.label)}
           </Heading>
         </Row>
         <Duration session={session} />
       </SpreadRow>
-      <TotalRow report={report} label="Reps in a row">
+      <TotalRow report={report} label={t`Reps in a row`}>
         <ResultCorrectionButton session={session} />
       </TotalRow>
       {repChange === null && recordText?.note && <Footnote color="success">{recordText.note}</Footnote>}

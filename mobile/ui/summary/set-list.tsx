@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import Check from 'lucide-react-native/icons/check'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -7,7 +8,6 @@ import { View } from 'react-native'
 import { getElementAt } from '@/mobile/domain/arrays'
 import { hasReachedTarget, type Session, type SetRecord } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
-import { formatCount } from '@/mobile/text/locale-format'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { SetCorrectionDialog } from '@/mobile/ui/components/rep-entry-dialog'
@@ -19,7 +19,7 @@ import { Row, Stack } from '@/mobile/ui/ds/layout'
 import { Footnote, Icon, Numeral } from '@/mobile/ui/ds/typography'
 
 const getSetName = (session: Session, setIndex: number): string =>
-  getKindRules(session).setFormat === 'open' ? 'Result' : `Set ${setIndex + 1}`
+  getKindRules(session).setFormat === 'open' ? t`Result` : t`Set ${{ setNumber: setIndex + 1 }}`
 
 type CorrectionProps = { session: Session; setIndex: number; onClose: () => void }
 
@@ -49,7 +49,7 @@ export const ResultCorrectionButton = ({ session }: { session: Session }): React
   return (
     <>
       <Touchable
-        aria-label="Correct the result"
+        aria-label={t`Correct the result`}
         disabled={session.status === 'inProgress'}
         onPress={() => setIsDialogOpen(true)}
         style={useStyles().correction}
@@ -62,10 +62,23 @@ export const ResultCorrectionButton = ({ session }: { session: Session }): React
 }
 
 const TargetOutcome = ({ set }: { set: SetRecord }): ReactElement => {
-  if (!hasReachedTarget(set)) return <Footnote color="accentText">of {set.targetReps}</Footnote>
+  if (!hasReachedTarget(set))
+    return (
+      <Footnote color="accentText">
+        {t({
+          message: `of ${{ targetReps: set.targetReps }}`,
+          comment: 'Under the reps of a set that missed its target. At most 8 characters.',
+        })}
+      </Footnote>
+    )
   const surplusReps = set.actualReps - set.targetReps
   return surplusReps > 0 ? (
-    <Footnote color="success">{surplusReps} over</Footnote>
+    <Footnote color="success">
+      {t({
+        message: `${surplusReps} over`,
+        comment: 'Under the reps of a set that exceeded its target. At most 8 characters.',
+      })}
+    </Footnote>
   ) : (
     <Icon glyph={Check} color="success" />
   )
@@ -81,14 +94,14 @@ export const SetList = ({ session }: { session: Session }): ReactElement => {
       <View style={styles.tiles}>
         {session.sets.map((set, index) => {
           const setName = getSetName(session, index)
-          const repsText = formatCount(set.actualReps, 'rep')
+          const repsText = plural({ reps: set.actualReps }, { one: '# rep', other: '# reps' })
           return (
             <Touchable
               key={set.id}
               aria-label={
                 hasTargets
-                  ? `${setName}, ${repsText}, target ${set.targetReps}. Correct`
-                  : `${setName}, ${repsText}. Correct`
+                  ? t`${setName}, ${repsText}, target ${{ targetReps: set.targetReps }}. Correct`
+                  : t`${setName}, ${repsText}. Correct`
               }
               disabled={!isEditable}
               onPress={() => setCorrectedSetIndex(index)}
@@ -104,7 +117,7 @@ export const SetList = ({ session }: { session: Session }): ReactElement => {
       {isEditable && (
         <Row gap="xs">
           <Icon glyph={Pencil} color="textMuted" size={12} />
-          <Footnote style={styles.caption}>Miscounted? Tap a set to change it.</Footnote>
+          <Footnote style={styles.caption}>{t`Miscounted? Tap a set to change it.`}</Footnote>
         </Row>
       )}
       {correctedSetIndex !== null && (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { canHaveHealthSample } from '@/mobile/domain/health/health-span'
@@ -55,7 +56,7 @@ const SummaryContent = ({ report, offer }: { report: SessionReport; offer: Offer
       {question === 'health' && <HealthQuestion session={session} />}
       <HealthStatus session={session} />
       {question !== 'health' && session.health.state === 'off' && canHaveHealthSample(session) && (
-        <Footnote isCentered>{displayName} sync is off. You can turn it on in Settings.</Footnote>
+        <Footnote isCentered>{t`${displayName} sync is off. You can turn it on in Settings.`}</Footnote>
       )}
     </>
   )
@@ -68,11 +69,14 @@ export const SummaryScreen = ({ route, navigation }: RootScreenProps<'Summary'>)
   const dueOffer = offer && session && isOfferDue(offer, session) ? offer : null
   const DoneButton = dueOffer ? BorderedButton : FilledButton
   return (
-    <Page footer={<DoneButton label="Done" onPress={() => navigation.popTo('Home', { screen: 'Today' })} />}>
-      <PageHeader title="Summary" subtitle={session ? formatSessionTitle(session) : 'Your session'} />
+    <Page footer={<DoneButton label={t`Done`} onPress={() => navigation.popTo('Home', { screen: 'Today' })} />}>
+      <PageHeader title={t`Summary`} subtitle={session ? formatSessionTitle(session) : t`Your session`} />
       <QueryGate query={query}>{report => <SummaryContent report={report} offer={dueOffer} />}</QueryGate>
       {session?.kind === 'weekEndTest' && (
-        <LinkButton label="Test again" onPress={() => navigation.navigate('TestBriefing', { kind: 'weekEndTest' })} />
+        <LinkButton
+          label={t`Test again`}
+          onPress={() => navigation.navigate('TestBriefing', { kind: 'weekEndTest' })}
+        />
       )}
     </Page>
   )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useIsFocused } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
@@ -19,14 +20,18 @@ export const CountModeButton = (): ReactElement => {
   const closeDialog = (): void => setIsDialogOpen(false)
   return (
     <>
-      <Touchable aria-label={`Counting mode, ${label}`} onPress={() => setIsDialogOpen(true)} style={styles.button}>
+      <Touchable
+        aria-label={t`Counting mode, ${{ modeName: label }}`}
+        onPress={() => setIsDialogOpen(true)}
+        style={styles.button}
+      >
         <Icon glyph={glyph} color="text" />
         <Emphasis style={styles.label}>{label}</Emphasis>
       </Touchable>
       {isDialogOpen && isFocused && (
-        <Dialog title="Counting mode" onClose={closeDialog}>
+        <Dialog title={t`Counting mode`} onClose={closeDialog}>
           <DefaultCountModePicker />
-          <FilledButton label="Done" onPress={closeDialog} />
+          <FilledButton label={t`Done`} onPress={closeDialog} />
         </Dialog>
       )}
     </>

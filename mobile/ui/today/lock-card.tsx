@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { millisecondsInMinute, minutesInHour } from 'date-fns/constants'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import MoonStar from 'lucide-react-native/icons/moon-star'
@@ -18,8 +19,8 @@ type LockProps = { lock: Lock; now: number }
 
 const formatTimeLeft = (minuteCount: number): string =>
   minuteCount < minutesInHour
-    ? `${minuteCount} min left`
-    : `${Math.floor(minuteCount / minutesInHour)} h ${minuteCount % minutesInHour} min left`
+    ? t`${{ minutes: minuteCount }} min left`
+    : t`${{ hours: Math.floor(minuteCount / minutesInHour) }} h ${{ minutes: minuteCount % minutesInHour }} min left`
 
 const DoneStatus = ({ lock, now }: LockProps): ReactElement => (
   <Row>

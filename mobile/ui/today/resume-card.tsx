@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro'
 import { millisecondsInSecond } from 'date-fns/constants'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -9,7 +10,6 @@ import {
   type Rest,
   type Session,
 } from '@/mobile/domain/session/session'
-import { formatCount } from '@/mobile/text/locale-format'
 import { describeCurrentSet, formatSessionTitle } from '@/mobile/text/session-text'
 import { formatMinutesAndSeconds } from '@/mobile/ui/components/duration-text'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
@@ -22,13 +22,17 @@ import { useClockValue } from './use-clock-value'
 
 const RestCountdown = ({ rest }: { rest: Rest }): ReactElement => {
   const secondsLeft = useClockValue(now => Math.ceil(getRemainingRestMs(rest, now) / millisecondsInSecond))
-  const title = secondsLeft > 0 ? 'Rest' : 'Your rest is over'
-  const label = secondsLeft > 0 ? `Rest, ${formatCount(secondsLeft, 'second')} left` : title
+  const title =
+    secondsLeft > 0
+      ? t({ message: 'Rest', context: 'noun', comment: 'Above the countdown between sets.' })
+      : t`Your rest is over`
+  const label =
+    secondsLeft > 0 ? plural(secondsLeft, { one: 'Rest, # second left', other: 'Rest, # seconds left' }) : title
   return (
     <View accessible role="timer" aria-label={label}>
       <Overline>{title}</Overline>
       <HeroNumeral color={secondsLeft > 0 ? 'accentText' : 'success'}>
-        {secondsLeft > 0 ? formatMinutesAndSeconds(secondsLeft) : 'Go'}
+        {formatMinutesAndSeconds(secondsLeft)}
       </HeroNumeral>
     </View>
   )
@@ -36,8 +40,8 @@ const RestCountdown = ({ rest }: { rest: Rest }): ReactElement => {
 
 const describeStop = (session: Session): string =>
   session.sets.length > 1
-    ? `You stopped at set ${session.currentSetIndex + 1}, rep ${getCurrentSet(session).actualReps}.`
-    : `You stopped at rep ${getCurrentSet(session).actualReps}.`
+    ? t`You stopped at set ${{ setNumber: session.currentSetIndex + 1 }}, rep ${{ repNumber: getCurrentSet(session).actualReps }}.`
+    : t`You stopped at rep ${{ repNumber: getCurrentSet(session).actualReps }}.`
 
 export const ResumeCard = ({ session }: { session: Session }): ReactElement => {
   const navigation = useRootNavigation()
@@ -45,7 +49,7 @@ export const ResumeCard = ({ session }: { session: Session }): ReactElement => {
   return (
     <HighlightCard>
       <Stack gap="xs">
-        <Overline color="accentText">Under way</Overline>
+        <Overline color="accentText">{t`Under way`}</Overline>
         <LargeHeading>{formatSessionTitle(session)}</LargeHeading>
       </Stack>
       {sets.length > 1 && <SegmentBar segmentCount={sets.length} filledCount={session.currentSetIndex} />}
@@ -57,8 +61,10 @@ export const ResumeCard = ({ session }: { session: Session }): ReactElement => {
       ) : (
         <Paragraph>{describeStop(session)}</Paragraph>
       )}
-      <FilledButton label="Resume" onPress={() => navigation.navigate('Workout', { sessionId: session.id })} />
-      <Footnote isCentered>{formatCount(getTotalReps(session), 'rep')} saved</Footnote>
+      <FilledButton label={t`Resume`} onPress={() => navigation.navigate('Workout', { sessionId: session.id })} />
+      <Footnote isCentered>
+        {plural({ reps: getTotalReps(session) }, { one: '# rep saved', other: '# reps saved' })}
+      </Footnote>
     </HighlightCard>
   )
 }

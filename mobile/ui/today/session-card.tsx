@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { CelebrationIllustration } from '@/mobile/ui/art/celebration-illustration'
@@ -19,8 +20,8 @@ const PlanCompleteCard = (): ReactElement => (
     <IllustrationFrame maxWidth={220}>
       <CelebrationIllustration />
     </IllustrationFrame>
-    <LargeHeading isCentered>Plan complete</LargeHeading>
-    <RichParagraph isCentered text="You did **200 sit-ups in a row**." />
+    <LargeHeading isCentered>{t`Plan complete`}</LargeHeading>
+    <RichParagraph isCentered text={t`You did **200 sit-ups in a row**.`} />
   </Card>
 )
 
@@ -32,11 +33,11 @@ const StartCard = ({ today }: { today: TodayOverview }): ReactElement => {
     <Card>
       <NextSets isDue />
       {today.failureCount > 0 && !today.offer && (
-        <Footnote>Same day again. Repeating a day is a normal part of the plan.</Footnote>
+        <Footnote>{t`Same day again. Repeating a day is a normal part of the plan.`}</Footnote>
       )}
       <Row gap="sm">
         <Fill>
-          <StartButton label="Start" isBusy={isStarting} onPress={() => startSession('plan')} />
+          <StartButton label={t`Start`} isBusy={isStarting} onPress={() => startSession('plan')} />
         </Fill>
         <CountModeButton />
       </Row>

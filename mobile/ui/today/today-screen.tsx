@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -22,7 +23,7 @@ export const TodayScreen = (): ReactElement => {
   const isOfferFirst = plan.phase !== 'complete' && !today.lock
   return (
     <Page>
-      <PageHeader title="Today" subtitle={formatFullDate(today.computedAt)} />
+      <PageHeader title={t`Today`} subtitle={formatFullDate(today.computedAt)} />
       {isOfferFirst && offerCard}
       <SessionCard today={today} />
       {!isOfferFirst && offerCard}

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -5,7 +6,7 @@ import { match } from 'ts-pattern'
 
 import type { WeekDay } from '@/mobile/domain/progress/week-days'
 import { parseLocalDate } from '@/mobile/domain/time/local-date'
-import { formatCount, formatWeekday, formatWeekdayInitial } from '@/mobile/text/locale-format'
+import { formatWeekday, formatWeekdayInitial } from '@/mobile/text/locale-format'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
 import { Icon, Overline } from '@/mobile/ui/ds/typography'
@@ -13,12 +14,16 @@ import { Icon, Overline } from '@/mobile/ui/ds/typography'
 const MARK_SIZE = 28
 
 const describeDay = ({ localDate, status, totalReps, isToday }: WeekDay): string => {
-  const dayName = isToday ? 'Today' : formatWeekday(parseLocalDate(localDate))
+  const dayName = isToday ? t`Today` : formatWeekday(parseLocalDate(localDate))
   return match(status)
-    .with('done', () => `${dayName}, workout done, ${formatCount(totalReps, 'rep')}`)
-    .with('planned', () => `${dayName}, workout planned`)
-    .with('active', () => `${dayName}, no workout, ${formatCount(totalReps, 'other rep')}`)
-    .with('empty', () => `${dayName}, no workout`)
+    .with('done', () =>
+      plural(totalReps, { one: `${dayName}, workout done, # rep`, other: `${dayName}, workout done, # reps` })
+    )
+    .with('planned', () => t`${dayName}, workout planned`)
+    .with('active', () =>
+      plural(totalReps, { one: `${dayName}, no workout, # other rep`, other: `${dayName}, no workout, # other reps` })
+    )
+    .with('empty', () => t`${dayName}, no workout`)
     .exhaustive()
 }
 
