@@ -7,9 +7,7 @@ import { Footnote, HeroNumeral } from '@/mobile/ui/ds/typography'
 
 import type { TaskProgress } from './use-task-progress'
 
-type ImportTask = 'reading' | 'storing'
-
-const getTaskTexts = (): Record<ImportTask, { label: string; note: string }> => ({
+const getTaskTexts = (): Record<TaskProgress['task'], { label: string; note: string }> => ({
   reading: { label: t`Reading your file`, note: t`Nothing is added until you’ve seen the preview.` },
   storing: {
     label: t`Adding your workouts`,
