@@ -1,11 +1,13 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand'
 
-import type { Keypoint, PoseFrame } from '@/mobile/domain/counting/counter-inputs'
+import { LEFT_JOINT_INDEX, type Keypoint, type PoseFrame } from '@/mobile/domain/counting/counter-inputs'
 
 const FRAME_WIDTH = 640
 const FRAME_HEIGHT = 480
 const FLOOR_Y = 400
 const TORSO_LENGTH = 120
+/** In torso lengths, from the body's middle plane to each limb. */
+const HALF_BODY_WIDTH = 0.3
 const JOINT_SCORE = 0.95
 
 /**
@@ -76,9 +78,11 @@ export const projectStance = (
   const roll = toRadians(rollDegrees)
   const yaw = toRadians(yawDegrees)
   const pitch = toRadians(pitchDegrees)
-  return getSkeleton(stance).map(([x, y]) => {
-    const viewX = x * Math.cos(yaw) * (isMirrored ? -TORSO_LENGTH : TORSO_LENGTH)
-    const viewY = (y * Math.cos(pitch) + x * Math.sin(yaw) * Math.sin(pitch)) * TORSO_LENGTH
+  return getSkeleton(stance).map(([x, y], index) => {
+    const z = index < LEFT_JOINT_INDEX.shoulder ? 0 : HALF_BODY_WIDTH * (index % 2 === 1 ? 1 : -1)
+    const depth = x * Math.sin(yaw) - z * Math.cos(yaw)
+    const viewX = (x * Math.cos(yaw) + z * Math.sin(yaw)) * (isMirrored ? -TORSO_LENGTH : TORSO_LENGTH)
+    const viewY = (y * Math.cos(pitch) + depth * Math.sin(pitch)) * TORSO_LENGTH
     return [
       FRAME_WIDTH / 2 + viewX * Math.cos(roll) - viewY * Math.sin(roll),
       FLOOR_Y - viewX * Math.sin(roll) - viewY * Math.cos(roll),

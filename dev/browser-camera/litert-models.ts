@@ -1,11 +1,6 @@
 import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor, type CompiledModel } from '@litertjs/core'
 
-import {
-  findOutputIndex,
-  OUTPUT_NAMES,
-  type InputTensor,
-  type ModelOutputs,
-} from '@/mobile/services/pose-camera/blazepose/model-io'
+import { readModelOutputs, type InputTensor, type ModelOutputs } from '@/mobile/services/pose-camera/blazepose/model-io'
 
 /** Filled by `copyLiteRtRuntime`. */
 const RUNTIME_PATH = '/litert/'
@@ -28,10 +23,9 @@ export const createLiteRtTensor = ({ values, size }: InputTensor): Tensor => new
 export const runLiteRtModel = async (model: CompiledModel, input: InputTensor): Promise<ModelOutputs> => {
   const inputTensor = createLiteRtTensor(input)
   const outputTensors = await model.run(inputTensor).finally(() => inputTensor.delete())
-  const readOutput = (name: string): Float32Array =>
-    outputTensors[findOutputIndex(model.getOutputDetails(), name)]?.toTypedArray() as Float32Array
+  const outputNames = model.getOutputDetails().map(({ name }) => name)
   try {
-    return { coordinates: readOutput(OUTPUT_NAMES.coordinates), scores: readOutput(OUTPUT_NAMES.scores) }
+    return readModelOutputs(outputNames, index => outputTensors[index]?.toTypedArray() as Float32Array)
   } finally {
     for (const tensor of outputTensors) tensor.delete()
   }

@@ -14,7 +14,17 @@ import {
 import { createCameraCounter } from '@/mobile/domain/counting/camera/camera-counter'
 import type { Keypoint, PoseFrame } from '@/mobile/domain/counting/counter-inputs'
 
-import { LYING, moveTo, OTHER_MOVEMENTS, PRONE, repeatMovement, SITTING, SQUATTING, STANDING } from './camera-movements'
+import {
+  GETTING_DOWN,
+  LYING,
+  moveTo,
+  OTHER_MOVEMENTS,
+  PRONE,
+  repeatMovement,
+  SITTING,
+  SQUATTING,
+  STANDING,
+} from './camera-movements'
 
 const SEATED_PARTNER: Stance = { hipX: -2.2, hipY: 0, torso: 85, thigh: 45, shin: -45, arm: -30, facing: -1 }
 const KNEELING_PARTNER: Stance = { hipX: -2, hipY: 0.5, torso: 40, thigh: -35, shin: 180, arm: -80, facing: -1 }
@@ -54,7 +64,7 @@ describe('reps', () => {
     expectCountFromAnyView([LYING, ...createSitUpKeyframes(6, { repDurationMs })], 6)
   })
 
-  it.each([3, 5, 60])('counts at %i frames a second', framesPerSecond => {
+  it.each([2, 3, 5, 60])('counts at %i frames a second', framesPerSecond => {
     expect(processFrames(generateSitUpFrames(20, { framesPerSecond, noisePixels: 3 }))).toBe(20)
   })
 
@@ -69,6 +79,21 @@ describe('reps', () => {
 
   it('counts steady crunches', () => {
     expectCountFromAnyView([LYING, ...createSitUpKeyframes(8, { peakDegrees: 30 })], 8)
+  })
+
+  it('counts crunches of 8° once they are steady, and not a single one', () => {
+    const countCrunches = (repCount: number) =>
+      countReps([LYING, ...createSitUpKeyframes(repCount, { peakDegrees: 8 })], { noisePixels: 1 })
+    expect([1, 3, 7].map(countCrunches)).toEqual([0, 3, 7])
+  })
+
+  it.each([
+    [10, 14],
+    [14, 10],
+    [10, 10, 14, 10],
+  ])('counts crunches on both sides of the single-rep limit: %i°, %i°', (...peaks) => {
+    const crunches = peaks.flatMap(peakDegrees => createSitUpKeyframes(1, { peakDegrees }))
+    expect(countReps([LYING, ...crunches], { noisePixels: 0 })).toBe(peaks.length)
   })
 
   it('counts a hip angle from 131° to 59° after reps of a much larger range', () => {
@@ -139,6 +164,14 @@ describe('movements that are not reps', () => {
     expect([countExtensions(-1), countExtensions(1)]).toEqual([0, 5])
   })
 
+  it('ignores a head that lifts while the shoulders stay down', () => {
+    const lyingKeypoints = projectStance(LYING_STANCE)
+    const frames = mapKeypoints(generateSitUpFrames(5, { peakDegrees: 15 }), (keypoint, index) =>
+      index < 5 ? keypoint : lyingKeypoints[index]
+    )
+    expect(processFrames(frames)).toBe(0)
+  })
+
   it('adds nothing for standing up from the last rep and lying down again', () => {
     const gettingUpAndDown = [SITTING, SQUATTING, STANDING, STANDING, SQUATTING, SITTING].map(stance => moveTo(stance))
     expectCountFromAnyView([LYING, ...createSitUpKeyframes(2), ...gettingUpAndDown, LYING], 3)
@@ -167,6 +200,48 @@ describe('movements that are not reps', () => {
     ['a body of a few pixels', ([x, y, score]) => [x / 10, y / 10, score]],
   ])('ignores frames with %s', (_, transform) => {
     expect(processFrames(mapKeypoints(generateSitUpFrames(3), transform))).toBe(0)
+  })
+})
+
+describe('from the feet or the head', () => {
+  /** The model finds nobody while the shoulders are lower than the knees. */
+  const filmFromFloor = (keyframes: Keyframe[]) =>
+    generatePoseFrames(keyframes, { yawDegrees: 90, noisePixels: 3 }).map(frame =>
+      frame.keypoints[5][1] > frame.keypoints[13][1] ? { ...frame, keypoints: null } : frame
+    )
+
+  // End-on, the keypoints of that push-up are those of a crunch.
+  const distinguishableMovements = OTHER_MOVEMENTS.filter(([name]) => name !== 'push-ups with the hips on the floor')
+
+  it.each([60, 75, 90, 105, -75, -90])('counts sit-ups and no other movement at a yaw of %i°', yawDegrees => {
+    for (const pitchDegrees of [0, 10, 20]) {
+      const options = { yawDegrees, pitchDegrees }
+      expect(countReps([LYING, ...createSitUpKeyframes(6)], options)).toBe(6)
+      expect(countReps([LYING, ...createSitUpKeyframes(6, { peakDegrees: 30 })], options)).toBe(6)
+      const countedMovements = distinguishableMovements.filter(([, keyframes]) => countReps(keyframes, options) > 0)
+      expect(countedMovements.map(([name]) => name)).toEqual([])
+    }
+  })
+
+  it.each([1100, 1500, 2500, 5000])('counts sit-ups of %i ms whose lower half the knees hide', repDurationMs => {
+    expect(processFrames(filmFromFloor([LYING, ...createSitUpKeyframes(6, { repDurationMs })]))).toBe(6)
+  })
+
+  it('counts the first of them after getting down in view', () => {
+    expect(processFrames(filmFromFloor([...GETTING_DOWN, ...createSitUpKeyframes(3)]))).toBe(3)
+  })
+
+  it('adds nothing when the trainee leaves the top of the frame and comes down into it again', () => {
+    const frames = mapKeypoints(
+      filmFromFloor([LYING, ...createSitUpKeyframes(4, { repDurationMs: 6000 })]),
+      ([x, y, score]) => [x, y - 250, score]
+    )
+    expect(processFrames(replaceKeypoints(frames, index => frames[index].keypoints?.[5][1] < 38, null))).toBe(4)
+  })
+
+  it('adds nothing when a seated trainee uncovers the lens', () => {
+    const frames = filmFromFloor([moveTo(SITTING, 6000)])
+    expect(processFrames(replaceKeypoints(frames, index => index > 20 && index < 35, null))).toBe(0)
   })
 })
 

@@ -4,7 +4,7 @@ export const SITTING: Stance = { ...LYING_STANCE, torso: 85 }
 export const STANDING: Stance = { hipX: -0.8, hipY: 1.6, torso: 90, thigh: 270, shin: 270, arm: 270, facing: 1 }
 export const SQUATTING: Stance = { hipX: -0.3, hipY: 0.7, torso: 135, thigh: 180, shin: 295, arm: 180, facing: 1 }
 export const PRONE: Stance = { hipX: 0, hipY: 0.1, torso: 3, thigh: 183, shin: 183, arm: 190, facing: -1 }
-const HIGH_PLANK: Stance = { hipX: -0.1, hipY: 0.6, torso: 23, thigh: 203, shin: 203, arm: 270, facing: -1 }
+export const HIGH_PLANK: Stance = { hipX: -0.1, hipY: 0.6, torso: 23, thigh: 203, shin: 203, arm: 270, facing: -1 }
 
 export const moveTo = (stance: Partial<Stance>, durationMs = 1000): Keyframe => ({
   stance: { ...LYING_STANCE, ...stance },
@@ -30,6 +30,10 @@ export const OTHER_MOVEMENTS: [string, Keyframe[]][] = [
   [
     'getting up by the arms',
     [PRONE, HIGH_PLANK, { ...HIGH_PLANK, thigh: 300 }, STANDING].map(stance => moveTo(stance)),
+  ],
+  [
+    'pikes from a plank',
+    repeatMovement(HIGH_PLANK, { ...HIGH_PLANK, hipY: 1.2, torso: -30, thigh: 230, shin: 230, arm: 310 }),
   ],
   ['leg raises', repeatMovement({ thigh: 180, shin: 180 }, { thigh: 55, shin: 55 })],
   ['glute bridges', repeatMovement(LYING_STANCE, { hipX: 0.13, hipY: 0.5, torso: -30, thigh: 160 })],

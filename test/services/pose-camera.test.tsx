@@ -4,10 +4,14 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 
 import { createDetectorOutputs, createLandmarkerOutputs } from './pose-models'
 
-const createInterpreter = (size: number, { coordinates, scores }) => ({
+const createInterpreter = (size: number, { coordinates, scores, heatmaps = scores }) => ({
   inputs: [{ name: 'input_1', dataType: 'float32', shape: [1, size, size, 3] }],
-  outputs: [{ name: 'Identity_1' }, { name: 'Identity' }],
-  runSync: vi.fn<(inputs: ArrayBuffer[]) => ArrayBufferLike[]>(() => [scores.buffer, coordinates.buffer]),
+  outputs: [{ name: 'Identity_1' }, { name: 'Identity' }, { name: 'Identity_3' }],
+  runSync: vi.fn<(inputs: ArrayBuffer[]) => ArrayBufferLike[]>(() => [
+    scores.buffer,
+    coordinates.buffer,
+    heatmaps.buffer,
+  ]),
 })
 
 /** The mocked models find a body in the middle of the frame, with every landmark at its hip. */

@@ -12,9 +12,13 @@ export const createDetectorOutputs = (logit = 3) => {
 }
 
 /** The landmarks of `keypoints` in a 640 × 480 frame, within the region of `createDetectorOutputs`. */
-export const createLandmarkerOutputs = (keypoints: readonly Keypoint[] | null) => {
+export const createLandmarkerOutputs = (keypoints: readonly Keypoint[] | null, heatmapLogit = 1) => {
   const coordinates = new Float32Array(195)
   keypoints?.forEach(([x, y], index) => coordinates.set([x * 0.4, (y + 80) * 0.4, 0, 3], LANDMARK_INDICES[index] * 5))
   coordinates.set([128, 128, 0, 0, 0, 128, 128 - 256 / 2.5], 33 * 5)
-  return { coordinates, scores: Float32Array.of(keypoints ? 1 : 0) }
+  return {
+    coordinates,
+    scores: Float32Array.of(keypoints ? 1 : 0),
+    heatmaps: new Float32Array(64 * 64 * 39).fill(heatmapLogit),
+  }
 }

@@ -20,8 +20,14 @@ const LYING_KEYPOINTS = projectStance(LYING_STANCE)
 const invertKeypoints = keypoints => keypoints.map(([x, y, score]) => [640 - x, 480 - y, score])
 
 /** The models are replaced by ones that find `keypoints`. */
-const runPipeline = (state, { keypoints, timestampMs = 0, image = BRIGHT_IMAGE, detectorLogit = 3 }) => {
-  const outputs = { detector: createDetectorOutputs(detectorLogit), landmarker: createLandmarkerOutputs(keypoints) }
+const runPipeline = (
+  state,
+  { keypoints, timestampMs = 0, image = BRIGHT_IMAGE, detectorLogit = 3, heatmapLogit = 1 }
+) => {
+  const outputs = {
+    detector: createDetectorOutputs(detectorLogit),
+    landmarker: createLandmarkerOutputs(keypoints, heatmapLogit),
+  }
   const modelNames = []
   const steps = estimatePose(state, image, timestampMs)
   let step = steps.next()
@@ -78,6 +84,18 @@ it('looks in the region of the last landmarks for 2 s when the detector finds no
   runPipeline(state, { keypoints: LYING_KEYPOINTS, timestampMs: 100 })
   expect(runUndetected(2100).keypoints[5][0]).toBeCloseTo(LYING_KEYPOINTS[5][0])
   expect(runUndetected(4200).keypoints).toBeNull()
+})
+
+it('drops landmarks that the heatmaps do not support, and tries the tracked region for doubtful ones', () => {
+  const state = createPipelineState()
+  const runWithSupport = heatmapLogit => runPipeline(state, { keypoints: LYING_KEYPOINTS, heatmapLogit })
+  expect(runWithSupport(-1).keypoints).toBeNull()
+  runWithSupport(1)
+  expect(runWithSupport(1).modelNames).toEqual(['detector', 'landmarker'])
+  expect(runWithSupport(-0.4)).toMatchObject({
+    keypoints: { length: 17 },
+    modelNames: ['detector', 'landmarker', 'landmarker'],
+  })
 })
 
 it.each([

@@ -44,10 +44,9 @@ const copyToRuntime = (value, context) => {
   )
 }
 
-const createModel = ({ coordinates, scores }) => ({
-  interpreter: { runSync: vi.fn(() => [coordinates.buffer, scores.buffer]) },
-  coordinatesIndex: 0,
-  scoresIndex: 1,
+const createModel = ({ coordinates, scores, heatmaps = scores }) => ({
+  interpreter: { runSync: vi.fn(() => [coordinates.buffer, scores.buffer, heatmaps.buffer]) },
+  outputNames: ['Identity', 'Identity_1', 'Identity_3'],
 })
 
 it('the whole pipeline runs from its serialised form, and turns an upside-down frame upright', async () => {

@@ -21,6 +21,7 @@ export const PROBLEM_TEXTS: Record<CountingProblem, { title: string; advice: str
   tooDark: { title: 'It’s too dark', advice: 'Turn on a light.' },
   tooClose: { title: 'You don’t fit in the picture', advice: 'Move the phone further away.' },
   tooFar: { title: 'You’re too far away', advice: 'Move the phone closer.' },
+  otherPerson: { title: 'The camera is following someone else', advice: 'Keep other people out of the picture.' },
   lowFrameRate: { title: 'The camera can’t keep up', advice: 'Go a little slower.' },
   endOnView: { title: 'Those aren’t counting', advice: 'Move the phone to your side.' },
   movementNotCounted: { title: 'Those aren’t counting', advice: 'Lie all the way back, then sit up higher.' },

@@ -1,63 +1,68 @@
-import type { Keypoint, PoseFrame } from '../counter-inputs'
+import { LEFT_JOINT_INDEX, type Keypoint, type PoseFrame } from '../counter-inputs'
 
-/** COCO index of each left joint; the right joint has the next index. */
-const LEFT_JOINT_INDEX = { ear: 3, shoulder: 5, wrist: 9, hip: 11, knee: 13 } as const
-const NOSE_INDEX = 0
-
-const MIN_JOINT_SCORE = 0.5
-/** The knee only classifies the posture, and the arms or the frame's edge often hide it. */
-const MIN_KNEE_SCORE = 0.3
+const MIN_JOINT_SCORE = 0.35
 /** Relative to the frame's longer side. Smaller detections are usually objects that the model took for a body. */
-const MIN_TORSO_FRAME_RATIO = 0.04
-const MIN_THIGH_TORSO_RATIO = 0.25
-const MAX_THIGH_TORSO_RATIO = 2.5
+export const MIN_TORSO_FRAME_RATIO = 0.04
+const TORSO_SHOULDER_WIDTH_RATIO = 1.5
 
 export type TrackedJoints = { shoulder: Keypoint; hip: Keypoint; knee: Keypoint }
 
 export type Body = {
   timestampMs: number
   joints: TrackedJoints
+  /** In pixels. Where the torso points at the camera, the shoulders' width gives its length. */
   torsoLength: number
+  /** True when the shoulders are wider than the torso and thighs are long, horizontally: a view from the feet or the head. */
+  isEndOn: boolean
+  ear: Keypoint | null
+  nose: Keypoint | null
   wrist: Keypoint | null
-  face: { ear: Keypoint; nose: Keypoint } | null
+  ankle: Keypoint | null
 }
 
 export const getDistance = (from: Keypoint, to: Keypoint): number => Math.hypot(to[0] - from[0], to[1] - from[1])
 
-/** The score-weighted mean of a left and a right joint, or null when neither reaches `minScore`. */
-const mergeJointPair = (
+/** The score-weighted mean of a left and a right joint, or null when neither exceeds `minScore`. */
+export const findJoint = (
   keypoints: readonly Keypoint[],
-  leftIndex: number,
+  joint: keyof typeof LEFT_JOINT_INDEX,
   minScore = MIN_JOINT_SCORE
 ): Keypoint | null => {
-  const left = keypoints[leftIndex]
-  const right = keypoints[leftIndex + 1]
+  const left = keypoints[LEFT_JOINT_INDEX[joint]]
+  const right = keypoints[LEFT_JOINT_INDEX[joint] + 1]
   if (!left || !right) return null
   const score = Math.max(left[2], right[2])
-  if (score < minScore) return null
+  if (score <= minScore) return null
   const rightWeight = right[2] ** 2 / (left[2] ** 2 + right[2] ** 2)
   return [left[0] + (right[0] - left[0]) * rightWeight, left[1] + (right[1] - left[1]) * rightWeight, score]
 }
 
-/** Returns null for a frame with no body, low-confidence joints, non-finite values or impossible proportions. */
+/** Returns null for a frame with no body, low-confidence joints, non-finite values or a tiny torso. */
 export const extractBody = ({ timestampMs, width, height, keypoints }: PoseFrame): Body | null => {
-  if (!keypoints) return null
-  const shoulder = mergeJointPair(keypoints, LEFT_JOINT_INDEX.shoulder)
-  const hip = mergeJointPair(keypoints, LEFT_JOINT_INDEX.hip)
-  const knee = mergeJointPair(keypoints, LEFT_JOINT_INDEX.knee, MIN_KNEE_SCORE)
+  if (!keypoints?.every(([x, y]) => Number.isFinite(x + y))) return null
+  const shoulder = findJoint(keypoints, 'shoulder')
+  const hip = findJoint(keypoints, 'hip')
+  const knee = findJoint(keypoints, 'knee')
   if (!shoulder || !hip || !knee) return null
 
-  const torsoLength = getDistance(hip, shoulder)
-  const thighRatio = getDistance(hip, knee) / torsoLength
-  const isPlausible =
-    torsoLength >= MIN_TORSO_FRAME_RATIO * Math.max(width, height) &&
-    thighRatio >= MIN_THIGH_TORSO_RATIO &&
-    thighRatio <= MAX_THIGH_TORSO_RATIO
-  if (!isPlausible) return null
+  const [leftShoulder = shoulder, rightShoulder = shoulder] = keypoints
+    .slice(LEFT_JOINT_INDEX.shoulder, LEFT_JOINT_INDEX.shoulder + 2)
+    .filter(([, , score]) => score > MIN_JOINT_SCORE)
+  const torsoLength = Math.max(
+    getDistance(hip, shoulder),
+    TORSO_SHOULDER_WIDTH_RATIO * getDistance(leftShoulder, rightShoulder)
+  )
+  if (torsoLength < MIN_TORSO_FRAME_RATIO * Math.max(width, height)) return null
 
-  const wrist = mergeJointPair(keypoints, LEFT_JOINT_INDEX.wrist)
-  const ear = mergeJointPair(keypoints, LEFT_JOINT_INDEX.ear)
-  const nose = keypoints[NOSE_INDEX]
-  const face = ear && nose && nose[2] >= MIN_JOINT_SCORE ? { ear, nose } : null
-  return { timestampMs, joints: { shoulder, hip, knee }, torsoLength, wrist, face }
+  const [nose] = keypoints
+  return {
+    timestampMs,
+    joints: { shoulder, hip, knee },
+    torsoLength,
+    isEndOn: Math.abs(leftShoulder[0] - rightShoulder[0]) > Math.abs(shoulder[0] - hip[0]) + Math.abs(knee[0] - hip[0]),
+    ear: findJoint(keypoints, 'ear'),
+    nose: nose && nose[2] > MIN_JOINT_SCORE ? nose : null,
+    wrist: findJoint(keypoints, 'wrist'),
+    ankle: findJoint(keypoints, 'ankle'),
+  }
 }

@@ -1,16 +1,14 @@
 import type { PoseFrame } from '../counter-inputs'
 import { clampRepCount, type RepCounter } from '../rep-counter'
-import { extractBody, type Body, type TrackedJoints } from './body'
-import { startBodyTrack, type BodyTrack } from './body-track'
+import type { Body, TrackedJoints } from './body'
+import { ABSENCE_TIMEOUT_MS, startBodyTrack, type BodyTrack } from './body-track'
 import type { CameraHint } from './camera-hint'
+import { createFrameObserver, type Observation } from './frame-observer'
+import { createHintMonitor } from './hint-monitor'
 import { createRepRange } from './rep-range'
 
 const MAX_TRACK_COUNT = 3
-const MIN_TRACKING_DURATION_MS = 200
 const TRACKING_TIMEOUT_MS = 2000
-const NO_BODY_TIMEOUT_MS = 10_000
-/** Another person's rep counts, and makes them the trainee, only after the trainee was out of view this long. */
-const HANDOVER_TIMEOUT_MS = 800
 
 export type CameraCounter = RepCounter<PoseFrame> & {
   /** True when a body has been seen lying and was in view within `TRACKING_TIMEOUT_MS` of the last frame. */
@@ -23,27 +21,24 @@ export type CameraCounter = RepCounter<PoseFrame> & {
 
 export const createCameraCounter = (startRepCount: number): CameraCounter => {
   const range = createRepRange()
+  const observeFrame = createFrameObserver()
+  const updateHint = createHintMonitor()
   let tracks: BodyTrack[] = []
   /** The track that made the last counted rep. */
   let traineeTrack: BodyTrack | null = null
   let trackedJoints: TrackedJoints | null = null
+  let hint: CameraHint | null = null
   let nowMs = 0
-  let trackedAtMs: number | null = null
   let repCount = 0
 
   const setRepCount = (nextRepCount: number): void => {
     repCount = clampRepCount(nextRepCount)
   }
 
-  const addReps = (track: BodyTrack, addedRepCount: number): void => {
-    if (
-      traineeTrack &&
-      traineeTrack !== track &&
-      Math.abs(nowMs - traineeTrack.getLastSeenAtMs()) < HANDOVER_TIMEOUT_MS
-    )
-      return
-    traineeTrack = track
-    setRepCount(repCount + addedRepCount)
+  /** Another person's rep counts, and makes them the trainee, only in the trainee's absence. */
+  const acceptRep = (track: BodyTrack): boolean => {
+    if (!traineeTrack || Math.abs(nowMs - traineeTrack.getLastSeenAtMs()) >= ABSENCE_TIMEOUT_MS) traineeTrack = track
+    return traineeTrack === track
   }
 
   const addTrack = (newTrack: BodyTrack): void => {
@@ -54,17 +49,16 @@ export const createCameraCounter = (startRepCount: number): CameraCounter => {
     tracks.push(newTrack)
   }
 
-  /** Gives `body` to the oldest track that accepts it, or to a new track. Returns false when there is neither. */
-  const assignBody = (body: Body): boolean => {
+  /** Gives `body` to the oldest track that accepts it, or to a new track. Returns the reps to add, or null for neither. */
+  const assignBody = (body: Body, observation: Observation): number | null => {
     for (const track of tracks) {
-      const addedRepCount = track.processBody(body)
-      if (addedRepCount === null) continue
-      if (addedRepCount > 0) addReps(track, addedRepCount)
-      return true
+      const addedRepCount = track.processBody(body, observation)
+      if (addedRepCount !== null) return addedRepCount > 0 && acceptRep(track) ? addedRepCount : 0
     }
-    const newTrack = startBodyTrack(body, range)
-    if (newTrack) addTrack(newTrack)
-    return newTrack !== null
+    const newTrack = startBodyTrack(body, observation, range)
+    if (!newTrack) return null
+    addTrack(newTrack)
+    return 0
   }
 
   setRepCount(startRepCount)
@@ -72,19 +66,19 @@ export const createCameraCounter = (startRepCount: number): CameraCounter => {
     processInput: frame => {
       nowMs = frame.timestampMs
       tracks = tracks.filter(track => !track.isExpired(nowMs))
-      const body = extractBody(frame)
-      trackedJoints = body && assignBody(body) ? body.joints : null
-      if (trackedJoints || trackedAtMs === null) trackedAtMs = nowMs
+      const observation = observeFrame(frame)
+      const { body } = observation
+      const addedRepCount = body && assignBody(body, observation)
+      const trackedBody = addedRepCount === null ? null : body
+      trackedJoints = trackedBody?.joints ?? null
+      hint = updateHint(frame, observation, { trackedBody, hasCounted: Boolean(addedRepCount) })
+      setRepCount(repCount + (addedRepCount ?? 0))
       return repCount
     },
     setRepCount,
     isTracking: () =>
-      tracks.some(
-        track =>
-          track.getLastSeenAtMs() - track.getFirstSeenAtMs() >= MIN_TRACKING_DURATION_MS &&
-          nowMs - track.getLastSeenAtMs() <= TRACKING_TIMEOUT_MS
-      ),
+      tracks.some(track => track.isConfirmed() && nowMs - track.getLastSeenAtMs() <= TRACKING_TIMEOUT_MS),
     getTrackedJoints: () => trackedJoints,
-    getHint: () => (nowMs - (trackedAtMs ?? nowMs) >= NO_BODY_TIMEOUT_MS ? 'noBody' : null),
+    getHint: () => hint,
   }
 }

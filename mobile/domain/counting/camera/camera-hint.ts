@@ -2,12 +2,14 @@
 export type CameraHint =
   /** No trainee was in view for 10 s, and no other hint explains it. */
   | 'noBody'
-  /** The frames are dark, and the trainee is missing from many of them. */
+  /** The frames are dark. */
   | 'tooDark'
-  /** A shoulder, hip or knee is outside the frame. */
+  /** The head, a shoulder, a hip or a knee is outside the frame. */
   | 'tooClose'
   /** The body covers too few pixels. */
   | 'tooFar'
+  /** The model follows somebody else in most frames. */
+  | 'otherPerson'
   /** Frames are too far apart to show every rep. */
   | 'lowFrameRate'
   /** Seen from the feet or the head, the trainee moves and nothing counts. */

@@ -1,102 +1,78 @@
 import type { Keypoint } from '../counter-inputs'
 import type { Body } from './body'
 
-const MIN_TORSO_DEGREES = -50
-const MAX_TORSO_DEGREES = 160
-/** A raised camera at an angle sees a lying torso well above horizontal. */
-const MAX_LYING_TORSO_DEGREES = 65
-const MIN_THIGH_DEGREES = -35
-const MAX_THIGH_DEGREES = 125
-const MIN_LYING_HIP_DEGREES = 55
-/** A push-up or plank keeps the hip straighter than this, or bends it toward the floor. */
-const MAX_RAISED_HIP_DEGREES = 160
-const LYING_HIP_DEGREES = 130
-const SITTING_HIP_DEGREES = 60
-/** Distance of the wrists behind the torso's axis, in torso lengths, from which the arms carry the torso. */
-const MIN_SUPPORTING_WRIST_OFFSET = 0.45
-/** Distance of the nose behind the ears, in torso lengths, from which the body is prone. */
+// Lengths are in torso lengths.
+/** The shoulders' lift at 65° from the side: a raised camera at an angle sees a lying torso well above horizontal. */
+const MAX_LYING_LIFT = 0.5
+/** How far a supine body's knees and wrists can be below its hips or behind its back. */
+const MAX_LIMB_OFFSET = 0.45
+/** How far its ankles and shoulders can be below its hips, or its shoulders beyond them. */
+const MAX_EXTREMITY_OFFSET = 0.9
+/** The summed heights of the shoulders and the knees. A push-up or plank keeps the hips straighter. */
+const MIN_CURL_HEIGHT = 0.3
+/** Distance of the nose behind the ears from which the body is prone. */
 const MIN_PRONE_NOSE_OFFSET = 0.07
-/** In torso lengths. */
-const MIN_SHOULDER_TRAVEL = 0.15
-const MIN_SHOULDER_TRAVEL_FRACTION = 0.35
+const HIP_TO_EAR_LENGTH = 1.3
 
-const DEGREES_PER_RADIAN = 180 / Math.PI
-
-/** The sign of x from the hip to the head of a lying body. */
+/** The sign of x from the knees to the head of a lying body. */
 export type HeadDirection = 1 | -1
 
-export type Posture = {
-  body: Body
+export type Posture = Body & {
   headDirection: HeadDirection
-  /** Elevation of hip → shoulder: 0 lying, 90 upright, more when folded over the legs. */
-  torsoDegrees: number
-  /** Elevation of hip → knee: 0 along the floor, about 45 with bent knees, -90 or 270 standing. */
-  thighDegrees: number
+  /** The signal that is counted, in pixels: the mean lift of the shoulders and the ears from the hips. */
+  lift: number
 }
 
-/** The angle of `from` → `to` above the horizontal that points along `xDirection`, from -90 to 270. */
-const getElevation = (from: Keypoint, to: Keypoint, xDirection: number): number =>
-  90 - Math.atan2((to[0] - from[0]) * xDirection, from[1] - to[1]) * DEGREES_PER_RADIAN
+/**
+ * How far `to` is above `from`, plus how far it is toward the feet, in pixels. From the side, a torso's lift grows from
+ * -1 to 1 lengths as it rises; from the feet or the head, where only its height shows, from 0 to 1.
+ */
+export const getLift = (from: Keypoint, to: Keypoint, headDirection: HeadDirection): number =>
+  from[1] - to[1] + (from[0] - to[0]) * headDirection
 
-/** The component of `from` → `to` along the normal of a torso at `torsoDegrees`, positive in the rising direction. */
-const projectOnNormal = (from: Keypoint, to: Keypoint, headDirection: HeadDirection, torsoDegrees: number): number => {
-  const radians = torsoDegrees / DEGREES_PER_RADIAN
-  return (from[0] - to[0]) * headDirection * Math.sin(radians) + (from[1] - to[1]) * Math.cos(radians)
+export const measurePosture = (body: Body, headDirection: HeadDirection): Posture => {
+  const shoulderLift = getLift(body.joints.hip, body.joints.shoulder, headDirection)
+  const earLift = body.ear ? getLift(body.joints.hip, body.ear, headDirection) : HIP_TO_EAR_LENGTH * shoulderLift
+  return { ...body, headDirection, lift: (shoulderLift + earLift) / 2 }
 }
 
-export const measurePosture = (body: Body, headDirection: HeadDirection): Posture => ({
-  body,
-  headDirection,
-  torsoDegrees: getElevation(body.joints.hip, body.joints.shoulder, headDirection),
-  thighDegrees: getElevation(body.joints.hip, body.joints.knee, -headDirection),
-})
+/** Above the hips, in torso lengths; 0 for a hidden `point`. */
+const getHeight = ({ joints, torsoLength }: Posture, point: Keypoint | null): number =>
+  point ? (joints.hip[1] - point[1]) / torsoLength : 0
 
-/** The shoulder–hip–knee angle on the side away from the floor. */
-const getHipDegrees = ({ torsoDegrees, thighDegrees }: Posture): number => 180 - torsoDegrees - thighDegrees
+/** From the hips toward the side on which the head lay, in torso lengths. */
+const getHeadwardOffset = ({ joints, torsoLength, headDirection }: Posture, point: Keypoint): number =>
+  ((point[0] - joints.hip[0]) * headDirection) / torsoLength
 
-const isSupportedByArms = ({ body, headDirection, torsoDegrees }: Posture): boolean =>
-  body.wrist !== null &&
-  projectOnNormal(body.wrist, body.joints.shoulder, headDirection, torsoDegrees) >
-    MIN_SUPPORTING_WRIST_OFFSET * body.torsoLength
+/** The component of `from` → `to` that points out of the torso's back, in torso lengths; 0 for a hidden point. */
+const getBackwardOffset = (posture: Posture, from: Keypoint | null, to: Keypoint | null): number => {
+  if (!from || !to || posture.isEndOn) return 0
+  const { hip, shoulder } = posture.joints
+  const crossProduct = (shoulder[0] - hip[0]) * (to[1] - from[1]) - (shoulder[1] - hip[1]) * (to[0] - from[0])
+  return (crossProduct * posture.headDirection) / posture.torsoLength ** 2
+}
 
-const isProne = ({ body, headDirection, torsoDegrees }: Posture): boolean =>
-  body.face !== null &&
-  projectOnNormal(body.face.nose, body.face.ear, headDirection, torsoDegrees) > MIN_PRONE_NOSE_OFFSET * body.torsoLength
+const isSupportedByArms = (posture: Posture): boolean =>
+  Math.max(getBackwardOffset(posture, posture.joints.shoulder, posture.wrist), -getHeight(posture, posture.wrist)) >
+  MAX_LIMB_OFFSET
 
 /** True for every posture within a sit-up; false when standing, squatting, kneeling or lying the other way round. */
-export const isOnFloor = ({ torsoDegrees, thighDegrees }: Posture): boolean =>
-  torsoDegrees >= MIN_TORSO_DEGREES &&
-  torsoDegrees <= MAX_TORSO_DEGREES &&
-  thighDegrees >= MIN_THIGH_DEGREES &&
-  thighDegrees <= MAX_THIGH_DEGREES
+export const isOnFloor = (posture: Posture): boolean => {
+  const { knee, shoulder } = posture.joints
+  return (
+    Math.max(-getHeight(posture, knee), getHeadwardOffset(posture, knee)) <= MAX_LIMB_OFFSET &&
+    Math.min(getHeight(posture, posture.ankle), getHeight(posture, shoulder), getHeadwardOffset(posture, shoulder)) >=
+      -MAX_EXTREMITY_OFFSET
+  )
+}
 
 export const isLying = (posture: Posture): boolean =>
   isOnFloor(posture) &&
-  posture.torsoDegrees <= MAX_LYING_TORSO_DEGREES &&
-  getHipDegrees(posture) >= MIN_LYING_HIP_DEGREES &&
+  getLift(posture.joints.hip, posture.joints.shoulder, posture.headDirection) <= MAX_LYING_LIFT * posture.torsoLength &&
   !isSupportedByArms(posture)
 
 /** True when the trunk holds a supine torso up, as opposed to the arms in a push-up or in getting up. */
-export const isCurledUp = (posture: Posture): boolean => {
-  const hipDegrees = getHipDegrees(posture)
-  return (
-    hipDegrees < SITTING_HIP_DEGREES ||
-    (hipDegrees <= MAX_RAISED_HIP_DEGREES && !isSupportedByArms(posture) && !isProne(posture))
-  )
-}
-
-/** True when the hip angle closed from above 130° to below 60°, which is a whole sit-up for anyone. */
-export const isFullSitUp = (start: Posture, end: Posture): boolean =>
-  getHipDegrees(start) > LYING_HIP_DEGREES && getHipDegrees(end) < SITTING_HIP_DEGREES
-
-/** False when the torso rotated because the hip dropped, as at the end of a glute bridge. */
-export const isShoulderDriven = (start: Posture, end: Posture): boolean => {
-  const meanDegrees = (start.torsoDegrees + end.torsoDegrees) / 2
-  const getTravel = (joint: 'shoulder' | 'hip'): number =>
-    projectOnNormal(start.body.joints[joint], end.body.joints[joint], end.headDirection, meanDegrees)
-  const shoulderTravel = getTravel('shoulder')
-  return (
-    shoulderTravel >= MIN_SHOULDER_TRAVEL * start.body.torsoLength &&
-    shoulderTravel >= MIN_SHOULDER_TRAVEL_FRACTION * (shoulderTravel - getTravel('hip'))
-  )
-}
+export const isCurledUp = (posture: Posture): boolean =>
+  getHeight(posture, posture.joints.shoulder) + getHeight(posture, posture.joints.knee) >= MIN_CURL_HEIGHT &&
+  !isSupportedByArms(posture) &&
+  getBackwardOffset(posture, posture.ear, posture.nose) < MIN_PRONE_NOSE_OFFSET

@@ -1,55 +1,69 @@
-/** The smallest rise of the torso that can be a crunch. */
-export const MIN_REP_DEGREES = 12
-/** Under half of the 70° between the hip angles 130° and 60°, so a torso that makes that movement always counts. */
-const CERTAIN_REP_DEGREES = 30
+// Amplitudes are rises of a posture's `lift`, in torso lengths. From the side, 0.1 is about 5°.
+/** The smallest rise that can be a crunch. */
+export const MIN_AMPLITUDE = 0.13
+/** A smaller rise counts only as one of a series. */
+export const MIN_SINGLE_AMPLITUDE = 0.25
+/** Less than any movement between the hip angles 130° and 60°, so that movement always counts. */
+const FULL_AMPLITUDE = 1.5
 const MIN_RANGE_FRACTION = 0.5
 const TOP_RANGE_FRACTION = 0.8
-const RANGE_SMOOTHING = 0.4
-const MAX_TWITCH_DEGREES = 25
-const TWITCH_RANGE_FRACTION = 0.35
+const TWITCH_RANGE_FRACTION = 0.25
 const STEADY_RISE_COUNT = 3
-const MIN_STEADY_SIMILARITY = 0.65
 const MAX_STEADY_INTERVAL_MS = 6000
 
-/** The trainee's range of movement, learned from the amplitudes of their reps. All amplitudes are in degrees. */
+/** True when `amplitude` is not far short of `referenceAmplitude`, or of a full sit-up's. */
+const isComparableAmplitude = (amplitude: number, referenceAmplitude: number): boolean =>
+  amplitude >= MIN_RANGE_FRACTION * Math.min(referenceAmplitude, FULL_AMPLITUDE)
+
+/** The trainee's range of movement, learned from the amplitudes of their reps. */
 export type RepRange = {
   /** True when a rise of `amplitude` is large enough to be a rep. */
   isRep: (amplitude: number) => boolean
   /** True when a rise of `amplitude` has reached the usual top, so it can count before the torso stops. */
   isAtTop: (amplitude: number) => boolean
-  /** True when `amplitude` shows that the only rep so far was a twitch; this rise then takes over its count. */
-  replacesFirstRep: (amplitude: number) => boolean
+  /**
+   * The reps that a rep of `amplitude` adds. It is 0 when the only rep so far proves to be a twitch, and a first rep
+   * also adds the similar short rises before it.
+   */
+  getAddedRepCount: (amplitude: number, timestampMs: number) => number
   addRep: (amplitude: number) => void
   /** Returns the reps to add: 0, or all of a steady series of short rises, which then becomes the range. */
   addShortRise: (amplitude: number, timestampMs: number) => number
 }
 
 export const createRepRange = (): RepRange => {
-  let rangeDegrees = 0
+  let range: number | null = null
   let isProvisional = false
   let series = { riseCount: 0, amplitude: 0, timestampMs: 0 }
 
   const replacesFirstRep = (amplitude: number): boolean =>
-    isProvisional && rangeDegrees < TWITCH_RANGE_FRACTION * amplitude
+    isProvisional && range !== null && range < TWITCH_RANGE_FRACTION * amplitude
+
+  const countSimilarRises = (amplitude: number, timestampMs: number): number =>
+    timestampMs - series.timestampMs <= MAX_STEADY_INTERVAL_MS &&
+    isComparableAmplitude(amplitude, series.amplitude) &&
+    isComparableAmplitude(series.amplitude, amplitude)
+      ? series.riseCount
+      : 0
 
   return {
-    isRep: amplitude =>
-      amplitude >= Math.min(Math.max(MIN_REP_DEGREES, MIN_RANGE_FRACTION * rangeDegrees), CERTAIN_REP_DEGREES),
-    isAtTop: amplitude => rangeDegrees > 0 && !isProvisional && amplitude >= TOP_RANGE_FRACTION * rangeDegrees,
-    replacesFirstRep,
+    isRep: amplitude => (range === null ? amplitude >= MIN_SINGLE_AMPLITUDE : isComparableAmplitude(amplitude, range)),
+    isAtTop: amplitude => !isProvisional && amplitude >= (range === null ? FULL_AMPLITUDE : TOP_RANGE_FRACTION * range),
+    getAddedRepCount: (amplitude, timestampMs) => {
+      if (range === null) return 1 + countSimilarRises(amplitude, timestampMs)
+      return replacesFirstRep(amplitude) ? 0 : 1
+    },
     addRep: amplitude => {
-      const isFirstRep = rangeDegrees === 0 || replacesFirstRep(amplitude)
-      rangeDegrees = isFirstRep ? amplitude : rangeDegrees + RANGE_SMOOTHING * (amplitude - rangeDegrees)
-      isProvisional = isFirstRep && amplitude < MAX_TWITCH_DEGREES
+      const previousRange = replacesFirstRep(amplitude) ? null : range
+      range = ((previousRange ?? amplitude) + amplitude) / 2
+      isProvisional = previousRange === null && !isComparableAmplitude(amplitude, FULL_AMPLITUDE)
       series.riseCount = 0
     },
     addShortRise: (amplitude, timestampMs) => {
-      const isSteady =
-        timestampMs - series.timestampMs <= MAX_STEADY_INTERVAL_MS &&
-        Math.min(amplitude, series.amplitude) >= MIN_STEADY_SIMILARITY * Math.max(amplitude, series.amplitude)
-      series = { riseCount: isSteady ? series.riseCount + 1 : 1, amplitude, timestampMs }
+      series = { riseCount: countSimilarRises(amplitude, timestampMs) + 1, amplitude, timestampMs }
       if (series.riseCount < STEADY_RISE_COUNT) return 0
-      rangeDegrees = amplitude
+      range = amplitude
+      isProvisional = false
       series.riseCount = 0
       return STEADY_RISE_COUNT
     },

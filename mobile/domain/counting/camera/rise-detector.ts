@@ -1,106 +1,105 @@
-import { isCurledUp, isFullSitUp, isLying, isShoulderDriven, type Posture } from './posture'
-import { MIN_REP_DEGREES, type RepRange } from './rep-range'
+import { getLift, isCurledUp, isLying, type Posture } from './posture'
+import { MIN_AMPLITUDE, MIN_SINGLE_AMPLITUDE, type RepRange } from './rep-range'
 
-/** The torso is at rest while it stays within this angle of its baseline. */
-const REST_BAND_DEGREES = 5
-const BASELINE_TIME_CONSTANT_MS = 2000
-const MIN_RISE_DURATION_MS = 350
-/** The torso has stopped when it gains less than `MIN_PROGRESS_DEGREES` in `STALL_DURATION_MS`. */
-const MIN_PROGRESS_DEGREES = 2
-const STALL_DURATION_MS = 250
-/** The share of its amplitude by which the torso must descend to end a cycle. */
-const DESCENT_FRACTION = 0.5
-/** After this time at the top, `MIN_REP_DEGREES` suffices: a glitch or a moved phone can leave the baseline too low. */
-const DESCENT_TIMEOUT_MS = 2500
-/** No hip movement rotates a lying torso this far, so such a rise counts even when the camera moves. */
-const MAX_BRIDGE_DEGREES = 50
-const MIN_CURL_FRACTION = 0.65
-const CERTAIN_CURL_DEGREES = 35
+/** In torso lengths. A smaller change of `lift` is the model's noise. */
+const LIFT_TOLERANCE = 0.05
+/** A rise lasts longer than this, and a torso that gains nothing for this long has stopped. */
+const MIN_PHASE_DURATION_MS = 300
+/** The time over which the baseline adapts to a posture that is held. */
+const SETTLING_DURATION_MS = 2000
+/** The share of a rise that the shoulders must make themselves; lifting the head alone gives less. */
+const MIN_SHOULDER_FRACTION = 0.4
 
 /** One movement from lying, up, and back down. */
 type Cycle = {
-  baselineDegrees: number
-  /** The last posture within `REST_BAND_DEGREES` of the baseline. */
+  baselineLift: number
+  /** The last posture within `LIFT_TOLERANCE` of the baseline. */
   restPosture: Posture
-  peakDegrees: number
-  progressDegrees: number
-  progressAtMs: number
+  peakLift: number
   /** The largest amplitude at which the posture was that of a sit-up. */
   curlAmplitude: number
+  /** The last `curlAmplitude` that gained `LIFT_TOLERANCE`. */
+  progress: { amplitude: number; timestampMs: number }
+  /** True when only the top of the rise is in view. */
+  hasEmerged: boolean
   isCounted: boolean
 }
 
-const startCycle = (restPosture: Posture, baselineDegrees = restPosture.torsoDegrees): Cycle => ({
-  baselineDegrees,
+const startCycle = (restPosture: Posture, baselineLift = restPosture.lift): Cycle => ({
+  baselineLift,
   restPosture,
-  peakDegrees: restPosture.torsoDegrees,
-  progressDegrees: restPosture.torsoDegrees,
-  progressAtMs: restPosture.body.timestampMs,
+  peakLift: restPosture.lift,
   curlAmplitude: 0,
+  progress: { amplitude: 0, timestampMs: restPosture.timestampMs },
+  hasEmerged: false,
   isCounted: false,
 })
 
 /** The baseline follows a resting torso down at once and up slowly, so that noise and drift never add up to a rep. */
-const getNextBaseline = ({ baselineDegrees, restPosture }: Cycle, { torsoDegrees, body }: Posture): number => {
-  const weight = Math.min((body.timestampMs - restPosture.body.timestampMs) / BASELINE_TIME_CONSTANT_MS, 1)
-  return Math.min(torsoDegrees, baselineDegrees + weight * (torsoDegrees - baselineDegrees))
+const getNextBaseline = ({ baselineLift, restPosture }: Cycle, { lift, timestampMs }: Posture): number => {
+  const weight = Math.min((timestampMs - restPosture.timestampMs) / SETTLING_DURATION_MS, 1)
+  return Math.min(lift, baselineLift + weight * (lift - baselineLift))
 }
 
-const extendCycle = (cycle: Cycle, posture: Posture): void => {
-  const amplitude = posture.torsoDegrees - cycle.baselineDegrees
-  cycle.peakDegrees = Math.max(cycle.peakDegrees, posture.torsoDegrees)
-  if (posture.torsoDegrees >= cycle.progressDegrees + MIN_PROGRESS_DEGREES) {
-    cycle.progressDegrees = posture.torsoDegrees
-    cycle.progressAtMs = posture.body.timestampMs
-  }
-  const isHigherCurl =
-    amplitude > cycle.curlAmplitude &&
-    isCurledUp(posture) &&
-    (amplitude > MAX_BRIDGE_DEGREES || isShoulderDriven(cycle.restPosture, posture))
-  if (isHigherCurl) cycle.curlAmplitude = amplitude
+/** The part of the rise to `posture` that is a sit-up. Hips that drop, as after a glute bridge, add nothing to it. */
+const measureCurl = ({ baselineLift, restPosture }: Cycle, posture: Posture, torsoLength: number): number => {
+  if (!isCurledUp(posture)) return 0
+  const getTravel = (joint: 'shoulder' | 'hip'): number =>
+    getLift(restPosture.joints[joint], posture.joints[joint], posture.headDirection)
+  const minShoulderTravel = MIN_SHOULDER_FRACTION * Math.min(posture.lift - restPosture.lift, torsoLength)
+  if (getTravel('shoulder') < minShoulderTravel) return 0
+  return (posture.lift - baselineLift + Math.min(getTravel('hip'), 0)) / torsoLength
 }
 
-/** False when the posture was that of a sit-up only at the start of the rise, before the arms took over. */
-const isCurl = (curlAmplitude: number, amplitude: number): boolean =>
-  curlAmplitude >= Math.max(MIN_REP_DEGREES, Math.min(MIN_CURL_FRACTION * amplitude, CERTAIN_CURL_DEGREES))
+/** Consumes one body's next posture and its smoothed `torsoLength`, and returns the number of reps that it completes. */
+type RiseDetector = (posture: Posture, torsoLength: number) => number
 
-/** Returns a function that consumes one body's next posture and returns the number of reps that it completes. */
-export const createRiseDetector = (range: RepRange): ((posture: Posture) => number) => {
+/** The cycle of an end-on body that has come into view, having lain flat while it was hidden. */
+const startEmergedCycle = (posture: Posture): Cycle => ({
+  ...startCycle({ ...posture, joints: { ...posture.joints, shoulder: posture.joints.hip }, lift: 0 }),
+  hasEmerged: true,
+})
+
+/** The first cycle starts at the first lying posture, or has already started if the body `hasEmerged`. */
+export const createRiseDetector = (range: RepRange, hasEmerged: boolean): RiseDetector => {
   let cycle: Cycle | null = null
 
-  return posture => {
+  return (posture, torsoLength) => {
+    if (hasEmerged) cycle ??= startEmergedCycle(posture)
     if (!cycle) {
       if (isLying(posture)) cycle = startCycle(posture)
       return 0
     }
-    extendCycle(cycle, posture)
+    const { timestampMs, lift } = posture
+    cycle.peakLift = Math.max(cycle.peakLift, lift)
+    cycle.curlAmplitude = Math.max(cycle.curlAmplitude, measureCurl(cycle, posture, torsoLength))
 
-    const { timestampMs } = posture.body
-    const { baselineDegrees, peakDegrees, curlAmplitude } = cycle
-    const amplitude = peakDegrees - baselineDegrees
-    if (amplitude < MIN_REP_DEGREES) {
-      const isResting = posture.torsoDegrees <= baselineDegrees + REST_BAND_DEGREES
+    const { baselineLift, peakLift, curlAmplitude } = cycle
+    if (curlAmplitude >= cycle.progress.amplitude + LIFT_TOLERANCE) {
+      cycle.progress = { amplitude: curlAmplitude, timestampMs }
+    }
+    const amplitude = (peakLift - baselineLift) / torsoLength
+    if (amplitude < MIN_AMPLITUDE) {
+      const isResting = lift <= baselineLift + LIFT_TOLERANCE * torsoLength
       if (isResting) cycle = startCycle(posture, getNextBaseline(cycle, posture))
       return 0
     }
 
-    const stalledMs = timestampMs - cycle.progressAtMs
-    const descentDegrees = peakDegrees - posture.torsoDegrees
+    const stalledMs = timestampMs - cycle.progress.timestampMs
+    const descent = (peakLift - lift) / torsoLength
+    // A glitch or a moved phone can leave the baseline too low, so a smaller descent ends a long stay at the top.
     const hasDescended =
-      descentDegrees >= DESCENT_FRACTION * amplitude ||
-      (stalledMs >= DESCENT_TIMEOUT_MS && descentDegrees >= MIN_REP_DEGREES)
+      descent >= amplitude / 2 || (stalledMs >= SETTLING_DURATION_MS && descent >= MIN_SINGLE_AMPLITUDE)
     const hasReachedTop =
-      hasDescended ||
-      stalledMs >= STALL_DURATION_MS ||
-      range.isAtTop(curlAmplitude) ||
-      isFullSitUp(cycle.restPosture, posture)
+      cycle.hasEmerged || hasDescended || stalledMs >= MIN_PHASE_DURATION_MS || range.isAtTop(curlAmplitude)
     const isRise =
-      isCurl(curlAmplitude, amplitude) && timestampMs - cycle.restPosture.body.timestampMs >= MIN_RISE_DURATION_MS
+      curlAmplitude >= MIN_AMPLITUDE &&
+      (cycle.hasEmerged || timestampMs - cycle.restPosture.timestampMs > MIN_PHASE_DURATION_MS)
 
     let addedRepCount = 0
     if (!cycle.isCounted && isRise && hasReachedTop && range.isRep(curlAmplitude)) {
       cycle.isCounted = true
-      addedRepCount = range.replacesFirstRep(curlAmplitude) ? 0 : 1
+      addedRepCount = range.getAddedRepCount(curlAmplitude, timestampMs)
     }
     if (hasDescended && isLying(posture)) {
       if (cycle.isCounted) range.addRep(curlAmplitude)

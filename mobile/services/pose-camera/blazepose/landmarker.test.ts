@@ -20,6 +20,17 @@ describe('decodeLandmarks', () => {
     expect(keypoints[13]).toEqual([236, 136, expect.closeTo(0)])
   })
 
+  it('takes the confidence from the heatmap cells under the landmarks', () => {
+    const coordinates = new Float32Array(195)
+    coordinates.set([41, 82], 11 * 5)
+    coordinates.set([-3, 82], 12 * 5)
+    const heatmaps = new Float32Array(64 * 64 * 39).fill(-20)
+    heatmaps[(20 * 64 + 10) * 39 + 11] = 20
+    heatmaps[(20 * 64 - 1) * 39 + 12] = 20
+    const outputs = { coordinates, scores: Float32Array.of(1), heatmaps }
+    expect(decodeLandmarks(outputs, HEAD_RIGHT_REGION).confidence).toBeCloseTo(0.5)
+  })
+
   it('returns null for a low pose score', () => {
     expect(
       decodeLandmarks({ coordinates: new Float32Array(195), scores: Float32Array.of(0.4) }, HEAD_RIGHT_REGION)

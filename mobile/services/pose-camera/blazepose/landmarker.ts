@@ -12,12 +12,29 @@ const VISIBILITY_OFFSET = 3
 const HIP_INDEX = 33
 const SCALE_POINT_INDEX = 34
 const MIN_POSE_SCORE = 0.5
+/** Each cell of the grid holds one logit for each landmark. */
+const HEATMAP_SIZE = 64
+const LANDMARK_COUNT = 39
+const FACE_INDICES = LANDMARK_INDICES.slice(0, 5)
+const SHOULDER_INDICES = LANDMARK_INDICES.slice(5, 7)
 
-/** The 17 COCO points in image pixels, and the region that fits them. */
-export type Landmarks = { keypoints: Keypoint[]; region: Region }
+export type Landmarks = {
+  /** The 17 COCO points in image pixels. */
+  keypoints: Keypoint[]
+  /** The region that fits `keypoints`. */
+  region: Region
+  /**
+   * From 0 to 1: the heatmaps' support for the face or the shoulders. The pose score and the visibilities are near 1
+   * even when the model has drawn a body on a pair of knees.
+   */
+  confidence: number
+}
 
 /** Returns null when `inputRegion` holds no body. */
-export const decodeLandmarks = ({ coordinates, scores }: ModelOutputs, inputRegion: Region): Landmarks | null => {
+export const decodeLandmarks = (
+  { coordinates, scores, heatmaps }: ModelOutputs,
+  inputRegion: Region
+): Landmarks | null => {
   'worklet'
   if ((scores[0] as number) < MIN_POSE_SCORE) return null
   const readValue = (index: number, offset: number): number =>
@@ -31,5 +48,17 @@ export const decodeLandmarks = ({ coordinates, scores }: ModelOutputs, inputRegi
     const { x, y } = readPoint(index)
     return [x, y, toProbability(readValue(index, VISIBILITY_OFFSET))]
   })
-  return { keypoints, region: createBodyRegion(readPoint(HIP_INDEX), readPoint(SCALE_POINT_INDEX)) }
+  const readHeatmap = (index: number): number => {
+    const column = Math.floor((readValue(index, 0) * HEATMAP_SIZE) / LANDMARKER_INPUT_SIZE)
+    const row = Math.floor((readValue(index, 1) * HEATMAP_SIZE) / LANDMARKER_INPUT_SIZE)
+    const logit = heatmaps?.[(row * HEATMAP_SIZE + column) * LANDMARK_COUNT + index]
+    return logit !== undefined && column >= 0 && column < HEATMAP_SIZE ? toProbability(logit) : 0
+  }
+  const getMeanSupport = (indices: number[]): number =>
+    indices.reduce((sum, index) => sum + readHeatmap(index), 0) / indices.length
+  return {
+    keypoints,
+    region: createBodyRegion(readPoint(HIP_INDEX), readPoint(SCALE_POINT_INDEX)),
+    confidence: Math.max(getMeanSupport(FACE_INDICES), getMeanSupport(SHOULDER_INDICES)),
+  }
 }

@@ -1,10 +1,8 @@
 export const DETECTOR_INPUT_SIZE = 224
 export const LANDMARKER_INPUT_SIZE = 256
 
-/** The tensor names of `ModelOutputs`, which both models share. */
-export const OUTPUT_NAMES = { coordinates: 'Identity', scores: 'Identity_1' } as const
-
-export type ModelOutputs = { coordinates: Float32Array; scores: Float32Array }
+/** Only the landmark model has `heatmaps`. */
+export type ModelOutputs = { coordinates: Float32Array; scores: Float32Array; heatmaps?: Float32Array }
 
 export const toProbability = (logit: number): number => {
   'worklet'
@@ -62,8 +60,16 @@ export const createInputTensors = (): BlazePoseModels<InputTensor> => {
   }
 }
 
-export const findOutputIndex = (outputs: readonly { name: string }[], name: string): number => {
-  const index = outputs.findIndex(output => output.name === name)
-  if (index === -1) throw new Error(`model has no output named ${name}`)
-  return index
+/** `readOutput` receives an index into `outputNames`, the names of a model's output tensors. */
+export const readModelOutputs = (
+  outputNames: readonly string[],
+  readOutput: (index: number) => Float32Array
+): ModelOutputs => {
+  'worklet'
+  const [coordinates, scores, heatmaps] = ['Identity', 'Identity_1', 'Identity_3'].map(name =>
+    outputNames.includes(name) ? readOutput(outputNames.indexOf(name)) : undefined
+  )
+  if (!coordinates || !scores)
+    throw new Error(`outputNames are ${outputNames.join()}, expected Identity and Identity_1`)
+  return { coordinates, scores, heatmaps }
 }

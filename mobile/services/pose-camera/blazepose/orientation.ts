@@ -7,7 +7,7 @@ import { getRegionSize } from './region'
 const MIN_CURL_HEIGHT = 0.04
 const MIN_SUPPORT_HEIGHT = 0.06
 /** About four seconds of a trainee who lies with bent knees. */
-const MAX_UPRIGHT_EVIDENCE = 3
+const MAX_UPRIGHT_EVIDENCE = 1
 
 /**
  * Positive when `landmarks` suggest an upright frame, negative for one that is upside down. Both models find a body at
@@ -29,9 +29,9 @@ const measureUprightEvidence = ({ keypoints, region }: Landmarks): number => {
   return supportHeight > MIN_SUPPORT_HEIGHT ? 0 : sign * Math.max(Math.abs(curlHeight) - MIN_CURL_HEIGHT, 0)
 }
 
-/** Adds a frame to the running `evidence`. The frame's weight is 0 up to a `detectionScore` of 0.5, and 1 at 1. */
-export const addUprightEvidence = (evidence: number, landmarks: Landmarks, detectionScore: number): number => {
+/** Adds a frame to the running `evidence`, whose bound lets a change of orientation outweigh it. */
+export const addUprightEvidence = (evidence: number, landmarks: Landmarks, weight: number): number => {
   'worklet'
-  const total = evidence + Math.max(2 * detectionScore - 1, 0) ** 2 * measureUprightEvidence(landmarks)
+  const total = evidence + weight * measureUprightEvidence(landmarks)
   return Math.min(Math.max(total, -MAX_UPRIGHT_EVIDENCE), MAX_UPRIGHT_EVIDENCE)
 }

@@ -3,23 +3,18 @@ import { loadTensorflowModel, type TfliteModel } from 'react-native-fast-tflite'
 import { loadBundledModels } from '../blazepose/model-assets'
 import {
   DETECTOR_INPUT_SIZE,
-  findOutputIndex,
   LANDMARKER_INPUT_SIZE,
-  OUTPUT_NAMES,
+  readModelOutputs,
   type BlazePoseModels,
   type InputTensor,
   type ModelOutputs,
 } from '../blazepose/model-io'
 
-export type NativeModel = { interpreter: TfliteModel; coordinatesIndex: number; scoresIndex: number }
+export type NativeModel = { interpreter: TfliteModel; outputNames: string[] }
 
 const loadModel = async (url: string): Promise<NativeModel> => {
   const interpreter = await loadTensorflowModel({ url }, [])
-  return {
-    interpreter,
-    coordinatesIndex: findOutputIndex(interpreter.outputs, OUTPUT_NAMES.coordinates),
-    scoresIndex: findOutputIndex(interpreter.outputs, OUTPUT_NAMES.scores),
-  }
+  return { interpreter, outputNames: interpreter.outputs.map(({ name }) => name) }
 }
 
 // `runSync` ignores an input of the wrong byte length and runs on stale data.
@@ -40,8 +35,5 @@ export const loadNativeModels = async (): Promise<BlazePoseModels<NativeModel>> 
 export const runNativeModel = (model: NativeModel, input: InputTensor): ModelOutputs => {
   'worklet'
   const buffers = model.interpreter.runSync([input.values.buffer])
-  return {
-    coordinates: new Float32Array(buffers[model.coordinatesIndex] as ArrayBuffer),
-    scores: new Float32Array(buffers[model.scoresIndex] as ArrayBuffer),
-  }
+  return readModelOutputs(model.outputNames, index => new Float32Array(buffers[index] as ArrayBuffer))
 }
