@@ -1,23 +1,34 @@
 import lingui from 'eslint-plugin-lingui'
 
 /** An identifier, an SVG path and the product's names. */
-const TECHNICAL_PATTERNS = ['^[^A-Z\\s]\\S*$', '^([A-Z][a-z]+){2,}$', '^M-?\\d', '^Upfold( Pro)?$']
+const TECHNICAL_PATTERNS = [
+  '^[^A-Z\\s]\\S*$',
+  '^(HK)?([A-Z][a-z]+){2,}$',
+  '^[A-Z]+(_[A-Z]+)+$',
+  '^M-?\\d',
+  '^(UPFOLD|Upfold( Pro)?)$',
+]
 
 /** Props, keys and variables whose strings are for programmers. */
 const TECHNICAL_NAMES = [
+  'fonts',
   'initialRouteName',
   'name',
   'routeName',
   'screen',
   'timeZone',
   'transform',
-  { regex: { pattern: '_(ID|KEY|URL)S?$' } },
+  'truncate',
+  'type',
+  { regex: { pattern: '_(ERROR_CODE|ID|KEY|URL)S?$' } },
 ]
 
 /** Functions and classes whose string arguments are for programmers. */
 const TECHNICAL_FUNCTIONS = [
-  '*Error',
+  'Error',
+  '[A-Z]*Error',
   'RegExp',
+  'reloadAppAsync',
   'require',
   'super',
   '*.{navigate,replace,popTo,reset,refine,includes,startsWith}',

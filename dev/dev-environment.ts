@@ -9,6 +9,7 @@ import { createFakeNotifier } from '@/test/fakeNotifier'
 
 import { browserPoseCamera } from './browser-camera/browser-pose-camera'
 import { browserFileExchange } from './browser-file-exchange'
+import { browserLocaleSource } from './browser-locale-source'
 import { createBrowserSpeechRecognizer } from './browser-speech-recognizer'
 import { createBrowserSqlDriver, type BrowserSqlDriver } from './browser-sql-driver'
 import { createCueRecorder, type CueRecorder } from './cue-recorder'
@@ -79,6 +80,7 @@ export const createDevEnvironment = (): DevEnvironment => {
       flagStore: asyncStorageFlagStore,
       healthStore: createFakeHealthStore(),
       liveActivity: createFakeLiveActivity(),
+      localeSource: browserLocaleSource,
       notifier: createFakeNotifier(),
       poseCamera: {
         Preview: props => createElement((isSimulated() ? simulatedCamera : browserPoseCamera).Preview, props),

@@ -3,6 +3,7 @@ import { useState, type ComponentType, type ReactElement } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { openApi } from './api/open-api'
+import { applyDeviceLocale, applySavedLanguageSettings } from './services/locale-source/apply-locale'
 import type { Services } from './services/services'
 import { ApiProvider } from './ui/data/api-context'
 import { createQueryClient } from './ui/data/query-client'
@@ -16,6 +17,9 @@ import { StartupGate } from './ui/root/startup-gate'
  * activity, and all mounts share `services` and one API.
  */
 export const createApp = (services: Services): ComponentType => {
+  // Each step knows more than the one before: the device, the saved copy of the settings, and then the database.
+  applyDeviceLocale(services.localeSource)
+  void applySavedLanguageSettings(services.localeSource)
   const { client, damageStore } = openApi(services)
 
   return function App(): ReactElement {

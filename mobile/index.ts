@@ -15,6 +15,7 @@ import { firebaseCrashReporter as crashReporter } from './services/crash-reporte
 import { createExpoFileExchange } from './services/file-exchange/native/expo-file-exchange'
 import { asyncStorageFlagStore } from './services/flag-store/native/async-storage-flag-store'
 import { expoHaptics } from './services/haptics/native/expo-haptics'
+import { expoLocaleSource } from './services/locale-source/native/expo-locale-source'
 import { createExpoNotifier } from './services/notifier/native/expo-notifier'
 import { currentPlatform } from './services/platform/native/current-platform'
 import { createVisionPoseCamera } from './services/pose-camera/native/vision-pose-camera'
@@ -38,6 +39,7 @@ const services: Services = {
   fileExchange: createExpoFileExchange(),
   flagStore: asyncStorageFlagStore,
   haptics: expoHaptics,
+  localeSource: expoLocaleSource,
   notifier: createExpoNotifier(),
   poseCamera: createVisionPoseCamera(crashReporter),
   screenReader: createSystemScreenReader(),

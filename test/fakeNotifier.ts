@@ -48,6 +48,7 @@ export const createFakeNotifier = (): FakeNotifier => {
         pendingById.delete(id)
       })
     },
+    translateChannels: async () => {},
     getCalls: () => [...calls],
     getPending: () => [...pendingById.values()],
   }

@@ -8,6 +8,7 @@ import type { FlagStore } from './flag-store/flag-store'
 import type { Haptics } from './haptics/haptics'
 import type { HealthStore } from './health-store/health-store'
 import type { LiveActivity } from './live-activity/live-activity'
+import type { LocaleSource } from './locale-source/locale-source'
 import type { Notifier } from './notifier/notifier'
 import type { PoseCamera } from './pose-camera/pose-camera'
 import type { ScreenReader } from './screen-reader/screen-reader'
@@ -30,6 +31,7 @@ export type Services = {
   haptics: Haptics
   healthStore: HealthStore
   liveActivity: LiveActivity
+  localeSource: LocaleSource
   notifier: Notifier
   poseCamera: PoseCamera
   screenReader: ScreenReader

@@ -38,6 +38,7 @@ const createTimeFormatter = (options: Intl.DateTimeFormatOptions): TimeFormatter
 }
 
 export const formatTime = createTimeFormatter({ hour: 'numeric', minute: '2-digit' })
+export const formatTimeWithSeconds = createTimeFormatter({ hour: 'numeric', minute: '2-digit', second: '2-digit' })
 export const formatDate = createTimeFormatter({ day: 'numeric', month: 'short', year: 'numeric' })
 export const formatFullDate = createTimeFormatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' })
 export const formatDayAndMonth = createTimeFormatter({ day: 'numeric', month: 'short' })

@@ -1,5 +1,7 @@
+import { plural, t } from '@lingui/core/macro'
+
 import type { LiveActivityState } from '@/mobile/services/live-activity/live-activity'
-import { formatCount, formatNumber } from '@/mobile/text/locale-format'
+import { formatNumber } from '@/mobile/text/locale-format'
 
 type ActivityPhase = {
   headline: string
@@ -23,36 +25,39 @@ export type ActivityContent = {
 }
 
 export const describeExpiredWorkout = (totalReps: number): ActivityPhase => ({
-  headline: 'Workout ended',
+  headline: t`Workout ended`,
   figure: formatNumber(totalReps),
-  detail: `${formatCount(totalReps, 'rep')} saved`,
+  detail: plural(totalReps, { one: '# rep saved', other: '# reps saved' }),
 })
 
 export const buildActivityContent = (state: LiveActivityState): ActivityContent => {
   const { title, setNumber, setCount, totalReps, rest, expiresAt } = state
-  const setPosition = `${formatNumber(setNumber)} of ${formatNumber(setCount)}`
-  const repsSoFar = `${formatCount(totalReps, 'rep')} so far`
+  const repsSoFar = plural(totalReps, { one: '# rep so far', other: '# reps so far' })
   const content = { title, setNumber, setCount, compactSet: `${formatNumber(setNumber)}/${formatNumber(setCount)}` }
 
   if (rest === null) {
     return {
       ...content,
-      current: { headline: `Set ${setPosition}`, figure: formatNumber(totalReps), detail: repsSoFar },
+      current: { headline: t`Set ${setNumber} of ${setCount}`, figure: formatNumber(totalReps), detail: repsSoFar },
       stale: describeExpiredWorkout(totalReps),
       staleAt: expiresAt,
     }
   }
-  const detail = `Next: set ${setPosition} · ${repsSoFar}`
+  const detail = [t`Next: set ${setNumber} of ${setCount}`, repsSoFar].join(' · ')
   return {
     ...content,
     current: {
-      headline: 'Rest',
+      headline: t({ message: 'Rest', context: 'noun' }),
       figure: formatNumber(totalReps),
       detail,
       // SwiftUI draws no timer for a reversed range, which a clock that was set back can produce.
       countdown: { startedAt: Math.min(rest.startedAt, rest.endsAt), endsAt: rest.endsAt },
     },
-    stale: { headline: 'Rest is over', figure: 'GO', detail },
+    stale: {
+      headline: t`Rest is over`,
+      figure: t({ message: 'GO', comment: 'The rest is over. At most 4 characters.' }),
+      detail,
+    },
     staleAt: rest.endsAt,
   }
 }

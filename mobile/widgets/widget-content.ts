@@ -1,9 +1,10 @@
+import { plural, t } from '@lingui/core/macro'
 import { match } from 'ts-pattern'
 
 import { getUnlockTime } from '@/mobile/domain/plan/lock'
 import { SESSIONS_PER_STREAK_WEEK } from '@/mobile/domain/progress/streak'
 import type { WidgetEntry } from '@/mobile/domain/widget/widget-entries'
-import { formatCount, formatNumber, formatShortWeekday, formatTime, formatWeekday } from '@/mobile/text/locale-format'
+import { formatNumber, formatShortWeekday, formatTime, formatWeekday } from '@/mobile/text/locale-format'
 
 type StatusContent = { title: string; headline: string; detail: string; isDone: boolean; label: string }
 
@@ -18,16 +19,16 @@ export type WidgetContent = {
 
 export type WidgetSize = 'small' | 'medium'
 
-const EMPTY_STATE_CONTENT: StatusContent = {
+const describeEmptyState = (): StatusContent => ({
   title: 'UPFOLD',
-  headline: '200 SIT-UPS',
-  detail: 'Tap to start',
+  headline: t({ message: '200 SIT-UPS', comment: 'Widget headline. At most 11 characters.' }),
+  detail: t({ message: 'Tap to start', comment: 'Widget caption. At most 20 characters.' }),
   isDone: false,
-  label: 'Open the app to start your way to 200 sit-ups',
-}
+  label: t`Open the app to start your way to 200 sit-ups`,
+})
 
 const createTodayStatus = (headline: string, label: string, detail: string): StatusContent => ({
-  title: 'TODAY',
+  title: t`TODAY`,
   headline,
   detail,
   isDone: false,
@@ -37,42 +38,79 @@ const createTodayStatus = (headline: string, label: string, detail: string): Sta
 const describeLock = (isDone: boolean, lockEndsAt: number): StatusContent => {
   const unlockTime = getUnlockTime(lockEndsAt)
   const [weekday, time] = [formatWeekday(unlockTime), formatTime(unlockTime)]
-  const detail = `Next ${formatShortWeekday(unlockTime)} ${time}`
+  const detail = t({
+    message: `Next ${{ weekday: formatShortWeekday(unlockTime) }} ${time}`,
+    comment: 'Widget caption: when the next workout opens. One word of at most 5 characters.',
+  })
   return isDone
-    ? { ...createTodayStatus('DONE', `Today is done. Next session ${weekday} at ${time}`, detail), isDone }
-    : createTodayStatus('REST DAY', `Rest day. Next session ${weekday} at ${time}`, detail)
+    ? {
+        ...createTodayStatus(
+          t({ message: 'DONE', comment: 'Widget headline. At most 9 characters.' }),
+          t`Today is done. Next session ${weekday} at ${time}`,
+          detail
+        ),
+        isDone,
+      }
+    : createTodayStatus(
+        t({ message: 'REST DAY', comment: 'Widget headline. At most 9 characters.' }),
+        t`Rest day. Next session ${weekday} at ${time}`,
+        detail
+      )
 }
 
 const describeStatus = ({ status, lockEndsAt, startsAt }: WidgetEntry): StatusContent =>
   match(status)
     .with('done', 'restDay', () => describeLock(status === 'done', lockEndsAt ?? startsAt))
-    .with('ready', () => createTodayStatus('READY', 'Your session is ready', 'Time for sit-ups'))
-    .with('proRequired', () => createTodayStatus('PAUSED', 'The plan continues with Pro', 'Continue with Pro'))
-    .with('planComplete', () => ({ ...createTodayStatus('200!', 'Plan complete', 'Plan complete'), isDone: true }))
-    .with('testRequired', () => EMPTY_STATE_CONTENT)
+    .with('ready', () =>
+      createTodayStatus(
+        t({ message: 'READY', comment: 'Widget headline. At most 9 characters.' }),
+        t`Your session is ready`,
+        t({ message: 'Time for sit-ups', comment: 'Widget caption. At most 20 characters.' })
+      )
+    )
+    .with('proRequired', () =>
+      createTodayStatus(
+        t({ message: 'PAUSED', comment: 'Widget headline. At most 9 characters.' }),
+        t`The plan continues with Pro`,
+        t({ message: 'Continue with Pro', comment: 'Widget caption. At most 20 characters.' })
+      )
+    )
+    .with('planComplete', () => ({ ...createTodayStatus('200!', t`Plan complete`, t`Plan complete`), isDone: true }))
+    .with('testRequired', describeEmptyState)
     .exhaustive()
 
 /** A null `entry` gives the empty state. */
 export const buildWidgetContent = (entry: WidgetEntry | null): WidgetContent => {
-  const { label, ...status } = entry ? describeStatus(entry) : EMPTY_STATE_CONTENT
+  const { label, ...status } = entry ? describeStatus(entry) : describeEmptyState()
   const { streakWeeks, weekReps, weekSessionCount } = entry ?? { streakWeeks: 0, weekReps: 0, weekSessionCount: 0 }
-  const reps = formatCount(weekReps, 'rep')
+  const reps = plural(weekReps, { one: '# rep', other: '# reps' })
   const sessions =
     weekSessionCount > SESSIONS_PER_STREAK_WEEK
-      ? formatCount(weekSessionCount, 'session')
-      : `${formatNumber(weekSessionCount)} of ${formatCount(SESSIONS_PER_STREAK_WEEK, 'session')}`
-  const smallLabel = `Upfold. ${label}. Streak, ${formatCount(streakWeeks, 'week')}.`
+      ? plural(weekSessionCount, { one: '# session', other: '# sessions' })
+      : t`${weekSessionCount} of ${plural({ targetCount: SESSIONS_PER_STREAK_WEEK }, { one: '# session', other: '# sessions' })}`
+  const streakLabel = plural(streakWeeks, { one: 'Streak, # week.', other: 'Streak, # weeks.' })
+  const weekLabel = t`This week, ${reps}, ${sessions}.`
+  const smallLabel = ['Upfold', label, streakLabel].join('. ')
 
   return {
     url: 'upfold://today',
     status,
-    streak: { figure: formatNumber(streakWeeks), caption: 'week streak' },
+    streak: {
+      figure: formatNumber(streakWeeks),
+      caption: t({
+        message: plural(streakWeeks, { one: 'week streak', other: 'week streak' }),
+        comment: 'Widget caption after the number of weeks. At most 13 characters.',
+      }),
+    },
     week: {
-      title: 'THIS WEEK',
-      headline: reps.toUpperCase(),
+      title: t`THIS WEEK`,
+      headline: t({
+        message: plural(weekReps, { one: '# REP', other: '# REPS' }),
+        comment: 'Widget headline. A word of at most 4 characters.',
+      }),
       detail: sessions,
       completedSessions: Array.from({ length: SESSIONS_PER_STREAK_WEEK }, (_, index) => index < weekSessionCount),
     },
-    accessibilityLabels: { small: smallLabel, medium: `${smallLabel} This week, ${reps}, ${sessions}.` },
+    accessibilityLabels: { small: smallLabel, medium: `${smallLabel} ${weekLabel}` },
   }
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { match } from 'ts-pattern'
 
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
@@ -20,30 +21,30 @@ export const CHECK_REP_COUNT = 3
 /** In the order in which they depend least on the room. */
 const FALLBACK_MODES: HandsFreeMode[] = ['motion', 'voice', 'camera']
 
-const MODE_SENTENCES: Record<HandsFreeMode, { placement: string; ready: string | null; reminder: string }> = {
+const getModeSentences = (): Record<HandsFreeMode, { placement: string; ready: string | null; reminder: string }> => ({
   voice: {
-    placement: 'Put the phone near your head. Do three sit-ups, and count each of them out loud.',
+    placement: t`Put the phone near your head. Do three sit-ups, and count each of them out loud.`,
     ready: null,
-    reminder: 'Say each number clearly, close to the phone.',
+    reminder: t`Say each number clearly, close to the phone.`,
   },
   camera: {
-    placement: 'Stand the phone on the floor, two metres to your side. Then lie down.',
-    ready: 'You’re in view. Do three sit-ups.',
-    reminder: 'Lie all the way back, then sit all the way up.',
+    placement: t`Stand the phone on the floor, two metres to your side. Then lie down.`,
+    ready: t`You’re in view. Do three sit-ups.`,
+    reminder: t`Lie all the way back, then sit all the way up.`,
   },
   motion: {
-    placement: 'Lie down, hold the phone flat on your chest, and keep still.',
-    ready: 'Ready. Do three sit-ups.',
-    reminder: 'Keep the phone on your chest, sit all the way up, and lie back.',
+    placement: t`Lie down, hold the phone flat on your chest, and keep still.`,
+    ready: t`Ready. Do three sit-ups.`,
+    reminder: t`Keep the phone on your chest, sit all the way up, and lie back.`,
   },
-}
+})
 
-const SUGGESTION_SENTENCES: Record<CountMode, string> = {
-  tap: 'Tap the screen for each rep instead.',
-  voice: 'Try counting out loud instead.',
-  camera: 'Try the camera instead.',
-  motion: 'Try the phone on your chest instead.',
-}
+const getSuggestionSentences = (): Record<CountMode, string> => ({
+  tap: t`Tap the screen for each rep instead.`,
+  voice: t`Try counting out loud instead.`,
+  camera: t`Try the camera instead.`,
+  motion: t`Try the phone on your chest instead.`,
+})
 
 type CheckInput = { mode: HandsFreeMode; failedModes: readonly HandsFreeMode[]; settings: Settings }
 
@@ -81,8 +82,8 @@ const failCheck = (state: CheckState, countingFailure: CountingFailure | null): 
   const changes = { outcome: 'failed', countingFailure } as const
   // The screen asks for consent, after which the check starts again.
   if (countingFailure === 'speechConsentRequired') return { changes }
-  const suggestion = SUGGESTION_SENTENCES[selectSuggestedMode(state)]
-  return { changes, cue: 'warning', ...saySentences('instruction', 'That didn’t work.', suggestion) }
+  const suggestion = getSuggestionSentences()[selectSuggestedMode(state)]
+  return { changes, cue: 'warning', ...saySentences('instruction', t`That didn’t work.`, suggestion) }
 }
 
 const applySourceReport = (state: CheckState, status: Partial<SourceStatus>): Update => {
@@ -95,7 +96,7 @@ const applySourceReport = (state: CheckState, status: Partial<SourceStatus>): Up
     return {
       changes: { ...changes, outcome: 'passed' },
       cue: 'targetReached',
-      ...saySentences('instruction', 'That works.'),
+      ...saySentences('instruction', t`That works.`),
     }
   }
   return state.mode === 'voice' || !state.settings.voiceEnabled
@@ -105,7 +106,7 @@ const applySourceReport = (state: CheckState, status: Partial<SourceStatus>): Up
 
 const checkProgress = (state: CheckState, now: number): Update => {
   if (state.speechKind !== null) return { changes: { silenceStartTime: null } }
-  const { ready, reminder } = MODE_SENTENCES[state.mode]
+  const { ready, reminder } = getModeSentences()[state.mode]
   const changes = { ...detectProblem(state.mode, state, now), silenceStartTime: state.silenceStartTime ?? now }
   const { problem } = changes
   if (ready && state.isReadinessPending && state.source.isTracking && !problem) {
@@ -130,7 +131,7 @@ const decideUpdate = (state: CheckState, event: DeviceEvent, now: number): Updat
       if (visibility === 'closed') return { changes, utterance: null }
       const isStarting = visibility === 'foreground' && !state.outcome
       return isStarting
-        ? { changes, ...saySentences('announcement', MODE_SENTENCES[state.mode].placement) }
+        ? { changes, ...saySentences('announcement', getModeSentences()[state.mode].placement) }
         : { changes }
     })
     .with({ type: 'Ticked' }, () => checkProgress(state, now))

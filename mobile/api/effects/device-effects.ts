@@ -1,4 +1,5 @@
 import type { ApiRuntime } from '../unit-of-work'
+import { createChannelSync } from './channels.effect'
 import { createEffectRunner, type EffectRunner } from './effect-runner'
 import { createHealthSync } from './health.effect'
 import { syncLiveActivity } from './live-activity.effect'
@@ -34,6 +35,7 @@ export const createDeviceEffects = (runtime: ApiRuntime): DeviceEffects => {
     health,
     createRunner('effect.widgets', () => syncWidgets(runtime)),
     createRunner('effect.reminders', createReminderSync(runtime)),
+    createRunner('effect.channels', createChannelSync(runtime)),
   ]
   let activityTimer: ReturnType<typeof setTimeout> | undefined
 

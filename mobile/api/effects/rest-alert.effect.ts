@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro'
+
 import { describeCurrentSet } from '@/mobile/text/session-text'
 
 import type { ApiRuntime } from '../unit-of-work'
@@ -10,6 +12,6 @@ export const syncRestAlert = async ({ services: { clock, notifier }, runUnitOfWo
   const session = await runUnitOfWork(loadResumableSession)
   // An alert for a time in the past would fire at once.
   if (!session?.rest || session.rest.endsAt <= clock.getTime()) return notifier.cancel(REST_ALERT_ID)
-  const text = { title: 'Rest is over', body: `${describeCurrentSet(session)}.` }
+  const text = { title: t`Rest is over`, body: `${describeCurrentSet(session)}.` }
   await notifier.schedule(session.rest.endsAt, text, { id: REST_ALERT_ID, channel: 'rest' })
 }

@@ -15,4 +15,6 @@ export type Notifier = {
   schedule: (at: number, text: NotificationText, options: { id: string; channel: NotificationChannel }) => Promise<void>
   /** Removes the pending or delivered notification `id`. An unknown `id` is not an error. */
   cancel: (id: string) => Promise<void>
+  /** Names the existing channels in the system settings in the active language. */
+  translateChannels: () => Promise<void>
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react'
 
 import { useFlag } from '@/mobile/ui/data/use-flag'
@@ -24,11 +25,11 @@ export const CountingCheckOffer = ({ mode, onStart, children }: CountingCheckOff
   if (isSet !== false) return isSet && children
   return onStart ? (
     <InfoBanner
-      message="First time? Check that it counts, with three practice reps."
-      action={{ label: 'Start check', onPress: onStart }}
+      message={t`First time? Check that it counts, with three practice reps.`}
+      action={{ label: t`Start check`, onPress: onStart }}
       onDismiss={setFlag}
     />
   ) : (
-    <InfoBanner message="First time? Unlock to try three practice reps." />
+    <InfoBanner message={t`First time? Unlock to try three practice reps.`} />
   )
 }

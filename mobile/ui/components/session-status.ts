@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro'
+
 import type { Session } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import type { ColorToken } from '@/mobile/theme/palettes'
@@ -9,8 +11,8 @@ export const getSessionStatus = ({
   kind,
   passed,
 }: Pick<Session, 'status' | 'kind' | 'passed'>): SessionStatus => {
-  if (status === 'inProgress') return { label: 'Under way', color: 'accentText' }
-  if (status === 'abandoned') return { label: 'Abandoned', color: 'textMuted' }
-  if (!getKindRules({ kind }).isPlanWorkout) return { label: 'Completed', color: 'success' }
-  return passed ? { label: 'Passed', color: 'success' } : { label: 'Not passed', color: 'accentText' }
+  if (status === 'inProgress') return { label: t`Under way`, color: 'accentText' }
+  if (status === 'abandoned') return { label: t`Abandoned`, color: 'textMuted' }
+  if (!getKindRules({ kind }).isPlanWorkout) return { label: t`Completed`, color: 'success' }
+  return passed ? { label: t`Passed`, color: 'success' } : { label: t`Not passed`, color: 'accentText' }
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -11,7 +12,7 @@ export const SetChips = ({ sets }: { sets: readonly number[] }): ReactElement =>
   const styles = useStyles()
   const labels = formatSetTargets(sets)
   return (
-    <View accessible role="group" aria-label={`Sets: ${labels.join(', ')}`} style={styles.chips}>
+    <View accessible role="group" aria-label={t`Sets: ${{ sets: labels.join(', ') }}`} style={styles.chips}>
       {labels.map((label, index) => {
         const isLast = index === labels.length - 1
         return (

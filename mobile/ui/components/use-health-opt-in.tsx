@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactNode } from 'react'
 
 import { runBestEffort } from '@/mobile/services/best-effort'
@@ -11,7 +12,7 @@ type HealthOptIn = { enableSync: (sessionId?: string) => void; isPending: boolea
 
 export const HealthAccessError = ({ error }: { error: unknown }): ReactNode => {
   const { healthStore } = useServices()
-  const settingsAction = { label: 'Open settings', onPress: () => runBestEffort(healthStore.openSettings) }
+  const settingsAction = { label: t`Open settings`, onPress: () => runBestEffort(healthStore.openSettings) }
   return Boolean(error) && <ErrorBanner message={describeError(error)} action={settingsAction} />
 }
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactNode } from 'react'
 
 import { ErrorBanner, Spinner } from '@/mobile/ui/ds/surfaces'
@@ -16,15 +17,15 @@ export const QueryGate = <Data,>({ query, children }: QueryGateProps<Data>): Rea
     <ErrorBanner
       title={title}
       message={describeError(error)}
-      action={{ label: 'Retry', onPress: () => query.refetch() }}
+      action={{ label: t`Retry`, onPress: () => query.refetch() }}
     />
   )
-  if (data === undefined) return error ? renderError('This couldn’t be loaded') : <Spinner label="Loading" />
+  if (data === undefined) return error ? renderError(t`This couldn’t be loaded`) : <Spinner label={t`Loading`} />
   // A deleted session stays as it was while its screen closes.
   const isOutdated = Boolean(error) && getErrorCode(error) !== 'sessionNotFound'
   return (
     <>
-      {isOutdated && renderError('This may be out of date')}
+      {isOutdated && renderError(t`This may be out of date`)}
       {children(data)}
     </>
   )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement, type ReactNode } from 'react'
 
@@ -23,11 +24,11 @@ export type RecoveryProps = {
   reopenData: () => Promise<boolean>
 }
 
-const RESTORE_LABELS: Record<DatabaseName, string> = {
-  live: 'Keep this data',
-  latestCopy: 'Use this copy',
-  earlierCopy: 'Use the earlier copy',
-}
+const getRestoreLabels = (): Record<DatabaseName, string> => ({
+  live: t`Keep this data`,
+  latestCopy: t`Use this copy`,
+  earlierCopy: t`Use the earlier copy`,
+})
 
 const SourceList = ({ isDamaged }: { isDamaged: boolean }): ReactNode => {
   const { previewSource } = useRestoreFlow()
@@ -36,14 +37,16 @@ const SourceList = ({ isDamaged }: { isDamaged: boolean }): ReactNode => {
     <QueryGate query={query}>
       {sources => {
         if (sources.length === 0) {
-          return <Paragraph>This phone holds no copy to go back to. You can restore a backup or start again.</Paragraph>
+          return (
+            <Paragraph>{t`This phone holds no copy to go back to. You can restore a backup or start again.`}</Paragraph>
+          )
         }
         return sources.map(({ databaseName, ...summary }, index) => {
           const isRecommended = isDamaged && index === 0
           const Button = isRecommended ? FilledButton : BorderedButton
           return (
             <BackupCard key={databaseName} origin={databaseName} summary={summary} isHighlighted={isRecommended}>
-              <Button label={RESTORE_LABELS[databaseName]} onPress={() => previewSource({ databaseName })} />
+              <Button label={getRestoreLabels()[databaseName]} onPress={() => previewSource({ databaseName })} />
             </BackupCard>
           )
         })
@@ -60,38 +63,40 @@ export const RecoveryScreen = ({ error, reopenData }: RecoveryProps): ReactEleme
   const isDamaged = getErrorCode(error) === 'databaseCorrupt'
   const closeDialog = (): void => setOpenDialog(null)
   const retryOpening = async (): Promise<void> => {
-    if (!(await reopenData())) showErrorToast('Your data still can’t be opened.')
+    if (!(await reopenData())) showErrorToast(t`Your data still can’t be opened.`)
   }
   return (
-    <Page footer={!isDamaged && <FilledButton label="Retry" onPress={retryOpening} />}>
-      <PageHeader title={isDamaged ? 'Get your data back' : 'Your data can’t be opened'} subtitle="Upfold" />
-      <ErrorBanner title={describeError(error)} message="Upfold hasn’t deleted anything." />
+    <Page footer={!isDamaged && <FilledButton label={t`Retry`} onPress={retryOpening} />}>
+      <PageHeader title={isDamaged ? t`Get your data back` : t`Your data can’t be opened`} subtitle="Upfold" />
+      <ErrorBanner title={describeError(error)} message={t`Upfold hasn’t deleted anything.`} />
       <SourceList isDamaged={isDamaged} />
-      <SettingsSection title="Other options">
+      <SettingsSection title={t`Other options`}>
         <ActionRow
-          label="Restore a backup"
-          description="From a file that you exported"
+          label={t`Restore a backup`}
+          description={t`From a file that you exported`}
           isBusy={isPicking}
           onPress={pickBackup}
         />
-        <ActionRow label="Start again" description="With no history" onPress={() => setOpenDialog('startOver')} />
-        {isDamaged && <ActionRow label="Retry" description="Try to open your data again" onPress={retryOpening} />}
-        <ActionRow label="Delete all data" color="danger" onPress={() => setOpenDialog('deleteAll')} />
+        <ActionRow label={t`Start again`} description={t`With no history`} onPress={() => setOpenDialog('startOver')} />
+        {isDamaged && (
+          <ActionRow label={t`Retry`} description={t`Try to open your data again`} onPress={retryOpening} />
+        )}
+        <ActionRow label={t`Delete all data`} color="danger" onPress={() => setOpenDialog('deleteAll')} />
       </SettingsSection>
       {openDialog === 'startOver' && (
         <MutationDialog
-          title="Start again?"
-          confirmLabel="Start again"
+          title={t`Start again?`}
+          confirmLabel={t`Start again`}
           mutationOptions={api.recovery.startOver.mutationOptions()}
           variables={undefined}
           onClose={closeDialog}
           onDone={reopenData}
         >
           <Paragraph>
-            You begin with the first test and no history. Pro and your free workouts stay as they are.
+            {t`You begin with the first test and no history. Pro and your free workouts stay as they are.`}
           </Paragraph>
           <Paragraph>
-            Your old data is set aside on this phone. If it has a readable copy, you can still restore that in Settings.
+            {t`Your old data is set aside on this phone. If it has a readable copy, you can still restore that in Settings.`}
           </Paragraph>
         </MutationDialog>
       )}

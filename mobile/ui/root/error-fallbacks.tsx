@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, Text, View } from 'react-native'
 
@@ -8,11 +9,9 @@ import type { FallbackProps } from './error-boundary'
 import { FailureScreen } from './failure-screen'
 import { ThemeProvider } from './theme-provider'
 
-const TITLE = 'That didn’t work'
-
 export const ThemedFallback = (props: FallbackProps): ReactElement => (
   <ThemeProvider theme="system">
-    <FailureScreen title={TITLE} {...props} />
+    <FailureScreen title={t`That didn’t work`} {...props} />
   </ThemeProvider>
 )
 
@@ -20,11 +19,11 @@ export const ThemedFallback = (props: FallbackProps): ReactElement => (
 export const StaticFallback = ({ onRetry }: FallbackProps): ReactElement => (
   <View style={styles.page}>
     <Text role="heading" style={[styles.text, styles.title]}>
-      {TITLE}
+      {t`That didn’t work`}
     </Text>
-    <Text style={styles.text}>Nothing has been changed or deleted.</Text>
+    <Text style={styles.text}>{t`Nothing has been changed or deleted.`}</Text>
     <Pressable role="button" onPress={onRetry} style={({ pressed }) => [styles.button, pressed && styles.pressed]}>
-      <Text style={styles.text}>Retry</Text>
+      <Text style={styles.text}>{t`Retry`}</Text>
     </Pressable>
   </View>
 )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useEffect, type ReactElement } from 'react'
 
 import { LogoMark } from '@/mobile/ui/art/logo-mark'
@@ -16,11 +17,11 @@ export const FailureScreen = ({ title, error, onRetry }: FailureScreenProps): Re
     appHost.hideSplashScreen()
   }, [appHost])
   return (
-    <Page footer={<FilledButton label="Retry" onPress={onRetry} />}>
+    <Page footer={<FilledButton label={t`Retry`} onPress={onRetry} />}>
       <LogoMark size={56} />
       <PageHeader title={title} subtitle="Upfold" />
       <ErrorBanner message={describeError(error)} />
-      <Paragraph>Nothing has been changed or deleted.</Paragraph>
+      <Paragraph>{t`Nothing has been changed or deleted.`}</Paragraph>
     </Page>
   )
 }

@@ -1,13 +1,14 @@
+import { plural, t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import { isSameHour } from 'date-fns/isSameHour'
 import { useEffect, useEffectEvent } from 'react'
 import { AppState } from 'react-native'
 
 import { getExpiryTime } from '@/mobile/domain/session/session'
-import { formatCount } from '@/mobile/text/locale-format'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
+import { useActiveLocale } from '@/mobile/ui/data/use-active-locale'
 import { useToday, type TodayOverview } from '@/mobile/ui/data/use-today'
 import { showInfoToast } from '@/mobile/ui/ds/surfaces'
 
@@ -30,14 +31,18 @@ const hasPassedDeadline = (
 
 const describeExpiry = (totalReps: number): string =>
   totalReps > 0
-    ? `Your session ended after 2 hours away. Your history keeps its ${formatCount(totalReps, 'rep')}.`
-    : 'Your session ended after 2 hours away.'
+    ? plural(totalReps, {
+        one: 'Your session ended after 2 hours away. Your history keeps its # rep.',
+        other: 'Your session ended after 2 hours away. Your history keeps its # reps.',
+      })
+    : t`Your session ended after 2 hours away.`
 
 /** Keeps the screens and the device in step with time: at launch, on return to the foreground and at each deadline. */
 export const LifecycleObserver = (): null => {
   const api = useApi()
   const { appHost, billing, clock } = useServices()
   const today = useToday()
+  const { formatTag } = useActiveLocale()
   const { mutate: applyDeadlines } = useMutation(
     api.lifecycle.applyDeadlines.mutationOptions({
       ...NO_ERROR_TOAST,
@@ -71,6 +76,7 @@ export const LifecycleObserver = (): null => {
       clearInterval(timer)
       subscription.remove()
     }
-  }, [appHost, applyDeadlines, refreshEntitlement])
+    // With a new `formatTag`, the device effects that follow these mutations translate the reminders and the widgets.
+  }, [appHost, applyDeadlines, refreshEntitlement, formatTag])
   return null
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
@@ -26,7 +27,7 @@ export const RecoveryNavigator = (props: RecoveryProps): ReactElement => {
         <Screen name="Restore">
           {() => (
             <RestorePage
-              safetyNote="A damaged file is set aside on this phone, not deleted."
+              safetyNote={t`A damaged file is set aside on this phone, not deleted.`}
               restoreSource={restoreSource}
             />
           )}

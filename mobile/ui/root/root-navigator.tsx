@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 
 import { PhoneSetupScreen } from '@/mobile/ui/backup/phone-setup-screen'
 import { RestoreScreen } from '@/mobile/ui/backup/restore-screen'
+import { useActiveLocale } from '@/mobile/ui/data/use-active-locale'
 import { FormGuideScreen } from '@/mobile/ui/form-guide/form-guide-screen'
 import { AddWorkoutScreen, EditWorkoutScreen } from '@/mobile/ui/history/past-workout-screens'
 import { SessionDetailScreen } from '@/mobile/ui/history/session-detail-screen'
@@ -16,6 +17,7 @@ import { TestBriefingScreen } from '@/mobile/ui/test-briefing/test-briefing-scre
 import { CountingCheckScreen } from '@/mobile/ui/workout/counting-check'
 import { WorkoutScreen } from '@/mobile/ui/workout/workout-screen'
 
+import { createScreenRenderer } from './create-screen-renderer'
 import { HomeScreen } from './home-screen'
 import { linking } from './linking'
 import { navigationRef, type RootParamList } from './routes'
@@ -24,27 +26,30 @@ import { useNavigatorOptions } from './use-navigator-options'
 const { Navigator, Screen } = createNativeStackNavigator<RootParamList>()
 
 export const RootNavigator = (): ReactElement => {
+  useActiveLocale()
   const { containerProps, screenOptions } = useNavigatorOptions()
   return (
     <NavigationContainer {...containerProps} ref={navigationRef} linking={linking}>
       <Navigator screenOptions={screenOptions}>
-        <Screen name="Home" component={HomeScreen} />
-        <Screen name="TestBriefing" component={TestBriefingScreen} />
+        <Screen name="Home">{createScreenRenderer(HomeScreen)}</Screen>
+        <Screen name="TestBriefing">{createScreenRenderer(TestBriefingScreen)}</Screen>
         {/* On iOS, an edge swipe that the quit dialog interrupts can freeze the stack. */}
-        <Screen name="Workout" component={WorkoutScreen} options={{ gestureEnabled: false }} />
-        <Screen name="CountingCheck" component={CountingCheckScreen} />
-        <Screen name="Summary" component={SummaryScreen} />
-        <Screen name="SessionDetail" component={SessionDetailScreen} />
-        <Screen name="AddWorkout" component={AddWorkoutScreen} />
-        <Screen name="EditWorkout" component={EditWorkoutScreen} />
-        <Screen name="Import" component={ImportScreen} />
-        <Screen name="Paywall" component={PaywallScreen} />
-        <Screen name="Lifetime" component={LifetimeScreen} />
-        <Screen name="Restore" component={RestoreScreen} />
-        <Screen name="PhoneSetup" component={PhoneSetupScreen} />
-        <Screen name="FormGuide" component={FormGuideScreen} />
-        <Screen name="Terms" component={TermsScreen} />
-        <Screen name="Privacy" component={PrivacyScreen} />
+        <Screen name="Workout" options={{ gestureEnabled: false }}>
+          {createScreenRenderer(WorkoutScreen)}
+        </Screen>
+        <Screen name="CountingCheck">{createScreenRenderer(CountingCheckScreen)}</Screen>
+        <Screen name="Summary">{createScreenRenderer(SummaryScreen)}</Screen>
+        <Screen name="SessionDetail">{createScreenRenderer(SessionDetailScreen)}</Screen>
+        <Screen name="AddWorkout">{createScreenRenderer(AddWorkoutScreen)}</Screen>
+        <Screen name="EditWorkout">{createScreenRenderer(EditWorkoutScreen)}</Screen>
+        <Screen name="Import">{createScreenRenderer(ImportScreen)}</Screen>
+        <Screen name="Paywall">{createScreenRenderer(PaywallScreen)}</Screen>
+        <Screen name="Lifetime">{createScreenRenderer(LifetimeScreen)}</Screen>
+        <Screen name="Restore">{createScreenRenderer(RestoreScreen)}</Screen>
+        <Screen name="PhoneSetup">{createScreenRenderer(PhoneSetupScreen)}</Screen>
+        <Screen name="FormGuide">{createScreenRenderer(FormGuideScreen)}</Screen>
+        <Screen name="Terms">{createScreenRenderer(TermsScreen)}</Screen>
+        <Screen name="Privacy">{createScreenRenderer(PrivacyScreen)}</Screen>
       </Navigator>
     </NavigationContainer>
   )

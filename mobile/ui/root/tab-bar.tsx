@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import type { LucideIcon } from 'lucide-react-native'
 import CalendarRange from 'lucide-react-native/icons/calendar-range'
@@ -23,15 +24,25 @@ const TAB_GLYPHS: Record<keyof TabParamList, LucideIcon> = {
   Settings,
 }
 
+const getTabLabels = (): Record<keyof TabParamList, string> => ({
+  Today: t({ message: 'Today', context: 'tab', comment: 'At most 8 characters.' }),
+  Plan: t({ message: 'Plan', context: 'tab', comment: 'At most 8 characters.' }),
+  Progress: t({ message: 'Progress', context: 'tab', comment: 'At most 8 characters.' }),
+  History: t({ message: 'History', context: 'tab', comment: 'At most 8 characters.' }),
+  Settings: t({ message: 'Settings', context: 'tab', comment: 'At most 8 characters.' }),
+})
+
 /** Five labels share 320 px, so they follow the system's text size only this far. */
 const MAX_LABEL_SCALE = 1.15
 
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
   const styles = useStyles()
+  const tabLabels = getTabLabels()
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => {
+          const tabName = name as keyof TabParamList
           const isSelected = index === state.index
           const color = isSelected ? 'accentText' : 'textMuted'
           return (
@@ -39,16 +50,16 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactE
               key={key}
               // VoiceOver has no trait for `tab`.
               role={Platform.OS === 'ios' ? 'button' : 'tab'}
-              aria-label={name}
+              aria-label={tabLabels[tabName]}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={name}
+              accessibilityLargeContentTitle={tabLabels[tabName]}
               onPress={() => navigation.navigate(name)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              <Icon glyph={TAB_GLYPHS[name as keyof TabParamList]} color={color} size={22} />
+              <Icon glyph={TAB_GLYPHS[tabName]} color={color} size={22} />
               <Overline color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE} numberOfLines={1} style={styles.label}>
-                {name}
+                {tabLabels[tabName]}
               </Overline>
             </Touchable>
           )

@@ -1,11 +1,13 @@
+import { plural, t } from '@lingui/core/macro'
 import { match } from 'ts-pattern'
 
 import { getElementAt } from '@/mobile/domain/arrays'
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
+import { getCommandWords } from '@/mobile/domain/counting/voice/languages/registry'
 import { getCurrentSet, hasReachedTarget, isOnLastSet } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { REST_EXTENSION_SECONDS } from '@/mobile/domain/session/session.commands'
-import { formatCount } from '@/mobile/text/locale-format'
+import { getActiveLocale } from '@/mobile/text/active-locale'
 import { describeCurrentSet } from '@/mobile/text/session-text'
 
 import { selectCountMode, selectRepCount, selectRepsToBeat, type WorkoutState } from '../workout-state'
@@ -43,29 +45,34 @@ export type CoachEvent =
   | { type: 'SessionCompleted' }
   | { type: 'SessionAbandoned'; isEmptyFinish: boolean }
 
-const STOP_SENTENCE = 'To finish, just stop and wait.'
+const getActiveCommandWords = (): ReturnType<typeof getCommandWords> =>
+  getCommandWords(getActiveLocale().countingLanguage)
 
 /** `ending` explains how a set with no target is ended. */
-const MODE_SENTENCES: Record<CountMode, Record<'ending' | 'placement' | 'ready', Sentence>> = {
-  tap: { ending: null, placement: null, ready: null },
-  voice: { ending: 'Say “done” to finish.', placement: 'Count out loud.', ready: 'Listening again.' },
-  camera: { ending: STOP_SENTENCE, placement: 'Lie down side-on to the camera.', ready: 'You’re in view.' },
-  motion: { ending: STOP_SENTENCE, placement: 'Phone on your chest, then lie still.', ready: 'Ready.' },
+const getModeSentences = (): Record<CountMode, Record<'ending' | 'placement' | 'ready', Sentence>> => {
+  const { done } = getActiveCommandWords()
+  const stopSentence = t`To finish, just stop and wait.`
+  return {
+    tap: { ending: null, placement: null, ready: null },
+    voice: { ending: t`Say “${done}” to finish.`, placement: t`Count out loud.`, ready: t`Listening again.` },
+    camera: { ending: stopSentence, placement: t`Lie down side-on to the camera.`, ready: t`You’re in view.` },
+    motion: { ending: stopSentence, placement: t`Phone on your chest, then lie still.`, ready: t`Ready.` },
+  }
 }
 
 const isCountingByVoice = (state: WorkoutState): boolean => selectCountMode(state) === 'voice'
 
 const describeCount = (state: WorkoutState): Sentence =>
-  selectRepCount(state) > 0 && `You’re at ${selectRepCount(state)}.`
+  selectRepCount(state) > 0 && t`You’re at ${{ repCount: selectRepCount(state) }}.`
 
 const listSetSentences = (state: WorkoutState): Sentence[] => {
   const repsToBeat = selectRepsToBeat(state)
   const isBestAhead = repsToBeat !== null && repsToBeat >= selectRepCount(state)
-  return [`${describeCurrentSet(state.session)}.`, isBestAhead && `Your best is ${repsToBeat}.`, describeCount(state)]
+  return [`${describeCurrentSet(state.session)}.`, isBestAhead && t`Your best is ${repsToBeat}.`, describeCount(state)]
 }
 
 const listModeSentences = (state: WorkoutState): Sentence[] => {
-  const { ending, placement } = MODE_SENTENCES[selectCountMode(state)]
+  const { ending, placement } = getModeSentences()[selectCountMode(state)]
   return [getKindRules(state.session).setFormat === 'open' && ending, placement]
 }
 
@@ -73,17 +80,17 @@ const announceReadiness = (state: WorkoutState): Feedback => ({
   cue: state.settings.voiceEnabled ? undefined : 'restEnded',
   ...saySentences(
     'instruction',
-    MODE_SENTENCES[selectCountMode(state)].ready,
+    getModeSentences()[selectCountMode(state)].ready,
     // After a prompt about a problem, the trainee cannot know how many reps were counted.
-    (state.promptCount > 0 && describeCount(state)) || 'Go!'
+    (state.promptCount > 0 && describeCount(state)) || t`Go!`
   ),
 })
 
 const describeReminder = (state: WorkoutState): Sentence[] => {
   if (state.problem) return [describeProblem(state.problem)]
-  if (state.dialog) return ['There’s a question on the screen.']
-  if (selectRepCount(state) > 0) return [describeCount(state), 'Keep going when you’re ready.']
-  return [isCountingByVoice(state) ? 'Count out loud when you’re ready.' : 'Start when you’re ready.']
+  if (state.dialog) return [t`There’s a question on the screen.`]
+  if (selectRepCount(state) > 0) return [describeCount(state), t`Keep going when you’re ready.`]
+  return [isCountingByVoice(state) ? t`Count out loud when you’re ready.` : t`Start when you’re ready.`]
 }
 
 const describeImminentFinish = (state: WorkoutState): Sentence[] => {
@@ -91,24 +98,34 @@ const describeImminentFinish = (state: WorkoutState): Sentence[] => {
   const { setFormat, isTest } = getKindRules(session)
   // A max set ends 4 s after its warning, which leaves no time for the count.
   if (setFormat === 'assigned' && isOnLastSet(session) && hasReachedTarget(getCurrentSet(session))) {
-    return ['Keep going, or the set ends.']
+    return [t`Keep going, or the set ends.`]
   }
-  if (isCountingByVoice(state)) return [describeCount(state), 'Say “done”, or keep going.']
-  return [describeCount(state), isTest ? 'Keep going, or wait to end the test.' : 'Keep going, or wait to end the set.']
+  if (isCountingByVoice(state))
+    return [describeCount(state), t`Say “${{ done: getActiveCommandWords().done }}”, or keep going.`]
+  return [
+    describeCount(state),
+    isTest ? t`Keep going, or wait to end the test.` : t`Keep going, or wait to end the set.`,
+  ]
 }
 
 const announceRest = (state: WorkoutState): Feedback => {
   const { sets, currentSetIndex } = state.session
+  const repCount = getElementAt(sets, currentSetIndex - 1).actualReps
+  const { skip, moreTime } = getActiveCommandWords()
   return saySentences(
     'announcement',
-    `${formatCount(getElementAt(sets, currentSetIndex - 1).actualReps, 'rep')}. Rest.`,
-    isCountingByVoice(state) && currentSetIndex === 1 && 'Say “skip” or “more time” whenever you like.'
+    plural(repCount, { one: '# rep. Rest.', other: '# reps. Rest.' }),
+    isCountingByVoice(state) && currentSetIndex === 1 && t`Say “${skip}” or “${moreTime}” whenever you like.`
   )
 }
 
 const announceRestSecond = (state: WorkoutState, secondsLeft: number, isScreenReaderEnabled: boolean): Feedback => {
   if (secondsLeft === REST_NOTICE_SECONDS) {
-    return saySentences('instruction', `${secondsLeft} seconds.`, ...listSetSentences(state))
+    return saySentences(
+      'instruction',
+      plural(secondsLeft, { one: '# second.', other: '# seconds.' }),
+      ...listSetSentences(state)
+    )
   }
   return secondsLeft <= REST_COUNTDOWN_SECONDS && !isScreenReaderEnabled
     ? saySentences('count', String(secondsLeft))
@@ -128,11 +145,16 @@ export const decideFeedback = (state: WorkoutState, event: CoachEvent, isScreenR
     .with({ type: 'SetStarted' }, () => saySentences('announcement', ...listSetSentences(state)))
     .with({ type: 'SetFinished' }, () => announceRest(state))
     .with({ type: 'RestTicked' }, ({ secondsLeft }) => announceRestSecond(state, secondsLeft, isScreenReaderEnabled))
-    .with({ type: 'RestElapsed' }, () => ({ cue: 'restEnded', ...saySentences('announcement', 'Go!') }))
-    .with({ type: 'RestExtendedByVoice' }, () => saySentences('instruction', `${REST_EXTENSION_SECONDS} more seconds.`))
+    .with({ type: 'RestElapsed' }, () => ({ cue: 'restEnded', ...saySentences('announcement', t`Go!`) }))
+    .with({ type: 'RestExtendedByVoice' }, () =>
+      saySentences(
+        'instruction',
+        plural({ seconds: REST_EXTENSION_SECONDS }, { one: '# more second.', other: '# more seconds.' })
+      )
+    )
     .with({ type: 'UndoneByVoice' }, () => ({
       haptic: 'rep',
-      ...saySentences('instruction', `Back to ${selectRepCount(state)}.`),
+      ...saySentences('instruction', t`Back to ${{ repCount: selectRepCount(state) }}.`),
     }))
     .with({ type: 'CountModeChanged' }, () =>
       selectCountMode(state) === 'tap'
@@ -141,7 +163,7 @@ export const decideFeedback = (state: WorkoutState, event: CoachEvent, isScreenR
     )
     .with({ type: 'SourceReady' }, () => announceReadiness(state))
     .with({ type: 'NumbersRejected' }, () =>
-      saySentences('instruction', describeCount(state) || 'Count from one in each set.')
+      saySentences('instruction', describeCount(state) || t`Count from one in each set.`)
     )
     .with({ type: 'ReminderDue' }, () => ({
       cue: state.problem || !state.settings.voiceEnabled ? 'warning' : undefined,
@@ -153,15 +175,18 @@ export const decideFeedback = (state: WorkoutState, event: CoachEvent, isScreenR
     }))
     .with({ type: 'EmptyFinishRequested' }, () =>
       isCountingByVoice(state)
-        ? saySentences('instruction', 'Say “done” again to finish with no reps in this set.')
+        ? saySentences(
+            'instruction',
+            t`Say “${{ done: getActiveCommandWords().done }}” again to finish with no reps in this set.`
+          )
         : {}
     )
     .with({ type: 'Paused' }, () => ({
       cue: 'warning',
       ...saySentences(
         'instruction',
-        'Pausing your workout.',
-        selectCountMode(state) === 'motion' ? 'Unlock the screen to carry on.' : 'Touch the screen to carry on.'
+        t`Pausing your workout.`,
+        selectCountMode(state) === 'motion' ? t`Unlock the screen to carry on.` : t`Touch the screen to carry on.`
       ),
     }))
     .with({ type: 'Unlocked' }, () => ({ cue: 'unlock' }))
@@ -169,14 +194,14 @@ export const decideFeedback = (state: WorkoutState, event: CoachEvent, isScreenR
       cue: 'warning',
       ...saySentences(
         'instruction',
-        'Hands-free counting stopped.',
+        t`Hands-free counting stopped.`,
         describeCount(state),
-        'Tap the screen for each rep.'
+        t`Tap the screen for each rep.`
       ),
     }))
     .with({ type: 'SaveFailed' }, () => ({ cue: 'warning' }))
     .with({ type: 'SessionCompleted' }, () => saySentences('instruction', ...listResultSentences(state)))
     .with({ type: 'SessionAbandoned' }, ({ isEmptyFinish }) =>
-      isEmptyFinish ? saySentences('instruction', 'Workout ended.') : { utterance: null }
+      isEmptyFinish ? saySentences('instruction', t`Workout ended.`) : { utterance: null }
     )
     .exhaustive()

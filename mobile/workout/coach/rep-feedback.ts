@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro'
+
 import { GOAL_REPS } from '@/mobile/domain/plan/plan'
 import { findNewMilestone } from '@/mobile/domain/progress/milestones'
 import { getCurrentSet, isOnLastSet } from '@/mobile/domain/session/session'
@@ -30,16 +32,16 @@ const findRemark = (state: WorkoutState, previousCount: number): Remark | null =
   if (bestSetReps > 0) {
     const isMilestone = findNewMilestone(Math.max(bestSetReps, previousCount), repCount) !== null
     if (hasReached(bestSetReps + 1)) {
-      return { text: isMilestone ? 'New record, and a milestone!' : 'New record!', cue: 'record' }
+      return { text: isMilestone ? t`New record, and a milestone!` : t`New record!`, cue: 'record' }
     }
-    if (isMilestone) return { text: 'That’s a milestone!', cue: 'record' }
+    if (isMilestone) return { text: t`That’s a milestone!`, cue: 'record' }
   }
   const cue = hasReached(targetReps) ? 'targetReached' : undefined
   // No remark starts with a number: after the count, "20. Three to go" would be heard as 23.
-  if (isApproaching(GOAL_REPS)) return { text: 'Just three to the goal.', cue }
-  if (isLastSet && isApproaching(bestSetReps + 1)) return { text: 'Just three to a record.', cue }
-  if (cue) return { text: isLastSet ? 'Now keep going!' : null, cue }
-  return isApproaching(targetReps) ? { text: isLastSet ? 'Just three to the minimum.' : 'Last three.' } : null
+  if (isApproaching(GOAL_REPS)) return { text: t`Just three to the goal.`, cue }
+  if (isLastSet && isApproaching(bestSetReps + 1)) return { text: t`Just three to a record.`, cue }
+  if (cue) return { text: isLastSet ? t`Now keep going!` : null, cue }
+  return isApproaching(targetReps) ? { text: isLastSet ? t`Just three to the minimum.` : t`Last three.` } : null
 }
 
 export const decideRepFeedback = (
@@ -52,7 +54,7 @@ export const decideRepFeedback = (
   const countMode = selectCountMode(state)
   const isDeferred = countMode === 'tap'
   if (previousCount < GOAL_REPS && repCount >= GOAL_REPS) {
-    return { cue: 'goal', isDeferred, ...saySentences('priority', `${GOAL_REPS} in a row! You did it!`) }
+    return { cue: 'goal', isDeferred, ...saySentences('priority', t`${{ goalReps: GOAL_REPS }} in a row! You did it!`) }
   }
 
   const { voiceEnabled, spokenReps } = state.settings

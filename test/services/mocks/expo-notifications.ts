@@ -48,6 +48,7 @@ export const notificationsMock = {
   setNotificationChannelAsync: vi.fn(async (id: string, channel: NotificationChannelInput) => {
     notificationCenter.channels.set(id, channel)
   }),
+  getNotificationChannelsAsync: async () => [...notificationCenter.channels.keys()].map(id => ({ id })),
   scheduleNotificationAsync: vi.fn(async (request: NotificationRequest) => {
     const { date, channelId } = request.trigger
     const isAndroid = reactNativeMock.Platform.OS === 'android'

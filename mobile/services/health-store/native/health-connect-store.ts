@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro'
 import pLimit from 'p-limit'
 import {
   deleteRecordsByUuids,
@@ -10,8 +11,6 @@ import {
   requestPermission,
   SdkAvailabilityStatus,
 } from 'react-native-health-connect'
-
-import { formatCount } from '@/mobile/text/locale-format'
 
 import type { HealthAccess, HealthStore } from '../health-store'
 
@@ -48,8 +47,8 @@ export const healthConnectStore: HealthStore = {
         // Health Connect requires `startTime` to be strictly before `endTime`.
         endTime: new Date(Math.max(endedAt, startedAt + 1)).toISOString(),
         // The library drops `segments`, so reps are text.
-        title: formatCount(totalReps, 'sit-up'),
-        notes: `Sets: ${setReps.join('-')}`,
+        title: plural(totalReps, { one: '# sit-up', other: '# sit-ups' }),
+        notes: t`Sets: ${{ sets: setReps.join('-') }}`,
         metadata: {
           clientRecordId: sessionId,
           clientRecordVersion: version,

@@ -1,16 +1,17 @@
+import { t } from '@lingui/core/macro'
 import {
-  AndroidImportance,
   dismissNotificationAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
-  setNotificationChannelAsync,
   setNotificationHandler,
 } from 'expo-notifications'
 import pLimit from 'p-limit'
 
+import { formatTimeWithSeconds } from '@/mobile/text/locale-format'
 import { buildActivityContent, describeExpiredWorkout } from '@/mobile/widgets/activity-content'
 
 import { runBestEffort } from '../../best-effort'
+import { createChannel } from '../../notifier/native/android-channels'
 import { removeNotification } from '../../notifier/native/remove-notification'
 import type { LiveActivity, LiveActivityState } from '../live-activity'
 
@@ -23,7 +24,7 @@ const postNotification = async (state: LiveActivityState): Promise<void> => {
     identifier: NOTIFICATION_ID,
     content: {
       // The library has no chronometer, so a rest shows its end time.
-      title: countdown ? `${headline} until ${new Date(countdown.endsAt).toLocaleTimeString()}` : headline,
+      title: countdown ? t`Rest until ${{ time: formatTimeWithSeconds(countdown.endsAt) }}` : headline,
       subtitle: state.title,
       body: detail,
       sound: false,
@@ -70,12 +71,7 @@ export const createAndroidLiveActivity = (): LiveActivity => {
     showActivity: state =>
       enqueueTask(async () => {
         isActive = true
-        await setNotificationChannelAsync(CHANNEL_ID, {
-          name: 'Workout in progress',
-          description: 'Shows your set, reps and rest during a workout.',
-          importance: AndroidImportance.LOW,
-          showBadge: false,
-        })
+        await createChannel(CHANNEL_ID)
         await scheduleExpiry(state)
         await postNotification(state)
       }),

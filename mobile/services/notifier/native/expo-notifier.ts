@@ -1,42 +1,20 @@
 import {
-  AndroidImportance,
   getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
-  setNotificationChannelAsync,
-  type NotificationChannelInput,
 } from 'expo-notifications'
 import pLimit from 'p-limit'
 import { Linking, Platform } from 'react-native'
 
-import type { NotificationChannel, Notifier } from '../notifier'
+import type { Notifier } from '../notifier'
+import { createChannel, translateChannels } from './android-channels'
 import { removeNotification } from './remove-notification'
-
-/** Android fixes a channel's importance and sound at creation, so a change of either needs a new channel id. */
-const ANDROID_CHANNELS: Record<NotificationChannel, NotificationChannelInput> = {
-  rest: {
-    name: 'Rest alerts',
-    description: 'Tells you when a rest is over.',
-    importance: AndroidImportance.HIGH,
-    enableVibrate: true,
-    showBadge: false,
-  },
-  reminder: {
-    name: 'Reminders',
-    description: 'Tells you when a session is ready.',
-    importance: AndroidImportance.DEFAULT,
-  },
-}
 
 /** From Android 12, an alarm is exact only with the user's permission. */
 const EXACT_ALARM_API_LEVEL = 31
 /** iOS rejects, and Android drops, a date that has passed by the time the native call runs. */
 const MIN_LEAD_TIME_MS = 2000
-
-const createChannel = async (channel: NotificationChannel): Promise<void> => {
-  if (Platform.OS === 'android') await setNotificationChannelAsync(channel, ANDROID_CHANNELS[channel])
-}
 
 /** iOS truncates a trigger to whole seconds, which would end a rest early. */
 const roundUpToSecond = (time: number): number => Math.ceil(time / 1000) * 1000
@@ -78,5 +56,6 @@ export const createExpoNotifier = (): Notifier => {
         })
       }),
     cancel: id => enqueueTask(() => removeNotification(id)),
+    translateChannels: () => enqueueTask(translateChannels),
   }
 }

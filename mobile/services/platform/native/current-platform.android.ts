@@ -2,6 +2,8 @@ import { registerWidgetTaskHandler } from 'react-native-android-widget'
 
 import { healthConnectStore } from '../../health-store/native/health-connect-store'
 import { createAndroidLiveActivity } from '../../live-activity/native/android-live-activity'
+import { applySavedLanguageSettings } from '../../locale-source/apply-locale'
+import { expoLocaleSource } from '../../locale-source/native/expo-locale-source'
 import { androidWidgetPublisher, handleWidgetTask } from '../../widget-publisher/native/android-widget-publisher'
 import type { PlatformAdapters } from '../platform-adapters'
 
@@ -11,5 +13,9 @@ export const currentPlatform: PlatformAdapters = {
     liveActivity: createAndroidLiveActivity(),
     widgetPublisher: androidWidgetPublisher,
   }),
-  registerHeadlessTasks: () => registerWidgetTaskHandler(handleWidgetTask),
+  registerHeadlessTasks: () =>
+    registerWidgetTaskHandler(async task => {
+      await applySavedLanguageSettings(expoLocaleSource)
+      await handleWidgetTask(task)
+    }),
 }

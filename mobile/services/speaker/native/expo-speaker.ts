@@ -2,12 +2,19 @@ import { getAvailableVoicesAsync, speak, stop } from 'expo-speech'
 import pTimeout from 'p-timeout'
 import { Platform } from 'react-native'
 
+import { getLanguageCode } from '@/mobile/domain/settings/languages'
+import { getActiveLocale } from '@/mobile/text/active-locale'
+
 import { runBestEffort } from '../../best-effort'
 import type { Speaker } from '../speaker'
 import { acquireAudioFocus } from './android-audio-focus'
 
 /** Android passes `language` to the single-argument `Locale` constructor, which takes no region. */
-const LANGUAGE = Platform.OS === 'android' ? 'en' : 'en-US'
+const getVoiceLanguage = (speechTag: string): string =>
+  Platform.OS === 'android' ? getLanguageCode(speechTag) : speechTag
+
+/** German writes an ordinal as a number with a full stop, so a voice would read "20." as "twentieth". */
+const avoidGermanOrdinals = (text: string): string => text.replace(/(\d)\.(?= |$)/g, '$1,')
 
 /** Together these bound the wait for an engine that never calls back, at about 1.5 times the length of the speech. */
 const BASE_TIMEOUT_MS = 1500
@@ -25,11 +32,12 @@ export const expoSpeaker: Speaker = {
   prepareEngine: () => runBestEffort(getAvailableVoicesAsync),
   speakText: (text, { ducksOtherAudio }) => {
     stopSpeaking()
+    const { language, speechTag } = getActiveLocale()
     const releaseAudioFocus = ducksOtherAudio && Platform.OS === 'android' ? acquireAudioFocus() : undefined
     const utterance = new Promise<void>((resolve, reject) => {
       resolveUtterance = resolve
-      speak(text, {
-        language: LANGUAGE,
+      speak(language === 'de' ? avoidGermanOrdinals(text) : text, {
+        language: getVoiceLanguage(speechTag),
         // In a session of its own, iOS ducks other audio by itself. Ducking through the app's session would last until
         // that is deactivated, which stops the recogniser.
         useApplicationAudioSession: !ducksOtherAudio,

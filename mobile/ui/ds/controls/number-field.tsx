@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { TextInput } from 'react-native'
 
+import { convertToLatinDigits } from '@/mobile/text/latin-digits'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { FONT_FAMILIES, RADII, TEXT_SIZES } from '@/mobile/theme/tokens'
 
@@ -16,7 +17,7 @@ export const NumberField = ({ label, text, onChangeText, onSubmit }: NumberField
     returnKeyType="done"
     selectTextOnFocus
     value={text}
-    onChangeText={onChangeText}
+    onChangeText={typedText => onChangeText(convertToLatinDigits(typedText))}
     onSubmitEditing={onSubmit}
     style={useStyles().field}
   />
