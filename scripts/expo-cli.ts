@@ -3,13 +3,13 @@ import { spawnSync, type SpawnSyncReturns, type StdioOptions } from 'node:child_
 import { PROJECT_ROOT } from './project-root'
 
 type ExpoTool = 'cli' | 'autolinking'
-type SpawnOptions = { stdio: StdioOptions; cwd?: string; env?: Record<string, string> }
+type SpawnOptions = { stdio: StdioOptions; cwd: string; env?: Record<string, string> }
 
 /** Runs one of the `expo` package's executables with no network and no account. */
 const spawnExpoTool = (
   tool: ExpoTool,
   args: string[],
-  { stdio, cwd = PROJECT_ROOT, env }: SpawnOptions
+  { stdio, cwd, env }: SpawnOptions
 ): SpawnSyncReturns<string> =>
   spawnSync(process.execPath, [require.resolve(`expo/bin/${tool}`), ...args], {
     cwd,
@@ -19,8 +19,8 @@ const spawnExpoTool = (
   })
 
 /** Runs the Expo CLI on this process's terminal, and sets `process.exitCode` to its exit status. */
-export const runExpoInForeground = (args: string[]): void => {
-  process.exitCode = spawnExpoTool('cli', args, { stdio: 'inherit' }).status ?? 1
+export const runExpoInForeground = (args: string[], cwd = PROJECT_ROOT): void => {
+  process.exitCode = spawnExpoTool('cli', args, { cwd, stdio: 'inherit' }).status ?? 1
 }
 
 /** Runs `tool` without prompts and returns its standard output. Throws unless its exit status is 0. */
