@@ -8,6 +8,7 @@ import {
   switchCountMode,
   tapReps,
 } from '@/scripts/browser/app-driver'
+import { waitForLatestCopy } from '@/scripts/browser/database-driver'
 
 import { expect, test } from './support/fixtures'
 import {
@@ -84,9 +85,11 @@ for (const [mode, performReps] of Object.entries(REP_PERFORMERS)) {
     const requestOrigins = new Set()
     context.on('request', request => requestOrigins.add(new URL(request.url()).origin))
     await openScenario(page, 'ready')
+    // The automatic copy of the database is part of the initial size.
+    await waitForLatestCopy(page)
+    const initialLength = (await page.evaluate(readBrowserStorage)).content.length
     await enableSimulatedInput(page)
     await selectDefaultCountMode(page, mode)
-    const initialLength = (await page.evaluate(readBrowserStorage)).content.length
     await pressButton(page, 'Start')
     for (const [setIndex, repCount] of DAY_ONE_SETS.entries()) {
       if (setIndex > 0) {
