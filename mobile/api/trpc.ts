@@ -25,7 +25,7 @@ type ProcedureMeta = {
   isHighFrequency?: boolean
 }
 
-/** Faults of the app or the device. Every other code is a refusal that the rules foresee. */
+/** Faults of the app or the device. Every other code is an expected domain error. */
 const REPORTED_ERROR_CODES: ErrorCode[] = ['unexpected', 'invalidInput', 'storageFailed', 'databaseCorrupt']
 
 const trpc = initTRPC.context<ApiContext>().meta<ProcedureMeta>().create({ allowOutsideOfServer: true })

@@ -5,7 +5,7 @@ import { storedChoiceSchema, type PlanChoice, type StoredChoice } from '@/mobile
 import type { Transaction } from './database'
 import { insertJsonRows } from './json-rows'
 import { planChoices } from './schema'
-import { getNextSequence } from './sequence.dao'
+import { getNextSequence } from './session.dao'
 
 /** `damagedCount` is the number of rows that were left out. */
 type ChoiceList = { choices: StoredChoice[]; damagedCount: number }

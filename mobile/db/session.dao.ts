@@ -1,5 +1,6 @@
 import { and, asc, desc, eq, getTableColumns, gt, gte, sql, type SQL } from 'drizzle-orm'
 
+import { getElementAt } from '@/mobile/domain/arrays'
 import type { SessionRecord } from '@/mobile/domain/backup/repair-backup'
 import type { Session } from '@/mobile/domain/session/session'
 import type { NewSession, StoredSession } from '@/mobile/domain/session/stored-session'
@@ -7,7 +8,6 @@ import type { NewSession, StoredSession } from '@/mobile/domain/session/stored-s
 import type { Transaction } from './database'
 import { buildJsonObject, insertJsonRows } from './json-rows'
 import { IS_COMPLETED_PLAN, IS_HEALTH_PENDING, IS_IN_PROGRESS, sessions, setRecords } from './schema'
-import { getNextSequence } from './sequence.dao'
 import { toHealthColumns, toSessionColumns, toSetRows, toStoredSession, type SessionRow } from './session-rows'
 
 /** Sessions per statement, which bounds the size of a message to SQLite. */
@@ -86,6 +86,13 @@ export const listSetIndexes = async (transaction: Transaction, sessionId: string
 
 export const hasSessions = async (transaction: Transaction): Promise<boolean> =>
   (await transaction.select({ id: sessions.id }).from(sessions).limit(1)).length > 0
+
+/**
+ * The next number of the sequence that sessions and choices share. SQLite keeps the highest key that each
+ * `autoincrement` table has ever held, so a deletion never frees a number.
+ */
+export const getNextSequence = async (transaction: Transaction): Promise<number> =>
+  getElementAt(await transaction.values<[number]>(sql`select coalesce(max(seq), 0) + 1 from sqlite_sequence`), 0)[0]
 
 /** A session without a `sequence` gets the next one. */
 export const insertSessions = async (transaction: Transaction, newSessions: readonly NewSession[]): Promise<void> => {

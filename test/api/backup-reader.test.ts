@@ -42,7 +42,7 @@ it.each([
   expect(parseBackup(fileText)).toEqual(backup)
 })
 
-it('calls a file truncated wherever it is cut', () => {
+it('returns backupTruncated for a cut at any offset', () => {
   for (const fullText of [text, JSON.stringify(backup, reverseKeys, 2)]) {
     for (let length = 1; length < fullText.length; length += 1) {
       if (length > 100 && length % 97 !== 0 && fullText[length - 1] !== '}') continue
@@ -59,11 +59,11 @@ it.each([
   ['JSON null', 'null'],
   ['a database', readFixture('database-v1.sqlite').toString()],
   ['binary that starts with a brace', '{\u0000\uFFFD\u0007'],
-])('calls %s foreign', (_, fileText) => {
+])('returns backupForeign for %s', (_, fileText) => {
   expect(getParseError(fileText)?.code).toBe('backupForeign')
 })
 
-it('calls a higher version newer, whatever else it holds', () => {
+it('returns backupNewer for a higher version, whatever its other fields', () => {
   expect(getParseError('{"format":"upfold-backup","version":3}')?.code).toBe('backupNewer')
 })
 
@@ -86,7 +86,7 @@ it.each<[string, object]>([
   ['a test and a workout', editSession({ type: 'test' })],
   ['does not match its start time', editSession({ localDate: '2020-01-01' })],
   ['impossible rest', editSession({ rest: { startedAt: 1, endsAt: 2 } })],
-])('calls a file inconsistent and names "%s"', (expectedDetail, changes) => {
+])('returns backupInconsistent and names "%s"', (expectedDetail, changes) => {
   const error = getParseError(JSON.stringify({ ...backup, ...changes }))
   expect([error?.code, error?.userDetail]).toEqual(['backupInconsistent', expect.stringContaining(expectedDetail)])
 })
@@ -126,7 +126,7 @@ it.each<[string, string, () => string]>([
     'backupInconsistent',
     () => `${HEADER},"sessions":[${`{"sets":[${'{},'.repeat(1e4)}{}]},`.repeat(600)}{}]}`,
   ],
-])('refuses %s after parsing at most 2 MB and validating at most one session', (_, expectedCode, createText) => {
+])('rejects %s after parsing at most 2 MB and validating at most one session', (_, expectedCode, createText) => {
   const fileText = createText()
   const [parseJson, validateSession] = [
     vi.spyOn(JSON, 'parse'),

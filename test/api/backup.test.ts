@@ -102,7 +102,7 @@ describe('restore', () => {
     }
   })
 
-  it('refuses a file over 50 MB unread, and reads again after a failed read', async () => {
+  it('rejects a file over 50 MB unread, and reads again after a failed read', async () => {
     const app = await openPlacedApp()
     const readText = vi.fn().mockRejectedValueOnce(new Error('readText failed')).mockResolvedValue(text)
     const restoreFile = (sizeBytes: number) => app.client.backup.restoreBackup.mutate({ sizeBytes, readText })
@@ -138,7 +138,7 @@ it('exports a CSV row for each set', async () => {
   expect(Papa.parse(String(file?.content), { header: true })).toMatchObject({ errors: [], data: { length: 6 } })
 })
 
-it('shares no file that the reader would refuse for its size', async () => {
+it('shares no file that the reader would reject for its size', async () => {
   const app = await openPlacedApp()
   app.sqlDriver.connection.exec('update sessions set health_sample_id = hex(zeroblob(60000))')
   await expectRefusal(app, 'exportTooLarge', app.exportBackup)

@@ -18,7 +18,7 @@ beforeEach(async () => {
 })
 afterEach(() => void vi.useRealTimers())
 
-it('refuses a fourth workout without Pro, but not a test or the history', async () => {
+it('rejects a fourth workout without Pro, but not a test or the history', async () => {
   await expectRefusal(app, 'proRequired', () => app.startSession())
   await app.enterTest(30)
   expect(await app.listHistory()).toHaveLength(5)
@@ -36,7 +36,7 @@ it('buys once on a double press against a slow store, and unlocks the plan', asy
   expect((await app.getOverview()).access).toMatchObject({ product: 'lifetime', freeWorkoutsLeft: 0 })
 })
 
-it('refuses another product while a purchase is under way', async () => {
+it('rejects another product while a purchase is in progress', async () => {
   app.billing.setMode('slow')
   const purchase = app.buyPro()
   await expectRefusal(app, 'purchaseInProgress', () =>

@@ -21,7 +21,7 @@ it('reports database and validation errors without a rep count, id or SQL parame
   expect(textWithoutLocations).not.toMatch(/287|[0-9a-f]{8}-|params|actual_reps/)
 })
 
-it('does not report a refusal that the rules foresee', async () => {
+it('does not report an expected domain error', async () => {
   const app = await openPlacedApp()
   await app.performWorkout()
   await expectRefusal(app, 'planLocked', () => app.startSession())

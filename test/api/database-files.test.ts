@@ -31,7 +31,7 @@ const createNewerDatabase = () =>
     .exec(`insert into __drizzle_migrations (hash, created_at) values ('', ${Date.UTC(2200, 0)})`)
     .serialize()
 
-it('opens a version 1 database whole', async () => {
+it('opens a version 1 database with every record', async () => {
   const app = await openTestApp({ databaseSource: databaseBytes })
   app.clock.setTime(backupContent.exportedAt)
   expect(await app.dumpTables()).toMatchObject({ health_removals: [{}], widget_snapshot: [{ streak_weeks: 1 }] })
@@ -39,7 +39,7 @@ it('opens a version 1 database whole', async () => {
   await expectFixtureContent(app)
 })
 
-it('opens a version 2 database and restores a version 2 backup whole', async () => {
+it('opens a version 2 database and restores a version 2 backup with every record', async () => {
   const text = readFixture('backup-v2.json').toString()
   const { version, ...expectedContent } = JSON.parse(text)
   const openedApp = await openTestApp({ databaseSource: readFixture('database-v2.sqlite') })
@@ -56,7 +56,7 @@ it('opens a version 2 database and restores a version 2 backup whole', async () 
   }
 })
 
-it('restores a version 1 backup whole', async () => {
+it('restores a version 1 backup with every record', async () => {
   const app = await openTestApp()
   app.clock.setTime(backupContent.exportedAt)
   await app.restoreBackup(backupText)

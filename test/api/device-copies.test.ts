@@ -35,7 +35,7 @@ describe('the latest copy', () => {
     ])
   })
 
-  it('holds up no query or write while it is being saved', async () => {
+  it('blocks no query or write while it is being saved', async () => {
     const app = await openPlacedApp()
     const { openInMemory } = app.sqlDriver
     const saveAs = vi.fn(() => new Promise<void>(() => {}))

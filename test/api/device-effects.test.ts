@@ -76,16 +76,19 @@ it.each<[string, (sessionId: string) => Promise<unknown>]>([
       return app.client.lifecycle.applyDeadlines.mutate()
     },
   ],
-])('leaves no activity or alert after %s, even when earlier calls land after their timeout', async (_, endSession) => {
-  const calls = [suspendNextCall(app.liveActivity, 'showActivity'), suspendNextCall(app.notifier, 'schedule')]
-  const sessionId = await app.performWorkout([12])
-  await Promise.all(calls.map(({ suspended }) => suspended))
-  await endSession(sessionId)
-  await vi.advanceTimersByTimeAsync(60_000)
-  for (const { resumeCall } of calls) resumeCall()
-  expect(await getActivity()).toBeNull()
-  expect(await listAlertTimes('rest')).toEqual([])
-})
+])(
+  'leaves no activity or alert after %s, even when earlier calls settle after their timeout',
+  async (_, endSession) => {
+    const calls = [suspendNextCall(app.liveActivity, 'showActivity'), suspendNextCall(app.notifier, 'schedule')]
+    const sessionId = await app.performWorkout([12])
+    await Promise.all(calls.map(({ suspended }) => suspended))
+    await endSession(sessionId)
+    await vi.advanceTimersByTimeAsync(60_000)
+    for (const { resumeCall } of calls) resumeCall()
+    expect(await getActivity()).toBeNull()
+    expect(await listAlertTimes('rest')).toEqual([])
+  }
+)
 
 it("schedules reminders only while enabled, and none during the lock or after that day's session", async () => {
   const getNextReminder = async () => new Date(Math.min(...(await listAlertTimes('reminder'))))

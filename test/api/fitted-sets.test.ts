@@ -58,7 +58,7 @@ it('sizes the next sets by the effort, which can be changed', async () => {
   expect(await rateEffort('tooEasy')).toBeGreaterThan(await rateEffort('right'))
 })
 
-it('refuses an effort for a session with the table’s sets', async () => {
+it('rejects an effort for a session with the table’s sets', async () => {
   const app = await openPlacedApp()
   const sessionId = await app.performWorkout()
   await expectRefusal(app, 'invalidInput', () => app.client.plan.rateEffort.mutate({ sessionId, effort: 'right' }))

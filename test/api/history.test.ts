@@ -79,7 +79,7 @@ describe('statistics', () => {
     expect((await app.getOverview()).streakWeeks).toBe(0)
   })
 
-  it.each([-1, 0.5, 4053])('refuse the year %d periods ago', async periodsAgo => {
+  it.each([-1, 0.5, 4053])('reject the year %d periods ago', async periodsAgo => {
     const app = await openPlacedApp()
     await expectRefusal(app, 'invalidInput', () => app.client.progress.getPeriod.query({ type: 'year', periodsAgo }))
   })

@@ -76,7 +76,7 @@ describe('import', () => {
     expect(await getTotalReps(otherApp)).toBe(170)
   })
 
-  it('refuses what would not fit in a backup, and changes nothing', async () => {
+  it('rejects what would not fit in a backup, and changes nothing', async () => {
     const app = await openPlacedApp()
     const tables = await app.dumpTables()
     const text = createSheet(
@@ -199,7 +199,7 @@ describe('past workout', () => {
     ['invalidInput', '2026-01-05', []],
     ['invalidInput', '2026-01-05', [0]],
     ['invalidInput', '2026-01-05', [30_001]],
-  ])('is refused with %s for %s and %j', async (code, localDate, setReps) => {
+  ])('is rejected with %s for %s and %j', async (code, localDate, setReps) => {
     expect(await getErrorCode(savePastWorkout(await openPlacedApp(), localDate, setReps))).toBe(code)
   })
 

@@ -31,7 +31,7 @@ describe('settings', () => {
     { reminderWeekdays: [0] },
     { reminderMinuteOfDay: 1440 },
     { freeWorkoutsUsed: 0 },
-  ])('refuse %o', async changes => {
+  ])('reject %o', async changes => {
     const app = await openPlacedApp()
     await expectRefusal(app, 'invalidInput', () => app.client.settings.updateSettings.mutate(changes))
   })

@@ -24,7 +24,7 @@ describe('first test', () => {
     expect(badgeCodes.includes('goal200')).toBe(reps === 200)
   })
 
-  it('is required until one is completed, and refused afterwards', async () => {
+  it('is required until one is completed, and rejected afterwards', async () => {
     const app = await openTestApp()
     await app.sendCommand(await app.startSession('initialTest'), { type: 'quit' })
     await expectRefusal(app, 'testRequired', () => app.startSession())
@@ -116,7 +116,7 @@ describe('plan session', () => {
     expect((await app.startSession()) === sessionId).toBe(status === 'inProgress')
   })
 
-  it('refuses bad input', async () => {
+  it('rejects bad input', async () => {
     const app = await openPlacedApp()
     const sessionId = await app.startSession()
     for (const reps of [-1, 301, 1.5, NaN])

@@ -173,7 +173,7 @@ describe('a column of names', () => {
   })
 })
 
-describe('refusals', () => {
+describe('an unreadable file', () => {
   it.each([
     ['wrongEncoding', Buffer.from('\ufeffDate\tSit-ups\r\n2024-03-14\t20', 'utf16le').toString()],
     ['emptyFile', ''],
@@ -191,7 +191,7 @@ describe('refusals', () => {
     ['unclosedQuote', 'Date,Sit-ups,Notes\n2024-03-14,20,"sore\n2024-03-15,20,'],
     ['unclosedQuote', 'Date,Sit-ups,Notes\n2024-03-14,20,"sore\n2024-03-15,20,"fine"\n'],
     ['tooManyRows', 'a,1\n'.repeat(MAX_IMPORT_ROWS + 1)],
-  ])('refuses with %s (%#)', async (code, text) => {
+  ])('rejects with %s (%#)', async (code, text) => {
     await expect(readText(text)).rejects.toMatchObject({ code })
   })
 
@@ -200,14 +200,14 @@ describe('refusals', () => {
     ['archiveFile', 'Loop Habits CSV.ZIP', 1],
     ['workbookFile', 'log.xlsx', 1],
     ['jsonFile', 'upfold-backup.json', 1],
-  ])('refuses with %s before reading', async (code, fileName, sizeBytes) => {
+  ])('rejects with %s before reading', async (code, fileName, sizeBytes) => {
     await expect(readImportSource({ fileName, sizeBytes, readText: expect.unreachable })).rejects.toMatchObject({
       code,
     })
   })
 })
 
-it('refuses any table or gives workouts that the API accepts', async () => {
+it('rejects any table or gives workouts that the API accepts', async () => {
   const cellArbitrary = fc.oneof(
     fc.constantFrom('Date', 'Sit-ups', 'Exercise', 'Sets', 'Reps', '', '2024-03-14', '3/4/24', '3x20', '1e9', '25'),
     fc.string({ maxLength: 6 })

@@ -10,7 +10,7 @@ import type { StoredSession } from '@/mobile/domain/session/stored-session'
 import type { ApiRuntime } from '../unit-of-work'
 import { loadProfile } from '../use-cases/loaders'
 
-const STORE_TIMEOUT = { milliseconds: 20_000 }
+const HEALTH_STORE_TIMEOUT = { milliseconds: 20_000 }
 
 /** Stores the outcome of a write of `session`. A session corrected in the meantime stays pending. */
 const recordOutcome = (runtime: ApiRuntime, session: StoredSession, outcome: Partial<HealthSync>): Promise<void> =>
@@ -58,7 +58,7 @@ export const createHealthSync = (runtime: ApiRuntime, requestRun: () => void): H
     if (!isPermitted) return recordFailure()
     unsettledSessions.add(session)
     const write = writeSample(runtime, session).finally(() => unsettledSessions.delete(session))
-    await pTimeout(write, STORE_TIMEOUT).catch((error: unknown) => {
+    await pTimeout(write, HEALTH_STORE_TIMEOUT).catch((error: unknown) => {
       services.crashReporter.reportError(error, 'health.writeWorkout')
       if (unsettledSessions.has(session)) write.then(requestRun, requestRun)
       return recordFailure()
@@ -68,7 +68,7 @@ export const createHealthSync = (runtime: ApiRuntime, requestRun: () => void): H
   const removeSample = async (sessionId: string): Promise<void> => {
     // A late write would recreate the sample, so the removal stays queued until that write settles.
     const isFinal = ![...unsettledSessions].some(({ id }) => id === sessionId)
-    await pTimeout(services.healthStore.removeWorkout(sessionId), STORE_TIMEOUT)
+    await pTimeout(services.healthStore.removeWorkout(sessionId), HEALTH_STORE_TIMEOUT)
     if (isFinal) await runUnitOfWork(({ transaction }) => deleteHealthRemoval(transaction, sessionId))
   }
 

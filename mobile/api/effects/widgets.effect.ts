@@ -10,7 +10,7 @@ import type { ApiRuntime, UnitOfWork } from '../unit-of-work'
 import { loadProfile, loadWeekProgress } from '../use-cases/loaders'
 import { loadStartConditions } from '../use-cases/start-conditions'
 
-const loadSnapshot = async (work: UnitOfWork): Promise<WidgetSnapshot | null> => {
+const loadWidgetSnapshot = async (work: UnitOfWork): Promise<WidgetSnapshot | null> => {
   const { blocker, lockEndsAt } = await loadStartConditions(work, await loadProfile(work))
   if (blocker === 'testRequired') return null
   const lock = getLock(lockEndsAt, work.now)
@@ -33,7 +33,7 @@ const isUpToDate = (published: PublishedSnapshot, { updatedAt, ...values }: Publ
 export const syncWidgets = async ({ services, runUnitOfWork }: ApiRuntime): Promise<void> => {
   const { formatTag } = getActiveLocale()
   const update = await runUnitOfWork(async work => {
-    const snapshot = await loadSnapshot(work)
+    const snapshot = await loadWidgetSnapshot(work)
     const published = await findWidgetSnapshot(work.transaction)
     if (snapshot && published && isUpToDate(published, { ...snapshot, formatTag })) return null
     // Until the publisher confirms, what the widgets show is unknown.

@@ -1,6 +1,6 @@
 import { rethrowAs } from '@/mobile/domain/app-error'
+import { formatBackup } from '@/mobile/domain/backup/backup-format'
 import { summarizeBackup } from '@/mobile/domain/backup/backup-summary'
-import { formatBackup } from '@/mobile/domain/backup/format-backup'
 import { formatSetsCsv } from '@/mobile/domain/backup/sets-csv'
 import { toLocalDate } from '@/mobile/domain/time/local-date'
 
@@ -34,7 +34,7 @@ export const backupRouter = createRouter({
   /** What a restore would bring and what it would replace. Changes nothing. */
   previewRestore: baseProcedure.input(restoreSourceSchema).query(async ({ ctx, input }) => {
     const backup = await readRestoreSource(ctx.copies, input)
-    // A restore is the way out of an unreadable live file, so that must not fail its preview.
+    // A restore replaces an unreadable live file, so a read error must not fail its preview.
     const changes = await ctx.database
       .runTransaction(transaction => loadRestoreChanges(transaction, backup))
       .catch(() => null)

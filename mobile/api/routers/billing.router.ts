@@ -10,8 +10,8 @@ import { baseProcedure, createRouter } from '../trpc'
 import type { ApiRuntime } from '../unit-of-work'
 import { cacheEntitlement } from '../use-cases/start-conditions'
 
-/** Applies to the calls that show no store sheet. */
-const STORE_TIMEOUT_MS = 15_000
+/** Applies to the calls that show no purchase sheet. */
+const QUERY_TIMEOUT_MS = 15_000
 /** These leave time to sign in, and to add a payment method. */
 const RESTORE_TIMEOUT_MS = 30_000
 const PURCHASE_TIMEOUT_MS = 300_000
@@ -24,7 +24,7 @@ const withTimeout = <Result>(operation: Promise<Result>, milliseconds: number): 
   })
 
 const queryStore = <Result>(request: Promise<Result>): Promise<Result> =>
-  withTimeout(request.catch(rethrowAs('storeUnreachable')), STORE_TIMEOUT_MS)
+  withTimeout(request.catch(rethrowAs('storeUnreachable')), QUERY_TIMEOUT_MS)
 
 const purchaseProduct = async (runtime: ApiRuntime, productId: ProductId): Promise<PurchaseResult['status']> => {
   const result = await runtime.services.billing.purchase(productId).catch(rethrowAs('storeUnreachable'))
@@ -74,7 +74,7 @@ export const billingRouter = createRouter({
     return { isRestored: active }
   }),
 
-  /** Rejects with `storeUnreachable` and keeps the cached state when the store does not answer. */
+  /** Rejects with `storeUnreachable` and keeps the cached state when the billing service does not respond. */
   refreshEntitlement: baseProcedure.mutation(async ({ ctx }) => {
     await syncEntitlement(ctx, () => queryStore(ctx.services.billing.getEntitlement()))
   }),

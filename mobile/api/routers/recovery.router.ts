@@ -1,6 +1,5 @@
 import type { Backup } from '@/mobile/domain/backup/backup-format'
-import { summarizeBackup } from '@/mobile/domain/backup/backup-summary'
-import { getRestoreOutcome } from '@/mobile/domain/backup/compare-sessions'
+import { getRestoreOutcome, summarizeBackup } from '@/mobile/domain/backup/backup-summary'
 import type { DatabaseName } from '@/mobile/services/sql-driver/sql-driver'
 
 import { isLatestCopy, readRestoreSource, restoreSourceSchema } from '../recovery/restore-source'
@@ -12,7 +11,7 @@ const hasNewerSessions = (salvaged: Backup, copy: Backup | null): boolean => {
   return salvaged.sessions.some(session => getRestoreOutcome(session, copiedById.get(session.id)) === 'lost')
 }
 
-/** The ways out of a live file that fails. None of them needs that file to open. */
+/** Replaces a damaged live file. No procedure needs that file to open. */
 export const recoveryRouter = createRouter({
   /** The databases on the device that can be restored, the newest first. */
   listSources: baseProcedure.query(async ({ ctx }) => {

@@ -28,7 +28,7 @@ export const settingsRouter = createRouter({
 
   getNotificationPermission: baseProcedure.query(({ ctx }) => ctx.services.notifier.getPermissionStatus()),
 
-  /** A mutation, so that alerts that were refused for lack of permission are scheduled afterwards. */
+  /** A mutation, so that alerts that failed for lack of permission are scheduled afterwards. */
   requestNotificationPermission: baseProcedure.mutation(async ({ ctx }) => {
     const status = await ctx.services.notifier.requestPermission()
     if (status !== 'granted') throw new AppError('notificationsDenied', `permission status is "${status}"`)

@@ -1,7 +1,7 @@
 import type { Transaction } from '@/mobile/db/database'
 import { visitSessionRecords } from '@/mobile/db/session.dao'
 import type { Backup } from '@/mobile/domain/backup/backup-format'
-import { getRestoreOutcome } from '@/mobile/domain/backup/compare-sessions'
+import { getRestoreOutcome } from '@/mobile/domain/backup/backup-summary'
 
 export type RestoreChanges = { localSessionCount: number; lostSessionCount: number; changedSessionCount: number }
 

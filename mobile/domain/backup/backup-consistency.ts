@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants'
 
 import { getTableSets } from '../plan/plan'
-import { getTotalReps, isPassedPlanSession, type Session } from '../session/session'
+import { canBeCompleted, isPassedPlanSession, type Session } from '../session/session'
 import { getKindRules } from '../session/session-kinds'
 import type { StoredSession } from '../session/stored-session'
 import type { Backup } from './backup-format'
@@ -36,7 +36,7 @@ export const findSessionConflict = (session: StoredSession): string | null => {
     return 'has a date that does not match its start time'
   }
   if (!hasValidSetCount(session)) return 'has the wrong number of sets'
-  if (!getKindRules(session).isTest && session.status === 'completed' && getTotalReps(session) === 0) {
+  if (session.status === 'completed' && !canBeCompleted(session)) {
     return 'is completed but has no reps'
   }
   if (!hasValidRest(session)) return 'has an impossible rest'

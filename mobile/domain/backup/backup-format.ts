@@ -1,5 +1,6 @@
 import { z } from 'zod/v3'
 
+import { AppError } from '../app-error'
 import { FREE_WORKOUT_LIMIT } from '../entitlement/entitlement'
 import { storedChoiceSchema } from '../plan/plan-choice'
 import { badgeAwardSchema } from '../progress/badges'
@@ -7,6 +8,7 @@ import { integerSchema, timeSchema } from '../schemas'
 import { getKindRules } from '../session/session-kinds'
 import { storedSessionSchema } from '../session/stored-session'
 import { settingsSchema } from '../settings/settings'
+import { findRecordSpans } from './split-json'
 
 export const BACKUP_FORMAT = 'upfold-backup'
 export const BACKUP_VERSION = 2
@@ -33,4 +35,21 @@ export const getRestoredFreeCount = (backup: Backup, localFreeWorkoutsUsed: numb
     session => getKindRules(session).isPlanWorkout && session.status === 'completed'
   ).length
   return Math.max(localFreeWorkoutsUsed, backup.freeWorkoutsUsed, Math.min(FREE_WORKOUT_LIMIT, completedCount))
+}
+
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/g
+/** A UTF-16 code unit takes at most three bytes of UTF-8. */
+const MAX_EXTRA_BYTES = 2
+
+/** The file text of a valid `backup`. Throws `exportTooLarge` when it exceeds a size limit of the reader. */
+export const formatBackup = (backup: Backup): string => {
+  const text = JSON.stringify(backup)
+  try {
+    const maxSizeBytes = text.length + (text.match(NON_ASCII_PATTERN)?.length ?? 0) * MAX_EXTRA_BYTES
+    if (maxSizeBytes > MAX_BACKUP_BYTES) throw new RangeError(`${maxSizeBytes} bytes are above ${MAX_BACKUP_BYTES}`)
+    findRecordSpans(text)
+  } catch (cause) {
+    throw new AppError('exportTooLarge', 'backup exceeds a limit of the reader', { cause })
+  }
+  return text
 }

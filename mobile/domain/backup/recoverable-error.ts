@@ -1,6 +1,6 @@
 import { findAppError } from '../app-error'
 
-/** Whether replacing the database can end `error`. After a full disk or a downgrade, the data itself is sound. */
+/** Whether replacing the database can resolve `error`. After a full disk or a downgrade, the data is intact. */
 export const isRecoverableError = (error: unknown): boolean => {
   const code = findAppError(error)?.code
   return code !== 'storageFull' && code !== 'databaseNewer'

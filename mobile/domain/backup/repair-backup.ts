@@ -60,7 +60,7 @@ export const repairSession = (
     ...session,
     type: getKindRules(session).type,
     passed: isPassedPlanSession(session),
-    // A workout cannot go on without its targets.
+    // A session cannot be resumed without its `targetReps`.
     status: status === 'inProgress' ? 'abandoned' : status,
     endedAt: Math.max(session.startedAt, session.endedAt ?? session.lastActivityAt),
     rest: null,
@@ -87,6 +87,6 @@ export const repairBackup = ({ sessions, ...fields }: Backup): { backup: Backup;
     sessions.some(({ id }) => id === badge.sessionId) ? badge : { ...badge, sessionId: null }
   )
   const backup = { ...data, badges, sessions }
-  if (findBackupConflict(backup)) throw new AppError('databaseCorrupt', 'stored data contradicts itself')
+  if (findBackupConflict(backup)) throw new AppError('databaseCorrupt', 'the stored records fail findBackupConflict')
   return { backup, omittedCount }
 }

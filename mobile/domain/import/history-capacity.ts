@@ -1,4 +1,4 @@
-import { MAX_BACKUP_MEGABYTES } from '../backup/backup-format'
+import { MAX_BACKUP_BYTES } from '../backup/backup-format'
 
 export type HistorySize = { sessionCount: number; setCount: number }
 
@@ -14,4 +14,4 @@ export const estimateBackupBytes = ({ sessionCount, setCount }: HistorySize): nu
 
 /** An import must leave a history whose backup can still be restored. */
 export const fitsInBackup = (size: HistorySize): boolean =>
-  estimateBackupBytes(size) <= MAX_IMPORTED_SHARE * MAX_BACKUP_MEGABYTES * 1_000_000
+  estimateBackupBytes(size) <= MAX_IMPORTED_SHARE * MAX_BACKUP_BYTES

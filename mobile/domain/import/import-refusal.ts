@@ -24,7 +24,7 @@ export class ImportRefusal extends Error {
   readonly rowNumber: number | undefined
 
   constructor(code: RefusalCode, rowNumber?: number) {
-    super(`import file was refused with "${code}"${rowNumber === undefined ? '' : ` at row ${rowNumber}`}`)
+    super(`import file was rejected with "${code}"${rowNumber === undefined ? '' : ` at row ${rowNumber}`}`)
     this.code = code
     this.rowNumber = rowNumber
   }
@@ -37,7 +37,7 @@ const REFUSED_EXTENSIONS: [RefusalCode, RegExp][] = [
   ['binaryFile', /\.(pdf|docx?|jpe?g|png|heic|mp4|mov|db|sqlite|fitnotes)$/i],
 ]
 
-/** Throws the refusals that need no content, so that such a file is never read. */
+/** Throws for an unsupported `fileName` or `sizeBytes`, so that such a file is never read. */
 export const assertImportableFile = ({ fileName, sizeBytes }: { fileName: string; sizeBytes: number }): void => {
   const code = REFUSED_EXTENSIONS.find(([, pattern]) => pattern.test(fileName))?.[0]
   if (code) throw new ImportRefusal(code)

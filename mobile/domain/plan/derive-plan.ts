@@ -10,10 +10,10 @@ import { INITIAL_PLAN, type PlanState } from './plan-state'
 import { applyPlanEvents, getNextRound, type PassOutcome, type PlanEvent } from './plan.events'
 import { isPartialPass } from './version-1'
 
-type SessionRecord = Session & { sequence: number }
+type SequencedSession = Session & { sequence: number }
 
 /** Sessions and choices share one `sequence`. The order within each array does not matter. */
-export type PlanHistory = { sessions: readonly SessionRecord[]; choices: readonly StoredChoice[] }
+export type PlanHistory = { sessions: readonly SequencedSession[]; choices: readonly StoredChoice[] }
 
 const toAttempt = (session: Session): Attempt => ({
   targets: session.sets.map(({ targetReps }) => targetReps),
@@ -32,7 +32,7 @@ const getDayAfterPass = (session: Session): Omit<PassOutcome, 'isFitted' | 'fit'
 }
 
 /** Reads nothing but `session`, so no change to an earlier record moves the plan that rests on it. */
-const createPassEvent = (session: SessionRecord): PlanEvent => {
+const createPassEvent = (session: SequencedSession): PlanEvent => {
   const { sequence } = session
   const outcome = {
     isFitted: session.sizing === 'fitted' || isPartialPass(session),
@@ -44,7 +44,7 @@ const createPassEvent = (session: SessionRecord): PlanEvent => {
     : { type: 'MaintenancePassed', sequence, outcome }
 }
 
-const createResultEvent = (session: SessionRecord): PlanEvent | null => {
+const createResultEvent = (session: SequencedSession): PlanEvent | null => {
   const { id, sequence, kind } = session
   const reps = getBestSetReps(session)
   return match(getKindRules(session).type)
@@ -66,8 +66,8 @@ const createResultEvent = (session: SessionRecord): PlanEvent | null => {
     .exhaustive()
 }
 
-/** A session dated after `now` shows a wrong clock, not a break before it. */
-export const listSessionEvents = (session: SessionRecord, now: number): PlanEvent[] => {
+/** A `startedAt` after `now` comes from a wrong clock, so it gives no `TimePassed` event. */
+export const listSessionEvents = (session: SequencedSession, now: number): PlanEvent[] => {
   if (session.status === 'inProgress') return []
   const goalEvents: PlanEvent[] = getBestSetReps(session) >= GOAL_REPS ? [{ type: 'GoalReached' }] : []
   const resultEvent = session.status === 'completed' ? createResultEvent(session) : null

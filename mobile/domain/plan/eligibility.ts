@@ -7,7 +7,7 @@ export type SessionRequest = 'plan' | 'extraSet' | TestKind
 
 type StartContext = { plan: PlanState; conditions: StartConditions; now: number }
 
-/** The kind of session that `request` starts. Throws an `AppError` when the rules refuse it. */
+/** The kind of session that `request` starts. Throws an `AppError` when `plan` or `conditions` does not allow it. */
 export const resolveSessionKind = (request: SessionRequest, { plan, conditions, now }: StartContext): SessionKind => {
   if (plan.initialTestReps === null) {
     if (request === 'initialTest') return request
@@ -20,8 +20,8 @@ export const resolveSessionKind = (request: SessionRequest, { plan, conditions, 
   if (request !== 'plan') return request
   const availability = getAvailability(conditions, now)
   if (availability !== 'ready') {
-    const isLocked = availability === 'done' || availability === 'restDay'
-    throw new AppError(isLocked ? 'planLocked' : availability, `availability is "${availability}"`)
+    const isInCooldown = availability === 'done' || availability === 'restDay'
+    throw new AppError(isInCooldown ? 'planLocked' : availability, `availability is "${availability}"`)
   }
   return plan.phase === 'maintenance' ? 'maintenance' : 'day'
 }

@@ -10,7 +10,8 @@ type WeekState = { weekSessionCount: number; streakWeeks: number; lockEndsAt: nu
 
 /**
  * The latest start of the next session that still leaves room for the week's third one, when the locks leave less
- * than a day to spare. Null when there is more time, no chance, or nothing at stake.
+ * than a day to spare. Null when the slack is a day or more or not positive, when the week is full, and when
+ * `weekSessionCount` and `streakWeeks` are both 0.
  */
 export const getStreakDeadline = ({ weekSessionCount, streakWeeks, lockEndsAt, now }: WeekState): number | null => {
   const remainingCount = SESSIONS_PER_STREAK_WEEK - weekSessionCount

@@ -6,15 +6,14 @@ import { AppError } from '../app-error'
 import { countModeSchema, integerSchema, repCountSchema } from '../schemas'
 import { settingsSchema } from '../settings/settings'
 import {
+  canBeCompleted,
   getCountMode,
   getCurrentSet,
   getExpiryTime,
-  getTotalReps,
   isOnLastSet,
   setIndexSchema,
   type Session,
 } from './session'
-import { getKindRules } from './session-kinds'
 import { applySessionEvents, type SessionEvent } from './session.events'
 
 export const REST_EXTENSION_SECONDS = 15
@@ -61,22 +60,18 @@ const decideCorrection = (session: Session, setIndex: number, reps: number, now:
     throw new AppError('invalidInput', `setIndex ${setIndex} is not a finished set`)
   }
   if (set.actualReps === reps) return null
-  if (
-    !getKindRules(session).isTest &&
-    session.status === 'completed' &&
-    getTotalReps(session) - set.actualReps + reps === 0
-  ) {
+  const event: SessionEvent = { type: 'SetCorrected', occurredAt: now, setIndex, reps }
+  if (session.status === 'completed' && !canBeCompleted(applySessionEvents(session, [event]))) {
     throw new AppError('sessionEmpty', `a completed session of kind "${session.kind}" must keep at least 1 rep`)
   }
-  return { type: 'SetCorrected', occurredAt: now, setIndex, reps }
+  return event
 }
 
 const decideFinish = (session: Session, restSeconds: number, occurredAt: number): SessionEvent => {
   if (!isOnLastSet(session)) {
     return { type: 'SetFinished', occurredAt, restEndsAt: occurredAt + restSeconds * millisecondsInSecond }
   }
-  const isEmpty = !getKindRules(session).isTest && getTotalReps(session) === 0
-  return { type: isEmpty ? 'SessionAbandoned' : 'SessionCompleted', occurredAt }
+  return { type: canBeCompleted(session) ? 'SessionCompleted' : 'SessionAbandoned', occurredAt }
 }
 
 const decideCommandEvent = (session: Session, command: SessionCommand, occurredAt: number): SessionEvent | null => {

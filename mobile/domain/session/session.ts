@@ -122,6 +122,9 @@ export const hasReachedTarget = ({ actualReps, targetReps }: SetRecord): boolean
 export const isPassedPlanSession = (session: Session): boolean =>
   getKindRules(session).isPlanWorkout && session.status === 'completed' && session.sets.every(hasReachedTarget)
 
+/** Only a test can be completed with 0 reps. */
+export const canBeCompleted = (session: Session): boolean => getKindRules(session).isTest || getTotalReps(session) > 0
+
 /** The all-out set of fitted sets. Passed or not, it is never repeated. */
 export const isRoundEnd = (session: Session): boolean =>
   getKindRules(session).isPlanDay && session.sizing === 'fitted' && isGoalDay(session)
