@@ -4,10 +4,8 @@ const DARK_PALETTE = {
   background: '#121212',
   card: '#1e1e1e',
   border: '#2a2a2a',
-  /** An unfilled square, ring or chart column. */
+  /** Unfilled part of a bar, ring or square. */
   track: '#363636',
-  /** Unfilled part and edge of a bar; 3:1 against `accent`. */
-  barTrack: '#363636',
   /** Boundary of a control; 3:1 against `background` and `card`. */
   outline: '#7c7c7c',
   text: '#ffffff',
@@ -38,7 +36,6 @@ const LIGHT_PALETTE: Palette = {
   card: '#ffffff',
   border: '#e0ded6',
   track: '#dddacf',
-  barTrack: '#3a372f',
   outline: '#858278',
   text: '#171613',
   textMuted: '#5c5a52',

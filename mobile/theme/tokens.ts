@@ -18,6 +18,7 @@ export const TEXT_SIZES = {
   numeral: { fontSize: 26, lineHeight: 32 },
   title: { fontSize: 28, lineHeight: 34 },
   large: { fontSize: 30, lineHeight: 36 },
+  display: { fontSize: 42, lineHeight: 44 },
   hero: { fontSize: 60, lineHeight: 72 },
 } as const
 

@@ -69,7 +69,7 @@ const Heading = ({ section, headlineColor, fontSize, maxLines, colors }: Heading
   <FlexWidget style={{ width: 'match_parent' }}>
     <FlexWidget style={ROW_STYLE}>
       <FlexWidget
-        style={{ width: ACCENT_BAR_WIDTH, height: fontSize + CAPTION_FONT_SIZE, backgroundColor: colors.accentGraphic }}
+        style={{ width: ACCENT_BAR_WIDTH, height: fontSize + CAPTION_FONT_SIZE, backgroundColor: colors.accent }}
       />
       <FlexWidget style={{ marginLeft: SPACING.sm }}>
         <Caption text={section.title} color={colors.accentText} letterSpacing={1.5} />
@@ -113,7 +113,7 @@ export const TodayWidget = ({ content, size, colorScheme, width, height }: Today
       <FlexWidget style={COLUMN_STYLE}>
         <Heading section={status} headlineColor={status.isDone ? colors.success : colors.text} {...headingProps} />
         <FlexWidget style={{ width: 'match_parent' }}>
-          <FlexWidget style={{ width: 'match_parent', height: 1, backgroundColor: colors.accentGraphic }} />
+          <FlexWidget style={{ width: 'match_parent', height: 1, backgroundColor: colors.accent }} />
           <FlexWidget style={{ ...ROW_STYLE, marginTop: padding / 2, flexGap: SPACING.sm }}>
             <Figure text={streak.figure} color={colors.accentText} fontSize={Math.min(fontSize, 30)} />
             <Caption text={streak.caption} color={colors.textMuted} maxLines={maxLines} />

@@ -58,7 +58,7 @@ export const TodayWidget = ({ content, theme }: TodayWidgetProps, environment: W
 
   const renderHeading = (title: string, headline: string, color: string): JSX.Element => (
     <HStack spacing={8}>
-      <Rectangle modifiers={[foregroundStyle(palette.accentGraphic), frame({ width: 3, height: 42 })]} />
+      <Rectangle modifiers={[foregroundStyle(palette.accent), frame({ width: 3, height: 42 })]} />
       <VStack alignment="leading" spacing={-9}>
         {renderText(title, theme.fonts.strong, 12, palette.accentText, 1.5)}
         {renderText(headline, theme.fonts.display, 30, color)}
@@ -83,7 +83,7 @@ export const TodayWidget = ({ content, theme }: TodayWidgetProps, environment: W
         )}
         {renderCaption(content.status.detail)}
         <Spacer minLength={2} />
-        <Rectangle modifiers={[foregroundStyle(palette.accentGraphic), frame({ height: 1 })]} />
+        <Rectangle modifiers={[foregroundStyle(palette.accent), frame({ height: 1 })]} />
         <HStack alignment="firstTextBaseline" spacing={6} modifiers={[padding({ bottom: -8 })]}>
           {renderText(content.streak.figure, theme.fonts.display, 26, palette.accentText)}
           {renderCaption(content.streak.caption)}

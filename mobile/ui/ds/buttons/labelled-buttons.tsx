@@ -17,7 +17,7 @@ type ButtonProps = {
   isDisabled?: boolean
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean
-  /** For a label with a unit symbol, which must not be uppercased. */
+  /** For a minor action, or a label with a unit symbol, which must not be uppercased. */
   keepsCase?: boolean
 }
 
@@ -33,7 +33,7 @@ const createButton = (labelColor: ColorToken, getSurfaceStyle: (palette: Palette
       borderRadius: RADII.control,
       ...getSurfaceStyle(palette),
     },
-    originalCase: { textTransform: 'none' },
+    originalCase: { textTransform: 'none', letterSpacing: 0 },
   }))
   return function Button({ label, spokenLabel, onPress, isDisabled, isBusy, keepsCase }) {
     const styles = useStyles()

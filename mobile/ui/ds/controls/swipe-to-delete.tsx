@@ -6,17 +6,16 @@ import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
 
 import { useReducedMotion } from '../layout'
+import { useAnimatedValue } from '../motion'
 import { Icon } from '../typography'
+import { isHorizontalSwipe, SWIPE_TRIGGER_DISTANCE } from './swipe-gesture'
 import { SwipeChangeContext } from './swipe-list'
-
-const CAPTURE_DISTANCE = 12
-const TRIGGER_DISTANCE = 72
 
 /** Calls `onDelete` after a swipe to the left. `onDelete` must keep its identity during the gesture. */
 export const SwipeToDelete = ({ onDelete, children }: PropsWithChildren<{ onDelete: () => void }>): ReactElement => {
   const styles = useStyles()
   const isMotionReduced = useReducedMotion()
-  const [translateX] = useState(() => new Animated.Value(0))
+  const translateX = useAnimatedValue(0)
   const [isSwiping, setIsSwiping] = useState(false)
   const onSwipeChange = useContext(SwipeChangeContext)
   useEffect(() => {
@@ -31,14 +30,14 @@ export const SwipeToDelete = ({ onDelete, children }: PropsWithChildren<{ onDele
         () => setIsSwiping(false)
       )
     return PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => dx < -CAPTURE_DISTANCE && Math.abs(dx) > 2 * Math.abs(dy),
+      onMoveShouldSetPanResponderCapture: (_, gesture) => gesture.dx < 0 && isHorizontalSwipe(gesture),
       onPanResponderGrant: () => setIsSwiping(true),
       onPanResponderMove: (_, { dx }) => translateX.setValue(Math.min(0, dx)),
       onPanResponderTerminationRequest: () => false,
       onPanResponderTerminate: resetPosition,
       onPanResponderRelease: (_, { dx }) => {
         resetPosition()
-        if (dx < -TRIGGER_DISTANCE) onDelete()
+        if (dx < -SWIPE_TRIGGER_DISTANCE) onDelete()
       },
     })
   }, [isMotionReduced, onDelete, translateX])

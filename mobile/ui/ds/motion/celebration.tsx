@@ -7,6 +7,7 @@ import { DURATIONS_MS } from '@/mobile/theme/tokens'
 import { useReducedMotion } from '../layout'
 import { createTiming, useAnimatedValue } from './animated-values'
 
+const DEFAULT_RADIUS = 96
 const PARTICLE_COUNT = 18
 const PARTICLES = Array.from({ length: PARTICLE_COUNT }, (_, index) => ({
   angle: `${(360 * index) / PARTICLE_COUNT}deg`,
@@ -14,7 +15,10 @@ const PARTICLES = Array.from({ length: PARTICLE_COUNT }, (_, index) => ({
 }))
 
 /** Scales its children in once, inside a burst of particles that travel `radius` points from their centre. */
-export const Celebration = ({ children, radius = 96 }: PropsWithChildren<{ radius?: number }>): ReactElement => {
+export const Celebration = ({
+  children,
+  radius = DEFAULT_RADIUS,
+}: PropsWithChildren<{ radius?: number }>): ReactElement => {
   const styles = useStyles()
   const [isRunning, setIsRunning] = useState(!useReducedMotion())
   const progress = useAnimatedValue(isRunning ? 0 : 1)
@@ -36,6 +40,7 @@ export const Celebration = ({ children, radius = 96 }: PropsWithChildren<{ radiu
             const transform = [
               { rotate: angle },
               { translateX: progress.interpolate({ inputRange: [0, 1], outputRange }) },
+              { scale: Math.min(1, radius / DEFAULT_RADIUS) },
             ]
             return (
               <Animated.View

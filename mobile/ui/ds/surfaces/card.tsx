@@ -1,11 +1,15 @@
 import type { PropsWithChildren, ReactElement } from 'react'
-import { View } from 'react-native'
+import { View, type ViewProps } from 'react-native'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { ColorSchemeContext } from '@/mobile/theme/palette-context'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
 
-export const Card = ({ children }: PropsWithChildren): ReactElement => <View style={useStyles().card}>{children}</View>
+type CardProps = Pick<ViewProps, 'children' | 'style'>
+
+export const Card = ({ children, style }: CardProps): ReactElement => (
+  <View style={[useStyles().card, style]}>{children}</View>
+)
 
 /** A card that asks for a decision or celebrates. */
 export const HighlightCard = ({ children }: PropsWithChildren): ReactElement => {
@@ -14,9 +18,9 @@ export const HighlightCard = ({ children }: PropsWithChildren): ReactElement => 
 }
 
 /** The main card of a screen. Its subtree takes the dark palette in both themes, so gold text stays gold. */
-export const HeroCard = ({ children }: PropsWithChildren): ReactElement => (
+export const HeroCard = (props: CardProps): ReactElement => (
   <ColorSchemeContext value="dark">
-    <Card>{children}</Card>
+    <Card {...props} />
   </ColorSchemeContext>
 )
 

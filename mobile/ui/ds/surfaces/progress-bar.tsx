@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Animated, View } from 'react-native'
+import { Animated, StyleSheet, View } from 'react-native'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { usePalette } from '@/mobile/theme/palette-context'
@@ -7,6 +7,8 @@ import type { ColorToken } from '@/mobile/theme/palettes'
 import { DURATIONS_MS, RADII } from '@/mobile/theme/tokens'
 
 import { useAnimatedTransition } from '../motion'
+
+const EDGE_WIDTH = 1
 
 /** The bar grows from `initialFraction` when it mounts, and follows each change of `fraction`. */
 type FractionProps = { fraction: number; initialFraction?: number }
@@ -19,10 +21,15 @@ export const BarTrack = ({
   height,
 }: BarStyleProps & { fraction: Animated.Value }): ReactElement => {
   const styles = useStyles()
-  const fillStyle = { height, backgroundColor: usePalette()[color], transform: [{ scaleX: fraction }] }
+  const palette = usePalette()
+  const transform = [{ scaleX: fraction }]
+  const edgeColor = palette[color === 'accent' ? 'accentGraphic' : color]
   return (
-    <View style={styles.track}>
-      <Animated.View style={[styles.fill, fillStyle]} />
+    <View style={[styles.track, { height }]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.edge, { backgroundColor: edgeColor, transform }]} />
+      <View style={styles.interior}>
+        <Animated.View style={[styles.fill, { backgroundColor: palette[color], transform }]} />
+      </View>
     </View>
   )
 }
@@ -31,11 +38,12 @@ export const BarTrack = ({
 export const FillBar = ({
   fraction,
   initialFraction = fraction,
+  durationMs = DURATIONS_MS.grow,
   ...styleProps
-}: FractionProps & BarStyleProps): ReactElement => {
+}: FractionProps & BarStyleProps & { durationMs?: number }): ReactElement => {
   const animatedFraction = useAnimatedTransition(Math.min(1, fraction), {
     initialValue: Math.min(1, initialFraction),
-    durationMs: DURATIONS_MS.grow,
+    durationMs,
   })
   return <BarTrack fraction={animatedFraction} {...styleProps} />
 }
@@ -54,13 +62,9 @@ export const ProgressBar = ({ fraction, initialFraction, label }: FractionProps 
 )
 
 const useStyles = createStyleHook(palette => ({
-  track: {
-    alignSelf: 'stretch',
-    overflow: 'hidden',
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: palette.barTrack,
-    backgroundColor: palette.barTrack,
-  },
-  fill: { transformOrigin: 'left' },
+  track: { alignSelf: 'stretch', overflow: 'hidden', borderRadius: RADII.control, backgroundColor: palette.track },
+  edge: { transformOrigin: 'left' },
+  interior: { flex: 1, margin: EDGE_WIDTH, overflow: 'hidden', borderRadius: RADII.control - EDGE_WIDTH },
+  // A border would shrink with the scale. This is as wide as the track, and ends `EDGE_WIDTH` before the edge layer.
+  fill: { flex: 1, marginLeft: -2 * EDGE_WIDTH, transformOrigin: 'left' },
 }))

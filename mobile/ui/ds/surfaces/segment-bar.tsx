@@ -17,7 +17,7 @@ export const SegmentBar = ({
         <FillBar
           fraction={Number(index < filledCount)}
           initialFraction={Number(index < initialFilledCount)}
-          height={5}
+          height={8}
         />
       </Fill>
     ))}

@@ -8,6 +8,8 @@ import { Paragraph, type StyledTextProps } from './text'
 
 const KEY_PHRASE_DELIMITER = '**'
 
+export const stripMarkup = (text: string): string => text.replaceAll(KEY_PHRASE_DELIMITER, '')
+
 /** A paragraph whose `**key phrases**` are gold. The markup keeps a sentence in one string, for translation. */
 export const RichParagraph = ({
   text,
