@@ -1,29 +1,23 @@
-import { useEffect, useState, type ReactElement } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { useEffect, type ReactElement } from 'react'
+import { Animated, Platform, StyleSheet, View } from 'react-native'
 
 import { GOAL_REPS } from '@/mobile/domain/plan/plan'
 import { getCurrentSet, isOnLastSet } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
-import { SPACING } from '@/mobile/theme/tokens'
+import { usePalette } from '@/mobile/theme/palette-context'
+import { RADII, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { COUNT_MODE_CONTENT } from '@/mobile/ui/components/count-modes'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { SpreadRow } from '@/mobile/ui/ds/layout'
-import { FillBar } from '@/mobile/ui/ds/surfaces'
+import { BarTrack } from '@/mobile/ui/ds/surfaces'
 import { FittedNumeral, Footnote, Numeral } from '@/mobile/ui/ds/typography'
-import { runAfterFrame } from '@/mobile/workout/runtime/run-after-frame'
-import {
-  selectCountMode,
-  selectRepCount,
-  selectRepsToBeat,
-  selectTargetReps,
-  type WorkoutState,
-} from '@/mobile/workout/workout-state'
+import { selectCountMode, selectRepCount, selectRepsToBeat, type WorkoutState } from '@/mobile/workout/workout-state'
 
+import { selectIsRecordBeaten, selectIsTargetReached } from './counter-selectors'
 import { formatHeardText } from './heard-text'
 import { TouchSurface } from './touch-surface'
+import { useRepMotion } from './use-rep-motion'
 import { useWorkout, useWorkoutState } from './workout-context'
-
-const selectIsTargetReached = (state: WorkoutState): boolean => selectRepCount(state) >= selectTargetReps(state)
 
 /** Null for a set whose only target is the number to beat. */
 const selectTargetText = (state: WorkoutState): string | null => {
@@ -43,28 +37,12 @@ const selectHint = (state: WorkoutState): string => {
   return isTracking ? trackingHint : waitingHint
 }
 
-const selectTargetFraction = (state: WorkoutState): number =>
-  Math.min(1, selectRepCount(state) / selectTargetReps(state))
-
-/** The only component that renders in a rep's frame. `TargetBar` follows in the next. */
+/** The only component that renders in a rep's frame. `useRepMotion` starts in the next. */
 const CountDigits = (): string => String(useWorkoutState(selectRepCount))
-
-const TargetBar = (): ReactElement => {
-  const { store } = useWorkout()
-  const [fraction, setFraction] = useState(() => selectTargetFraction(store.getState()))
-  useEffect(
-    () =>
-      store.subscribe((state, previous) => {
-        if (state.session !== previous.session) runAfterFrame(() => setFraction(selectTargetFraction(store.getState())))
-      }),
-    [store]
-  )
-  return <FillBar fraction={fraction} color={fraction < 1 ? 'accentGraphic' : 'success'} height={20} />
-}
 
 const RecordLabel = ({ isOnlyTarget }: { isOnlyTarget: boolean }): ReactElement | null => {
   const repsToBeat = useWorkoutState(selectRepsToBeat)
-  const isBeaten = useWorkoutState(state => repsToBeat !== null && selectRepCount(state) > repsToBeat)
+  const isBeaten = useWorkoutState(selectIsRecordBeaten)
   if (repsToBeat === null) return null
   const color = isOnlyTarget ? 'accentText' : 'textMuted'
   return (
@@ -101,6 +79,8 @@ export const RepCounter = (): ReactElement => {
   const isTargetReached = useWorkoutState(selectIsTargetReached)
   const targetText = useWorkoutState(selectTargetText)
   const digitCount = useWorkoutState(state => String(selectRepCount(state)).length)
+  const { numeralScale, targetFraction, flashOpacity } = useRepMotion()
+  const flashStyle = { opacity: flashOpacity, backgroundColor: usePalette().success }
   useRepAnnouncements()
   return (
     <TouchSurface
@@ -110,15 +90,18 @@ export const RepCounter = (): ReactElement => {
       style={styles.counter}
     >
       <View style={styles.content}>
-        <FittedNumeral
-          testID="rep-count"
-          accessibilityLiveRegion="polite"
-          pattern={'0'.repeat(digitCount)}
-          color={isTargetReached ? 'success' : 'text'}
-        >
-          <CountDigits />
-        </FittedNumeral>
-        <TargetBar />
+        <Animated.View style={[styles.flash, flashStyle]} />
+        <Animated.View style={[styles.numeral, { transform: [{ scale: numeralScale }] }]}>
+          <FittedNumeral
+            testID="rep-count"
+            accessibilityLiveRegion="polite"
+            pattern={'0'.repeat(digitCount)}
+            color={isTargetReached ? 'success' : 'text'}
+          >
+            <CountDigits />
+          </FittedNumeral>
+        </Animated.View>
+        <BarTrack fraction={targetFraction} color={isTargetReached ? 'success' : 'accent'} height={20} />
         <SpreadRow style={styles.targets}>
           {targetText !== null && (
             <Numeral color={isTargetReached ? 'success' : 'accentText'} style={styles.target}>
@@ -136,8 +119,18 @@ export const RepCounter = (): ReactElement => {
 const styles = StyleSheet.create({
   counter: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   content: { flex: 1, paddingHorizontal: SPACING.xl },
+  flash: {
+    position: 'absolute',
+    top: 0,
+    bottom: -SPACING.sm,
+    left: SPACING.sm,
+    right: SPACING.sm,
+    borderRadius: RADII.card,
+    pointerEvents: 'none',
+  },
+  numeral: { flex: 1 },
   targets: { marginTop: SPACING.sm, alignItems: 'baseline', justifyContent: 'center', columnGap: SPACING.lg },
-  target: { fontSize: 32, lineHeight: 39 },
-  record: { fontSize: 22, lineHeight: 27 },
+  target: TEXT_SIZES.large,
+  record: TEXT_SIZES.heading,
   hint: { flexShrink: 0 },
 })

@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
@@ -5,12 +6,13 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { getElementAt } from '@/mobile/domain/arrays'
 import { REST_EXTENSION_SECONDS } from '@/mobile/domain/session/session.commands'
 import { formatCount } from '@/mobile/text/locale-format'
-import { MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
+import { DURATIONS_MS, MAX_CONTENT_WIDTH, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { formatMinutesAndSeconds } from '@/mobile/ui/components/duration-text'
 import { formatSetTargets } from '@/mobile/ui/components/plan-text'
 import { BorderedButton, Touchable } from '@/mobile/ui/ds/buttons'
 import { Stack } from '@/mobile/ui/ds/layout'
-import { FillBar } from '@/mobile/ui/ds/surfaces'
+import { Celebration, FadeIn, Pulse } from '@/mobile/ui/ds/motion'
+import { FillBar, HeroCard } from '@/mobile/ui/ds/surfaces'
 import { FittedNumeral, Footnote, Icon, Numeral } from '@/mobile/ui/ds/typography'
 import { selectCountMode } from '@/mobile/workout/workout-state'
 
@@ -19,6 +21,9 @@ import { RestAlertOffer } from './rest-alert-offer'
 import { useWorkout, useWorkoutState } from './workout-context'
 import { WorkoutStage } from './workout-stage'
 
+/** The timer pulses on each of a rest's last seconds. */
+const PULSED_SECOND_COUNT = 3
+
 const Countdown = (): ReactElement | null => {
   const secondsLeft = useWorkoutState(state => state.restSecondsLeft)
   const rest = useWorkoutState(({ session }) => session.rest)
@@ -26,15 +31,21 @@ const Countdown = (): ReactElement | null => {
   const timeText = formatMinutesAndSeconds(secondsLeft)
   return (
     <View style={styles.countdown}>
-      <FittedNumeral
-        role="timer"
-        aria-label={`Rest, ${formatCount(secondsLeft, 'second')} left`}
-        pattern={timeText}
-        color="accentText"
-      >
-        {timeText}
-      </FittedNumeral>
-      <FillBar fraction={(secondsLeft * 1000) / (rest.endsAt - rest.startedAt)} height={20} />
+      <Pulse trigger={Math.min(secondsLeft, PULSED_SECOND_COUNT + 1)} peakScale={1.08} style={styles.fill}>
+        <FittedNumeral
+          role="timer"
+          aria-label={`Rest, ${formatCount(secondsLeft, 'second')} left`}
+          pattern={timeText}
+          color="accentText"
+        >
+          {timeText}
+        </FittedNumeral>
+      </Pulse>
+      <FillBar
+        fraction={(secondsLeft * 1000) / (rest.endsAt - rest.startedAt)}
+        durationMs={DURATIONS_MS.enter}
+        height={12}
+      />
     </View>
   )
 }
@@ -63,6 +74,9 @@ const FinishedSetButton = (): ReactElement => {
       onPress={() => sendEvent({ type: 'DialogOpened', dialog: { type: 'changeSet', setIndex } })}
       style={styles.finishedSet}
     >
+      <Celebration radius={28}>
+        <Icon glyph={CircleCheck} color="success" />
+      </Celebration>
       <Footnote>{label}</Footnote>
       <Icon glyph={Pencil} color="textMuted" size={16} />
     </Touchable>
@@ -84,10 +98,14 @@ export const RestView = (): ReactElement => {
         />
       }
     >
-      <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
-        <Countdown />
+      <ScrollView style={styles.fill} contentContainerStyle={styles.content}>
+        <FadeIn style={styles.timerCard}>
+          <HeroCard style={styles.timerCard}>
+            <Countdown />
+            <Numeral isCentered style={styles.next}>{`Next set: ${nextTarget}`}</Numeral>
+          </HeroCard>
+        </FadeIn>
         <Stack gap="xs" style={styles.details}>
-          <Numeral isCentered style={styles.next}>{`Next set: ${nextTarget}`}</Numeral>
           <VoiceHint />
           <FinishedSetButton />
           <RestAlertOffer />
@@ -98,11 +116,12 @@ export const RestView = (): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  scroll: { flex: 1 },
-  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.xl },
-  countdown: { flexGrow: 1, minHeight: 150 },
+  fill: { flex: 1 },
+  timerCard: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.xl },
+  countdown: { flexGrow: 1, minHeight: 130 },
   details: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  next: { fontSize: 32, lineHeight: 39 },
+  next: TEXT_SIZES.large,
   finishedSet: {
     alignSelf: 'center',
     flexDirection: 'row',

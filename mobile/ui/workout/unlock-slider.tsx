@@ -5,6 +5,7 @@ import { Animated, PanResponder, View } from 'react-native'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
+import { useAnimatedValue } from '@/mobile/ui/ds/motion'
 import { Footnote, Icon } from '@/mobile/ui/ds/typography'
 
 import { TouchSurface } from './touch-surface'
@@ -19,7 +20,7 @@ export const UnlockSlider = (): ReactElement => {
   const styles = useStyles()
   const { sendEvent } = useWorkout()
   const unlockTouch = useCallback(() => sendEvent({ type: 'TouchUnlocked' }), [sendEvent])
-  const [translateX] = useState(() => new Animated.Value(0))
+  const translateX = useAnimatedValue(0)
   const [travelDistance, setTravelDistance] = useState(Infinity)
 
   const { panHandlers } = useMemo(

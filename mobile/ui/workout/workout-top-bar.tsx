@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { formatSessionTitle } from '@/mobile/text/session-text'
-import { SPACING } from '@/mobile/theme/tokens'
+import { SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { COUNT_MODE_CONTENT } from '@/mobile/ui/components/count-modes'
 import { IconButton, Touchable } from '@/mobile/ui/ds/buttons'
 import { Fill, Row } from '@/mobile/ui/ds/layout'
@@ -68,8 +68,8 @@ export const WorkoutTopBar = (): ReactElement => {
 
 const styles = StyleSheet.create({
   bar: { padding: SPACING.sm, gap: SPACING.xs },
-  title: { fontSize: 22, lineHeight: 27 },
+  title: TEXT_SIZES.heading,
   segments: { paddingHorizontal: SPACING.md },
   modeButton: { alignItems: 'center' },
-  modeLabel: { fontSize: 12, lineHeight: 16 },
+  modeLabel: TEXT_SIZES.caption,
 })
