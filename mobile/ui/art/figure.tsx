@@ -33,12 +33,16 @@ const Cutout = ({ path, children }: { path: string; children: ReactElement }): R
   )
 }
 
-type FigureProps = { pose: Pose; color: ColorToken; foregroundArmColor?: ColorToken }
+export const Limb = ({ joints, color }: { joints: readonly Disc[]; color: ColorToken }): ReactElement => (
+  <FilledPath path={createSegmentPaths(joints).join('')} color={color} />
+)
+
+type FigureProps = { pose: Pose; hasLegs?: boolean; color: ColorToken; foregroundArmColor?: ColorToken }
 
 /** The pictogram athlete, with its hip at the origin. */
-export const Figure = ({ pose, color, foregroundArmColor = color }: FigureProps): ReactElement => {
+export const Figure = ({ pose, hasLegs = true, color, foregroundArmColor = color }: FigureProps): ReactElement => {
   const armJoints: readonly Disc[] = pose.foregroundArm ?? []
-  const bodyPath = [pose.torso, ...pose.legs, ...pose.arms].flatMap(createSegmentPaths).join('')
+  const bodyPath = [pose.torso, ...(hasLegs ? pose.legs : []), ...pose.arms].flatMap(createSegmentPaths).join('')
   // The gap closes towards the shoulder (index 0), which keeps the arm attached.
   const gapPaths = createSegmentPaths(armJoints.map((joint, index) => expandDisc(joint, index === 0 ? -0.5 : ARM_GAP)))
   return (
@@ -49,7 +53,7 @@ export const Figure = ({ pose, color, foregroundArmColor = color }: FigureProps)
         ),
         <FilledPath path={bodyPath} color={color} />
       )}
-      {pose.foregroundArm && <FilledPath path={createSegmentPaths(armJoints).join('')} color={foregroundArmColor} />}
+      {pose.foregroundArm && <Limb joints={armJoints} color={foregroundArmColor} />}
       <FilledDisc disc={pose.head} color={color} />
     </>
   )

@@ -6,6 +6,6 @@ import { FilledPath } from './primitives'
 
 export const LogoMark = ({ size }: { size: number }): ReactElement => (
   <SquareCanvas size={size} viewBoxSize={LOGO_VIEW_BOX_SIZE}>
-    <FilledPath path={LOGO_PATH} color="accentGraphic" />
+    <FilledPath path={LOGO_PATH} color="accent" />
   </SquareCanvas>
 )

@@ -1,30 +1,31 @@
-import { Fragment, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 
-import { FormIllustration } from '@/mobile/ui/art/form-illustration'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
-import { Card, Divider, IllustrationFrame } from '@/mobile/ui/ds/surfaces'
-import { Heading, Paragraph } from '@/mobile/ui/ds/typography'
+import { Card } from '@/mobile/ui/ds/surfaces'
+import { Heading, RichParagraph } from '@/mobile/ui/ds/typography'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
+
+import { SitUpDemo } from './sit-up-demo'
 
 const GUIDE_SECTIONS = [
   {
     heading: 'The movement',
     paragraphs: [
-      'Lie on a mat with your knees bent and your feet flat. Cross your arms over your chest, and never pull on your neck.',
+      'Lie on a mat with your knees bent and your feet flat. Cross your arms over your chest, and **never pull on your neck**.',
       'Breathe out and curl up until your chest nears your thighs. Breathe in and lower yourself under control.',
-      'No full sit-up yet? Lift your shoulders off the floor and count that.',
+      'No full sit-up yet? **Lift your shoulders** off the floor and count that.',
     ],
   },
   {
     heading: 'Stop if it hurts',
     paragraphs: [
-      'Tired stomach muscles are normal. Pain in your back, neck or hips is not, so stop straight away. If you feel dizzy or have chest pain, stop and get medical help.',
+      'Tired stomach muscles are normal. Pain in your back, neck or hips is not, so **stop straight away**. If you feel dizzy or have chest pain, stop and get medical help.',
     ],
   },
   {
     heading: 'Ask a doctor first',
     paragraphs: [
-      'Check before you start if you are pregnant or have recently given birth, have had abdominal surgery or a hernia, or have back or neck problems, osteoporosis, a heart condition or high blood pressure.',
+      'Check **before you start** if you are pregnant or have recently given birth, have had abdominal surgery or a hernia, or have back or neck problems, osteoporosis, a heart condition or high blood pressure.',
     ],
   },
 ]
@@ -32,19 +33,14 @@ const GUIDE_SECTIONS = [
 export const FormGuideScreen = ({ navigation }: RootScreenProps<'FormGuide'>): ReactElement => (
   <Page>
     <PageHeader title="Form and safety" subtitle="One good sit-up" onBack={navigation.goBack} />
-    <Card>
-      <IllustrationFrame>
-        <FormIllustration />
-      </IllustrationFrame>
-      {GUIDE_SECTIONS.map(({ heading, paragraphs }) => (
-        <Fragment key={heading}>
-          <Divider />
-          <Heading>{heading}</Heading>
-          {paragraphs.map(paragraph => (
-            <Paragraph key={paragraph}>{paragraph}</Paragraph>
-          ))}
-        </Fragment>
-      ))}
-    </Card>
+    <SitUpDemo />
+    {GUIDE_SECTIONS.map(({ heading, paragraphs }) => (
+      <Card key={heading}>
+        <Heading>{heading}</Heading>
+        {paragraphs.map(paragraph => (
+          <RichParagraph key={paragraph} text={paragraph} />
+        ))}
+      </Card>
+    ))}
   </Page>
 )

@@ -1,114 +1,94 @@
-import { useState, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { getElementAt } from '@/mobile/domain/arrays'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { RADII, SPACING } from '@/mobile/theme/tokens'
-import { CountingIllustration } from '@/mobile/ui/art/counting-illustration'
-import { GoalIllustration } from '@/mobile/ui/art/goal-illustration'
+import { RADII } from '@/mobile/theme/tokens'
 import { LogoMark } from '@/mobile/ui/art/logo-mark'
-import { TrialIllustration } from '@/mobile/ui/art/trial-illustration'
 import { useRestoreFlow } from '@/mobile/ui/backup/use-restore-flow'
 import { useFlag } from '@/mobile/ui/data/use-flag'
-import { BorderedButton, FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
-import { EqualColumns, Page, PageHeader, Row } from '@/mobile/ui/ds/layout'
-import { IllustrationFrame, useAnnouncement } from '@/mobile/ui/ds/surfaces'
-import { Numeral, Paragraph } from '@/mobile/ui/ds/typography'
-import { ImportHistoryLink } from '@/mobile/ui/import/import-history-link'
+import { FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
+import { Pager } from '@/mobile/ui/ds/controls'
+import { Page, Row, SpreadRow } from '@/mobile/ui/ds/layout'
+import { useAnnouncement } from '@/mobile/ui/ds/surfaces'
+import { Numeral, stripMarkup } from '@/mobile/ui/ds/typography'
+import { useRootNavigation } from '@/mobile/ui/root/routes'
 import { TestBriefing } from '@/mobile/ui/test-briefing/test-briefing-screen'
 
-const INTRO_CARDS = [
-  {
-    Illustration: GoalIllustration,
-    title: '200 sit-ups in a row',
-    subtitle: 'The goal',
-    body: 'Three short sessions a week, a few more reps each time. No gym, no equipment, and you move on at your own pace.',
-  },
-  {
-    Illustration: CountingIllustration,
-    title: 'Upfold does the counting',
-    subtitle: 'Eyes off the screen',
-    body: 'Tap, count out loud, use the camera or hold the phone on your chest. Upfold calls out your sets and times your rests.',
-  },
-  {
-    Illustration: TrialIllustration,
-    title: 'Three workouts free',
-    subtitle: 'No account needed',
-    body: 'Everything is unlocked for your first three workouts. After that, Pro keeps the plan going. Your history and tests stay free.',
-  },
-]
+import { IntroCard } from './intro-card'
+import { INTRO_CARDS } from './intro-content'
 
-const CardText = ({ title, subtitle, body }: Record<'title' | 'subtitle' | 'body', string>): ReactElement => {
-  useAnnouncement(`${title}. ${body}`)
+const ExistingDataLinks = (): ReactElement => {
+  const navigation = useRootNavigation()
+  const { pickBackup } = useRestoreFlow()
   return (
-    <View role="status" style={useStyles().text}>
-      <PageHeader title={title} subtitle={subtitle} />
-      <Paragraph>{body}</Paragraph>
-    </View>
+    <SpreadRow style={useStyles().links}>
+      <LinkButton keepsCase label="Restore a backup" onPress={pickBackup} />
+      <LinkButton keepsCase label="Import history" onPress={() => navigation.navigate('Import')} />
+    </SpreadRow>
   )
 }
 
-export const OnboardingScreen = (): ReactElement => {
+type IntroPageProps = { cardIndex: number; onStepChange: (stepIndex: number) => void }
+
+const IntroPage = ({ cardIndex, onStepChange }: IntroPageProps): ReactElement => {
   const styles = useStyles()
-  const introFlag = useFlag('introSeen')
-  const { pickBackup } = useRestoreFlow()
-  const [chosenStepIndex, setStepIndex] = useState<number | null>(null)
-  const stepIndex = chosenStepIndex ?? (introFlag.isSet ? INTRO_CARDS.length : 0)
-  const dataLinks = (
-    <View>
-      <LinkButton label="Restore a backup" onPress={pickBackup} />
-      <ImportHistoryLink />
-    </View>
-  )
-
-  const showNextStep = (): void => {
-    if (stepIndex === INTRO_CARDS.length - 1) introFlag.setFlag()
-    setStepIndex(stepIndex + 1)
-  }
-  const showPreviousStep = (): void => setStepIndex(stepIndex - 1)
-
-  if (stepIndex === INTRO_CARDS.length) {
-    return (
-      <TestBriefing kind="initialTest" onBack={showPreviousStep}>
-        {dataLinks}
-      </TestBriefing>
-    )
-  }
-
-  const { Illustration, ...cardText } = getElementAt(INTRO_CARDS, stepIndex)
+  const { title, body } = getElementAt(INTRO_CARDS, cardIndex)
+  useAnnouncement(`${title}. ${stripMarkup(body)}`)
   return (
     <Page
       footer={
-        <EqualColumns>
-          {stepIndex > 0 && <BorderedButton label="Back" onPress={showPreviousStep} />}
-          <FilledButton label="Next" onPress={showNextStep} />
-        </EqualColumns>
+        <>
+          <FilledButton label="Next" onPress={() => onStepChange(cardIndex + 1)} />
+          {cardIndex === 0 ? (
+            <ExistingDataLinks />
+          ) : (
+            <LinkButton keepsCase label="Back" onPress={() => onStepChange(cardIndex - 1)} />
+          )}
+        </>
       }
     >
-      <Row gap="sm">
-        <LogoMark size={32} />
-        <Numeral>Upfold</Numeral>
-      </Row>
-      <View style={styles.card}>
-        <IllustrationFrame maxWidth={420}>
-          <Illustration />
-        </IllustrationFrame>
-        <CardText {...cardText} />
-        <View accessible role="img" aria-label={`Card ${stepIndex + 1} of ${INTRO_CARDS.length}`} style={styles.dots}>
+      <SpreadRow>
+        <Row gap="sm">
+          <LogoMark size={32} />
+          <Numeral>Upfold</Numeral>
+        </Row>
+        <Row accessible role="img" aria-label={`Card ${cardIndex + 1} of ${INTRO_CARDS.length}`} gap="sm">
           {INTRO_CARDS.map((card, index) => (
-            <View key={card.title} style={[styles.dot, index === stepIndex && styles.currentDot]} />
+            <View key={card.title} style={[styles.dot, index === cardIndex && styles.currentDot]} />
           ))}
-        </View>
+        </Row>
+      </SpreadRow>
+      <View role="status" style={styles.cards}>
+        <Pager pageIndex={cardIndex} onPageChange={onStepChange}>
+          {INTRO_CARDS.map(card => (
+            <IntroCard key={card.title} {...card} />
+          ))}
+        </Pager>
       </View>
-      {dataLinks}
     </Page>
   )
 }
 
+export const OnboardingScreen = (): ReactElement => {
+  const introFlag = useFlag('introSeen')
+  const [chosenStepIndex, setStepIndex] = useState<number | null>(null)
+  const stepIndex = chosenStepIndex ?? (introFlag.isSet ? INTRO_CARDS.length : 0)
+  const markIntroSeen = useEffectEvent(() => introFlag.setFlag())
+  useEffect(() => {
+    if (chosenStepIndex === INTRO_CARDS.length) markIntroSeen()
+  }, [chosenStepIndex])
+
+  return stepIndex === INTRO_CARDS.length ? (
+    <TestBriefing kind="initialTest" onBack={() => setStepIndex(stepIndex - 1)} />
+  ) : (
+    <IntroPage cardIndex={stepIndex} onStepChange={setStepIndex} />
+  )
+}
+
 const useStyles = createStyleHook(palette => ({
-  card: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xxl },
-  text: { gap: SPACING.lg, minHeight: 176 },
-  dots: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
+  cards: { flexGrow: 1 },
+  links: { justifyContent: 'space-around' },
   dot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: palette.outline },
-  currentDot: { width: 24, backgroundColor: palette.accentGraphic },
+  currentDot: { width: 24, borderWidth: 1, borderColor: palette.accentGraphic, backgroundColor: palette.accent },
 }))

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import type { TestKind } from '@/mobile/domain/session/session'
 import { FormIllustration } from '@/mobile/ui/art/form-illustration'
@@ -8,8 +8,8 @@ import { useToday } from '@/mobile/ui/data/use-today'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { ActionRow } from '@/mobile/ui/ds/controls'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
-import { Card, Divider, IllustrationFrame } from '@/mobile/ui/ds/surfaces'
-import { Paragraph } from '@/mobile/ui/ds/typography'
+import { Card, Divider, HeroCard, IllustrationFrame } from '@/mobile/ui/ds/surfaces'
+import { RichParagraph } from '@/mobile/ui/ds/typography'
 import { useRootNavigation, type RootScreenProps } from '@/mobile/ui/root/routes'
 
 import { TypedResultDialog } from './typed-result-dialog'
@@ -20,9 +20,9 @@ const HEADINGS: Record<TestKind, { title: string; subtitle: string }> = {
   retest: { title: 'Retake the test', subtitle: 'Check that your plan fits' },
 }
 
-type TestBriefingProps = PropsWithChildren<{ kind: TestKind; onBack: () => void }>
+type TestBriefingProps = { kind: TestKind; onBack: () => void }
 
-export const TestBriefing = ({ kind, onBack, children }: TestBriefingProps): ReactElement => {
+export const TestBriefing = ({ kind, onBack }: TestBriefingProps): ReactElement => {
   const navigation = useRootNavigation()
   const { startSession, isStarting } = useStartSession()
   const [isTyping, setIsTyping] = useState(false)
@@ -30,12 +30,12 @@ export const TestBriefing = ({ kind, onBack, children }: TestBriefingProps): Rea
   return (
     <Page footer={<FilledButton label={startLabel} isBusy={isStarting} onPress={() => startSession(kind)} />}>
       <PageHeader {...HEADINGS[kind]} onBack={onBack} />
-      <IllustrationFrame maxWidth={200}>
-        <FormIllustration />
-      </IllustrationFrame>
-      <Paragraph>
-        Do as many sit-ups in a row as you can, and stop when your form slips. Any result is fine, even 0.
-      </Paragraph>
+      <HeroCard>
+        <IllustrationFrame maxWidth={180}>
+          <FormIllustration />
+        </IllustrationFrame>
+        <RichParagraph text="Do **as many sit-ups in a row as you can**. Stop when you can’t do another with good form. Any result is fine, even 0. Any result is fine, even 0." />
+      </HeroCard>
       <Card>
         <DefaultCountModePicker />
       </Card>
@@ -52,7 +52,6 @@ export const TestBriefing = ({ kind, onBack, children }: TestBriefingProps): Rea
           onPress={() => setIsTyping(true)}
         />
       </Card>
-      {children}
       {isTyping && <TypedResultDialog kind={kind} onClose={() => setIsTyping(false)} />}
     </Page>
   )
