@@ -82,11 +82,11 @@ type TokenContext = {
 const findRunPredecessor = (
   { previousNumber, repCount }: DecoderState,
   value: number,
-  isAlone: boolean
+  { isAlone, isOpen }: TokenContext
 ): DecoderState['previousNumber'] => {
   if (!previousNumber) return null
   // From the count itself, a larger step would give short forms and homophones a tolerance.
-  const maxStep = isAlone && previousNumber.value !== repCount ? MAX_STEP : 1
+  const maxStep = isAlone && !isOpen && previousNumber.value !== repCount ? MAX_STEP : 1
   const step = value - previousNumber.value
   return step > 0 && step <= maxStep ? previousNumber : null
 }
@@ -112,7 +112,7 @@ const resynchronizeCount = (
   const followsSentence = state.otherWordCount > MAX_NOISE_WORD_COUNT
   if (followsSentence || (isOpen && !isLiteral)) return { ...state, otherWordCount: 0 }
 
-  const predecessor = findRunPredecessor(state, value, isAlone)
+  const predecessor = findRunPredecessor(state, value, { isAlone, isOpen })
   if (predecessor && value === repCount + 1) return acceptCount(value, heardAtMs)
 
   const runLength = (predecessor?.runLength ?? 0) + 1

@@ -1,5 +1,8 @@
 import type { Lexicon, Meaning } from './lexicon'
-import { expandShortForm, MAX_STEP } from './number-forms'
+import { expandShortForm } from './number-forms'
+
+/** Below 20, so that "cent quatre-vingt-deux cent…" is not read as 180 and 200. */
+const MAX_SIMILAR_DIFFERENCE = 15
 
 /** `endIndex` is the index of the first word after the phrase. `isExact` is false when one of its words is a homophone. */
 type Reading = { meaning: Meaning; isExact: boolean; endIndex: number }
@@ -43,25 +46,17 @@ const startsConsecutivePair = (
     value => expandShortForm(value, referenceValue + 1) === referenceValue + 2
   )
 
-/** Whether the words after `reading` continue the count, although they could also extend `reading`. */
-const precedesNextCount = (
-  words: readonly string[],
-  reading: Reading,
-  expectedValue: number,
-  lexicon: Lexicon
-): boolean => {
-  const { value } = reading.meaning
-  if (value > expectedValue) return false
-  if (value < expectedValue) return findFollowingValues(words, reading, lexicon).includes(expectedValue)
-  // The text ends with the beginning of the successor: "two twenty, two".
+/** Whether the words after `reading` are the beginning of its successor: "two twenty, two". */
+const precedesPartialSuccessor = (words: readonly string[], reading: Reading, lexicon: Lexicon): boolean => {
   const remainingText = words.slice(reading.endIndex).join('')
-  return (lexicon.spellings[value + 1] ?? []).some(spelling => spelling.startsWith(remainingText))
+  return (lexicon.spellings[reading.meaning.value + 1] ?? []).some(spelling => spelling.startsWith(remainingText))
 }
 
 /** No number ends in one of its own magnitude, so "two twenty two twenty-five" does not start with 222. */
 const precedesSimilarNumber = (words: readonly string[], reading: Reading, lexicon: Lexicon): boolean => {
   const { value } = reading.meaning
-  return findFollowingValues(words, reading, lexicon).some(other => other >= value && other <= 2 * value)
+  const followingValue = findFollowingValues(words, reading, lexicon).at(-1) ?? 0
+  return followingValue >= value && followingValue - value <= Math.min(value, MAX_SIMILAR_DIFFERENCE)
 }
 
 /**
@@ -86,10 +81,13 @@ export const readPhrase = (
   const pairStart = shorterNumbers.findLast(reading => startsConsecutivePair(words, reading, referenceValue, lexicon))
   if (pairStart) return pairStart
   if (longestReading.meaning.value === expectedValue) return longestReading
-  // After a lost 101, "cent deux cent trois" starts with 102, not with 100 and 203.
-  const isLongestInStep = longestReading.meaning.value === referenceValue + MAX_STEP
-  const precedesSeparateNumber = (reading: Reading): boolean =>
-    precedesNextCount(words, reading, expectedValue, lexicon) ||
-    (!isLongestInStep && precedesSimilarNumber(words, reading, lexicon))
+  const precedesSeparateNumber = (reading: Reading): boolean => {
+    const { value } = reading.meaning
+    if (precedesSimilarNumber(words, reading, lexicon)) return true
+    if (value < expectedValue && findFollowingValues(words, reading, lexicon).includes(expectedValue)) return true
+    // Words that all form one number are split only after the expected number.
+    const leavesWords = longestReading.endIndex < words.length
+    return (value === expectedValue || leavesWords) && precedesPartialSuccessor(words, reading, lexicon)
+  }
   return shorterNumbers.findLast(precedesSeparateNumber) ?? longestReading
 }
