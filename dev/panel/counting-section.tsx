@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react'
+import { useStore } from 'zustand'
 
+import { getCommandWords } from '@/mobile/domain/counting/voice/languages/registry'
 import type { CountingFailure } from '@/mobile/services/counting-failure'
+import { localeStore } from '@/mobile/text/active-locale'
 
 import { INPUT_SOURCES, type DevEnvironment } from '../dev-environment'
 import { MODEL_STATES } from '../fakeSpeechRecognizer'
@@ -24,8 +27,10 @@ const FailureSelect = ({ label, failures, onChange }: FailureSelectProps): React
 export const CountingSection = (environment: DevEnvironment): ReactElement => {
   const { inputSource, simulatedCamera, simulatedRecognizer, cueRecorder } = environment
   const { accelerometer } = environment.services
+  const { countingLanguage } = useStore(localeStore)
+  const commandWords = getCommandWords(countingLanguage)
   const simulateRep = (): void => {
-    simulatedRecognizer.emitTranscript('next')
+    simulatedRecognizer.emitTranscript(commandWords.next)
     simulatedCamera.performSitUps(1)
     accelerometer.performSitUps(1)
   }
@@ -44,6 +49,7 @@ export const CountingSection = (environment: DevEnvironment): ReactElement => {
           <form action={formData => simulatedRecognizer.emitTranscript(String(formData.get('transcript')))}>
             <input name="transcript" aria-label="Transcript" placeholder="Transcript, then Enter" />
           </form>
+          <LineList lines={[`Commands (${countingLanguage}): ${Object.values(commandWords).join(', ')}`]} />
           <SelectField
             label="On-device speech model"
             values={MODEL_STATES}

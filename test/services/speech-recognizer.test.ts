@@ -255,6 +255,17 @@ describe('expoSpeechRecognizer errors', () => {
   })
 })
 
+it('fakeSpeechRecognizer installs a model for one language only', async () => {
+  const recognizer = createFakeSpeechRecognizer()
+  recognizer.modelState.setValue('downloadSucceeds')
+  await recognizer.downloadModel(['de-DE'])
+  const germanSession = await startListeningSession(recognizer, { ...REQUEST, locales: ['de-AT', 'de-DE'] })
+  const englishSession = await startListeningSession(recognizer)
+  expect(recognizer.getRequest()).toEqual(REQUEST)
+  expect(germanSession.onListeningChange.mock.calls).toEqual([[true]])
+  expect(englishSession.onFailure.mock.calls).toEqual([['speechConsentRequired']])
+})
+
 describe('expoSpeechRecognizer consent', () => {
   const getOnDeviceOptions = () => library.start.mock.calls.map(([options]) => options.requiresOnDeviceRecognition)
 

@@ -1,10 +1,30 @@
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, onTestFinished } from 'vitest'
+
+import { activateLocale } from '@/mobile/text/active-locale'
 
 import { startWorkout } from './workout-harness'
 
 const DIGIT_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine']
 
 const startVoiceWorkout = (setReps = [0], request?: 'retest') => startWorkout({ countMode: 'voice', setReps, request })
+
+it.each([
+  ['es', ['siete', 'ocho', 'uno más', 'siguiente', 'deshacer'], 'terminé', 'saltar'],
+  ['de', ['sieben', 'acht', 'noch eins', 'nächste', 'zurück'], 'stopp', 'überspringen'],
+  ['fr', ['sept', 'huit', 'encore un', 'suivant', 'annuler'], 'terminé', 'passer'],
+  ['pt-BR', ['sete', 'oito', 'mais um', 'próximo', 'desfazer'], 'terminei', 'pular'],
+])('counts and takes commands in %s under an English interface', async (countingLanguage, phrases, done, skip) => {
+  activateLocale({ language: 'en', countingLanguage }, { languageTags: [] })
+  onTestFinished(() => activateLocale({ language: 'en', countingLanguage: 'en' }, { languageTags: [] }))
+  const workout = await startVoiceWorkout([6])
+  await workout.sayPhrases(...phrases)
+  for (const command of [done, skip]) {
+    await workout.waitForSilence()
+    await workout.sayPhrases(command)
+  }
+  expect(workout.getSession()).toMatchObject({ currentSetIndex: 1, rest: null })
+  expect(await workout.getStoredReps()).toEqual([8, 0, 0, 0, 0])
+})
 
 describe('commands', () => {
   it('"undo" removes a rep and "done" ends the set', async () => {

@@ -1,14 +1,13 @@
 import { VOICE_LANGUAGES } from '@/mobile/domain/counting/voice/languages/registry'
 import { createVoiceCounter, type VoiceResult } from '@/mobile/domain/counting/voice/voice-counter'
 import { getHintPhrases, listRecognizerLocales } from '@/mobile/domain/counting/voice/voice-language'
-import type { Language } from '@/mobile/domain/settings/languages'
+import type { ResolvedLocale } from '@/mobile/domain/settings/resolve-locale'
 
 import type { RecognitionRequest, SpeechListener, SpeechRecognizer } from './speech-recognizer'
 
 type VoiceSessionListener = Omit<SpeechListener, 'onTranscript'> & { onResult: (result: VoiceResult) => void }
 
-/** The app speaks `language`. `recognitionTag` is `countingLanguage` with the device's region. */
-type VoiceLocale = { language: Language; countingLanguage: Language; recognitionTag: string }
+type VoiceLocale = Pick<ResolvedLocale, 'language' | 'countingLanguage' | 'recognitionTag'>
 
 export type VoiceSession = {
   /** Continues from `repCount` after an undo or a tap. */

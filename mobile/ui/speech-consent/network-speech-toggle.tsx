@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { useFlag } from '@/mobile/ui/data/use-flag'
 import { ToggleRow } from '@/mobile/ui/ds/controls'
 import { ErrorBanner } from '@/mobile/ui/ds/surfaces'
 
-import { CONSENT_NOT_SAVED_TEXT, useNetworkSpeechConsent } from './use-network-speech-consent'
+import { getConsentNotSavedText, useNetworkSpeechConsent } from './use-network-speech-consent'
 
 export const NetworkSpeechToggle = (): ReactElement => {
   const { isSet: isAllowed } = useFlag('networkSpeechAllowed')
@@ -12,12 +13,12 @@ export const NetworkSpeechToggle = (): ReactElement => {
   return (
     <>
       <ToggleRow
-        label="Online voice counting"
-        description="If this phone can’t recognise speech by itself, it may send the audio to its speech provider, such as Apple or Google"
+        label={t`Online voice counting`}
+        description={t`If this phone can’t recognise speech by itself, it may send the audio to its speech provider, such as Apple or Google`}
         value={isAllowed === true}
         onChange={consent.mutate}
       />
-      {consent.isError && <ErrorBanner message={CONSENT_NOT_SAVED_TEXT} />}
+      {consent.isError && <ErrorBanner message={getConsentNotSavedText()} />}
     </>
   )
 }

@@ -1,7 +1,10 @@
+import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
-import { ENGLISH } from '@/mobile/domain/counting/voice/languages/english'
+import { createRecognitionRequest } from '@/mobile/services/speech-recognizer/voice-session'
+import { getActiveLocale } from '@/mobile/text/active-locale'
+import { getLanguageName } from '@/mobile/text/language-names'
 import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { BorderedButton, FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
@@ -9,7 +12,7 @@ import { Dialog } from '@/mobile/ui/ds/modals'
 import { ErrorBanner, InfoBanner } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Paragraph } from '@/mobile/ui/ds/typography'
 
-import { CONSENT_NOT_SAVED_TEXT, useNetworkSpeechConsent } from './use-network-speech-consent'
+import { getConsentNotSavedText, useNetworkSpeechConsent } from './use-network-speech-consent'
 
 type SpeechConsentDialogProps = {
   /** Voice counting can be started again: the model was downloaded, or the trainee allowed the network recogniser. */
@@ -17,23 +20,28 @@ type SpeechConsentDialogProps = {
   onClose: () => void
 }
 
+const getCountingLanguageName = (): string => getLanguageName(getActiveLocale().countingLanguage)
+
 const ModelDownloadOffer = ({ onReady }: Pick<SpeechConsentDialogProps, 'onReady'>): ReactElement => {
   const { speechRecognizer } = useServices()
-  const download = useMutation({ mutationFn: () => speechRecognizer.downloadModel(ENGLISH.locales), ...NO_ERROR_TOAST })
+  const download = useMutation({
+    mutationFn: () => speechRecognizer.downloadModel(createRecognitionRequest(getActiveLocale()).locales),
+    ...NO_ERROR_TOAST,
+  })
   if (download.data === 'pending') {
     return (
       <InfoBanner
-        title="Download requested"
-        message="Your phone may wait for Wi-Fi. Count by tap for now, and choose Voice again once it has finished."
+        title={t`Download requested`}
+        message={t`Your phone may wait for Wi-Fi. Count by tap for now, and choose Voice again once it has finished.`}
       />
     )
   }
   return (
     <>
-      <Paragraph>Download your phone’s speech pack once, and your voice stays on this phone.</Paragraph>
-      {download.isError && <ErrorBanner message="The download failed. Check your connection and try again." />}
+      <Paragraph>{t`To count in ${{ language: getCountingLanguageName() }}, download your phone’s speech pack once. Your voice then stays on this phone.`}</Paragraph>
+      {download.isError && <ErrorBanner message={t`The download failed. Check your connection and try again.`} />}
       <FilledButton
-        label={download.isPending ? 'Downloading…' : 'Download speech pack'}
+        label={download.isPending ? t`Downloading…` : t`Download speech pack`}
         isBusy={download.isPending}
         onPress={() => download.mutate(undefined, { onSuccess: status => status === 'installed' && onReady() })}
       />
@@ -46,24 +54,21 @@ export const SpeechConsentDialog = ({ onReady, onClose }: SpeechConsentDialogPro
   const canDownloadModel = useServices().speechRecognizer.canDownloadModel()
   const consent = useNetworkSpeechConsent()
   return (
-    <Dialog title={canDownloadModel ? 'Set up voice counting' : 'Count by voice online?'} onClose={onClose}>
+    <Dialog title={canDownloadModel ? t`Set up voice counting` : t`Count by voice online?`} onClose={onClose}>
       {canDownloadModel ? (
         <ModelDownloadOffer onReady={onReady} />
       ) : (
-        <Paragraph>This phone can’t recognise your counting by itself.</Paragraph>
+        <Paragraph>{t`This phone can’t recognise counting in ${{ language: getCountingLanguageName() }} by itself.`}</Paragraph>
       )}
-      <Paragraph>
-        Online counting sends what the microphone hears during a workout to your phone’s speech provider, such as Apple
-        or Google.
-      </Paragraph>
-      <Footnote>Upfold keeps no audio. You can turn online counting off again in Settings.</Footnote>
-      {consent.isError && <ErrorBanner message={CONSENT_NOT_SAVED_TEXT} />}
+      <Paragraph>{t`Online counting sends what the microphone hears during a workout to your phone’s speech provider, such as Apple or Google.`}</Paragraph>
+      <Footnote>{t`Upfold keeps no audio. You can turn online counting off again in Settings.`}</Footnote>
+      {consent.isError && <ErrorBanner message={getConsentNotSavedText()} />}
       <BorderedButton
-        label="Allow online counting"
+        label={t`Allow online counting`}
         isBusy={consent.isPending}
         onPress={() => consent.mutate(true, { onSuccess: () => onReady() })}
       />
-      <LinkButton label="Count by tap" onPress={onClose} />
+      <LinkButton label={t`Count by tap`} onPress={onClose} />
     </Dialog>
   )
 }

@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro'
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 
 import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
 
-export const CONSENT_NOT_SAVED_TEXT = 'Your choice wasn’t saved. Free some storage on your phone and try again.'
+export const getConsentNotSavedText = (): string =>
+  t`Your choice wasn’t saved. Free some storage on your phone and try again.`
 
 /** Gives (true) or withdraws (false) the consent. Unlike a prompt's flag, it takes effect only once it is stored. */
 export const useNetworkSpeechConsent = (): UseMutationResult<void, Error, boolean> => {

@@ -4,6 +4,7 @@ import type { PoseFrame } from '@/mobile/domain/counting/counter-inputs'
 import { createMotionCounter } from '@/mobile/domain/counting/motion/motion-counter'
 import type { Services } from '@/mobile/services/services'
 import { startVoiceSession } from '@/mobile/services/speech-recognizer/voice-session'
+import { getActiveLocale } from '@/mobile/text/active-locale'
 
 import type { DeviceEvent, HandsFreeMode } from './messages'
 
@@ -28,8 +29,7 @@ type SourceStarter = (
 ) => CountingSource
 
 const startVoiceSource: SourceStarter = (startRepCount, sendEvent, { speechRecognizer }) => {
-  const locale = { language: 'en', countingLanguage: 'en', recognitionTag: 'en-US' } as const
-  const { stopListening, ...session } = startVoiceSession(speechRecognizer, locale, startRepCount, {
+  const { stopListening, ...session } = startVoiceSession(speechRecognizer, getActiveLocale(), startRepCount, {
     onResult: ({ command, ...status }) => {
       sendEvent({ type: 'SourceReported', status })
       if (command) sendEvent({ type: 'CommandHeard', command })
