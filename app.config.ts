@@ -6,26 +6,20 @@ import type { ConfigContext, ExpoConfig } from 'expo/config'
 
 import { ANDROID_PERMISSIONS, BLOCKED_ANDROID_PERMISSIONS } from './config/android-permissions'
 import { FIREBASE_FILES, isFirebaseConfigured } from './config/firebase-files'
+import { USAGE_MESSAGES } from './config/native-texts'
 import { PRIVACY_MANIFEST } from './config/privacy-manifest'
 import { getWidgetPlugins } from './config/widget-plugins'
 import { withHealthPrivacyLink } from './config/with-health-privacy-link'
 import { withLeftToRightLayout } from './config/with-left-to-right-layout'
 import { withLocalNotificationsOnly } from './config/with-local-notifications-only'
+import { withNativeTranslations } from './config/with-native-translations'
 import { withWidgetResources } from './config/with-widget-resources'
+import { LANGUAGES } from './mobile/domain/settings/languages'
 import { PALETTES } from './mobile/theme/palettes'
 import { version } from './package.json'
 
 const IS_DEVELOPMENT = process.env.APP_VARIANT === 'development'
 const APP_ID = IS_DEVELOPMENT ? 'com.upfold.app.dev' : 'com.upfold.app'
-
-const USAGE_TEXTS = {
-  camera: 'Upfold uses the camera to count your sit-ups. The picture stays on your phone and is never saved.',
-  microphone: 'Upfold listens while you count your sit-ups out loud. It saves no recording.',
-  speechRecognition: 'Upfold turns the numbers you say into reps. Your phone’s speech service may process the audio.',
-  motion: 'Upfold senses your phone’s movement to count your sit-ups. Nothing it senses is saved.',
-  healthUpdate: 'Upfold adds your finished sit-up workouts to Apple Health.',
-  healthShare: 'Upfold only looks for its own workouts, to remove one when you delete its session.',
-}
 
 const WIDGET_FONT_PATHS = [
   require.resolve('@expo-google-fonts/saira/600SemiBold/Saira_600SemiBold.ttf'),
@@ -57,7 +51,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
       bundleIdentifier: APP_ID,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { NSCameraUsageDescription: USAGE_TEXTS.camera },
+      infoPlist: { NSCameraUsageDescription: USAGE_MESSAGES.camera.message },
       privacyManifests: PRIVACY_MANIFEST,
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       ...(isFirebaseConfigured && { googleServicesFile: resolvePath(FIREBASE_FILES.ios) }),
@@ -93,21 +87,25 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
         },
       ],
       ['expo-dev-client', { addGeneratedScheme: IS_DEVELOPMENT }],
+      ['expo-localization', { supportedLocales: [...LANGUAGES] }],
       ['expo-splash-screen', { image: resolveImage('splash-icon'), imageWidth: 180, backgroundColor: background }],
       ['expo-notifications', { icon: resolveImage('notification-icon'), color: accent }],
-      ['expo-audio', { microphonePermission: USAGE_TEXTS.microphone, enableBackgroundPlayback: false }],
+      ['expo-audio', { microphonePermission: USAGE_MESSAGES.microphone.message, enableBackgroundPlayback: false }],
       [
         'expo-speech-recognition',
-        { microphonePermission: USAGE_TEXTS.microphone, speechRecognitionPermission: USAGE_TEXTS.speechRecognition },
+        {
+          microphonePermission: USAGE_MESSAGES.microphone.message,
+          speechRecognitionPermission: USAGE_MESSAGES.speechRecognition.message,
+        },
       ],
       // The accelerometer never prompts, but App Store Connect demands the text because the library links `CMPedometer`.
-      ['expo-sensors', { motionPermission: USAGE_TEXTS.motion }],
+      ['expo-sensors', { motionPermission: USAGE_MESSAGES.motion.message }],
       [
         '@kingstinct/react-native-healthkit',
         {
           background: false,
-          NSHealthUpdateUsageDescription: USAGE_TEXTS.healthUpdate,
-          NSHealthShareUsageDescription: USAGE_TEXTS.healthShare,
+          NSHealthUpdateUsageDescription: USAGE_MESSAGES.healthUpdate.message,
+          NSHealthShareUsageDescription: USAGE_MESSAGES.healthShare.message,
         },
       ],
       ...getWidgetPlugins(APP_ID, widgetFonts, resolvePath('assets/widget-previews')),
@@ -117,7 +115,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
 
   // Mods run in reverse order of registration, so these see the output of every entry in `plugins`.
   return withWidgetResources(
-    withHealthPrivacyLink(withLeftToRightLayout(withLocalNotificationsOnly(config))),
+    withHealthPrivacyLink(withLeftToRightLayout(withLocalNotificationsOnly(withNativeTranslations(config)))),
     widgetFonts
   )
 }

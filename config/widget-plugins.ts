@@ -2,6 +2,9 @@ import type { ExpoConfig } from 'expo/config'
 import type { ResourcePath, Widget, WithAndroidWidgetsParams } from 'react-native-android-widget'
 
 import widgetNames from '../mobile/widgets/widget-names.json'
+import { WIDGET_MESSAGES } from './native-texts'
+
+const { todayLabel, todayDescription, weekLabel, weekDescription } = WIDGET_MESSAGES
 
 const ANDROID_WIDGET_DEFAULTS = {
   minHeight: '110dp',
@@ -24,8 +27,8 @@ export const getWidgetPlugins = (
       widgets: [
         {
           name: widgetNames.ios,
-          displayName: 'Today',
-          description: 'Today’s session, your streak and this week’s reps.',
+          displayName: todayLabel.message,
+          description: weekDescription.message,
           ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
         },
       ],
@@ -39,8 +42,8 @@ export const getWidgetPlugins = (
         {
           ...ANDROID_WIDGET_DEFAULTS,
           name: widgetNames.android.small,
-          label: 'Today',
-          description: 'Today’s session and your streak.',
+          label: `@string/${todayLabel.id}`,
+          description: `@string/${todayDescription.id}`,
           minWidth: '110dp',
           targetCellWidth: 2,
           previewImage: `${previewDirectory}/small.png`,
@@ -48,8 +51,8 @@ export const getWidgetPlugins = (
         {
           ...ANDROID_WIDGET_DEFAULTS,
           name: widgetNames.android.medium,
-          label: 'This week',
-          description: 'Today’s session, your streak and this week’s reps.',
+          label: `@string/${weekLabel.id}`,
+          description: `@string/${weekDescription.id}`,
           minWidth: '250dp',
           targetCellWidth: 4,
           previewImage: `${previewDirectory}/medium.png`,

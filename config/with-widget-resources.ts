@@ -4,11 +4,12 @@ import plist from '@expo/plist'
 import { IOSConfig, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins'
 
 import { PRIVACY_MANIFEST } from './privacy-manifest'
+import { buildWidgetStringCatalog } from './with-native-translations'
 
 /** The name that expo-widgets gives to its target, group and directory. */
 const TARGET_NAME = 'ExpoWidgetsTarget'
 
-/** Embeds `fontPaths` and the privacy manifest in the iOS widget extension, which shares no resource with the app. */
+/** The iOS widget extension shares no resource with the app. This adds `fontPaths`, its texts and the privacy manifest. */
 export const withWidgetResources: ConfigPlugin<string[]> = (config, fontPaths) =>
   withXcodeProject(config, modConfig => {
     const { modResults: project, modRequest } = modConfig
@@ -33,6 +34,7 @@ export const withWidgetResources: ConfigPlugin<string[]> = (config, fontPaths) =
       addResource(path.basename(fontPath), readFileSync(path.resolve(modRequest.projectRoot, fontPath)))
     }
     addResource('PrivacyInfo.xcprivacy', plist.build(PRIVACY_MANIFEST))
+    addResource('Localizable.xcstrings', buildWidgetStringCatalog())
 
     const infoPlistPath = path.join(targetDirectory, 'Info.plist')
     const infoPlist = plist.parse(readFileSync(infoPlistPath, 'utf8'))

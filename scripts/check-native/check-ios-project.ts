@@ -85,7 +85,11 @@ const checkWidgetTarget = (projectDirectory: string, { appId }: BuildVariant): v
 
   checkPrivacyManifest(targetDirectory)
   const fontFiles = readPlist(targetDirectory, 'Info.plist').UIAppFonts as string[]
-  assert.deepEqual(listResources(projectDirectory, WIDGET_TARGET_NAME), [...fontFiles, PRIVACY_MANIFEST_NAME])
+  assert.deepEqual(listResources(projectDirectory, WIDGET_TARGET_NAME), [
+    ...fontFiles,
+    PRIVACY_MANIFEST_NAME,
+    'Localizable.xcstrings',
+  ])
   const fontData = Buffer.concat(fontFiles.map(fileName => readFileSync(path.join(targetDirectory, fileName))))
   for (const postScriptName of Object.values(LAYOUT_THEME.fonts)) {
     // A font's name table is UTF-16 big-endian.

@@ -6,6 +6,7 @@ import { checkAndroidProject } from './check-android-project'
 import { checkBundles } from './check-bundles'
 import { checkIosProject } from './check-ios-project'
 import { checkPatches } from './check-patches'
+import { checkTranslations } from './check-translations'
 import { BUILD_VARIANTS } from './expectations'
 import { prebuildProject } from './prebuild-project'
 
@@ -20,6 +21,7 @@ const checkNative = async (): Promise<void> => {
       prebuildProject(projectDirectory, variant)
       checkIosProject(projectDirectory, variant)
       await checkAndroidProject(projectDirectory, variant)
+      checkTranslations(projectDirectory)
     }
     console.log('Checking the Hermes bundles')
     checkBundles(path.join(temporaryDirectory, 'export'))

@@ -63,6 +63,7 @@ export const SHARED_MODULES = [
   'expo-haptics',
   'expo-json-utils',
   'expo-keep-awake',
+  'expo-localization',
   'expo-manifests',
   'expo-modules-core',
   'expo-notifications',

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useState, type ReactElement, type ReactNode } from 'react'
 
 import { clampRepCount, MAX_REPS_PER_SET } from '@/mobile/domain/counting/rep-counter'
@@ -39,16 +40,16 @@ export const RepEntryDialog = (props: RepEntryDialogProps): ReactElement => {
   return (
     <Dialog title={props.title} onClose={props.onCancel}>
       <Paragraph>{props.prompt}</Paragraph>
-      <Stepper decrementLabel="One rep fewer" incrementLabel="One rep more" onStep={stepReps}>
-        <NumberField label="Reps" text={text} onChangeText={setText} onSubmit={submitReps} />
+      <Stepper decrementLabel={t`One rep fewer`} incrementLabel={t`One rep more`} onStep={stepReps}>
+        <NumberField label={t`Reps`} text={text} onChangeText={setText} onSubmit={submitReps} />
       </Stepper>
       {hasSubmitted && reps === undefined && (
-        <ErrorBanner message={`Enter a whole number from 0 to ${MAX_REPS_PER_SET}.`} />
+        <ErrorBanner message={t`Enter a whole number from 0 to ${{ maxReps: MAX_REPS_PER_SET }}.`} />
       )}
       <MutationError error={props.error} />
-      <FilledButton label="Save" isBusy={props.isBusy} onPress={submitReps} />
+      <FilledButton label={t`Save`} isBusy={props.isBusy} onPress={submitReps} />
       {props.children}
-      <LinkButton label="Cancel" onPress={props.onCancel} />
+      <LinkButton label={t`Cancel`} onPress={props.onCancel} />
     </Dialog>
   )
 }
@@ -56,5 +57,5 @@ export const RepEntryDialog = (props: RepEntryDialogProps): ReactElement => {
 type SetCorrectionDialogProps = Omit<RepEntryDialogProps, 'title' | 'prompt'> & { setName: string }
 
 export const SetCorrectionDialog = ({ setName, ...dialogProps }: SetCorrectionDialogProps): ReactElement => (
-  <RepEntryDialog title={`Correct ${setName}`} prompt="How many reps did you do?" {...dialogProps} />
+  <RepEntryDialog title={`Correct ${setName}`} prompt={t`How many reps did you do?`} {...dialogProps} />
 )

@@ -10,6 +10,7 @@ import { formatSessionTitle } from '@/mobile/text/session-text'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
 import { getSessionStatus } from '@/mobile/ui/components/session-status'
+import { useActiveLocale } from '@/mobile/ui/data/use-active-locale'
 import { Touchable } from '@/mobile/ui/ds/buttons'
 import { SwipeToDelete } from '@/mobile/ui/ds/controls'
 import { Row, SpreadRow } from '@/mobile/ui/ds/layout'
@@ -23,6 +24,7 @@ type HistoryRowProps = ApiOutputs['history']['listSessions']['entries'][number] 
 }
 
 export const HistoryRow = memo(({ onDelete, ...entry }: HistoryRowProps) => {
+  useActiveLocale()
   const styles = useStyles()
   const navigation = useRootNavigation()
   const sessionId = entry.id

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { Page, PageHeader, Stack } from '@/mobile/ui/ds/layout'
 import { Heading, Paragraph } from '@/mobile/ui/ds/typography'
 import { useRootNavigation } from '@/mobile/ui/root/routes'
 
-import { PRIVACY_SECTIONS, TERMS_SECTIONS, type LegalSection } from './legal-text'
+import { getPrivacySections, getTermsSections, type LegalSection } from './legal-text'
 
 type LegalPageProps = { title: string; subtitle: string; sections: LegalSection[] }
 
@@ -21,9 +22,9 @@ const LegalPage = ({ title, subtitle, sections }: LegalPageProps): ReactElement 
 )
 
 export const TermsScreen = (): ReactElement => (
-  <LegalPage title="Terms of use" subtitle="What we agree on" sections={TERMS_SECTIONS} />
+  <LegalPage title={t`Terms of use`} subtitle={t`What we agree on`} sections={getTermsSections()} />
 )
 
 export const PrivacyScreen = (): ReactElement => (
-  <LegalPage title="Privacy" subtitle="What happens to your data" sections={PRIVACY_SECTIONS} />
+  <LegalPage title={t`Privacy`} subtitle={t`What happens to your data`} sections={getPrivacySections()} />
 )

@@ -5,7 +5,7 @@ import { sumValues } from '@/mobile/domain/arrays'
 import type { PlanState } from '@/mobile/domain/plan/plan-state'
 import type { OfferChoice, OfferReason } from '@/mobile/domain/recommendation/offer'
 import { formatPlanDay } from '@/mobile/text/session-text'
-import { FIT_LABEL, formatColumn } from '@/mobile/ui/components/plan-text'
+import { formatColumn, getFitLabel } from '@/mobile/ui/components/plan-text'
 
 type OfferText = { title: string; body: string; keepLabel?: string }
 
@@ -85,7 +85,7 @@ export const describeChoiceSets = (
 export const getChoiceLabel = (choice: OfferChoice, reason: OfferReason, plan: PlanState): string =>
   match(choice)
     .with({ type: 'move' }, ({ position }) => t`Move to column ${{ column: position.column }}`)
-    .with({ type: 'fit' }, () => FIT_LABEL)
+    .with({ type: 'fit' }, getFitLabel)
     .with({ type: 'test' }, ({ kind }) => (kind === 'retest' ? t`Retake test` : t`Take the test`))
     .with({ type: 'maintain' }, () => t`Start maintenance`)
     .with({ type: 'keep' }, () => describeOffer(reason, plan).keepLabel ?? t`Keep my plan`)

@@ -8,7 +8,7 @@ import { LinkButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { SuccessBanner } from '@/mobile/ui/ds/surfaces'
 import { Footnote, RichParagraph } from '@/mobile/ui/ds/typography'
-import { RENEWAL_TERMS } from '@/mobile/ui/legal/legal-text'
+import { getRenewalTerms } from '@/mobile/ui/legal/legal-text'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
 
 import { AchievementCard } from './achievement-card'
@@ -47,7 +47,7 @@ export const PaywallScreen = ({ route, navigation }: RootScreenProps<'Paywall'>)
       )}
       <LinkButton label={t`Restore purchases`} isBusy={isRestoring} onPress={restorePurchases} />
       {restoreBanner}
-      <Footnote>{RENEWAL_TERMS}</Footnote>
+      <Footnote>{getRenewalTerms()}</Footnote>
       <LegalLinks />
     </Page>
   )

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
-import { FIT_LABEL, formatSetTargets } from '@/mobile/ui/components/plan-text'
+import { formatSetTargets, getFitLabel } from '@/mobile/ui/components/plan-text'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { MutationDialog } from '@/mobile/ui/data/mutation-dialog'
 import { useToday } from '@/mobile/ui/data/use-today'
@@ -40,7 +40,7 @@ const FittedSetsRow = (): ReactElement => {
   const targets = formatSetTargets(sets).join(' · ')
   return (
     <ToggleRow
-      label={FIT_LABEL}
+      label={getFitLabel()}
       description={
         plan.isFitted
           ? t`Fitted sets follow your own results. Next workout: ${targets}`

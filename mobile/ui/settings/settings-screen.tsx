@@ -11,6 +11,7 @@ import { useRootNavigation } from '@/mobile/ui/root/routes'
 
 import { AlertsSection } from './alerts-section'
 import { DataSection } from './data-section'
+import { LanguageSection } from './language-section'
 import { PlanSection } from './plan-section'
 import { ProSection } from './pro-section'
 import { SettingsSection } from './settings-section'
@@ -30,6 +31,7 @@ export const SettingsScreen = (): ReactElement => {
       <PageHeader title={t`Settings`} subtitle={t`Train your way`} />
       <WorkoutSection />
       <AlertsSection />
+      <LanguageSection />
       <SettingsSection title={t`Theme`}>
         <RadioGroup
           label={t`Theme`}

@@ -1,21 +1,24 @@
+import { plural, t } from '@lingui/core/macro'
+
 import { GOAL_REPS } from '@/mobile/domain/plan/plan'
 import { getSessionGains } from '@/mobile/domain/progress/session-gains'
 import { listNewBadges } from '@/mobile/domain/progress/trainee-records'
 import { getBestSetReps, getTotalReps, isRoundEnd, type Session } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { BADGE_NAMES } from '@/mobile/text/badge-names'
-import { formatCount } from '@/mobile/text/locale-format'
 
 import type { WorkoutInput } from '../workout-state'
 import type { Sentence } from './feedback'
 
-const describeOutcome = (session: Session): string => {
-  const reps = formatCount(getTotalReps(session), 'rep')
+const listOutcomeSentences = (session: Session): Sentence[] => {
+  const repsSentence = plural({ repCount: getTotalReps(session) }, { one: '# rep.', other: '# reps.' })
   const { isPlanWorkout, isTest } = getKindRules(session)
-  if (!isPlanWorkout || isRoundEnd(session)) return isTest ? `Test finished. ${reps}.` : `Set finished. ${reps}.`
-  return session.passed
-    ? `Workout finished. ${reps}. Day passed.`
-    : `Workout finished. ${reps}. Not passed this time. Repeating a day is normal.`
+  if (!isPlanWorkout || isRoundEnd(session)) return [isTest ? t`Test finished.` : t`Set finished.`, repsSentence]
+  return [
+    t`Workout finished.`,
+    repsSentence,
+    session.passed ? t`Day passed.` : t`Not passed this time. Repeating a day is normal.`,
+  ]
 }
 
 /** What is said when a session is completed. */
@@ -23,19 +26,23 @@ export const listResultSentences = ({ session, records }: WorkoutInput): Sentenc
   const bestSetReps = getBestSetReps(session)
   if (bestSetReps >= GOAL_REPS && records.bestSetReps < GOAL_REPS) {
     return [
-      `${bestSetReps} sit-ups in a row.`,
-      'You’ve reached the goal, and your plan is complete.',
-      'Congratulations!',
+      plural(bestSetReps, { one: '# sit-up in a row.', other: '# sit-ups in a row.' }),
+      t`You’ve reached the goal, and your plan is complete.`,
+      t`Congratulations!`,
     ]
   }
   const { newBestSetReps, newLevel } = getSessionGains(session, records)
   const badgeNames = listNewBadges(session, records).map(code => BADGE_NAMES[code])
+  const badgeList = badgeNames.join(', ')
   return [
-    describeOutcome(session),
+    ...listOutcomeSentences(session),
     newBestSetReps !== null &&
-      (session.sets.length > 1 ? `Your new record is ${newBestSetReps}.` : 'That’s a new record.'),
-    badgeNames.length === 1 && `You’ve earned a badge: ${badgeNames[0]}.`,
-    badgeNames.length > 1 && `You’ve earned ${badgeNames.length} badges: ${badgeNames.join(', ')}.`,
-    newLevel !== null && `You’re now level ${newLevel}.`,
+      (session.sets.length > 1 ? t`Your new record is ${newBestSetReps}.` : t`That’s a new record.`),
+    badgeNames.length > 0 &&
+      plural(
+        { badgeCount: badgeNames.length },
+        { one: `You’ve earned a badge: ${badgeList}.`, other: `You’ve earned # badges: ${badgeList}.` }
+      ),
+    newLevel !== null && t`You’re now level ${newLevel}.`,
   ]
 }

@@ -5,6 +5,7 @@ export const SETTINGS_STATES: Record<string, ScreenState> = {
   'settings-reminders': defineState('week-3', 'Remind me at', openSettings, page =>
     page.getByRole('switch', { name: 'Reminders' }).click()
   ),
+  'settings-language-dialog': defineState('ready', 'Português', openSettings, press('Counting language')),
   'settings-reset-dialog': defineState('ready', 'Reset your plan?', openSettings, press('Reset plan')),
   'settings-delete-dialog': defineState('ready', 'not cancelled', openSettings, press('Delete all data')),
   privacy: defineState('ready', 'Crash reports', openSettings, press('Privacy')),

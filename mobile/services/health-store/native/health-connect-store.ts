@@ -30,7 +30,9 @@ const requestAccess = async (): Promise<HealthAccess> => {
 }
 
 export const healthConnectStore: HealthStore = {
-  displayName: 'Health Connect',
+  get displayName() {
+    return t({ message: 'Health Connect', comment: 'The name that phones in this language give to the app.' })
+  },
   requestAccess: () => enqueueRequest(requestAccess),
   openSettings: async () => {
     // `initialize` rejects when Health Connect is absent, where starting its activity would crash the app.

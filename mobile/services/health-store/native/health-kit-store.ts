@@ -7,6 +7,7 @@ import {
   saveWorkoutSample,
   WorkoutActivityType,
 } from '@kingstinct/react-native-healthkit'
+import { t } from '@lingui/core/macro'
 import { Linking } from 'react-native'
 
 import { runBestEffort } from '../../best-effort'
@@ -33,7 +34,9 @@ const deleteSamples = async (metadataKey: string, sessionId: string): Promise<vo
 }
 
 export const healthKitStore: HealthStore = {
-  displayName: 'Apple Health',
+  get displayName() {
+    return t({ message: 'Apple Health', comment: 'The name that phones in this language give to the app.' })
+  },
   requestAccess: async () => {
     if (!isHealthDataAvailable()) return 'unavailable'
     // The result says that the request finished, not that it was granted.
