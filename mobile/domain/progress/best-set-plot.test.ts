@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest'
 
-import { computeBestSetPlot } from './best-set-plot'
+import { computeBestSetPlot, prependInitialTest } from './best-set-plot'
 
 const TODAY = '2027-01-07'
 
@@ -42,6 +42,14 @@ it.each([
 
 it.each([{ status: 'flat' }, createForecast(null, null)])('gives the whole width to the past for %j', forecast => {
   expect(computePlot([['2026-10-15', 25]], forecast)).toMatchObject({ todayX: 1, band: null })
+})
+
+it.each([
+  [0, [0, 4]],
+  [4, [4]],
+  [null, [4]],
+])('starts from a first test of %s with %j', (initialTestReps, expectedReps) => {
+  expect(prependInitialTest([{ date: TODAY, reps: 4 }], initialTestReps).map(({ reps }) => reps)).toEqual(expectedReps)
 })
 
 it('starts at 0 without a best set', () => {

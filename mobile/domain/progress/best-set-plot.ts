@@ -39,6 +39,17 @@ const clampDates = (bestSets: readonly BestSet[], today: LocalDate): BestSet[] =
 const getPastFraction = (pastWeeks: number, futureWeeks: number): number =>
   Math.min(1 - MIN_SECTION_FRACTION, Math.max(MIN_SECTION_FRACTION, pastWeeks / (pastWeeks + futureWeeks)))
 
+/** A first test of 0, or one that was deleted, is no stored best set, but the gain is still measured from it. */
+export const prependInitialTest = (
+  bestSets: readonly BestSet[],
+  initialTestReps: number | null
+): readonly BestSet[] => {
+  const [first] = bestSets
+  return first && initialTestReps !== null && initialTestReps < first.reps
+    ? [{ date: first.date, reps: initialTestReps }, ...bestSets]
+    : bestSets
+}
+
 /** `bestSets` ascend in reps. Without any, the plot starts today at 0. */
 export const computeBestSetPlot = (bestSets: readonly BestSet[], forecast: Forecast, today: LocalDate): BestSetPlot => {
   const sets = bestSets.length > 0 ? clampDates(bestSets, today) : [{ date: today, reps: 0 }]

@@ -7,7 +7,7 @@ import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { ErrorBanner } from '@/mobile/ui/ds/surfaces'
 import { Paragraph } from '@/mobile/ui/ds/typography'
 
-import { FORMAT_NAMES } from './import-text'
+import { getFormatNames } from './import-text'
 import type { ImportFlow } from './use-import-flow'
 
 export const NoSitUpsPage = ({ flow, source }: { flow: ImportFlow; source: ImportSource }): ReactElement => {
@@ -24,7 +24,7 @@ export const NoSitUpsPage = ({ flow, source }: { flow: ImportFlow; source: Impor
     <Page footer={<FilledButton label={t`Choose another file`} isBusy={flow.isBusy} onPress={flow.pickFile} />}>
       <PageHeader
         title={t`Import history`}
-        subtitle={FORMAT_NAMES[source.layout.format.name]}
+        subtitle={getFormatNames()[source.layout.format.name]}
         onBack={flow.closeStep}
       />
       <ErrorBanner

@@ -9,7 +9,7 @@ import { ActionRow } from '@/mobile/ui/ds/controls'
 import { Card } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Overline } from '@/mobile/ui/ds/typography'
 
-import { SKIP_REASON_NAMES } from './import-text'
+import { getSkipReasonNames } from './import-text'
 import { getQuestionContent } from './question-content'
 import type { ImportFlow, PreviewStep } from './use-import-flow'
 
@@ -49,7 +49,7 @@ export const LeftOutCard = ({ flow, step }: PreviewProps): ReactElement => {
           rows && (
             <ActionRow
               key={reason}
-              label={SKIP_REASON_NAMES[reason]}
+              label={getSkipReasonNames()[reason]}
               description={
                 isTransposed
                   ? plural({ columnCount: rows.length }, { one: '# column', other: '# columns' })

@@ -11,7 +11,7 @@ import { ErrorBanner, InfoBanner } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Heading, Paragraph } from '@/mobile/ui/ds/typography'
 
 import { ChoiceList } from './choice-list'
-import { FORMAT_NAMES } from './import-text'
+import { getFormatNames } from './import-text'
 import { LeftOutCard, TakenCard, type PreviewProps } from './preview-details'
 import { SummaryCard } from './summary-card'
 
@@ -48,7 +48,11 @@ export const PreviewPage = ({ flow, step }: PreviewProps): ReactElement => {
 
   return (
     <Page footer={renderFooter()}>
-      <PageHeader title={t`Preview`} subtitle={FORMAT_NAMES[step.source.layout.format.name]} onBack={flow.closeStep} />
+      <PageHeader
+        title={t`Preview`}
+        subtitle={getFormatNames()[step.source.layout.format.name]}
+        onBack={flow.closeStep}
+      />
       <MutationError error={flow.error} />
       {fileSummary.sessionCount === 0 ? (
         <ErrorBanner

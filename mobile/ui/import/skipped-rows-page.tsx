@@ -8,7 +8,7 @@ import { PageFrame, PageHeader, pageStyles, SpreadRow } from '@/mobile/ui/ds/lay
 import { Divider } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Paragraph } from '@/mobile/ui/ds/typography'
 
-import { formatCell, SKIP_REASON_NAMES } from './import-text'
+import { formatCell, getSkipReasonNames } from './import-text'
 import type { PreviewStep } from './use-import-flow'
 
 type SkippedRowsPageProps = { preview: PreviewStep; reason: SkipReason; onBack: () => void }
@@ -20,7 +20,7 @@ export const SkippedRowsPage = ({ preview, reason, onBack }: SkippedRowsPageProp
       <FlatList
         data={rows}
         contentContainerStyle={pageStyles.column}
-        ListHeaderComponent={<PageHeader title={t`Left out`} subtitle={SKIP_REASON_NAMES[reason]} onBack={onBack} />}
+        ListHeaderComponent={<PageHeader title={t`Left out`} subtitle={getSkipReasonNames()[reason]} onBack={onBack} />}
         ItemSeparatorComponent={Divider}
         renderItem={({ item: { rowNumber, cell } }) => (
           <SpreadRow accessible style={styles.row}>

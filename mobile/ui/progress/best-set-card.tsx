@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import type { ApiOutputs } from '@/mobile/api/app-router'
-import { computeBestSetPlot } from '@/mobile/domain/progress/best-set-plot'
+import { computeBestSetPlot, prependInitialTest } from '@/mobile/domain/progress/best-set-plot'
 import { toLocalDate } from '@/mobile/domain/time/local-date'
 import { BestSetGain } from '@/mobile/ui/components/best-set-gain'
 import { ForecastFigures } from '@/mobile/ui/components/forecast-figures'
@@ -17,13 +17,14 @@ type BestSetCardProps = Pick<ApiOutputs['progress']['getAchievements'], 'bestSet
 export const BestSetCard = ({ bestSets, metrics }: BestSetCardProps): ReactElement => {
   const { plan, forecast, computedAt } = useToday()
   const today = toLocalDate(computedAt)
+  const plot = computeBestSetPlot(prependInitialTest(bestSets, plan.initialTestReps), forecast, today)
   return (
     <HeroCard>
       <BestSetGain bestSetReps={metrics.bestSetReps} initialTestReps={plan.initialTestReps} />
       {metrics.bestSetReps === 0 && metrics.totalReps > 0 && (
         <Footnote>{t`Added and imported workouts count for the totals below. Your best set comes from a plan workout, a test or an extra set.`}</Footnote>
       )}
-      <BestSetChart plot={computeBestSetPlot(bestSets, forecast, today)} today={today} />
+      <BestSetChart plot={plot} today={today} />
       <Divider />
       <ForecastFigures forecast={forecast} />
     </HeroCard>

@@ -16,8 +16,8 @@ import { ChartLabel } from './chart-label'
 const CHART_HEIGHT = 176
 const PLOT = { top: 22, bottom: 152, left: 32, rightInset: 8 }
 const LABEL_HEIGHT = 14
-/** More markers than this would merge into a thick line. */
-const MAX_MARKER_COUNT = 16
+/** Markers that are closer than this horizontally would merge. */
+const MIN_MARKER_SPACING = 8
 /** A date further from today is labelled with its year. */
 const MAX_DAY_LABEL_DISTANCE_DAYS = 330
 
@@ -140,7 +140,9 @@ const RecordLine = ({ plot: { points, todayX }, scaleX }: LayerProps): ReactElem
   const { accent, accentGraphic, card } = usePalette()
   const current = { x: todayX, y: getElementAt(points, -1).y }
   const line = [...points, current]
-  const markers = points.length > MAX_MARKER_COUNT ? points.slice(0, 1) : points
+  const markers = points.filter(
+    ({ x }, index) => index === 0 || scaleX(x) - scaleX(getElementAt(points, index - 1).x) >= MIN_MARKER_SPACING
+  )
   return (
     <>
       <Defs>
