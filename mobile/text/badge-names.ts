@@ -1,14 +1,16 @@
+import { plural, t } from '@lingui/core/macro'
+
 import type { BadgeCode } from '@/mobile/domain/progress/badges'
 
-import { formatNumber } from './locale-format'
+const formatTotalReps = (reps: number): string => plural(reps, { one: '# total rep', other: '# total reps' })
 
-export const BADGE_NAMES: Record<BadgeCode, string> = {
-  firstSession: 'First workout',
-  total100: '100 total reps',
-  total1000: `${formatNumber(1000)} total reps`,
-  streak4: '4-week streak',
-  bestSet50: 'Best set of 50',
-  bestSet100: 'Best set of 100',
-  bestSet150: 'Best set of 150',
-  goal200: '200 in a row',
-}
+export const getBadgeNames = (): Record<BadgeCode, string> => ({
+  firstSession: t`First workout`,
+  total100: formatTotalReps(100),
+  total1000: formatTotalReps(1000),
+  streak4: t`4-week streak`,
+  bestSet50: t`Best set of 50`,
+  bestSet100: t`Best set of 100`,
+  bestSet150: t`Best set of 150`,
+  goal200: t`200 in a row`,
+})

@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest'
 
-import { BADGE_NAMES } from '@/mobile/text/badge-names'
+import { getBadgeNames } from '@/mobile/text/badge-names'
 import { loadBriefing } from '@/mobile/workout/load-briefing'
 
 import { openPlacedApp, passDays } from '../support/test-app'
@@ -61,5 +61,5 @@ it('announces the streak badge that the database then awards', async () => {
   workout.pressFinish()
   await workout.waitMs(100)
   expect((await app.getReport(workout.getSession().id)).badgeCodes).toEqual(['streak4'])
-  expect(workout.speech.at(-1)).toContain(BADGE_NAMES.streak4)
+  expect(workout.speech.at(-1)).toContain(getBadgeNames().streak4)
 })

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { ApiOutputs } from '@/mobile/api/app-router'
-import { BADGE_NAMES } from '@/mobile/text/badge-names'
+import { getBadgeNames } from '@/mobile/text/badge-names'
 import { formatDate, formatNumber } from '@/mobile/text/locale-format'
 import { SPACING } from '@/mobile/theme/tokens'
 import { BadgeArt } from '@/mobile/ui/art/badge-art'
@@ -25,7 +25,7 @@ const describeBadgeStatus = ({ code, earnedAt, progress, threshold }: Badge): st
 const BadgeTile = (badge: Badge): ReactElement => {
   const { code, earnedAt, progress, threshold } = badge
   const isEarned = earnedAt !== null
-  const badgeName = BADGE_NAMES[code]
+  const badgeName = getBadgeNames()[code]
   const detail = describeBadgeStatus(badge)
   return (
     <View

@@ -8,7 +8,7 @@ import { match, P } from 'ts-pattern'
 
 import { GOAL_REPS } from '@/mobile/domain/plan/plan'
 import type { Highlight } from '@/mobile/domain/progress/session-highlights'
-import { BADGE_NAMES } from '@/mobile/text/badge-names'
+import { getBadgeNames } from '@/mobile/text/badge-names'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
 import { BadgeArt } from '@/mobile/ui/art/badge-art'
@@ -39,7 +39,7 @@ export const describeHighlight = (highlight: Highlight): HighlightText =>
             )
           : undefined,
     }))
-    .with({ type: 'badge' }, ({ code }) => ({ label: t`New badge`, value: BADGE_NAMES[code] }))
+    .with({ type: 'badge' }, ({ code }) => ({ label: t`New badge`, value: getBadgeNames()[code] }))
     .with({ type: 'level' }, ({ level }) => ({ label: t`Level up`, value: t`Level ${level}` }))
     .exhaustive()
 

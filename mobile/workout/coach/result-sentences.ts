@@ -5,7 +5,7 @@ import { getSessionGains } from '@/mobile/domain/progress/session-gains'
 import { listNewBadges } from '@/mobile/domain/progress/trainee-records'
 import { getBestSetReps, getTotalReps, isRoundEnd, type Session } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
-import { BADGE_NAMES } from '@/mobile/text/badge-names'
+import { getBadgeNames } from '@/mobile/text/badge-names'
 
 import type { WorkoutInput } from '../workout-state'
 import type { Sentence } from './feedback'
@@ -32,7 +32,7 @@ export const listResultSentences = ({ session, records }: WorkoutInput): Sentenc
     ]
   }
   const { newBestSetReps, newLevel } = getSessionGains(session, records)
-  const badgeNames = listNewBadges(session, records).map(code => BADGE_NAMES[code])
+  const badgeNames = listNewBadges(session, records).map(code => getBadgeNames()[code])
   const badgeList = badgeNames.join(', ')
   return [
     ...listOutcomeSentences(session),
