@@ -1,3 +1,5 @@
+import type { BackupFault } from './backup/backup-fault'
+
 export type ErrorCode =
   | 'invalidInput'
   | 'testRequired'
@@ -32,16 +34,20 @@ export type ErrorCode =
   | 'storageFailed'
   | 'unexpected'
 
-/** A failure whose cause the UI can name. `userDetail` is shown to the trainee after the text for `code`. */
+/** A failure whose cause the UI can name. */
 export class AppError extends Error {
   override readonly name = 'AppError'
   readonly code: ErrorCode
-  readonly userDetail: string | undefined
+  readonly backupFault: BackupFault | undefined
 
-  constructor(code: ErrorCode, message: string, { cause, userDetail }: { cause?: unknown; userDetail?: string } = {}) {
+  constructor(
+    code: ErrorCode,
+    message: string,
+    { cause, backupFault }: { cause?: unknown; backupFault?: BackupFault } = {}
+  ) {
     super(message, { cause })
     this.code = code
-    this.userDetail = userDetail
+    this.backupFault = backupFault
   }
 }
 

@@ -8,6 +8,7 @@ import { parseBackup } from '@/mobile/domain/backup/parse-backup'
 import { formatSetsCsv } from '@/mobile/domain/backup/sets-csv'
 import { createLoggedSession } from '@/mobile/domain/session/logged-session'
 import { MAX_SETS_PER_SESSION } from '@/mobile/domain/session/session'
+import { describeBackupFault } from '@/mobile/text/backup-fault-text'
 import { readFixture } from '@/test/support/fixtures'
 
 const backup = parseBackup(readFixture('backup-v1.json').toString())
@@ -70,14 +71,14 @@ it('returns backupNewer for a higher version, whatever its other fields', () => 
 it.each<[string, object]>([
   ['sessions', { sessions: undefined }],
   ['version', { version: '1' }],
-  ['choice 1, test, reps', { choices: [{ ...backup.choices[0], test: { id: null, reps: 301 } }] }],
+  ['choices 1, test, reps', { choices: [{ ...backup.choices[0], test: { id: null, reps: 301 } }] }],
   ['choices are out of order', { choices: [...backup.choices, ...backup.choices] }],
   ['sessions are out of order', editSession({ sequence: 1 })],
   ['appears twice', { sessions: [...backup.sessions, passedSession] }],
   ['badge appears twice', { badges: [...backup.badges, ...backup.badges] }],
   ['session that is missing', { sessions: [] }],
   ['Two sessions', editSession({ ...backup.sessions.at(-1), id: passedSession.id, sequence: passedSession.sequence })],
-  ['set 1, actual reps', editSession(editReps(301))],
+  ['sets 1, actualReps', editSession(editReps(301))],
   ['does not match its sets', editSession(editReps(1))],
   ['has no reps', editSession({ ...editReps(0), passed: false })],
   ['wrong number of sets', editSession({ sets: passedSession.sets.slice(1) })],
@@ -88,7 +89,10 @@ it.each<[string, object]>([
   ['impossible rest', editSession({ rest: { startedAt: 1, endsAt: 2 } })],
 ])('returns backupInconsistent and names "%s"', (expectedDetail, changes) => {
   const error = getParseError(JSON.stringify({ ...backup, ...changes }))
-  expect([error?.code, error?.userDetail]).toEqual(['backupInconsistent', expect.stringContaining(expectedDetail)])
+  expect([error?.code, describeBackupFault(error?.backupFault)]).toEqual([
+    'backupInconsistent',
+    expect.stringContaining(expectedDetail),
+  ])
 })
 
 it('reads strings that hold brackets, quotes and backslashes', () => {

@@ -12,19 +12,6 @@ import { upgradeBackupV1 } from './upgrade-backup'
 const FIRST_KEY_PATTERN = /^\{\s*("[^"]*"?|$)/
 const FIRST_KEY_SEARCH_LENGTH = 1000
 
-const ELEMENT_NAMES: Record<string, string> = { sessions: 'session', sets: 'set', badges: 'badge', choices: 'choice' }
-
-/** `['sessions', 2, 'sets', 0, 'actualReps']` becomes "session 3, set 1, actual reps". */
-const describePath = (path: readonly PropertyKey[]): string =>
-  path
-    .flatMap((segment, index) => {
-      if (typeof segment !== 'string') return []
-      const words = segment.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`)
-      const elementIndex = path[index + 1]
-      return typeof elementIndex === 'number' ? `${ELEMENT_NAMES[segment] ?? words} ${elementIndex + 1}` : words
-    })
-    .join(', ')
-
 /** An editor can reorder the keys, so a cut may have removed `format`. */
 const isBackupFragment = (text: string): boolean => {
   if (text.includes(`"${BACKUP_FORMAT}"`)) return true
@@ -42,8 +29,8 @@ const parseRecords = <Schema extends z.AnyZodObject>(
     const result = valueSchema.safeParse(resolveValue(value))
     if (result.success) return result.data
     const issuePath = [...path, ...getElementAt(result.error.issues, 0).path]
-    const userDetail = `A value is missing or impossible: ${describePath(issuePath)}.`
-    throw new AppError('backupInconsistent', 'backup does not match its schema', { userDetail })
+    const backupFault = { type: 'invalidValue', path: issuePath } as const
+    throw new AppError('backupInconsistent', 'backup does not match its schema', { backupFault })
   }
   const entries = Object.entries<z.ZodTypeAny>(schema.shape).map(([key, fieldSchema]) => {
     const value = root[key]
@@ -72,8 +59,11 @@ export const parseBackup = (fileText: string): Backup => {
   if (text === '') throw new AppError('backupEmpty', 'backup text is empty')
   try {
     const backup = parseAnyVersion(text)
-    const userDetail = findBackupConflict(backup)
-    if (userDetail) throw new AppError('backupInconsistent', 'backup contradicts itself', { userDetail })
+    const backupFault = findBackupConflict(backup)
+    if (backupFault)
+      throw new AppError('backupInconsistent', `backup fails a consistency check: ${JSON.stringify(backupFault)}`, {
+        backupFault,
+      })
     return backup
   } catch (error) {
     if (!(error instanceof SyntaxError || error instanceof RangeError)) throw error
