@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { G } from 'react-native-svg'
 
@@ -44,6 +45,12 @@ export const CameraSetupIllustration = (): ReactElement => (
     </G>
     <StrokedPath path="M100 195H220" color="outline" width={2} />
     <StrokedPath path="M160 106V147M155 111L160 106L165 111M155 142L160 147L165 142" color="accentGraphic" width={2} />
-    <Label text="2 m" x={184} y={133} fontSize={20} color="text" />
+    <Label
+      text={t({ message: '2 m', comment: 'Two metres, in a drawing.' })}
+      x={184}
+      y={133}
+      fontSize={20}
+      color="text"
+    />
   </IllustrationCanvas>
 )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { COUNT_MODES, type CountMode } from '@/mobile/domain/counting/rep-counter'
@@ -10,18 +11,18 @@ import { Footnote, Overline } from '@/mobile/ui/ds/typography'
 import { useRootNavigation } from '@/mobile/ui/root/routes'
 import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 
-import { COUNT_MODE_CONTENT } from './count-modes'
+import { getCountModeContents } from './count-modes'
 import { CountingCheckOffer } from './counting-check-offer'
-
-const MODE_OPTIONS = COUNT_MODES.map(value => ({ value, ...COUNT_MODE_CONTENT[value] }))
 
 type CountModePickerProps = { value: CountMode; onChange: (countMode: CountMode) => void }
 
 export const CountModePicker = ({ value, onChange }: CountModePickerProps): ReactElement => {
-  const { instructions, SetupIllustration } = COUNT_MODE_CONTENT[value]
+  const contents = getCountModeContents()
+  const options = COUNT_MODES.map(mode => ({ value: mode, ...contents[mode] }))
+  const { instructions, SetupIllustration } = contents[value]
   return (
     <Stack gap="sm">
-      <RadioGroup label="Count by" options={MODE_OPTIONS} value={value} onChange={onChange} />
+      <RadioGroup label={t`Count by`} options={options} value={value} onChange={onChange} />
       {SetupIllustration && (
         <IllustrationFrame maxWidth={220}>
           <SetupIllustration />
@@ -37,7 +38,7 @@ const CountingCheckEntry = ({ mode }: { mode: HandsFreeMode }): ReactElement => 
   const startCheck = (): void => navigation.navigate('CountingCheck', { mode })
   return (
     <CountingCheckOffer mode={mode} onStart={startCheck}>
-      <LinkButton label="Check counting" onPress={startCheck} />
+      <LinkButton label={t`Check counting`} onPress={startCheck} />
     </CountingCheckOffer>
   )
 }
@@ -48,7 +49,7 @@ export const DefaultCountModePicker = (): ReactElement => {
   const countMode = useSettings().defaultCountMode
   return (
     <Stack gap="sm">
-      <Overline>Count by</Overline>
+      <Overline>{t`Count by`}</Overline>
       <CountModePicker value={countMode} onChange={defaultCountMode => updateSettings({ defaultCountMode })} />
       {countMode !== 'tap' && <CountingCheckEntry mode={countMode} />}
     </Stack>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { LucideIcon } from 'lucide-react-native'
 import Camera from 'lucide-react-native/icons/camera'
 import Mic from 'lucide-react-native/icons/mic'
@@ -6,6 +7,9 @@ import Vibrate from 'lucide-react-native/icons/vibrate'
 import type { ComponentType } from 'react'
 
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
+import { getCommandWords } from '@/mobile/domain/counting/voice/languages/registry'
+import { getActiveLocale } from '@/mobile/text/active-locale'
+import { getLanguageName } from '@/mobile/text/language-names'
 import { CameraSetupIllustration } from '@/mobile/ui/art/camera-setup-illustration'
 import { MotionSetupIllustration } from '@/mobile/ui/art/motion-setup-illustration'
 
@@ -19,37 +23,35 @@ type CountModeContent = {
   trackingHint: string
 }
 
-const TAP_HINT = 'Tap anywhere for each rep'
-
-export const COUNT_MODE_CONTENT: Record<CountMode, CountModeContent> = {
+export const getCountModeContents = (): Record<CountMode, CountModeContent> => ({
   tap: {
-    label: 'Tap',
+    label: t({ message: 'Tap', comment: 'Counting mode: by tapping the screen. At most 8 characters.' }),
     glyph: Pointer,
-    instructions: 'Lay the phone beside you and tap the screen once for each rep.',
-    waitingHint: TAP_HINT,
-    trackingHint: TAP_HINT,
+    instructions: t`Lay the phone beside you and tap the screen once for each rep.`,
+    waitingHint: t`Tap anywhere for each rep`,
+    trackingHint: t`Tap anywhere for each rep`,
   },
   voice: {
-    label: 'Voice',
+    label: t({ message: 'Voice', comment: 'Counting mode: by counting aloud. At most 8 characters.' }),
     glyph: Mic,
-    instructions: 'Count your reps out loud in English. Saying “next” works too, but numbers are more reliable.',
-    waitingHint: 'Getting ready to listen…',
-    trackingHint: 'Listening. Count out loud',
+    instructions: t`Count your reps out loud in ${{ language: getLanguageName(getActiveLocale().countingLanguage) }}. Saying “${{ next: getCommandWords(getActiveLocale().countingLanguage).next }}” works too, but numbers are more reliable.`,
+    waitingHint: t`Getting ready to listen…`,
+    trackingHint: t`Listening. Count out loud`,
   },
   camera: {
-    label: 'Camera',
+    label: t({ message: 'Camera', comment: 'Counting mode: by the camera. At most 8 characters.' }),
     glyph: Camera,
-    instructions: 'Stand the phone about two metres to your side, where it sees your shoulder, hip and knee.',
+    instructions: t`Stand the phone about two metres to your side, where it sees your shoulder, hip and knee.`,
     SetupIllustration: CameraSetupIllustration,
-    waitingHint: 'Lie down side-on to the camera',
-    trackingHint: 'You’re in view',
+    waitingHint: t`Lie down side-on to the camera`,
+    trackingHint: t`You’re in view`,
   },
   motion: {
-    label: 'Chest',
+    label: t({ message: 'Chest', comment: 'Counting mode: with the phone held on the chest. At most 8 characters.' }),
     glyph: Vibrate,
-    instructions: 'Hold the phone flat on your chest and lie still for a moment to begin.',
+    instructions: t`Hold the phone flat on your chest and lie still for a moment to begin.`,
     SetupIllustration: MotionSetupIllustration,
-    waitingHint: 'Phone on your chest, then lie still',
-    trackingHint: 'Counting on your chest',
+    waitingHint: t`Phone on your chest, then lie still`,
+    trackingHint: t`Counting on your chest`,
   },
-}
+})

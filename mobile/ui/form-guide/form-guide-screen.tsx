@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
@@ -7,34 +8,34 @@ import type { RootScreenProps } from '@/mobile/ui/root/routes'
 
 import { SitUpDemo } from './sit-up-demo'
 
-const GUIDE_SECTIONS = [
+const getGuideSections = (): { heading: string; paragraphs: string[] }[] => [
   {
-    heading: 'The movement',
+    heading: t`The movement`,
     paragraphs: [
-      'Lie on a mat with your knees bent and your feet flat. Cross your arms over your chest, and **never pull on your neck**.',
-      'Breathe out and curl up until your chest nears your thighs. Breathe in and lower yourself under control.',
-      'No full sit-up yet? **Lift your shoulders** off the floor and count that.',
+      t`Lie on a mat with your knees bent and your feet flat. Cross your arms over your chest, and **never pull on your neck**.`,
+      t`Breathe out and curl up until your chest nears your thighs. Breathe in and lower yourself under control.`,
+      t`No full sit-up yet? **Lift your shoulders** off the floor and count that.`,
     ],
   },
   {
-    heading: 'Stop if it hurts',
+    heading: t`Stop if it hurts`,
     paragraphs: [
-      'Tired stomach muscles are normal. Pain in your back, neck or hips is not, so **stop straight away**. If you feel dizzy or have chest pain, stop and get medical help.',
+      t`Tired stomach muscles are normal. Pain in your back, neck or hips is not, so **stop straight away**. If you feel dizzy or have chest pain, stop and get medical help.`,
     ],
   },
   {
-    heading: 'Ask a doctor first',
+    heading: t`Ask a doctor first`,
     paragraphs: [
-      'Check **before you start** if you are pregnant or have recently given birth, have had abdominal surgery or a hernia, or have back or neck problems, osteoporosis, a heart condition or high blood pressure.',
+      t`Check **before you start** if you are pregnant or have recently given birth, have had abdominal surgery or a hernia, or have back or neck problems, osteoporosis, a heart condition or high blood pressure.`,
     ],
   },
 ]
 
 export const FormGuideScreen = ({ navigation }: RootScreenProps<'FormGuide'>): ReactElement => (
   <Page>
-    <PageHeader title="Form and safety" subtitle="One good sit-up" onBack={navigation.goBack} />
+    <PageHeader title={t`Form and safety`} subtitle={t`One good sit-up`} onBack={navigation.goBack} />
     <SitUpDemo />
-    {GUIDE_SECTIONS.map(({ heading, paragraphs }) => (
+    {getGuideSections().map(({ heading, paragraphs }) => (
       <Card key={heading}>
         <Heading>{heading}</Heading>
         {paragraphs.map(paragraph => (

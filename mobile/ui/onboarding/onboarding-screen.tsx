@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -16,15 +17,15 @@ import { useRootNavigation } from '@/mobile/ui/root/routes'
 import { TestBriefing } from '@/mobile/ui/test-briefing/test-briefing-screen'
 
 import { IntroCard } from './intro-card'
-import { INTRO_CARDS } from './intro-content'
+import { getIntroCards } from './intro-content'
 
 const ExistingDataLinks = (): ReactElement => {
   const navigation = useRootNavigation()
   const { pickBackup } = useRestoreFlow()
   return (
     <SpreadRow style={useStyles().links}>
-      <LinkButton keepsCase label="Restore a backup" onPress={pickBackup} />
-      <LinkButton keepsCase label="Import history" onPress={() => navigation.navigate('Import')} />
+      <LinkButton keepsCase label={t`Restore a backup`} onPress={pickBackup} />
+      <LinkButton keepsCase label={t`Import history`} onPress={() => navigation.navigate('Import')} />
     </SpreadRow>
   )
 }
@@ -33,17 +34,18 @@ type IntroPageProps = { cardIndex: number; onStepChange: (stepIndex: number) => 
 
 const IntroPage = ({ cardIndex, onStepChange }: IntroPageProps): ReactElement => {
   const styles = useStyles()
-  const { title, body } = getElementAt(INTRO_CARDS, cardIndex)
+  const cards = getIntroCards()
+  const { title, body } = getElementAt(cards, cardIndex)
   useAnnouncement(`${title}. ${stripMarkup(body)}`)
   return (
     <Page
       footer={
         <>
-          <FilledButton label="Next" onPress={() => onStepChange(cardIndex + 1)} />
+          <FilledButton label={t`Next`} onPress={() => onStepChange(cardIndex + 1)} />
           {cardIndex === 0 ? (
             <ExistingDataLinks />
           ) : (
-            <LinkButton keepsCase label="Back" onPress={() => onStepChange(cardIndex - 1)} />
+            <LinkButton keepsCase label={t`Back`} onPress={() => onStepChange(cardIndex - 1)} />
           )}
         </>
       }
@@ -53,15 +55,20 @@ const IntroPage = ({ cardIndex, onStepChange }: IntroPageProps): ReactElement =>
           <LogoMark size={32} />
           <Numeral>Upfold</Numeral>
         </Row>
-        <Row accessible role="img" aria-label={`Card ${cardIndex + 1} of ${INTRO_CARDS.length}`} gap="sm">
-          {INTRO_CARDS.map((card, index) => (
+        <Row
+          accessible
+          role="img"
+          aria-label={t`Card ${{ cardNumber: cardIndex + 1 }} of ${{ cardCount: cards.length }}`}
+          gap="sm"
+        >
+          {cards.map((card, index) => (
             <View key={card.title} style={[styles.dot, index === cardIndex && styles.currentDot]} />
           ))}
         </Row>
       </SpreadRow>
       <View role="status" style={styles.cards}>
         <Pager pageIndex={cardIndex} onPageChange={onStepChange}>
-          {INTRO_CARDS.map(card => (
+          {cards.map(card => (
             <IntroCard key={card.title} {...card} />
           ))}
         </Pager>
@@ -71,15 +78,16 @@ const IntroPage = ({ cardIndex, onStepChange }: IntroPageProps): ReactElement =>
 }
 
 export const OnboardingScreen = (): ReactElement => {
+  const cardCount = getIntroCards().length
   const introFlag = useFlag('introSeen')
   const [chosenStepIndex, setStepIndex] = useState<number | null>(null)
-  const stepIndex = chosenStepIndex ?? (introFlag.isSet ? INTRO_CARDS.length : 0)
+  const stepIndex = chosenStepIndex ?? (introFlag.isSet ? cardCount : 0)
   const markIntroSeen = useEffectEvent(() => introFlag.setFlag())
   useEffect(() => {
-    if (chosenStepIndex === INTRO_CARDS.length) markIntroSeen()
-  }, [chosenStepIndex])
+    if (chosenStepIndex === cardCount) markIntroSeen()
+  }, [cardCount, chosenStepIndex])
 
-  return stepIndex === INTRO_CARDS.length ? (
+  return stepIndex === cardCount ? (
     <TestBriefing kind="initialTest" onBack={() => setStepIndex(stepIndex - 1)} />
   ) : (
     <IntroPage cardIndex={stepIndex} onStepChange={setStepIndex} />

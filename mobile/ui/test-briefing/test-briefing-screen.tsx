@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useState, type ReactElement } from 'react'
 
 import type { TestKind } from '@/mobile/domain/session/session'
@@ -14,11 +15,12 @@ import { useRootNavigation, type RootScreenProps } from '@/mobile/ui/root/routes
 
 import { TypedResultDialog } from './typed-result-dialog'
 
-const HEADINGS: Record<TestKind, { title: string; subtitle: string }> = {
-  initialTest: { title: 'Your first test', subtitle: 'Find your starting point' },
-  weekEndTest: { title: 'End-of-week test', subtitle: 'See how far you’ve come' },
-  retest: { title: 'Retake the test', subtitle: 'Check that your plan fits' },
-}
+const getHeading = (kind: TestKind): { title: string; subtitle: string } =>
+  ({
+    initialTest: { title: t`Your first test`, subtitle: t`Find your starting point` },
+    weekEndTest: { title: t`End-of-week test`, subtitle: t`See how far you’ve come` },
+    retest: { title: t`Retake the test`, subtitle: t`Check that your plan fits` },
+  })[kind]
 
 type TestBriefingProps = { kind: TestKind; onBack: () => void }
 
@@ -26,29 +28,31 @@ export const TestBriefing = ({ kind, onBack }: TestBriefingProps): ReactElement 
   const navigation = useRootNavigation()
   const { startSession, isStarting } = useStartSession()
   const [isTyping, setIsTyping] = useState(false)
-  const startLabel = useToday().activeSession?.kind === kind && !isStarting ? 'Resume test' : 'Start test'
+  const startLabel = useToday().activeSession?.kind === kind && !isStarting ? t`Resume test` : t`Start test`
   return (
     <Page footer={<FilledButton label={startLabel} isBusy={isStarting} onPress={() => startSession(kind)} />}>
-      <PageHeader {...HEADINGS[kind]} onBack={onBack} />
+      <PageHeader {...getHeading(kind)} onBack={onBack} />
       <HeroCard>
         <IllustrationFrame maxWidth={180}>
           <FormIllustration />
         </IllustrationFrame>
-        <RichParagraph text="Do **as many sit-ups in a row as you can**. Stop when you can’t do another with good form. Any result is fine, even 0. Any result is fine, even 0." />
+        <RichParagraph
+          text={t`Do **as many sit-ups in a row as you can**. Stop when you can’t do another with good form. Any result is fine, even 0. Any result is fine, even 0.`}
+        />
       </HeroCard>
       <Card>
         <DefaultCountModePicker />
       </Card>
       <Card>
         <ActionRow
-          label="Form and safety"
-          description="How to move, and when not to"
+          label={t`Form and safety`}
+          description={t`How to move, and when not to`}
           onPress={() => navigation.navigate('FormGuide')}
         />
         <Divider />
         <ActionRow
-          label="Type my result"
-          description="If you already know your number"
+          label={t`Type my result`}
+          description={t`If you already know your number`}
           onPress={() => setIsTyping(true)}
         />
       </Card>

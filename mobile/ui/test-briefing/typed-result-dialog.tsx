@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
@@ -21,8 +22,8 @@ export const TypedResultDialog = ({ kind, onClose }: { kind: TestKind; onClose: 
   )
   return (
     <RepEntryDialog
-      title="Your result"
-      prompt="How many sit-ups can you do in a row?"
+      title={t`Your result`}
+      prompt={t`How many sit-ups can you do in a row?`}
       isBusy={entry.isPending}
       error={entry.error}
       onSave={reps => entry.mutate({ sessionId, kind, reps })}

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { DefaultCountModePicker } from '@/mobile/ui/components/count-mode-picker'
-import { COUNT_MODE_CONTENT } from '@/mobile/ui/components/count-modes'
+import { getCountModeContents } from '@/mobile/ui/components/count-modes'
 import { useSettings } from '@/mobile/ui/data/use-settings'
 import { FilledButton, Touchable } from '@/mobile/ui/ds/buttons'
 import { Dialog } from '@/mobile/ui/ds/modals'
@@ -13,7 +13,7 @@ import { Emphasis, Icon } from '@/mobile/ui/ds/typography'
 
 export const CountModeButton = (): ReactElement => {
   const styles = useStyles()
-  const { label, glyph } = COUNT_MODE_CONTENT[useSettings().defaultCountMode]
+  const { label, glyph } = getCountModeContents()[useSettings().defaultCountMode]
   const [isDialogOpen, setIsDialogOpen] = useState(false)
   // The picker can open the counting check, which a mounted dialog would cover.
   const isFocused = useIsFocused()

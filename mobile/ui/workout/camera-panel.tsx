@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useCallback, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Circle, Polyline } from 'react-native-svg'
@@ -64,7 +65,7 @@ export const CameraPanel = ({ runtime: { processFrame, sendEvent }, isTracking }
     <View
       accessible
       role="img"
-      aria-label={`Camera preview, ${isTracking ? 'in view' : 'not in view'}`}
+      aria-label={isTracking ? t`Camera preview, in view` : t`Camera preview, not in view`}
       style={styles.panel}
     >
       <Preview onFrame={handleFrame} onFailure={handleFailure} />

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
-import { COUNT_MODE_CONTENT } from '@/mobile/ui/components/count-modes'
+import { getCountModeContents } from '@/mobile/ui/components/count-modes'
 import { useCheckOfferWithdrawal } from '@/mobile/ui/components/counting-check-offer'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
@@ -13,7 +14,7 @@ import { Card, ErrorBanner, IllustrationFrame, InfoBanner, SegmentBar, SuccessBa
 import { Footnote, HeroNumeral, Paragraph } from '@/mobile/ui/ds/typography'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
 import { SpeechConsentDialog } from '@/mobile/ui/speech-consent/speech-consent-dialog'
-import { describeProblem, PROBLEM_TEXTS } from '@/mobile/workout/coach/counting-problems'
+import { describeProblem, getProblemText } from '@/mobile/workout/coach/counting-problems'
 import {
   CHECK_REP_COUNT,
   createCheckState,
@@ -24,35 +25,38 @@ import {
 import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 
 import { CameraPanel } from './camera-panel'
-import { FAILURE_TEXTS } from './failure-text'
+import { getFailureText } from './failure-text'
 import { formatHeardText } from './heard-text'
 import { useRuntime, useVisibilityEvents } from './use-runtime'
 
-const SUGGESTION_LABELS: Record<CountMode, string> = {
-  tap: 'Count by tap',
-  voice: 'Try Voice',
-  camera: 'Try Camera',
-  motion: 'Try Chest',
-}
+const getSuggestionLabel = (mode: CountMode): string =>
+  ({
+    tap: t`Count by tap`,
+    voice: t`Try Voice`,
+    camera: t`Try Camera`,
+    motion: t`Try Chest`,
+  })[mode]
 
 const CheckNotice = ({ outcome, problem, countingFailure }: CheckState): ReactElement | null => {
   const { appHost } = useServices()
-  if (outcome === 'passed') return <SuccessBanner title="That works" message="Set up the same way for your workouts." />
+  if (outcome === 'passed')
+    return <SuccessBanner title={t`That works`} message={t`Set up the same way for your workouts.`} />
   if (countingFailure) {
-    const { title, message, isFixedInSettings } = FAILURE_TEXTS[countingFailure]
-    const action = isFixedInSettings ? { label: 'Open settings', onPress: appHost.openSystemSettings } : undefined
+    const { title, message, isFixedInSettings } = getFailureText(countingFailure)
+    const action = isFixedInSettings ? { label: t`Open settings`, onPress: appHost.openSystemSettings } : undefined
     return <ErrorBanner title={title} message={message} action={action} />
   }
   if (outcome === 'failed') {
-    const message = problem ? describeProblem(problem) : 'Upfold didn’t count all three reps.'
-    return <ErrorBanner title="That didn’t work" message={message} />
+    const message = problem ? describeProblem(problem) : t`Upfold didn’t count all three reps.`
+    return <ErrorBanner title={t`That didn’t work`} message={message} />
   }
-  return problem && <InfoBanner title={PROBLEM_TEXTS[problem].title} message={PROBLEM_TEXTS[problem].advice} />
+  return problem && <InfoBanner title={getProblemText(problem).title} message={getProblemText(problem).advice} />
 }
 
 const describeSource = ({ mode, source }: CheckState): string => {
-  if (!source.isTracking) return COUNT_MODE_CONTENT[mode].waitingHint
-  return source.heardText ? formatHeardText(source.heardText) : COUNT_MODE_CONTENT[mode].trackingHint
+  const { waitingHint, trackingHint } = getCountModeContents()[mode]
+  if (!source.isTracking) return waitingHint
+  return source.heardText ? formatHeardText(source.heardText) : trackingHint
 }
 
 type CheckAttemptProps = {
@@ -70,24 +74,24 @@ const CheckAttempt = ({ mode, failedModes, onRetry, onDone, onCancel }: CheckAtt
   useCheckOfferWithdrawal(mode, true)
   const state = useStore(runtime.store)
   const { outcome, repCount } = state
-  const { instructions, SetupIllustration } = COUNT_MODE_CONTENT[mode]
+  const { instructions, SetupIllustration } = getCountModeContents()[mode]
   const suggestedMode = selectSuggestedMode(state)
   const footers = {
-    passed: <FilledButton label="Done" onPress={onDone} />,
+    passed: <FilledButton label={t`Done`} onPress={onDone} />,
     failed: (
       <EqualColumns>
-        <BorderedButton label="Try again" onPress={() => onRetry(mode)} />
-        <FilledButton label={SUGGESTION_LABELS[suggestedMode]} onPress={() => onRetry(suggestedMode)} />
+        <BorderedButton label={t`Try again`} onPress={() => onRetry(mode)} />
+        <FilledButton label={getSuggestionLabel(suggestedMode)} onPress={() => onRetry(suggestedMode)} />
       </EqualColumns>
     ),
   }
   return (
     <Page footer={outcome && footers[outcome]}>
-      <PageHeader title="Counting check" subtitle="Practice reps aren’t saved" onBack={onCancel} />
+      <PageHeader title={t`Counting check`} subtitle={t`Practice reps aren’t saved`} onBack={onCancel} />
       <CheckNotice {...state} />
       <Card>
         <HeroNumeral isCentered aria-live="polite" color={outcome === 'passed' ? 'success' : 'text'}>
-          {`${repCount} of ${CHECK_REP_COUNT}`}
+          {t`${repCount} of ${{ targetReps: CHECK_REP_COUNT }}`}
         </HeroNumeral>
         <SegmentBar segmentCount={CHECK_REP_COUNT} filledCount={repCount} />
         {!outcome && <Footnote isCentered>{describeSource(state)}</Footnote>}

@@ -1,1 +1,3 @@
-export const formatHeardText = (heardText: string): string => `Heard “${heardText}”`
+import { t } from '@lingui/core/macro'
+
+export const formatHeardText = (heardText: string): string => t`Heard “${heardText}”`

@@ -1,17 +1,25 @@
+import { t } from '@lingui/core/macro'
 import { useEffect, type ReactElement } from 'react'
 import { Animated, Platform, StyleSheet, View } from 'react-native'
+import { match } from 'ts-pattern'
 
 import { GOAL_REPS } from '@/mobile/domain/plan/plan'
-import { getCurrentSet, isOnLastSet } from '@/mobile/domain/session/session'
+import { isOnLastSet } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { usePalette } from '@/mobile/theme/palette-context'
 import { RADII, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
-import { COUNT_MODE_CONTENT } from '@/mobile/ui/components/count-modes'
+import { getCountModeContents } from '@/mobile/ui/components/count-modes'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { SpreadRow } from '@/mobile/ui/ds/layout'
 import { BarTrack } from '@/mobile/ui/ds/surfaces'
 import { FittedNumeral, Footnote, Numeral } from '@/mobile/ui/ds/typography'
-import { selectCountMode, selectRepCount, selectRepsToBeat, type WorkoutState } from '@/mobile/workout/workout-state'
+import {
+  selectCountMode,
+  selectRepCount,
+  selectRepsToBeat,
+  selectTargetReps,
+  type WorkoutState,
+} from '@/mobile/workout/workout-state'
 
 import { selectIsRecordBeaten, selectIsTargetReached } from './counter-selectors'
 import { formatHeardText } from './heard-text'
@@ -19,22 +27,48 @@ import { TouchSurface } from './touch-surface'
 import { useRepMotion } from './use-rep-motion'
 import { useWorkout, useWorkoutState } from './workout-context'
 
-/** Null for a set whose only target is the number to beat. */
-const selectTargetText = (state: WorkoutState): string | null => {
+// Selectors run in every rep's frame, so they return codes and the components format the texts.
+
+const selectTargetKind = (state: WorkoutState): 'recordOnly' | 'open' | 'minimum' | 'exact' => {
   const { session } = state
-  if (getKindRules(session).setFormat === 'open') return selectRepsToBeat(state) === null ? 'Your max' : null
-  const { targetReps } = getCurrentSet(session)
-  return isOnLastSet(session) && targetReps < GOAL_REPS ? `Max ${targetReps}+` : `Target ${targetReps}`
+  if (getKindRules(session).setFormat === 'open') return selectRepsToBeat(state) === null ? 'open' : 'recordOnly'
+  return isOnLastSet(session) && selectTargetReps(state) < GOAL_REPS ? 'minimum' : 'exact'
 }
 
-const selectHint = (state: WorkoutState): string => {
-  const { waitingHint, trackingHint } = COUNT_MODE_CONTENT[selectCountMode(state)]
+/** Null for a set whose only target is the number to beat. */
+const useTargetText = (): string | null => {
+  const targetReps = useWorkoutState(selectTargetReps)
+  return match(useWorkoutState(selectTargetKind))
+    .with('recordOnly', () => null)
+    .with('open', () =>
+      t({ message: 'Your max', comment: 'Under the counter: do as many as you can. At most 14 characters.' })
+    )
+    .with('minimum', () => t({ message: `Max ${targetReps}+`, comment: 'As many as you can, and at least this many.' }))
+    .with('exact', () => t`Target ${targetReps}`)
+    .exhaustive()
+}
+
+type Hint = 'paused' | 'finishImminent' | 'heard' | 'minimumReached' | 'targetReached' | 'trackingHint' | 'waitingHint'
+
+const selectHint = (state: WorkoutState): Hint => {
   const { isTracking, heardText } = state.source
-  if (state.isPaused) return 'Not counting'
-  if (state.isFinishImminent) return 'Keep going, or the set ends'
-  if (isTracking && heardText) return formatHeardText(heardText)
-  if (selectIsTargetReached(state)) return isOnLastSet(state.session) ? 'Keep going if you can' : 'Target reached'
-  return isTracking ? trackingHint : waitingHint
+  if (state.isPaused) return 'paused'
+  if (state.isFinishImminent) return 'finishImminent'
+  if (isTracking && heardText) return 'heard'
+  if (selectIsTargetReached(state)) return isOnLastSet(state.session) ? 'minimumReached' : 'targetReached'
+  return isTracking ? 'trackingHint' : 'waitingHint'
+}
+
+const useHintText = (): string => {
+  const countMode = useWorkoutState(selectCountMode)
+  const heardText = useWorkoutState(({ source }) => source.heardText)
+  return match(useWorkoutState(selectHint))
+    .with('paused', () => t`Not counting`)
+    .with('finishImminent', () => t`Keep going, or the set ends`)
+    .with('heard', () => formatHeardText(heardText))
+    .with('minimumReached', () => t`Keep going if you can`)
+    .with('targetReached', () => t`Target reached`)
+    .otherwise(modeHint => getCountModeContents()[countMode][modeHint])
 }
 
 /** The only component that renders in a rep's frame. `useRepMotion` starts in the next. */
@@ -47,14 +81,16 @@ const RecordLabel = ({ isOnlyTarget }: { isOnlyTarget: boolean }): ReactElement 
   const color = isOnlyTarget ? 'accentText' : 'textMuted'
   return (
     <Numeral color={isBeaten ? 'success' : color} style={isOnlyTarget ? styles.target : styles.record}>
-      {isBeaten ? 'New record' : `Beat ${repsToBeat}`}
+      {isBeaten
+        ? t`New record`
+        : t({ message: `Beat ${repsToBeat}`, comment: 'Imperative: do more than this best set.' })}
     </Numeral>
   )
 }
 
 const CounterHint = (): ReactElement => (
   <Footnote isCentered style={styles.hint}>
-    {useWorkoutState(selectHint)}
+    {useHintText()}
   </Footnote>
 )
 
@@ -77,7 +113,7 @@ const useRepAnnouncements = (): void => {
 export const RepCounter = (): ReactElement => {
   const { sendEvent } = useWorkout()
   const isTargetReached = useWorkoutState(selectIsTargetReached)
-  const targetText = useWorkoutState(selectTargetText)
+  const targetText = useTargetText()
   const digitCount = useWorkoutState(state => String(selectRepCount(state)).length)
   const { numeralScale, targetFraction, flashOpacity } = useRepMotion()
   const flashStyle = { opacity: flashOpacity, backgroundColor: usePalette().success }

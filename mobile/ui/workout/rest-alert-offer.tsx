@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { runBestEffort } from '@/mobile/services/best-effort'
@@ -15,8 +16,8 @@ export const RestAlertOffer = (): ReactElement | null => {
   if (status === 'undetermined') {
     return (
       <InfoBanner
-        message="Get an alert when a rest ends while you’re in another app."
-        action={{ label: 'Allow alerts', onPress: () => requestPermission() }}
+        message={t`Get an alert when a rest ends while you’re in another app.`}
+        action={{ label: t`Allow alerts`, onPress: () => requestPermission() }}
         onDismiss={markAnswered}
       />
     )
@@ -28,8 +29,8 @@ export const RestAlertOffer = (): ReactElement | null => {
   }
   return (
     <InfoBanner
-      message="Rest alerts can come late unless you allow “Alarms & reminders” for Upfold."
-      action={{ label: 'Open settings', onPress: allowExactAlarms }}
+      message={t`Rest alerts can come late unless you allow “Alarms & reminders” for Upfold.`}
+      action={{ label: t`Open settings`, onPress: allowExactAlarms }}
       onDismiss={markAnswered}
     />
   )

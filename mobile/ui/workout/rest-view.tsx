@@ -1,11 +1,13 @@
+import { plural, t } from '@lingui/core/macro'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { getElementAt } from '@/mobile/domain/arrays'
+import { getCommandWords } from '@/mobile/domain/counting/voice/languages/registry'
 import { REST_EXTENSION_SECONDS } from '@/mobile/domain/session/session.commands'
-import { formatCount } from '@/mobile/text/locale-format'
+import { getActiveLocale } from '@/mobile/text/active-locale'
 import { DURATIONS_MS, MAX_CONTENT_WIDTH, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { formatMinutesAndSeconds } from '@/mobile/ui/components/duration-text'
 import { formatSetTargets } from '@/mobile/ui/components/plan-text'
@@ -34,7 +36,7 @@ const Countdown = (): ReactElement | null => {
       <Pulse trigger={Math.min(secondsLeft, PULSED_SECOND_COUNT + 1)} peakScale={1.08} style={styles.fill}>
         <FittedNumeral
           role="timer"
-          aria-label={`Rest, ${formatCount(secondsLeft, 'second')} left`}
+          aria-label={plural(secondsLeft, { one: 'Rest, # second left', other: 'Rest, # seconds left' })}
           pattern={timeText}
           color="accentText"
         >
@@ -54,9 +56,10 @@ const VoiceHint = (): ReactElement | null => {
   const isCountingByVoice = useWorkoutState(state => selectCountMode(state) === 'voice')
   const heardText = useWorkoutState(({ source }) => source.heardText)
   if (!isCountingByVoice) return null
+  const { skip, moreTime } = getCommandWords(getActiveLocale().countingLanguage)
   return (
     <View>
-      <Footnote isCentered>Say “skip” or “more time”</Footnote>
+      <Footnote isCentered>{t`Say “${skip}” or “${moreTime}”`}</Footnote>
       {heardText !== '' && <Footnote isCentered>{formatHeardText(heardText)}</Footnote>}
     </View>
   )
@@ -67,10 +70,11 @@ const FinishedSetButton = (): ReactElement => {
   const { sendEvent } = useWorkout()
   const { sets, currentSetIndex } = useWorkoutState(state => state.session)
   const setIndex = currentSetIndex - 1
-  const label = `Set ${setIndex + 1}: ${formatCount(getElementAt(sets, setIndex).actualReps, 'rep')}`
+  const { actualReps } = getElementAt(sets, setIndex)
+  const label = t`Set ${{ setNumber: setIndex + 1 }}: ${plural(actualReps, { one: '# rep', other: '# reps' })}`
   return (
     <Touchable
-      aria-label={`${label}. Change`}
+      aria-label={t`${{ setResult: label }}. Change`}
       onPress={() => sendEvent({ type: 'DialogOpened', dialog: { type: 'changeSet', setIndex } })}
       style={styles.finishedSet}
     >
@@ -89,11 +93,16 @@ export const RestView = (): ReactElement => {
   const nextTarget = getElementAt(formatSetTargets(sets.map(({ targetReps }) => targetReps)), currentSetIndex)
   return (
     <WorkoutStage
-      leftButton={<BorderedButton label="Skip" onPress={() => sendEvent({ type: 'SkipPressed' })} />}
+      leftButton={
+        <BorderedButton
+          label={t({ message: 'Skip', comment: 'Button that ends a rest early. At most 12 characters.' })}
+          onPress={() => sendEvent({ type: 'SkipPressed' })}
+        />
+      }
       rightButton={
         <BorderedButton
           keepsCase
-          label={`+${REST_EXTENSION_SECONDS} s`}
+          label={t`+${{ seconds: REST_EXTENSION_SECONDS }} s`}
           onPress={() => sendEvent({ type: 'ExtendPressed' })}
         />
       }
@@ -102,7 +111,7 @@ export const RestView = (): ReactElement => {
         <FadeIn style={styles.timerCard}>
           <HeroCard style={styles.timerCard}>
             <Countdown />
-            <Numeral isCentered style={styles.next}>{`Next set: ${nextTarget}`}</Numeral>
+            <Numeral isCentered style={styles.next}>{t`Next set: ${nextTarget}`}</Numeral>
           </HeroCard>
         </FadeIn>
         <Stack gap="xs" style={styles.details}>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
@@ -11,14 +12,20 @@ import { WorkoutStage } from './workout-stage'
 const UndoButton = (): ReactElement => {
   const { sendEvent } = useWorkout()
   const isDisabled = useWorkoutState(state => selectRepCount(state) === 0)
-  return <BorderedButton label="Undo" isDisabled={isDisabled} onPress={() => sendEvent({ type: 'UndoPressed' })} />
+  return (
+    <BorderedButton
+      label={t({ message: 'Undo', comment: 'Button that removes one rep. At most 10 characters.' })}
+      isDisabled={isDisabled}
+      onPress={() => sendEvent({ type: 'UndoPressed' })}
+    />
+  )
 }
 
 const FinishButton = (): ReactElement => {
   const { sendEvent } = useWorkout()
   return (
     <FilledButton
-      label={useWorkoutState(({ session }) => (getKindRules(session).isTest ? 'Finish test' : 'Finish set'))}
+      label={useWorkoutState(({ session }) => (getKindRules(session).isTest ? t`Finish test` : t`Finish set`))}
       isBusy={useWorkoutState(({ session }) => session.status !== 'inProgress')}
       onPress={() => sendEvent({ type: 'FinishPressed' })}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right'
 import Lock from 'lucide-react-native/icons/lock'
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
@@ -39,10 +40,10 @@ export const UnlockSlider = (): ReactElement => {
   )
 
   return (
-    <TouchSurface aria-label="Screen locked. Slide to unlock" onActivate={unlockTouch}>
+    <TouchSurface aria-label={t`Screen locked. Slide to unlock`} onActivate={unlockTouch}>
       <View style={styles.track} onLayout={event => setTravelDistance(event.nativeEvent.layout.width - HANDLE_WIDTH)}>
         <Icon glyph={Lock} color="accentText" />
-        <Footnote color="text">Slide to unlock</Footnote>
+        <Footnote color="text">{t`Slide to unlock`}</Footnote>
         <Animated.View testID="unlock-handle" {...panHandlers} style={[styles.handle, { transform: [{ translateX }] }]}>
           <Icon glyph={ChevronsRight} color="onAccent" size={28} />
         </Animated.View>

@@ -1,9 +1,9 @@
+import { plural, t } from '@lingui/core/macro'
 import { usePreventRemove } from '@react-navigation/native'
 import { useQueryClient } from '@tanstack/react-query'
 import { useEffect, useEffectEvent } from 'react'
 
 import { getTotalReps } from '@/mobile/domain/session/session'
-import { formatCount } from '@/mobile/text/locale-format'
 import { refreshQueries } from '@/mobile/ui/data/query-client'
 import { showSuccessToast } from '@/mobile/ui/ds/surfaces'
 import { showAboveHome, useRootNavigation } from '@/mobile/ui/root/routes'
@@ -27,7 +27,9 @@ export const useWorkoutExit = (): void => {
     navigation.popToTop()
     const totalReps = getTotalReps(session)
     if (exitReason === 'abandoned' && totalReps > 0) {
-      showSuccessToast(`Session ended early. ${formatCount(totalReps, 'rep')} saved to your history.`)
+      showSuccessToast(
+        t`Session ended early. ${plural(totalReps, { one: '# rep saved to your history.', other: '# reps saved to your history.' })}`
+      )
     }
   })
   useEffect(() => {

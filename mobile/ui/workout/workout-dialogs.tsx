@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { match } from 'ts-pattern'
 
@@ -22,27 +23,27 @@ const ExitDialog = ({ onClose }: DialogProps): ReactElement | null => {
   if (isInProgress) {
     return (
       <DestructiveDialog
-        title="Quit this session?"
-        confirmLabel="Quit"
+        title={t`Quit this session?`}
+        confirmLabel={t`Quit`}
         onConfirm={() => sendEvent({ type: 'QuitConfirmed' })}
         onCancel={onClose}
       >
-        <Paragraph>Your reps so far are kept in your history, but the session won’t count as completed.</Paragraph>
+        <Paragraph>{t`Your reps so far are kept in your history, but the session won’t count as completed.`}</Paragraph>
       </DestructiveDialog>
     )
   }
   return (
     saveFailure && (
       <DestructiveDialog
-        title="Leave without saving?"
-        confirmLabel="Leave"
+        title={t`Leave without saving?`}
+        confirmLabel={t`Leave`}
         onConfirm={() => sendEvent({ type: 'DiscardConfirmed' })}
         onCancel={onClose}
       >
         <Paragraph>
           {saveFailure.isRetrying
-            ? 'Your latest reps aren’t saved yet. If you stay, Upfold keeps trying. If you leave, they are lost.'
-            : 'Your latest reps can’t be saved. You can enter them again in History.'}
+            ? t`Your latest reps aren’t saved yet. If you stay, Upfold keeps trying. If you leave, they are lost.`
+            : t`Your latest reps can’t be saved. You can enter them again in History.`}
         </Paragraph>
       </DestructiveDialog>
     )
@@ -54,15 +55,15 @@ const EmptyFinishDialog = ({ onClose }: DialogProps): ReactElement => {
   const hasReps = useWorkoutState(({ session }) => getTotalReps(session) > 0)
   return (
     <DestructiveDialog
-      title="Finish with 0 reps?"
-      confirmLabel="Finish workout"
+      title={t`Finish with 0 reps?`}
+      confirmLabel={t`Finish workout`}
       onConfirm={() => sendEvent({ type: 'FinishPressed' })}
       onCancel={onClose}
     >
       <Paragraph>
         {hasReps
-          ? 'Your last set has no reps yet. If you finish now, the day isn’t passed.'
-          : 'No reps have been counted yet. If you finish now, the workout doesn’t count.'}
+          ? t`Your last set has no reps yet. If you finish now, the day isn’t passed.`
+          : t`No reps have been counted yet. If you finish now, the workout doesn’t count.`}
       </Paragraph>
     </DestructiveDialog>
   )
@@ -71,12 +72,12 @@ const EmptyFinishDialog = ({ onClose }: DialogProps): ReactElement => {
 const CountModeDialog = ({ onClose }: DialogProps): ReactElement => {
   const { sendEvent } = useWorkout()
   return (
-    <Dialog title="Count by" onClose={onClose}>
+    <Dialog title={t`Count by`} onClose={onClose}>
       <CountModePicker
         value={useWorkoutState(selectCountMode)}
         onChange={countMode => sendEvent({ type: 'CountModeChosen', countMode })}
       />
-      <LinkButton label="Close" onPress={onClose} />
+      <LinkButton label={t`Close`} onPress={onClose} />
     </Dialog>
   )
 }
@@ -94,7 +95,7 @@ const ChangeSetDialog = ({ setIndex, onClose }: DialogProps & { setIndex: number
       onSave={correctedReps => sendEvent({ type: 'CorrectionSaved', reps: correctedReps })}
       onCancel={onClose}
     >
-      {canReopen && <BorderedButton label="Back to set" onPress={() => sendEvent({ type: 'ReopenPressed' })} />}
+      {canReopen && <BorderedButton label={t`Back to set`} onPress={() => sendEvent({ type: 'ReopenPressed' })} />}
     </SetCorrectionDialog>
   )
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
@@ -7,11 +8,11 @@ import { describeError } from '@/mobile/ui/data/error-text'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { ErrorBanner, InfoBanner } from '@/mobile/ui/ds/surfaces'
 import { SpeechConsentDialog } from '@/mobile/ui/speech-consent/speech-consent-dialog'
-import { PROBLEM_TEXTS } from '@/mobile/workout/coach/counting-problems'
+import { getProblemText } from '@/mobile/workout/coach/counting-problems'
 import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 import { selectCountMode, selectIsSetRunning, selectIsTouchLocked } from '@/mobile/workout/workout-state'
 
-import { FAILURE_TEXTS } from './failure-text'
+import { getFailureText } from './failure-text'
 import { useWorkout, useWorkoutState } from './workout-context'
 
 const SaveNotice = (): ReactElement | null => {
@@ -20,15 +21,15 @@ const SaveNotice = (): ReactElement | null => {
   if (!saveFailure) return null
   return saveFailure.isRetrying ? (
     <ErrorBanner
-      title="Not saved yet"
-      message={`${describeError(saveFailure.error)} Your count is kept while Upfold stays open, and saving is retried.`}
-      action={{ label: 'Retry now', onPress: () => sendEvent({ type: 'RetryPressed' }) }}
+      title={t`Not saved yet`}
+      message={t`${{ cause: describeError(saveFailure.error) }} Your count is kept while Upfold stays open, and saving is retried.`}
+      action={{ label: t`Retry now`, onPress: () => sendEvent({ type: 'RetryPressed' }) }}
     />
   ) : (
     <ErrorBanner
-      title="Not saved"
-      message="Upfold can’t save your latest reps. Note them down, then enter them in History."
-      action={{ label: 'End workout', onPress: () => sendEvent({ type: 'DialogOpened', dialog: { type: 'quit' } }) }}
+      title={t`Not saved`}
+      message={t`Upfold can’t save your latest reps. Note them down, then enter them in History.`}
+      action={{ label: t`End workout`, onPress: () => sendEvent({ type: 'DialogOpened', dialog: { type: 'quit' } }) }}
     />
   )
 }
@@ -43,12 +44,12 @@ const FailureNotice = (): ReactElement | null => {
     const chooseVoice = (): void => sendEvent({ type: 'CountModeChosen', countMode: 'voice' })
     return <SpeechConsentDialog onReady={chooseVoice} onClose={dismissFailure} />
   }
-  const { title, message, isFixedInSettings } = FAILURE_TEXTS[failure]
+  const { title, message, isFixedInSettings } = getFailureText(failure)
   return (
     <ErrorBanner
       title={title}
-      message={`${message} For now, tap to count.`}
-      action={isFixedInSettings ? { label: 'Open settings', onPress: appHost.openSystemSettings } : undefined}
+      message={t`${{ remedy: message }} For now, tap to count.`}
+      action={isFixedInSettings ? { label: t`Open settings`, onPress: appHost.openSystemSettings } : undefined}
       onDismiss={dismissFailure}
     />
   )
@@ -67,9 +68,9 @@ const HandsFreeNotice = ({ mode }: { mode: HandsFreeMode }): ReactElement | null
   if (isPaused) {
     return (
       <InfoBanner
-        title="Paused"
-        message={isTouchLocked ? 'Your reps are kept. Unlock the screen to carry on.' : 'Your reps are kept.'}
-        action={isTouchLocked ? undefined : { label: 'Carry on', onPress: () => sendEvent({ type: 'ResumePressed' }) }}
+        title={t`Paused`}
+        message={isTouchLocked ? t`Your reps are kept. Unlock the screen to carry on.` : t`Your reps are kept.`}
+        action={isTouchLocked ? undefined : { label: t`Carry on`, onPress: () => sendEvent({ type: 'ResumePressed' }) }}
       />
     )
   }
@@ -77,9 +78,9 @@ const HandsFreeNotice = ({ mode }: { mode: HandsFreeMode }): ReactElement | null
     const chooseTap = (): void => sendEvent({ type: 'CountModeChosen', countMode: 'tap' })
     return (
       <InfoBanner
-        title={PROBLEM_TEXTS[problem].title}
-        message={PROBLEM_TEXTS[problem].advice}
-        action={isTouchLocked ? undefined : { label: 'Count by tap', onPress: chooseTap }}
+        title={getProblemText(problem).title}
+        message={getProblemText(problem).advice}
+        action={isTouchLocked ? undefined : { label: t`Count by tap`, onPress: chooseTap }}
       />
     )
   }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -85,7 +86,7 @@ export const WorkoutScreen = ({ route, navigation }: RootScreenProps<'Workout'>)
   if (query.data) return <RunningWorkout key={sessionId} {...query.data} />
   return (
     <Page>
-      {query.isError && <PageHeader title="Workout" subtitle="Upfold" onBack={navigation.goBack} />}
+      {query.isError && <PageHeader title={t`Workout`} subtitle="Upfold" onBack={navigation.goBack} />}
       <QueryGate query={query}>{() => null}</QueryGate>
     </Page>
   )

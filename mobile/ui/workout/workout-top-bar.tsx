@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -5,27 +6,36 @@ import { StyleSheet, View } from 'react-native'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { formatSessionTitle } from '@/mobile/text/session-text'
 import { SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
-import { COUNT_MODE_CONTENT } from '@/mobile/ui/components/count-modes'
+import { getCountModeContents } from '@/mobile/ui/components/count-modes'
 import { IconButton, Touchable } from '@/mobile/ui/ds/buttons'
 import { Fill, Row } from '@/mobile/ui/ds/layout'
 import { SegmentBar } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Icon, Title } from '@/mobile/ui/ds/typography'
-import { selectCountMode, type WorkoutState } from '@/mobile/workout/workout-state'
+import { selectCountMode } from '@/mobile/workout/workout-state'
 
 import { useWorkout, useWorkoutState } from './workout-context'
 
-const selectTitle = ({ session }: WorkoutState): string => {
+/** Formats outside a selector, which would run in every rep's frame. */
+const useTitle = (): string => {
+  const { session } = useWorkout().store.getState()
+  const isResting = useWorkoutState(state => state.session.rest !== null)
+  const setNumber = useWorkoutState(state => state.session.currentSetIndex + 1)
   const { setFormat, isTest } = getKindRules(session)
-  if (setFormat === 'open') return isTest ? 'Max test' : formatSessionTitle(session)
-  return session.rest ? 'Rest' : `Set ${session.currentSetIndex + 1} of ${session.sets.length}`
+  if (setFormat === 'open')
+    return isTest
+      ? t({ message: 'Max test', comment: 'Title during a test. At most 16 characters.' })
+      : formatSessionTitle(session)
+  return isResting
+    ? t({ message: 'Rest', context: 'noun' })
+    : t`Set ${setNumber} of ${{ setCount: session.sets.length }}`
 }
 
 const ModeButton = (): ReactElement => {
   const { sendEvent } = useWorkout()
-  const { label, glyph } = COUNT_MODE_CONTENT[useWorkoutState(selectCountMode)]
+  const { label, glyph } = getCountModeContents()[useWorkoutState(selectCountMode)]
   return (
     <Touchable
-      aria-label={`Counting mode, ${label}`}
+      aria-label={t`Counting mode, ${{ mode: label }}`}
       onPress={() => sendEvent({ type: 'DialogOpened', dialog: { type: 'countMode' } })}
       style={styles.modeButton}
     >
@@ -39,7 +49,7 @@ const ModeButton = (): ReactElement => {
 
 export const WorkoutTopBar = (): ReactElement => {
   const { sendEvent } = useWorkout()
-  const title = useWorkoutState(selectTitle)
+  const title = useTitle()
   const setCount = useWorkoutState(({ session }) => session.sets.length)
   const finishedSetCount = useWorkoutState(({ session }) => session.currentSetIndex)
   return (
@@ -47,7 +57,7 @@ export const WorkoutTopBar = (): ReactElement => {
       <Row gap="xs">
         <IconButton
           glyph={X}
-          label="Quit"
+          label={t`Quit`}
           onPress={() => sendEvent({ type: 'DialogOpened', dialog: { type: 'quit' } })}
         />
         <Fill>

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro'
+
 import type { CameraHint } from '@/mobile/domain/counting/camera/camera-hint'
 
 import type { HandsFreeMode, SourceStatus } from '../runtime/messages'
@@ -16,22 +18,28 @@ const TRACKING_PROBLEMS: Record<HandsFreeMode, CountingProblem> = {
 }
 
 /** Shown and spoken. `advice` is the one thing to change. */
-export const PROBLEM_TEXTS: Record<CountingProblem, { title: string; advice: string }> = {
-  noBody: { title: 'The camera can’t see you', advice: 'Lie down in front of it, side-on.' },
-  tooDark: { title: 'It’s too dark', advice: 'Turn on a light.' },
-  tooClose: { title: 'You don’t fit in the picture', advice: 'Move the phone further away.' },
-  tooFar: { title: 'You’re too far away', advice: 'Move the phone closer.' },
-  otherPerson: { title: 'The camera is following someone else', advice: 'Keep other people out of the picture.' },
-  lowFrameRate: { title: 'The camera can’t keep up', advice: 'Go a little slower.' },
-  endOnView: { title: 'Those aren’t counting', advice: 'Move the phone to your side.' },
-  movementNotCounted: { title: 'Those aren’t counting', advice: 'Lie all the way back, then sit up higher.' },
-  notListening: { title: 'The microphone isn’t listening', advice: 'Wait a moment before your next rep.' },
-  phoneNotStill: { title: 'Counting hasn’t started', advice: 'Lie still, with the phone flat on your chest.' },
-  movementRejected: { title: 'Those aren’t counting', advice: 'Press the phone to your chest and sit all the way up.' },
-}
+export const getProblemText = (problem: CountingProblem): { title: string; advice: string } =>
+  ({
+    noBody: { title: t`The camera can’t see you`, advice: t`Lie down in front of it, side-on.` },
+    tooDark: { title: t`It’s too dark`, advice: t`Turn on a light.` },
+    tooClose: { title: t`You don’t fit in the picture`, advice: t`Move the phone further away.` },
+    tooFar: { title: t`You’re too far away`, advice: t`Move the phone closer.` },
+    otherPerson: { title: t`The camera is following someone else`, advice: t`Keep other people out of the picture.` },
+    lowFrameRate: { title: t`The camera can’t keep up`, advice: t`Go a little slower.` },
+    endOnView: { title: t`Those aren’t counting`, advice: t`Move the phone to your side.` },
+    movementNotCounted: { title: t`Those aren’t counting`, advice: t`Lie all the way back, then sit up higher.` },
+    notListening: { title: t`The microphone isn’t listening`, advice: t`Wait a moment before your next rep.` },
+    phoneNotStill: { title: t`Counting hasn’t started`, advice: t`Lie still, with the phone flat on your chest.` },
+    movementRejected: {
+      title: t`Those aren’t counting`,
+      advice: t`Press the phone to your chest and sit all the way up.`,
+    },
+  })[problem]
 
-export const describeProblem = (problem: CountingProblem): string =>
-  `${PROBLEM_TEXTS[problem].title}. ${PROBLEM_TEXTS[problem].advice}`
+export const describeProblem = (problem: CountingProblem): string => {
+  const { title, advice } = getProblemText(problem)
+  return `${title}. ${advice}`
+}
 
 export type ProblemState = {
   /** Since when the source has not been tracking, or has been rejecting movement. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -17,7 +18,7 @@ export const PageHeader = ({ title, subtitle, onBack }: PageHeaderProps): ReactE
     <View style={styles.header}>
       {onBack && (
         <View style={styles.back}>
-          <IconButton glyph={ArrowLeft} label="Back" onPress={onBack} />
+          <IconButton glyph={ArrowLeft} label={t`Back`} onPress={onBack} />
         </View>
       )}
       <Row gap="sm">

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { PropsWithChildren, ReactElement } from 'react'
 
 import { DangerButton, FilledButton } from '../buttons'
@@ -15,6 +16,6 @@ export const DestructiveDialog = (props: DestructiveDialogProps): ReactElement =
   <Dialog title={props.title} onClose={() => !props.isBusy && props.onCancel()}>
     {props.children}
     <DangerButton label={props.confirmLabel} isBusy={props.isBusy} onPress={props.onConfirm} />
-    <FilledButton label="Cancel" isDisabled={props.isBusy} onPress={props.onCancel} />
+    <FilledButton label={t`Cancel`} isDisabled={props.isBusy} onPress={props.onCancel} />
   </Dialog>
 )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import type { LucideIcon } from 'lucide-react-native'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Info from 'lucide-react-native/icons/info'
@@ -45,7 +46,7 @@ const createBanner = ({ role, glyph, iconColor, surfaceColor }: BannerStyle): Ba
         </Fill>
         {onDismiss && (
           <View style={styles.dismiss}>
-            <IconButton glyph={X} label="Dismiss" onPress={onDismiss} />
+            <IconButton glyph={X} label={t`Dismiss`} onPress={onDismiss} />
           </View>
         )}
       </View>
