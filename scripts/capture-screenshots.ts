@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util'
 
 import { PHONE_VIEWPORT, WEB_BUILD_DIRECTORY } from './browser/app-driver'
 import { launchChromium } from './browser/chromium'
+import { setDeviceLanguage } from './browser/language-driver'
 import { SCREEN_STATES, showScreenState } from './browser/screen-states'
 import { startStaticServer } from './browser/static-server'
 
@@ -21,7 +22,10 @@ const SETTLE_DELAY_MS = 700
 
 /** Without `--output-dir`, rewrites the README's screenshots. With it, captures the named states, or all, in both themes. */
 const captureScreenshots = async (): Promise<void> => {
-  const { values, positionals } = parseArgs({ options: { 'output-dir': { type: 'string' } }, allowPositionals: true })
+  const { values, positionals } = parseArgs({
+    options: { 'output-dir': { type: 'string' }, language: { type: 'string' } },
+    allowPositionals: true,
+  })
   const outputDirectory = values['output-dir']
   const unknownName = positionals.find(name => !(name in SCREEN_STATES))
   if (unknownName) throw new Error(`state "${unknownName}" is not one of ${Object.keys(SCREEN_STATES).join(', ')}`)
@@ -42,6 +46,7 @@ const captureScreenshots = async (): Promise<void> => {
         locale: 'en-US',
       })
       await showScreenState(page, state)
+      if (values.language) await setDeviceLanguage(page, values.language)
       for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme })
         await page.waitForTimeout(SETTLE_DELAY_MS)

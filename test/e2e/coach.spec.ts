@@ -7,8 +7,9 @@ import {
   selectOption,
 } from '@/scripts/browser/app-driver'
 
+import { installControlledClock, startSession, waitStill, waitThroughRest } from './support/controlled-clock'
 import { expect, test } from './support/fixtures'
-import { expectGroup, expectHeading, expectRepCount, expectText, getCues } from './support/page-helpers'
+import { expectGroup, expectHeading, expectText, getCues } from './support/page-helpers'
 
 const REP_PERFORMERS = {
   Voice: repCount => {
@@ -16,19 +17,6 @@ const REP_PERFORMERS = {
   },
   Camera: repCount => window.upfoldDev.simulatedCamera.performSitUps(repCount),
   Chest: repCount => window.upfoldDev.services.accelerometer.performSitUps(repCount),
-}
-
-/** Headless Chromium has no voice. This one ends each utterance on the controlled clock. */
-const installSpeechEngine = () => {
-  speechSynthesis.speak = utterance => setTimeout(() => utterance.dispatchEvent(new Event('end')), 50)
-}
-
-/** Presses `startLabel`, the last touch of the test. From then on the clock moves only when the test moves it. */
-const startSession = async (page, startLabel) => {
-  await pressButton(page, startLabel)
-  await expectRepCount(page, 0)
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000)
-  await page.clock.runFor(500)
 }
 
 const startWorkout = async (page, mode) => {
@@ -42,13 +30,6 @@ const startWorkout = async (page, mode) => {
 
 const performReps = (page, mode, repCount) => page.evaluate(REP_PERFORMERS[mode], repCount)
 
-/** Jumps over each of `durationsMs`. Every timer that is due fires once after each jump. */
-const waitStill = async (page, ...durationsMs) => {
-  for (const durationMs of durationsMs) await page.clock.fastForward(durationMs)
-}
-
-const waitThroughRest = page => waitStill(page, 50_000, 10_000, 100)
-
 const performFullSets = async (page, mode, setReps) => {
   for (const repCount of setReps) {
     await performReps(page, mode, repCount)
@@ -60,10 +41,7 @@ const performFullSets = async (page, mode, setReps) => {
 /** Everything that was said, apart from bare numbers. */
 const listInstructions = async page => (await getCues(page, 'speech')).filter(text => !/^\d+$/.test(text))
 
-test.beforeEach(async ({ page }) => {
-  await page.clock.install()
-  await page.addInitScript(installSpeechEngine)
-})
+test.beforeEach(({ page }) => installControlledClock(page))
 
 for (const mode of Object.keys(REP_PERFORMERS)) {
   test(`${mode}: a first test reaches its summary with no touch`, async ({ page }) => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 
 import { PHONE_VIEWPORT } from '@/scripts/browser/app-driver'
+import { setDeviceLanguage } from '@/scripts/browser/language-driver'
 import { SCREEN_STATES } from '@/scripts/browser/screen-states'
 
 import { expectNoAxeViolations } from './support/axe-checks'
@@ -9,6 +10,8 @@ import { expect, test } from './support/fixtures'
 import { expectNoLayoutFaults, LANDSCAPE, SMALL_PHONE, TABLET } from './support/layout-checks'
 
 const SEED = Number(process.env.FUZZ_SEED ?? 1)
+/** German has the longest words. */
+const LAYOUT_LANGUAGES = (process.env.LAYOUT_LANGUAGES ?? 'de').split(',')
 
 // Contrast and layout are measured on a screen that does not animate.
 test.use({ contextOptions: { reducedMotion: 'reduce' } })
@@ -25,7 +28,12 @@ for (const [stateIndex, [stateName, state]] of Object.entries(SCREEN_STATES).ent
     await expectNoLayoutFaults(page, TABLET)
     await expectNoLayoutFaults(page, LANDSCAPE)
     await expectNoLayoutFaults(page, SMALL_PHONE, 2)
+    for (const language of LAYOUT_LANGUAGES) {
+      await setDeviceLanguage(page, language)
+      await test.step(language, () => expectNoLayoutFaults(page, SMALL_PHONE, 2))
+    }
 
+    await setDeviceLanguage(page, 'en-US')
     await page.setViewportSize(PHONE_VIEWPORT)
     await page.emulateMedia({ reducedMotion: 'no-preference' })
     const keyArbitrary = fc.constantFrom(...listControlKeys(openedState.controls))

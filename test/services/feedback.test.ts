@@ -158,3 +158,15 @@ describe('a sound', () => {
     expect(audioModule.players.size).toBe(0)
   })
 })
+
+it.each([
+  ['ios', 'de-DE'],
+  ['android', 'de'],
+])('%s speaks German with a German voice, and with no count that reads as an ordinal', async (os, expectedLanguage) => {
+  reactNativeMock.Platform.OS = os
+  const { expoSpeaker } = await import('@/mobile/services/speaker/native/expo-speaker')
+  const { activateLocale } = await import('@/mobile/text/active-locale')
+  activateLocale({ language: 'de', countingLanguage: 'es' }, { languageTags: ['en-GB'] })
+  void expoSpeaker.speakText('20. Schon 1.200.', { ducksOtherAudio: false })
+  expect(speak).toHaveBeenCalledWith('20, Schon 1.200,', expect.objectContaining({ language: expectedLanguage }))
+})

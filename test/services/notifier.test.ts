@@ -1,6 +1,9 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest'
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest'
 
+import { DEFAULT_SETTINGS } from '@/mobile/domain/settings/settings'
 import { createExpoNotifier } from '@/mobile/services/notifier/native/expo-notifier'
+import { activateLocale } from '@/mobile/text/active-locale'
+import { getTranslationPattern } from '@/test/support/catalog-texts'
 
 import { createFakeNotifier } from '../fakeNotifier'
 import { notificationCenter, notificationsMock, resetNotificationCenter } from './mocks/expo-notifications'
@@ -129,4 +132,14 @@ describe('createExpoNotifier', () => {
     await createAdapter('android', 31).openExactAlarmSettings?.()
     expect(reactNativeMock.Linking.sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
   })
+})
+
+it('translates the Android channels that exist, and creates no other', async () => {
+  const notifier = createAdapter('android')
+  await notifier.requestPermission()
+  activateLocale(DEFAULT_SETTINGS, { languageTags: ['de-DE'] })
+  onTestFinished(() => activateLocale(DEFAULT_SETTINGS, { languageTags: [] }))
+  await notifier.translateChannels()
+  expect([...notificationCenter.channels.keys()]).toEqual(['rest'])
+  expect(notificationCenter.channels.get('rest')?.name).toMatch(getTranslationPattern('de', 'Rest alerts'))
 })

@@ -1,16 +1,13 @@
 /** The identifiers of the scheduled notifications and of those in the notification shade. */
 export const notifications = { pending: new Set<string>(), delivered: new Set<string>() }
 
-/** The name of each Android channel, by id. */
-export const channelNames = new Map<string, string>()
-
 const getPermission = async () => ({ granted: true, canAskAgain: true })
 
 export const notificationModules = {
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: {
-    getNotificationChannelsAsync: async () => [...channelNames.keys()].map(id => ({ id })),
-    setNotificationChannelAsync: async (id: string, { name }: { name: string }) => void channelNames.set(id, name),
+    getNotificationChannelsAsync: async () => [],
+    setNotificationChannelAsync: async () => null,
   },
   ExpoNotificationPermissionsModule: { getPermissionsAsync: getPermission, requestPermissionsAsync: getPermission },
   ExpoNotificationPresenter: {

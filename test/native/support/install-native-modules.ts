@@ -12,6 +12,7 @@ import { audioModule, speechModule, speechRecognitionModule } from '../modules/a
 import { fileSystemModule, sandboxDirectory } from '../modules/file-system'
 import { appConfigExtra } from '../modules/firebase'
 import { healthConnectModule, healthKitMethods } from '../modules/health'
+import { localizationModule } from '../modules/localization'
 import { notificationModules } from '../modules/notifications'
 import { closeDatabases, sqliteModule } from '../modules/sqlite'
 import { androidWidgetModule, iosWidgetsModule } from '../modules/widgets'
@@ -26,6 +27,7 @@ const EXPO_MODULES: Record<string, object | null> = {
   ExpoGo: null,
   ExpoKeepAwake: keepAwakeModule,
   ExpoLightSensor: {},
+  ExpoLocalization: localizationModule,
   ExponentConstants: { executionEnvironment: 'bare', manifest: { version, extra: appConfigExtra } },
   ExpoSpeech: speechModule,
   ExpoSpeechRecognition: speechRecognitionModule,

@@ -1,0 +1,4 @@
+export const localizationModule = {
+  getLocales: () => [{ languageTag: 'en-US', regionCode: 'US' }],
+  getCalendars: () => [{ uses24hourClock: false }],
+}
