@@ -6,7 +6,7 @@ import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import tseslint from 'typescript-eslint'
 
-import { translationLint } from './config/translation-lint.mjs'
+import { LOWER_CASE_TEXT_RESTRICTIONS, translationLint } from './config/translation-lint.mjs'
 
 const resolveLayers = (...layers) => layers.map(layer => `./mobile/${layer}`)
 
@@ -88,12 +88,7 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Use a palette token.' },
-        // `translationLint` takes a single lower-case word for an identifier.
-        {
-          selector:
-            'JSXText[value=/^\\s*[a-z]+\\s*$/], JSXAttribute[name.name=/(label|title)$/i] > Literal[value=/^[a-z]+$/]',
-          message: 'Mark the text for translation.',
-        },
+        ...LOWER_CASE_TEXT_RESTRICTIONS,
       ],
     },
   }

@@ -20,7 +20,7 @@ const TECHNICAL_NAMES = [
   'transform',
   'truncate',
   'type',
-  { regex: { pattern: '_(ERROR_CODE|ID|KEY|URL)S?$' } },
+  { regex: { pattern: '_(ERROR_CODE|ID|KEY|PATH|URL)S?$' } },
 ]
 
 /** Functions and classes whose string arguments are for programmers. */
@@ -30,6 +30,7 @@ const TECHNICAL_FUNCTIONS = [
   'RegExp',
   'reloadAppAsync',
   'require',
+  'showAboveHome',
   'super',
   '*.{navigate,replace,popTo,reset,refine,includes,startsWith}',
   'navigation.{push,dispatch}',
@@ -54,3 +55,13 @@ export const translationLint = {
     'lingui/t-call-in-function': 'error',
   },
 }
+
+const UNMARKED_TEMPLATE_SELECTOR =
+  'TemplateLiteral:not(TaggedTemplateExpression > *, CallExpression[callee.name=/^(t|plural)$/] *, NewExpression *)'
+
+/** Options of `no-restricted-syntax`. They find a lone lower-case word, which the rules above take for an identifier. */
+export const LOWER_CASE_TEXT_RESTRICTIONS = [
+  'JSXText[value=/^\\s*[a-z]+\\s*$/]',
+  'JSXAttribute[name.name=/(label|title)$/i] > Literal[value=/^[a-z]+$/]',
+  `${UNMARKED_TEMPLATE_SELECTOR} > TemplateElement[value.raw=/^\\W* [a-z]+\\W*$|^[a-z]+ $/]`,
+].map(selector => ({ selector, message: 'Mark the text for translation.' }))

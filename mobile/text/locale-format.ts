@@ -21,10 +21,6 @@ export const formatNumber = createFormatter(formatTag => new Intl.NumberFormat(f
 export const formatCurrency = (amount: number, currency: string): string =>
   replaceMissingGlyphs(amount.toLocaleString(getActiveLocale().formatTag, { style: 'currency', currency }))
 
-/** "1 rep", "1,200 reps". */
-export const formatCount = (count: number, noun: string): string =>
-  `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`
-
 /**
  * A cached `Intl.DateTimeFormat` keeps the time zone of its construction. Formatting the local wall-clock time as UTC
  * keeps the cache valid when the device changes zone.

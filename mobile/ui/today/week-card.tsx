@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { SESSIONS_PER_STREAK_WEEK } from '@/mobile/domain/progress/streak'
-import { formatCount, formatTime, formatWeekday } from '@/mobile/text/locale-format'
+import { formatTime, formatWeekday } from '@/mobile/text/locale-format'
 import type { TodayOverview } from '@/mobile/ui/data/use-today'
 import { Card, InfoBanner, Statistic, StatisticGrid } from '@/mobile/ui/ds/surfaces'
 import { RichParagraph } from '@/mobile/ui/ds/typography'
@@ -36,7 +36,7 @@ export const WeekCard = ({ today }: { today: TodayOverview }): ReactElement => {
         />
         <Statistic
           label={t`Streak`}
-          value={formatCount(streakWeeks, 'week')}
+          value={plural(streakWeeks, { one: '# week', other: '# weeks' })}
           color={streakWeeks > 0 ? 'accentText' : 'textMuted'}
         />
         <Statistic label={t`Level`} value={String(today.level)} />
