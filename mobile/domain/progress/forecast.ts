@@ -14,8 +14,8 @@ export const FORECAST_HORIZON_WEEKS = 156
 const PRIOR_RATE = 0.07
 const PRIOR_PRECISION = 1 / 0.035 ** 2
 
-/** The share of growth that remains after the breaks that most trainees take. */
-const ADHERENCE = 0.9
+/** The share of growth that remains after future breaks, at each point of the range. */
+const ADHERENCE = { early: 0.97, expected: 0.9, late: 0.8 }
 
 const MIN_TREND_WEEKS = 2
 const MIN_WEEKLY_RATE = 0.004
@@ -53,9 +53,9 @@ const limitToHorizon = (weeks: number): number | null => (weeks <= FORECAST_HORI
 const projectTarget = (reps: number, currentReps: number, rate: number, rateDeviation: number): TargetForecast => {
   const growthFactor = Math.max(1, (reps + REPS_OFFSET) / (currentReps + REPS_OFFSET))
   const rateFactor = 1 + rateDeviation / rate
-  const minWeeks = Math.max(1, Math.round(Math.log(growthFactor) / (rate * rateFactor)))
-  const expectedWeeks = Math.max(minWeeks, Math.ceil(Math.log(growthFactor) / (rate * ADHERENCE)))
-  const maxWeeks = 1 + Math.ceil((2 * (Math.sqrt(growthFactor) - 1) * rateFactor) / (rate * ADHERENCE))
+  const minWeeks = Math.max(1, Math.round(Math.log(growthFactor) / (rate * rateFactor * ADHERENCE.early)))
+  const expectedWeeks = Math.max(minWeeks, Math.ceil(Math.log(growthFactor) / (rate * ADHERENCE.expected)))
+  const maxWeeks = 1 + Math.ceil((2 * (Math.sqrt(growthFactor) - 1) * rateFactor) / (rate * ADHERENCE.late))
   return {
     reps,
     minWeeks: limitToHorizon(minWeeks),
