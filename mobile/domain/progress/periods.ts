@@ -1,7 +1,6 @@
 import { addMonths } from 'date-fns/addMonths'
 import { addWeeks } from 'date-fns/addWeeks'
 import { addYears } from 'date-fns/addYears'
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval'
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval'
 import { eachYearOfInterval } from 'date-fns/eachYearOfInterval'

@@ -2,14 +2,16 @@ import { t } from '@lingui/core/macro'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 
 import type { CalendarPeriodType, PeriodType } from '@/mobile/domain/progress/periods'
+import { MIN_TARGET_SIZE, SPACING } from '@/mobile/theme/tokens'
 import { QueryGate } from '@/mobile/ui/data/query-gate'
 import { IconButton } from '@/mobile/ui/ds/buttons'
 import { RadioGroup } from '@/mobile/ui/ds/controls'
-import { Fill, Row } from '@/mobile/ui/ds/layout'
+import { Row, SpreadRow } from '@/mobile/ui/ds/layout'
 import { Card, Divider } from '@/mobile/ui/ds/surfaces'
-import { Emphasis } from '@/mobile/ui/ds/typography'
+import { Heading } from '@/mobile/ui/ds/typography'
 
 import { formatPeriodTitle, type PeriodReport } from './period-text'
 import { PeriodTotals } from './period-totals'
@@ -39,29 +41,25 @@ const PeriodCard = ({ report, onShowPeriod }: PeriodCardProps): ReactElement => 
   const stepLabels = type === 'allTime' ? null : getStepLabels()[type]
   return (
     <Card>
-      <Row gap="xs">
+      <SpreadRow style={styles.header}>
+        <Heading aria-live="polite">{formatPeriodTitle(report)}</Heading>
         {stepLabels && (
-          <IconButton
-            glyph={ChevronLeft}
-            label={stepLabels.previous}
-            isDisabled={!report.hasEarlierPeriod}
-            onPress={() => onShowPeriod(periodsAgo + 1)}
-          />
+          <Row gap="xs" style={styles.steps}>
+            <IconButton
+              glyph={ChevronLeft}
+              label={stepLabels.previous}
+              isDisabled={!report.hasEarlierPeriod}
+              onPress={() => onShowPeriod(periodsAgo + 1)}
+            />
+            <IconButton
+              glyph={ChevronRight}
+              label={stepLabels.next}
+              isDisabled={periodsAgo === 0}
+              onPress={() => onShowPeriod(periodsAgo - 1)}
+            />
+          </Row>
         )}
-        <Fill>
-          <Emphasis isCentered accessibilityLiveRegion="polite">
-            {formatPeriodTitle(report)}
-          </Emphasis>
-        </Fill>
-        {stepLabels && (
-          <IconButton
-            glyph={ChevronRight}
-            label={stepLabels.next}
-            isDisabled={periodsAgo === 0}
-            onPress={() => onShowPeriod(periodsAgo - 1)}
-          />
-        )}
-      </Row>
+      </SpreadRow>
       <RepsChart key={`${type}-${report.startDate}`} report={report} />
       <Divider />
       <PeriodTotals report={report} />
@@ -82,3 +80,8 @@ export const PeriodSection = ({ selection, setSelection, query }: PeriodState): 
     </QueryGate>
   </>
 )
+
+const styles = StyleSheet.create({
+  header: { minHeight: MIN_TARGET_SIZE, alignContent: 'center', marginTop: -SPACING.sm },
+  steps: { marginLeft: 'auto', marginRight: -SPACING.md },
+})

@@ -109,7 +109,6 @@ export const RepsChart = ({ report }: { report: PeriodReport }): ReactElement =>
   return (
     <Stack gap="sm">
       <Footnote
-        isCentered
         color={selectedBucket ? 'accentText' : 'textMuted'}
         style={[styles.caption, selectedBucket && styles.selectedCaption]}
       >
