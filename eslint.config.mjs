@@ -88,6 +88,7 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Use a palette token.' },
+        { selector: 'Property[key.name="fontSize"] > Literal', message: 'Use a TEXT_SIZES token.' },
         ...LOWER_CASE_TEXT_RESTRICTIONS,
       ],
     },

@@ -217,7 +217,7 @@ test('a counting check is offered once, stores nothing, and leads to a mode that
 test('every failure names its cause, falls back to tap and keeps the count', async ({ page }) => {
   const failureCases = [
     ['Voice', 'recognizerUnavailable', 'Speech recognition is off'],
-    ['Voice', 'languageUnavailable', 'English speech isn’t installed'],
+    ['Voice', 'languageUnavailable', 'Speech in English isn’t installed'],
     ['Voice', 'microphoneInterrupted', 'The microphone is in use'],
     ['Voice', 'recognizerFailed', 'Speech recognition stopped'],
     ['Camera', 'cameraDenied', 'Camera access is off'],

@@ -57,7 +57,8 @@ for (const [reducedMotion, hasPulsed] of [
 ]) {
   test(`with prefers-reduced-motion: ${reducedMotion}, a rep is painted before anything moves`, async ({ page }) => {
     await page.emulateMedia({ reducedMotion })
-    await openScenario(page, 'last-set')
+    await openScenario(page, 'ready')
+    await pressButton(page, 'Start')
     await expect(page.getByTestId('rep-counter')).toBeEnabled()
     const log = await page.getByTestId('rep-counter').evaluateHandle(observeRep)
     await expect.poll(() => log.evaluate(({ changeCount }) => changeCount)).toBeGreaterThan(0)

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { WorkoutSummary } from '@/mobile/domain/import/file-workout'
 import { formatNumber } from '@/mobile/text/locale-format'
+import { TEXT_SIZES } from '@/mobile/theme/tokens'
 import { SpreadRow } from '@/mobile/ui/ds/layout'
 import { Divider, HighlightCard } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Footnote, HeroNumeral, Overline } from '@/mobile/ui/ds/typography'
@@ -27,4 +28,4 @@ export const SummaryCard = ({ label, summary }: { label: string; summary: Workou
 )
 
 // Years of reps have six digits.
-const styles = StyleSheet.create({ total: { fontSize: 40, lineHeight: 48 } })
+const styles = StyleSheet.create({ total: TEXT_SIZES.display })

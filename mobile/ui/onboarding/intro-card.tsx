@@ -24,7 +24,7 @@ export const IntroCard = ({ Illustration, title, subtitle, body, features }: Int
         <Illustration />
       </IllustrationFrame>
     </View>
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Overline color="accentText">{subtitle}</Overline>
       <IntroTitle title={title} />
       <RichParagraph text={body} />

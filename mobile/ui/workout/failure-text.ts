@@ -23,7 +23,7 @@ export const getFailureText = (failure: CountingFailure): FailureText =>
       message: t`To count by voice, turn on dictation or install your phone’s speech service.`,
     },
     languageUnavailable: {
-      title: t`${{ language: getLanguageName(getActiveLocale().countingLanguage) }} speech isn’t installed`,
+      title: t`Speech in ${{ language: getLanguageName(getActiveLocale().countingLanguage) }} isn’t installed`,
       message: t`To count by voice, download that language in your phone’s speech settings.`,
     },
     microphoneInterrupted: {
