@@ -46,6 +46,7 @@ test('the effort answer changes the next sets on every screen, and the switch br
 }) => {
   await openScenario(page, 'fitted-last-set')
   await pressButton(page, 'Finish set')
+  await pressButton(page, 'No reminder')
   await selectOption(page, 'Too hard')
   await expectGroup(page, 'Sets: 14, 17, 12, 12, max 26+')
   await selectOption(page, 'Too easy')

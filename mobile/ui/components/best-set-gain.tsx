@@ -3,8 +3,9 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { GOAL_REPS } from '@/mobile/domain/plan/plan'
-import { SpreadRow } from '@/mobile/ui/ds/layout'
-import { Footnote, HeroNumeral, Numeral, Overline } from '@/mobile/ui/ds/typography'
+import { Row, SpreadRow } from '@/mobile/ui/ds/layout'
+import { CountUp } from '@/mobile/ui/ds/motion'
+import { Footnote, Numeral, Overline } from '@/mobile/ui/ds/typography'
 
 type BestSetGainProps = { bestSetReps: number; initialTestReps: number | null }
 
@@ -13,13 +14,19 @@ export const BestSetGain = ({ bestSetReps, initialTestReps }: BestSetGainProps):
   const gainedReps = bestSetReps - (initialTestReps ?? bestSetReps)
   return (
     <SpreadRow>
-      <View accessible role="group" aria-label={t`Best set, ${bestSetReps} of ${GOAL_REPS}`} style={styles.figure}>
-        <Overline>{t`Best set`}</Overline>
-        <HeroNumeral>
-          {bestSetReps}
-          <Numeral color="textMuted"> / {GOAL_REPS}</Numeral>
-        </HeroNumeral>
-      </View>
+      <Row
+        accessible
+        role="group"
+        aria-label={t`Best set, ${bestSetReps} of ${GOAL_REPS}`}
+        gap="sm"
+        style={[styles.figure, styles.wrapping]}
+      >
+        <CountUp value={bestSetReps} initialValue={bestSetReps - Math.max(0, gainedReps)} />
+        <View style={styles.figure}>
+          <Overline>{t`Best set`}</Overline>
+          <Numeral color="textMuted">/ {GOAL_REPS}</Numeral>
+        </View>
+      </Row>
       {gainedReps > 0 && (
         <View
           accessible
@@ -35,4 +42,4 @@ export const BestSetGain = ({ bestSetReps, initialTestReps }: BestSetGainProps):
   )
 }
 
-const styles = StyleSheet.create({ figure: { maxWidth: '100%' } })
+const styles = StyleSheet.create({ figure: { maxWidth: '100%' }, wrapping: { flexWrap: 'wrap' } })

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { useToday } from '@/mobile/ui/data/use-today'
 import { SpreadRow, Stack } from '@/mobile/ui/ds/layout'
@@ -22,17 +23,16 @@ export const NextSets = ({ isDue = false }: { isDue?: boolean }): ReactElement =
         </SpreadRow>
         <SpreadRow>
           <DayHeading>{formatPlanTitle(plan)}</DayHeading>
-          {!isDue && <Emphasis>{formatSetsTotal(sets)}</Emphasis>}
+          <View style={styles.totals}>
+            <Emphasis>{formatSetsTotal(sets)}</Emphasis>
+            {isDue && <Footnote>{t`About ${estimatedMinutes} min`}</Footnote>}
+          </View>
         </SpreadRow>
       </Stack>
       <SetChips sets={sets} />
-      {isDue && (
-        <SpreadRow>
-          <Emphasis>{formatSetsTotal(sets)}</Emphasis>
-          <Footnote>{t`About ${estimatedMinutes} min`}</Footnote>
-        </SpreadRow>
-      )}
       {fitText && <Footnote>{fitText}</Footnote>}
     </Stack>
   )
 }
+
+const styles = StyleSheet.create({ totals: { alignItems: 'flex-end', maxWidth: '100%' } })

@@ -5,11 +5,11 @@ import type { ReactElement } from 'react'
 import type { Session } from '@/mobile/domain/session/session'
 import { describeUnlock } from '@/mobile/text/lock-text'
 import { NextSets } from '@/mobile/ui/components/next-sets'
-import { formatColumnRange, getColumnName } from '@/mobile/ui/components/plan-text'
+import { formatColumnRange, formatPlanTitle, getColumnName } from '@/mobile/ui/components/plan-text'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { Row, Stack } from '@/mobile/ui/ds/layout'
 import { Card, Divider } from '@/mobile/ui/ds/surfaces'
-import { Footnote, Heading, Icon } from '@/mobile/ui/ds/typography'
+import { Emphasis, Footnote, Heading, Icon } from '@/mobile/ui/ds/typography'
 import { AccessNote } from '@/mobile/ui/paywall/access-note'
 
 const Placement = ({ column }: { column: number }): ReactElement => (
@@ -35,6 +35,19 @@ const StartTime = (): ReactElement => {
       )}
       {!access.canStartPlanSession && <AccessNote />}
     </>
+  )
+}
+
+/** Omits the sets, so that a question below it starts above the fold. */
+export const CompactNextWorkoutCard = (): ReactElement => {
+  const planDay = formatPlanTitle(useToday().plan)
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Emphasis>{t`Up next: ${planDay}`}</Emphasis>
+        <StartTime />
+      </Stack>
+    </Card>
   )
 }
 

@@ -41,20 +41,22 @@ const Duration = ({ session }: { session: Session }): ReactElement | null => {
   )
 }
 
-/** The total, which counts up from the previous one, and the change between them. `children` follow the total. */
-const TotalRow = ({ report, label, children }: PropsWithChildren<ReportProps & { label: string }>): ReactElement => {
-  const { session, repChange } = report
+/** The total, which counts up from the previous one, and the change between them. */
+const TotalRow = ({ report: { session, repChange }, label }: ReportProps & { label: string }): ReactElement => {
   const totalReps = getTotalReps(session)
   return (
     <SpreadRow>
-      <Row gap="xs" style={styles.wrappingRow}>
-        <View accessible role="group" aria-label={`${label}, ${totalReps}`}>
-          <Overline>{label}</Overline>
-          <CountUp value={totalReps} initialValue={totalReps - Math.max(0, repChange ?? totalReps)} />
-        </View>
-        {children}
+      <Row
+        accessible
+        role="group"
+        aria-label={`${label}, ${totalReps}`}
+        gap="sm"
+        style={[styles.wrappingRow, styles.total]}
+      >
+        <CountUp value={totalReps} initialValue={totalReps - Math.max(0, repChange ?? totalReps)} />
+        <Overline>{label}</Overline>
       </Row>
-      {repChange !== null && <RepChange session={session} repChange={repChange} />}
+      {repChange !== null && <RepChange repChange={repChange} />}
     </SpreadRow>
   )
 }
@@ -106,11 +108,12 @@ const SingleSetResult = ({ report }: ReportProps): ReactElement => {
             {recordText?.label ?? (isPlacement ? t`Your starting point` : status.label)}
           </Heading>
         </Row>
-        <Duration session={session} />
+        <Row gap="xs">
+          <Duration session={session} />
+          <ResultCorrectionButton session={session} />
+        </Row>
       </SpreadRow>
-      <TotalRow report={report} label={t`Reps in a row`}>
-        <ResultCorrectionButton session={session} />
-      </TotalRow>
+      <TotalRow report={report} label={t`Reps in a row`} />
       {repChange === null && recordText?.note && <Footnote color="success">{recordText.note}</Footnote>}
     </Stack>
   )
@@ -155,4 +158,7 @@ export const SingleSetAwardsCard = ({ report }: ReportProps): ReactElement | nul
   )
 }
 
-const styles = StyleSheet.create({ wrappingRow: { flexWrap: 'wrap', maxWidth: '100%' } })
+const styles = StyleSheet.create({
+  wrappingRow: { flexWrap: 'wrap', maxWidth: '100%' },
+  total: { alignItems: 'baseline' },
+})

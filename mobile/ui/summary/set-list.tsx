@@ -132,7 +132,7 @@ export const SetList = ({ session }: { session: Session }): ReactElement => {
 }
 
 const useStyles = createStyleHook(palette => ({
-  correction: { alignItems: 'center' },
+  correction: { alignItems: 'center', marginVertical: -SPACING.sm, marginRight: -SPACING.md },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   tile: {
     flexGrow: 1,

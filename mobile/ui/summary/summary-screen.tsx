@@ -19,7 +19,7 @@ import { OfferCard } from '@/mobile/ui/offers/offer-card'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
 
 import { HealthStatus } from './health-status'
-import { NextWorkoutCard } from './next-workout-card'
+import { CompactNextWorkoutCard, NextWorkoutCard } from './next-workout-card'
 import { EffortQuestion, HealthQuestion, ScheduleQuestion } from './questions'
 import { ResultCards, SingleSetAwardsCard } from './result-card'
 import { useDueQuestion } from './use-due-question'
@@ -51,7 +51,11 @@ const SummaryContent = ({ report, offer }: { report: SessionReport; offer: Offer
       {offer && <OfferCard key={offer.key} offer={offer} hasSetChips />}
       <SingleSetAwardsCard report={report} />
       {hasEffortQuestion && <EffortQuestion session={session} />}
-      <NextWorkoutCard session={session} hasOffer={offer !== null} />
+      {question && !hasEffortQuestion ? (
+        <CompactNextWorkoutCard />
+      ) : (
+        <NextWorkoutCard session={session} hasOffer={offer !== null} />
+      )}
       {question === 'schedule' && <ScheduleQuestion />}
       {question === 'health' && <HealthQuestion session={session} />}
       <HealthStatus session={session} />

@@ -7,9 +7,9 @@ import type { ReactElement } from 'react'
 import { LOCK_DURATION_MS, type Lock } from '@/mobile/domain/plan/lock'
 import { describeUnlock, formatLockTitle } from '@/mobile/text/lock-text'
 import { NextSets } from '@/mobile/ui/components/next-sets'
-import { Fill, Row, SpreadRow, Stack } from '@/mobile/ui/ds/layout'
+import { Row, SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { Card, Divider, FillBar } from '@/mobile/ui/ds/surfaces'
-import { Emphasis, Footnote, Icon, LargeHeading, RichParagraph } from '@/mobile/ui/ds/typography'
+import { Emphasis, Footnote, Heading, Icon, LargeHeading, RichParagraph } from '@/mobile/ui/ds/typography'
 import { AccessNote } from '@/mobile/ui/paywall/access-note'
 
 import { getRestDayTip } from './rest-day-tips'
@@ -23,13 +23,13 @@ const formatTimeLeft = (minuteCount: number): string =>
     : t`${{ hours: Math.floor(minuteCount / minutesInHour) }} h ${{ minutes: minuteCount % minutesInHour }} min left`
 
 const DoneStatus = ({ lock, now }: LockProps): ReactElement => (
-  <Row>
-    <Icon glyph={CircleCheck} color="success" size={36} />
-    <Fill>
-      <Emphasis color="success">{formatLockTitle(lock, now)}</Emphasis>
-      <Footnote>{describeUnlock(lock, now)}</Footnote>
-    </Fill>
-  </Row>
+  <Stack gap="xs">
+    <Row gap="sm">
+      <Icon glyph={CircleCheck} color="success" size={26} />
+      <Heading color="success">{formatLockTitle(lock, now)}</Heading>
+    </Row>
+    <Footnote>{describeUnlock(lock, now)}</Footnote>
+  </Stack>
 )
 
 const RestDayStatus = ({ lock, now }: LockProps): ReactElement => {

@@ -17,5 +17,11 @@ export const PLAN_STATES: Record<string, ScreenState> = {
     press('Type my result'),
     enter(20)
   ),
-  'summary-effort': defineState('fitted-last-set', 'How did that feel?', press('Finish set'), select('Too easy')),
+  'summary-effort': defineState(
+    'fitted-last-set',
+    'How did that feel?',
+    press('Finish set'),
+    press('No reminder'),
+    select('Too easy')
+  ),
 }

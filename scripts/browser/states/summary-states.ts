@@ -22,7 +22,7 @@ export const SUMMARY_STATES: Record<string, ScreenState> = {
   ),
   'summary-extra-set': defineState(
     'test-4',
-    'New record',
+    'your old record',
     press('Extra set'),
     press('Start extra set'),
     tap(5),

@@ -1,5 +1,5 @@
 import { advanceClock } from '../app-driver'
-import { defineState, press, select, waitForText, type ScreenState } from './state-steps'
+import { defineState, press, select, type ScreenState } from './state-steps'
 
 export const TODAY_STATES: Record<string, ScreenState> = {
   'today-ready': defineState('week-3', 'Week 3 · Day 2'),
@@ -10,7 +10,8 @@ export const TODAY_STATES: Record<string, ScreenState> = {
     'Under way',
     press('Resume'),
     press('Finish set'),
-    waitForText('Next set'),
+    // The live activity follows the database, so it shows when the rest is stored.
+    page => page.waitForFunction(() => window.upfoldDev.services.liveActivity.getActivity()?.rest),
     page => page.goto('/')
   ),
   'today-gain': defineState('beginner-week-12', 'since your first test'),
