@@ -6,11 +6,7 @@ type ExpoTool = 'cli' | 'autolinking'
 type SpawnOptions = { stdio: StdioOptions; cwd: string; env?: Record<string, string> }
 
 /** Runs one of the `expo` package's executables with no network and no account. */
-const spawnExpoTool = (
-  tool: ExpoTool,
-  args: string[],
-  { stdio, cwd, env }: SpawnOptions
-): SpawnSyncReturns<string> =>
+const spawnExpoTool = (tool: ExpoTool, args: string[], { stdio, cwd, env }: SpawnOptions): SpawnSyncReturns<string> =>
   spawnSync(process.execPath, [require.resolve(`expo/bin/${tool}`), ...args], {
     cwd,
     stdio,
