@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { chromium } from '@playwright/test'
 import fc from 'fast-check'
 
-import { openScenario, PHONE_VIEWPORT, pressButton } from '@/scripts/browser/app-driver'
+import { getButton, openScenario, PHONE_VIEWPORT, pressButton } from '@/scripts/browser/app-driver'
 import { getLaunchOptions } from '@/scripts/browser/chromium'
 
 import { expect, test } from './support/fixtures'
@@ -91,9 +91,9 @@ test(`a workout survives ${KILL_COUNT} kills of the browser process`, async ({ b
   }
   expect(killDelays.size).toBe(0)
   await expectHeading(page, 'Passed')
-  await expect(page.getByRole('button', { name: /Correct$/ })).toHaveText(
-    SET_TARGETS.map((reps, index) => new RegExp(`^Set ${index + 1}${reps} of`))
-  )
+  for (const [setIndex, reps] of SET_TARGETS.entries()) {
+    await expect(getButton(page, new RegExp(`^Set ${setIndex + 1}, ${reps} reps,`))).toBeVisible()
+  }
   await page.context().close()
   console.log(`${KILL_COUNT} kills; the press in flight was lost in ${lostPressCount}`)
 })
