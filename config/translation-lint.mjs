@@ -63,5 +63,5 @@ const UNMARKED_TEMPLATE_SELECTOR =
 export const LOWER_CASE_TEXT_RESTRICTIONS = [
   'JSXText[value=/^\\s*[a-z]+\\s*$/]',
   'JSXAttribute[name.name=/(label|title)$/i] > Literal[value=/^[a-z]+$/]',
-  `${UNMARKED_TEMPLATE_SELECTOR} > TemplateElement[value.raw=/^\\W* [a-z]+\\W*$|^[a-z]+ $/]`,
+  `${UNMARKED_TEMPLATE_SELECTOR} > TemplateElement[value.raw=/^\\W* [a-z]+[ .,]*$|^[a-z]+ $/]`,
 ].map(selector => ({ selector, message: 'Mark the text for translation.' }))

@@ -1,11 +1,4 @@
-import {
-  enableSimulatedInput,
-  openScenario,
-  openTab,
-  passIntroCards,
-  pressButton,
-  selectOption,
-} from '@/scripts/browser/app-driver'
+import { enableSimulatedInput, openScenario, openTab, passIntroCards, selectOption } from '@/scripts/browser/app-driver'
 
 import { installControlledClock, startSession, waitStill, waitThroughRest } from './support/controlled-clock'
 import { expect, test } from './support/fixtures'

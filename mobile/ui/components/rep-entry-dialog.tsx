@@ -54,8 +54,19 @@ export const RepEntryDialog = (props: RepEntryDialogProps): ReactElement => {
   )
 }
 
-type SetCorrectionDialogProps = Omit<RepEntryDialogProps, 'title' | 'prompt'> & { setName: string }
+type SetCorrectionDialogProps = Omit<RepEntryDialogProps, 'title' | 'prompt'> & {
+  /** Null for a test or an extra set. */
+  setNumber: number | null
+}
 
-export const SetCorrectionDialog = ({ setName, ...dialogProps }: SetCorrectionDialogProps): ReactElement => (
-  <RepEntryDialog title={`Correct ${setName}`} prompt={t`How many reps did you do?`} {...dialogProps} />
+export const SetCorrectionDialog = ({ setNumber, ...dialogProps }: SetCorrectionDialogProps): ReactElement => (
+  <RepEntryDialog
+    title={
+      setNumber === null
+        ? t({ message: 'Correct result', comment: 'A dialog’s title; “correct” is a verb.' })
+        : t`Correct set ${setNumber}`
+    }
+    prompt={t`How many reps did you do?`}
+    {...dialogProps}
+  />
 )

@@ -52,6 +52,6 @@ export const getPrivacySections = (): LegalSection[] => [
   },
   {
     heading: t`Deleting your data`,
-    body: '“Delete all data” in Settings erases everything Upfold stores about your training, the safety copies included. Workouts already in your health app and files you exported stay where they are.',
+    body: t`“Delete all data” in Settings erases everything Upfold stores about your training, the safety copies included. Workouts already in your health app and files you exported stay where they are.`,
   },
 ]

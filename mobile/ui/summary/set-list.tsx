@@ -33,7 +33,7 @@ const StoredSetCorrection = ({ session, setIndex, onClose }: CorrectionProps): R
     )
   return (
     <SetCorrectionDialog
-      setName={getSetName(session, setIndex).toLowerCase()}
+      setNumber={getKindRules(session).setFormat === 'open' ? null : setIndex + 1}
       initialReps={getElementAt(session.sets, setIndex).actualReps}
       isBusy={isPending}
       error={error}

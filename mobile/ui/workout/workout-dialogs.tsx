@@ -90,7 +90,7 @@ const ChangeSetDialog = ({ setIndex, onClose }: DialogProps & { setIndex: number
   )
   return (
     <SetCorrectionDialog
-      setName={`set ${setIndex + 1}`}
+      setNumber={setIndex + 1}
       initialReps={reps}
       onSave={correctedReps => sendEvent({ type: 'CorrectionSaved', reps: correctedReps })}
       onCancel={onClose}
