@@ -13,7 +13,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: getLaunchOptions(),
+    // Without a GPU, Chromium would emulate one, which costs more than software compositing.
+    launchOptions: getLaunchOptions(['--disable-gpu']),
     viewport: PHONE_VIEWPORT,
     locale: 'en-US',
     timezoneId: 'America/New_York',
