@@ -239,6 +239,12 @@ describe('from the feet or the head', () => {
     expect(processFrames(replaceKeypoints(frames, index => frames[index].keypoints?.[5][1] < 38, null))).toBe(4)
   })
 
+  it('adds nothing when the model loses the trainee at the top of each rep, from an angle', () => {
+    const rep = [moveTo(SITTING), moveTo(SITTING, 2000), LYING]
+    const frames = generatePoseFrames([LYING, ...rep, ...rep, ...rep], { yawDegrees: 55 })
+    expect(processFrames(replaceKeypoints(frames, index => index % 40 >= 25 && index % 40 < 33, null))).toBe(3)
+  })
+
   it('adds nothing when a seated trainee uncovers the lens', () => {
     const frames = filmFromFloor([moveTo(SITTING, 6000)])
     expect(processFrames(replaceKeypoints(frames, index => index > 20 && index < 35, null))).toBe(0)

@@ -12,7 +12,7 @@ export type Body = {
   joints: TrackedJoints
   /** In pixels. Where the torso points at the camera, the shoulders' width gives its length. */
   torsoLength: number
-  /** True when the shoulders are wider than the torso and thighs are long, horizontally: a view from the feet or the head. */
+  /** True in a view from the feet or the head: the shoulders span more of the frame's width than torso and thigh. */
   isEndOn: boolean
   ear: Keypoint | null
   nose: Keypoint | null

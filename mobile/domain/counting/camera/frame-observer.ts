@@ -24,8 +24,8 @@ const getShoulderDescent = (from: Body | null, to: Body | null): number =>
 
 /**
  * From the feet or the head, the model can lose a trainee who lies flat. An end-on body that then appears is withheld
- * until it has stayed for half of `MIN_HIDDEN_DURATION_MS`, and has emerged if it rose meanwhile, or
- * had evidently lain and did not sink.
+ * until it has stayed for half of `MIN_HIDDEN_DURATION_MS`, and has emerged if it rose meanwhile, or if it had
+ * evidently lain and did not sink.
  */
 export const createFrameObserver = (): ((frame: PoseFrame) => Observation) => {
   let previousTimestampMs = Infinity
@@ -35,6 +35,7 @@ export const createFrameObserver = (): ((frame: PoseFrame) => Observation) => {
   let highestBody: Body | null = null
   let lastBody: Body | null = null
   let visibleMs = 0
+  /** True when the body has appeared after an earlier occlusion, and has been end-on since. */
   let hasReappeared = false
 
   const hasSunk = (): boolean => getShoulderDescent(highestBody, lastBody) >= MIN_SINGLE_AMPLITUDE
@@ -72,6 +73,7 @@ export const createFrameObserver = (): ((frame: PoseFrame) => Observation) => {
     if (hiddenMs > 0) return occlusion && body?.isEndOn ? { ...observation, body: null } : observation
 
     if (occlusion && body?.isEndOn) observation.hasEmerged = detectEmergence(occlusion, body)
+    else if (body && !body.isEndOn) hasReappeared = false
     if (occlusion || !highestBody || getShoulderDescent(highestBody, body) < 0) highestBody = body
     lastBody = body ?? lastBody
     occlusion = null

@@ -2,22 +2,20 @@ import type { Keypoint, PoseFrame } from '@/mobile/domain/counting/counter-input
 
 import { decodeBodyRegions, type BodyRegion } from './detector'
 import { getGain, measureBrightness } from './exposure'
-import { decodeLandmarks, type Landmarks } from './landmarker'
+import { decodeLandmarks } from './landmarker'
 import { createInputTensors, type BlazePoseModels, type InputTensor, type ModelOutputs } from './model-io'
 import { addUprightEvidence } from './orientation'
 import { getLetterboxRegion, sampleLetterbox, sampleRegion, type RgbImage } from './sample-region'
 import { createTraineeSelection, selectTraineeRegion, type TraineeSelection } from './trainee-selection'
 
 const TRACKED_REGION_TIMEOUT_MS = 2000
-/** Landmarks are dropped below the first confidence. Below the second, the tracked region is tried as well. */
 const MIN_CONFIDENCE = 0.37
-const CERTAIN_CONFIDENCE = 0.45
 
 /** What earlier frames of the same `width` showed. Turning the phone changes the width, and can invert the frames. */
 type Scene = {
   width: number
   selection: TraineeSelection
-  /** The region of the last landmarks. */
+  /** The region of the last landmarks, which stands in for a missed detection. */
   trackedRegion: BodyRegion | null
   trackedAtMs: number
   uprightEvidence: number
@@ -57,14 +55,12 @@ export function* estimatePose(
   const regions = decodeBodyRegions(yield sampleLetterbox(image, gain, tensors.detector), getLetterboxRegion(image))
   const trackedRegion = timestampMs - scene.trackedAtMs <= TRACKED_REGION_TIMEOUT_MS ? scene.trackedRegion : null
   if (trackedRegion) regions.push(trackedRegion)
+  const region = selectTraineeRegion(regions, scene.selection, timestampMs) ?? trackedRegion
 
-  let landmarks: Landmarks | null = null
-  for (const region of new Set([selectTraineeRegion(regions, scene.selection, timestampMs), trackedRegion])) {
-    if (!region || (landmarks && landmarks.confidence >= CERTAIN_CONFIDENCE)) continue
-    const candidate = decodeLandmarks(yield sampleRegion(image, region, gain, tensors.landmarker), region)
-    if (candidate && candidate.confidence > (landmarks?.confidence ?? MIN_CONFIDENCE)) landmarks = candidate
+  const landmarks = region && decodeLandmarks(yield sampleRegion(image, region, gain, tensors.landmarker), region)
+  if (!landmarks || landmarks.confidence < MIN_CONFIDENCE) {
+    return { timestampMs, width, height, brightness, keypoints: null }
   }
-  if (!landmarks) return { timestampMs, width, height, brightness, keypoints: null }
 
   scene.trackedRegion = { ...landmarks.region, score: 0 }
   scene.trackedAtMs = timestampMs
