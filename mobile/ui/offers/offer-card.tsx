@@ -45,8 +45,8 @@ export const OfferCard = ({ offer, hasSetChips = false }: OfferCardProps): React
         const Button = isRecommended ? FilledButton : AlternativeButton
         return (
           <Stack key={choice.type} gap="sm" style={Button === LinkButton && styles.link}>
-            {'sets' in choice && isRecommended && hasSetChips && <SetChips sets={choice.sets} />}
             {'sets' in choice && <Footnote>{describeChoiceSets(choice, sets)}</Footnote>}
+            {'sets' in choice && isRecommended && hasSetChips && <SetChips sets={choice.sets} />}
             <Button
               label={getChoiceLabel(choice, offer.reason, plan)}
               isDisabled={answer.isPending}

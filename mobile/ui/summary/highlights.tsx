@@ -28,7 +28,7 @@ export const describeHighlight = (highlight: Highlight): HighlightText =>
         .with(null, () => t`New record`)
         .with(GOAL_REPS, () => t`Goal reached`)
         .with(reps, () => t`Milestone reached`)
-        .with(P.number, milestone => t`Milestone ${milestone} passed`)
+        .with(P.number, milestone => t`Milestone ${milestone} reached`)
         .exhaustive(),
       value: plural(reps, { one: '# in a row', other: '# in a row' }),
       note:
@@ -96,7 +96,7 @@ export const HighlightList = ({ highlights }: { highlights: readonly Highlight[]
         return (
           <FadeIn key={value} index={index + 1} style={styles.item}>
             <Row accessible role="group" aria-label={`${label}, ${value}`} gap="sm">
-              <HighlightArt highlight={highlight} size={34} />
+              <HighlightArt highlight={highlight} size={30} />
               <View style={styles.text}>
                 <Overline>{label}</Overline>
                 <Emphasis>{value}</Emphasis>

@@ -42,7 +42,8 @@ const Duration = ({ session }: { session: Session }): ReactElement | null => {
 }
 
 /** The total, which counts up from the previous one, and the change between them. */
-const TotalRow = ({ report: { session, repChange }, label }: ReportProps & { label: string }): ReactElement => {
+const TotalRow = ({ report, label }: ReportProps & { label: string }): ReactElement => {
+  const { session, repChange } = report
   const totalReps = getTotalReps(session)
   return (
     <SpreadRow>
@@ -56,7 +57,7 @@ const TotalRow = ({ report: { session, repChange }, label }: ReportProps & { lab
         <CountUp value={totalReps} initialValue={totalReps - Math.max(0, repChange ?? totalReps)} />
         <Overline>{label}</Overline>
       </Row>
-      {repChange !== null && <RepChange repChange={repChange} />}
+      <RepChange report={report} />
     </SpreadRow>
   )
 }
@@ -89,7 +90,7 @@ const WorkoutResultCard = ({ report }: ReportProps): ReactElement => {
 
 /** A test or an extra set. Its total is also its only set and its record, so the number appears once. */
 const SingleSetResult = ({ report }: ReportProps): ReactElement => {
-  const { session, highlights, repChange } = report
+  const { session, highlights } = report
   const record = highlights.find(({ type }) => type === 'bestSet')
   const recordText = record && describeHighlight(record)
   const isPlacement = session.kind === 'initialTest' && session.status === 'completed'
@@ -114,7 +115,6 @@ const SingleSetResult = ({ report }: ReportProps): ReactElement => {
         </Row>
       </SpreadRow>
       <TotalRow report={report} label={t`Reps in a row`} />
-      {repChange === null && recordText?.note && <Footnote color="success">{recordText.note}</Footnote>}
     </Stack>
   )
 }

@@ -5,7 +5,7 @@ import { canHaveHealthSample } from '@/mobile/domain/health/health-span'
 import type { Offer } from '@/mobile/domain/recommendation/offer'
 import type { Session } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
-import { canRateEffort } from '@/mobile/domain/session/summary-question'
+import { canRateEffort, type SummaryQuestion } from '@/mobile/domain/session/summary-question'
 import { formatSessionTitle } from '@/mobile/text/session-text'
 import { ForecastFigures } from '@/mobile/ui/components/forecast-figures'
 import { NextMilestone } from '@/mobile/ui/components/next-milestone'
@@ -29,11 +29,12 @@ import { useSessionReport, type SessionReport } from './use-session-report'
 const isOfferDue = (offer: Offer, session: Session): boolean =>
   getKindRules(session).isTest || offer.reason.type === 'goalReached'
 
-const SummaryContent = ({ report, offer }: { report: SessionReport; offer: Offer | null }): ReactElement => {
+type SummaryContentProps = { report: SessionReport; offer: Offer | null; question: SummaryQuestion | null }
+
+const SummaryContent = ({ report, offer, question }: SummaryContentProps): ReactElement => {
   const { session, highlights } = report
   const { plan, bestSetReps, forecast } = useToday()
   const { displayName } = useServices().healthStore
-  const question = useDueQuestion(report)
   const { isTest } = getKindRules(session)
   const hasOutlook = forecast.status !== 'goalReached' && (isTest || highlights[0]?.type === 'bestSet')
   // An answered effort question stays, so that the answer can be changed.
@@ -70,12 +71,15 @@ export const SummaryScreen = ({ route, navigation }: RootScreenProps<'Summary'>)
   const query = useSessionReport(route.params.sessionId)
   const session = query.data?.session
   const { offer } = useToday()
+  const question = useDueQuestion(query.data)
   const dueOffer = offer && session && isOfferDue(offer, session) ? offer : null
   const DoneButton = dueOffer ? BorderedButton : FilledButton
   return (
     <Page footer={<DoneButton label={t`Done`} onPress={() => navigation.popTo('Home', { screen: 'Today' })} />}>
       <PageHeader title={t`Summary`} subtitle={session ? formatSessionTitle(session) : t`Your session`} />
-      <QueryGate query={query}>{report => <SummaryContent report={report} offer={dueOffer} />}</QueryGate>
+      <QueryGate query={query}>
+        {report => <SummaryContent report={report} offer={dueOffer} question={question} />}
+      </QueryGate>
       {session?.kind === 'weekEndTest' && (
         <LinkButton
           label={t`Test again`}

@@ -5,13 +5,14 @@ import { useToday } from '@/mobile/ui/data/use-today'
 
 import type { SessionReport } from './use-session-report'
 
-/** Null until the earlier answers have loaded, so that no question is replaced as it appears. */
-export const useDueQuestion = ({ session, badgeCodes }: SessionReport): SummaryQuestion | null => {
+/** Null until `report` and the earlier answers have loaded, so that no question is replaced as it appears. */
+export const useDueQuestion = (report: SessionReport | undefined): SummaryQuestion | null => {
   const { plan } = useToday()
   const { remindersEnabled } = useSettings()
   const isScheduleAnswered = useFlag('scheduleOfferAnswered').isSet
   const isHealthAnswered = useFlag('healthOfferAnswered').isSet
-  if (isScheduleAnswered === undefined || isHealthAnswered === undefined) return null
+  if (!report || isScheduleAnswered === undefined || isHealthAnswered === undefined) return null
+  const { session, badgeCodes } = report
   return findDueQuestion(session, {
     plan,
     isFirstWorkout: badgeCodes.includes('firstSession'),
