@@ -11,7 +11,7 @@ import { getSessionStatus } from '@/mobile/ui/components/session-status'
 import { Row, SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { Celebration, CountUp } from '@/mobile/ui/ds/motion'
 import { Card, Divider, HeroCard } from '@/mobile/ui/ds/surfaces'
-import { Emphasis, Footnote, Heading, Icon, Overline, Paragraph } from '@/mobile/ui/ds/typography'
+import { Emphasis, Heading, Icon, Overline, Paragraph } from '@/mobile/ui/ds/typography'
 
 import { describeHighlight, GoalArt, HighlightArt, HighlightList, LeadHighlight } from './highlights'
 import { RepChange } from './rep-change'
