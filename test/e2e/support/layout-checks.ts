@@ -25,7 +25,7 @@ const scaleText = scale => {
 }
 
 /** Runs in the page. Lists clipped, split and overlapping words, and controls that are cut off or under 48 px. */
-const findLayoutFaults = () => {
+export const findLayoutFaults = () => {
   const root = document.querySelector('[aria-modal="true"]') ?? document.getElementById('root')
   const isShown = element => element.checkVisibility() && !element.closest('[aria-hidden="true"], svg')
   const isScrollable = element => /auto|scroll/.test(getComputedStyle(element).overflowY)
