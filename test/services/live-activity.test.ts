@@ -15,6 +15,7 @@ import {
 import { createCodedError, resetWidgetKit, widgetKit, widgetsMock } from './mocks/expo-widgets'
 import { reactNativeMock } from './mocks/react-native'
 
+vi.mock('react-native', () => ({ Platform: { OS: 'android' } }))
 vi.mock('expo-notifications', async () => (await import('./mocks/expo-notifications')).notificationsMock)
 vi.mock('expo-widgets', async () => (await import('./mocks/expo-widgets')).widgetsMock)
 vi.mock('@expo/ui/swift-ui', () => ({}))
