@@ -30,7 +30,7 @@ const TECHNICAL_FUNCTIONS = [
   'RegExp',
   'reloadAppAsync',
   'require',
-  'showAboveHome',
+  'resetStackToScreen',
   'super',
   '*.{navigate,replace,popTo,reset,refine,includes,startsWith}',
   'navigation.{push,dispatch}',

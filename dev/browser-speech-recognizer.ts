@@ -17,7 +17,7 @@ const isMicrophoneDenied = async (): Promise<boolean> => {
 
 /** The app's adapter. Its library reports a granted permission on the web, so this asks for it before the consent. */
 export const createBrowserSpeechRecognizer = (
-  services: Pick<Services, 'crashReporter' | 'flagStore'>
+  services: Pick<Services, 'crashReporter' | 'flagStorage'>
 ): SpeechRecognizer => {
   const recognizer = createExpoSpeechRecognizer(services)
   return {

@@ -1,7 +1,7 @@
 import { createElement } from 'react'
 
 import { expoAppHost } from '@/mobile/services/app-host/native/expo-app-host'
-import { asyncStorageFlagStore } from '@/mobile/services/flag-store/native/async-storage-flag-store'
+import { asyncFlagStorage } from '@/mobile/services/flag-storage/native/async-flag-storage'
 import type { Services } from '@/mobile/services/services'
 import type { SpeechRecognizer } from '@/mobile/services/speech-recognizer/speech-recognizer'
 import { expoWakeLock } from '@/mobile/services/wake-lock/native/expo-wake-lock'
@@ -15,7 +15,7 @@ import { createBrowserSqlDriver, type BrowserSqlDriver } from './browser-sql-dri
 import { createCueRecorder, type CueRecorder } from './cue-recorder'
 import { createDevClock, type DevClock } from './dev-clock'
 import { createFakeAccelerometer, type FakeAccelerometer } from './fakeAccelerometer'
-import { createFakeBilling, EMPTY_STORE_ACCOUNT, type FakeBilling } from './fakeBilling'
+import { createFakeBilling, EMPTY_BILLING_ACCOUNT, type FakeBilling } from './fakeBilling'
 import { createFakeCrashReporter } from './fakeCrashReporter'
 import { createFakeHealthStore } from './fakeHealthStore'
 import { createFakeLiveActivity } from './fakeLiveActivity'
@@ -59,8 +59,8 @@ export const createDevEnvironment = (): DevEnvironment => {
   const cueRecorder = createCueRecorder()
   const inputSource = createBrowserCell<InputSource>('inputSource', 'browser')
   const crashReporter = createFakeCrashReporter()
-  const browserRecognizer = createBrowserSpeechRecognizer({ crashReporter, flagStore: asyncStorageFlagStore })
-  const simulatedRecognizer = createFakeSpeechRecognizer(asyncStorageFlagStore)
+  const browserRecognizer = createBrowserSpeechRecognizer({ crashReporter, flagStorage: asyncFlagStorage })
+  const simulatedRecognizer = createFakeSpeechRecognizer(asyncFlagStorage)
   const simulatedCamera = createFakePoseCamera()
   const isSimulated = (): boolean => inputSource.getValue() === 'simulated'
   const getRecognizer = (): SpeechRecognizer => (isSimulated() ? simulatedRecognizer : browserRecognizer)
@@ -73,11 +73,11 @@ export const createDevEnvironment = (): DevEnvironment => {
       ...cueRecorder.services,
       accelerometer: createFakeAccelerometer(),
       appHost: expoAppHost,
-      billing: createFakeBilling(clock, createBrowserCell('storeAccount', EMPTY_STORE_ACCOUNT)),
+      billing: createFakeBilling(clock, createBrowserCell('storeAccount', EMPTY_BILLING_ACCOUNT)),
       clock,
       crashReporter,
       fileExchange: browserFileExchange,
-      flagStore: asyncStorageFlagStore,
+      flagStorage: asyncFlagStorage,
       healthStore: createFakeHealthStore(),
       liveActivity: createFakeLiveActivity(),
       localeSource: browserLocaleSource,

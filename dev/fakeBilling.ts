@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths'
 
-import type { ProductId, StoreEntitlement } from '@/mobile/domain/entitlement/entitlement'
-import { EMPTY_STORE_STATUS, type Billing, type Product, type StoreStatus } from '@/mobile/services/billing/billing'
+import type { BillingEntitlement, ProductId } from '@/mobile/domain/entitlement/entitlement'
+import { EMPTY_BILLING_STATUS, type Billing, type BillingStatus, type Product } from '@/mobile/services/billing/billing'
 import type { Clock } from '@/mobile/services/clock/clock'
 
 import { SLOW_DELAY_MS } from './fault-injector'
@@ -12,12 +12,12 @@ type BillingMode = (typeof BILLING_MODES)[number]
 
 type Purchase = { product: ProductId; purchasedAt: number; isExpired: boolean }
 
-export type StoreAccount = StoreStatus & { mode: BillingMode; purchase: Purchase | null }
+export type BillingAccount = BillingStatus & { mode: BillingMode; purchase: Purchase | null }
 
-export const EMPTY_STORE_ACCOUNT: StoreAccount = { mode: 'success', purchase: null, ...EMPTY_STORE_STATUS }
+export const EMPTY_BILLING_ACCOUNT: BillingAccount = { mode: 'success', purchase: null, ...EMPTY_BILLING_STATUS }
 
 export type FakeBilling = Billing & {
-  getAccount: () => StoreAccount
+  getAccount: () => BillingAccount
   getPurchaseCallCount: () => number
   setMode: (mode: BillingMode) => void
   /** Records a purchase made outside the app. */
@@ -49,12 +49,13 @@ const getRenewalTime = ({ product, purchasedAt }: Purchase, now: number): number
 /** The store's side of billing. `accountCell` outlives the app's own data, as a store account does. */
 export const createFakeBilling = (
   clock: Clock,
-  accountCell: StorageCell<StoreAccount> = createMemoryCell(EMPTY_STORE_ACCOUNT)
+  accountCell: StorageCell<BillingAccount> = createMemoryCell(EMPTY_BILLING_ACCOUNT)
 ): FakeBilling => {
   let purchaseCallCount = 0
   const changeListeners = new Set<() => void>()
   const getAccount = accountCell.getValue
-  const updateAccount = (changes: Partial<StoreAccount>): void => accountCell.setValue({ ...getAccount(), ...changes })
+  const updateAccount = (changes: Partial<BillingAccount>): void =>
+    accountCell.setValue({ ...getAccount(), ...changes })
 
   const grantProduct = (product: ProductId): void =>
     updateAccount({
@@ -71,14 +72,14 @@ export const createFakeBilling = (
     for (const notifyListener of changeListeners) notifyListener()
   }
 
-  const connectToStore = async (): Promise<void> => {
+  const connectToBilling = async (): Promise<void> => {
     const { mode } = getAccount()
     if (mode === 'unreachable') throw new Error('billing mode is "unreachable"')
     if (mode === 'hanging') await new Promise(() => {})
     if (mode === 'slow') await new Promise(resolve => setTimeout(resolve, SLOW_DELAY_MS))
   }
 
-  const readEntitlement = (): StoreEntitlement => {
+  const readEntitlement = (): BillingEntitlement => {
     const { purchase } = getAccount()
     if (!purchase) return { product: 'none', active: false, expiresAt: null, originalTransactionId: null }
     return {
@@ -89,19 +90,19 @@ export const createFakeBilling = (
     }
   }
 
-  const getEntitlement = async (): Promise<StoreEntitlement> => {
-    await connectToStore()
+  const getEntitlement = async (): Promise<BillingEntitlement> => {
+    await connectToBilling()
     return readEntitlement()
   }
 
   return {
     getProducts: async () => {
-      await connectToStore()
+      await connectToBilling()
       return PRODUCTS
     },
     purchase: async product => {
       purchaseCallCount += 1
-      await connectToStore()
+      await connectToBilling()
       const { mode } = getAccount()
       if (mode === 'cancel') return { status: 'cancelled' }
       if (mode === 'pending') updateAccount({ pendingProduct: product })
@@ -111,7 +112,7 @@ export const createFakeBilling = (
     },
     restore: getEntitlement,
     getEntitlement,
-    openSubscriptionSettings: connectToStore,
+    openSubscriptionSettings: connectToBilling,
     getStatus: () => {
       const { pendingProduct, isSubscriptionRenewing } = getAccount()
       return Promise.resolve({ pendingProduct, isSubscriptionRenewing })
@@ -124,7 +125,7 @@ export const createFakeBilling = (
     getPurchaseCallCount: () => purchaseCallCount,
     setMode: mode => updateAccount({ mode }),
     grantProduct,
-    resetAccount: () => updateAccount(EMPTY_STORE_ACCOUNT),
+    resetAccount: () => updateAccount(EMPTY_BILLING_ACCOUNT),
     approvePendingPurchase: () => settlePendingPurchase(true),
     declinePendingPurchase: () => settlePendingPurchase(false),
     expireSubscription: () => {

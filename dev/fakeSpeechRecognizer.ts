@@ -1,4 +1,4 @@
-import type { FlagStore } from '@/mobile/services/flag-store/flag-store'
+import type { FlagStorage } from '@/mobile/services/flag-storage/flag-storage'
 import type {
   RecognitionRequest,
   SpeechListener,
@@ -25,7 +25,7 @@ export type FakeSpeechRecognizer = SpeechRecognizer &
   FakeSourceControls & {
     /** Advances the clock by the time of speaking and emits a result, which revises the previous one unless that was final. */
     emitTranscript: (transcript: string, isFinal?: boolean) => void
-    /** Reports that the recogniser is down and retrying (false), or has recovered (true). */
+    /** Reports that the recognizer is down and retrying (false), or has recovered (true). */
     setListening: (isListening: boolean) => void
     /** Applies to every language whose model has not been downloaded since it was set. */
     modelState: StorageCell<ModelState>
@@ -33,8 +33,8 @@ export type FakeSpeechRecognizer = SpeechRecognizer &
     getRequest: () => RecognitionRequest | null
   }
 
-/** Without a `flagStore`, the network recogniser is never allowed. */
-export const createFakeSpeechRecognizer = (flagStore?: FlagStore): FakeSpeechRecognizer => {
+/** Without a `flagStorage`, the network recognizer is never allowed. */
+export const createFakeSpeechRecognizer = (flagStorage?: FlagStorage): FakeSpeechRecognizer => {
   const { attachListener, getListener, ...controls } = createFakeCountingSource<SpeechListener>()
   const modelState = createMemoryCell<ModelState>('installed')
   const downloadedLocales = new Set<string>()
@@ -69,7 +69,7 @@ export const createFakeSpeechRecognizer = (flagStore?: FlagStore): FakeSpeechRec
       const reportStart = async (): Promise<void> => {
         const hasModel =
           modelState.getValue() === 'installed' || request.locales.some(locale => downloadedLocales.has(locale))
-        const isAllowed = hasModel || (await flagStore?.getFlag('networkSpeechAllowed'))
+        const isAllowed = hasModel || (await flagStorage?.getFlag('networkSpeechAllowed'))
         if (getListener() !== listener) return
         if (isAllowed) return listener.onListeningChange(true)
         releaseMicrophone()

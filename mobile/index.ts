@@ -13,7 +13,7 @@ import { unavailableBilling } from './services/billing/native/unavailable-billin
 import { systemClock } from './services/clock/native/system-clock'
 import { firebaseCrashReporter as crashReporter } from './services/crash-reporter/native/firebase-crash-reporter'
 import { createExpoFileExchange } from './services/file-exchange/native/expo-file-exchange'
-import { asyncStorageFlagStore } from './services/flag-store/native/async-storage-flag-store'
+import { asyncFlagStorage } from './services/flag-storage/native/async-flag-storage'
 import { expoHaptics } from './services/haptics/native/expo-haptics'
 import { expoLocaleSource } from './services/locale-source/native/expo-locale-source'
 import { createExpoNotifier } from './services/notifier/native/expo-notifier'
@@ -37,7 +37,7 @@ const services: Services = {
   clock: systemClock,
   crashReporter,
   fileExchange: createExpoFileExchange(),
-  flagStore: asyncStorageFlagStore,
+  flagStorage: asyncFlagStorage,
   haptics: expoHaptics,
   localeSource: expoLocaleSource,
   notifier: createExpoNotifier(),
@@ -45,7 +45,7 @@ const services: Services = {
   screenReader: createSystemScreenReader(),
   soundPlayer: expoSoundPlayer,
   speaker: expoSpeaker,
-  speechRecognizer: createExpoSpeechRecognizer({ crashReporter, flagStore: asyncStorageFlagStore }),
+  speechRecognizer: createExpoSpeechRecognizer({ crashReporter, flagStorage: asyncFlagStorage }),
   sqlDriver: expoSqlDriver,
   wakeLock: expoWakeLock,
 }

@@ -61,7 +61,7 @@ const runScript = (newSession: Session, script: SessionScript, settings: Setting
   return session
 }
 
-/** Builds sample data by running scripted sessions through the real domain. It does not enforce the lock. */
+/** Builds sample data by running scripted sessions through the real domain. It does not enforce the cooldown. */
 export const createHistoryBuilder = (generateUuid: () => string): HistoryBuilder => {
   // Records are only appended, so applying each one gives the result of `derivePlan` in linear time.
   let plan = INITIAL_PLAN

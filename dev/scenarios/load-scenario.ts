@@ -16,7 +16,7 @@ const THURSDAY = 4
 
 /**
  * Replaces all data by the scenario `name`. A scenario with a history also sets the clock to this week's Thursday at
- * 18:00, so that its streak and its lock do not depend on when it is loaded.
+ * 18:00, so that its streak and its cooldown do not depend on when it is loaded.
  */
 export const loadScenario = async (name: string, { services }: DevEnvironment): Promise<void> => {
   const scenario = SCENARIOS[name]
@@ -33,7 +33,7 @@ export const loadScenario = async (name: string, { services }: DevEnvironment): 
   if (scenario.product) services.billing.grantProduct(scenario.product)
   if (scenario.isSubscriptionExpired) services.billing.expireSubscription()
   const entitlement = await services.billing.getEntitlement()
-  await services.flagStore.clearFlags()
+  await services.flagStorage.clearFlags()
   await database.deleteAllFiles()
   await database.runTransaction(async transaction => {
     const work = createUnitOfWork(transaction, services)

@@ -7,7 +7,7 @@ export type ApiServices = { appHost: Pick<Services['appHost'], 'generateUuid' | 
   | 'clock'
   | 'crashReporter'
   | 'fileExchange'
-  | 'flagStore'
+  | 'flagStorage'
   | 'healthStore'
   | 'liveActivity'
   | 'notifier'

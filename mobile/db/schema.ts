@@ -29,7 +29,7 @@ export const userProfile = sqliteTable('user_profile', {
   restSeconds: integer('rest_seconds').notNull(),
   defaultCountMode: text('default_count_mode').$type<CountMode>().notNull(),
   soundEnabled: integer('sound_enabled', { mode: 'boolean' }).notNull(),
-  voiceEnabled: integer('voice_enabled', { mode: 'boolean' }).notNull(),
+  speechEnabled: integer('voice_enabled', { mode: 'boolean' }).notNull(),
   spokenReps: text('spoken_reps').$type<Settings['spokenReps']>().notNull().default('everyRep'),
   language: text('language').$type<Settings['language']>().notNull().default('system'),
   countingLanguage: text('counting_language').$type<Settings['countingLanguage']>().notNull().default('interface'),
@@ -164,7 +164,7 @@ export const widgetSnapshot = sqliteTable('widget_snapshot', {
   weekReps: integer('week_reps').notNull(),
   weekSessionCount: integer('week_session_count').notNull(),
   blocker: text('blocker').$type<PlanBlocker>(),
-  lockEndsAt: integer('lock_ends_at'),
+  cooldownEndsAt: integer('lock_ends_at'),
   updatedAt: integer('updated_at').notNull(),
   formatTag: text('format_tag').notNull().default(''),
 })

@@ -13,5 +13,5 @@ export const timeSchema = integerSchema.min(0).max(MAX_TIME)
 /** The creation order of sessions and choices. */
 export const sequenceSchema = integerSchema.min(1).max(MAX_SEQUENCE)
 export const idSchema = z.string().uuid()
-export const repCountSchema = integerSchema.min(0).max(MAX_REPS_PER_SET)
+export const repsSchema = integerSchema.min(0).max(MAX_REPS_PER_SET)
 export const countModeSchema = z.enum(COUNT_MODES)

@@ -4,7 +4,7 @@ import type { Billing } from './billing/billing'
 import type { Clock } from './clock/clock'
 import type { CrashReporter } from './crash-reporter/crash-reporter'
 import type { FileExchange } from './file-exchange/file-exchange'
-import type { FlagStore } from './flag-store/flag-store'
+import type { FlagStorage } from './flag-storage/flag-storage'
 import type { Haptics } from './haptics/haptics'
 import type { HealthStore } from './health-store/health-store'
 import type { LiveActivity } from './live-activity/live-activity'
@@ -27,7 +27,7 @@ export type Services = {
   clock: Clock
   crashReporter: CrashReporter
   fileExchange: FileExchange
-  flagStore: FlagStore
+  flagStorage: FlagStorage
   haptics: Haptics
   healthStore: HealthStore
   liveActivity: LiveActivity

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro'
 import { match } from 'ts-pattern'
 
-import { getUnlockTime } from '@/mobile/domain/plan/lock'
+import { getReadyTime } from '@/mobile/domain/plan/cooldown'
 import { SESSIONS_PER_STREAK_WEEK } from '@/mobile/domain/progress/streak'
 import type { WidgetEntry } from '@/mobile/domain/widget/widget-entries'
 import { formatNumber, formatShortWeekday, formatTime, formatWeekday } from '@/mobile/text/locale-format'
@@ -35,11 +35,11 @@ const createTodayStatus = (headline: string, label: string, detail: string): Sta
   label,
 })
 
-const describeLock = (isDone: boolean, lockEndsAt: number): StatusContent => {
-  const unlockTime = getUnlockTime(lockEndsAt)
-  const [weekday, time] = [formatWeekday(unlockTime), formatTime(unlockTime)]
+const describeCooldown = (isDone: boolean, cooldownEndsAt: number): StatusContent => {
+  const readyTime = getReadyTime(cooldownEndsAt)
+  const [weekday, time] = [formatWeekday(readyTime), formatTime(readyTime)]
   const detail = t({
-    message: `Next ${{ weekday: formatShortWeekday(unlockTime) }} ${time}`,
+    message: `Next ${{ weekday: formatShortWeekday(readyTime) }} ${time}`,
     comment: 'Widget caption: when the next workout opens. One word of at most 5 characters.',
   })
   return isDone
@@ -58,9 +58,9 @@ const describeLock = (isDone: boolean, lockEndsAt: number): StatusContent => {
       )
 }
 
-const describeStatus = ({ status, lockEndsAt, startsAt }: WidgetEntry): StatusContent =>
+const describeStatus = ({ status, cooldownEndsAt, startsAt }: WidgetEntry): StatusContent =>
   match(status)
-    .with('done', 'restDay', () => describeLock(status === 'done', lockEndsAt ?? startsAt))
+    .with('done', 'restDay', () => describeCooldown(status === 'done', cooldownEndsAt ?? startsAt))
     .with('ready', () =>
       createTodayStatus(
         t({ message: 'READY', comment: 'Widget headline. At most 9 characters.' }),

@@ -99,7 +99,7 @@ const applySourceReport = (state: CheckState, status: Partial<SourceStatus>): Up
       ...saySentences('instruction', t`That works.`),
     }
   }
-  return state.mode === 'voice' || !state.settings.voiceEnabled
+  return state.mode === 'voice' || !state.settings.speechEnabled
     ? { changes, cue: 'rep' }
     : { changes, haptic: 'rep', ...saySentences('count', String(repCount)) }
 }

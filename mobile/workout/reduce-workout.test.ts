@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
 
-import { clampRepCount, COUNT_MODES } from '@/mobile/domain/counting/rep-counter'
+import { clampReps, COUNT_MODES } from '@/mobile/domain/counting/rep-counter'
 import { getSetReps, isSetRunning } from '@/mobile/domain/session/session'
 import { executeSessionCommand } from '@/mobile/domain/session/session.commands'
 import { DEFAULT_SETTINGS, SPOKEN_REPS_OPTIONS } from '@/mobile/domain/settings/settings'
@@ -50,7 +50,7 @@ const actionArbitrary = fc.oneof(
 const scenarioArbitrary = fc.record({
   kind: fc.constantFrom('day', 'day', 'day', 'retest', 'extraSet'),
   countMode: fc.constantFrom(...COUNT_MODES),
-  settings: fc.record({ voiceEnabled: fc.boolean(), spokenReps: fc.constantFrom(...SPOKEN_REPS_OPTIONS) }),
+  settings: fc.record({ speechEnabled: fc.boolean(), spokenReps: fc.constantFrom(...SPOKEN_REPS_OPTIONS) }),
   actions: fc.array(actionArbitrary, { maxLength: 120, size: 'max' }),
   ending: fc.constantFrom('walkAway', 'quit', 'close'),
 })
@@ -88,7 +88,7 @@ const createSimulator = ({ kind, countMode, settings }) => {
     const { session, dialog, isPaused, isPlacingPhone } = state
     const setIndex = session.currentSetIndex
     const addReps = (repCount: number) => {
-      if (isSetRunning(session)) expectedReps[setIndex] = clampRepCount(expectedReps[setIndex] + repCount)
+      if (isSetRunning(session)) expectedReps[setIndex] = clampReps(expectedReps[setIndex] + repCount)
     }
     const mode = selectCountMode(state)
     const isTouchIgnored = mode === 'motion' || (mode === 'camera' && isPlacingPhone)
@@ -151,7 +151,7 @@ const createSimulator = ({ kind, countMode, settings }) => {
     const { rest, currentSetIndex } = state.session
     if (action.type === 'Wait') return waitMs(action.durationMs)
     if (action.type === 'SourceCounted') {
-      const repCount = clampRepCount((resources.source?.repCount ?? 0) + action.repCountChange)
+      const repCount = clampReps((resources.source?.repCount ?? 0) + action.repCountChange)
       return sendEvent({ type: 'SourceReported', status: { repCount } })
     }
     if (action.type !== 'OpenDialog') return sendEvent(action)

@@ -70,7 +70,7 @@ const applyEvent = (step: Step, event: WorkoutEvent): Step => {
     .exhaustive()
 }
 
-/** The whole behaviour of a running workout. */
+/** The whole behavior of a running workout. */
 export const reduceWorkout: Reducer<WorkoutState, WorkoutEvent> = (state, event) => {
   const { context } = event
   const applied = applyEvent({ state, context, coachEvents: [], effects: [] }, event)

@@ -54,7 +54,7 @@ export type WorkoutState = WorkoutInput &
     restSecondsLeft: number | null
     /** A rep was counted since the set started, was reopened or was resumed. */
     hasCountedRep: boolean
-    /** The last rep came from a partial result, which the recogniser can revise even after it has settled. */
+    /** The last rep came from a partial result, which the recognizer can revise even after it has settled. */
     isProvisional: boolean
     lastTapTime: number
     /** The trainee has yet to hear that the source is tracking. */

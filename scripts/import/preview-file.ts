@@ -1,6 +1,6 @@
 import { extractWorkouts, isFaultReason } from '@/mobile/domain/import/extract-workouts'
 import { summarizeWorkouts, type WorkoutSummary } from '@/mobile/domain/import/file-workout'
-import { ImportRefusal } from '@/mobile/domain/import/import-refusal'
+import { ImportError } from '@/mobile/domain/import/import-error'
 import { mayHoldSitUps, readImportSource, type ImportFile } from '@/mobile/domain/import/import-source'
 
 /** `notes` name the cause of a refusal, the open questions, and the rows that may hide sit-ups. */
@@ -8,7 +8,7 @@ type FilePreview = WorkoutSummary & { importStatus: 'imported' | 'ambiguous' | '
 
 const MAX_ROW_NOTES = 10
 
-const createRefusal = (...notes: string[]): FilePreview => ({
+const createRejection = (...notes: string[]): FilePreview => ({
   importStatus: 'refused',
   ...summarizeWorkouts([]),
   notes,
@@ -16,7 +16,7 @@ const createRefusal = (...notes: string[]): FilePreview => ({
 
 const previewSource = async (file: ImportFile, now: number): Promise<FilePreview> => {
   const source = await readImportSource(file)
-  if (!mayHoldSitUps(source)) return createRefusal('no exercise or column is named as sit-ups or crunches')
+  if (!mayHoldSitUps(source)) return createRejection('no exercise or column is named as sit-ups or crunches')
   const { workouts, skippedRows } = await extractWorkouts(source, source.defaultAnswers, now)
   const rowNotes = skippedRows
     .filter(({ reason }) => isFaultReason(reason))
@@ -24,7 +24,7 @@ const previewSource = async (file: ImportFile, now: number): Promise<FilePreview
     .map(({ rowNumber, reason, cell }) => `row ${rowNumber} was left out with "${reason}": ${JSON.stringify(cell)}`)
   const questionNotes = source.questions.map(question => `the app would ask for "${question}"`)
   if (workouts.length === 0 && questionNotes.length === 0)
-    return createRefusal('no row has a date and reps', ...rowNotes)
+    return createRejection('no row has a date and reps', ...rowNotes)
   return {
     importStatus: questionNotes.length > 0 ? 'ambiguous' : 'imported',
     ...summarizeWorkouts(workouts),
@@ -35,6 +35,6 @@ const previewSource = async (file: ImportFile, now: number): Promise<FilePreview
 /** Runs the app's reader with no answers given. An ambiguous file has the figures of the suggested answers. */
 export const previewFile = (file: ImportFile, now: number): Promise<FilePreview> =>
   previewSource(file, now).catch((error: unknown) => {
-    if (error instanceof ImportRefusal) return createRefusal(error.message)
+    if (error instanceof ImportError) return createRejection(error.message)
     throw error
   })

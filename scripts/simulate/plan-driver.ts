@@ -9,7 +9,7 @@ import { recommendOffer } from '@/mobile/domain/recommendation/recommend-offer'
 import { getBestSetReps, type Session } from '@/mobile/domain/session/session'
 
 export type PlanDriver = Pick<HistoryBuilder, 'getPlan' | 'addChoice' | 'createBackup'> & {
-  /** Throws when the domain refuses `request`, for example during the lock. */
+  /** Throws when the domain refuses `request`, for example during the cooldown. */
   runSession: (request: SessionRequest, setReps: number[], now: number, effort?: Effort) => Session
   getForecast: () => Forecast
   getOffer: (now: number) => Offer | null
@@ -33,7 +33,10 @@ export const createPlanDriver = (generateId = createIdCounter()): PlanDriver => 
     createBackup,
     runSession: (request, setReps, now, effort) => {
       const plan = getPlan(now)
-      const conditions = { blocker: findPlanBlocker(plan, getAccess(null, 0, now)), lockEndsAt: plan.lockEndsAt }
+      const conditions = {
+        blocker: findPlanBlocker(plan, getAccess(null, 0, now)),
+        cooldownEndsAt: plan.cooldownEndsAt,
+      }
       const kind = resolveSessionKind(request, { plan, conditions, now })
       const session = addSession({ kind, startedAt: now, getSetReps: () => setReps, effort })
       if (session.status === 'completed') sessions.push(session)

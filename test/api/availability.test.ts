@@ -4,7 +4,7 @@ import { getErrorCode, openPlacedApp, passDays } from '@/test/support/test-app'
 
 it.each([
   ['ready', null, true, async () => {}],
-  ['done', 'planLocked', true, app => app.performWorkout()],
+  ['done', 'cooldownActive', true, app => app.performWorkout()],
   ['proRequired', 'proRequired', false, app => passDays(app, 3)],
   ['planComplete', 'planComplete', false, app => app.enterTest(200)],
 ])(

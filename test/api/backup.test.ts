@@ -2,7 +2,7 @@ import Papa from 'papaparse'
 import { beforeAll, describe, expect, it, vi } from 'vitest'
 
 import type { Backup } from '@/mobile/domain/backup/backup-format'
-import { expectRefusal } from '@/test/support/assertions'
+import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { openDailyHistoryApp } from '@/test/support/daily-history-app'
 import { openPlacedApp, openTestApp, passDays, type TestApp } from '@/test/support/test-app'
 import { createPickedFile } from '@/test/support/test-services'
@@ -85,7 +85,7 @@ describe('restore', () => {
     const app = await openPlacedApp()
     await passDays(app, 3)
     await app.restoreBackup(text)
-    await expectRefusal(app, 'proRequired', () => app.startSession())
+    await expectRejectionWithoutWrites(app, 'proRequired', () => app.startSession())
   })
 
   it('names the cause of a bad file and changes nothing', async () => {
@@ -97,8 +97,10 @@ describe('restore', () => {
       ['backupNewer', text.replace('"version":2', '"version":3')],
       ['backupInconsistent', text.replace('"passed":true', '"passed":false')],
     ] as const) {
-      await expectRefusal(app, expectedCode, () => app.client.backup.previewRestore.query(createPickedFile(badText)))
-      await expectRefusal(app, expectedCode, () => app.restoreBackup(badText))
+      await expectRejectionWithoutWrites(app, expectedCode, () =>
+        app.client.backup.previewRestore.query(createPickedFile(badText))
+      )
+      await expectRejectionWithoutWrites(app, expectedCode, () => app.restoreBackup(badText))
     }
   })
 
@@ -106,9 +108,9 @@ describe('restore', () => {
     const app = await openPlacedApp()
     const readText = vi.fn().mockRejectedValueOnce(new Error('readText failed')).mockResolvedValue(text)
     const restoreFile = (sizeBytes: number) => app.client.backup.restoreBackup.mutate({ sizeBytes, readText })
-    await expectRefusal(app, 'backupTooLarge', () => restoreFile(50_000_001))
+    await expectRejectionWithoutWrites(app, 'backupTooLarge', () => restoreFile(50_000_001))
     expect(readText).not.toHaveBeenCalled()
-    await expectRefusal(app, 'fileUnreadable', () => restoreFile(50_000_000))
+    await expectRejectionWithoutWrites(app, 'fileUnreadable', () => restoreFile(50_000_000))
     await restoreFile(50_000_000)
   })
 })
@@ -141,13 +143,13 @@ it('exports a CSV row for each set', async () => {
 it('shares no file that the reader would reject for its size', async () => {
   const app = await openPlacedApp()
   app.sqlDriver.connection.exec('update sessions set health_sample_id = hex(zeroblob(60000))')
-  await expectRefusal(app, 'exportTooLarge', app.exportBackup)
+  await expectRejectionWithoutWrites(app, 'exportTooLarge', app.exportBackup)
   expect(app.fileExchange.sharedFiles).toEqual([])
 })
 
 it('names a failure of the share sheet', async () => {
   const app = await openPlacedApp()
   vi.spyOn(app.fileExchange, 'shareFile').mockRejectedValue(new Error('shareFile failed'))
-  await expectRefusal(app, 'shareFailed', app.exportBackup)
-  await expectRefusal(app, 'shareFailed', () => app.client.backup.exportCsv.mutate())
+  await expectRejectionWithoutWrites(app, 'shareFailed', app.exportBackup)
+  await expectRejectionWithoutWrites(app, 'shareFailed', () => app.client.backup.exportCsv.mutate())
 })

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest'
 
-import { expectRefusal } from '@/test/support/assertions'
+import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { suspendNextCall } from '@/test/support/suspend-call'
 import { getErrorCode, openPlacedApp, passDays, type TestApp } from '@/test/support/test-app'
 
@@ -19,7 +19,7 @@ beforeEach(async () => {
 afterEach(() => void vi.useRealTimers())
 
 it('rejects a fourth workout without Pro, but not a test or the history', async () => {
-  await expectRefusal(app, 'proRequired', () => app.startSession())
+  await expectRejectionWithoutWrites(app, 'proRequired', () => app.startSession())
   await app.enterTest(30)
   expect(await app.listHistory()).toHaveLength(5)
   expect(await listProducts()).toEqual(await app.billing.getProducts())
@@ -39,7 +39,7 @@ it('buys once on a double press against a slow store, and unlocks the plan', asy
 it('rejects another product while a purchase is in progress', async () => {
   app.billing.setMode('slow')
   const purchase = app.buyPro()
-  await expectRefusal(app, 'purchaseInProgress', () =>
+  await expectRejectionWithoutWrites(app, 'purchaseInProgress', () =>
     app.client.billing.purchaseProduct.mutate({ productId: 'monthly' })
   )
   await vi.advanceTimersByTimeAsync(3000)
@@ -54,7 +54,7 @@ it.each([
 ] as const)('grants nothing in mode %s until a purchase is approved', async (mode, expectedStatus) => {
   app.billing.setMode(mode)
   expect(await app.buyPro()).toBe(expectedStatus)
-  await expectRefusal(app, 'proRequired', () => app.startSession())
+  await expectRejectionWithoutWrites(app, 'proRequired', () => app.startSession())
   app.billing.approvePendingPurchase()
   await refreshEntitlement()
   expect(await getProStatus()).toBe(mode === 'pending' ? 'active' : 'none')
@@ -65,12 +65,12 @@ it('keeps Pro on day 6 without the store, and asks to confirm it on day 8', asyn
   app.billing.setMode('unreachable')
   app.clock.advanceTime({ days: 6 })
   for (const sendRequest of [refreshEntitlement, restorePurchases, listProducts, app.buyPro]) {
-    await expectRefusal(app, 'storeUnreachable', sendRequest)
+    await expectRejectionWithoutWrites(app, 'billingUnreachable', sendRequest)
   }
   expect(await getProStatus()).toBe('active')
   app.clock.advanceTime({ days: 2 })
   expect(await getProStatus()).toBe('unconfirmed')
-  await expectRefusal(app, 'proRequired', () => app.startSession())
+  await expectRejectionWithoutWrites(app, 'proRequired', () => app.startSession())
   app.billing.setMode('success')
   await refreshEntitlement()
   expect(await getProStatus()).toBe('active')
@@ -80,7 +80,7 @@ it('times out on a store that never answers', async () => {
   suspendNextCall(app.billing, 'getProducts')
   const errorCode = getErrorCode(listProducts())
   await vi.advanceTimersByTimeAsync(60_000)
-  expect(await errorCode).toBe('storeUnreachable')
+  expect(await errorCode).toBe('billingUnreachable')
 })
 
 it.each([
@@ -92,7 +92,7 @@ it.each([
   const errorCode = getErrorCode(sendRequest())
   await suspended
   await vi.advanceTimersByTimeAsync(timeoutMs)
-  expect(await errorCode).toBe('storeUnreachable')
+  expect(await errorCode).toBe('billingUnreachable')
   expect(await getProStatus()).toBe('none')
   resumeCall()
   await vi.advanceTimersByTimeAsync(0)
@@ -113,7 +113,7 @@ it('lets a workout finish when the subscription expires during it', async () => 
   await refreshEntitlement()
   expect(await passDays(app, 1)).toEqual([sessionId])
   expect(await getProStatus()).toBe('expired')
-  await expectRefusal(app, 'proRequired', () => app.startSession())
+  await expectRejectionWithoutWrites(app, 'proRequired', () => app.startSession())
 })
 
 it.each([

@@ -1,7 +1,7 @@
 import { inspect } from 'node:util'
 import { expect, it, vi } from 'vitest'
 
-import { expectRefusal } from '@/test/support/assertions'
+import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { openPlacedApp } from '@/test/support/test-app'
 
 it('reports database and validation errors without a rep count, id or SQL parameter', async () => {
@@ -11,8 +11,10 @@ it('reports database and validation errors without a rep count, id or SQL parame
   app.sqlDriver.connection.exec(
     `create trigger reject_update before update on set_records begin select raise(abort, 'rejected'); end`
   )
-  await expectRefusal(app, 'storageFailed', () => app.recordCount(sessionId, 0, 287))
-  await expectRefusal(app, 'invalidInput', () => app.client.settings.updateSettings.mutate({ [sessionId]: 287 }))
+  await expectRejectionWithoutWrites(app, 'storageFailed', () => app.recordCount(sessionId, 0, 287))
+  await expectRejectionWithoutWrites(app, 'invalidInput', () =>
+    app.client.settings.updateSettings.mutate({ [sessionId]: 287 })
+  )
   for (const [error] of reportError.mock.calls) expect(inspect(error)).toContain(sessionId)
 
   const reports = app.crashReporter.getReports()
@@ -24,7 +26,7 @@ it('reports database and validation errors without a rep count, id or SQL parame
 it('does not report an expected domain error', async () => {
   const app = await openPlacedApp()
   await app.performWorkout()
-  await expectRefusal(app, 'planLocked', () => app.startSession())
-  await expectRefusal(app, 'backupForeign', () => app.restoreBackup('[]'))
+  await expectRejectionWithoutWrites(app, 'cooldownActive', () => app.startSession())
+  await expectRejectionWithoutWrites(app, 'backupForeign', () => app.restoreBackup('[]'))
   expect(app.crashReporter.getReports()).toEqual([])
 })

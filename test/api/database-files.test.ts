@@ -16,7 +16,12 @@ const { version, plan, ...backupContent } = JSON.parse(backupText, (key, value) 
 )
 
 const expectFixtureContent = async (app: TestApp, sessions = backupContent.sessions) => {
-  expect(JSON.parse(await app.exportBackup())).toMatchObject({ ...backupContent, sessions })
+  const { voiceEnabled: speechEnabled, ...settings } = backupContent.settings
+  expect(JSON.parse(await app.exportBackup())).toMatchObject({
+    ...backupContent,
+    settings: { ...settings, speechEnabled },
+    sessions,
+  })
   expect((await app.getAchievements()).metrics).toMatchObject({ totalReps: 780, planSessionCount: 5, streakWeeks: 1 })
   expect(await app.getOverview()).toMatchObject({
     plan: { phase: 'maintenance', column: plan.column, week: plan.week, day: plan.day },

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest'
 
-import { expectRefusal } from '@/test/support/assertions'
+import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { cloneApp, readContent, zeroPage, zeroRootPage } from '@/test/support/damaged-files'
 import { readFixture } from '@/test/support/fixtures'
 import { getErrorCode, openPlacedApp, openTestApp, passDays, type TestApp } from '@/test/support/test-app'
@@ -89,7 +89,7 @@ describe('the earlier copy', () => {
     await app.enterTest(30)
     const replacedContent = await readContent(app)
     expect(await app.client.backup.getEarlierCopyTime.query()).toBeNull()
-    await expectRefusal(app, 'copyUnreadable', () => restoreEarlierCopy(app))
+    await expectRejectionWithoutWrites(app, 'copyUnreadable', () => restoreEarlierCopy(app))
     await app.restoreBackup(text)
     for (const expectedContent of [replacedContent, restoredContent]) {
       expect(await app.client.backup.getEarlierCopyTime.query()).toBe(app.clock.getTime())

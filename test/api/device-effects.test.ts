@@ -90,7 +90,7 @@ it.each<[string, (sessionId: string) => Promise<unknown>]>([
   }
 )
 
-it("schedules reminders only while enabled, and none during the lock or after that day's session", async () => {
+it("schedules reminders only while enabled, and none during the cooldown or after that day's session", async () => {
   const getNextReminder = async () => new Date(Math.min(...(await listAlertTimes('reminder'))))
   expect(await listAlertTimes('reminder')).toEqual([])
   const { mutate: updateSettings } = app.client.settings.updateSettings

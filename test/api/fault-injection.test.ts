@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest'
 
 import { openApi } from '@/mobile/api/open-api'
 import { getElementAt } from '@/mobile/domain/arrays'
-import { expectRefusal } from '@/test/support/assertions'
+import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { createDailyBackupText, openDailyHistoryApp } from '@/test/support/daily-history-app'
 import { isMutation, PROCEDURE_CASES, ROUTER_PROCEDURES } from '@/test/support/procedure-cases'
 import type { TestSqlDriver } from '@/test/support/sqlite-driver'
@@ -138,7 +138,7 @@ describe('a database at its max_page_count', () => {
     const app = await openPlacedApp()
     const text = createDailyBackupText(300)
     setPageLimit(app.sqlDriver.connection, 1)
-    await expectRefusal(app, 'storageFull', () => app.restoreBackup(text))
+    await expectRejectionWithoutWrites(app, 'storageFull', () => app.restoreBackup(text))
     setPageLimit(app.sqlDriver.connection, 100_000)
     await app.restoreBackup(text)
     expect((await app.getAchievements()).metrics.planSessionCount).toBe(300)
@@ -149,7 +149,7 @@ describe('a database at its max_page_count', () => {
     setPageLimit(app.sqlDriver.connection, 1)
     let sessionCount = 1
     while ((await getErrorCode(app.enterTest(10))) === null) sessionCount += 1
-    await expectRefusal(app, 'storageFull', () => app.enterTest(10))
+    await expectRejectionWithoutWrites(app, 'storageFull', () => app.enterTest(10))
     expect((await app.getAchievements()).metrics.totalReps).toBe(sessionCount * 10)
     setPageLimit(app.sqlDriver.connection, 100_000)
     await app.enterTest(10)

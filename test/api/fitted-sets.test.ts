@@ -2,7 +2,7 @@ import { expect, it } from 'vitest'
 
 import { sumValues } from '@/mobile/domain/arrays'
 import type { Effort } from '@/mobile/domain/plan/fitted-sets'
-import { expectRefusal } from '@/test/support/assertions'
+import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { getPlan, openScenarioApp } from '@/test/support/plan-actions'
 import { openPlacedApp, type TestApp } from '@/test/support/test-app'
 
@@ -61,7 +61,9 @@ it('sizes the next sets by the effort, which can be changed', async () => {
 it('rejects an effort for a session with the table’s sets', async () => {
   const app = await openPlacedApp()
   const sessionId = await app.performWorkout()
-  await expectRefusal(app, 'invalidInput', () => app.client.plan.rateEffort.mutate({ sessionId, effort: 'right' }))
+  await expectRejectionWithoutWrites(app, 'invalidInput', () =>
+    app.client.plan.rateEffort.mutate({ sessionId, effort: 'right' })
+  )
 })
 
 it('sees no break before an extra set that a wrong clock dated ten years ahead', async () => {

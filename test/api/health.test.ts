@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 
-import { expectRefusal } from '@/test/support/assertions'
+import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { suspendNextCall } from '@/test/support/suspend-call'
 import { openPlacedApp, passDays, type TestApp } from '@/test/support/test-app'
 import { START_TIME } from '@/test/support/test-clock'
@@ -43,7 +43,7 @@ it.each([
   ['failing', 'healthUnavailable'],
 ] as const)('stays off when access is %s', async (mode, expectedCode) => {
   app.healthStore.setFaultMode(mode)
-  await expectRefusal(app, expectedCode, enableSync)
+  await expectRejectionWithoutWrites(app, expectedCode, enableSync)
 })
 
 describe('with sync on', () => {

@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest'
 import type { ApiOutputs } from '@/mobile/api/app-router'
 import { getElementAt, sumValues } from '@/mobile/domain/arrays'
 import { PERIOD_TYPES } from '@/mobile/domain/progress/periods'
-import { expectRefusal } from '@/test/support/assertions'
+import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { FAILING_REPS, openPlacedApp, openTestApp, passDays, type TestApp } from '@/test/support/test-app'
 
 const getWeekBars = async (app: TestApp, periodsAgo = 0) =>
@@ -81,7 +81,9 @@ describe('statistics', () => {
 
   it.each([-1, 0.5, 4053])('reject the year %d periods ago', async periodsAgo => {
     const app = await openPlacedApp()
-    await expectRefusal(app, 'invalidInput', () => app.client.progress.getPeriod.query({ type: 'year', periodsAgo }))
+    await expectRejectionWithoutWrites(app, 'invalidInput', () =>
+      app.client.progress.getPeriod.query({ type: 'year', periodsAgo })
+    )
   })
 })
 
@@ -115,11 +117,11 @@ describe('deleting a session', () => {
     expect((await app.dumpTables()).set_records).toHaveLength(11)
   })
 
-  it('offers the day of the newest pass again and lifts the lock', async () => {
+  it('offers the day of the newest pass again and ends the cooldown', async () => {
     const app = await openPlacedApp()
     const sessionId = await app.performWorkout()
     expect((await app.getReport(sessionId)).planAfterDeletion).toMatchObject({ day: 1 })
     await app.deleteSession(sessionId)
-    expect(await app.getOverview()).toMatchObject({ plan: { day: 1 }, lock: null })
+    expect(await app.getOverview()).toMatchObject({ plan: { day: 1 }, cooldown: null })
   })
 })

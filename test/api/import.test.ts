@@ -107,7 +107,7 @@ describe('duplicates', () => {
     expect(await app.listHistory()).toEqual(history)
   })
 
-  it('recognises a file that a spreadsheet saved again without seconds', async () => {
+  it('recognizes a file that a spreadsheet saved again without seconds', async () => {
     const app = await openPlacedApp()
     await importCsv(app, STRONG_CSV)
     expect(await previewCsv(app, STRONG_CSV.replace(/(\d\d:\d\d):\d\d/g, '$1'))).toMatchObject({ duplicateCount: 3 })
@@ -120,7 +120,7 @@ describe('duplicates', () => {
     expect(await importCsv(app, createFile('08:00:00'))).toMatchObject({ sessionCount: 1, totalReps: 20 })
   })
 
-  it('recognises a workout that was added by hand', async () => {
+  it('recognizes a workout that was added by hand', async () => {
     const app = await openPlacedApp()
     await savePastWorkout(app, '2024-05-21', [55])
     expect(await importCsv(app, STRONG_CSV)).toMatchObject({ sessionCount: 2, totalReps: 90 })

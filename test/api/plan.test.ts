@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest'
 
-import { expectRefusal } from '@/test/support/assertions'
+import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { FAILING_REPS, openPlacedApp, passDays, type TestApp } from '@/test/support/test-app'
 
 const getOfferKey = async (app: TestApp) => String((await app.getOverview()).offer?.key)
@@ -24,7 +24,7 @@ it.each([
   expect(await app.listEarnedBadges()).toHaveLength(8)
   expect(await app.getOverview()).toMatchObject({ plan: { phase: 'complete' }, streakWeeks: 8 })
   expect((await app.client.plan.getPlan.query()).days.filter(({ status }) => status === 'passed')).toHaveLength(24)
-  await expectRefusal(app, 'planComplete', () => app.startSession())
+  await expectRejectionWithoutWrites(app, 'planComplete', () => app.startSession())
 
   await app.client.plan.answerOffer.mutate({ offerKey: await getOfferKey(app), choiceType: 'maintain' })
   await passDays(app, 3)
@@ -48,12 +48,12 @@ it('changes the plan only when an offer is accepted, and once on a double press'
   expect((await app.getOverview()).plan).toMatchObject({ column: 1, week: 1 })
   const offerKey = await getOfferKey(app)
   const { mutate: answerOffer } = app.client.plan.answerOffer
-  await expectRefusal(app, 'offerExpired', () => answerOffer({ offerKey: 'stale', choiceType: 'move' }))
-  await expectRefusal(app, 'invalidInput', () => answerOffer({ offerKey, choiceType: 'maintain' }))
+  await expectRejectionWithoutWrites(app, 'offerExpired', () => answerOffer({ offerKey: 'stale', choiceType: 'move' }))
+  await expectRejectionWithoutWrites(app, 'invalidInput', () => answerOffer({ offerKey, choiceType: 'maintain' }))
   await Promise.all([1, 2].map(() => answerOffer({ offerKey, choiceType: 'move' })))
   expect((await app.getOverview()).plan).toMatchObject({ column: 3, week: 1, day: 1 })
   await app.startSession()
-  await expectRefusal(app, 'sessionInProgress', () => answerOffer({ offerKey, choiceType: 'keep' }))
+  await expectRejectionWithoutWrites(app, 'sessionInProgress', () => answerOffer({ offerKey, choiceType: 'keep' }))
 })
 
 it('moves at most one column however often the end-of-week test is retaken', async () => {
@@ -91,12 +91,12 @@ it('resets the position and the failure count only', async () => {
   })
 })
 
-it('locks for 24 elapsed hours across daylight saving', async () => {
+it('has a cooldown of 24 elapsed hours across daylight saving', async () => {
   vi.stubEnv('TZ', 'America/New_York')
   const app = await openPlacedApp()
   app.clock.setTime('2027-03-13T17:56')
   await app.performWorkout()
-  expect((await app.getOverview()).lock?.endsAt).toBe(Date.parse('2027-03-14T19:00-04:00'))
+  expect((await app.getOverview()).cooldown?.endsAt).toBe(Date.parse('2027-03-14T19:00-04:00'))
 })
 
 it('unlocks 24 h after the clock was set back a year', async () => {
@@ -105,5 +105,5 @@ it('unlocks 24 h after the clock was set back a year', async () => {
   app.clock.advanceTime({ years: -1 })
   await app.enterForeground()
   app.clock.advanceTime({ hours: 24 })
-  expect((await app.getOverview()).lock).toBeNull()
+  expect((await app.getOverview()).cooldown).toBeNull()
 })

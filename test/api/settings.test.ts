@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest'
 
-import { expectRefusal } from '@/test/support/assertions'
+import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { openPlacedApp, passDays } from '@/test/support/test-app'
 
 describe('settings', () => {
@@ -33,7 +33,7 @@ describe('settings', () => {
     { freeWorkoutsUsed: 0 },
   ])('reject %o', async changes => {
     const app = await openPlacedApp()
-    await expectRefusal(app, 'invalidInput', () => app.client.settings.updateSettings.mutate(changes))
+    await expectRejectionWithoutWrites(app, 'invalidInput', () => app.client.settings.updateSettings.mutate(changes))
   })
 
   it('ask for notification permission only on request', async () => {
@@ -44,7 +44,7 @@ describe('settings', () => {
     await requestNotificationPermission.mutate()
     expect(await getNotificationPermission.query()).toBe('granted')
     app.notifier.setFaultMode('denied')
-    await expectRefusal(app, 'notificationsDenied', () => requestNotificationPermission.mutate())
+    await expectRejectionWithoutWrites(app, 'notificationsDenied', () => requestNotificationPermission.mutate())
   })
 })
 
@@ -52,7 +52,7 @@ describe('Delete all data', () => {
   it('clears tables, flags, widgets, alerts and the activity, and keeps samples and the purchase', async () => {
     const app = await openPlacedApp()
     await app.buyPro()
-    await app.flagStore.setFlag('introSeen')
+    await app.flagStorage.setFlag('introSeen')
     await app.client.health.enableSync.mutate({})
     await app.client.settings.updateSettings.mutate({ remindersEnabled: true })
     await passDays(app, 1)
@@ -61,7 +61,7 @@ describe('Delete all data', () => {
 
     expect(Object.values(await app.dumpTables()).flat()).toEqual([])
     expect(app.sqlDriver.connection.serialize().includes(sessionId)).toBe(false)
-    expect(await app.flagStore.getFlag('introSeen')).toBe(false)
+    expect(await app.flagStorage.getFlag('introSeen')).toBe(false)
     expect([app.widgetPublisher.getSnapshot(), app.liveActivity.getActivity()]).toEqual([null, null])
     expect(app.notifier.getPending()).toEqual([])
     expect(app.healthStore.getSamples()).toHaveLength(1)
@@ -71,7 +71,7 @@ describe('Delete all data', () => {
 
   it('deletes nothing when the flags cannot be cleared', async () => {
     const app = await openPlacedApp()
-    vi.spyOn(app.flagStore, 'clearFlags').mockRejectedValue(new Error('clearFlags failed'))
-    await expectRefusal(app, 'storageFailed', () => app.client.lifecycle.deleteAllData.mutate())
+    vi.spyOn(app.flagStorage, 'clearFlags').mockRejectedValue(new Error('clearFlags failed'))
+    await expectRejectionWithoutWrites(app, 'storageFailed', () => app.client.lifecycle.deleteAllData.mutate())
   })
 })

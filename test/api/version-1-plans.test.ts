@@ -19,7 +19,8 @@ const openState = async (name: string) => {
 it.each(Object.keys(STATES))('opens "%s" as it was, from the database and from the backup alike', async name => {
   const { overview, backup } = STATES[name]
   const app = await openState(name)
-  expect(await app.getOverview()).toMatchObject(overview)
+  const { lock: cooldown, ...expectedOverview } = overview
+  expect(await app.getOverview()).toMatchObject({ ...expectedOverview, cooldown })
   expect((await getPlan(app)).isFitted).toBe(backup.plan.scalePercent < 100)
   expect(JSON.parse(await app.exportBackup())).toEqual(parseBackup(JSON.stringify(backup)))
 })
@@ -37,12 +38,12 @@ describe('a pass from version 1', () => {
     }
   })
 
-  it('lifts the lock when it is corrected to a failure, and restores it when that is undone', async () => {
+  it('ends the cooldown when it is corrected to a failure, and restores it when that is undone', async () => {
     const app = await openState('locked')
     const expectedOverview = await app.getOverview()
     const sessionId = getElementAt(await listPassIds(app), -1)
     await app.correctSet(sessionId, 4, 1)
-    expect(await app.getOverview()).toMatchObject({ plan: { day: 2 }, lock: null, failureCount: 1 })
+    expect(await app.getOverview()).toMatchObject({ plan: { day: 2 }, cooldown: null, failureCount: 1 })
     await app.correctSet(sessionId, 4, 16)
     expect(await app.getOverview()).toEqual(expectedOverview)
   })

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { describe, expect, it } from 'vitest'
 
 import { getSetReps } from '@/mobile/domain/session/session'
-import { expectRefusal } from '@/test/support/assertions'
+import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { FAILING_REPS, openPlacedApp, openTestApp } from '@/test/support/test-app'
 
 describe('first test', () => {
@@ -10,12 +10,12 @@ describe('first test', () => {
     { reps: 0, column: 1, phase: 'training' },
     { reps: 25, column: 2, phase: 'training' },
     { reps: 200, column: 3, phase: 'complete' },
-  ])('of $reps gives column $column, with no lock, free workout or streak credit', async ({ reps, ...plan }) => {
+  ])('of $reps gives column $column, with no cooldown, free workout or streak credit', async ({ reps, ...plan }) => {
     const app = await openTestApp()
     await app.performSets(await app.startSession('initialTest'), [reps])
     expect(await app.getOverview()).toMatchObject({
       plan: { ...plan, week: 1, day: 1, initialTestReps: reps },
-      lock: null,
+      cooldown: null,
       weekSessionCount: 0,
       access: { freeWorkoutsLeft: 3 },
     })
@@ -27,11 +27,11 @@ describe('first test', () => {
   it('is required until one is completed, and rejected afterwards', async () => {
     const app = await openTestApp()
     await app.sendCommand(await app.startSession('initialTest'), { type: 'quit' })
-    await expectRefusal(app, 'testRequired', () => app.startSession())
-    await expectRefusal(app, 'testRequired', () => app.enterTest(30))
+    await expectRejectionWithoutWrites(app, 'testRequired', () => app.startSession())
+    await expectRejectionWithoutWrites(app, 'testRequired', () => app.enterTest(30))
     await app.enterTest(25, 'initialTest')
-    await expectRefusal(app, 'testNotDue', () => app.startSession('initialTest'))
-    await expectRefusal(app, 'testNotDue', () => app.startSession('weekEndTest'))
+    await expectRejectionWithoutWrites(app, 'testNotDue', () => app.startSession('initialTest'))
+    await expectRejectionWithoutWrites(app, 'testNotDue', () => app.startSession('weekEndTest'))
   })
 })
 
@@ -48,18 +48,18 @@ describe('typed test result', () => {
   it('never overwrites a workout', async () => {
     const app = await openPlacedApp()
     const sessionId = await app.startSession()
-    await expectRefusal(app, 'sessionInProgress', () => app.enterTest(33))
-    await expectRefusal(app, 'invalidInput', () =>
+    await expectRejectionWithoutWrites(app, 'sessionInProgress', () => app.enterTest(33))
+    await expectRejectionWithoutWrites(app, 'invalidInput', () =>
       app.client.workout.enterTestResult.mutate({ sessionId, kind: 'retest', reps: 33 })
     )
   })
 })
 
 describe('plan session', () => {
-  it('advances, locks and reports its gains when passed', async () => {
+  it('advances, starts the cooldown and reports its gains when passed', async () => {
     const app = await openPlacedApp()
     const sessionId = await app.performWorkout([12, 14, 10, 10, 30])
-    expect(await app.getOverview()).toMatchObject({ plan: { day: 2 }, lock: { status: 'done' }, weekReps: 101 })
+    expect(await app.getOverview()).toMatchObject({ plan: { day: 2 }, cooldown: { status: 'done' }, weekReps: 101 })
     expect(await app.getReport(sessionId)).toMatchObject({
       session: { passed: true, activeMs: 240_000 },
       highlights: [
@@ -71,7 +71,7 @@ describe('plan session', () => {
       badgeCodes: ['firstSession', 'total100'],
     })
     app.clock.advanceTime({ hours: 24, seconds: -1 })
-    await expectRefusal(app, 'planLocked', () => app.startSession())
+    await expectRejectionWithoutWrites(app, 'cooldownActive', () => app.startSession())
     app.clock.advanceTime({ seconds: 1 })
     expect(await app.getSession(await app.startSession())).toMatchObject({ week: 1, day: 2 })
   })
@@ -81,7 +81,7 @@ describe('plan session', () => {
     await app.performWorkout(FAILING_REPS)
     expect(await app.getOverview()).toMatchObject({
       plan: { day: 1 },
-      lock: null,
+      cooldown: null,
       weekSessionCount: 1,
       access: { freeWorkoutsLeft: 2 },
     })
@@ -120,16 +120,16 @@ describe('plan session', () => {
     const app = await openPlacedApp()
     const sessionId = await app.startSession()
     for (const reps of [-1, 301, 1.5, NaN])
-      await expectRefusal(app, 'invalidInput', () => app.recordCount(sessionId, 0, reps))
-    await expectRefusal(app, 'invalidInput', () => app.finishSet(sessionId, 100))
-    await expectRefusal(app, 'invalidInput', () => app.correctSet(sessionId, 0, 5))
-    await expectRefusal(app, 'sessionNotFound', () => app.recordCount(randomUUID(), 0, 1))
-    await expectRefusal(app, 'sessionNotFound', () => app.getReport(randomUUID()))
+      await expectRejectionWithoutWrites(app, 'invalidInput', () => app.recordCount(sessionId, 0, reps))
+    await expectRejectionWithoutWrites(app, 'invalidInput', () => app.finishSet(sessionId, 100))
+    await expectRejectionWithoutWrites(app, 'invalidInput', () => app.correctSet(sessionId, 0, 5))
+    await expectRejectionWithoutWrites(app, 'sessionNotFound', () => app.recordCount(randomUUID(), 0, 1))
+    await expectRejectionWithoutWrites(app, 'sessionNotFound', () => app.getReport(randomUUID()))
   })
 })
 
 describe('correction', () => {
-  it('changes the result, position, lock, statistics, badges and health sample, both ways', async () => {
+  it('changes the result, position, cooldown, statistics, badges and health sample, both ways', async () => {
     const app = await openPlacedApp()
     await app.client.health.enableSync.mutate({})
     const sessionId = await app.performWorkout([12, 14, 10, 10, 55])
@@ -138,7 +138,7 @@ describe('correction', () => {
     await app.waitForEffects()
     expect(await app.getOverview()).toMatchObject({
       plan: { day: 1 },
-      lock: null,
+      cooldown: null,
       failureCount: 1,
       weekReps: 76,
       bestSetReps: 25,
@@ -180,6 +180,6 @@ describe('correction', () => {
   it('cannot empty a completed workout', async () => {
     const app = await openPlacedApp()
     const sessionId = await app.performWorkout([3, 0, 0, 0, 0])
-    await expectRefusal(app, 'sessionEmpty', () => app.correctSet(sessionId, 0, 0))
+    await expectRejectionWithoutWrites(app, 'sessionEmpty', () => app.correctSet(sessionId, 0, 0))
   })
 })

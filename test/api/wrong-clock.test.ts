@@ -5,7 +5,7 @@ import { openPlacedApp, passDays } from '@/test/support/test-app'
 const DAY_MS = 86_400_000
 
 /** A Lifetime buyer, offline, who has used the free workouts and has just passed a day. */
-const openLockedApp = async () => {
+const openAppInCooldown = async () => {
   const app = await openPlacedApp()
   await passDays(app, 3)
   await app.buyPro()
@@ -20,8 +20,8 @@ const relaunchWithOffset = async (app, offsetHours) => {
 }
 
 describe.each([1, 30, 8760])('after one launch with the clock %i h behind', offsetHours => {
-  it('the lock and the entitlement are unchanged', async () => {
-    const app = await openLockedApp()
+  it('the cooldown and the entitlement are unchanged', async () => {
+    const app = await openAppInCooldown()
     const expectedOverview = await app.getOverview()
     await relaunchWithOffset(app, -offsetHours)
     await relaunchWithOffset(app, offsetHours)
@@ -43,12 +43,12 @@ describe.each([1, 30, 8760])('after one launch with the clock %i h behind', offs
   })
 })
 
-it('limits the lock to 24 h and the entitlement cache to 7 days while the clock stays a year behind', async () => {
-  const app = await openLockedApp()
+it('limits the cooldown to 24 h and the entitlement cache to 7 days while the clock stays a year behind', async () => {
+  const app = await openAppInCooldown()
   await relaunchWithOffset(app, -8760)
   const expectedEndTime = app.clock.getTime() + DAY_MS
   await relaunchWithOffset(app, 23)
-  expect((await app.getOverview()).lock?.endsAt).toBe(expectedEndTime)
+  expect((await app.getOverview()).cooldown?.endsAt).toBe(expectedEndTime)
   await relaunchWithOffset(app, 1)
   expect((await app.getOverview()).availability).toBe('ready')
   await app.sendCommand(await app.startSession(), { type: 'quit' })

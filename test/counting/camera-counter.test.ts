@@ -264,8 +264,8 @@ describe('other people', () => {
 
   it('counts one of two people who do sit-ups together', () => {
     const frames = generateSitUpFrames(8)
-    const neighbourFrames = generateSitUpFrames(8, { lyingStance: { ...LYING_STANCE, hipX: 2 } })
-    expect(processFrames(frames.map((frame, index) => (index % 2 ? frame : neighbourFrames[index])))).toBe(8)
+    const neighborFrames = generateSitUpFrames(8, { lyingStance: { ...LYING_STANCE, hipX: 2 } })
+    expect(processFrames(frames.map((frame, index) => (index % 2 ? frame : neighborFrames[index])))).toBe(8)
   })
 })
 

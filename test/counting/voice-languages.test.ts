@@ -218,7 +218,7 @@ it.each([
   ['de', { done: ['Stopp!', 'puh geschafft'], undo: ['zurück'], skip: ['über springen'], moreTime: ['mehr Zeit'] }],
   ['fr', { done: ['terminé', "j'ai fini"], undo: ['annulé'], skip: ['passer'], moreTime: ['plus de temps'] }],
   ['pt-BR', { done: ['terminei', 'ufa acabei'], undo: ['desfazer'], skip: ['pular'], moreTime: ['mais tempo'] }],
-])('recognises each command in %s', (language, commands) => {
+])('recognizes each command in %s', (language, commands) => {
   for (const isGrowing of [false, true]) {
     const { emitPhrase } = createStream(language, 1, { isGrowing })
     for (const [command, phrases] of Object.entries(commands)) {
@@ -274,7 +274,7 @@ describe('the app’s own speech', () => {
 })
 
 describe.each(Object.entries(VOICE_LANGUAGES))('the data of %s', (languageTag, language) => {
-  it('recognises the words that hints name', () => {
+  it('recognizes the words that hints name', () => {
     const { next, ...commandWords } = getCommandWords(languageTag)
     const { emitPhrase } = createStream(languageTag, 0)
     expect(emitPhrase(next).repCount).toBe(1)
@@ -305,6 +305,6 @@ it.each([
   ['de', 'de-DE', ['de-DE']],
   ['fr', 'fr-CH', ['fr-CH', 'fr-FR']],
   ['pt-BR', 'pt-PT', ['pt-PT', 'pt-BR']],
-])('recognises %s for the device locale %s as %j', (language, deviceLocale, expected) => {
+])('recognizes %s for the device locale %s as %j', (language, deviceLocale, expected) => {
   expect(listRecognizerLocales(VOICE_LANGUAGES[language], deviceLocale)).toEqual(expected)
 })

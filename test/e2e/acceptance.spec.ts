@@ -128,7 +128,7 @@ test('acceptance 7: deleting one of three sessions drops the streak and updates 
 })
 
 test('acceptance 8: a denied microphone shows a banner and stays in tap mode', async ({ page, context }) => {
-  // Granting an empty list denies every other permission, so the real recogniser adapter meets a real refusal.
+  // Granting an empty list denies every other permission, so the real recognizer adapter meets a real refusal.
   await context.grantPermissions([])
   await openScenario(page, 'ready')
   await pressButton(page, 'Start')

@@ -28,7 +28,7 @@ test('a slow store shows a spinner, locks the choice even after going back, and 
   await expect(page.getByRole('progressbar', { name: 'Loading prices' })).toBeVisible()
   await selectOption(page, /^Lifetime/)
   await setBillingMode(page, 'success')
-  const storeSheet = await page.evaluateHandle(() => {
+  const purchaseSheet = await page.evaluateHandle(() => {
     const { billing } = window.upfoldDev.services
     const { purchase } = billing
     const sheet = Promise.withResolvers()
@@ -46,7 +46,7 @@ test('a slow store shows a spinner, locks the choice even after going back, and 
   await pressButton(page, 'Back')
   await pressButton(page, 'Start')
   await expectLockedChoice()
-  await storeSheet.evaluate(sheet => sheet.resolve())
+  await purchaseSheet.evaluate(sheet => sheet.resolve())
   await expectHeading(page, 'Set 1 of 5')
   expect(await page.evaluate(() => window.upfoldDev.services.billing.getPurchaseCallCount())).toBe(1)
 })
@@ -60,7 +60,7 @@ test('an unreachable store disables buying until Retry succeeds', async ({ page 
   await expect(page.getByRole('radio')).toHaveCount(3)
 })
 
-test('cancelled, refused and pending purchases grant nothing until one is approved', async ({ page }) => {
+test('canceled, refused and pending purchases grant nothing until one is approved', async ({ page }) => {
   await openPaywall(page, 'cancel')
   await pressButton(page, 'Buy Yearly')
   await expectText(page, 'The purchase was cancelled')
@@ -138,7 +138,7 @@ test('a subscriber who deletes all data offline and restores a backup gets Pro b
   expect(await page.evaluate(() => window.upfoldDev.services.billing.getPurchaseCallCount())).toBe(0)
 })
 
-test('a subscriber who buys Lifetime is told first, and reminded until the subscription is cancelled', async ({
+test('a subscriber who buys Lifetime is told first, and reminded until the subscription is canceled', async ({
   page,
 }) => {
   await openScenario(page, 'week-3')

@@ -91,7 +91,7 @@ test('settings survive a reload and reach the workout', async ({ page }) => {
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(18, 18, 18)')
 })
 
-test('reminders follow the chosen days and time, and wait for the end of the lock', async ({ page }) => {
+test('reminders follow the chosen days and time, and wait for the end of the cooldown', async ({ page }) => {
   const readFirstReminders = () =>
     window.upfoldDev.services.notifier
       .getPending()

@@ -17,9 +17,9 @@ const openWithoutModel = async (page, modelState) => {
   await switchCountMode(page, 'Voice')
 }
 
-const readConsent = page => page.evaluate(() => window.upfoldDev.services.flagStore.getFlag('networkSpeechAllowed'))
+const readConsent = page => page.evaluate(() => window.upfoldDev.services.flagStorage.getFlag('networkSpeechAllowed'))
 
-test('the network recogniser needs one consent, which Settings withdraws', async ({ page }) => {
+test('the network recognizer needs one consent, which Settings withdraws', async ({ page }) => {
   await openWithoutModel(page, 'unsupported')
   await pressButton(page, 'Count by tap')
   await expect(getButton(page, 'Counting mode, Tap')).toBeVisible()

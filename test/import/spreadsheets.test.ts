@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 
 import { fileWorkoutSchema } from '@/mobile/domain/import/file-workout'
-import { ImportRefusal, MAX_IMPORT_ROWS } from '@/mobile/domain/import/import-refusal'
+import { ImportError, MAX_IMPORT_ROWS } from '@/mobile/domain/import/import-error'
 import { mayHoldSitUps, readImportSource } from '@/mobile/domain/import/import-source'
 
 import { readText } from './read-text'
@@ -215,7 +215,7 @@ it('rejects any table or gives workouts that the API accepts', async () => {
   const rowArbitrary = fc.array(cellArbitrary, { maxLength: 4 }).map(cells => cells.join())
   const property = fc.asyncProperty(rowArbitrary, fc.array(rowArbitrary), async (header, rows) => {
     const text = [`Date,Sit-ups,${header}`, ...rows.map((row, index) => (index % 2 ? row : `2024-03-14,${row}`))]
-    const result = await readText(text.join('\n')).catch(error => void expect(error).toBeInstanceOf(ImportRefusal))
+    const result = await readText(text.join('\n')).catch(error => void expect(error).toBeInstanceOf(ImportError))
     for (const workout of result?.workouts ?? []) expect(fileWorkoutSchema.parse(workout)).toEqual(workout)
   })
   await fc.assert(property, { seed: 1, numRuns: 200 })

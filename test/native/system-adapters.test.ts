@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals'
 import { AccessibilityInfo } from 'react-native'
 
 import { expoAppHost } from '@/mobile/services/app-host/native/expo-app-host'
-import { asyncStorageFlagStore } from '@/mobile/services/flag-store/native/async-storage-flag-store'
+import { asyncFlagStorage } from '@/mobile/services/flag-storage/native/async-flag-storage'
 import { createSystemScreenReader } from '@/mobile/services/screen-reader/native/system-screen-reader'
 import { expoWakeLock } from '@/mobile/services/wake-lock/native/expo-wake-lock'
 
@@ -26,10 +26,10 @@ test('the screen stays on until the last lock is released, also one released bef
 
 test('flags are independent, and clearing them removes no other key', async () => {
   storedItems.set('other', 'value')
-  await asyncStorageFlagStore.setFlag('introSeen')
-  expect(await asyncStorageFlagStore.getFlag('introSeen')).toBe(true)
-  expect(await asyncStorageFlagStore.getFlag('healthOfferAnswered')).toBe(false)
-  await asyncStorageFlagStore.clearFlags()
+  await asyncFlagStorage.setFlag('introSeen')
+  expect(await asyncFlagStorage.getFlag('introSeen')).toBe(true)
+  expect(await asyncFlagStorage.getFlag('healthOfferAnswered')).toBe(false)
+  await asyncFlagStorage.clearFlags()
   expect([...storedItems.keys()]).toEqual(['other'])
 })
 

@@ -98,10 +98,10 @@ describe('a retake', () => {
     expect(trainee.getOffer()).toBeNull()
   })
 
-  it('accepts a result of 0 and starts no lock', () => {
+  it('accepts a result of 0 and starts no cooldown', () => {
     const trainee = createTrainee(50)
     trainee.takeTest('retest', 0)
     expect(trainee.getOffer()?.choices[0]).toMatchObject({ type: 'fit', sets: [1, 1, 1, 1, 1] })
-    expect(trainee.getPlan().lockEndsAt).toBeNull()
+    expect(trainee.getPlan().cooldownEndsAt).toBeNull()
   })
 })

@@ -126,7 +126,7 @@ describe('ducking', () => {
     expect(listPlayingSources()).toEqual([expect.stringContaining('rep.wav')])
   })
 
-  it('leaves the iOS session, which the recogniser shares, untouched', async () => {
+  it('leaves the iOS session, which the recognizer shares, untouched', async () => {
     const { soundPlayer, startUtterance } = await loadAdapters('ios')
     startUtterance(true)
     startUtterance(false)

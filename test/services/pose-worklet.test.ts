@@ -49,7 +49,7 @@ const createModel = ({ coordinates, scores, heatmaps = scores }) => ({
   outputNames: ['Identity', 'Identity_1', 'Identity_3'],
 })
 
-it('the whole pipeline runs from its serialised form, and turns an upside-down frame upright', async () => {
+it('the whole pipeline runs from its serialized form, and turns an upside-down frame upright', async () => {
   const uprightKeypoints = projectStance(LYING_STANCE)
   const invertedKeypoints = uprightKeypoints.map(([x, y, score]) => [640 - x, 480 - y, score])
   const resizedFrame = { getPixelBuffer: () => new ArrayBuffer(640 * 640 * 3), dispose: vi.fn() }

@@ -36,7 +36,7 @@ vi.mock('react-native', () => ({ Platform: platform }))
 const REQUEST = { locales: ['en-US'], hintPhrases: [] }
 const reportError = vi.fn()
 const getFlag = vi.fn(async () => true)
-const expoSpeechRecognizer = createExpoSpeechRecognizer({ crashReporter: { reportError }, flagStore: { getFlag } })
+const expoSpeechRecognizer = createExpoSpeechRecognizer({ crashReporter: { reportError }, flagStorage: { getFlag } })
 const releaseFunctions: (() => void)[] = []
 
 const advanceTime = (durationMs = 50) => vi.advanceTimersByTimeAsync(durationMs)
@@ -306,7 +306,7 @@ describe('expoSpeechRecognizer consent', () => {
     expect(getOnDeviceOptions()).toEqual([true])
   })
 
-  it('listens on iOS although the phone’s own language has no recogniser', async () => {
+  it('listens on iOS although the phone’s own language has no recognizer', async () => {
     library.isRecognitionAvailable.mockReturnValue(false)
     const { onListeningChange } = await startListeningSession()
     expect(onListeningChange.mock.calls).toEqual([[true]])

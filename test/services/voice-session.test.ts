@@ -14,7 +14,7 @@ const IDLE_PROMPT = 'You’re at 7. Say done, or keep going.'
 beforeEach(() => void vi.useFakeTimers())
 afterEach(() => void vi.useRealTimers())
 
-/** A session whose recogniser runs on the fake timers alone. */
+/** A session whose recognizer runs on the fake timers alone. */
 const startSession = (startRepCount: number, locale = ENGLISH_LOCALE) => {
   const results: VoiceResult[] = []
   let onTranscript: SpeechListener['onTranscript']
@@ -110,7 +110,7 @@ describe('commands', () => {
     expect(getOutcome().commands).toEqual([])
   })
 
-  it('fires although the recogniser keeps repeating the partial result', () => {
+  it('fires although the recognizer keeps repeating the partial result', () => {
     const { emitPartial, results } = startSession(5)
     for (let index = 0; index < 10; index++) emitPartial('done', 300)
     expect(results.flatMap(({ command }) => command ?? [])).toEqual(['done'])
@@ -242,7 +242,7 @@ describe('status', () => {
     expect(results.at(-1)).toMatchObject({ repCount: 6, isProvisional: false })
   })
 
-  it('limits a resynchronisation by the time since listening started, whatever the clock’s origin', () => {
+  it('limits a resynchronization by the time since listening started, whatever the clock’s origin', () => {
     vi.advanceTimersByTime(1_000_000)
     const { emitFinal, getOutcome } = startSession(5)
     for (const text of ['forty', 'forty one']) emitFinal(text)

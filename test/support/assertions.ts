@@ -5,7 +5,11 @@ import type { ErrorCode } from '@/mobile/domain/app-error'
 import { getErrorCode, type TestApp } from './test-app'
 
 /** Asserts that `sendRequest` rejects with `expectedCode` and writes nothing. */
-export const expectRefusal = async (app: TestApp, expectedCode: ErrorCode, sendRequest: () => Promise<unknown>) => {
+export const expectRejectionWithoutWrites = async (
+  app: TestApp,
+  expectedCode: ErrorCode,
+  sendRequest: () => Promise<unknown>
+) => {
   const tablesBefore = await app.dumpTables()
   expect(await getErrorCode(sendRequest())).toBe(expectedCode)
   expect(await app.dumpTables()).toEqual(tablesBefore)

@@ -34,7 +34,7 @@ const readPages = (connection: Sqlite.Database) => {
   return connection.serialize()
 }
 
-/** Real SQLite on a file path or a serialised database. The copies and a replaced live file are held in memory. */
+/** Real SQLite on a file path or a serialized database. The copies and a replaced live file are held in memory. */
 export const createSqliteDriver = (
   source: string | Buffer = ':memory:',
   initialCopies?: TestSqlDriver['copyFiles']

@@ -122,7 +122,7 @@ export const openPlacedApp = async (testReps = 25, options?: ServiceOptions) => 
   return app
 }
 
-/** Passes `dayCount` days, and waits out the lock after each. */
+/** Passes `dayCount` days, and waits out the cooldown after each. */
 export const passDays = async (app: TestApp, dayCount: number) => {
   const sessionIds: string[] = []
   while (sessionIds.length < dayCount) {

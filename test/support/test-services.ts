@@ -6,7 +6,7 @@ import { createFakeHealthStore } from '@/dev/fakeHealthStore'
 import { createFakeLiveActivity } from '@/dev/fakeLiveActivity'
 import { createFakeWidgetPublisher } from '@/dev/fakeWidgetPublisher'
 import type { ExportFile, PickedFile } from '@/mobile/services/file-exchange/file-exchange'
-import type { FlagName } from '@/mobile/services/flag-store/flag-store'
+import type { FlagName } from '@/mobile/services/flag-storage/flag-storage'
 
 import { createFakeNotifier } from '../fakeNotifier'
 import { createSqliteDriver, type TestSqlDriver } from './sqlite-driver'
@@ -51,7 +51,7 @@ export const createTestServices = ({ databaseSource, copyFiles, generateUuid = r
       shareFile: async (file: ExportFile) => void sharedFiles.push(file),
       pickFile: async () => null,
     },
-    flagStore: {
+    flagStorage: {
       getFlag: async (name: FlagName) => flags.has(name),
       setFlag: async (name: FlagName) => void flags.add(name),
       clearFlag: async (name: FlagName) => void flags.delete(name),

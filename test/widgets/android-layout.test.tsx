@@ -36,7 +36,7 @@ describe('TodayWidget on Android', () => {
     ['medium', DONE_ENTRY, 'TODAY|DONE|Next Mon 6:00 PM|3|week streak|THIS WEEK|1,240 REPS|3 of 3 sessions'],
     [
       'medium',
-      { ...DONE_ENTRY, status: 'planComplete', lockEndsAt: null, weekReps: 1, weekSessionCount: 4 },
+      { ...DONE_ENTRY, status: 'planComplete', cooldownEndsAt: null, weekReps: 1, weekSessionCount: 4 },
       'TODAY|200!|Plan complete|3|week streak|THIS WEEK|1 REP|4 sessions',
     ],
   ] as const)('renders the %s size, case %#', (size, entry, expectedText) => {

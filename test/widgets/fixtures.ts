@@ -9,7 +9,7 @@ export const DONE_SNAPSHOT: WidgetSnapshot = {
   blocker: null,
   weekReps: 1240,
   weekSessionCount: 3,
-  lockEndsAt: Date.UTC(2027, 0, 11, 18),
+  cooldownEndsAt: Date.UTC(2027, 0, 11, 18),
   updatedAt: SUNDAY_EVENING,
 }
 

@@ -91,7 +91,7 @@ describe('a set that the trainee may still be working on', () => {
     expect(workout.speech.at(-1)).toBe('You’re in view. You’re at 14.')
   })
 
-  it('pauses instead of ending while the recogniser is down', async () => {
+  it('pauses instead of ending while the recognizer is down', async () => {
     const workout = await startWorkout({ countMode: 'voice', setReps: MAX_SET_REPS })
     workout.recognizer.setListening(false)
     await workout.waitMs(60_000)

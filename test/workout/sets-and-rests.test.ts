@@ -25,7 +25,7 @@ it('announces the set, and speaks each rep', async () => {
 })
 
 it('ticks instead of speaking when spoken cues are off', async () => {
-  const workout = await startWorkout({ settings: { voiceEnabled: false } })
+  const workout = await startWorkout({ settings: { speechEnabled: false } })
   await workout.performReps(2)
   await workout.waitMs(100)
   expect(workout.speech).toEqual([])

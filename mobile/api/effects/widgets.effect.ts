@@ -2,7 +2,7 @@ import { isSameHour } from 'date-fns/isSameHour'
 import { isMatching } from 'ts-pattern'
 
 import { findWidgetSnapshot, saveWidgetSnapshot, type PublishedSnapshot } from '@/mobile/db/widget-snapshot.dao'
-import { getLock } from '@/mobile/domain/plan/lock'
+import { getCooldown } from '@/mobile/domain/plan/cooldown'
 import type { WidgetSnapshot } from '@/mobile/domain/widget/widget-snapshot'
 import { getActiveLocale } from '@/mobile/text/active-locale'
 
@@ -11,17 +11,17 @@ import { loadProfile, loadWeekProgress } from '../use-cases/loaders'
 import { loadStartConditions } from '../use-cases/start-conditions'
 
 const loadWidgetSnapshot = async (work: UnitOfWork): Promise<WidgetSnapshot | null> => {
-  const { blocker, lockEndsAt } = await loadStartConditions(work, await loadProfile(work))
+  const { blocker, cooldownEndsAt } = await loadStartConditions(work, await loadProfile(work))
   if (blocker === 'testRequired') return null
-  const lock = getLock(lockEndsAt, work.now)
+  const cooldown = getCooldown(cooldownEndsAt, work.now)
   const { streakWeeks, weekReps, weekSessionCount } = await loadWeekProgress(work)
   return {
     streakWeeks,
     weekReps,
     weekSessionCount,
-    todayDone: lock?.status === 'done',
+    todayDone: cooldown?.status === 'done',
     blocker,
-    lockEndsAt: lock?.endsAt ?? null,
+    cooldownEndsAt: cooldown?.endsAt ?? null,
     updatedAt: work.now,
   }
 }

@@ -3,7 +3,7 @@ import { z } from 'zod/v3'
 
 import { findEntitlement } from '@/mobile/db/entitlement.dao'
 import { AppError, rethrowAs } from '@/mobile/domain/app-error'
-import { PRODUCT_IDS, type ProductId, type StoreEntitlement } from '@/mobile/domain/entitlement/entitlement'
+import { PRODUCT_IDS, type BillingEntitlement, type ProductId } from '@/mobile/domain/entitlement/entitlement'
 import type { PurchaseResult } from '@/mobile/services/billing/billing'
 
 import { baseProcedure, createRouter } from '../trpc'
@@ -20,14 +20,14 @@ const PURCHASE_TIMEOUT_MS = 300_000
 const withTimeout = <Result>(operation: Promise<Result>, milliseconds: number): Promise<Result> =>
   pTimeout(operation, {
     milliseconds,
-    message: new AppError('storeUnreachable', `the billing service did not respond within ${milliseconds} ms`),
+    message: new AppError('billingUnreachable', `the billing service did not respond within ${milliseconds} ms`),
   })
 
-const queryStore = <Result>(request: Promise<Result>): Promise<Result> =>
-  withTimeout(request.catch(rethrowAs('storeUnreachable')), QUERY_TIMEOUT_MS)
+const queryBilling = <Result>(request: Promise<Result>): Promise<Result> =>
+  withTimeout(request.catch(rethrowAs('billingUnreachable')), QUERY_TIMEOUT_MS)
 
 const purchaseProduct = async (runtime: ApiRuntime, productId: ProductId): Promise<PurchaseResult['status']> => {
-  const result = await runtime.services.billing.purchase(productId).catch(rethrowAs('storeUnreachable'))
+  const result = await runtime.services.billing.purchase(productId).catch(rethrowAs('billingUnreachable'))
   if (result.status === 'success') await runtime.runUnitOfWork(work => cacheEntitlement(work, result.entitlement))
   return result.status
 }
@@ -35,8 +35,8 @@ const purchaseProduct = async (runtime: ApiRuntime, productId: ProductId): Promi
 /** Caches the response to `request`, unless it is older than an active entitlement that was stored in the meantime. */
 const syncEntitlement = async (
   runtime: ApiRuntime,
-  request: () => Promise<StoreEntitlement>
-): Promise<StoreEntitlement> => {
+  request: () => Promise<BillingEntitlement>
+): Promise<BillingEntitlement> => {
   const cachedAtRequest = await runtime.runUnitOfWork(({ transaction }) => findEntitlement(transaction))
   const response = await request()
   return runtime.runUnitOfWork(async work => {
@@ -49,8 +49,8 @@ const syncEntitlement = async (
 
 export const billingRouter = createRouter({
   listProducts: baseProcedure.query(async ({ ctx }) => {
-    const products = await queryStore(ctx.services.billing.getProducts())
-    if (products.length === 0) throw new AppError('storeUnreachable', 'getProducts returned no product')
+    const products = await queryBilling(ctx.services.billing.getProducts())
+    if (products.length === 0) throw new AppError('billingUnreachable', 'getProducts returned no product')
     return products
   }),
 
@@ -69,13 +69,13 @@ export const billingRouter = createRouter({
   }),
 
   restorePurchases: baseProcedure.mutation(async ({ ctx }) => {
-    const restore = syncEntitlement(ctx, () => ctx.services.billing.restore().catch(rethrowAs('storeUnreachable')))
+    const restore = syncEntitlement(ctx, () => ctx.services.billing.restore().catch(rethrowAs('billingUnreachable')))
     const { active } = await withTimeout(restore, RESTORE_TIMEOUT_MS)
     return { isRestored: active }
   }),
 
-  /** Rejects with `storeUnreachable` and keeps the cached state when the billing service does not respond. */
+  /** Rejects with `billingUnreachable` and keeps the cached state when the billing service does not respond. */
   refreshEntitlement: baseProcedure.mutation(async ({ ctx }) => {
-    await syncEntitlement(ctx, () => queryStore(ctx.services.billing.getEntitlement()))
+    await syncEntitlement(ctx, () => queryBilling(ctx.services.billing.getEntitlement()))
   }),
 })

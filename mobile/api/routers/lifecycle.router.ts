@@ -9,7 +9,7 @@ export const lifecycleRouter = createRouter({
 
   /** The flags go first: clearing them alone loses nothing. */
   deleteAllData: baseProcedure.mutation(async ({ ctx }) => {
-    await ctx.services.flagStore.clearFlags().catch(rethrowAs('storageFailed'))
+    await ctx.services.flagStorage.clearFlags().catch(rethrowAs('storageFailed'))
     await ctx.copies.deleteAllFiles()
   }),
 })

@@ -2,7 +2,7 @@ import { listForecastSessions } from '@/mobile/db/forecast.dao'
 import { listDayTotals } from '@/mobile/db/recent-activity.dao'
 import { getAllTimeTotals } from '@/mobile/db/statistics.dao'
 import { getAvailability } from '@/mobile/domain/plan/availability'
-import { getLock } from '@/mobile/domain/plan/lock'
+import { getCooldown } from '@/mobile/domain/plan/cooldown'
 import { estimateMinutes } from '@/mobile/domain/plan/plan'
 import { getAssignedSets } from '@/mobile/domain/plan/plan-state'
 import { computeForecast } from '@/mobile/domain/progress/forecast'
@@ -25,7 +25,7 @@ export const todayRouter = createRouter({
     const { totalReps, bestSetReps } = await getAllTimeTotals(work.transaction)
     const { plan, ...conditions } = await loadStartConditions(work, profile)
     const dayTotals = await listDayTotals(work.transaction, getCalendarPeriod('week', 0, now))
-    const lock = getLock(conditions.lockEndsAt, now)
+    const cooldown = getCooldown(conditions.cooldownEndsAt, now)
     const sets = getAssignedSets(plan)
     return {
       ...weekProgress,
@@ -35,7 +35,7 @@ export const todayRouter = createRouter({
       sets,
       estimatedMinutes: estimateMinutes(sets, profile.settings.restSeconds),
       availability: getAvailability(conditions, now),
-      lock,
+      cooldown,
       activeSession,
       failureCount: plan.failureCount,
       offer: activeSession ? null : recommendOffer(plan, now),
@@ -45,7 +45,7 @@ export const todayRouter = createRouter({
       forecast: computeForecast(await listForecastSessions(work.transaction), bestSetReps),
       streakDeadline: conditions.blocker
         ? null
-        : getStreakDeadline({ ...weekProgress, lockEndsAt: lock?.endsAt ?? null, now }),
+        : getStreakDeadline({ ...weekProgress, cooldownEndsAt: cooldown?.endsAt ?? null, now }),
     }
   }),
 })

@@ -2,7 +2,7 @@ import { z } from 'zod/v3'
 
 import { deleteSession, findSessionById } from '@/mobile/db/session.dao'
 import { AppError } from '@/mobile/domain/app-error'
-import { countModeSchema, idSchema, repCountSchema, timeSchema } from '@/mobile/domain/schemas'
+import { countModeSchema, idSchema, repsSchema, timeSchema } from '@/mobile/domain/schemas'
 import { setIndexSchema, TEST_KINDS } from '@/mobile/domain/session/session'
 import { sessionCommandSchema, type SessionCommand } from '@/mobile/domain/session/session.commands'
 
@@ -41,7 +41,7 @@ export const workoutRouter = createRouter({
 
   recordCount: transactionProcedure
     .meta({ isHighFrequency: true })
-    .input(commandTargetSchema.extend({ setIndex: setIndexSchema, reps: repCountSchema, countMode: countModeSchema }))
+    .input(commandTargetSchema.extend({ setIndex: setIndexSchema, reps: repsSchema, countMode: countModeSchema }))
     .mutation(({ ctx, input }) => commitCommand(ctx.work, input, { ...input, type: 'recordCount' })),
 
   sendCommand: transactionProcedure
@@ -50,7 +50,7 @@ export const workoutRouter = createRouter({
 
   /** `sessionId` is chosen by the caller, so that a double press stores one test. It replaces a running test of `kind`. */
   enterTestResult: transactionProcedure
-    .input(z.object({ sessionId: idSchema, kind: z.enum(TEST_KINDS), reps: repCountSchema }))
+    .input(z.object({ sessionId: idSchema, kind: z.enum(TEST_KINDS), reps: repsSchema }))
     .mutation(async ({ ctx: { work }, input }) => {
       const { sessionId, kind } = input
       const existingSession = await findSessionById(work.transaction, sessionId)

@@ -5,7 +5,7 @@ import { z } from 'zod/v3'
 const integerSchema = z.number().int().safe()
 const timeSchema = integerSchema.min(0).max(Date.UTC(9999, 0))
 const idSchema = z.string().uuid()
-const repCountSchema = integerSchema.min(0).max(300)
+const repsSchema = integerSchema.min(0).max(300)
 const countModeSchema = z.enum(['tap', 'voice', 'camera', 'motion'])
 
 const assignmentSchema = z.object({
@@ -17,7 +17,7 @@ const assignmentSchema = z.object({
 
 const planSchema = assignmentSchema.extend({
   phase: z.enum(['training', 'complete', 'maintenance']),
-  initialTestReps: repCountSchema.nullable(),
+  initialTestReps: repsSchema.nullable(),
   positionId: idSchema,
   lockEndsAt: timeSchema.nullable(),
   answeredOfferKeys: z.array(z.string()),
@@ -51,8 +51,8 @@ const badgeSchema = z.object({
 
 const setSchema = z.object({
   id: idSchema,
-  targetReps: repCountSchema,
-  actualReps: repCountSchema,
+  targetReps: repsSchema,
+  actualReps: repsSchema,
   countMode: countModeSchema,
   restTakenSeconds: integerSchema.min(0),
 })

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3'
 
 import { AppError } from '../app-error'
-import { clampRepCount } from '../counting/rep-counter'
+import { clampReps } from '../counting/rep-counter'
 import { healthSyncSchema, UNSYNCED_HEALTH } from '../health/health-sync'
 import { getTotalReps, isPassedPlanSession, MAX_SETS_PER_SESSION, type SetRecord } from '../session/session'
 import { getKindRules } from '../session/session-kinds'
@@ -33,12 +33,12 @@ const rebuildSets = (
   return Array.from({ length: setCount }, (_, setIndex) => {
     const set = session.sets[setIndexes.indexOf(setIndex)]
     if (set && validSets.includes(set)) return set
-    const actualReps = clampRepCount(missingReps)
+    const actualReps = clampReps(missingReps)
     missingReps -= actualReps
     if (set && matchesSchema(setSchema, { ...set, actualReps })) return { ...set, actualReps }
     // The target is lost. This one keeps the session's result.
     const targetReps =
-      getKindRules(session).setFormat !== 'assigned' ? 0 : session.passed ? actualReps : clampRepCount(actualReps + 1)
+      getKindRules(session).setFormat !== 'assigned' ? 0 : session.passed ? actualReps : clampReps(actualReps + 1)
     return { id: generateUuid(), targetReps, actualReps, countMode: 'tap', restTakenSeconds: 0 }
   })
 }

@@ -68,12 +68,12 @@ const reconstructChoices = (plan: BackupV1['plan'], sessions: readonly SessionV1
 }
 
 /** Converts a well-formed version 1 backup. The result has yet to pass `findBackupConflict`. */
-export const upgradeBackupV1 = ({ plan, ...backup }: BackupV1): Backup => {
+export const upgradeBackupV1 = ({ plan, settings: { voiceEnabled, ...settings }, ...backup }: BackupV1): Backup => {
   const sessions = backup.sessions.map((session, index) => ({ ...session, sequence: (index + 1) * SEQUENCE_STEP }))
   return {
     ...backup,
     version: 2,
-    settings: { ...DEFAULT_SETTINGS, ...backup.settings },
+    settings: { ...DEFAULT_SETTINGS, ...settings, speechEnabled: voiceEnabled },
     choices: reconstructChoices(plan, sessions),
     sessions: sessions.map(upgradeSession),
   }

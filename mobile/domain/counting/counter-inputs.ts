@@ -1,4 +1,4 @@
-/** A recogniser result. A later event with the same `utteranceIndex` revises the earlier one. */
+/** A recognizer result. A later event with the same `utteranceIndex` revises the earlier one. */
 export type TranscriptEvent = { timestampMs: number; utteranceIndex: number; transcript: string; isFinal: boolean }
 
 /** Pixel coordinates in an upright frame, and a confidence from 0 to 1. */

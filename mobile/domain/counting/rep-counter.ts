@@ -1,6 +1,6 @@
 export const MAX_REPS_PER_SET = 300
 
-export const clampRepCount = (repCount: number): number => Math.min(MAX_REPS_PER_SET, Math.max(0, repCount))
+export const clampReps = (repCount: number): number => Math.min(MAX_REPS_PER_SET, Math.max(0, repCount))
 
 export const COUNT_MODES = ['tap', 'voice', 'camera', 'motion'] as const
 export type CountMode = (typeof COUNT_MODES)[number]

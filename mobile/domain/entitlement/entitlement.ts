@@ -7,14 +7,14 @@ export const PRODUCT_IDS = ['monthly', 'yearly', 'lifetime'] as const
 export type ProductId = (typeof PRODUCT_IDS)[number]
 
 /** `active` is the store's verdict. `expiresAt` is informational: null on Android, and past during a grace period. */
-export type StoreEntitlement = {
+export type BillingEntitlement = {
   product: ProductId | 'none'
   active: boolean
   expiresAt: number | null
   originalTransactionId: string | null
 }
 
-export type Entitlement = StoreEntitlement & { lastCheckedAt: number }
+export type Entitlement = BillingEntitlement & { lastCheckedAt: number }
 
 /** `unconfirmed` is a purchase that was active when the store last answered, more than 7 days ago. */
 type ProStatus = 'active' | 'unconfirmed' | 'expired' | 'none'

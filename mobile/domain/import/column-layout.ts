@@ -1,6 +1,6 @@
 import { findBestItem, groupItems } from './collections'
 import { detectFileFormat, type FileFormat } from './file-formats'
-import { ImportRefusal } from './import-refusal'
+import { ImportError } from './import-error'
 import { parseRepsCell } from './reps-cell'
 import { isNamedDateColumn, type Column, type Table } from './table'
 import {
@@ -114,7 +114,7 @@ const mapSetCountColumns = (columns: Column[]): Map<number, number> => {
 const assertSingleTable = (keyColumns: Column[], repColumns: Column[]): void => {
   const isBetweenRepColumns = (column: Column): boolean =>
     repColumns.some(({ index }) => index < column.index) && repColumns.some(({ index }) => index > column.index)
-  if (keyColumns.length > 1 && keyColumns.some(isBetweenRepColumns)) throw new ImportRefusal('multipleTables')
+  if (keyColumns.length > 1 && keyColumns.some(isBetweenRepColumns)) throw new ImportError('multipleTables')
 }
 
 const findTotalColumn = (columns: Column[], [firstRepColumn]: Column[]): Column | undefined =>
@@ -124,12 +124,12 @@ const findTotalColumn = (columns: Column[], [firstRepColumn]: Column[]): Column 
       )
     : undefined
 
-/** Assigns each column its part. Throws an `ImportRefusal` when no column can hold reps. */
+/** Assigns each column its part. Throws an `ImportError` when no column can hold reps. */
 export const findColumnLayout = (table: Table, fileName: string): ColumnLayout => {
   const columns = table.columns.filter(column => column !== table.dateColumn)
   const hasRepRole = ({ role }: Column): boolean => role !== null && REP_ROLES.includes(role)
   const countColumns = columns.filter(column => hasRepRole(column) || (column.role === null && hasCounts(column)))
-  if (countColumns.length === 0) throw new ImportRefusal('noCounts')
+  if (countColumns.length === 0) throw new ImportError('noCounts')
 
   const sitUpColumns = countColumns.filter(column => column.movement && hasRepRole(column))
   const exerciseColumn = sitUpColumns.length === 0 ? findExerciseColumn(columns) : undefined

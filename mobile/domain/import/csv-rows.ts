@@ -1,7 +1,7 @@
 import Papa from 'papaparse'
 
 import { findBestItem } from './collections'
-import { ImportRefusal, MAX_IMPORT_ROWS } from './import-refusal'
+import { ImportError, MAX_IMPORT_ROWS } from './import-error'
 import type { ProgressListener } from './progress'
 import { classifyLabel } from './vocabulary'
 
@@ -36,11 +36,11 @@ const findUnclosedQuoteIndex = ({ data, errors }: Papa.ParseResult<string[]>): n
       code === 'MissingQuotes' || (code === 'InvalidQuotes' && data[row ?? 0]?.some(cell => cell.includes('\n')))
   )?.row
 
-/** The rows of `fileText` that are not empty. Rejects with an `ImportRefusal`. */
+/** The rows of `fileText` that are not empty. Rejects with an `ImportError`. */
 export const parseCsvRows = (fileText: string, onProgress: ProgressListener): Promise<CsvRow[]> =>
   new Promise((resolve, reject) => {
     // UTF-16 that was decoded as UTF-8 has a NUL beside each ASCII character.
-    if (/\0[^\0]\0/.test(fileText.slice(0, CHUNK_LENGTH))) throw new ImportRefusal('wrongEncoding')
+    if (/\0[^\0]\0/.test(fileText.slice(0, CHUNK_LENGTH))) throw new ImportError('wrongEncoding')
     // Papa accepts one kind of line end in a file, and no space before an opening quote.
     const text = fileText.replace(/\r\n?/g, '\n').replace(/([,;]) "/g, '$1"')
     const rows: CsvRow[] = []
@@ -48,12 +48,12 @@ export const parseCsvRows = (fileText: string, onProgress: ProgressListener): Pr
 
     const appendChunk = async (chunk: Papa.ParseResult<string[]>): Promise<void> => {
       const quoteIndex = findUnclosedQuoteIndex(chunk)
-      if (quoteIndex !== undefined) throw new ImportRefusal('unclosedQuote', rowCount + quoteIndex + 1)
+      if (quoteIndex !== undefined) throw new ImportError('unclosedQuote', rowCount + quoteIndex + 1)
       for (const cells of chunk.data) {
         rowCount += 1
         if (cells.some(cell => cell.trim() !== '')) rows.push({ rowNumber: rowCount, cells })
       }
-      if (rows.length > MAX_IMPORT_ROWS || rowCount > MAX_LINE_COUNT) throw new ImportRefusal('tooManyRows')
+      if (rows.length > MAX_IMPORT_ROWS || rowCount > MAX_LINE_COUNT) throw new ImportError('tooManyRows')
       await onProgress(chunk.meta.cursor / Math.max(1, text.length))
     }
 

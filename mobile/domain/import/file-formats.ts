@@ -1,7 +1,7 @@
 import { parseRepsCell } from './reps-cell'
 import type { ColumnRole } from './vocabulary'
 
-/** `headings` are normalised. `repCells` holds the distinct, non-empty values of the columns that may hold reps. */
+/** `headings` are normalized. `repCells` holds the distinct, non-empty values of the columns that may hold reps. */
 type FormatEvidence = { headings: string[]; roles: (ColumnRole | null)[]; repCells: string[]; fileName: string }
 
 /** What an app's export does differently from a plain spreadsheet. */

@@ -1,7 +1,7 @@
 import { findColumnLayout, type ColumnLayout } from './column-layout'
 import { parseCsvRows } from './csv-rows'
 import { inferDateOrders, type DateOrder, type DateOrderEvidence } from './date-cell'
-import { assertImportableFile } from './import-refusal'
+import { assertImportableFile } from './import-error'
 import { scaleProgress, type ProgressListener } from './progress'
 import { getMatchingTotalShare, isSetCountUnclear } from './row-checks'
 import { resolveRows, type Exercise, type SourceRow } from './source-rows'
@@ -37,7 +37,7 @@ export type ImportFile = { fileName: string; sizeBytes: number; readText: () => 
 const selectQuestions = (isSelected: Record<ImportQuestion, boolean>): ImportQuestion[] =>
   (Object.keys(isSelected) as ImportQuestion[]).filter(question => isSelected[question])
 
-/** Reads `file` once. Rejects with an `ImportRefusal` when no answer could make it importable. */
+/** Reads `file` once. Rejects with an `ImportError` when no answer could make it importable. */
 export const readImportSource = async (file: ImportFile, onProgress?: ProgressListener): Promise<ImportSource> => {
   assertImportableFile(file)
   const table = findTable(await parseCsvRows(await file.readText(), scaleProgress(onProgress, 0, 0.7)))

@@ -1,7 +1,7 @@
 import { findBestItem } from './collections'
 import { countKnownHeadings, getCell, HEADER_SEARCH_ROW_COUNT, type CsvRow } from './csv-rows'
 import { isDateCell, isDateWithoutYear, isNumberList } from './date-cell'
-import { ImportRefusal } from './import-refusal'
+import { ImportError } from './import-error'
 import { parseRepsCell } from './reps-cell'
 import { classifyLabel, matchTitle, normalizeLabel, type LabelMeaning } from './vocabulary'
 
@@ -105,7 +105,7 @@ const findDateColumn = (columns: Column[]): Column => {
   const dateColumn = columns.find(isNamedDateColumn) ?? otherColumns.find(isMostlyDates)
   if (dateColumn) return dateColumn
   const lacksYear = otherColumns.some(column => countSampleCells(column, isDateWithoutYear) > 0)
-  throw new ImportRefusal(lacksYear ? 'noYear' : 'noDates')
+  throw new ImportError(lacksYear ? 'noYear' : 'noDates')
 }
 
 /** A header may repeat, as it does for each month. With other headings or another exercise's title, it starts a table. */
@@ -117,12 +117,12 @@ const assertSingleHeader = (header: CsvRow, rows: CsvRow[], dateColumn: Column):
     const [title = '', ...otherCells] = listFilledCells(rows[index - 1] ?? header)
     return getWords(row) !== getWords(header) || (otherCells.length === 0 && matchTitle(title) === 'none')
   })
-  if (hasSecondTable) throw new ImportRefusal('multipleTables')
+  if (hasSecondTable) throw new ImportError('multipleTables')
 }
 
-/** Locates the header and the dates among `fileRows`. Throws an `ImportRefusal` unless they hold one dated table. */
+/** Locates the header and the dates among `fileRows`. Throws an `ImportError` unless they hold one dated table. */
 export const findTable = (fileRows: CsvRow[]): Table => {
-  if (fileRows.length === 0) throw new ImportRefusal('emptyFile')
+  if (fileRows.length === 0) throw new ImportError('emptyFile')
   const dateRowIndex = findDateRowIndex(fileRows.slice(0, HEADER_SEARCH_ROW_COUNT))
   const isTransposed = dateRowIndex >= 0
   const allRows = isTransposed ? transposeRows(fileRows.slice(dateRowIndex, MAX_COLUMN_COUNT)) : fileRows
@@ -130,7 +130,7 @@ export const findTable = (fileRows: CsvRow[]): Table => {
   const headerIndex = findHeaderIndex(allRows.slice(0, HEADER_SEARCH_ROW_COUNT))
   const header = allRows[headerIndex]
   const rows = allRows.slice(headerIndex + 1)
-  if (rows.length === 0) throw new ImportRefusal('headerOnly')
+  if (rows.length === 0) throw new ImportError('headerOnly')
 
   const columns = createColumns(header ? qualifyHeadings(header, allRows[headerIndex - 1]) : [], rows)
   const dateColumn = findDateColumn(columns)

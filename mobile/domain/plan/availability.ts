@@ -1,12 +1,12 @@
 import type { Access } from '../entitlement/entitlement'
-import { getLock } from './lock'
+import { getCooldown } from './cooldown'
 import type { PlanState } from './plan-state'
 
 /** A condition that prevents plan sessions until the trainee acts. */
 export type PlanBlocker = 'testRequired' | 'planComplete' | 'proRequired'
 
 /** All that decides whether a plan session can start, now or at a later time. */
-export type StartConditions = { blocker: PlanBlocker | null; lockEndsAt: number | null }
+export type StartConditions = { blocker: PlanBlocker | null; cooldownEndsAt: number | null }
 
 export type Availability = PlanBlocker | 'done' | 'restDay' | 'ready'
 
@@ -16,6 +16,6 @@ export const findPlanBlocker = (plan: PlanState, access: Access): PlanBlocker | 
   return access.canStartPlanSession ? null : 'proRequired'
 }
 
-/** The one rule for Today, Start, reminders and widgets. The lock after the last free workout precedes the paywall. */
-export const getAvailability = ({ blocker, lockEndsAt }: StartConditions, time: number): Availability =>
-  blocker && blocker !== 'proRequired' ? blocker : (getLock(lockEndsAt, time)?.status ?? blocker ?? 'ready')
+/** The one rule for Today, Start, reminders and widgets. The cooldown after the last free workout precedes the paywall. */
+export const getAvailability = ({ blocker, cooldownEndsAt }: StartConditions, time: number): Availability =>
+  blocker && blocker !== 'proRequired' ? blocker : (getCooldown(cooldownEndsAt, time)?.status ?? blocker ?? 'ready')

@@ -2,8 +2,8 @@ import { match } from 'ts-pattern'
 
 import { getBestSetReps, getEndTime, getSetReps, isRoundEnd, type Session } from '../session/session'
 import { getKindRules } from '../session/session-kinds'
+import { COOLDOWN_DURATION_MS } from './cooldown'
 import { fitAfterPass, type Attempt } from './fitted-sets'
-import { LOCK_DURATION_MS } from './lock'
 import { DAYS_PER_WEEK, getNextPosition, GOAL_REPS, isGoalDay, pickPosition } from './plan'
 import { getTestId, type StoredChoice } from './plan-choice'
 import { INITIAL_PLAN, type PlanState } from './plan-state'
@@ -20,7 +20,7 @@ const toAttempt = (session: Session): Attempt => ({
   setReps: getSetReps(session),
 })
 
-const getDayAfterPass = (session: Session): Omit<PassOutcome, 'isFitted' | 'fit' | 'lockEndsAt'> => {
+const getDayAfterPass = (session: Session): Omit<PassOutcome, 'isFitted' | 'fit' | 'cooldownEndsAt'> => {
   const { id: sessionId, column, week, day, round } = session
   const sameDay = { ...pickPosition(session), round, endedWeek: null }
   if (isPartialPass(session)) return sameDay
@@ -37,7 +37,7 @@ const createPassEvent = (session: SequencedSession): PlanEvent => {
   const outcome = {
     isFitted: session.sizing === 'fitted' || isPartialPass(session),
     fit: fitAfterPass(toAttempt(session), session.estimatedReps, session.effort ?? 'right'),
-    lockEndsAt: getEndTime(session) + LOCK_DURATION_MS,
+    cooldownEndsAt: getEndTime(session) + COOLDOWN_DURATION_MS,
   }
   return getKindRules(session).isPlanDay
     ? { type: 'DayPassed', sequence, outcome: { ...outcome, ...getDayAfterPass(session) } }

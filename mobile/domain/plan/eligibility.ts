@@ -21,7 +21,7 @@ export const resolveSessionKind = (request: SessionRequest, { plan, conditions, 
   const availability = getAvailability(conditions, now)
   if (availability !== 'ready') {
     const isInCooldown = availability === 'done' || availability === 'restDay'
-    throw new AppError(isInCooldown ? 'planLocked' : availability, `availability is "${availability}"`)
+    throw new AppError(isInCooldown ? 'cooldownActive' : availability, `availability is "${availability}"`)
   }
   return plan.phase === 'maintenance' ? 'maintenance' : 'day'
 }

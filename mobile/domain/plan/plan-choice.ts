@@ -1,13 +1,13 @@
 import { z } from 'zod/v3'
 
-import { idSchema, integerSchema, repCountSchema, sequenceSchema, timeSchema } from '../schemas'
+import { idSchema, integerSchema, repsSchema, sequenceSchema, timeSchema } from '../schemas'
 import { getBestSetReps, type Session } from '../session/session'
 import { getKindRules } from '../session/session-kinds'
 import { GOAL_REPS, positionSchema } from './plan'
 import { PLAN_PHASES } from './plan-state'
 
 /** A test and its result when the choice was made. `id` is null when version 1 had already deleted the test. */
-const testSchema = z.object({ id: idSchema.nullable(), reps: repCountSchema })
+const testSchema = z.object({ id: idSchema.nullable(), reps: repsSchema })
 
 /** Both are absent from a choice made in Settings. The choice lapses while `test` is deleted or has another result. */
 const answerShape = { offerKey: z.string().optional(), test: testSchema.optional() }

@@ -20,7 +20,7 @@ export type PlanState = Position & {
   isFitted: boolean
   /** Follows the results also while `isFitted` is false, so that an offer can show its sets. */
   fit: Fit
-  lockEndsAt: number | null
+  cooldownEndsAt: number | null
   /** The `sequence` of the newest pass or choice that changed the position or the sets. */
   anchorSequence: number
   /** Failed sessions since `anchorSequence`. */
@@ -46,7 +46,7 @@ export const INITIAL_PLAN: PlanState = {
   initialTestReps: null,
   isFitted: false,
   fit: createFit(0),
-  lockEndsAt: null,
+  cooldownEndsAt: null,
   anchorSequence: 0,
   failureCount: 0,
   latestTest: null,

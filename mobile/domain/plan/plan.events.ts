@@ -19,13 +19,13 @@ import { applyBaseline, type Baseline } from './version-1'
 export const RECENT_ACTIVITY_COUNT = 3
 
 /** All of the plan that a pass determines by itself. */
-export type PassOutcome = Position & Pick<PlanState, 'round' | 'isFitted' | 'fit' | 'lockEndsAt' | 'endedWeek'>
+export type PassOutcome = Position & Pick<PlanState, 'round' | 'isFitted' | 'fit' | 'cooldownEndsAt' | 'endedWeek'>
 
 export type PlanEvent =
   | { type: 'TimePassed'; time: number }
   | { type: 'SessionEnded'; sessionId: string; endedAt: number }
   | { type: 'DayPassed'; sequence: number; outcome: PassOutcome }
-  | { type: 'MaintenancePassed'; sequence: number; outcome: Pick<PassOutcome, 'isFitted' | 'fit' | 'lockEndsAt'> }
+  | { type: 'MaintenancePassed'; sequence: number; outcome: Pick<PassOutcome, 'isFitted' | 'fit' | 'cooldownEndsAt'> }
   | { type: 'SessionMissed'; sequence: number; position: Position; isRoundEnd: boolean; attempt: Attempt }
   | { type: 'TestTaken'; test: TestResult }
   | { type: 'ExtraSetDone'; reps: number }

@@ -11,7 +11,7 @@ const createTotals = (weekday: number, workoutCount = 1) => ({
 })
 
 const STATUS_SYMBOLS = { done: 'D', planned: 'P', active: 'a', empty: '.' }
-const DEFAULT_STATE = { blocker: null, lockEndsAt: null, dayTotals: [], trainingWeekdays: [1, 3, 5] }
+const DEFAULT_STATE = { blocker: null, cooldownEndsAt: null, dayTotals: [], trainingWeekdays: [1, 3, 5] }
 
 it.each<[string, number, Partial<Parameters<typeof listWeekDays>[0]>, string]>([
   ['plans the training days', 1, {}, 'P.P.P..'],
@@ -20,8 +20,18 @@ it.each<[string, number, Partial<Parameters<typeof listWeekDays>[0]>, string]>([
   ['uses adjacent days when no other is open', 4, {}, '...PP.P'],
   ['plans no more days than remain', 7, {}, '......P'],
   ['does not count reps outside a workout', 2, { dayTotals: [createTotals(1, 0)] }, 'a.P.P.P'],
-  ['plans a day on which the lock ends', 3, { dayTotals: [createTotals(2)], lockEndsAt: getTime(3, 20) }, '.DP.P..'],
-  ['skips a day that is locked throughout', 3, { dayTotals: [createTotals(2)], lockEndsAt: getTime(4, 0) }, '.D..P.P'],
+  [
+    'plans a day on which the lock ends',
+    3,
+    { dayTotals: [createTotals(2)], cooldownEndsAt: getTime(3, 20) },
+    '.DP.P..',
+  ],
+  [
+    'skips a day that is locked throughout',
+    3,
+    { dayTotals: [createTotals(2)], cooldownEndsAt: getTime(4, 0) },
+    '.D..P.P',
+  ],
   ['adds no day to a schedule of two', 1, { trainingWeekdays: [2, 6] }, '.P...P.'],
   ['plans every day of a schedule of five', 1, { trainingWeekdays: [1, 2, 3, 4, 5] }, 'PPPPP..'],
   ['plans nothing without training days', 1, { trainingWeekdays: [] }, '.......'],

@@ -7,7 +7,7 @@ import { listReminderTimes } from './reminder-times'
 const listReminders = (reminderWeekdays: number[], now: string, state = {}) =>
   listReminderTimes(
     { ...DEFAULT_SETTINGS, reminderWeekdays, reminderMinuteOfDay: 18 * 60 + 30 },
-    { blocker: null, lockEndsAt: null, lastSessionDate: null, now: Date.parse(now), ...state }
+    { blocker: null, cooldownEndsAt: null, lastSessionDate: null, now: Date.parse(now), ...state }
   ).map(time => format(time, 'EEE d HH:mm'))
 
 it('keeps the chosen days and wall-clock time across daylight saving', () => {
@@ -19,10 +19,10 @@ it('keeps the chosen days and wall-clock time across daylight saving', () => {
   ])
 })
 
-it("has none in the past, during the lock, after that day's session or without a day", () => {
+it("has none in the past, during the cooldown, after that day's session or without a day", () => {
   const weekdays = [1, 2, 3]
   expect(listReminders(weekdays, '2027-01-04T18:30')[0]).toBe('Tue 5 18:30')
-  expect(listReminders(weekdays, '2027-01-04T19:00', { lockEndsAt: Date.parse('2027-01-05T22:00') })[0]).toBe(
+  expect(listReminders(weekdays, '2027-01-04T19:00', { cooldownEndsAt: Date.parse('2027-01-05T22:00') })[0]).toBe(
     'Wed 6 18:30'
   )
   expect(listReminders(weekdays, '2027-01-04T09:00', { lastSessionDate: '2027-01-04' })[0]).toBe('Tue 5 18:30')
@@ -35,12 +35,16 @@ it.each([
   ['2027-01-05T21:59:00', 'Tue 5 21:59'],
   ['2027-01-05T21:59:01', 'Wed 6 18:30'],
   ['2027-01-06T07:00:00', 'Wed 6 18:30'],
-])('follows a lock that ends at %s with a reminder on %s', (lockEnd, expectedReminder) => {
-  expect(listReminders([2, 3], '2027-01-05T08:00', { lockEndsAt: Date.parse(lockEnd) })[0]).toBe(expectedReminder)
+])('follows a cooldown that ends at %s with a reminder on %s', (cooldownEnd, expectedReminder) => {
+  expect(listReminders([2, 3], '2027-01-05T08:00', { cooldownEndsAt: Date.parse(cooldownEnd) })[0]).toBe(
+    expectedReminder
+  )
 })
 
 it('keeps a postponed reminder after its chosen time has passed', () => {
-  expect(listReminders([2], '2027-01-05T18:32', { lockEndsAt: Date.parse('2027-01-05T18:35') })[0]).toBe('Tue 5 18:35')
+  expect(listReminders([2], '2027-01-05T18:32', { cooldownEndsAt: Date.parse('2027-01-05T18:35') })[0]).toBe(
+    'Tue 5 18:35'
+  )
 })
 
 it.each(['testRequired', 'planComplete', 'proRequired'])('has none with the blocker %s', blocker => {

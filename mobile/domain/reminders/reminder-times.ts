@@ -6,7 +6,7 @@ import { isSameDay } from 'date-fns/isSameDay'
 import { set } from 'date-fns/set'
 
 import { getAvailability, type StartConditions } from '../plan/availability'
-import { getUnlockTime } from '../plan/lock'
+import { getReadyTime } from '../plan/cooldown'
 import type { Settings } from '../settings/settings'
 import { toLocalDate, type LocalDate } from '../time/local-date'
 
@@ -18,10 +18,10 @@ const QUIET_START_HOUR = 22
 
 type TrainingState = StartConditions & { lastSessionDate: LocalDate | null; now: number }
 
-const postponeToUnlock = (time: number, lockEndsAt: number | null): number => {
-  if (lockEndsAt === null || lockEndsAt <= time) return time
-  const unlockTime = getUnlockTime(lockEndsAt)
-  return isSameDay(unlockTime, time) && getHours(unlockTime) < QUIET_START_HOUR ? unlockTime : time
+const postponeToReadyTime = (time: number, cooldownEndsAt: number | null): number => {
+  if (cooldownEndsAt === null || cooldownEndsAt <= time) return time
+  const readyTime = getReadyTime(cooldownEndsAt)
+  return isSameDay(readyTime, time) && getHours(readyTime) < QUIET_START_HOUR ? readyTime : time
 }
 
 /** The coming reminder times at which a session can start, except on the date of the last completed plan session. */
@@ -31,7 +31,7 @@ export const listReminderTimes = (settings: Settings, state: TrainingState): num
   return Array.from({ length: REMINDER_HORIZON_DAYS }, (_, dayOffset) =>
     set(addDays(state.now, dayOffset), { hours, minutes, seconds: 0, milliseconds: 0 }).getTime()
   )
-    .map(time => postponeToUnlock(time, state.lockEndsAt))
+    .map(time => postponeToReadyTime(time, state.cooldownEndsAt))
     .filter(
       time =>
         time > state.now &&

@@ -6,13 +6,13 @@ type AutoFinishDelays = { finishDelayMs: number; warningDelayMs: number | null }
 
 /** Lets the target cue play before the rest is announced. */
 const CONFIRMED_TARGET_DELAYS = { finishDelayMs: 800, warningDelayMs: null }
-/** Long enough for a recogniser to revise a partial result. */
+/** Long enough for a recognizer to revise a partial result. */
 const PROVISIONAL_TARGET_DELAYS = { finishDelayMs: 2000, warningDelayMs: null }
 const MAX_SET_DELAYS = { finishDelayMs: 10_000, warningDelayMs: 6000 }
 const IDLE_DELAYS = { finishDelayMs: 30_000, warningDelayMs: 15_000 }
 
 type CountingState = {
-  /** False while the trainee is out of view or the recogniser is down. */
+  /** False while the trainee is out of view or the recognizer is down. */
   isTracking: boolean
   /** True while the count rests on a partial result. */
   isProvisional: boolean

@@ -10,7 +10,7 @@ type KindRules = {
   type: (typeof SESSION_TYPES)[number]
   /** `assigned`: the plan's targets. `open`: one set with no target. `entered`: any number of sets, never counted live. */
   setFormat: 'assigned' | 'open' | 'entered'
-  /** It is passed or failed, starts the lock, counts for the streak and uses a free workout. */
+  /** It is passed or failed, starts the cooldown, counts for the streak and uses a free workout. */
   isPlanWorkout: boolean
   /** It is one of the 24 days of a column, and a pass moves on to the next. */
   isPlanDay: boolean

@@ -3,7 +3,7 @@ import { match } from 'ts-pattern'
 import { z } from 'zod/v3'
 
 import { AppError } from '../app-error'
-import { countModeSchema, integerSchema, repCountSchema } from '../schemas'
+import { countModeSchema, integerSchema, repsSchema } from '../schemas'
 import { settingsSchema } from '../settings/settings'
 import {
   canBeCompleted,
@@ -24,13 +24,13 @@ export const sessionCommandSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('recordCount'),
     setIndex: setIndexSchema,
-    reps: repCountSchema,
+    reps: repsSchema,
     countMode: countModeSchema,
   }),
   z.object({ type: z.literal('setCountMode'), setIndex: setIndexSchema, countMode: countModeSchema }),
   z.object({ type: z.literal('finishSet'), setIndex: setIndexSchema, restSeconds: settingsSchema.shape.restSeconds }),
   z.object({ type: z.literal('reopenSet'), setIndex: setIndexSchema }),
-  z.object({ type: z.literal('correctSet'), setIndex: setIndexSchema, reps: repCountSchema }),
+  z.object({ type: z.literal('correctSet'), setIndex: setIndexSchema, reps: repsSchema }),
   z.object({
     type: z.literal('extendRest'),
     setIndex: setIndexSchema,

@@ -6,7 +6,7 @@ import { MAX_REPS_PER_SET, type CountMode } from '../counting/rep-counter'
 import { EFFORTS } from '../plan/fitted-sets'
 import { isGoalDay, pickPosition, positionSchema } from '../plan/plan'
 import { getAssignedSets, type PlanState } from '../plan/plan-state'
-import { countModeSchema, idSchema, integerSchema, repCountSchema, timeSchema } from '../schemas'
+import { countModeSchema, idSchema, integerSchema, repsSchema, timeSchema } from '../schemas'
 import { toLocalDate } from '../time/local-date'
 import { getKindRules, SESSION_KINDS, SESSION_TYPES, type SessionKind } from './session-kinds'
 
@@ -22,8 +22,8 @@ export const setIndexSchema = integerSchema.min(0).lt(MAX_SETS_PER_SESSION)
 const setRecordSchema = z.object({
   id: idSchema,
   /** The minimum of a max set, and 0 for a set with no target. */
-  targetReps: repCountSchema,
-  actualReps: repCountSchema,
+  targetReps: repsSchema,
+  actualReps: repsSchema,
   countMode: countModeSchema,
   /** The rest after this set. */
   restTakenSeconds: integerSchema.min(0),

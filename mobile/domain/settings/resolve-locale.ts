@@ -17,7 +17,7 @@ export type ResolvedLocale = {
   formatTag: string
   /** `language` with a region for which phones have a voice. */
   speechTag: string
-  /** `countingLanguage` with the region that the device lists for it. A recogniser may lack that combination. */
+  /** `countingLanguage` with the region that the device lists for it. A recognizer may lack that combination. */
   recognitionTag: string
 }
 

@@ -21,8 +21,8 @@ export const settingsSchema = languageSettingsSchema.extend({
   restSeconds: integerSchema.min(MIN_REST_SECONDS).max(MAX_REST_SECONDS),
   defaultCountMode: countModeSchema,
   soundEnabled: z.boolean(),
-  voiceEnabled: z.boolean(),
-  /** How often the count is spoken. Instructions follow `voiceEnabled` alone. */
+  speechEnabled: z.boolean(),
+  /** How often the count is spoken. Instructions follow `speechEnabled` alone. */
   spokenReps: z.enum(SPOKEN_REPS_OPTIONS),
   theme: z.enum(['system', 'light', 'dark']),
   remindersEnabled: z.boolean(),
@@ -39,7 +39,7 @@ export const DEFAULT_SETTINGS: Settings = {
   restSeconds: 60,
   defaultCountMode: 'tap',
   soundEnabled: true,
-  voiceEnabled: true,
+  speechEnabled: true,
   spokenReps: 'everyRep',
   theme: 'system',
   remindersEnabled: false,

@@ -13,7 +13,7 @@ const createDoneSnapshot = (localTime: string, overrides: Partial<WidgetSnapshot
   blocker: null,
   weekReps: 180,
   weekSessionCount: 3,
-  lockEndsAt: parseTime(localTime) + 24 * HOUR_MS,
+  cooldownEndsAt: parseTime(localTime) + 24 * HOUR_MS,
   updatedAt: parseTime(localTime),
   ...overrides,
 })
@@ -26,8 +26,8 @@ describe('buildWidgetEntries', () => {
   it.each([
     ['2027-01-10T23:59:59', { status: 'done', weekReps: 180, weekSessionCount: 3, streakWeeks: 3 }],
     ['2027-01-11T00:00:00', { status: 'restDay', weekReps: 0, weekSessionCount: 0, streakWeeks: 3 }],
-    ['2027-01-11T17:59:59', { status: 'restDay', lockEndsAt: parseTime('2027-01-11T18:00') }],
-    ['2027-01-11T18:00:00', { status: 'ready', lockEndsAt: null, streakWeeks: 3 }],
+    ['2027-01-11T17:59:59', { status: 'restDay', cooldownEndsAt: parseTime('2027-01-11T18:00') }],
+    ['2027-01-11T18:00:00', { status: 'ready', cooldownEndsAt: null, streakWeeks: 3 }],
     ['2027-01-17T23:59:59', { status: 'ready', streakWeeks: 3 }],
     ['2027-01-18T00:00:00', { status: 'ready', streakWeeks: 0 }],
     ['2028-01-01T00:00:00', { status: 'ready', weekReps: 0, streakWeeks: 0 }],
@@ -41,7 +41,7 @@ describe('buildWidgetEntries', () => {
     expect(findEntry(snapshot, '2027-01-11T00:00')).toMatchObject({ streakWeeks: 0, weekReps: 0 })
   })
 
-  it('measures the lock in elapsed time when daylight saving starts', () => {
+  it('measures the cooldown in elapsed time when daylight saving starts', () => {
     vi.stubEnv('TZ', 'America/New_York')
     const snapshot = createDoneSnapshot('2027-03-13T18:00')
     expect(findEntry(snapshot, '2027-03-14T18:59')?.status).toBe('restDay')
@@ -49,7 +49,7 @@ describe('buildWidgetEntries', () => {
     expect(findEntry(snapshot, '2027-03-15T00:00')).toMatchObject({ startsAt: Date.UTC(2027, 2, 15, 4), weekReps: 0 })
   })
 
-  it('is ready when the lock ends within a 25-hour day', () => {
+  it('is ready when the cooldown ends within a 25-hour day', () => {
     vi.stubEnv('TZ', 'America/New_York')
     const snapshot = createDoneSnapshot('2027-11-07T00:30')
     expect(findEntry(snapshot, '2027-11-07T23:29')?.status).toBe('done')
@@ -61,7 +61,7 @@ describe('buildWidgetEntries', () => {
     expect([...new Set(entries.map(({ status }) => status))]).toEqual(['done', 'restDay', 'proRequired'])
   })
 
-  it('emits one entry for a lock that ends at midnight', () => {
+  it('emits one entry for a cooldown that ends at midnight', () => {
     const startTimes = buildWidgetEntries(createDoneSnapshot('2027-01-04T00:00')).map(entry => entry.startsAt)
     expect(startTimes).toEqual(Array.from({ length: 16 }, (_, offset) => Date.UTC(2027, 0, 4 + offset)))
   })

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays'
 import { startOfDay } from 'date-fns/startOfDay'
 
 import { getAvailability, type Availability } from '../plan/availability'
-import { getLock } from '../plan/lock'
+import { getCooldown } from '../plan/cooldown'
 import { countStreakWeeks, SESSIONS_PER_STREAK_WEEK } from '../progress/streak'
 import { getWeekIndex, toLocalDate } from '../time/local-date'
 import type { WidgetSnapshot } from './widget-snapshot'
@@ -11,8 +11,8 @@ import type { WidgetSnapshot } from './widget-snapshot'
 export type WidgetEntry = {
   startsAt: number
   status: Availability
-  /** Null when no lock is running at `startsAt`. */
-  lockEndsAt: number | null
+  /** Null when no cooldown is running at `startsAt`. */
+  cooldownEndsAt: number | null
   streakWeeks: number
   weekReps: number
   weekSessionCount: number
@@ -35,18 +35,18 @@ export const getWidgetEntry = (snapshot: WidgetSnapshot, time: number): WidgetEn
   return {
     startsAt: time,
     status: getAvailability(snapshot, time),
-    lockEndsAt: getLock(snapshot.lockEndsAt, time)?.endsAt ?? null,
+    cooldownEndsAt: getCooldown(snapshot.cooldownEndsAt, time)?.endsAt ?? null,
     streakWeeks: countStreakWeeks(getFullWeekIndexes(snapshot, snapshotWeekIndex), weekIndex),
     weekReps: isSnapshotWeek ? snapshot.weekReps : 0,
     weekSessionCount: isSnapshotWeek ? snapshot.weekSessionCount : 0,
   }
 }
 
-/** Returns entries in ascending order for `updatedAt`, the end of the lock and each following local midnight. */
+/** Returns entries in ascending order for `updatedAt`, the end of the cooldown and each following local midnight. */
 export const buildWidgetEntries = (snapshot: WidgetSnapshot): WidgetEntry[] => {
-  const { updatedAt, lockEndsAt } = snapshot
+  const { updatedAt, cooldownEndsAt } = snapshot
   const startTimes = new Set([updatedAt])
-  if (lockEndsAt !== null && lockEndsAt > updatedAt) startTimes.add(lockEndsAt)
+  if (cooldownEndsAt !== null && cooldownEndsAt > updatedAt) startTimes.add(cooldownEndsAt)
   for (let dayOffset = 1; dayOffset <= TIMELINE_DAY_COUNT; dayOffset += 1) {
     startTimes.add(startOfDay(addDays(updatedAt, dayOffset)).getTime())
   }

@@ -3,9 +3,9 @@ import type { TranscriptEvent } from '@/mobile/domain/counting/counter-inputs'
 import type { CountingFailure } from '../counting-failure'
 
 export type SpeechListener = {
-  /** `utteranceIndex` increases across the recogniser's restarts. */
+  /** `utteranceIndex` increases across the recognizer's restarts. */
   onTranscript: (event: TranscriptEvent) => void
-  /** True once audio is being recognised; false while the recogniser is down and retrying. */
+  /** True once audio is being recognized; false while the recognizer is down and retrying. */
   onListeningChange: (isListening: boolean) => void
   onFailure: (failure: CountingFailure) => void
 }
@@ -13,7 +13,7 @@ export type SpeechListener = {
 /** The BCP 47 tags of one language, in order of preference. */
 type Locales = readonly [string, ...string[]]
 
-/** The recogniser uses the first of `locales` that it supports, and is biased toward `hintPhrases`. */
+/** The recognizer uses the first of `locales` that it supports, and is biased toward `hintPhrases`. */
 export type RecognitionRequest = { locales: Locales; hintPhrases: readonly string[] }
 
 /** 'pending': the system has queued the download, or shows a dialog of its own for it. */

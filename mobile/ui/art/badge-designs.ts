@@ -4,7 +4,7 @@ import { createCirclePath, createStarPath } from './geometry'
 
 export const BADGE_VIEW_BOX_SIZE = 96
 
-/** Paths are centred on the origin. */
+/** Paths are centered on the origin. */
 type BadgeDesign = { platePath: string; emblemPath: string; caption: string }
 
 // The plate identifies the badge's category, and the emblem identifies the badge.

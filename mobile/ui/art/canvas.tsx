@@ -27,7 +27,7 @@ export const IllustrationCanvas = ({ children }: { children: ReactNode }): React
 type RotatingLayerProps = { disc: Disc; angle: string | Animated.AnimatedInterpolation<string>; children: ReactNode }
 
 /**
- * Lies over a sibling `IllustrationCanvas`, with the same coordinates, and turns the part within `disc` about its centre.
+ * Lies over a sibling `IllustrationCanvas`, with the same coordinates, and turns the part within `disc` about its center.
  * A view's transform runs on the native driver, which an SVG attribute cannot.
  */
 export const RotatingLayer = ({ disc: [x, y, radius], angle, children }: RotatingLayerProps): ReactElement => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 
 import { FilledRect } from './primitives'
 
-/** A phone in portrait orientation, 38 by 76, centred on the origin. */
+/** A phone in portrait orientation, 38 by 76, centered on the origin. */
 export const Phone = (): ReactElement => (
   <>
     <FilledRect x={-19} y={-38} width={38} height={76} radius={8} color="text" />

@@ -47,7 +47,7 @@ export const FilledRect = ({ color, radius, ...bounds }: FilledRectProps): React
   <Rect {...bounds} rx={radius} fill={usePalette()[color]} />
 )
 
-/** `x` is the centre of the text and `y` is its baseline. */
+/** `x` is the center of the text and `y` is its baseline. */
 export const Label = ({ text, color, ...layout }: LabelProps): ReactElement => (
   <Text {...layout} fill={usePalette()[color]} fontFamily={FONT_FAMILIES.display} textAnchor="middle">
     {text}

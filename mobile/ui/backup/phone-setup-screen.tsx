@@ -14,12 +14,12 @@ import type { RootScreenProps } from '@/mobile/ui/root/routes'
 const HealthCard = (): ReactElement => {
   const { displayName } = useServices().healthStore
   const { healthSyncEnabled } = useSettings()
-  const { enableSync, isPending, refusalBanner } = useHealthOptIn()
+  const { enableSync, isPending, rejectionBanner } = useHealthOptIn()
   return (
     <Card>
       <Heading>{displayName}</Heading>
       <Paragraph>{t`Sync your next sessions, and put back any that you had synced before.`}</Paragraph>
-      {refusalBanner}
+      {rejectionBanner}
       {healthSyncEnabled ? (
         <SuccessBanner message={t`Sync is on.`} />
       ) : (

@@ -8,7 +8,7 @@ import { useRootNavigation } from '@/mobile/ui/root/routes'
 
 type Selection = { source: RestoreSource | null; selectionNumber: number }
 
-/** What the Restore screen shows. A picked file is not serialisable, so it cannot be a route parameter. */
+/** What the Restore screen shows. A picked file is not serializable, so it cannot be a route parameter. */
 export const selectionStore = createStore<Selection>(() => ({ source: null, selectionNumber: 0 }))
 
 type RestoreFlow = { previewSource: (source: RestoreSource) => void; pickBackup: () => void; isPicking: boolean }

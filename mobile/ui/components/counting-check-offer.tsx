@@ -8,7 +8,7 @@ import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 const useOfferFlag = (mode: HandsFreeMode): ReturnType<typeof useFlag> => useFlag(`${mode}CheckOffered`)
 
 /** Withdraws the offer for `mode` for good, once `hasUsedMode` is true. */
-export const useCheckOfferWithdrawal = (mode: HandsFreeMode, hasUsedMode: boolean): void => {
+export const useCheckOfferDismissal = (mode: HandsFreeMode, hasUsedMode: boolean): void => {
   const { isSet, setFlag } = useOfferFlag(mode)
   const withdrawOffer = useEffectEvent(setFlag)
   useEffect(() => {

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro'
 import { useState, type ReactElement, type ReactNode } from 'react'
 
-import { clampRepCount, MAX_REPS_PER_SET } from '@/mobile/domain/counting/rep-counter'
-import { repCountSchema } from '@/mobile/domain/schemas'
+import { clampReps, MAX_REPS_PER_SET } from '@/mobile/domain/counting/rep-counter'
+import { repsSchema } from '@/mobile/domain/schemas'
 import { MutationError } from '@/mobile/ui/data/query-gate'
 import { FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
 import { NumberField, Stepper } from '@/mobile/ui/ds/controls'
@@ -23,14 +23,14 @@ type RepEntryDialogProps = {
 }
 
 const parseReps = (text: string): number | undefined =>
-  /^\s*\d+\s*$/.test(text) ? repCountSchema.safeParse(Number(text)).data : undefined
+  /^\s*\d+\s*$/.test(text) ? repsSchema.safeParse(Number(text)).data : undefined
 
 export const RepEntryDialog = (props: RepEntryDialogProps): ReactElement => {
   const [text, setText] = useState(String(props.initialReps ?? ''))
   const [hasSubmitted, setHasSubmitted] = useState(false)
   const reps = parseReps(text)
 
-  const stepReps = (direction: number): void => setText(String(clampRepCount((reps ?? 0) + direction)))
+  const stepReps = (direction: number): void => setText(String(clampReps((reps ?? 0) + direction)))
 
   const submitReps = (): void => {
     setHasSubmitted(true)

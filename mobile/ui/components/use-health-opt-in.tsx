@@ -8,7 +8,7 @@ import { useServices } from '@/mobile/ui/data/services-context'
 import { useInlineMutation } from '@/mobile/ui/data/use-inline-mutation'
 import { ErrorBanner } from '@/mobile/ui/ds/surfaces'
 
-type HealthOptIn = { enableSync: (sessionId?: string) => void; isPending: boolean; refusalBanner: ReactNode }
+type HealthOptIn = { enableSync: (sessionId?: string) => void; isPending: boolean; rejectionBanner: ReactNode }
 
 export const HealthAccessError = ({ error }: { error: unknown }): ReactNode => {
   const { healthStore } = useServices()
@@ -21,6 +21,6 @@ export const useHealthOptIn = (): HealthOptIn => {
   return {
     enableSync: sessionId => mutate({ sessionId }),
     isPending,
-    refusalBanner: <HealthAccessError error={error} />,
+    rejectionBanner: <HealthAccessError error={error} />,
   }
 }

@@ -5,7 +5,7 @@ import { useApi } from '@/mobile/ui/data/api-context'
 import { describeError, getErrorCode } from '@/mobile/ui/data/error-text'
 import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { showErrorToast } from '@/mobile/ui/ds/surfaces'
-import { showAboveHome, useRootNavigation } from '@/mobile/ui/root/routes'
+import { resetStackToScreen, useRootNavigation } from '@/mobile/ui/root/routes'
 
 /** Opens the workout, or the paywall when the API refuses a plan session for lack of Pro. */
 export const useStartSession = (): { startSession: (request: SessionRequest) => void; isStarting: boolean } => {
@@ -13,7 +13,7 @@ export const useStartSession = (): { startSession: (request: SessionRequest) => 
   const { mutate, isPending } = useMutation(
     useApi().workout.startSession.mutationOptions({
       ...NO_ERROR_TOAST,
-      onSuccess: params => showAboveHome('Workout', params),
+      onSuccess: params => resetStackToScreen('Workout', params),
       onError: error => {
         if (getErrorCode(error) === 'proRequired') navigation.navigate('Paywall', { intent: 'workout' })
         else showErrorToast(describeError(error))

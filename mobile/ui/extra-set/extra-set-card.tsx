@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { ActionRow } from '@/mobile/ui/ds/controls'
 import { Card } from '@/mobile/ui/ds/surfaces'
-import { showAboveHome } from '@/mobile/ui/root/routes'
+import { resetStackToScreen } from '@/mobile/ui/root/routes'
 
 import { ExtraSetDialog } from './extra-set-dialog'
 
@@ -21,7 +21,7 @@ export const ExtraSetCard = (): ReactElement => {
       <ActionRow
         label={t`Extra set`}
         description={t`Any number of reps, outside your plan`}
-        onPress={() => (extraSet ? showAboveHome('Workout', { sessionId: extraSet.id }) : setIsDialogOpen(true))}
+        onPress={() => (extraSet ? resetStackToScreen('Workout', { sessionId: extraSet.id }) : setIsDialogOpen(true))}
       />
       {isDialogOpen && isFocused && (
         <ExtraSetDialog runningSession={extraSet ? null : activeSession} onClose={() => setIsDialogOpen(false)} />

@@ -14,7 +14,7 @@ import { DangerButton, FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
 import { Dialog } from '@/mobile/ui/ds/modals'
 import { InfoBanner } from '@/mobile/ui/ds/surfaces'
 import { Paragraph } from '@/mobile/ui/ds/typography'
-import { showAboveHome } from '@/mobile/ui/root/routes'
+import { resetStackToScreen } from '@/mobile/ui/root/routes'
 
 /** Only one session runs at a time, so starting ends `runningSession`. */
 type ExtraSetDialogProps = { runningSession: TodayOverview['activeSession']; onClose: () => void }
@@ -36,7 +36,7 @@ export const ExtraSetDialog = ({ runningSession, onClose }: ExtraSetDialogProps)
     },
     onSuccess: params => {
       onClose()
-      showAboveHome('Workout', params)
+      resetStackToScreen('Workout', params)
     },
   })
   const StartButton = runningSession ? DangerButton : FilledButton

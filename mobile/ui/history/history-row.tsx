@@ -17,7 +17,7 @@ import { Row, SpreadRow } from '@/mobile/ui/ds/layout'
 import { Emphasis, Footnote, Icon, Overline } from '@/mobile/ui/ds/typography'
 import { useRootNavigation } from '@/mobile/ui/root/routes'
 
-import { getHistoryMarks, LabelledMark } from './history-marks'
+import { getHistoryMarks, LabeledMark } from './history-marks'
 
 type HistoryRowProps = ApiOutputs['history']['listSessions']['entries'][number] & {
   onDelete: (sessionId: string) => void
@@ -56,7 +56,7 @@ export const HistoryRow = memo(({ onDelete, ...entry }: HistoryRowProps) => {
           <SpreadRow>
             <Footnote>{dateText}</Footnote>
             <SpreadRow style={styles.group}>
-              {entry.isRecord && <LabelledMark mark="record" />}
+              {entry.isRecord && <LabeledMark mark="record" />}
               <Overline color={status.color}>{status.label}</Overline>
             </SpreadRow>
           </SpreadRow>

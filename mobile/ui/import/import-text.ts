@@ -4,7 +4,7 @@ import { match } from 'ts-pattern'
 import type { SkipReason } from '@/mobile/domain/import/extract-workouts'
 import type { FileFormat } from '@/mobile/domain/import/file-formats'
 import type { WorkoutSummary } from '@/mobile/domain/import/file-workout'
-import { ImportRefusal, MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from '@/mobile/domain/import/import-refusal'
+import { ImportError, MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from '@/mobile/domain/import/import-error'
 import { MAX_WORKOUT_REPS } from '@/mobile/domain/import/past-workout'
 import type { Exercise } from '@/mobile/domain/import/source-rows'
 import type { Column } from '@/mobile/domain/import/table'
@@ -37,7 +37,7 @@ export const getSkipReasonNames = (): Record<SkipReason, string> => ({
   notASet: t`A note or a rest timer`,
 })
 
-const describeRefusal = ({ code, rowNumber }: ImportRefusal): string =>
+const describeImportErrorCode = ({ code, rowNumber }: ImportError): string =>
   match(code)
     .with('tooLarge', () => t`It’s larger than ${MAX_IMPORT_MEGABYTES} MB. Split it into smaller files.`)
     .with('tooManyRows', () =>
@@ -74,7 +74,7 @@ const describeRefusal = ({ code, rowNumber }: ImportRefusal): string =>
     .exhaustive()
 
 export const describeImportError = (error: unknown): string =>
-  error instanceof ImportRefusal ? describeRefusal(error) : describeError(error)
+  error instanceof ImportError ? describeImportErrorCode(error) : describeError(error)
 
 const MAX_CELL_LENGTH = 60
 

@@ -15,7 +15,7 @@ import type { ImportFlow, PreviewStep } from './use-import-flow'
 
 export type PreviewProps = { flow: ImportFlow; step: PreviewStep }
 
-export const TakenCard = ({ flow, step: { source, answers } }: PreviewProps): ReactElement => {
+export const IncludedCard = ({ flow, step: { source, answers } }: PreviewProps): ReactElement => {
   const now = useToday().computedAt
   return (
     <Card>
@@ -36,7 +36,7 @@ export const TakenCard = ({ flow, step: { source, answers } }: PreviewProps): Re
   )
 }
 
-export const LeftOutCard = ({ flow, step }: PreviewProps): ReactElement => {
+export const ExcludedCard = ({ flow, step }: PreviewProps): ReactElement => {
   const rowsByReason = useMemo(() => groupItems(step.skippedRows, ({ reason }) => reason), [step.skippedRows])
   const { isTransposed } = step.source.table
   return (

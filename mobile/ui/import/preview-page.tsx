@@ -12,7 +12,7 @@ import { Footnote, Heading, Paragraph } from '@/mobile/ui/ds/typography'
 
 import { ChoiceList } from './choice-list'
 import { getFormatNames } from './import-text'
-import { LeftOutCard, TakenCard, type PreviewProps } from './preview-details'
+import { ExcludedCard, IncludedCard, type PreviewProps } from './preview-details'
 import { SummaryCard } from './summary-card'
 
 const getOverlapTexts = (): Record<OverlapChoice, { label: string; describeReps: (reps: number) => string }> => ({
@@ -41,7 +41,7 @@ export const PreviewPage = ({ flow, step }: PreviewProps): ReactElement => {
     ) : (
       <FilledButton
         label={plural(sessionCount, { one: 'Import # workout', other: 'Import # workouts' })}
-        onPress={() => flow.storeWorkouts(step, overlapChoice)}
+        onPress={() => flow.saveWorkouts(step, overlapChoice)}
       />
     )
   }
@@ -100,8 +100,8 @@ export const PreviewPage = ({ flow, step }: PreviewProps): ReactElement => {
           />
         </Stack>
       )}
-      <TakenCard flow={flow} step={step} />
-      <LeftOutCard flow={flow} step={step} />
+      <IncludedCard flow={flow} step={step} />
+      <ExcludedCard flow={flow} step={step} />
       <Footnote>{t`Imported workouts count for your totals, charts and level. Your plan, streak and best set stay as they are.`}</Footnote>
     </Page>
   )

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { MAX_IMPORT_MEGABYTES } from '@/mobile/domain/import/import-refusal'
+import { MAX_IMPORT_MEGABYTES } from '@/mobile/domain/import/import-error'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { Card, ErrorBanner } from '@/mobile/ui/ds/surfaces'

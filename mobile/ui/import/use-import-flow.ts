@@ -43,7 +43,7 @@ export type ImportFlow = {
   openStep: (step: ImportStep) => void
   closeStep: () => void
   submitAnswers: (step: QuestionStep, answers: ImportAnswers) => void
-  storeWorkouts: (step: PreviewStep, overlapChoice: OverlapChoice) => void
+  saveWorkouts: (step: PreviewStep, overlapChoice: OverlapChoice) => void
 }
 
 /** The steps from a picked file to a stored import, as a stack. A failed task leaves the stack as it was. */
@@ -122,7 +122,7 @@ export const useImportFlow = (): ImportFlow => {
         const previewIndex = steps.findIndex(({ name }) => name === 'preview')
         return [...(previewIndex >= 0 ? steps.slice(0, previewIndex) : steps), nextStep]
       }),
-    storeWorkouts: ({ workouts }, overlapChoice) =>
+    saveWorkouts: ({ workouts }, overlapChoice) =>
       runTask(async () => {
         const request = {
           importId: appHost.generateUuid(),

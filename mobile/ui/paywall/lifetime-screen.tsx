@@ -8,16 +8,16 @@ import { InfoBanner, SuccessBanner } from '@/mobile/ui/ds/surfaces'
 import { Paragraph } from '@/mobile/ui/ds/typography'
 import type { RootScreenProps } from '@/mobile/ui/root/routes'
 
+import { RenewalBanner } from './billing-banners'
 import { LegalLinks } from './legal-links'
 import { PurchaseForm } from './purchase-form'
-import { RenewalBanner } from './store-banners'
+import { useBillingStatus } from './use-billing-status'
 import { useManageSubscription } from './use-manage-subscription'
-import { useStoreStatus } from './use-store-status'
 
 /** A subscriber's way to Lifetime. Neither store lets an app cancel a subscription, so it leads to their settings. */
 export const LifetimeScreen = ({ navigation }: RootScreenProps<'Lifetime'>): ReactElement => {
   const { product, proStatus } = useToday().access
-  const { isSubscriptionRenewing } = useStoreStatus()
+  const { isSubscriptionRenewing } = useBillingStatus()
   const manageProps = useManageSubscription()
   const header = <PageHeader title={t`Switch to Lifetime`} subtitle="Upfold Pro" onBack={navigation.goBack} />
 

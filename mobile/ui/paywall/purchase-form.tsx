@@ -6,17 +6,17 @@ import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
 import { Stack } from '@/mobile/ui/ds/layout'
 import { ErrorBanner, Spinner } from '@/mobile/ui/ds/surfaces'
 
+import { PendingPurchaseBanner, PurchaseOutcome } from './billing-banners'
 import { ProductOption } from './product-option'
 import { getProductTexts } from './product-text'
-import { PendingPurchaseBanner, PurchaseOutcome } from './store-banners'
+import { useBillingStatus } from './use-billing-status'
 import { useProducts } from './use-products'
 import { usePurchase } from './use-purchase'
-import { useStoreStatus } from './use-store-status'
 
 export const PurchaseForm = ({ productIds }: { productIds: readonly ProductId[] }): ReactElement => {
   const products = useProducts(productIds)
   const { attempt, dismissAttempt, buyProduct } = usePurchase()
-  const { pendingProduct } = useStoreStatus()
+  const { pendingProduct } = useBillingStatus()
   const [selectedId, setSelectedId] = useState(attempt?.variables?.productId ?? 'yearly')
   const [arePricesRequested, setPricesRequested] = useState(false)
   const isBuying = attempt?.status === 'pending'

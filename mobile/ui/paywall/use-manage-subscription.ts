@@ -8,7 +8,7 @@ import { useServices } from '@/mobile/ui/data/services-context'
 export const useManageSubscription = (): { label: string; isBusy: boolean; onPress: () => void } => {
   const { billing } = useServices()
   const { mutate, isPending } = useMutation({
-    mutationFn: () => billing.openSubscriptionSettings().catch(rethrowAs('storeUnreachable')),
+    mutationFn: () => billing.openSubscriptionSettings().catch(rethrowAs('billingUnreachable')),
   })
   return { label: t`Manage subscription`, isBusy: isPending, onPress: () => mutate() }
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native'
 type BarSelectorProps = { labels: string[]; onSelect: (index: number) => void }
 
 /**
- * Covers a bar chart with one labelled slot for each bar. A month's bars are narrower than a finger, so the selection
+ * Covers a bar chart with one labeled slot for each bar. A month's bars are narrower than a finger, so the selection
  * follows a touch that slides sideways. A vertical drag still scrolls the page.
  */
 export const BarSelector = ({ labels, onSelect }: BarSelectorProps): ReactElement => {

@@ -18,7 +18,7 @@ const PLOT = { top: 22, bottom: 152, left: 32, rightInset: 8 }
 const LABEL_HEIGHT = 14
 /** Markers that are closer than this horizontally would merge. */
 const MIN_MARKER_SPACING = 8
-/** A date further from today is labelled with its year. */
+/** A date further from today is labeled with its year. */
 const MAX_DAY_LABEL_DISTANCE_DAYS = 330
 
 type ChartProps = { plot: BestSetPlot; today: LocalDate }

@@ -20,7 +20,7 @@ const MAX_BAR_HEIGHT = 118
 const MIN_BAR_HEIGHT = 3
 const BAR_WIDTH_FRACTION = 0.64
 const UNSELECTED_OPACITY = 0.25
-/** A label centred nearer than this to an edge, in percent of the width, is aligned to that edge instead. */
+/** A label centered nearer than this to an edge, in percent of the width, is aligned to that edge instead. */
 const EDGE_MARGIN_PER_CHARACTER = 1.5
 
 const getBarHeight = (reps: number, maxReps: number): number =>

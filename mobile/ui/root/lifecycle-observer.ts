@@ -20,12 +20,12 @@ type Observation = { time: number; today: TodayOverview }
 
 /** A new hour covers midnight, the end of the entitlement cache and the start of a long absence. */
 const hasPassedDeadline = (
-  { time, today: { lock, activeSession, streakDeadline } }: Observation,
+  { time, today: { cooldown, activeSession, streakDeadline } }: Observation,
   now: number
 ): boolean =>
   now < time ||
   !isSameHour(now, time) ||
-  [lock?.endsAt, streakDeadline, activeSession && getExpiryTime(activeSession, now)].some(
+  [cooldown?.endsAt, streakDeadline, activeSession && getExpiryTime(activeSession, now)].some(
     deadline => deadline && now > deadline
   )
 

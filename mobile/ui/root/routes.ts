@@ -37,9 +37,9 @@ export const isWorkoutOpen = (): boolean =>
   navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Workout'
 
 /** Leaves the tabs as they are and shows one screen above them. The key makes a repeated call change nothing. */
-export const showAboveHome = (name: 'Workout' | 'Summary', params: { sessionId: string }): void => {
+export const resetStackToScreen = (name: 'Workout' | 'Summary', params: { sessionId: string }): void => {
   const state = navigationRef.getRootState()
-  if (!state) throw new Error(`showAboveHome("${name}") was called before the navigator was ready`)
+  if (!state) throw new Error(`resetStackToScreen("${name}") was called before the navigator was ready`)
   const routes = [...state.routes.slice(0, 1), { key: `${name}-${params.sessionId}`, name, params }]
   navigationRef.resetRoot({ ...state, index: 1, routes })
 }

@@ -15,7 +15,7 @@ import { SettingsSection } from './settings-section'
 
 const HealthSyncToggle = (): ReactElement => {
   const { displayName } = useServices().healthStore
-  const { enableSync, refusalBanner } = useHealthOptIn()
+  const { enableSync, rejectionBanner } = useHealthOptIn()
   const optOut = useMutation(useApi().health.disableSync.mutationOptions())
   return (
     <>
@@ -25,7 +25,7 @@ const HealthSyncToggle = (): ReactElement => {
         value={useSettings().healthSyncEnabled}
         onChange={isEnabled => (isEnabled ? enableSync() : optOut.mutate())}
       />
-      {refusalBanner}
+      {rejectionBanner}
     </>
   )
 }

@@ -5,11 +5,11 @@ import { useToday } from '@/mobile/ui/data/use-today'
 import { BorderedButton } from '@/mobile/ui/ds/buttons'
 import { ActionRow } from '@/mobile/ui/ds/controls'
 import { Emphasis } from '@/mobile/ui/ds/typography'
+import { PendingPurchaseBanner, RenewalBanner } from '@/mobile/ui/paywall/billing-banners'
 import { describeAccess } from '@/mobile/ui/paywall/product-text'
-import { PendingPurchaseBanner, RenewalBanner } from '@/mobile/ui/paywall/store-banners'
+import { useBillingStatus } from '@/mobile/ui/paywall/use-billing-status'
 import { useManageSubscription } from '@/mobile/ui/paywall/use-manage-subscription'
 import { useRestorePurchases } from '@/mobile/ui/paywall/use-restore-purchases'
-import { useStoreStatus } from '@/mobile/ui/paywall/use-store-status'
 import { useRootNavigation } from '@/mobile/ui/root/routes'
 
 import { SettingsSection } from './settings-section'
@@ -18,7 +18,7 @@ export const ProSection = (): ReactElement => {
   const navigation = useRootNavigation()
   const { access } = useToday()
   const { restorePurchases, isRestoring, restoreBanner } = useRestorePurchases()
-  const { pendingProduct, isSubscriptionRenewing } = useStoreStatus()
+  const { pendingProduct, isSubscriptionRenewing } = useBillingStatus()
   const isActive = access.proStatus === 'active'
   const isLifetime = access.product === 'lifetime'
   return (

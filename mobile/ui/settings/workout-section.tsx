@@ -28,10 +28,10 @@ export const WorkoutSection = (): ReactElement => {
       <ToggleRow
         label={t`Spoken cues`}
         description={t`A voice calls out reps, sets and rests`}
-        value={settings.voiceEnabled}
-        onChange={voiceEnabled => updateSettings({ voiceEnabled })}
+        value={settings.speechEnabled}
+        onChange={speechEnabled => updateSettings({ speechEnabled })}
       />
-      {settings.voiceEnabled && (
+      {settings.speechEnabled && (
         <Stack gap="sm">
           <Overline>{t`Reps called out`}</Overline>
           <RadioGroup

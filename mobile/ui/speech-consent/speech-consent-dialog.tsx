@@ -15,7 +15,7 @@ import { Footnote, Paragraph } from '@/mobile/ui/ds/typography'
 import { getConsentNotSavedText, useNetworkSpeechConsent } from './use-network-speech-consent'
 
 type SpeechConsentDialogProps = {
-  /** Voice counting can be started again: the model was downloaded, or the trainee allowed the network recogniser. */
+  /** Voice counting can be started again: the model was downloaded, or the trainee allowed the network recognizer. */
   onReady: () => void
   onClose: () => void
 }

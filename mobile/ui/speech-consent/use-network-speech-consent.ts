@@ -9,10 +9,10 @@ export const getConsentNotSavedText = (): string =>
 
 /** Gives (true) or withdraws (false) the consent. Unlike a prompt's flag, it takes effect only once it is stored. */
 export const useNetworkSpeechConsent = (): UseMutationResult<void, Error, boolean> => {
-  const { flagStore } = useServices()
+  const { flagStorage } = useServices()
   return useMutation({
     mutationFn: (isAllowed: boolean) =>
-      isAllowed ? flagStore.setFlag('networkSpeechAllowed') : flagStore.clearFlag('networkSpeechAllowed'),
+      isAllowed ? flagStorage.setFlag('networkSpeechAllowed') : flagStorage.clearFlag('networkSpeechAllowed'),
     ...NO_ERROR_TOAST,
   })
 }

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock'
 import type { ReactElement } from 'react'
 
 import type { Session } from '@/mobile/domain/session/session'
-import { describeUnlock } from '@/mobile/text/lock-text'
+import { describeReadyTime } from '@/mobile/text/cooldown-text'
 import { NextSets } from '@/mobile/ui/components/next-sets'
 import { formatColumnRange, formatPlanTitle, getColumnName } from '@/mobile/ui/components/plan-text'
 import { useToday } from '@/mobile/ui/data/use-today'
@@ -22,14 +22,14 @@ const Placement = ({ column }: { column: number }): ReactElement => (
 )
 
 const StartTime = (): ReactElement => {
-  const { lock, access, computedAt } = useToday()
+  const { cooldown, access, computedAt } = useToday()
   return (
     <>
-      {(lock || access.canStartPlanSession) && (
+      {(cooldown || access.canStartPlanSession) && (
         <Row gap="sm">
           <Icon glyph={Clock} color="accentGraphic" size={16} />
           <Footnote color="text">
-            {lock ? describeUnlock(lock, computedAt) : t`It’s open as soon as you feel rested.`}
+            {cooldown ? describeReadyTime(cooldown, computedAt) : t`It’s open as soon as you feel rested.`}
           </Footnote>
         </Row>
       )}

@@ -63,13 +63,13 @@ export const ScheduleQuestion = (): ReactElement => {
 
 export const HealthQuestion = ({ session }: { session: Session }): ReactElement => {
   const { displayName } = useServices().healthStore
-  const { enableSync, isPending, refusalBanner } = useHealthOptIn()
+  const { enableSync, isPending, rejectionBanner } = useHealthOptIn()
   const { setFlag: markAnswered } = useFlag('healthOfferAnswered')
   return (
     <HighlightCard>
       <Heading>{t`Save to ${displayName}?`}</Heading>
       <Paragraph>{t`Upfold can add this workout and the next ones, with their time and reps.`}</Paragraph>
-      {refusalBanner}
+      {rejectionBanner}
       <BorderedButton label={t`Turn on sync`} isBusy={isPending} onPress={() => enableSync(session.id)} />
       <LinkButton label={t`Not now`} onPress={markAnswered} />
     </HighlightCard>

@@ -7,7 +7,7 @@ import { RepEntryDialog } from '@/mobile/ui/components/rep-entry-dialog'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
-import { showAboveHome } from '@/mobile/ui/root/routes'
+import { resetStackToScreen } from '@/mobile/ui/root/routes'
 
 export const TypedResultDialog = ({ kind, onClose }: { kind: TestKind; onClose: () => void }): ReactElement => {
   const [sessionId] = useState(useServices().appHost.generateUuid)
@@ -16,7 +16,7 @@ export const TypedResultDialog = ({ kind, onClose }: { kind: TestKind; onClose: 
       ...NO_ERROR_TOAST,
       onSuccess: params => {
         onClose()
-        showAboveHome('Summary', params)
+        resetStackToScreen('Summary', params)
       },
     })
   )

@@ -11,8 +11,8 @@ import { Card, IllustrationFrame } from '@/mobile/ui/ds/surfaces'
 import { Footnote, LargeHeading, RichParagraph } from '@/mobile/ui/ds/typography'
 import { AccessNote } from '@/mobile/ui/paywall/access-note'
 
+import { CooldownCard } from './cooldown-card'
 import { CountModeButton } from './count-mode-button'
-import { LockCard } from './lock-card'
 import { ResumeCard } from './resume-card'
 
 const PlanCompleteCard = (): ReactElement => (
@@ -49,5 +49,9 @@ const StartCard = ({ today }: { today: TodayOverview }): ReactElement => {
 export const SessionCard = ({ today }: { today: TodayOverview }): ReactElement => {
   if (today.activeSession) return <ResumeCard session={today.activeSession} />
   if (today.plan.phase === 'complete') return <PlanCompleteCard />
-  return today.lock ? <LockCard lock={today.lock} now={today.computedAt} /> : <StartCard today={today} />
+  return today.cooldown ? (
+    <CooldownCard cooldown={today.cooldown} now={today.computedAt} />
+  ) : (
+    <StartCard today={today} />
+  )
 }

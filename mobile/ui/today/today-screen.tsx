@@ -20,7 +20,7 @@ export const TodayScreen = (): ReactElement => {
   const { plan, offer, bestSetReps } = today
   const offerCard = offer && <OfferCard key={offer.key} offer={offer} />
   // An offer that changes the next workout comes before Start; any other follows the day's status.
-  const isOfferFirst = plan.phase !== 'complete' && !today.lock
+  const isOfferFirst = plan.phase !== 'complete' && !today.cooldown
   return (
     <Page>
       <PageHeader title={t`Today`} subtitle={formatFullDate(today.computedAt)} />

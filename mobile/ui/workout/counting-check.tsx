@@ -5,7 +5,7 @@ import { useStore } from 'zustand'
 
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
 import { getCountModeContents } from '@/mobile/ui/components/count-modes'
-import { useCheckOfferWithdrawal } from '@/mobile/ui/components/counting-check-offer'
+import { useCheckOfferDismissal } from '@/mobile/ui/components/counting-check-offer'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
 import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
@@ -71,7 +71,7 @@ const CheckAttempt = ({ mode, failedModes, onRetry, onDone, onCancel }: CheckAtt
   const settings = useSettings()
   const runtime = useRuntime(reduceCountingCheck, () => createCheckState({ mode, failedModes, settings }))
   useVisibilityEvents(runtime.sendEvent)
-  useCheckOfferWithdrawal(mode, true)
+  useCheckOfferDismissal(mode, true)
   const state = useStore(runtime.store)
   const { outcome, repCount } = state
   const { instructions, SetupIllustration } = getCountModeContents()[mode]

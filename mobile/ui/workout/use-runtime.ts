@@ -22,7 +22,7 @@ export const useVisibilityEvents = (sendEvent: (event: DeviceEvent) => void): vo
   useEffect(() => {
     sendEvent({ type: 'VisibilityChanged', visibility: 'foreground' })
     const subscription = AppState.addEventListener('change', appState =>
-      // iOS is "inactive" under the control centre or a permission dialog, where it still shows no notification.
+      // iOS is "inactive" under the control center or a permission dialog, where it still shows no notification.
       sendEvent({ type: 'VisibilityChanged', visibility: appState === 'background' ? 'background' : 'foreground' })
     )
     return () => {

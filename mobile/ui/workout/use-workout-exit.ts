@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent } from 'react'
 import { getTotalReps } from '@/mobile/domain/session/session'
 import { refreshQueries } from '@/mobile/ui/data/query-client'
 import { showSuccessToast } from '@/mobile/ui/ds/surfaces'
-import { showAboveHome, useRootNavigation } from '@/mobile/ui/root/routes'
+import { resetStackToScreen, useRootNavigation } from '@/mobile/ui/root/routes'
 
 import { useWorkout, useWorkoutState } from './workout-context'
 
@@ -23,7 +23,7 @@ export const useWorkoutExit = (): void => {
     await refreshQueries(queryClient)
     if (!navigation.isFocused()) return
     const { session } = store.getState()
-    if (exitReason === 'completed') return showAboveHome('Summary', { sessionId: session.id })
+    if (exitReason === 'completed') return resetStackToScreen('Summary', { sessionId: session.id })
     navigation.popToTop()
     const totalReps = getTotalReps(session)
     if (exitReason === 'abandoned' && totalReps > 0) {

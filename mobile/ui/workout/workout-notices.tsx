@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { SPACING } from '@/mobile/theme/tokens'
-import { CountingCheckOffer, useCheckOfferWithdrawal } from '@/mobile/ui/components/counting-check-offer'
+import { CountingCheckOffer, useCheckOfferDismissal } from '@/mobile/ui/components/counting-check-offer'
 import { describeError } from '@/mobile/ui/data/error-text'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { ErrorBanner, InfoBanner } from '@/mobile/ui/ds/surfaces'
@@ -63,7 +63,7 @@ const HandsFreeNotice = ({ mode }: { mode: HandsFreeMode }): ReactElement | null
   const isSetRunning = useWorkoutState(selectIsSetRunning)
   const problem = useWorkoutState(state => state.problem)
   const hasCountedRep = useWorkoutState(state => state.hasCountedRep)
-  useCheckOfferWithdrawal(mode, hasCountedRep)
+  useCheckOfferDismissal(mode, hasCountedRep)
 
   if (isPaused) {
     return (

@@ -33,7 +33,7 @@ export const TodayWidget = ({ content, theme }: TodayWidgetProps, environment: W
 
   const palette = theme.palettes[environment.colorScheme ?? 'dark']
   const size = environment.widgetFamily === 'systemMedium' ? 'medium' : 'small'
-  // A tinted home screen keeps only the opacity of each colour.
+  // A tinted home screen keeps only the opacity of each color.
   const trackOpacity = (environment.widgetRenderingMode ?? 'fullColor') === 'fullColor' ? 1 : 0.3
   // iOS 16 has neither content margins nor container backgrounds.
   const containerModifiers = environment.widgetContentMargins

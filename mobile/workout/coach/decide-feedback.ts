@@ -77,7 +77,7 @@ const listModeSentences = (state: WorkoutState): Sentence[] => {
 }
 
 const announceReadiness = (state: WorkoutState): Feedback => ({
-  cue: state.settings.voiceEnabled ? undefined : 'restEnded',
+  cue: state.settings.speechEnabled ? undefined : 'restEnded',
   ...saySentences(
     'instruction',
     getModeSentences()[selectCountMode(state)].ready,
@@ -166,7 +166,7 @@ export const decideFeedback = (state: WorkoutState, event: CoachEvent, isScreenR
       saySentences('instruction', describeCount(state) || t`Count from one in each set.`)
     )
     .with({ type: 'ReminderDue' }, () => ({
-      cue: state.problem || !state.settings.voiceEnabled ? 'warning' : undefined,
+      cue: state.problem || !state.settings.speechEnabled ? 'warning' : undefined,
       ...saySentences(state.problem ? 'priority' : 'instruction', ...describeReminder(state)),
     }))
     .with({ type: 'FinishImminent' }, () => ({

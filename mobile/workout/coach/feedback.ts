@@ -32,11 +32,11 @@ export const applyFeedback = <State extends DeviceState & { settings: Settings }
   { cue, haptic = cue, utterance, isDeferred = false }: Feedback,
   { isScreenReaderEnabled }: EventContext
 ): Transition<State> => {
-  const { soundEnabled, voiceEnabled } = state.settings
+  const { soundEnabled, speechEnabled } = state.settings
   const effects: Effect[] = []
   if (haptic) effects.push({ type: 'playHaptic', cue: haptic })
   if (cue && soundEnabled) effects.push({ type: 'playSound', cue, isDeferred })
-  if (utterance === undefined || !(voiceEnabled || isScreenReaderEnabled)) return { state, effects }
+  if (utterance === undefined || !(speechEnabled || isScreenReaderEnabled)) return { state, effects }
   effects.push(utterance ? { type: 'speakUtterance', utterance, isDeferred } : { type: 'stopSpeech' })
   return { state: { ...state, speechKind: utterance && utterance.kind }, effects }
 }

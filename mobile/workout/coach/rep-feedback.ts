@@ -57,7 +57,7 @@ export const decideRepFeedback = (
     return { cue: 'goal', isDeferred, ...saySentences('priority', t`${{ goalReps: GOAL_REPS }} in a row! You did it!`) }
   }
 
-  const { voiceEnabled, spokenReps } = state.settings
+  const { speechEnabled, spokenReps } = state.settings
   const interval = SPOKEN_REP_INTERVALS[spokenReps]
   const canSpeak = state.speechKind !== 'priority'
   const remark = isRep ? findRemark(state, previousCount) : null
@@ -65,7 +65,7 @@ export const decideRepFeedback = (
   const isNumberRedundant =
     countMode === 'voice' || isScreenReaderEnabled || (countMode !== 'tap' && remark?.text === null)
   const isNumberDue = Math.floor(repCount / interval) !== Math.floor(previousCount / interval)
-  const isNumberSpoken = canSpeak && voiceEnabled && isNumberDue && !isNumberRedundant
+  const isNumberSpoken = canSpeak && speechEnabled && isNumberDue && !isNumberRedundant
   const remarkText = canSpeak && remark && remark.text
   const cue = remark?.cue ?? (isRep && !isNumberSpoken ? 'rep' : undefined)
   const feedback = { cue, haptic: cue ?? 'rep', isDeferred }

@@ -1,4 +1,4 @@
-import { clampRepCount } from '@/mobile/domain/counting/rep-counter'
+import { clampReps } from '@/mobile/domain/counting/rep-counter'
 import { isTapAccepted } from '@/mobile/domain/counting/tap-debounce'
 import type { SessionCommand } from '@/mobile/domain/session/session.commands'
 
@@ -27,7 +27,7 @@ export const touchCounter = (step: Step): Step => {
   if (state.isPaused) return resumeFromPause(touched)
   const countMode = selectCountMode(state)
   if (countMode === 'motion' || (countMode === 'camera' && state.isPlacingPhone)) return step
-  return recordCount(touched, clampRepCount(selectRepCount(state) + 1))
+  return recordCount(touched, clampReps(selectRepCount(state) + 1))
 }
 
 /** Exploring the screen with a screen reader takes longer than any timeout, so then only a rep restores the lock. */

@@ -1,6 +1,6 @@
 import { match } from 'ts-pattern'
 
-import { clampRepCount } from '@/mobile/domain/counting/rep-counter'
+import { clampReps } from '@/mobile/domain/counting/rep-counter'
 import type { VoiceCommand } from '@/mobile/domain/counting/voice/voice-language'
 import type { CountingFailure } from '@/mobile/services/counting-failure'
 
@@ -46,7 +46,7 @@ export const applySourceReport = (step: Step, status: Partial<SourceStatus>): St
   return recordCount(updateState(reported, IN_POSITION_STATE), source.repCount)
 }
 
-export const undoRep = (step: Step): Step => recordCount(step, clampRepCount(selectRepCount(step.state) - 1))
+export const undoRep = (step: Step): Step => recordCount(step, clampReps(selectRepCount(step.state) - 1))
 
 export const applyVoiceCommand = (step: Step, command: VoiceCommand): Step => {
   if (step.state.devices.sourceMode !== 'voice') return step

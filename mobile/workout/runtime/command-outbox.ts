@@ -7,7 +7,7 @@ import { runAfterFrame } from './run-after-frame'
 
 const RETRY_DELAY_MS = 2000
 
-const REFUSAL_CODES: (ErrorCode | undefined)[] = ['sessionNotFound', 'invalidInput']
+const PERMANENT_ERROR_CODES: (ErrorCode | undefined)[] = ['sessionNotFound', 'invalidInput']
 
 type CommandOutbox = {
   enqueueWrite: (write: Write) => void
@@ -50,7 +50,7 @@ export const createCommandOutbox = (client: ApiClient, sendEvent: (event: Device
       const storedSession = await client.workout.getSession.query({ sessionId })
       if (serializeResult(storedSession) === serializeResult(expectedSession)) refusal = null
     } catch (error) {
-      if (!REFUSAL_CODES.includes(findAppError(error)?.code)) throw error
+      if (!PERMANENT_ERROR_CODES.includes(findAppError(error)?.code)) throw error
       refusal = error
     }
   }

@@ -28,7 +28,7 @@ export type SourceStatus = {
   repCount: number
   /** The source hears or sees the trainee. */
   isTracking: boolean
-  /** The count rests on a partial result that the recogniser can still revise. */
+  /** The count rests on a partial result that the recognizer can still revise. */
   isProvisional: boolean
   heardText: string
   /** Numbers rejected since the last rep. */

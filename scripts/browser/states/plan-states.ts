@@ -1,10 +1,18 @@
 import { advanceClock } from '../app-driver'
-import { defineState, enter, openSettings, press, select, showTab, type ScreenState } from './state-steps'
+import {
+  chooseOption,
+  clickButton,
+  defineState,
+  openSettings,
+  showTab,
+  typeReps,
+  type ScreenState,
+} from './state-steps'
 
 export const PLAN_STATES: Record<string, ScreenState> = {
   plan: defineState('week-3', 'The standard sets', showTab('Plan')),
   'plan-fitted': defineState('beginner-week-12', 'Round 3', showTab('Plan')),
-  'plan-earlier-weeks': defineState('beginner-week-12', 'Week 2', showTab('Plan'), press(/^Weeks 1–3/)),
+  'plan-earlier-weeks': defineState('beginner-week-12', 'Week 2', showTab('Plan'), clickButton(/^Weeks 1–3/)),
   'plan-complete': defineState('plan-complete', 'The standard sets', showTab('Plan')),
   'today-after-break': defineState('beginner-week-12', 'lighter after the break', page =>
     advanceClock(page, 12 * 86_400_000)
@@ -13,15 +21,15 @@ export const PLAN_STATES: Record<string, ScreenState> = {
     'ready',
     'Other sets fit',
     openSettings,
-    press('Retake test'),
-    press('Type my result'),
-    enter(20)
+    clickButton('Retake test'),
+    clickButton('Type my result'),
+    typeReps(20)
   ),
   'summary-effort': defineState(
     'fitted-last-set',
     'How did that feel?',
-    press('Finish set'),
-    press('No reminder'),
-    select('Too easy')
+    clickButton('Finish set'),
+    clickButton('No reminder'),
+    chooseOption('Too easy')
   ),
 }

@@ -1,5 +1,13 @@
 import { pickImportFile } from '../import-driver'
-import { defineState, evaluate, press, select, showTab, type ScreenState, type Step } from './state-steps'
+import {
+  chooseOption,
+  clickButton,
+  defineState,
+  evaluateInPage,
+  showTab,
+  type ScreenState,
+  type Step,
+} from './state-steps'
 
 const openProgress = showTab('Progress')
 
@@ -21,28 +29,28 @@ export const PROGRESS_STATES: Record<string, ScreenState> = {
     'test-0',
     'count for the totals below',
     showTab('History'),
-    press('Import history'),
+    clickButton('Import history'),
     page => pickImportFile(page, 'strong-ios.csv'),
-    press('Import 3 workouts'),
-    press('Done'),
+    clickButton('Import 3 workouts'),
+    clickButton('Done'),
     openProgress
   ),
-  'progress-week': defineState('week-3', 'Last week', openProgress, press('Previous week'), scrollToPeriod),
+  'progress-week': defineState('week-3', 'Last week', openProgress, clickButton('Previous week'), scrollToPeriod),
   'progress-month': defineState(
     'beginner-week-12',
     'Badges',
     openProgress,
-    select('Month'),
-    press('Previous month'),
+    chooseOption('Month'),
+    clickButton('Previous month'),
     scrollToPeriod,
     pressLastBar
   ),
-  'progress-year': defineState('week-4', 'Badges', openProgress, select('Year'), scrollToPeriod),
-  'progress-all-time': defineState('week-4', 'Badges', openProgress, select('All time'), scrollToPeriod),
+  'progress-year': defineState('week-4', 'Badges', openProgress, chooseOption('Year'), scrollToPeriod),
+  'progress-all-time': defineState('week-4', 'Badges', openProgress, chooseOption('All time'), scrollToPeriod),
   'progress-error': defineState(
     'ready',
     'couldn’t be loaded',
-    evaluate(() => window.upfoldDev.services.sqlDriver.fault.setValue('failing')),
+    evaluateInPage(() => window.upfoldDev.services.sqlDriver.fault.setValue('failing')),
     openProgress
   ),
 }

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 
 import { pickBackupFile } from '../app-driver'
 import { damageDatabase, waitForLatestCopy } from '../database-driver'
-import { defineState, openSettings, press, type ScreenState, type Step } from './state-steps'
+import { clickButton, defineState, openSettings, type ScreenState, type Step } from './state-steps'
 
 const reloadWithFailingStorage: Step = async page => {
   await page.addInitScript(
@@ -18,7 +18,7 @@ const reloadWithDamage: Step = async page => {
 }
 
 const pickOtherBackup: Step = page => {
-  // The fixture's own theme would override the colour scheme under test.
+  // The fixture's own theme would override the color scheme under test.
   const text = readFileSync('test/fixtures/backup-v1.json', 'utf8').replace('"theme":"dark"', '"theme":"system"')
   return pickBackupFile(page, Buffer.from(text))
 }
@@ -26,10 +26,10 @@ const pickOtherBackup: Step = page => {
 export const RECOVERY_STATES: Record<string, ScreenState> = {
   'startup-failure': defineState('ready', 'Automatic copy', waitForLatestCopy, reloadWithFailingStorage),
   recovery: defineState('week-4', 'Automatic copy', reloadWithDamage),
-  'recovery-start-dialog': defineState('ready', 'Start again?', reloadWithDamage, press('Start again')),
+  'recovery-start-dialog': defineState('ready', 'Start again?', reloadWithDamage, clickButton('Start again')),
   'restore-preview': defineState('week-4', 'What changes', openSettings, pickOtherBackup),
   'restore-error': defineState('fresh', 'isn’t an Upfold backup', page =>
     pickBackupFile(page, Buffer.from('date,reps'))
   ),
-  'restore-phone-setup': defineState('fresh', 'Set up this phone', pickOtherBackup, press('Restore')),
+  'restore-phone-setup': defineState('fresh', 'Set up this phone', pickOtherBackup, clickButton('Restore')),
 }

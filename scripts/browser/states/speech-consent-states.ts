@@ -1,7 +1,7 @@
 import type { ModelState } from '@/dev/fakeSpeechRecognizer'
 
 import { enableSimulatedInput } from '../app-driver'
-import { defineState, press, switchMode, type ScreenState, type Step } from './state-steps'
+import { clickButton, defineState, switchMode, type ScreenState, type Step } from './state-steps'
 
 const defineConsentState = (modelState: ModelState, readyText: string, ...steps: Step[]): ScreenState =>
   defineState(
@@ -13,7 +13,7 @@ const defineConsentState = (modelState: ModelState, readyText: string, ...steps:
     ...steps
   )
 
-const downloadModel = press('Download speech pack')
+const downloadModel = clickButton('Download speech pack')
 
 export const SPEECH_CONSENT_STATES: Record<string, ScreenState> = {
   'speech-consent': defineConsentState('unsupported', 'Count by voice online?'),

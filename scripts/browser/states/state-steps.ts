@@ -19,14 +19,14 @@ const bindStep =
   page =>
     action(page, argument)
 
-export const press = bindStep<string | RegExp>(pressButton)
-export const select = bindStep<string>(selectOption)
+export const clickButton = bindStep<string | RegExp>(pressButton)
+export const chooseOption = bindStep<string>(selectOption)
 export const showTab = bindStep(openTab)
-export const tap = bindStep(tapReps)
+export const tapCounter = bindStep(tapReps)
 export const passCards = bindStep<number>(passIntroCards)
 export const switchMode = bindStep(switchCountMode)
-export const enter = bindStep(enterReps)
-export const evaluate = bindStep<() => void>((page, pageFunction) => page.evaluate(pageFunction))
+export const typeReps = bindStep(enterReps)
+export const evaluateInPage = bindStep<() => void>((page, pageFunction) => page.evaluate(pageFunction))
 export const waitForText = bindStep<string>((page, text) =>
   page.getByText(text).filter({ visible: true }).first().waitFor()
 )

@@ -1,15 +1,15 @@
 import { advanceClock } from '../app-driver'
-import { defineState, press, select, type ScreenState } from './state-steps'
+import { chooseOption, clickButton, defineState, type ScreenState } from './state-steps'
 
 export const TODAY_STATES: Record<string, ScreenState> = {
   'today-ready': defineState('week-3', 'Week 3 · Day 2'),
-  'today-camera': defineState('ready', 'two metres', press(/^Counting mode/), select('Camera')),
+  'today-camera': defineState('ready', 'two metres', clickButton(/^Counting mode/), chooseOption('Camera')),
   'today-resume': defineState('resume', 'set 3, rep 7'),
   'today-resting': defineState(
     'resume',
     'Under way',
-    press('Resume'),
-    press('Finish set'),
+    clickButton('Resume'),
+    clickButton('Finish set'),
     // The live activity follows the database, so it shows when the rest is stored.
     page => page.waitForFunction(() => window.upfoldDev.services.liveActivity.getActivity()?.rest),
     page => page.goto('/')
@@ -27,5 +27,5 @@ export const TODAY_STATES: Record<string, ScreenState> = {
   'today-absence': defineState('long-absence', 'Welcome back'),
   'today-streak-deadline': defineState('week-3', 'Just enough time', page => advanceClock(page, 40 * 3_600_000)),
   'today-complete': defineState('plan-complete', 'Plan complete'),
-  'today-maintenance': defineState('plan-complete', 'Today’s sets', press('Start maintenance')),
+  'today-maintenance': defineState('plan-complete', 'Today’s sets', clickButton('Start maintenance')),
 }

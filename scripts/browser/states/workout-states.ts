@@ -1,20 +1,20 @@
 import { advanceClock, enableSimulatedInput } from '../app-driver'
 import {
+  chooseOption,
+  clickButton,
   defineState,
-  evaluate,
+  evaluateInPage,
   openSettings,
-  press,
-  select,
   switchMode,
-  tap,
+  tapCounter,
   waitForText,
   type ScreenState,
   type Step,
 } from './state-steps'
 
-const fillStorage = evaluate(() => window.upfoldDev.services.sqlDriver.fault.setValue('full'))
+const fillStorage = evaluateInPage(() => window.upfoldDev.services.sqlDriver.fault.setValue('full'))
 
-const hideBody = evaluate(() => window.upfoldDev.simulatedCamera.setBodyVisible(false))
+const hideBody = evaluateInPage(() => window.upfoldDev.simulatedCamera.setBodyVisible(false))
 
 /** Skips from prompt to prompt until `text` is visible. */
 const skipPromptsUntil =
@@ -26,23 +26,28 @@ const skipPromptsUntil =
     }
   }
 
-const startCheck = (label: string): Step[] => [enableSimulatedInput, openSettings, select(label), press('Start check')]
+const startCheck = (label: string): Step[] => [
+  enableSimulatedInput,
+  openSettings,
+  chooseOption(label),
+  clickButton('Start check'),
+]
 
 export const WORKOUT_STATES: Record<string, ScreenState> = {
-  workout: defineState('resume', 'Set 3 of 5', press('Resume')),
+  workout: defineState('resume', 'Set 3 of 5', clickButton('Resume')),
   'workout-target': defineState('last-set', 'Keep going if you can'),
-  'workout-mode-dialog': defineState('last-set', 'Close', press(/^Counting mode/)),
-  'workout-quit-dialog': defineState('last-set', 'Quit this session?', press('Quit')),
-  'workout-camera': defineState('resume', 'in view', enableSimulatedInput, press('Resume'), switchMode('Camera')),
-  'workout-chest': defineState('resume', 'Slide to unlock', press('Resume'), switchMode('Chest')),
+  'workout-mode-dialog': defineState('last-set', 'Close', clickButton(/^Counting mode/)),
+  'workout-quit-dialog': defineState('last-set', 'Quit this session?', clickButton('Quit')),
+  'workout-camera': defineState('resume', 'in view', enableSimulatedInput, clickButton('Resume'), switchMode('Camera')),
+  'workout-chest': defineState('resume', 'Slide to unlock', clickButton('Resume'), switchMode('Chest')),
   'workout-voice': defineState(
     'resume',
     'Heard “eight”',
     enableSimulatedInput,
-    press('Resume'),
+    clickButton('Resume'),
     switchMode('Voice'),
     waitForText('Listening'),
-    evaluate(() => window.upfoldDev.simulatedRecognizer.emitTranscript('eight'))
+    evaluateInPage(() => window.upfoldDev.simulatedRecognizer.emitTranscript('eight'))
   ),
   'workout-hint': defineState(
     'last-set',
@@ -63,25 +68,31 @@ export const WORKOUT_STATES: Record<string, ScreenState> = {
   'workout-empty-finish-dialog': defineState(
     'resume',
     'Finish with 0 reps?',
-    ...['Resume', 'Finish set', 'Skip', 'Finish set', 'Skip', 'Finish set'].map(press)
+    ...['Resume', 'Finish set', 'Skip', 'Finish set', 'Skip', 'Finish set'].map(clickButton)
   ),
   'workout-denied': defineState(
     'last-set',
     'Microphone access is off',
     enableSimulatedInput,
-    evaluate(() => window.upfoldDev.simulatedRecognizer.setFailure('microphoneDenied')),
+    evaluateInPage(() => window.upfoldDev.simulatedRecognizer.setFailure('microphoneDenied')),
     switchMode('Voice')
   ),
-  'workout-unsaved': defineState('last-set', 'Not saved yet', fillStorage, tap(1)),
+  'workout-unsaved': defineState('last-set', 'Not saved yet', fillStorage, tapCounter(1)),
   'workout-leave-dialog': defineState(
     'last-set',
     'Leave without saving?',
     fillStorage,
-    press('Finish set'),
-    press('Quit')
+    clickButton('Finish set'),
+    clickButton('Quit')
   ),
   'counting-check': defineState('ready', 'in view', ...startCheck('Camera')),
   'counting-check-failed': defineState('ready', 'Try Voice', ...startCheck('Chest'), skipPromptsUntil('Try Voice')),
-  rest: defineState('resume', 'Allow alerts', press('Resume'), tap(3), press('Finish set')),
-  'rest-correction': defineState('resume', 'Correct set 3', press('Resume'), press('Finish set'), press(/Change$/)),
+  rest: defineState('resume', 'Allow alerts', clickButton('Resume'), tapCounter(3), clickButton('Finish set')),
+  'rest-correction': defineState(
+    'resume',
+    'Correct set 3',
+    clickButton('Resume'),
+    clickButton('Finish set'),
+    clickButton(/Change$/)
+  ),
 }

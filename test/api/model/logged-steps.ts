@@ -26,13 +26,13 @@ const createLoggedSession = (id: string, workout: Workout, importId?: string): M
   targets: [],
 })
 
-/** Also checks that the step leaves the plan, its lock and its offer as they were. */
+/** Also checks that the step leaves the plan, its cooldown and its offer as they were. */
 const createLoggedStep =
   (runStep: Step): Step =>
   async state => {
-    const { plan, lock, offer, sets } = await state.app.getOverview()
+    const { plan, cooldown, offer, sets } = await state.app.getOverview()
     await runStep(state)
-    expect(await state.app.getOverview()).toMatchObject({ plan, lock, offer, sets })
+    expect(await state.app.getOverview()).toMatchObject({ plan, cooldown, offer, sets })
   }
 
 export const addWorkout = createLoggedStep(async state => {

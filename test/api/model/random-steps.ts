@@ -25,18 +25,18 @@ const expectSample = (state: RunState, { id, status, setReps }: ModelSession) =>
 
 const startSession = async (state: RunState) => {
   const { app, model, drawInteger } = state
-  const { plan, lock, access, sets } = await app.getOverview()
+  const { plan, cooldown, access, sets } = await app.getOverview()
   const request =
     plan.initialTestReps === null ? 'initialTest' : ((['retest', 'extraSet'] as const)[drawInteger(0, 8)] ?? 'plan')
   const isPlan = request === 'plan'
   const needsPro = model.freeWorkoutsUsed === 3 && access.proStatus !== 'active'
-  const refusalCode = [
+  const rejectionCode = [
     plan.phase === 'complete' && 'planComplete',
-    lock && 'planLocked',
+    cooldown && 'cooldownActive',
     needsPro && 'proRequired',
   ].find(Boolean)
-  if (isPlan && refusalCode) {
-    expect(await getErrorCode(app.startSession())).toBe(refusalCode)
+  if (isPlan && rejectionCode) {
+    expect(await getErrorCode(app.startSession())).toBe(rejectionCode)
     return undefined
   }
   const id = await pressButton(state, () => app.startSession(request))
@@ -75,7 +75,7 @@ const performSets: Step = async state => {
   }
   closeSession(model, session, true, app.clock.getTime())
   expectSample(state, session)
-  if (isPassed(session)) expect((await app.getOverview()).lock?.endsAt).toBe(app.clock.getTime() + 86_400_000)
+  if (isPassed(session)) expect((await app.getOverview()).cooldown?.endsAt).toBe(app.clock.getTime() + 86_400_000)
 }
 
 const quitSession: Step = async state => {

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright'
 import { expect } from '@playwright/test'
 
-/** The themes share their markup, so the second one runs only the rules that read colours. */
+/** The themes share their markup, so the second one runs only the rules that read colors. */
 const THEME_RUNS = [
   { colorScheme: 'dark', backgroundPattern: /^rgb\(\d\d?,/, options: {} },
   {

@@ -1,5 +1,5 @@
 import type { PoseFrame } from '../counter-inputs'
-import { clampRepCount, type RepCounter } from '../rep-counter'
+import { clampReps, type RepCounter } from '../rep-counter'
 import type { Body, TrackedJoints } from './body'
 import { ABSENCE_TIMEOUT_MS, startBodyTrack, type BodyTrack } from './body-track'
 import type { CameraHint } from './camera-hint'
@@ -32,7 +32,7 @@ export const createCameraCounter = (startRepCount: number): CameraCounter => {
   let repCount = 0
 
   const setRepCount = (nextRepCount: number): void => {
-    repCount = clampRepCount(nextRepCount)
+    repCount = clampReps(nextRepCount)
   }
 
   /** Another person's rep counts, and makes them the trainee, only in the trainee's absence. */

@@ -1,7 +1,7 @@
 import type { Posture } from './posture'
 
 /**
- * Returns a filter with a delay of one sample. It limits each `lift` to the range of its two neighbours, widened by the
+ * Returns a filter with a delay of one sample. It limits each `lift` to the range of its two neighbors, widened by the
  * previous step: a median at rest, while a moving torso keeps a turning point that only one frame shows.
  */
 export const createSpikeFilter = (firstPosture: Posture): ((next: Posture) => Posture) => {

@@ -1,5 +1,5 @@
 import type { AccelerationSample } from '../counter-inputs'
-import { clampRepCount, type RepCounter } from '../rep-counter'
+import { clampReps, type RepCounter } from '../rep-counter'
 import { createCycleDetector, type CycleDetector, type TiltCycle } from './cycle-detector'
 import { createGravityFilter, isScreenHorizontal, type Stillness } from './gravity-filter'
 import { createRepClassifier, isUpwardSwing, MAX_REP_DURATION_MS, SIT_UP_DEGREES } from './rep-classifier'
@@ -48,7 +48,7 @@ export const createMotionCounter = (startRepCount: number): MotionCounter => {
 
   const completeCycle = (cycle: TiltCycle): void => {
     const addedRepCount = classifyCycle(cycle)
-    repCount = clampRepCount(repCount + (addedRepCount ?? 0))
+    repCount = clampReps(repCount + (addedRepCount ?? 0))
     rejectedAtMs = addedRepCount === null ? cycle.endedAtMs : -Infinity
     alternative = null
   }

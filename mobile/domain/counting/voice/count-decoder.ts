@@ -1,4 +1,4 @@
-import { clampRepCount } from '../rep-counter'
+import { clampReps } from '../rep-counter'
 import { MAX_RECOGNITION_DELAY_MS, type AttributedToken } from './echo-filter'
 import type { Lexicon } from './lexicon'
 import { expandShortForm, MAX_STEP, resemblesNextNumber } from './number-forms'
@@ -7,7 +7,7 @@ import { MIN_SEPARATION_MS } from './utterance-window'
 const MIN_REP_INTERVAL_MS = 800
 /** A trainee who starts a set above this number is continuing the previous set's count. */
 const MAX_FIRST_COUNT = 6
-/** A run of this many ascending numbers resynchronises even when it arrives in one result. */
+/** A run of this many ascending numbers resynchronizes even when it arrives in one result. */
 const CONCLUSIVE_RUN_LENGTH = 3
 /** Breath, or one misheard number, is transcribed as up to this many words; more is a sentence. */
 const MAX_NOISE_WORD_COUNT = 2
@@ -40,7 +40,7 @@ export const createDecoderState = (repCount: number, countedAtMs: number): Decod
 })
 
 const acceptCount = (value: number, heardAtMs: number): DecoderState => ({
-  ...createDecoderState(clampRepCount(value), heardAtMs),
+  ...createDecoderState(clampReps(value), heardAtMs),
   hasCounted: true,
   previousNumber: { value, heardAtMs, runLength: 1 },
 })
@@ -156,7 +156,7 @@ const decodeToken = (
   const endsSentence = !precedesOtherWord(tokens, index)
   const isAlone = endsSentence && !state.followsOtherWord
 
-  // Of the tokens that may be a misrecognised echo, only the last can count, and only as the exact expected number.
+  // Of the tokens that may be a misrecognized echo, only the last can count, and only as the exact expected number.
   const isPossibleEcho =
     speaker === 'uncertain' && (isOpen || !isExpected || tokens[index + 1]?.speaker === 'uncertain')
   // In a sentence, "next" and the homophones have their ordinary meanings.
@@ -215,8 +215,8 @@ const isHalfRecognized = ([first, second]: readonly AttributedToken[], value: nu
 
 /**
  * Decodes a settled phrase that counted nothing. A short one may be a misheard count. It is a rep when half of it is
- * the expected number, or when it had been recognised as "next", which no later number could recover. Otherwise it is
- * remembered, so that the next recognised number can account for it.
+ * the expected number, or when it had been recognized as "next", which no later number could recover. Otherwise it is
+ * remembered, so that the next recognized number can account for it.
  */
 export const decodeMisheardPhrase = (
   state: DecoderState,

@@ -3,7 +3,7 @@ import type { Lexicon } from './lexicon'
 import { MAX_STEP, resemblesNextNumber } from './number-forms'
 
 /**
- * Recognisers join consecutive numbers. Returns the digits of the first number in `digits`, or null if they start with
+ * Recognizers join consecutive numbers. Returns the digits of the first number in `digits`, or null if they start with
  * none: "123" starts with 1 after a `referenceValue` of 0, and is 123 after 122. `isContinuation` is true when a number
  * is joined to the front of `digits`.
  */

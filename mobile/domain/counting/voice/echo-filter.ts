@@ -3,7 +3,7 @@ import type { Lexicon, Meaning } from './lexicon'
 import { readTokens } from './tokenizer'
 import { MIN_SEPARATION_MS, type HeardToken } from './utterance-window'
 
-/** A recogniser delivers a word, and stops revising it, within this time. */
+/** A recognizer delivers a word, and stops revising it, within this time. */
 export const MAX_RECOGNITION_DELAY_MS = 1500
 
 /**
@@ -54,7 +54,7 @@ const identifySpeaker = (
 ): AttributedToken['speaker'] => {
   if (matchedWords[index]) return 'app'
 
-  // Before an echoed word, the token is a misrecognised echo if the text has a word missing at its position.
+  // Before an echoed word, the token is a misrecognized echo if the text has a word missing at its position.
   const wordAfter = matchedWords.slice(index).find(word => word && heardAtMs > word.utterance.startedAtMs)
   if (wordAfter) {
     const wordBefore = matchedWords.slice(0, index).findLast(word => word?.utterance === wordAfter.utterance)
@@ -68,7 +68,7 @@ const identifySpeaker = (
   return interruptsEcho || isDuringSpeech ? 'uncertain' : 'trainee'
 }
 
-/** Aligns what the recogniser hears with what the app has said, in order and each word once. */
+/** Aligns what the recognizer hears with what the app has said, in order and each word once. */
 export const createTextEchoFilter = (lexicon: Lexicon): EchoFilter => {
   let unheardWords: AppWord[] = []
   /** The app's word that the latest committed token matched. */
@@ -143,8 +143,8 @@ export const createTextEchoFilter = (lexicon: Lexicon): EchoFilter => {
 }
 
 /**
- * For speech in another language than the recogniser's, whose echo is transcribed as arbitrary words: a French
- * recogniser writes "sept" for "set". Only the time at which a token is heard can attribute it.
+ * For speech in another language than the recognizer's, whose echo is transcribed as arbitrary words: a French
+ * recognizer writes "sept" for "set". Only the time at which a token is heard can attribute it.
  */
 export const createTimingEchoFilter = (): EchoFilter => {
   const intervals: SpeechInterval[] = []

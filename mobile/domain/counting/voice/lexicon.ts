@@ -10,10 +10,10 @@ export type Meaning = {
   command?: VoiceCommand
 }
 
-/** A language, indexed by phrase. A phrase is written as its normalised words with nothing between them. */
+/** A language, indexed by phrase. A phrase is written as its normalized words with nothing between them. */
 export type Lexicon = {
   meanings: ReadonlyMap<string, Meaning>
-  /** Every beginning of a phrase in `meanings`, letter by letter, because recognisers split compounds anywhere. */
+  /** Every beginning of a phrase in `meanings`, letter by letter, because recognizers split compounds anywhere. */
   phrasePrefixes: ReadonlySet<string>
   /** Maps a homophone to the word that it sounds like. */
   homophones: ReadonlyMap<string, string>

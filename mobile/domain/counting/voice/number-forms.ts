@@ -10,6 +10,6 @@ export const expandShortForm = (value: number, repCount: number): number => {
   return value + Math.round((repCount + 1 - value) / modulus) * modulus
 }
 
-/** Whether `value` is the number after `repCount`, a short form of it, or a number that recognisers write for it. */
+/** Whether `value` is the number after `repCount`, a short form of it, or a number that recognizers write for it. */
 export const resemblesNextNumber = (value: number, repCount: number, lexicon: Lexicon): boolean =>
   expandShortForm(value, repCount) === repCount + 1 || lexicon.getSubstituteNumbers(repCount + 1).includes(value)

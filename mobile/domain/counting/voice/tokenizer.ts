@@ -6,7 +6,7 @@ import { readPhrase } from './phrase-reader'
 /** A number, another phrase of the language, or an unknown word. */
 export type Token = {
   meaning: Meaning
-  /** False when the recogniser wrote a homophone. */
+  /** False when the recognizer wrote a homophone. */
   isExact: boolean
   /** The index of its first character in the transcript. */
   offset: number
@@ -14,7 +14,7 @@ export type Token = {
   referenceValue: number
 }
 
-// Recognisers format consecutive numbers as times, phone numbers and amounts, so such punctuation separates nothing.
+// Recognizers format consecutive numbers as times, phone numbers and amounts, so such punctuation separates nothing.
 // Letters that follow digits directly are an ordinal's ending.
 const LEXEME_PATTERN = /(\d(?:(?:[-:,./]|\) ?)?\d)*)\p{L}*|\p{L}[\p{L}\p{M}'’]*/gu
 const DIGITS_END_PATTERN = /\d(?:[-:,./]|\) ?)?$/

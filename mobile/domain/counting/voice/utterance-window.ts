@@ -12,7 +12,7 @@ const ANCHOR_LENGTH = 12
 /** `heardAtMs` is the time of the first result that had a token at this index. */
 export type HeardToken = Token & { heardAtMs: number }
 
-/** The tail of an utterance. Text before `offset` is not read again unless the recogniser rewrites it. */
+/** The tail of an utterance. Text before `offset` is not read again unless the recognizer rewrites it. */
 export type UtteranceWindow = {
   transcript: string
   offset: number

@@ -101,14 +101,14 @@ describe('the expected number', () => {
   })
 })
 
-describe('resynchronisation', () => {
+describe('resynchronization', () => {
   it('follows two ascending numbers spoken separately', () => {
     expect(countFinals(5, ['eight', 'nine'])).toEqual([5, 9])
     expect(countPartials(6, ['9', '910'])).toEqual([6, 10])
     expect(countPartials(5, ['eight', 'eight nine'])).toEqual([5, 9])
   })
 
-  it('resumes after a misrecognised number in joined digits', () => {
+  it('resumes after a misrecognized number in joined digits', () => {
     expect(countFinals(13, ['141560171819'])).toEqual([19])
     expect(countPartials(15, ['601718', '60171819', '60171819702122'])).toEqual([18, 19, 22])
     expect(countFinals(15, ['2017'])).toEqual([15])
@@ -162,7 +162,7 @@ describe('counting in tens', () => {
     expect(countPartials(0, accumulateParts(digits, '')).at(-1)).toBe(40)
   })
 
-  it('has no ±1, and resynchronises on two numbers', () => {
+  it('has no ±1, and resynchronizes on two numbers', () => {
     expect(countFinals(9, ['ten', 'two', 'three'])).toEqual([10, 10, 13])
     expect(countFinals(18, ['nine', 'one', 'two'])).toEqual([19, 19, 22])
   })
@@ -266,7 +266,7 @@ describe('talk', () => {
     expect([...counts, emitFinal('twenty one more', 500)]).toEqual([20, 20, 20, 20])
   })
 
-  it('keeps a settled count when the recogniser merges it into later words', () => {
+  it('keeps a settled count when the recognizer merges it into later words', () => {
     expect(countPartials(18, ['19', '19 20', '19 21 more'])).toEqual([19, 20, 20])
   })
 

@@ -65,11 +65,11 @@ const replacesCommittedTokenWithWord = (previous: UtteranceWindow, revised: Utte
   revised.committedCount < previous.committedCount && revised.tokens[revised.committedCount]?.meaning.kind === 'word'
 
 /**
- * Counts spoken numbers and "next", and recognises commands. Speech is divided into phrases at pauses. The open phrase
+ * Counts spoken numbers and "next", and recognizes commands. Speech is divided into phrases at pauses. The open phrase
  * is decoded again on every result, so its reps can be retracted; a settled phrase is not decoded again.
  *
  * Each result passes through four stages:
- * 1. `utterance-window` keeps the end of the transcript that the recogniser can still revise.
+ * 1. `utterance-window` keeps the end of the transcript that the recognizer can still revise.
  * 2. `tokenizer` turns that text into numbers, commands and other words, using the language's `lexicon`.
  * 3. `echo-filter` attributes each token to the trainee or the app.
  * 4. `count-decoder` applies the trainee's tokens to the count.
@@ -139,7 +139,7 @@ export const createVoiceCounter = (
       event.utteranceIndex === utteranceIndex
         ? followsPause && isTranscriptReset(window, revised, event.isFinal, current.state.repCount)
         : !isRepeatedResult(window, revised, event.isFinal, intervalMs)
-    // A recogniser waits for silence before its final result, so the interval before that one shows no pause.
+    // A recognizer waits for silence before its final result, so the interval before that one shows no pause.
     const isNewPhrase = followsPause && !event.isFinal && getOpenCount() > 0 && isExtension(window, revised)
     if (!isNewUtterance && !isNewPhrase) {
       if (event.isFinal && beforeLoneNumber && replacesCommittedTokenWithWord(window, revised)) {
@@ -171,7 +171,7 @@ export const createVoiceCounter = (
   }
 
   const processInput = (event: TranscriptEvent): number => {
-    // Recognisers repeat partial results, and end a session with an empty one, which retracts nothing.
+    // Recognizers repeat partial results, and end a session with an empty one, which retracts nothing.
     const isUnchanged = event.utteranceIndex === utteranceIndex && event.transcript === window.transcript
     if (!isUnchanged && /\S/.test(event.transcript)) {
       updateWindow(event)

@@ -5,7 +5,7 @@ type NonEmptyStrings = readonly [string, ...string[]]
 
 /** The words of one counting language. Letter case, accents, hyphens and the spaces inside a phrase do not matter. */
 export type VoiceLanguage = {
-  /** The BCP 47 tags that phone recognisers offer. The first is the default. */
+  /** The BCP 47 tags that phone recognizers offer. The first is the default. */
   locales: NonEmptyStrings
   /** Every way to say `value`, from 1 to 300. The first is the standard one. */
   spellNumber: (value: number) => readonly string[]
@@ -31,14 +31,14 @@ export type VoiceLanguage = {
 /** 1 to 20, and the tens up to 100. */
 const HINT_VALUES = Array.from({ length: 100 }, (_, index) => index + 1).filter(value => value < 20 || value % 10 === 0)
 
-/** The phrases toward which the recogniser is biased. */
+/** The phrases toward which the recognizer is biased. */
 export const getHintPhrases = ({ spellNumber, nextPhrases, commands }: VoiceLanguage): string[] => [
   ...HINT_VALUES.flatMap(value => spellNumber(value).slice(0, 1)),
   ...nextPhrases,
   ...Object.values(commands).flat(),
 ]
 
-/** The locales in which to try recognition, in order: `preferredLocale` if recognisers offer it, then the default. */
+/** The locales in which to try recognition, in order: `preferredLocale` if recognizers offer it, then the default. */
 export const listRecognizerLocales = ({ locales }: VoiceLanguage, preferredLocale: string): NonEmptyStrings => {
   const [defaultLocale, ...regionalLocales] = locales
   return regionalLocales.includes(preferredLocale) ? [preferredLocale, defaultLocale] : [defaultLocale]

@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native'
 
-import { EMPTY_STORE_STATUS, type Billing } from '../billing'
+import { EMPTY_BILLING_STATUS, type Billing } from '../billing'
 
 const APP_STORE_SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions'
 const PLAY_STORE_SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions'
@@ -16,6 +16,6 @@ export const unavailableBilling: Billing = {
   getEntitlement: rejectAsUnavailable,
   openSubscriptionSettings: () =>
     Linking.openURL(Platform.OS === 'ios' ? APP_STORE_SUBSCRIPTIONS_URL : PLAY_STORE_SUBSCRIPTIONS_URL),
-  getStatus: () => Promise.resolve(EMPTY_STORE_STATUS),
+  getStatus: () => Promise.resolve(EMPTY_BILLING_STATUS),
   subscribeToChanges: () => () => {},
 }

@@ -17,7 +17,7 @@ const MIN_DETECTION_LOGIT = -1.4
 /** `score` is the probability that the region holds a person. */
 export type BodyRegion = Region & { score: number }
 
-/** The centre of an anchor's cell, from -0.5 to 0.5 across the detector's input. */
+/** The center of an anchor's cell, from -0.5 to 0.5 across the detector's input. */
 const getAnchorCenter = (anchorIndex: number): Point => {
   'worklet'
   let indexInLayer = anchorIndex

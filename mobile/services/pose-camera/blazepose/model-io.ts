@@ -33,7 +33,7 @@ export type InputTensor = InputFormat & {
   values: Float32Array<ArrayBuffer>
   /** `values` as bit patterns: an interpreter copies integers faster than it converts floats. */
   bits: Int32Array
-  /** The normalised value of each sum of `tapCount` bytes, and its bit pattern. */
+  /** The normalized value of each sum of `tapCount` bytes, and its bit pattern. */
   valuesBySum: Float32Array
   bitsBySum: Int32Array
 }

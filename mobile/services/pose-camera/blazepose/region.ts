@@ -17,7 +17,7 @@ export const toImagePoint = ({ x, y }: Point, { centerX, centerY, edgeX, edgeY }
   return { x: centerX + x * edgeX - y * edgeY, y: centerY + x * edgeY + y * edgeX }
 }
 
-/** Centred on `hip`, and rotated so that `scalePoint`, which lies beyond the head, is straight up. */
+/** Centered on `hip`, and rotated so that `scalePoint`, which lies beyond the head, is straight up. */
 export const createBodyRegion = (hip: Point, scalePoint: Point): Region => {
   'worklet'
   return {

@@ -18,7 +18,7 @@ const createGradientImage = (bytesPerPixel: number): RgbImage => {
 }
 
 describe('sampleLetterbox', () => {
-  it.each([3, 4])('centres the image between black bars, at %i bytes per pixel', bytesPerPixel => {
+  it.each([3, 4])('centers the image between black bars, at %i bytes per pixel', bytesPerPixel => {
     const { values } = sampleLetterbox(createGradientImage(bytesPerPixel), 1, createInputTensors().detector)
     let mismatchCount = 0
     for (let index = 0; index < 224 * 224; index++) {
@@ -32,7 +32,7 @@ describe('sampleLetterbox', () => {
     expect(mismatchCount).toBe(0)
   })
 
-  it('averages a checkerboard of single pixels to grey', () => {
+  it('averages a checkerboard of single pixels to gray', () => {
     const pixels = new Uint8Array(301 * 301 * 3).map((_, index) => (Math.floor(index / 3) % 2) * 255)
     const image = { pixels, width: 301, height: 301, bytesPerPixel: 3, bytesPerRow: 903 }
     expect([...new Set(sampleLetterbox(image, 1, createInputTensors().detector).values)]).toEqual([expect.closeTo(0)])

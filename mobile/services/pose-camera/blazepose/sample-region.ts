@@ -33,7 +33,7 @@ const getChannelViews = (pixels: Uint8Array, offset: number): [Uint8Array, Uint8
   return [pixels.subarray(offset), pixels.subarray(offset + 1), pixels.subarray(offset + 2)]
 }
 
-/** The square that holds all of `image`, centred between black bars. */
+/** The square that holds all of `image`, centered between black bars. */
 export const getLetterboxRegion = ({ width, height }: RgbImage): Region => {
   'worklet'
   return { centerX: width / 2, centerY: height / 2, edgeX: Math.max(width, height), edgeY: 0 }

@@ -20,7 +20,7 @@ const ignoreDroppedFrame = (): void => undefined
 
 type CameraFeedProps = PosePreviewProps & { resources: CameraResources; crashReporter: CrashReporter }
 
-/** A new `onFrame` or `onFailure` serialises the worklet again, so both should be stable. */
+/** A new `onFrame` or `onFailure` serializes the worklet again, so both should be stable. */
 export const CameraFeed = ({ resources, crashReporter, onFrame, onFailure }: CameraFeedProps): ReactElement => {
   const isActive = useSyncExternalStore(subscribeToAppState, isAppVisible)
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 })

@@ -33,7 +33,7 @@ const getProcessorState = (): ProcessorState => {
   return runtimeGlobal.poseProcessorState
 }
 
-/** The picture within the resizer's output, which is upright and centred between black bars. */
+/** The picture within the resizer's output, which is upright and centered between black bars. */
 const getUprightImage = (frame: Frame, pixelBuffer: ArrayBuffer): RgbImage => {
   'worklet'
   const isSideways = frame.orientation === 'left' || frame.orientation === 'right'

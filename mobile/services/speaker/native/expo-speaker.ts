@@ -39,7 +39,7 @@ export const expoSpeaker: Speaker = {
       speak(language === 'de' ? avoidGermanOrdinals(text) : text, {
         language: getVoiceLanguage(speechTag),
         // In a session of its own, iOS ducks other audio by itself. Ducking through the app's session would last until
-        // that is deactivated, which stops the recogniser.
+        // that is deactivated, which stops the recognizer.
         useApplicationAudioSession: !ducksOtherAudio,
         onDone: resolve,
         onStopped: resolve,

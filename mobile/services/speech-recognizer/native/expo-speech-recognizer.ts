@@ -3,17 +3,17 @@ import { Platform } from 'react-native'
 
 import type { CountingFailure } from '../../counting-failure'
 import type { CrashReporter } from '../../crash-reporter/crash-reporter'
-import type { FlagStore } from '../../flag-store/flag-store'
+import type { FlagStorage } from '../../flag-storage/flag-storage'
 import type { RecognitionRequest, SpeechListener, SpeechRecognizer } from '../speech-recognizer'
 import { createRecognitionOptions } from './recognition-options'
 import { startRecognitionTask, type RecognitionTask } from './recognition-task'
 import { createRestartPolicy, getPermanentFailure } from './restart-policy'
 
-type Dependencies = { crashReporter: CrashReporter; flagStore: FlagStore }
+type Dependencies = { crashReporter: CrashReporter; flagStorage: FlagStorage }
 
 const ANDROID_13_API_LEVEL = 33
 
-// Shared by all sessions: the native recogniser is a singleton, and a counter outlives a trip to the background.
+// Shared by all sessions: the native recognizer is a singleton, and a counter outlives a trip to the background.
 let utteranceIndex = 0
 let previousSession: { releaseRecognizer: () => void; completion: Promise<unknown> } | null = null
 
@@ -49,14 +49,14 @@ const ensurePermission = async (): Promise<boolean> =>
   (await ExpoSpeechRecognitionModule.getPermissionsAsync()).granted ||
   (await ExpoSpeechRecognitionModule.requestPermissionsAsync()).granted
 
-/** iOS reports a locale without an on-device model as an unavailable recogniser. */
+/** iOS reports a locale without an on-device model as an unavailable recognizer. */
 const isUnavailable = (failure: CountingFailure | null): boolean =>
   failure === 'recognizerUnavailable' || failure === 'languageUnavailable'
 
 const startListening = (
   listener: SpeechListener,
   request: RecognitionRequest,
-  { crashReporter, flagStore }: Dependencies
+  { crashReporter, flagStorage }: Dependencies
 ): (() => void) => {
   let isReleased = false
   let isListening = false
@@ -90,7 +90,7 @@ const startListening = (
     if (isFinal) utteranceIndex++
   }
 
-  /** Restarts one recogniser until the session is released (null) or that recogniser has failed for good. */
+  /** Restarts one recognizer until the session is released (null) or that recognizer has failed for good. */
   const runTasks = async (locale: string, isOnDevice: boolean): Promise<CountingFailure | null> => {
     const options = createRecognitionOptions(locale, request.hintPhrases, isOnDevice)
     const decideRestart = createRestartPolicy()
@@ -129,7 +129,7 @@ const startListening = (
     const onDeviceFailure = canRequireOnDeviceRecognition() ? await runLocales(true) : 'recognizerUnavailable'
     if (!isUnavailable(onDeviceFailure)) return onDeviceFailure
     setListening(false)
-    if (!(await flagStore.getFlag('networkSpeechAllowed'))) return 'speechConsentRequired'
+    if (!(await flagStorage.getFlag('networkSpeechAllowed'))) return 'speechConsentRequired'
     return runLocales(false)
   }
 

@@ -4,7 +4,7 @@ import type { TaskOutcome } from './restart-policy'
 
 /** Long enough to answer a browser's permission prompt, which opens only when the task starts. */
 const START_TIMEOUT_MS = 15_000
-/** One iOS error path emits no `end`, and neither does aborting an idle browser recogniser. */
+/** One iOS error path emits no `end`, and neither does aborting an idle browser recognizer. */
 const END_TIMEOUT_MS = 1000
 
 type TaskListener = { onStart: () => void; onResult: (transcript: string, isFinal: boolean) => void }

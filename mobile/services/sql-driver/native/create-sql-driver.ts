@@ -20,7 +20,7 @@ const createConnection = (database: SQLiteDatabase): SqlConnection => ({
     try {
       return await (await statement.executeForRawResultAsync(params)).getAllAsync()
     } finally {
-      // Finalising repeats the statement's error in a vaguer form, which would mask the original.
+      // Finalizing repeats the statement's error in a vaguer form, which would mask the original.
       await statement.finalizeAsync().catch(() => {})
     }
   },

@@ -26,6 +26,12 @@ const renderSnapshot = (
   return { light: <TodayWidget {...props} colorScheme="light" />, dark: <TodayWidget {...props} colorScheme="dark" /> }
 }
 
+/** Version 1.0 stored `cooldownEndsAt` as `lockEndsAt`, and the task can run before the updated app has. */
+const parseSnapshot = (json: string): WidgetSnapshot => {
+  const { lockEndsAt = null, ...snapshot } = JSON.parse(json) as WidgetSnapshot & { lockEndsAt?: number | null }
+  return { ...snapshot, cooldownEndsAt: snapshot.cooldownEndsAt ?? lockEndsAt }
+}
+
 export const androidWidgetPublisher: WidgetPublisher = {
   publishSnapshot: async snapshot => {
     await (snapshot
@@ -42,5 +48,5 @@ export const androidWidgetPublisher: WidgetPublisher = {
 /** Android has no timeline. It runs this task when a widget is added or resized, and about every 30 minutes. */
 export const handleWidgetTask: WidgetTaskHandler = async ({ widgetInfo, renderWidget }) => {
   const snapshotJson = await AsyncStorage.getItem(SNAPSHOT_KEY)
-  renderWidget(renderSnapshot(snapshotJson === null ? null : (JSON.parse(snapshotJson) as WidgetSnapshot), widgetInfo))
+  renderWidget(renderSnapshot(snapshotJson === null ? null : parseSnapshot(snapshotJson), widgetInfo))
 }

@@ -1,3 +1,3 @@
 export * from './icon-button'
-export * from './labelled-buttons'
+export * from './labeled-buttons'
 export * from './touchable'

@@ -18,7 +18,7 @@ type PagerProps = PropsWithChildren<{
   onPageChange: (pageIndex: number) => void
 }>
 
-/** Shows one child at a time, across a `Page`'s padding. A horizontal swipe moves to its neighbour. */
+/** Shows one child at a time, across a `Page`'s padding. A horizontal swipe moves to its neighbor. */
 export const Pager = ({ pageIndex, onPageChange, children }: PagerProps): ReactElement => {
   const isMotionReduced = useReducedMotion()
   const [width, setWidth] = useState(0)

@@ -14,7 +14,7 @@ const PARTICLES = Array.from({ length: PARTICLE_COUNT }, (_, index) => ({
   isMinor: index % 2 === 1,
 }))
 
-/** Scales its children in once, inside a burst of particles that travel `radius` points from their centre. */
+/** Scales its children in once, inside a burst of particles that travel `radius` points from their center. */
 export const Celebration = ({
   children,
   radius = DEFAULT_RADIUS,

@@ -14,7 +14,7 @@ export const Spinner = ({ label }: { label: string }): ReactElement => (
   />
 )
 
-/** Centres an illustration and stops it from growing with a wide screen. */
+/** Centers an illustration and stops it from growing with a wide screen. */
 export const IllustrationFrame = ({
   children,
   maxWidth = 340,

@@ -4,7 +4,7 @@ import { StyleSheet, type StyleProp, type TextStyle } from 'react-native'
 const NATURAL_LINE_HEIGHT = 1.574
 
 /**
- * iOS centres glyphs only in a line that is at least as tall as the font's own. In a tighter one they sit high and lose
+ * iOS centers glyphs only in a line that is at least as tall as the font's own. In a tighter one they sit high and lose
  * their accents. This makes the line that tall, and takes the difference out of the margins.
  */
 export const applyNaturalLineHeight = (style: StyleProp<TextStyle>): StyleProp<TextStyle> => {

@@ -26,7 +26,7 @@ import { IconButton } from '@/mobile/ui/ds/buttons'
 import { Row, SpreadRow } from '@/mobile/ui/ds/layout'
 import { Footnote, Heading } from '@/mobile/ui/ds/typography'
 
-import { LabelledMark } from '../history-marks'
+import { LabeledMark } from '../history-marks'
 import { formatMonthTotals } from '../month-text'
 import { MonthGrid, type DateSelection } from './month-grid'
 
@@ -86,8 +86,8 @@ export const MonthCalendar = ({ onMonthChange, ...selection }: MonthCalendarProp
         <SpreadRow style={styles.footer}>
           <Footnote color="text">{query.data ? formatMonthTotals(totals) : t`Loading…`}</Footnote>
           <Row aria-hidden>
-            <LabelledMark mark="test" />
-            <LabelledMark mark="record" />
+            <LabeledMark mark="test" />
+            <LabeledMark mark="record" />
           </Row>
         </SpreadRow>
       )}

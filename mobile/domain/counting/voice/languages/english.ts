@@ -3,7 +3,7 @@ import { toCardinal } from 'n2words/en-US'
 import type { VoiceLanguage } from '../voice-language'
 import { getTeenConfusions } from './number-variants'
 
-/** Recognisers turn the breath after a number into "th". 128 is also "a hundred and twenty-eight" and "one twenty-eight". */
+/** Recognizers turn the breath after a number into "th". 128 is also "a hundred and twenty-eight" and "one twenty-eight". */
 const spellNumber = (value: number): string[] => {
   if (value < 100) return [toCardinal(value), `${toCardinal(value)}th`]
   const remainder = value % 100

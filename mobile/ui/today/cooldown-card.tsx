@@ -4,8 +4,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import MoonStar from 'lucide-react-native/icons/moon-star'
 import type { ReactElement } from 'react'
 
-import { LOCK_DURATION_MS, type Lock } from '@/mobile/domain/plan/lock'
-import { describeUnlock, formatLockTitle } from '@/mobile/text/lock-text'
+import { COOLDOWN_DURATION_MS, type Cooldown } from '@/mobile/domain/plan/cooldown'
+import { describeReadyTime, formatCooldownTitle } from '@/mobile/text/cooldown-text'
 import { NextSets } from '@/mobile/ui/components/next-sets'
 import { Row, SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { Card, Divider, FillBar } from '@/mobile/ui/ds/surfaces'
@@ -15,50 +15,50 @@ import { AccessNote } from '@/mobile/ui/paywall/access-note'
 import { getRestDayTip } from './rest-day-tips'
 import { useClockValue } from './use-clock-value'
 
-type LockProps = { lock: Lock; now: number }
+type CooldownProps = { cooldown: Cooldown; now: number }
 
 const formatTimeLeft = (minuteCount: number): string =>
   minuteCount < minutesInHour
     ? t`${{ minutes: minuteCount }} min left`
     : t`${{ hours: Math.floor(minuteCount / minutesInHour) }} h ${{ minutes: minuteCount % minutesInHour }} min left`
 
-const DoneStatus = ({ lock, now }: LockProps): ReactElement => (
+const DoneStatus = ({ cooldown, now }: CooldownProps): ReactElement => (
   <Stack gap="xs">
     <Row gap="sm">
       <Icon glyph={CircleCheck} color="success" size={26} />
-      <Heading color="success">{formatLockTitle(lock, now)}</Heading>
+      <Heading color="success">{formatCooldownTitle(cooldown, now)}</Heading>
     </Row>
-    <Footnote>{describeUnlock(lock, now)}</Footnote>
+    <Footnote>{describeReadyTime(cooldown, now)}</Footnote>
   </Stack>
 )
 
-const RestDayStatus = ({ lock, now }: LockProps): ReactElement => {
-  const minutesLeft = useClockValue(time => Math.max(0, Math.ceil((lock.endsAt - time) / millisecondsInMinute)))
+const RestDayStatus = ({ cooldown, now }: CooldownProps): ReactElement => {
+  const minutesLeft = useClockValue(time => Math.max(0, Math.ceil((cooldown.endsAt - time) / millisecondsInMinute)))
   return (
     <Stack gap="sm">
       <SpreadRow>
         <Row gap="sm">
           <Icon glyph={MoonStar} color="accentGraphic" size={26} />
-          <LargeHeading>{formatLockTitle(lock, now)}</LargeHeading>
+          <LargeHeading>{formatCooldownTitle(cooldown, now)}</LargeHeading>
         </Row>
         <Emphasis color="accentText">{formatTimeLeft(minutesLeft)}</Emphasis>
       </SpreadRow>
       <FillBar
-        fraction={Math.max(0, 1 - (minutesLeft * millisecondsInMinute) / LOCK_DURATION_MS)}
+        fraction={Math.max(0, 1 - (minutesLeft * millisecondsInMinute) / COOLDOWN_DURATION_MS)}
         initialFraction={0}
         height={10}
       />
-      <Footnote>{describeUnlock(lock, now)}</Footnote>
+      <Footnote>{describeReadyTime(cooldown, now)}</Footnote>
       <RichParagraph text={getRestDayTip(now)} />
     </Stack>
   )
 }
 
-export const LockCard = ({ lock, now }: LockProps): ReactElement => {
-  const Status = lock.status === 'done' ? DoneStatus : RestDayStatus
+export const CooldownCard = ({ cooldown, now }: CooldownProps): ReactElement => {
+  const Status = cooldown.status === 'done' ? DoneStatus : RestDayStatus
   return (
     <Card>
-      <Status lock={lock} now={now} />
+      <Status cooldown={cooldown} now={now} />
       <Divider />
       <NextSets />
       <AccessNote />

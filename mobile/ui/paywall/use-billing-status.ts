@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query'
 
-import { EMPTY_STORE_STATUS, type StoreStatus } from '@/mobile/services/billing/billing'
+import { EMPTY_BILLING_STATUS, type BillingStatus } from '@/mobile/services/billing/billing'
 import { DEVICE_QUERY } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
 
-export const useStoreStatus = (): StoreStatus => {
+export const useBillingStatus = (): BillingStatus => {
   const { billing } = useServices()
   const { data } = useQuery({ queryKey: ['storeStatus'], queryFn: billing.getStatus, gcTime: 0, ...DEVICE_QUERY })
-  return data ?? EMPTY_STORE_STATUS
+  return data ?? EMPTY_BILLING_STATUS
 }

@@ -1,7 +1,7 @@
 export const MAX_IMPORT_MEGABYTES = 50
 export const MAX_IMPORT_ROWS = 500_000
 
-export type RefusalCode =
+export type ImportErrorCode =
   | 'tooLarge'
   | 'tooManyRows'
   | 'archiveFile'
@@ -18,19 +18,19 @@ export type RefusalCode =
   | 'noCounts'
 
 /** A file that no answer can make readable. */
-export class ImportRefusal extends Error {
-  override readonly name = 'ImportRefusal'
-  readonly code: RefusalCode
+export class ImportError extends Error {
+  override readonly name = 'ImportError'
+  readonly code: ImportErrorCode
   readonly rowNumber: number | undefined
 
-  constructor(code: RefusalCode, rowNumber?: number) {
+  constructor(code: ImportErrorCode, rowNumber?: number) {
     super(`import file was rejected with "${code}"${rowNumber === undefined ? '' : ` at row ${rowNumber}`}`)
     this.code = code
     this.rowNumber = rowNumber
   }
 }
 
-const REFUSED_EXTENSIONS: [RefusalCode, RegExp][] = [
+const UNSUPPORTED_EXTENSIONS: [ImportErrorCode, RegExp][] = [
   ['archiveFile', /\.zip$/i],
   ['workbookFile', /\.(xlsx?|xlsm|ods|numbers)$/i],
   ['jsonFile', /\.json$/i],
@@ -39,7 +39,7 @@ const REFUSED_EXTENSIONS: [RefusalCode, RegExp][] = [
 
 /** Throws for an unsupported `fileName` or `sizeBytes`, so that such a file is never read. */
 export const assertImportableFile = ({ fileName, sizeBytes }: { fileName: string; sizeBytes: number }): void => {
-  const code = REFUSED_EXTENSIONS.find(([, pattern]) => pattern.test(fileName))?.[0]
-  if (code) throw new ImportRefusal(code)
-  if (sizeBytes > MAX_IMPORT_MEGABYTES * 1_000_000) throw new ImportRefusal('tooLarge')
+  const code = UNSUPPORTED_EXTENSIONS.find(([, pattern]) => pattern.test(fileName))?.[0]
+  if (code) throw new ImportError(code)
+  if (sizeBytes > MAX_IMPORT_MEGABYTES * 1_000_000) throw new ImportError('tooLarge')
 }

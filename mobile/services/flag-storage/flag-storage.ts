@@ -7,7 +7,7 @@ export type FlagName =
   | 'networkSpeechAllowed'
 
 /** Answers to prompts. They belong to this device, so no exported backup holds them. */
-export type FlagStore = {
+export type FlagStorage = {
   getFlag: (name: FlagName) => Promise<boolean>
   setFlag: (name: FlagName) => Promise<void>
   clearFlag: (name: FlagName) => Promise<void>
