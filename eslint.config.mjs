@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs'
 import js from '@eslint/js'
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript'
 import { importX } from 'eslint-plugin-import-x'
@@ -8,19 +9,34 @@ import tseslint from 'typescript-eslint'
 
 import { LOWER_CASE_TEXT_RESTRICTIONS, translationLint } from './config/translation-lint.mjs'
 
-const resolveLayers = (...layers) => layers.map(layer => `./mobile/${layer}`)
+/** The directories of `mobile`. Each imports only those before it. */
+const LAYERS = ['domain', 'theme', 'text', 'widgets', 'services', 'db', 'api', 'workout', 'ui']
 
-// Imports point one way: ui → workout → api → db → domain. Only entry files import a service's `native/` directory.
+/** The same for `mobile/ui`. The features follow these, and `root` is last. */
+const SHARED_UI_LAYERS = ['art', 'ds', 'navigation', 'data', 'components']
+
+const FEATURES = readdirSync(new URL('mobile/ui', import.meta.url)).filter(
+  name => name !== 'root' && !SHARED_UI_LAYERS.includes(name)
+)
+
+const createZone = (parentDirectory, target, forbiddenNames) => ({
+  target: `${parentDirectory}/${target}`,
+  from: forbiddenNames.map(name => `${parentDirectory}/${name}`),
+  message: 'See "Imports" in docs/code-standards.md.',
+})
+
+const createOrderZones = (parentDirectory, names) =>
+  names.slice(0, -1).map((name, index) => createZone(parentDirectory, name, names.slice(index + 1)))
+
 const layerZones = [
-  {
-    target: resolveLayers('domain'),
-    from: resolveLayers('db', 'api', 'workout', 'ui', 'services', 'theme', 'widgets'),
-  },
-  { target: resolveLayers('db'), from: resolveLayers('api', 'workout', 'ui', 'theme', 'widgets') },
-  { target: resolveLayers('api'), from: resolveLayers('workout', 'ui', 'theme', 'widgets') },
-  { target: resolveLayers('workout'), from: resolveLayers('db', 'ui', 'theme', 'widgets') },
-  { target: resolveLayers('ui'), from: resolveLayers('db', 'widgets') },
-  { target: resolveLayers('services', 'widgets', 'theme', 'text'), from: resolveLayers('ui', 'workout', 'api', 'db') },
+  ...createOrderZones('./mobile', LAYERS),
+  createZone('./mobile', 'db', ['theme', 'text', 'widgets']),
+  createZone('./mobile', 'api', ['theme', 'widgets']),
+  createZone('./mobile', 'workout', ['theme', 'widgets', 'db']),
+  createZone('./mobile', 'ui', ['widgets', 'db']),
+  ...createOrderZones('./mobile/ui', [...SHARED_UI_LAYERS, ...FEATURES, 'root']),
+  // With the reverse order too, no feature imports another.
+  ...createOrderZones('./mobile/ui', FEATURES.toReversed()),
   {
     target: ['./mobile/{api,db,ui,workout}/**/*', './mobile/app.ts*'],
     from: './mobile/services/*/native/**/*',
@@ -50,11 +66,9 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
-  { files: ['mobile/**/*.test.ts'], rules: { 'import-x/no-restricted-paths': ['error', { zones: layerZones }] } },
   { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['{mobile,dev,scripts}/**/*.{ts,tsx}'],
-    ignores: ['**/*.test.{ts,tsx}'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'max-lines': ['error', 300],
@@ -83,7 +97,7 @@ export default defineConfig(
   },
   translationLint,
   {
-    files: ['mobile/ui/**'],
+    files: ['mobile/{text,ui}/**'],
     rules: {
       'no-restricted-syntax': [
         'error',

@@ -10,7 +10,7 @@ export default defineConfig({
     {
       path: '<rootDir>/locales/{locale}',
       include: ['<rootDir>/mobile', '<rootDir>/config/native-texts.ts'],
-      exclude: ['**/*.test.*', '**/*.d.ts'],
+      exclude: ['**/*.d.ts'],
     },
   ],
   format: formatter({ lineNumbers: false, printPlaceholdersInComments: false }),

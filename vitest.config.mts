@@ -12,7 +12,7 @@ export default defineConfig({
     },
   ],
   test: {
-    include: ['{mobile,dev,scripts,test}/**/*.test.{ts,tsx}'],
+    include: ['test/**/*.test.{ts,tsx}'],
     exclude: [...defaultExclude, 'test/native/**'],
     env: { TZ: 'UTC' },
     unstubEnvs: true,

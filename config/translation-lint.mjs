@@ -39,7 +39,7 @@ const TECHNICAL_FUNCTIONS = [
 /** The ESLint rules that find a text that is not marked for translation, or is translated at module load. */
 export const translationLint = {
   files: ['mobile/{api/effects,services,text,ui,widgets,workout}/**/*.{ts,tsx}'],
-  ignores: ['**/*.test.{ts,tsx}', 'mobile/services/{crash-reporter,pose-camera,sql-driver}/**', 'mobile/ui/art/*.ts'],
+  ignores: ['mobile/services/{crash-reporter,pose-camera,sql-driver}/**', 'mobile/ui/art/*.ts'],
   plugins: { lingui },
   rules: {
     'lingui/no-expression-in-message': 'error',

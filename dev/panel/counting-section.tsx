@@ -6,7 +6,7 @@ import type { CountingFailure } from '@/mobile/services/counting-failure'
 import { localeStore } from '@/mobile/text/active-locale'
 
 import { INPUT_SOURCES, type DevEnvironment } from '../dev-environment'
-import { MODEL_STATES } from '../fakeSpeechRecognizer'
+import { MODEL_STATES } from '../fake-speech-recognizer'
 import { LineList, PanelSection, SelectField } from './panel-controls'
 
 type FailureSelectProps = {

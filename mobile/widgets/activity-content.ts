@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro'
 
-import type { LiveActivityState } from '@/mobile/services/live-activity/live-activity'
+import type { LiveActivityState } from '@/mobile/domain/widget/live-activity-state'
 import { formatNumber } from '@/mobile/text/locale-format'
 
 type ActivityPhase = {

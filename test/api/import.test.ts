@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest'
 import { estimateBackupBytes } from '@/mobile/domain/import/history-capacity'
 import { getSetReps } from '@/mobile/domain/session/session'
 import { toLocalDate } from '@/mobile/domain/time/local-date'
-import { readImportFixture } from '@/test/import/read-text'
+import { readImportFixture } from '@/test/domain/import/read-text'
 import { exportCsv, importCsv, previewCsv, savePastWorkout } from '@/test/support/import-actions'
 import { getErrorCode, openPlacedApp, openTestApp, passDays } from '@/test/support/test-app'
 

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from '@jest/globals'
 import { Platform } from 'react-native'
 
-import { createFakeHealthStore } from '@/dev/fakeHealthStore'
+import { createFakeHealthStore } from '@/dev/fake-health-store'
 import type { HealthWorkout } from '@/mobile/services/health-store/health-store'
 import { currentPlatform } from '@/mobile/services/platform/native/current-platform'
 

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 
-import { createFakeAccelerometer } from '@/dev/fakeAccelerometer'
+import { createFakeAccelerometer } from '@/dev/fake-accelerometer'
 import { createLyingSegment, createSitUpSegments, generateMotionSamples } from '@/dev/synthetic-motion'
 import { createMotionCounter } from '@/mobile/domain/counting/motion/motion-counter'
 import { createExpoAccelerometer } from '@/mobile/services/accelerometer/native/expo-accelerometer'

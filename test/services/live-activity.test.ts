@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest'
 
-import { createFakeLiveActivity } from '@/dev/fakeLiveActivity'
+import { createFakeLiveActivity } from '@/dev/fake-live-activity'
 import { createAndroidLiveActivity } from '@/mobile/services/live-activity/native/android-live-activity'
 import { createIosLiveActivity } from '@/mobile/services/live-activity/native/ios-live-activity'
 import { buildActivityContent } from '@/mobile/widgets/activity-content'

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 
-import { createFakeSpeechRecognizer } from '@/dev/fakeSpeechRecognizer'
+import { createFakeSpeechRecognizer } from '@/dev/fake-speech-recognizer'
 import type { TranscriptEvent } from '@/mobile/domain/counting/counter-inputs'
 import { createExpoSpeechRecognizer } from '@/mobile/services/speech-recognizer/native/expo-speech-recognizer'
 

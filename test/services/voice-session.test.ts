@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 
-import { createFakeSpeechRecognizer } from '@/dev/fakeSpeechRecognizer'
+import { createFakeSpeechRecognizer } from '@/dev/fake-speech-recognizer'
 import { ENGLISH } from '@/mobile/domain/counting/voice/languages/english'
 import type { VoiceResult } from '@/mobile/domain/counting/voice/voice-counter'
 import type { SpeechListener } from '@/mobile/services/speech-recognizer/speech-recognizer'

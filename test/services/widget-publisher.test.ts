@@ -1,7 +1,7 @@
 import { registerWidgetTaskHandler } from 'react-native-android-widget'
 import { beforeEach, describe, expect, it, vi } from 'vitest'
 
-import { createFakeWidgetPublisher } from '@/dev/fakeWidgetPublisher'
+import { createFakeWidgetPublisher } from '@/dev/fake-widget-publisher'
 import {
   androidWidgetPublisher,
   handleWidgetTask,

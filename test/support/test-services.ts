@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
 
+import { createFakeCrashReporter } from '@/dev/fake-crash-reporter'
+import { createFakeHealthStore } from '@/dev/fake-health-store'
+import { createFakeLiveActivity } from '@/dev/fake-live-activity'
+import { createFakeWidgetPublisher } from '@/dev/fake-widget-publisher'
 import { createFakeBilling } from '@/dev/fakeBilling'
-import { createFakeCrashReporter } from '@/dev/fakeCrashReporter'
-import { createFakeHealthStore } from '@/dev/fakeHealthStore'
-import { createFakeLiveActivity } from '@/dev/fakeLiveActivity'
-import { createFakeWidgetPublisher } from '@/dev/fakeWidgetPublisher'
 import type { ExportFile, PickedFile } from '@/mobile/services/file-exchange/file-exchange'
 import type { FlagName } from '@/mobile/services/flag-storage/flag-storage'
 

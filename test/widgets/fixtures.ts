@@ -1,5 +1,5 @@
+import type { LiveActivityState } from '@/mobile/domain/widget/live-activity-state'
 import type { WidgetSnapshot } from '@/mobile/domain/widget/widget-snapshot'
-import type { LiveActivityState } from '@/mobile/services/live-activity/live-activity'
 
 export const SUNDAY_EVENING = Date.UTC(2027, 0, 10, 18)
 

@@ -1,6 +1,6 @@
 import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest'
 
-import type { LiveActivityState } from '@/mobile/services/live-activity/live-activity'
+import type { LiveActivityState } from '@/mobile/domain/widget/live-activity-state'
 import { createIosLiveActivity } from '@/mobile/services/live-activity/native/ios-live-activity'
 import { createIosWidgetPublisher } from '@/mobile/services/widget-publisher/native/ios-widget-publisher'
 import { PALETTES } from '@/mobile/theme/palettes'

@@ -1,7 +1,7 @@
 import { vi } from 'vitest'
 
 import { createFakeCountingSource } from '@/dev/fake-counting-source'
-import { createFakeSpeechRecognizer } from '@/dev/fakeSpeechRecognizer'
+import { createFakeSpeechRecognizer } from '@/dev/fake-speech-recognizer'
 import { createSitUpSegments, generateMotionSamples, type MotionSegment } from '@/dev/synthetic-motion'
 import { createPoseFrame, generateSitUpFrames, LYING_STANCE, projectStance } from '@/dev/synthetic-pose'
 import type { AccelerationListener } from '@/mobile/services/accelerometer/accelerometer'

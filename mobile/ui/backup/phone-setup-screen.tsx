@@ -1,25 +1,26 @@
 import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
-import { useHealthOptIn } from '@/mobile/ui/components/use-health-opt-in'
+import { HealthAccessError } from '@/mobile/ui/components/health/health-access-error'
 import { useServices } from '@/mobile/ui/data/services-context'
+import { useHealthOptIn } from '@/mobile/ui/data/use-health-opt-in'
 import { useNotificationPermission } from '@/mobile/ui/data/use-notification-permission'
 import { useSettings } from '@/mobile/ui/data/use-settings'
 import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { Card, SuccessBanner } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Heading, Paragraph } from '@/mobile/ui/ds/typography'
-import type { RootScreenProps } from '@/mobile/ui/root/routes'
+import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
 
 const HealthCard = (): ReactElement => {
   const { displayName } = useServices().healthStore
   const { healthSyncEnabled } = useSettings()
-  const { enableSync, isPending, rejectionBanner } = useHealthOptIn()
+  const { enableSync, isPending, accessError } = useHealthOptIn()
   return (
     <Card>
       <Heading>{displayName}</Heading>
       <Paragraph>{t`Sync your next sessions, and put back any that you had synced before.`}</Paragraph>
-      {rejectionBanner}
+      <HealthAccessError error={accessError} />
       {healthSyncEnabled ? (
         <SuccessBanner message={t`Sync is on.`} />
       ) : (

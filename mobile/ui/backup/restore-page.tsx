@@ -5,18 +5,18 @@ import { useStore } from 'zustand'
 
 import type { ApiOutputs } from '@/mobile/api/app-router'
 import type { RestoreSource } from '@/mobile/api/recovery/restore-source'
+import { describeError } from '@/mobile/text/error-text'
+import { BackupCard } from '@/mobile/ui/components/backup/backup-card'
 import { useApiClient } from '@/mobile/ui/data/api-context'
-import { describeError } from '@/mobile/ui/data/error-text'
 import { MANUAL_QUERY } from '@/mobile/ui/data/query-client'
+import { selectionStore, useRestoreFlow } from '@/mobile/ui/data/use-restore-flow'
 import { DangerButton, FilledButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { ErrorBanner, showSuccessToast, Spinner } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Paragraph } from '@/mobile/ui/ds/typography'
-import { useRootNavigation } from '@/mobile/ui/root/routes'
+import { useRootNavigation } from '@/mobile/ui/navigation/routes'
 
-import { BackupCard } from './backup-card'
 import { ReplacedDataCard } from './replaced-data-card'
-import { selectionStore, useRestoreFlow } from './use-restore-flow'
 
 export type RestoreRequest = { source: RestoreSource; preview: ApiOutputs['backup']['previewRestore'] }
 

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { useApiClient } from '@/mobile/ui/data/api-context'
-import type { RootScreenProps } from '@/mobile/ui/root/routes'
+import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
 
 import { RestorePage, type RestoreRequest } from './restore-page'
 

@@ -3,12 +3,13 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 
 import { clampReps, MAX_REPS_PER_SET } from '@/mobile/domain/counting/rep-counter'
 import { repsSchema } from '@/mobile/domain/schemas'
-import { MutationError } from '@/mobile/ui/data/query-gate'
 import { FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
 import { NumberField, Stepper } from '@/mobile/ui/ds/controls'
 import { Dialog } from '@/mobile/ui/ds/modals'
 import { ErrorBanner } from '@/mobile/ui/ds/surfaces'
 import { Paragraph } from '@/mobile/ui/ds/typography'
+
+import { MutationError } from './query-gate'
 
 type RepEntryDialogProps = {
   title: string

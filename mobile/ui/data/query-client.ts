@@ -1,9 +1,8 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query'
 import pLimit, { type LimitFunction } from 'p-limit'
 
+import { describeError } from '@/mobile/text/error-text'
 import { showErrorToast } from '@/mobile/ui/ds/surfaces'
-
-import { describeError } from './error-text'
 
 /** For a mutation whose caller shows the error itself, or whose failure the trainee need not see. */
 export const NO_ERROR_TOAST = { meta: { hasNoErrorToast: true } }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { Card } from '@/mobile/ui/ds/surfaces'
 import { Heading, RichParagraph } from '@/mobile/ui/ds/typography'
-import type { RootScreenProps } from '@/mobile/ui/root/routes'
+import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
 
 import { SitUpDemo } from './sit-up-demo'
 

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react'
 import { getTotalReps } from '@/mobile/domain/session/session'
 import { parseLocalDate } from '@/mobile/domain/time/local-date'
 import { formatFullDate } from '@/mobile/text/locale-format'
-import { formatPlanSource, formatPlanTitle } from '@/mobile/ui/components/plan-text'
+import { formatPlanSource, formatPlanTitle } from '@/mobile/text/plan-text'
+import { MutationDialog } from '@/mobile/ui/components/mutation-dialog'
+import { QueryGate } from '@/mobile/ui/components/query-gate'
 import { useApi } from '@/mobile/ui/data/api-context'
-import { MutationDialog } from '@/mobile/ui/data/mutation-dialog'
-import { QueryGate } from '@/mobile/ui/data/query-gate'
 import { useServices } from '@/mobile/ui/data/services-context'
+import { useSessionReport } from '@/mobile/ui/data/use-session-report'
 import { Emphasis, Paragraph } from '@/mobile/ui/ds/typography'
-import { useSessionReport } from '@/mobile/ui/summary/use-session-report'
 
 type DeleteSessionDialogProps = { sessionId: string; onClose: () => void; onDeleted?: () => void }
 

@@ -15,7 +15,7 @@ import { RadioGroup } from '@/mobile/ui/ds/controls'
 import { PageFrame, PageHeader, Row, SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { IllustrationFrame } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Footnote, Icon, Overline, Paragraph } from '@/mobile/ui/ds/typography'
-import { useRootNavigation } from '@/mobile/ui/root/routes'
+import { useRootNavigation } from '@/mobile/ui/navigation/routes'
 
 import { MonthCalendar } from './calendar/month-calendar'
 import { SessionList } from './session-list'

@@ -15,7 +15,7 @@ import { Page, PageHeader, SpreadRow } from '@/mobile/ui/ds/layout'
 import { DestructiveDialog } from '@/mobile/ui/ds/modals'
 import { Card, ErrorBanner, showSuccessToast } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Footnote, Overline, Paragraph } from '@/mobile/ui/ds/typography'
-import { useRootNavigation } from '@/mobile/ui/root/routes'
+import { useRootNavigation } from '@/mobile/ui/navigation/routes'
 
 import { MonthCalendar } from './calendar/month-calendar'
 import { isFieldInvalid, parseSetFields, SetFields, type SetField } from './set-fields'

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react'
 
 import { pastWorkoutSchema } from '@/mobile/domain/import/past-workout'
 import { getSetReps } from '@/mobile/domain/session/session'
-import { QueryGate } from '@/mobile/ui/data/query-gate'
+import { QueryGate } from '@/mobile/ui/components/query-gate'
 import { useServices } from '@/mobile/ui/data/services-context'
+import { useSessionReport } from '@/mobile/ui/data/use-session-report'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
-import type { RootScreenProps } from '@/mobile/ui/root/routes'
-import { useSessionReport } from '@/mobile/ui/summary/use-session-report'
+import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
 
 import { PastWorkoutForm } from './past-workout-form'
 

@@ -9,8 +9,8 @@ import { MAX_WORKOUT_REPS } from '@/mobile/domain/import/past-workout'
 import type { Exercise } from '@/mobile/domain/import/source-rows'
 import type { Column } from '@/mobile/domain/import/table'
 import { parseLocalDate } from '@/mobile/domain/time/local-date'
+import { describeError } from '@/mobile/text/error-text'
 import { formatDate } from '@/mobile/text/locale-format'
-import { describeError } from '@/mobile/ui/data/error-text'
 
 export const getFormatNames = (): Record<FileFormat['name'], string> => ({
   upfold: t`Upfold export`,

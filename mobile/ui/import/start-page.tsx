@@ -7,7 +7,7 @@ import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { Card, ErrorBanner } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Footnote, Overline, Paragraph } from '@/mobile/ui/ds/typography'
-import { useRootNavigation } from '@/mobile/ui/root/routes'
+import { useRootNavigation } from '@/mobile/ui/navigation/routes'
 
 import { EarlierImports } from './earlier-imports'
 import { describeImportError } from './import-text'

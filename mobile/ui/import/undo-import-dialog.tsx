@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
+import { MutationDialog } from '@/mobile/ui/components/mutation-dialog'
 import { useApi } from '@/mobile/ui/data/api-context'
-import { MutationDialog } from '@/mobile/ui/data/mutation-dialog'
 import { showSuccessToast } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Paragraph } from '@/mobile/ui/ds/typography'
 

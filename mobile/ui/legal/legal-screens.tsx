@@ -1,11 +1,10 @@
 import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
+import { getPrivacySections, getTermsSections, type LegalSection } from '@/mobile/text/legal-text'
 import { Page, PageHeader, Stack } from '@/mobile/ui/ds/layout'
 import { Heading, Paragraph } from '@/mobile/ui/ds/typography'
-import { useRootNavigation } from '@/mobile/ui/root/routes'
-
-import { getPrivacySections, getTermsSections, type LegalSection } from './legal-text'
+import { useRootNavigation } from '@/mobile/ui/navigation/routes'
 
 type LegalPageProps = { title: string; subtitle: string; sections: LegalSection[] }
 

@@ -11,7 +11,7 @@ import { COUNT_MODES } from '@/mobile/domain/counting/rep-counter'
 import { CountingIllustration } from '@/mobile/ui/art/counting-illustration'
 import { GoalIllustration } from '@/mobile/ui/art/goal-illustration'
 import { TrialIllustration } from '@/mobile/ui/art/trial-illustration'
-import { getCountModeContents } from '@/mobile/ui/components/count-modes'
+import { getCountModeContents } from '@/mobile/ui/components/count-mode/count-modes'
 
 export type IntroContent = {
   Illustration: ComponentType

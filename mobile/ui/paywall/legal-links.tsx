@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 
 import { LinkButton } from '@/mobile/ui/ds/buttons'
 import { SpreadRow } from '@/mobile/ui/ds/layout'
-import { useRootNavigation } from '@/mobile/ui/root/routes'
+import { useRootNavigation } from '@/mobile/ui/navigation/routes'
 
 export const LegalLinks = (): ReactElement => {
   const navigation = useRootNavigation()

@@ -1,18 +1,18 @@
 import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
+import { RenewalBanner } from '@/mobile/ui/components/billing/billing-banners'
+import { useBillingStatus } from '@/mobile/ui/data/use-billing-status'
+import { useManageSubscription } from '@/mobile/ui/data/use-manage-subscription'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { InfoBanner, SuccessBanner } from '@/mobile/ui/ds/surfaces'
 import { Paragraph } from '@/mobile/ui/ds/typography'
-import type { RootScreenProps } from '@/mobile/ui/root/routes'
+import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
 
-import { RenewalBanner } from './billing-banners'
 import { LegalLinks } from './legal-links'
 import { PurchaseForm } from './purchase-form'
-import { useBillingStatus } from './use-billing-status'
-import { useManageSubscription } from './use-manage-subscription'
 
 /** A subscriber's way to Lifetime. Neither store lets an app cancel a subscription, so it leads to their settings. */
 export const LifetimeScreen = ({ navigation }: RootScreenProps<'Lifetime'>): ReactElement => {

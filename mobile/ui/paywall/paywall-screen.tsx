@@ -2,25 +2,26 @@ import { t } from '@lingui/core/macro'
 import { useEffect, useEffectEvent, type ReactElement } from 'react'
 
 import { PRODUCT_IDS } from '@/mobile/domain/entitlement/entitlement'
-import { useStartSession } from '@/mobile/ui/components/use-start-session'
+import { getRenewalTerms } from '@/mobile/text/legal-text'
+import { RestoreOutcome } from '@/mobile/ui/components/billing/billing-banners'
+import { useRestorePurchases } from '@/mobile/ui/data/use-restore-purchases'
+import { useStartSession } from '@/mobile/ui/data/use-start-session'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { LinkButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { SuccessBanner } from '@/mobile/ui/ds/surfaces'
 import { Footnote, RichParagraph } from '@/mobile/ui/ds/typography'
-import { getRenewalTerms } from '@/mobile/ui/legal/legal-text'
-import type { RootScreenProps } from '@/mobile/ui/root/routes'
+import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
 
 import { AchievementCard } from './achievement-card'
 import { ConfirmPurchasePage } from './confirm-purchase-page'
 import { LegalLinks } from './legal-links'
 import { PurchaseForm } from './purchase-form'
-import { useRestorePurchases } from './use-restore-purchases'
 
 export const PaywallScreen = ({ route, navigation }: RootScreenProps<'Paywall'>): ReactElement => {
   const { proStatus } = useToday().access
   const { startSession } = useStartSession()
-  const { restorePurchases, isRestoring, restoreBanner } = useRestorePurchases()
+  const { restorePurchases, isRestoring, restoreResult } = useRestorePurchases()
 
   // Pro can arrive by a purchase, a restore or a later store check.
   const leavePaywall = useEffectEvent(() =>
@@ -46,7 +47,7 @@ export const PaywallScreen = ({ route, navigation }: RootScreenProps<'Paywall'>)
         <PurchaseForm productIds={PRODUCT_IDS} />
       )}
       <LinkButton label={t`Restore purchases`} isBusy={isRestoring} onPress={restorePurchases} />
-      {restoreBanner}
+      <RestoreOutcome {...restoreResult} />
       <Footnote>{getRenewalTerms()}</Footnote>
       <LegalLinks />
     </Page>

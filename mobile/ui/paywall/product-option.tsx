@@ -4,13 +4,12 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import type { Product } from '@/mobile/services/billing/billing'
+import { describeYearlyValue, getProductTexts } from '@/mobile/text/product-text'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { FONT_FAMILIES, RADII, SPACING } from '@/mobile/theme/tokens'
 import { Touchable } from '@/mobile/ui/ds/buttons'
 import { Fill, Row, SpreadRow } from '@/mobile/ui/ds/layout'
 import { Footnote, Icon, Numeral } from '@/mobile/ui/ds/typography'
-
-import { describeYearlyValue, getProductTexts } from './product-text'
 
 type ProductOptionProps = {
   product: Product

@@ -2,16 +2,28 @@ import { t } from '@lingui/core/macro'
 import { useState, type ReactElement } from 'react'
 
 import type { ProductId } from '@/mobile/domain/entitlement/entitlement'
+import { getProductTexts } from '@/mobile/text/product-text'
+import { PendingPurchaseBanner } from '@/mobile/ui/components/billing/billing-banners'
+import { MutationError } from '@/mobile/ui/components/query-gate'
+import { useBillingStatus } from '@/mobile/ui/data/use-billing-status'
 import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
 import { Stack } from '@/mobile/ui/ds/layout'
-import { ErrorBanner, Spinner } from '@/mobile/ui/ds/surfaces'
+import { ErrorBanner, InfoBanner, Spinner } from '@/mobile/ui/ds/surfaces'
 
-import { PendingPurchaseBanner, PurchaseOutcome } from './billing-banners'
 import { ProductOption } from './product-option'
-import { getProductTexts } from './product-text'
-import { useBillingStatus } from './use-billing-status'
 import { useProducts } from './use-products'
-import { usePurchase } from './use-purchase'
+import { usePurchase, type PurchaseAttempt } from './use-purchase'
+
+const PurchaseOutcome = ({ attempt }: { attempt: PurchaseAttempt }): ReactElement => {
+  if (attempt.data === 'cancelled')
+    return <InfoBanner message={t`The purchase was cancelled. You haven’t been charged.`} />
+  if (attempt.data === 'refused') {
+    return (
+      <ErrorBanner title={t`The store declined the purchase`} message={t`Check your payment method and try again.`} />
+    )
+  }
+  return <MutationError error={attempt.error} />
+}
 
 export const PurchaseForm = ({ productIds }: { productIds: readonly ProductId[] }): ReactElement => {
   const products = useProducts(productIds)

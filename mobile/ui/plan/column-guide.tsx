@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from 'react'
 
 import { COLUMNS, getColumnDays, WEEKS } from '@/mobile/domain/plan/plan'
 import type { TimelineDay } from '@/mobile/domain/plan/timeline'
-import { formatColumn, formatColumnRange } from '@/mobile/ui/components/plan-text'
+import { formatColumn, formatColumnRange } from '@/mobile/text/plan-text'
 import { Stack } from '@/mobile/ui/ds/layout'
 import { Divider } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Heading } from '@/mobile/ui/ds/typography'

@@ -3,8 +3,8 @@ import { useIsFocused } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
+import { QueryGate } from '@/mobile/ui/components/query-gate'
 import { useApi } from '@/mobile/ui/data/api-context'
-import { QueryGate } from '@/mobile/ui/data/query-gate'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 

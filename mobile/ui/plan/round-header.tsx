@@ -3,9 +3,9 @@ import { View } from 'react-native'
 
 import { DAY_COUNT, DAYS_PER_WEEK } from '@/mobile/domain/plan/plan'
 import { countFinishedDays, type PlanState } from '@/mobile/domain/plan/plan-state'
+import { formatPlanSource, formatPlanTitle } from '@/mobile/text/plan-text'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { SPACING } from '@/mobile/theme/tokens'
-import { formatPlanSource, formatPlanTitle } from '@/mobile/ui/components/plan-text'
 import { SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { Overline } from '@/mobile/ui/ds/typography'
 

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native'
 
 import type { CalendarPeriodType, PeriodType } from '@/mobile/domain/progress/periods'
 import { MIN_TARGET_SIZE, SPACING } from '@/mobile/theme/tokens'
-import { QueryGate } from '@/mobile/ui/data/query-gate'
+import { QueryGate } from '@/mobile/ui/components/query-gate'
 import { IconButton } from '@/mobile/ui/ds/buttons'
 import { RadioGroup } from '@/mobile/ui/ds/controls'
 import { Row, SpreadRow } from '@/mobile/ui/ds/layout'

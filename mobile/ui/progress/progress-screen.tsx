@@ -3,13 +3,13 @@ import { useIsFocused } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
+import { LevelCard } from '@/mobile/ui/components/progress/level-card'
+import { QueryGate } from '@/mobile/ui/components/query-gate'
 import { useApi } from '@/mobile/ui/data/api-context'
-import { QueryGate } from '@/mobile/ui/data/query-gate'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 
 import { BadgeGrid } from './badge-grid'
 import { BestSetCard } from './best-set-card'
-import { LevelCard } from './level-card'
 import { PeriodSection } from './period-section'
 import { usePeriodReport } from './use-period-report'
 

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro'
 import { useEffect, type ReactElement } from 'react'
 
+import { describeError } from '@/mobile/text/error-text'
 import { LogoMark } from '@/mobile/ui/art/logo-mark'
-import { describeError } from '@/mobile/ui/data/error-text'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'

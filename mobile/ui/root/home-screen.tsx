@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react'
 import { useActiveLocale } from '@/mobile/ui/data/use-active-locale'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { HistoryScreen } from '@/mobile/ui/history/history-screen'
+import type { TabParamList } from '@/mobile/ui/navigation/routes'
 import { OnboardingScreen } from '@/mobile/ui/onboarding/onboarding-screen'
 import { PlanScreen } from '@/mobile/ui/plan/plan-screen'
 import { ProgressScreen } from '@/mobile/ui/progress/progress-screen'
@@ -11,7 +12,6 @@ import { SettingsScreen } from '@/mobile/ui/settings/settings-screen'
 import { TodayScreen } from '@/mobile/ui/today/today-screen'
 
 import { createScreenRenderer } from './create-screen-renderer'
-import type { TabParamList } from './routes'
 import { TabBar } from './tab-bar'
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParamList>()

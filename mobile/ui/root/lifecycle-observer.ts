@@ -11,8 +11,7 @@ import { useServices } from '@/mobile/ui/data/services-context'
 import { useActiveLocale } from '@/mobile/ui/data/use-active-locale'
 import { useToday, type TodayOverview } from '@/mobile/ui/data/use-today'
 import { showInfoToast } from '@/mobile/ui/ds/surfaces'
-
-import { isWorkoutOpen } from './routes'
+import { isWorkoutOpen } from '@/mobile/ui/navigation/routes'
 
 const CLOCK_POLL_INTERVAL_MS = 1000
 

@@ -1,8 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native'
 
 import { TEST_KINDS } from '@/mobile/domain/session/session'
-
-import { isWorkoutOpen, type RootParamList } from './routes'
+import { isWorkoutOpen, type RootParamList } from '@/mobile/ui/navigation/routes'
 
 export const linking: LinkingOptions<RootParamList> = {
   prefixes: ['upfold://'],

@@ -10,6 +10,7 @@ import { AddWorkoutScreen, EditWorkoutScreen } from '@/mobile/ui/history/past-wo
 import { SessionDetailScreen } from '@/mobile/ui/history/session-detail-screen'
 import { ImportScreen } from '@/mobile/ui/import/import-screen'
 import { PrivacyScreen, TermsScreen } from '@/mobile/ui/legal/legal-screens'
+import { navigationRef, type RootParamList } from '@/mobile/ui/navigation/routes'
 import { LifetimeScreen } from '@/mobile/ui/paywall/lifetime-screen'
 import { PaywallScreen } from '@/mobile/ui/paywall/paywall-screen'
 import { SummaryScreen } from '@/mobile/ui/summary/summary-screen'
@@ -20,7 +21,6 @@ import { WorkoutScreen } from '@/mobile/ui/workout/workout-screen'
 import { createScreenRenderer } from './create-screen-renderer'
 import { HomeScreen } from './home-screen'
 import { linking } from './linking'
-import { navigationRef, type RootParamList } from './routes'
 import { useNavigatorOptions } from './use-navigator-options'
 
 const { Navigator, Screen } = createNativeStackNavigator<RootParamList>()

@@ -13,8 +13,7 @@ import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { FONT_FAMILIES, MAX_CONTENT_WIDTH, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { Touchable } from '@/mobile/ui/ds/buttons'
 import { Icon, Overline } from '@/mobile/ui/ds/typography'
-
-import type { TabParamList } from './routes'
+import type { TabParamList } from '@/mobile/ui/navigation/routes'
 
 const TAB_GLYPHS: Record<keyof TabParamList, LucideIcon> = {
   Today: House,

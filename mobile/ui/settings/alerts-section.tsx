@@ -2,15 +2,14 @@ import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { runBestEffort } from '@/mobile/services/best-effort'
-import { ReminderTimePicker, TrainingDayPicker } from '@/mobile/ui/components/training-schedule'
+import { ReminderTimePicker, TrainingDayPicker } from '@/mobile/ui/components/plan/training-schedule'
+import { SettingsSection } from '@/mobile/ui/components/settings-section'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useNotificationPermission } from '@/mobile/ui/data/use-notification-permission'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
 import { ActionRow, ToggleRow } from '@/mobile/ui/ds/controls'
 import { Stack } from '@/mobile/ui/ds/layout'
 import { Emphasis } from '@/mobile/ui/ds/typography'
-
-import { SettingsSection } from './settings-section'
 
 export const AlertsSection = (): ReactElement => {
   const { appHost, notifier } = useServices()

@@ -2,20 +2,20 @@ import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
-import { ExportRow, RestoreRows } from '@/mobile/ui/backup/backup-rows'
-import { useHealthOptIn } from '@/mobile/ui/components/use-health-opt-in'
+import { ExportRow, RestoreRows } from '@/mobile/ui/components/backup/backup-rows'
+import { DeleteAllDialog } from '@/mobile/ui/components/backup/delete-all-dialog'
+import { HealthAccessError } from '@/mobile/ui/components/health/health-access-error'
+import { SettingsSection } from '@/mobile/ui/components/settings-section'
 import { useApi, useApiClient } from '@/mobile/ui/data/api-context'
 import { useServices } from '@/mobile/ui/data/services-context'
+import { useHealthOptIn } from '@/mobile/ui/data/use-health-opt-in'
 import { useSettings } from '@/mobile/ui/data/use-settings'
 import { ActionRow, ToggleRow } from '@/mobile/ui/ds/controls'
-import { useRootNavigation } from '@/mobile/ui/root/routes'
-
-import { DeleteAllDialog } from './delete-all-dialog'
-import { SettingsSection } from './settings-section'
+import { useRootNavigation } from '@/mobile/ui/navigation/routes'
 
 const HealthSyncToggle = (): ReactElement => {
   const { displayName } = useServices().healthStore
-  const { enableSync, rejectionBanner } = useHealthOptIn()
+  const { enableSync, accessError } = useHealthOptIn()
   const optOut = useMutation(useApi().health.disableSync.mutationOptions())
   return (
     <>
@@ -25,7 +25,7 @@ const HealthSyncToggle = (): ReactElement => {
         value={useSettings().healthSyncEnabled}
         onChange={isEnabled => (isEnabled ? enableSync() : optOut.mutate())}
       />
-      {rejectionBanner}
+      <HealthAccessError error={accessError} />
     </>
   )
 }

@@ -3,12 +3,11 @@ import { useState, type ReactElement } from 'react'
 
 import { LANGUAGES } from '@/mobile/domain/settings/languages'
 import { LANGUAGE_ENDONYMS } from '@/mobile/text/language-names'
+import { SettingsSection } from '@/mobile/ui/components/settings-section'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
 import { LinkButton } from '@/mobile/ui/ds/buttons'
 import { ActionRow, RadioGroup } from '@/mobile/ui/ds/controls'
 import { Dialog } from '@/mobile/ui/ds/modals'
-
-import { SettingsSection } from './settings-section'
 
 const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({ value, label: LANGUAGE_ENDONYMS[value] }))
 

@@ -2,16 +2,15 @@ import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
-import { formatSetTargets, getFitLabel } from '@/mobile/ui/components/plan-text'
+import { formatSetTargets, getFitLabel } from '@/mobile/text/plan-text'
+import { MutationDialog } from '@/mobile/ui/components/mutation-dialog'
+import { SettingsSection } from '@/mobile/ui/components/settings-section'
 import { useApi } from '@/mobile/ui/data/api-context'
-import { MutationDialog } from '@/mobile/ui/data/mutation-dialog'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { ActionRow, ToggleRow } from '@/mobile/ui/ds/controls'
 import { showSuccessToast } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Paragraph } from '@/mobile/ui/ds/typography'
-import { useRootNavigation } from '@/mobile/ui/root/routes'
-
-import { SettingsSection } from './settings-section'
+import { useRootNavigation } from '@/mobile/ui/navigation/routes'
 
 const ResetPlanDialog = ({ onClose }: { onClose: () => void }): ReactElement => {
   const { activeSession } = useToday()

@@ -1,23 +1,22 @@
 import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
+import { describeAccess } from '@/mobile/text/product-text'
+import { PendingPurchaseBanner, RenewalBanner, RestoreOutcome } from '@/mobile/ui/components/billing/billing-banners'
+import { SettingsSection } from '@/mobile/ui/components/settings-section'
+import { useBillingStatus } from '@/mobile/ui/data/use-billing-status'
+import { useManageSubscription } from '@/mobile/ui/data/use-manage-subscription'
+import { useRestorePurchases } from '@/mobile/ui/data/use-restore-purchases'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { BorderedButton } from '@/mobile/ui/ds/buttons'
 import { ActionRow } from '@/mobile/ui/ds/controls'
 import { Emphasis } from '@/mobile/ui/ds/typography'
-import { PendingPurchaseBanner, RenewalBanner } from '@/mobile/ui/paywall/billing-banners'
-import { describeAccess } from '@/mobile/ui/paywall/product-text'
-import { useBillingStatus } from '@/mobile/ui/paywall/use-billing-status'
-import { useManageSubscription } from '@/mobile/ui/paywall/use-manage-subscription'
-import { useRestorePurchases } from '@/mobile/ui/paywall/use-restore-purchases'
-import { useRootNavigation } from '@/mobile/ui/root/routes'
-
-import { SettingsSection } from './settings-section'
+import { useRootNavigation } from '@/mobile/ui/navigation/routes'
 
 export const ProSection = (): ReactElement => {
   const navigation = useRootNavigation()
   const { access } = useToday()
-  const { restorePurchases, isRestoring, restoreBanner } = useRestorePurchases()
+  const { restorePurchases, isRestoring, restoreResult } = useRestorePurchases()
   const { pendingProduct, isSubscriptionRenewing } = useBillingStatus()
   const isActive = access.proStatus === 'active'
   const isLifetime = access.product === 'lifetime'
@@ -40,7 +39,7 @@ export const ProSection = (): ReactElement => {
         />
       )}
       <ActionRow label={t`Restore purchases`} isBusy={isRestoring} onPress={restorePurchases} />
-      {restoreBanner}
+      <RestoreOutcome {...restoreResult} />
       <ActionRow {...useManageSubscription()} />
     </SettingsSection>
   )

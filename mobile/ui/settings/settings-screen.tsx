@@ -2,19 +2,19 @@ import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import type { Settings } from '@/mobile/domain/settings/settings'
+import { SettingsSection } from '@/mobile/ui/components/settings-section'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
 import { ActionRow, RadioGroup } from '@/mobile/ui/ds/controls'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { Footnote } from '@/mobile/ui/ds/typography'
-import { useRootNavigation } from '@/mobile/ui/root/routes'
+import { useRootNavigation } from '@/mobile/ui/navigation/routes'
 
 import { AlertsSection } from './alerts-section'
 import { DataSection } from './data-section'
 import { LanguageSection } from './language-section'
 import { PlanSection } from './plan-section'
 import { ProSection } from './pro-section'
-import { SettingsSection } from './settings-section'
 import { WorkoutSection } from './workout-section'
 
 const getThemeOptions = (): { value: Settings['theme']; label: string }[] => [

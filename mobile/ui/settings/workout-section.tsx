@@ -2,15 +2,15 @@ import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { SPOKEN_REPS_OPTIONS, type Settings } from '@/mobile/domain/settings/settings'
-import { DefaultCountModePicker } from '@/mobile/ui/components/count-mode-picker'
+import { DefaultCountModePicker } from '@/mobile/ui/components/count-mode/count-mode-picker'
+import { SettingsSection } from '@/mobile/ui/components/settings-section'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
 import { RadioGroup, ToggleRow } from '@/mobile/ui/ds/controls'
 import { Stack } from '@/mobile/ui/ds/layout'
 import { Overline } from '@/mobile/ui/ds/typography'
-import { NetworkSpeechToggle } from '@/mobile/ui/speech-consent/network-speech-toggle'
 
+import { NetworkSpeechToggle } from './network-speech-toggle'
 import { RestLengthControl } from './rest-length-control'
-import { SettingsSection } from './settings-section'
 
 const getSpokenRepsLabels = (): Record<Settings['spokenReps'], string> => ({
   everyRep: t`Every rep`,

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react'
 
 import type { Session } from '@/mobile/domain/session/session'
 import { describeReadyTime } from '@/mobile/text/cooldown-text'
-import { NextSets } from '@/mobile/ui/components/next-sets'
-import { formatColumnRange, formatPlanTitle, getColumnName } from '@/mobile/ui/components/plan-text'
+import { formatColumnRange, formatPlanTitle, getColumnName } from '@/mobile/text/plan-text'
+import { AccessNote } from '@/mobile/ui/components/billing/access-note'
+import { NextSets } from '@/mobile/ui/components/plan/next-sets'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { Row, Stack } from '@/mobile/ui/ds/layout'
 import { Card, Divider } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Footnote, Heading, Icon } from '@/mobile/ui/ds/typography'
-import { AccessNote } from '@/mobile/ui/paywall/access-note'
 
 const Placement = ({ column }: { column: number }): ReactElement => (
   <Stack gap="xs">

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react'
 
 import { EFFORTS, type Effort } from '@/mobile/domain/plan/fitted-sets'
 import type { Session } from '@/mobile/domain/session/session'
-import { ReminderTime, ReminderTimeStepper, TrainingDayPicker } from '@/mobile/ui/components/training-schedule'
-import { useHealthOptIn } from '@/mobile/ui/components/use-health-opt-in'
+import { HealthAccessError } from '@/mobile/ui/components/health/health-access-error'
+import { ReminderTime, ReminderTimeStepper, TrainingDayPicker } from '@/mobile/ui/components/plan/training-schedule'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useFlag } from '@/mobile/ui/data/use-flag'
+import { useHealthOptIn } from '@/mobile/ui/data/use-health-opt-in'
 import { useNotificationPermission } from '@/mobile/ui/data/use-notification-permission'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
 import { BorderedButton, LinkButton } from '@/mobile/ui/ds/buttons'
@@ -63,13 +64,13 @@ export const ScheduleQuestion = (): ReactElement => {
 
 export const HealthQuestion = ({ session }: { session: Session }): ReactElement => {
   const { displayName } = useServices().healthStore
-  const { enableSync, isPending, rejectionBanner } = useHealthOptIn()
+  const { enableSync, isPending, accessError } = useHealthOptIn()
   const { setFlag: markAnswered } = useFlag('healthOfferAnswered')
   return (
     <HighlightCard>
       <Heading>{t`Save to ${displayName}?`}</Heading>
       <Paragraph>{t`Upfold can add this workout and the next ones, with their time and reps.`}</Paragraph>
-      {rejectionBanner}
+      <HealthAccessError error={accessError} />
       <BorderedButton label={t`Turn on sync`} isBusy={isPending} onPress={() => enableSync(session.id)} />
       <LinkButton label={t`Not now`} onPress={markAnswered} />
     </HighlightCard>

@@ -1,9 +1,8 @@
 import { findDueQuestion, type SummaryQuestion } from '@/mobile/domain/session/summary-question'
 import { useFlag } from '@/mobile/ui/data/use-flag'
+import type { SessionReport } from '@/mobile/ui/data/use-session-report'
 import { useSettings } from '@/mobile/ui/data/use-settings'
 import { useToday } from '@/mobile/ui/data/use-today'
-
-import type { SessionReport } from './use-session-report'
 
 /** Null until `report` and the earlier answers have loaded, so that no question is replaced as it appears. */
 export const useDueQuestion = (report: SessionReport | undefined): SummaryQuestion | null => {

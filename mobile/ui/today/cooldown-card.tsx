@@ -6,11 +6,11 @@ import type { ReactElement } from 'react'
 
 import { COOLDOWN_DURATION_MS, type Cooldown } from '@/mobile/domain/plan/cooldown'
 import { describeReadyTime, formatCooldownTitle } from '@/mobile/text/cooldown-text'
-import { NextSets } from '@/mobile/ui/components/next-sets'
+import { AccessNote } from '@/mobile/ui/components/billing/access-note'
+import { NextSets } from '@/mobile/ui/components/plan/next-sets'
 import { Row, SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { Card, Divider, FillBar } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Footnote, Heading, Icon, LargeHeading, RichParagraph } from '@/mobile/ui/ds/typography'
-import { AccessNote } from '@/mobile/ui/paywall/access-note'
 
 import { getRestDayTip } from './rest-day-tips'
 import { useClockValue } from './use-clock-value'

@@ -10,13 +10,13 @@ import {
   type Rest,
   type Session,
 } from '@/mobile/domain/session/session'
+import { formatMinutesAndSeconds } from '@/mobile/text/duration-text'
 import { describeCurrentSet, formatSessionTitle } from '@/mobile/text/session-text'
-import { formatMinutesAndSeconds } from '@/mobile/ui/components/duration-text'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { Stack } from '@/mobile/ui/ds/layout'
 import { HighlightCard, SegmentBar } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Footnote, HeroNumeral, LargeHeading, Overline, Paragraph } from '@/mobile/ui/ds/typography'
-import { useRootNavigation } from '@/mobile/ui/root/routes'
+import { useRootNavigation } from '@/mobile/ui/navigation/routes'
 
 import { useClockValue } from './use-clock-value'
 

@@ -4,16 +4,15 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
-import { getCountModeContents } from '@/mobile/ui/components/count-modes'
-import { useCheckOfferDismissal } from '@/mobile/ui/components/counting-check-offer'
+import { getCountModeContents } from '@/mobile/ui/components/count-mode/count-modes'
+import { useCheckOfferDismissal } from '@/mobile/ui/components/count-mode/counting-check-offer'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
 import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
 import { EqualColumns, Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { Card, ErrorBanner, IllustrationFrame, InfoBanner, SegmentBar, SuccessBanner } from '@/mobile/ui/ds/surfaces'
 import { Footnote, HeroNumeral, Paragraph } from '@/mobile/ui/ds/typography'
-import type { RootScreenProps } from '@/mobile/ui/root/routes'
-import { SpeechConsentDialog } from '@/mobile/ui/speech-consent/speech-consent-dialog'
+import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
 import { describeProblem, getProblemText } from '@/mobile/workout/coach/counting-problems'
 import {
   CHECK_REP_COUNT,
@@ -27,6 +26,7 @@ import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 import { CameraPanel } from './camera-panel'
 import { getFailureText } from './failure-text'
 import { formatHeardText } from './heard-text'
+import { SpeechConsentDialog } from './speech-consent-dialog'
 import { useRuntime, useVisibilityEvents } from './use-runtime'
 
 const getSuggestionLabel = (mode: CountMode): string =>

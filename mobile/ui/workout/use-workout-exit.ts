@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent } from 'react'
 import { getTotalReps } from '@/mobile/domain/session/session'
 import { refreshQueries } from '@/mobile/ui/data/query-client'
 import { showSuccessToast } from '@/mobile/ui/ds/surfaces'
-import { resetStackToScreen, useRootNavigation } from '@/mobile/ui/root/routes'
+import { resetStackToScreen, useRootNavigation } from '@/mobile/ui/navigation/routes'
 
 import { useWorkout, useWorkoutState } from './workout-context'
 

@@ -4,7 +4,7 @@ import { match } from 'ts-pattern'
 
 import { getElementAt } from '@/mobile/domain/arrays'
 import { getTotalReps } from '@/mobile/domain/session/session'
-import { CountModePicker } from '@/mobile/ui/components/count-mode-picker'
+import { CountModePicker } from '@/mobile/ui/components/count-mode/count-mode-picker'
 import { SetCorrectionDialog } from '@/mobile/ui/components/rep-entry-dialog'
 import { BorderedButton, LinkButton } from '@/mobile/ui/ds/buttons'
 import { DestructiveDialog, Dialog } from '@/mobile/ui/ds/modals'

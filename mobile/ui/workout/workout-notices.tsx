@@ -2,17 +2,17 @@ import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
+import { describeError } from '@/mobile/text/error-text'
 import { SPACING } from '@/mobile/theme/tokens'
-import { CountingCheckOffer, useCheckOfferDismissal } from '@/mobile/ui/components/counting-check-offer'
-import { describeError } from '@/mobile/ui/data/error-text'
+import { CountingCheckOffer, useCheckOfferDismissal } from '@/mobile/ui/components/count-mode/counting-check-offer'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { ErrorBanner, InfoBanner } from '@/mobile/ui/ds/surfaces'
-import { SpeechConsentDialog } from '@/mobile/ui/speech-consent/speech-consent-dialog'
 import { getProblemText } from '@/mobile/workout/coach/counting-problems'
 import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 import { selectCountMode, selectIsSetRunning, selectIsTouchLocked } from '@/mobile/workout/workout-state'
 
 import { getFailureText } from './failure-text'
+import { SpeechConsentDialog } from './speech-consent-dialog'
 import { useWorkout, useWorkoutState } from './workout-context'
 
 const SaveNotice = (): ReactElement | null => {

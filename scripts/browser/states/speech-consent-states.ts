@@ -1,4 +1,4 @@
-import type { ModelState } from '@/dev/fakeSpeechRecognizer'
+import type { ModelState } from '@/dev/fake-speech-recognizer'
 
 import { enableSimulatedInput } from '../app-driver'
 import { clickButton, defineState, switchMode, type ScreenState, type Step } from './state-steps'

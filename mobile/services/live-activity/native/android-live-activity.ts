@@ -7,13 +7,14 @@ import {
 } from 'expo-notifications'
 import pLimit from 'p-limit'
 
+import type { LiveActivityState } from '@/mobile/domain/widget/live-activity-state'
 import { formatTimeWithSeconds } from '@/mobile/text/locale-format'
 import { buildActivityContent, describeExpiredWorkout } from '@/mobile/widgets/activity-content'
 
 import { runBestEffort } from '../../best-effort'
 import { createChannel } from '../../notifier/native/android-channels'
 import { removeNotification } from '../../notifier/native/remove-notification'
-import type { LiveActivity, LiveActivityState } from '../live-activity'
+import type { LiveActivity } from '../live-activity'
 
 const NOTIFICATION_ID = 'workout-activity'
 const CHANNEL_ID = 'workout'
