@@ -34,7 +34,7 @@ export const EarlierImports = (): ReactElement | null => {
                     <Footnote>{t`Imported on ${{ date: formatDate(storedImport.importedAt) }}`}</Footnote>
                   </View>
                   <LinkButton
-                    label={t`Undo`}
+                    label={t({ message: 'Undo', context: 'import' })}
                     spokenLabel={t`Undo the import of ${{ workoutsAndReps: formatImportSize(storedImport) }}`}
                     onPress={() => setUndoneImport(storedImport)}
                   />
