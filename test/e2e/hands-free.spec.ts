@@ -130,9 +130,18 @@ test('counting continues from the screen after an undo and a change of mode', as
   await expectRepCount(page, 9)
 })
 
-test('with no body for 10 s the camera offers tap mode on every screen size', async ({ page }) => {
+test('the camera says when it is too dark, and with no body for 10 s it offers tap mode on every screen size', async ({
+  page,
+}) => {
   await openMode(page, 'last-set', 'Camera')
   await REP_PERFORMERS.Camera(page, 1)
+  await page.evaluate(() => window.upfoldDev.simulatedCamera.setDark(true))
+  await page.clock.runFor(9900)
+  await expectText(page, 'It’s too dark')
+  expect((await getCues(page, 'speech')).at(-1)).toContain('Turn on a light.')
+  await page.evaluate(() => window.upfoldDev.simulatedCamera.setDark(false))
+  await page.clock.runFor(500)
+  await expect(page.getByText('It’s too dark')).toHaveCount(0)
   await page.evaluate(() => window.upfoldDev.simulatedCamera.setBodyVisible(false))
   await page.clock.runFor(10_500)
   await expectText(page, 'The camera can’t see you')

@@ -4,7 +4,7 @@ import { createSitUpKeyframes, generatePoseFrames, LYING_STANCE, projectStance }
 import { createCameraCounter } from '@/mobile/domain/counting/camera/camera-counter'
 import { createPipelineState, estimatePose } from '@/mobile/services/pose-camera/blazepose/pose-pipeline'
 
-import { GETTING_DOWN, LYING, moveTo, OTHER_MOVEMENTS } from '../domain/counting/camera-movements'
+import { GETTING_DOWN, LYING, moveTo, OTHER_MOVEMENTS } from '../../domain/counting/camera-movements'
 import { createDetectorOutputs, createLandmarkerOutputs } from './pose-models'
 
 const createImage = (level: number, width = 640, height = 480) => ({
