@@ -36,7 +36,13 @@ export const createCueRecorder = (): CueRecorder => {
     isScreenReaderEnabled,
     services: {
       haptics: { playHaptic: recordCalls('haptic', skipBeforeUserActivation(expoHaptics.playHaptic)) },
-      screenReader: { isEnabled: isScreenReaderEnabled.getValue, announceText: recordCalls('screenReader', () => {}) },
+      screenReader: {
+        isEnabled: isScreenReaderEnabled.getValue,
+        announceText: recordCalls('screenReader', () => {}),
+        // A browser announces the element itself, by its live role.
+        enqueueAnnouncement: () => {},
+        focusView: view => view.focus(),
+      },
       soundPlayer: {
         ...expoSoundPlayer,
         playSound: recordCalls('sound', skipBeforeUserActivation(expoSoundPlayer.playSound)),

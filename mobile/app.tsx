@@ -8,6 +8,7 @@ import type { Services } from './services/services'
 import { ApiProvider } from './ui/data/api-context'
 import { createQueryClient } from './ui/data/query-client'
 import { ServicesContext } from './ui/data/services-context'
+import { AnnouncerContext } from './ui/ds/surfaces'
 import { ErrorBoundary } from './ui/root/error-boundary'
 import { StaticFallback, ThemedFallback } from './ui/root/error-fallbacks'
 import { StartupGate } from './ui/root/startup-gate'
@@ -28,15 +29,17 @@ export const createApp = (services: Services): ComponentType => {
       // A render error that no boundary catches bypasses the global handler, and is reported with its message.
       <ErrorBoundary services={services} Fallback={StaticFallback}>
         <ServicesContext value={services}>
-          <SafeAreaProvider>
-            <QueryClientProvider client={queryClient}>
-              <ErrorBoundary services={services} Fallback={ThemedFallback}>
-                <ApiProvider trpcClient={client} queryClient={queryClient}>
-                  <StartupGate damageStore={damageStore} />
-                </ApiProvider>
-              </ErrorBoundary>
-            </QueryClientProvider>
-          </SafeAreaProvider>
+          <AnnouncerContext value={services.screenReader.enqueueAnnouncement}>
+            <SafeAreaProvider>
+              <QueryClientProvider client={queryClient}>
+                <ErrorBoundary services={services} Fallback={ThemedFallback}>
+                  <ApiProvider trpcClient={client} queryClient={queryClient}>
+                    <StartupGate damageStore={damageStore} />
+                  </ApiProvider>
+                </ErrorBoundary>
+              </QueryClientProvider>
+            </SafeAreaProvider>
+          </AnnouncerContext>
         </ServicesContext>
       </ErrorBoundary>
     )

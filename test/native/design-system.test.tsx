@@ -3,10 +3,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { AccessibilityInfo, FlatList, Modal, Platform, StyleSheet, TextInput } from 'react-native'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 
+import { createSystemScreenReader } from '@/mobile/services/screen-reader/native/system-screen-reader'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { NumberField, SwipeList, SwipeToDelete } from '@/mobile/ui/ds/controls'
 import { Dialog } from '@/mobile/ui/ds/modals'
-import { ErrorBanner } from '@/mobile/ui/ds/surfaces'
+import { AnnouncerContext, ErrorBanner } from '@/mobile/ui/ds/surfaces'
 import { Paragraph, Title } from '@/mobile/ui/ds/typography'
 
 const isIos = Platform.OS === 'ios'
@@ -47,7 +48,10 @@ test('a button is disabled when new and around a dialog, and always by a boolean
 
 test('a banner is announced once, and is not flattened', () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions')
-  render(<ErrorBanner title="Not saved" message="Storage is full." />)
+  const { enqueueAnnouncement } = createSystemScreenReader()
+  render(<ErrorBanner title="Not saved" message="Storage is full." />, {
+    wrapper: ({ children }) => <AnnouncerContext value={enqueueAnnouncement}>{children}</AnnouncerContext>,
+  })
   screen.rerender(<ErrorBanner title="Not saved" message="Storage is full." />)
   expect(announce.mock.calls).toEqual([['Not saved. Storage is full.', { queue: true }]])
   expect(screen.root.props.collapsable).toBe(false)

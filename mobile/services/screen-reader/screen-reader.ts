@@ -1,5 +1,10 @@
+import type { View } from 'react-native'
+
 export type ScreenReader = {
   isEnabled: () => boolean
   /** Replaces the current announcement. */
   announceText: (text: string) => void
+  /** Says `text` after the current announcement. */
+  enqueueAnnouncement: (text: string) => void
+  focusView: (view: View) => void
 }

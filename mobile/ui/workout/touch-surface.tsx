@@ -1,14 +1,7 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react'
-import {
-  AccessibilityInfo,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-  type GestureResponderEvent,
-  type PressableProps,
-} from 'react-native'
+import { Pressable, StyleSheet, View, type GestureResponderEvent, type PressableProps } from 'react-native'
 
+import { useServices } from '@/mobile/ui/data/services-context'
 import { usePressGuard } from '@/mobile/ui/ds/press-guard'
 
 /** A mouse or a touch also ends in a click, which must not count as an activation. The declarations omit `onClick`. */
@@ -27,17 +20,15 @@ export const TouchSurface = ({
   children,
   ...props
 }: TouchSurfaceProps): ReactElement => {
+  const { screenReader } = useServices()
   const viewRef = useRef<View>(null)
   const { isGuarded, acceptPress } = usePressGuard(viewRef)
   const handleActivation = (): void => {
     if (acceptPress()) onActivate()
   }
   useEffect(() => {
-    const view = viewRef.current
-    if (!view || isGuarded) return
-    if (Platform.OS === 'web') view.focus()
-    else AccessibilityInfo.sendAccessibilityEvent(view, 'focus')
-  }, [isGuarded])
+    if (viewRef.current && !isGuarded) screenReader.focusView(viewRef.current)
+  }, [isGuarded, screenReader])
   return (
     <Pressable
       {...props}

@@ -14,5 +14,7 @@ export const createSystemScreenReader = (): ScreenReader => {
   return {
     isEnabled: () => isEnabled,
     announceText: text => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: false }),
+    enqueueAnnouncement: text => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
+    focusView: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
   }
 }

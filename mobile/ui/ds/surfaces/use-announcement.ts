@@ -1,11 +1,15 @@
-import { useEffect } from 'react'
-import { AccessibilityInfo, Platform } from 'react-native'
+import { createContext, useContext, useEffect } from 'react'
+
+export const AnnouncerContext = createContext<((text: string) => void) | null>(null)
 
 /**
- * Has a phone's screen reader say `text` when it appears or changes. iOS has no live regions, and Android does not
- * announce one that has just mounted. A browser needs a live role on the element instead.
+ * Has the screen reader say `text` when it appears or changes. iOS has no live regions, and Android does not announce
+ * one that has just mounted.
  */
-export const useAnnouncement = (text: string): void =>
+export const useAnnouncement = (text: string): void => {
+  const enqueueAnnouncement = useContext(AnnouncerContext)
+  if (!enqueueAnnouncement) throw new Error('useAnnouncement was called outside AnnouncerContext')
   useEffect(() => {
-    if (Platform.OS !== 'web') AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true })
-  }, [text])
+    enqueueAnnouncement(text)
+  }, [enqueueAnnouncement, text])
+}
