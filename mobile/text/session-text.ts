@@ -5,6 +5,8 @@ import { GOAL_REPS, type Position } from '@/mobile/domain/plan/plan'
 import { getCurrentSet, isOnLastSet, type Session } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 
+export const formatReps = (reps: number): string => plural(reps, { one: '# rep', other: '# reps' })
+
 export const formatPlanDay = ({ week, day }: Omit<Position, 'column'>): string => t`Week ${week} · Day ${day}`
 
 export const formatSessionTitle = (session: Pick<Session, 'kind' | 'week' | 'day'>): string =>

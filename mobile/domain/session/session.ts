@@ -1,4 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants'
+import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants'
 import { z } from 'zod/v3'
 
 import { getElementAt, sumValues } from '../arrays'
@@ -149,3 +149,7 @@ export const getEndTime = (session: Session): number => {
 /** Never more than the length of `rest`, even when the clock was set back. */
 export const getRemainingRestMs = (rest: Rest, now: number): number =>
   Math.max(0, rest.endsAt - Math.max(now, rest.startedAt))
+
+/** The figure of the countdown, rounded up. */
+export const getRemainingRestSeconds = (rest: Rest, now: number): number =>
+  Math.ceil(getRemainingRestMs(rest, now) / millisecondsInSecond)

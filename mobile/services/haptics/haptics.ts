@@ -1,6 +1,6 @@
-export type HapticCue = 'rep' | 'targetReached' | 'restEnded' | 'warning' | 'record' | 'goal' | 'unlock'
+import type { FeedbackCue } from '../feedback-cue'
 
 export type Haptics = {
   /** Returns at once and never throws. */
-  playHaptic: (cue: HapticCue) => void
+  playHaptic: (cue: FeedbackCue) => void
 }

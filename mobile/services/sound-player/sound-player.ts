@@ -1,4 +1,4 @@
-export type SoundCue = 'rep' | 'targetReached' | 'restEnded' | 'warning' | 'record' | 'goal' | 'unlock'
+import type { FeedbackCue } from '../feedback-cue'
 
 /** Both functions return at once and never throw. Sounds mix with the trainee's music. */
 export type SoundPlayer = {
@@ -7,5 +7,5 @@ export type SoundPlayer = {
    * while the microphone listens.
    */
   prepareAudio: () => () => void
-  playSound: (cue: SoundCue) => void
+  playSound: (cue: FeedbackCue) => void
 }

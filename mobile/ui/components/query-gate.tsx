@@ -1,30 +1,34 @@
 import { t } from '@lingui/core/macro'
-import type { ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 
 import { describeError, getErrorCode } from '@/mobile/text/error-text'
 import { ErrorBanner, Spinner } from '@/mobile/ui/ds/surfaces'
 
-type QueryGateProps<Data> = {
-  query: { data: Data | undefined; error: unknown; refetch: () => unknown }
-  children: (data: Data) => ReactNode
-}
+type QueryState = { error: unknown; refetch: () => unknown }
 
-/** Shows the loading or error state of `query` until it has data, and a warning above data that failed to refresh. */
-export const QueryGate = <Data,>({ query, children }: QueryGateProps<Data>): ReactNode => {
+const QueryError = ({ title, query }: { title: string; query: QueryState }): ReactElement => (
+  <ErrorBanner
+    title={title}
+    message={describeError(query.error)}
+    action={{ label: t`Retry`, onPress: () => query.refetch() }}
+  />
+)
+
+/** The loading or error state of a query that has no data. */
+export const QueryFallback = ({ query }: { query: QueryState }): ReactElement =>
+  query.error ? <QueryError title={t`This couldn’t be loaded`} query={query} /> : <Spinner label={t`Loading`} />
+
+type QueryGateProps<Data> = { query: QueryState & { data: Data | undefined }; children: (data: Data) => ReactNode }
+
+/** Shows `QueryFallback` until `query` has data, and a warning above data that failed to refresh. */
+export const QueryGate = <Data,>({ query, children }: QueryGateProps<Data>): ReactElement => {
   const { data, error } = query
-  const renderError = (title: string): ReactNode => (
-    <ErrorBanner
-      title={title}
-      message={describeError(error)}
-      action={{ label: t`Retry`, onPress: () => query.refetch() }}
-    />
-  )
-  if (data === undefined) return error ? renderError(t`This couldn’t be loaded`) : <Spinner label={t`Loading`} />
+  if (data === undefined) return <QueryFallback query={query} />
   // A deleted session stays as it was while its screen closes.
   const isOutdated = Boolean(error) && getErrorCode(error) !== 'sessionNotFound'
   return (
     <>
-      {isOutdated && renderError(t`This may be out of date`)}
+      {isOutdated && <QueryError title={t`This may be out of date`} query={query} />}
       {children(data)}
     </>
   )

@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { clampReps, MAX_REPS_PER_SET } from '@/mobile/domain/counting/rep-counter'
 import { repsSchema } from '@/mobile/domain/schemas'
 import { FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
-import { NumberField, Stepper } from '@/mobile/ui/ds/controls'
+import { NumberField, parseNumberField, Stepper } from '@/mobile/ui/ds/controls'
 import { Dialog } from '@/mobile/ui/ds/modals'
 import { ErrorBanner } from '@/mobile/ui/ds/surfaces'
 import { Paragraph } from '@/mobile/ui/ds/typography'
@@ -23,13 +23,10 @@ type RepEntryDialogProps = {
   children?: ReactNode
 }
 
-const parseReps = (text: string): number | undefined =>
-  /^\s*\d+\s*$/.test(text) ? repsSchema.safeParse(Number(text)).data : undefined
-
 export const RepEntryDialog = (props: RepEntryDialogProps): ReactElement => {
   const [text, setText] = useState(String(props.initialReps ?? ''))
   const [hasSubmitted, setHasSubmitted] = useState(false)
-  const reps = parseReps(text)
+  const reps = repsSchema.safeParse(parseNumberField(text)).data
 
   const stepReps = (direction: number): void => setText(String(clampReps((reps ?? 0) + direction)))
 

@@ -1,10 +1,11 @@
-import { plural, t } from '@lingui/core/macro'
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
 import { getTotalReps } from '@/mobile/domain/session/session'
 import { parseLocalDate } from '@/mobile/domain/time/local-date'
 import { formatFullDate } from '@/mobile/text/locale-format'
 import { formatPlanSource, formatPlanTitle } from '@/mobile/text/plan-text'
+import { formatReps } from '@/mobile/text/session-text'
 import { MutationDialog } from '@/mobile/ui/components/mutation-dialog'
 import { QueryGate } from '@/mobile/ui/components/query-gate'
 import { useApi } from '@/mobile/ui/data/api-context'
@@ -30,8 +31,7 @@ export const DeleteSessionDialog = ({ sessionId, onClose, onDeleted }: DeleteSes
         {({ session, badgeCodes, planAfterDeletion }) => (
           <>
             <Emphasis>
-              {formatFullDate(parseLocalDate(session.localDate))} ·{' '}
-              {plural({ reps: getTotalReps(session) }, { one: '# rep', other: '# reps' })}
+              {formatFullDate(parseLocalDate(session.localDate))} · {formatReps(getTotalReps(session))}
             </Emphasis>
             <Paragraph>
               {[

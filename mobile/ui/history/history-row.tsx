@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro'
+import { t } from '@lingui/core/macro'
 import { memo, useCallback } from 'react'
 import { View } from 'react-native'
 
@@ -7,7 +7,7 @@ import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { parseLocalDate } from '@/mobile/domain/time/local-date'
 import { formatWeekdayAndDate } from '@/mobile/text/locale-format'
 import { getSessionStatus } from '@/mobile/text/session-status'
-import { formatSessionTitle } from '@/mobile/text/session-text'
+import { formatReps, formatSessionTitle } from '@/mobile/text/session-text'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
 import { useActiveLocale } from '@/mobile/ui/data/use-active-locale'
@@ -34,7 +34,7 @@ export const HistoryRow = memo(({ onDelete, ...entry }: HistoryRowProps) => {
   const [title, dateText, repsText] = [
     formatSessionTitle(entry),
     formatWeekdayAndDate(date),
-    plural({ reps: entry.totalReps }, { one: '# rep', other: '# reps' }),
+    formatReps(entry.totalReps),
   ]
   return (
     <View style={styles.item}>

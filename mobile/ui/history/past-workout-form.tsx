@@ -8,6 +8,7 @@ import { sumValues } from '@/mobile/domain/arrays'
 import { MAX_WORKOUT_REPS, pastWorkoutSchema } from '@/mobile/domain/import/past-workout'
 import { parseLocalDate, type LocalDate } from '@/mobile/domain/time/local-date'
 import { formatDate, formatFullDate } from '@/mobile/text/locale-format'
+import { formatReps } from '@/mobile/text/session-text'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { ActionRow } from '@/mobile/ui/ds/controls'
@@ -89,7 +90,7 @@ export const PastWorkoutForm = ({ title, id, initialDate, initialReps }: PastWor
           <Card>
             <SpreadRow>
               <Overline>{t`Reps in each set`}</Overline>
-              <Emphasis color="accentText">{plural({ reps: totalReps }, { one: '# rep', other: '# reps' })}</Emphasis>
+              <Emphasis color="accentText">{formatReps(totalReps)}</Emphasis>
             </SpreadRow>
             <SetFields fields={fields} showsErrors={hasSubmitted} onChange={setFields} onSubmit={Keyboard.dismiss} />
             {hasSubmitted && !workout && !fields.some(isFieldInvalid) && (

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 
 import { pastWorkoutSchema } from '@/mobile/domain/import/past-workout'
 import { getSetReps } from '@/mobile/domain/session/session'
-import { QueryGate } from '@/mobile/ui/components/query-gate'
+import { QueryFallback } from '@/mobile/ui/components/query-gate'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useSessionReport } from '@/mobile/ui/data/use-session-report'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
@@ -25,7 +25,7 @@ export const EditWorkoutScreen = ({ route, navigation }: RootScreenProps<'EditWo
     return (
       <Page>
         <PageHeader title={title} subtitle={t`From your history`} onBack={navigation.goBack} />
-        <QueryGate query={query}>{() => null}</QueryGate>
+        <QueryFallback query={query} />
       </Page>
     )
   }

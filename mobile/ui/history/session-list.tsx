@@ -7,7 +7,7 @@ import type { ApiOutputs } from '@/mobile/api/app-router'
 import { parseLocalDate, toMonthKey, type LocalDate, type MonthKey } from '@/mobile/domain/time/local-date'
 import { formatMonthAndYear } from '@/mobile/text/locale-format'
 import { SPACING } from '@/mobile/theme/tokens'
-import { QueryGate } from '@/mobile/ui/components/query-gate'
+import { QueryFallback, QueryGate } from '@/mobile/ui/components/query-gate'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { useNextPage } from '@/mobile/ui/data/use-next-page'
 import { SwipeList } from '@/mobile/ui/ds/controls'
@@ -74,7 +74,7 @@ export const SessionList = ({ filter, header, emptyState }: SessionListProps): R
         ListEmptyComponent={<QueryGate query={query}>{() => emptyState}</QueryGate>}
         ListFooterComponent={
           query.isError && items.length > 0 ? (
-            <QueryGate query={{ data: undefined, error: query.error, refetch: fetchNextPage }}>{() => null}</QueryGate>
+            <QueryFallback query={{ error: query.error, refetch: fetchNextPage }} />
           ) : null
         }
       />

@@ -8,7 +8,7 @@ import { MAX_WORKOUT_REPS, pastWorkoutSchema } from '@/mobile/domain/import/past
 import { MAX_SETS_PER_SESSION } from '@/mobile/domain/session/session'
 import { formatNumber } from '@/mobile/text/locale-format'
 import { BorderedButton, IconButton } from '@/mobile/ui/ds/buttons'
-import { NumberField } from '@/mobile/ui/ds/controls'
+import { NumberField, parseNumberField } from '@/mobile/ui/ds/controls'
 import { Fill, Row, Stack } from '@/mobile/ui/ds/layout'
 import { Emphasis, Footnote } from '@/mobile/ui/ds/typography'
 
@@ -19,7 +19,7 @@ const setRepsSchema = pastWorkoutSchema.shape.setReps
 
 /** An empty field is no set. Text that is not a whole number gives NaN. */
 export const parseSetFields = (fields: readonly SetField[]): number[] =>
-  fields.filter(({ text }) => text.trim() !== '').map(({ text }) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN))
+  fields.filter(({ text }) => text.trim() !== '').map(({ text }) => parseNumberField(text))
 
 export const isFieldInvalid = (field: SetField): boolean =>
   field.text.trim() !== '' && !setRepsSchema.safeParse(parseSetFields([field])).success

@@ -11,6 +11,7 @@ import type { Column } from '@/mobile/domain/import/table'
 import { parseLocalDate } from '@/mobile/domain/time/local-date'
 import { describeError } from '@/mobile/text/error-text'
 import { formatDate } from '@/mobile/text/locale-format'
+import { formatReps } from '@/mobile/text/session-text'
 
 export const getFormatNames = (): Record<FileFormat['name'], string> => ({
   upfold: t`Upfold export`,
@@ -92,4 +93,4 @@ export const formatDateRange = ({ firstDate, lastDate }: WorkoutSummary): string
   [...new Set([firstDate, lastDate])].flatMap(date => (date ? formatDate(parseLocalDate(date)) : [])).join(' – ')
 
 export const formatImportSize = ({ sessionCount, totalReps }: WorkoutSummary): string =>
-  `${plural({ workoutCount: sessionCount }, { one: '# workout', other: '# workouts' })} · ${plural({ reps: totalReps }, { one: '# rep', other: '# reps' })}`
+  `${plural({ workoutCount: sessionCount }, { one: '# workout', other: '# workouts' })} · ${formatReps(totalReps)}`

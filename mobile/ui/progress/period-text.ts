@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro'
+import { t } from '@lingui/core/macro'
 import { match } from 'ts-pattern'
 
 import type { ApiOutputs } from '@/mobile/api/app-router'
@@ -15,6 +15,7 @@ import {
   formatWeekdayAndDate,
   formatYear,
 } from '@/mobile/text/locale-format'
+import { formatReps } from '@/mobile/text/session-text'
 
 export type PeriodReport = ApiOutputs['progress']['getPeriod']
 type Bucket = PeriodReport['buckets'][number]
@@ -49,7 +50,7 @@ export const getBucketFormat = (report: PeriodReport): BucketFormat =>
 
 /** "Monday, 60 reps". */
 export const describeBucket = (report: PeriodReport, { date, reps }: Bucket): string =>
-  `${getBucketFormat(report).formatName(parseLocalDate(date))}, ${plural(reps, { one: '# rep', other: '# reps' })}`
+  `${getBucketFormat(report).formatName(parseLocalDate(date))}, ${formatReps(reps)}`
 
 const getEmptyPeriodTexts = (): Record<CalendarPeriodType, string> => ({
   week: t`No reps that week.`,

@@ -1,11 +1,10 @@
 import { plural, t } from '@lingui/core/macro'
-import { millisecondsInSecond } from 'date-fns/constants'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import {
   getCurrentSet,
-  getRemainingRestMs,
+  getRemainingRestSeconds,
   getTotalReps,
   type Rest,
   type Session,
@@ -21,7 +20,7 @@ import { useRootNavigation } from '@/mobile/ui/navigation/routes'
 import { useClockValue } from './use-clock-value'
 
 const RestCountdown = ({ rest }: { rest: Rest }): ReactElement => {
-  const secondsLeft = useClockValue(now => Math.ceil(getRemainingRestMs(rest, now) / millisecondsInSecond))
+  const secondsLeft = useClockValue(now => getRemainingRestSeconds(rest, now))
   const title =
     secondsLeft > 0
       ? t({ message: 'Rest', context: 'noun', comment: 'Above the countdown between sets.' })

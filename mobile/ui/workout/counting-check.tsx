@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
+import { formatHeardText } from '@/mobile/text/voice-text'
 import { getCountModeContents } from '@/mobile/ui/components/count-mode/count-modes'
 import { useCheckOfferDismissal } from '@/mobile/ui/components/count-mode/counting-check-offer'
 import { useServices } from '@/mobile/ui/data/services-context'
@@ -25,7 +26,6 @@ import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 
 import { CameraPanel } from './camera-panel'
 import { getFailureText } from './failure-text'
-import { formatHeardText } from './heard-text'
 import { SpeechConsentDialog } from './speech-consent-dialog'
 import { useRuntime, useVisibilityEvents } from './use-runtime'
 

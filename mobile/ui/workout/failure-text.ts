@@ -1,8 +1,7 @@
 import { t } from '@lingui/core/macro'
 
 import type { CountingFailure } from '@/mobile/services/counting-failure'
-import { getActiveLocale } from '@/mobile/text/active-locale'
-import { getLanguageName } from '@/mobile/text/language-names'
+import { getCountingLanguageName } from '@/mobile/text/voice-text'
 
 /** `title` names the cause and `message` the remedy. */
 type FailureText = { title: string; message: string; isFixedInSettings?: boolean }
@@ -23,7 +22,7 @@ export const getFailureText = (failure: CountingFailure): FailureText =>
       message: t`To count by voice, turn on dictation or install your phone’s speech service.`,
     },
     languageUnavailable: {
-      title: t`Speech in ${{ language: getLanguageName(getActiveLocale().countingLanguage) }} isn’t installed`,
+      title: t`Speech in ${{ language: getCountingLanguageName() }} isn’t installed`,
       message: t`To count by voice, download that language in your phone’s speech settings.`,
     },
     microphoneInterrupted: {

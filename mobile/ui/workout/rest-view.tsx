@@ -5,11 +5,10 @@ import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { getElementAt } from '@/mobile/domain/arrays'
-import { getCommandWords } from '@/mobile/domain/counting/voice/languages/registry'
 import { REST_EXTENSION_SECONDS } from '@/mobile/domain/session/session.commands'
-import { getActiveLocale } from '@/mobile/text/active-locale'
 import { formatMinutesAndSeconds } from '@/mobile/text/duration-text'
 import { formatSetTargets } from '@/mobile/text/plan-text'
+import { formatHeardText, getActiveCommandWords } from '@/mobile/text/voice-text'
 import { DURATIONS_MS, MAX_CONTENT_WIDTH, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { BorderedButton, Touchable } from '@/mobile/ui/ds/buttons'
 import { Stack } from '@/mobile/ui/ds/layout'
@@ -18,7 +17,6 @@ import { FillBar, HeroCard } from '@/mobile/ui/ds/surfaces'
 import { FittedNumeral, Footnote, Icon, Numeral } from '@/mobile/ui/ds/typography'
 import { selectCountMode } from '@/mobile/workout/workout-state'
 
-import { formatHeardText } from './heard-text'
 import { RestAlertOffer } from './rest-alert-offer'
 import { useWorkout, useWorkoutState } from './workout-context'
 import { WorkoutStage } from './workout-stage'
@@ -56,7 +54,7 @@ const VoiceHint = (): ReactElement | null => {
   const isCountingByVoice = useWorkoutState(state => selectCountMode(state) === 'voice')
   const heardText = useWorkoutState(({ source }) => source.heardText)
   if (!isCountingByVoice) return null
-  const { skip, moreTime } = getCommandWords(getActiveLocale().countingLanguage)
+  const { skip, moreTime } = getActiveCommandWords()
   return (
     <View>
       <Footnote isCentered>{t`Say “${skip}” or “${moreTime}”`}</Footnote>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 
 import { createRecognitionRequest } from '@/mobile/services/speech-recognizer/voice-session'
 import { getActiveLocale } from '@/mobile/text/active-locale'
-import { getLanguageName } from '@/mobile/text/language-names'
+import { getCountingLanguageName } from '@/mobile/text/voice-text'
 import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { getConsentNotSavedText, useNetworkSpeechConsent } from '@/mobile/ui/data/use-network-speech-consent'
@@ -18,8 +18,6 @@ type SpeechConsentDialogProps = {
   onReady: () => void
   onClose: () => void
 }
-
-const getCountingLanguageName = (): string => getLanguageName(getActiveLocale().countingLanguage)
 
 const ModelDownloadOffer = ({ onReady }: Pick<SpeechConsentDialogProps, 'onReady'>): ReactElement => {
   const { speechRecognizer } = useServices()

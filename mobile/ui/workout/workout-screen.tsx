@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '@/mobile/theme/tokens'
-import { QueryGate } from '@/mobile/ui/components/query-gate'
+import { QueryFallback } from '@/mobile/ui/components/query-gate'
 import { useApi, useApiClient } from '@/mobile/ui/data/api-context'
 import { useSettings } from '@/mobile/ui/data/use-settings'
 import { Page, PageFrame, PageHeader } from '@/mobile/ui/ds/layout'
@@ -87,7 +87,7 @@ export const WorkoutScreen = ({ route, navigation }: RootScreenProps<'Workout'>)
   return (
     <Page>
       {query.isError && <PageHeader title={t`Workout`} subtitle="Upfold" onBack={navigation.goBack} />}
-      <QueryGate query={query}>{() => null}</QueryGate>
+      <QueryFallback query={query} />
     </Page>
   )
 }

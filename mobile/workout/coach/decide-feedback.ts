@@ -3,12 +3,11 @@ import { match } from 'ts-pattern'
 
 import { getElementAt } from '@/mobile/domain/arrays'
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
-import { getCommandWords } from '@/mobile/domain/counting/voice/languages/registry'
 import { getCurrentSet, hasReachedTarget, isOnLastSet } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { REST_EXTENSION_SECONDS } from '@/mobile/domain/session/session.commands'
-import { getActiveLocale } from '@/mobile/text/active-locale'
 import { describeCurrentSet } from '@/mobile/text/session-text'
+import { getActiveCommandWords } from '@/mobile/text/voice-text'
 
 import { selectCountMode, selectRepCount, selectRepsToBeat, type WorkoutState } from '../workout-state'
 import { describeProblem } from './counting-problems'
@@ -44,9 +43,6 @@ export type CoachEvent =
   | { type: 'SaveFailed' }
   | { type: 'SessionCompleted' }
   | { type: 'SessionAbandoned'; isEmptyFinish: boolean }
-
-const getActiveCommandWords = (): ReturnType<typeof getCommandWords> =>
-  getCommandWords(getActiveLocale().countingLanguage)
 
 /** `ending` explains how a set with no target is ended. */
 const getModeSentences = (): Record<CountMode, Record<'ending' | 'placement' | 'ready', Sentence>> => {

@@ -1,5 +1,5 @@
 import type { Settings } from '@/mobile/domain/settings/settings'
-import type { SoundCue } from '@/mobile/services/sound-player/sound-player'
+import type { FeedbackCue } from '@/mobile/services/feedback-cue'
 
 import type { DeviceState } from '../runtime/devices'
 import type { Effect, EventContext, SpeechKind, Transition, Utterance } from '../runtime/messages'
@@ -11,9 +11,9 @@ export const MAX_PROMPT_COUNT = 3
 /** What the trainee hears and feels, before the settings mute any of it. */
 export type Feedback = {
   /** A sound with its haptic. */
-  cue?: SoundCue
+  cue?: FeedbackCue
   /** A haptic with no sound. */
-  haptic?: SoundCue
+  haptic?: FeedbackCue
   /** Null stops the current utterance. */
   utterance?: Utterance | null
   /** Starting a sound or an utterance is the slowest part of a tap, so they can follow its frame. */

@@ -4,7 +4,7 @@ import { GOAL_REPS } from '@/mobile/domain/plan/plan'
 import { findNewMilestone } from '@/mobile/domain/progress/milestones'
 import { getCurrentSet, isOnLastSet } from '@/mobile/domain/session/session'
 import type { Settings } from '@/mobile/domain/settings/settings'
-import type { SoundCue } from '@/mobile/services/sound-player/sound-player'
+import type { FeedbackCue } from '@/mobile/services/feedback-cue'
 
 import { selectBestSetReps, selectCountMode, selectRepCount, type WorkoutState } from '../workout-state'
 import { saySentences, type Feedback } from './feedback'
@@ -16,7 +16,7 @@ const MIN_REPS_FOR_LAST_REPS_REMARK = 5
 const SPOKEN_REP_INTERVALS: Record<Settings['spokenReps'], number> = { everyRep: 1, everyFifth: 5, never: Infinity }
 
 /** `text` is null for the rep that completes a set with a fixed target. */
-type Remark = { text: string | null; cue?: SoundCue }
+type Remark = { text: string | null; cue?: FeedbackCue }
 
 /** At most one remark for a rep, the rarest first, so that it ends before the next rep. */
 const findRemark = (state: WorkoutState, previousCount: number): Remark | null => {

@@ -2,7 +2,7 @@ import { millisecondsInSecond } from 'date-fns/constants'
 import { match } from 'ts-pattern'
 
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
-import { getCurrentSet, getRemainingRestMs, isOnLastSet, type Session } from '@/mobile/domain/session/session'
+import { getCurrentSet, getRemainingRestSeconds, isOnLastSet, type Session } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import {
   executeSessionCommand,
@@ -70,7 +70,7 @@ export const runCommand = (step: Step, command: SessionCommand): Step => {
   if (previous.status !== 'inProgress') return step
   const { time } = step.context
   const { session, events } = executeSessionCommand(previous, command, time)
-  const restSecondsLeft = session.rest && Math.ceil(getRemainingRestMs(session.rest, time) / millisecondsInSecond)
+  const restSecondsLeft = session.rest && getRemainingRestSeconds(session.rest, time)
   const updated = updateState(step, { session, restSecondsLeft })
   if (events.length === 0) return updated
   return events.reduce(

@@ -4,7 +4,7 @@ import type { VoiceCommand } from '@/mobile/domain/counting/voice/voice-language
 import type { Session } from '@/mobile/domain/session/session'
 import type { SessionCommand } from '@/mobile/domain/session/session.commands'
 import type { CountingFailure } from '@/mobile/services/counting-failure'
-import type { SoundCue } from '@/mobile/services/sound-player/sound-player'
+import type { FeedbackCue } from '@/mobile/services/feedback-cue'
 
 export type HandsFreeMode = Exclude<CountMode, 'tap'>
 
@@ -51,9 +51,9 @@ export type Effect =
   | { type: 'setTickInterval'; tickIntervalMs: number | null }
   | { type: 'setAudioOpen'; isAudioOpen: boolean }
   | { type: 'setScreenAwake'; isScreenAwake: boolean }
-  | { type: 'playHaptic'; cue: SoundCue }
+  | { type: 'playHaptic'; cue: FeedbackCue }
   /** With `isDeferred`, these two wait until the current frame is painted. */
-  | { type: 'playSound'; cue: SoundCue; isDeferred: boolean }
+  | { type: 'playSound'; cue: FeedbackCue; isDeferred: boolean }
   | { type: 'speakUtterance'; utterance: Utterance; isDeferred: boolean }
   | { type: 'stopSpeech' }
   | { type: 'enqueueWrite'; write: Write }

@@ -2,11 +2,12 @@ import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedba
 import { Vibration } from 'react-native'
 
 import { runBestEffort } from '../../best-effort'
-import type { HapticCue, Haptics } from '../haptics'
+import type { FeedbackCue } from '../../feedback-cue'
+import type { Haptics } from '../haptics'
 
 const VIBRATION_MS = 500
 
-const EFFECTS: Record<HapticCue, () => unknown> = {
+const EFFECTS: Record<FeedbackCue, () => unknown> = {
   rep: () => impactAsync(ImpactFeedbackStyle.Medium),
   targetReached: () => notificationAsync(NotificationFeedbackType.Success),
   // A haptic pulse is too weak to notice while the phone lies on the floor.

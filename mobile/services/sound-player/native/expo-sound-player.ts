@@ -16,9 +16,10 @@ import unlockSound from '@/assets/sounds/unlock.wav'
 import warningSound from '@/assets/sounds/warning.wav'
 
 import { runBestEffort } from '../../best-effort'
-import type { SoundCue, SoundPlayer } from '../sound-player'
+import type { FeedbackCue } from '../../feedback-cue'
+import type { SoundPlayer } from '../sound-player'
 
-type SoundName = SoundCue | 'silence'
+type SoundName = FeedbackCue | 'silence'
 
 const SOURCES: Record<SoundName, AudioSource> = {
   rep: repSound,

@@ -7,9 +7,7 @@ import Vibrate from 'lucide-react-native/icons/vibrate'
 import type { ComponentType } from 'react'
 
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
-import { getCommandWords } from '@/mobile/domain/counting/voice/languages/registry'
-import { getActiveLocale } from '@/mobile/text/active-locale'
-import { getLanguageName } from '@/mobile/text/language-names'
+import { getActiveCommandWords, getCountingLanguageName } from '@/mobile/text/voice-text'
 import { CameraSetupIllustration } from '@/mobile/ui/art/camera-setup-illustration'
 import { MotionSetupIllustration } from '@/mobile/ui/art/motion-setup-illustration'
 
@@ -34,7 +32,7 @@ export const getCountModeContents = (): Record<CountMode, CountModeContent> => (
   voice: {
     label: t({ message: 'Voice', comment: 'Counting mode: by counting aloud. At most 8 characters.' }),
     glyph: Mic,
-    instructions: t`Count your reps out loud in ${{ language: getLanguageName(getActiveLocale().countingLanguage) }}. Saying “${{ next: getCommandWords(getActiveLocale().countingLanguage).next }}” works too, but numbers are more reliable.`,
+    instructions: t`Count your reps out loud in ${{ language: getCountingLanguageName() }}. Saying “${{ next: getActiveCommandWords().next }}” works too, but numbers are more reliable.`,
     waitingHint: t`Getting ready to listen…`,
     trackingHint: t`Listening. Count out loud`,
   },

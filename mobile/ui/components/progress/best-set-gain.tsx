@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native'
 import { GOAL_REPS } from '@/mobile/domain/plan/plan'
 import { Row, SpreadRow } from '@/mobile/ui/ds/layout'
 import { CountUp } from '@/mobile/ui/ds/motion'
-import { Footnote, Numeral, Overline } from '@/mobile/ui/ds/typography'
+import { Numeral, Overline } from '@/mobile/ui/ds/typography'
+
+import { ChangeFigure } from './change-figure'
 
 type BestSetGainProps = { bestSetReps: number; initialTestReps: number | null }
 
@@ -28,15 +30,11 @@ export const BestSetGain = ({ bestSetReps, initialTestReps }: BestSetGainProps):
         </View>
       </Row>
       {gainedReps > 0 && (
-        <View
-          accessible
-          role="group"
-          aria-label={plural(gainedReps, { one: '# more than your first test', other: '# more than your first test' })}
-          style={styles.figure}
-        >
-          <Numeral color="success">+{gainedReps}</Numeral>
-          <Footnote>{t({ message: 'since your first test', comment: 'Under a gain such as +15.' })}</Footnote>
-        </View>
+        <ChangeFigure
+          repChange={gainedReps}
+          caption={t({ message: 'since your first test', comment: 'Under a gain such as +15.' })}
+          spokenLabel={plural(gainedReps, { one: '# more than your first test', other: '# more than your first test' })}
+        />
       )}
     </SpreadRow>
   )

@@ -1,21 +1,8 @@
 import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
 
+import { ChangeFigure } from '@/mobile/ui/components/progress/change-figure'
 import type { SessionReport } from '@/mobile/ui/data/use-session-report'
-import { Footnote, Numeral } from '@/mobile/ui/ds/typography'
-
-const formatChange = (repChange: number): string => {
-  if (repChange === 0) return t`No change`
-  return repChange > 0 ? `+${repChange}` : `−${-repChange}`
-}
-
-const ChangeFigure = ({ repChange, caption }: { repChange: number; caption: string }): ReactElement => (
-  <View accessible role="group" aria-label={`${formatChange(repChange)} ${caption}`} style={styles.change}>
-    <Numeral color={repChange > 0 ? 'success' : 'textMuted'}>{formatChange(repChange)}</Numeral>
-    <Footnote>{caption}</Footnote>
-  </View>
-)
 
 /** The change since last time. A single set without one, such as an extra set, shows the gain of its record. */
 export const RepChange = ({
@@ -40,5 +27,3 @@ export const RepChange = ({
     />
   )
 }
-
-const styles = StyleSheet.create({ change: { maxWidth: '100%' } })

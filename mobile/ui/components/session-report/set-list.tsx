@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro'
+import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import Check from 'lucide-react-native/icons/check'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -8,6 +8,7 @@ import { View } from 'react-native'
 import { getElementAt } from '@/mobile/domain/arrays'
 import { hasReachedTarget, type Session, type SetRecord } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
+import { formatReps } from '@/mobile/text/session-text'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { SetCorrectionDialog } from '@/mobile/ui/components/rep-entry-dialog'
@@ -94,7 +95,7 @@ export const SetList = ({ session }: { session: Session }): ReactElement => {
       <View style={styles.tiles}>
         {session.sets.map((set, index) => {
           const setName = getSetName(session, index)
-          const repsText = plural({ reps: set.actualReps }, { one: '# rep', other: '# reps' })
+          const repsText = formatReps(set.actualReps)
           return (
             <Touchable
               key={set.id}

@@ -7,6 +7,9 @@ import { FONT_FAMILIES, RADII, TEXT_SIZES } from '@/mobile/theme/tokens'
 
 import { useAutoFocus } from '../modals'
 
+/** NaN unless `text` is an unsigned integer. */
+export const parseNumberField = (text: string): number => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN)
+
 type NumberFieldProps = { label: string; text: string; onChangeText: (text: string) => void; onSubmit: () => void }
 
 export const NumberField = ({ label, text, onChangeText, onSubmit }: NumberFieldProps): ReactElement => (

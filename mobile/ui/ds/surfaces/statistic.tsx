@@ -6,16 +6,11 @@ import { SPACING } from '@/mobile/theme/tokens'
 
 import { Numeral, Overline } from '../typography'
 
-type StatisticProps = { label: string; value: string; color?: ColorToken; isHalfWidth?: boolean }
+type StatisticProps = { label: string; value: string; color?: ColorToken }
 
 /** Read as one item, such as "Streak, 3 weeks". */
-export const Statistic = ({ label, value, color, isHalfWidth }: StatisticProps): ReactElement => (
-  <View
-    accessible
-    role="group"
-    aria-label={`${label}, ${value}`}
-    style={[styles.statistic, isHalfWidth && styles.half]}
-  >
+export const Statistic = ({ label, value, color }: StatisticProps): ReactElement => (
+  <View accessible role="group" aria-label={`${label}, ${value}`} style={styles.statistic}>
     <Overline>{label}</Overline>
     <Numeral color={color}>{value}</Numeral>
   </View>
@@ -28,5 +23,4 @@ export const StatisticGrid = ({ children }: PropsWithChildren): ReactElement => 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   statistic: { flexGrow: 1, maxWidth: '100%' },
-  half: { flexGrow: 0, minWidth: '47%' },
 })

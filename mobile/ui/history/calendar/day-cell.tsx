@@ -1,9 +1,10 @@
-import { plural, t } from '@lingui/core/macro'
+import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import type { ApiOutputs } from '@/mobile/api/app-router'
 import { formatFullDate } from '@/mobile/text/locale-format'
+import { formatReps } from '@/mobile/text/session-text'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { FONT_FAMILIES, RADII, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { Touchable } from '@/mobile/ui/ds/buttons'
@@ -37,11 +38,7 @@ export const DayCell = ({ date, day, isToday, isFuture, isSelected, onPress }: D
   const marks = [day?.hasTest && getHistoryMarks().test, day?.hasRecord && getHistoryMarks().record].filter(
     mark => !!mark
   )
-  const labels = [
-    formatFullDate(date),
-    day && plural({ reps: day.totalReps }, { one: '# rep', other: '# reps' }),
-    ...marks.map(({ label }) => label),
-  ]
+  const labels = [formatFullDate(date), day && formatReps(day.totalReps), ...marks.map(({ label }) => label)]
   const accentColor = isSelected ? 'onAccent' : 'accentText'
   return (
     <Touchable

@@ -19,7 +19,7 @@ import { parseLocalDate, toLocalDate, toMonthKey, type MonthKey } from '@/mobile
 import { formatMonthAndYear } from '@/mobile/text/locale-format'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/mobile/theme/tokens'
-import { QueryGate } from '@/mobile/ui/components/query-gate'
+import { QueryFallback } from '@/mobile/ui/components/query-gate'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { IconButton } from '@/mobile/ui/ds/buttons'
@@ -81,7 +81,7 @@ export const MonthCalendar = ({ onMonthChange, ...selection }: MonthCalendarProp
       </SpreadRow>
       <MonthGrid {...selection} monthStart={monthStart} today={today} days={days} />
       {query.isError ? (
-        <QueryGate query={{ data: undefined, error: query.error, refetch: query.refetch }}>{() => null}</QueryGate>
+        <QueryFallback query={query} />
       ) : (
         <SpreadRow style={styles.footer}>
           <Footnote color="text">{query.data ? formatMonthTotals(totals) : t`Loading…`}</Footnote>
