@@ -57,6 +57,8 @@ export const findAppError = (error: unknown): AppError | null => {
   return error instanceof Error ? findAppError(error.cause) : null
 }
 
+export const getErrorCode = (error: unknown): ErrorCode => findAppError(error)?.code ?? 'unexpected'
+
 /** A rejection handler that wraps the failure of a device service. */
 export const rethrowAs =
   (code: ErrorCode) =>

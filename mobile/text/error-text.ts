@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro'
 
-import { findAppError, type ErrorCode } from '@/mobile/domain/app-error'
+import { findAppError, getErrorCode, type ErrorCode } from '@/mobile/domain/app-error'
 import { MAX_BACKUP_MEGABYTES } from '@/mobile/domain/backup/backup-format'
 
 import { describeBackupFault } from './backup-fault-text'
@@ -39,8 +39,6 @@ const getErrorMessages = (): Record<ErrorCode, string> => ({
   storageFailed: t`Upfold couldn’t use your phone’s storage. Try again, or restart your phone.`,
   unexpected: t`Something went wrong. Please try again.`,
 })
-
-export const getErrorCode = (error: unknown): ErrorCode => findAppError(error)?.code ?? 'unexpected'
 
 export const describeError = (error: unknown): string => {
   const message = getErrorMessages()[getErrorCode(error)]

@@ -30,11 +30,9 @@ export const formatPlanTitle = (plan: PlanState): string =>
   ({ training: formatPlanDay(plan), complete: t`Plan complete`, maintenance: t`Maintenance` })[plan.phase]
 
 /** The last set's target is a minimum. */
-export const isMaxSet = (setIndex: number, setCount: number): boolean => setIndex === setCount - 1
-
 export const formatSetTargets = (sets: readonly number[]): string[] =>
   sets.map((reps, index) =>
-    isMaxSet(index, sets.length) && reps < GOAL_REPS
+    index === sets.length - 1 && reps < GOAL_REPS
       ? t({ message: `max ${reps}+`, comment: 'The last set: as many as possible, at least this number.' })
       : String(reps)
   )

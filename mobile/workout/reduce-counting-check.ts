@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro'
 import { match } from 'ts-pattern'
 
-import type { CountMode } from '@/mobile/domain/counting/rep-counter'
+import type { CountMode, HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import type { Settings } from '@/mobile/domain/settings/settings'
 import type { CountingFailure } from '@/mobile/services/counting-failure'
 
@@ -14,7 +14,7 @@ import {
   TICK_INTERVAL_MS,
   type DeviceState,
 } from './runtime/devices'
-import type { DeviceEvent, HandsFreeMode, Reducer, SourceStatus } from './runtime/messages'
+import type { DeviceEvent, Reducer, SourceStatus } from './runtime/messages'
 
 export const CHECK_REP_COUNT = 3
 

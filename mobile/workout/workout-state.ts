@@ -1,4 +1,4 @@
-import type { CountMode } from '@/mobile/domain/counting/rep-counter'
+import type { CountMode, HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import { GOAL_REPS } from '@/mobile/domain/plan/plan'
 import type { TraineeRecords } from '@/mobile/domain/progress/trainee-records'
 import {
@@ -15,7 +15,7 @@ import type { CountingFailure } from '@/mobile/services/counting-failure'
 
 import type { ProblemState } from './coach/counting-problems'
 import { INITIAL_DEVICE_STATE, type DeviceState } from './runtime/devices'
-import type { HandsFreeMode, SaveFailure } from './runtime/messages'
+import type { SaveFailure } from './runtime/messages'
 
 export type WorkoutDialog =
   | { type: 'quit' }
@@ -114,6 +114,14 @@ export const selectTargetReps = (state: WorkoutInput): number => {
   if (getKindRules(state.session).setFormat !== 'open') return getCurrentSet(state.session).targetReps
   return state.records.bestSetReps > 0 ? state.records.bestSetReps + 1 : GOAL_REPS
 }
+
+export const selectTargetFraction = (state: WorkoutState): number =>
+  Math.min(1, selectRepCount(state) / selectTargetReps(state))
+
+export const selectIsTargetReached = (state: WorkoutState): boolean => selectRepCount(state) >= selectTargetReps(state)
+
+export const selectIsRecordBeaten = (state: WorkoutState): boolean =>
+  selectRepCount(state) > (selectRepsToBeat(state) ?? Infinity)
 
 export const selectIsTouchLocked = (state: WorkoutState): boolean =>
   state.session.status === 'inProgress' &&

@@ -1,9 +1,9 @@
 import { afterEach, expect, it, vi } from 'vitest'
 
 import type { ApiClient } from '@/mobile/api/open-api'
+import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import { DEFAULT_SETTINGS } from '@/mobile/domain/settings/settings'
 import { createCheckState, reduceCountingCheck, selectSuggestedMode } from '@/mobile/workout/reduce-counting-check'
-import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 import { createRuntime } from '@/mobile/workout/runtime/runtime'
 
 import { createFakeDevices, installFakeTimers } from './fake-devices'

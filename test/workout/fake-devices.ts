@@ -4,9 +4,9 @@ import { createFakeCountingSource } from '@/dev/fake-counting-source'
 import { createFakeSpeechRecognizer } from '@/dev/fake-speech-recognizer'
 import { createSitUpSegments, generateMotionSamples, type MotionSegment } from '@/dev/synthetic-motion'
 import { createPoseFrame, generateSitUpFrames, LYING_STANCE, projectStance } from '@/dev/synthetic-pose'
+import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import type { AccelerationListener } from '@/mobile/services/accelerometer/accelerometer'
 import type { FrameProcessor } from '@/mobile/workout/runtime/counting-sources'
-import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 
 const SPEECH_MS_PER_CHARACTER = 60
 const STEP_MS = 100

@@ -1,9 +1,11 @@
+import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
+
 export type FlagName =
   | 'introSeen'
   | 'scheduleOfferAnswered'
   | 'healthOfferAnswered'
   | 'restAlertOfferAnswered'
-  | `${'voice' | 'camera' | 'motion'}CheckOffered`
+  | `${HandsFreeMode}CheckOffered`
   | 'networkSpeechAllowed'
 
 /** Answers to prompts. They belong to this device, so no exported backup holds them. */

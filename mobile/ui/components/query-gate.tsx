@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro'
 import type { ReactElement, ReactNode } from 'react'
 
-import { describeError, getErrorCode } from '@/mobile/text/error-text'
+import { getErrorCode } from '@/mobile/domain/app-error'
+import { describeError } from '@/mobile/text/error-text'
 import { ErrorBanner, Spinner } from '@/mobile/ui/ds/surfaces'
 
 type QueryState = { error: unknown; refetch: () => unknown }

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query'
 
+import { getErrorCode } from '@/mobile/domain/app-error'
 import type { SessionRequest } from '@/mobile/domain/plan/eligibility'
-import { describeError, getErrorCode } from '@/mobile/text/error-text'
+import { describeError } from '@/mobile/text/error-text'
 import { showErrorToast } from '@/mobile/ui/ds/surfaces'
 import { resetStackToScreen, useRootNavigation } from '@/mobile/ui/navigation/routes'
 

@@ -1,8 +1,8 @@
 import { createNavigationContainerRef, useNavigation, type NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
 
+import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import type { TestKind } from '@/mobile/domain/session/session'
-import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 
 export type TabParamList = Record<'Today' | 'Plan' | 'Progress' | 'History' | 'Settings', undefined>
 

@@ -1,17 +1,15 @@
 import { t } from '@lingui/core/macro'
-import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
 import { MutationError } from '@/mobile/ui/components/query-gate'
-import { useApi } from '@/mobile/ui/data/api-context'
-import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
+import { useEntitlementRefresh } from '@/mobile/ui/data/use-billing'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { Paragraph } from '@/mobile/ui/ds/typography'
 
 /** Shown instead of the prices to a buyer whose cached entitlement has run out. */
 export const ConfirmPurchasePage = ({ onBack }: { onBack: () => void }): ReactElement => {
-  const refresh = useMutation(useApi().billing.refreshEntitlement.mutationOptions(NO_ERROR_TOAST))
+  const refresh = useEntitlementRefresh()
   return (
     <Page footer={<FilledButton label={t`Check now`} isBusy={refresh.isPending} onPress={refresh.mutate} />}>
       <PageHeader title={t`Connect once to confirm your purchase`} subtitle="Upfold Pro" onBack={onBack} />

@@ -9,6 +9,7 @@ import { useApi } from '@/mobile/ui/data/api-context'
 import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useActiveLocale } from '@/mobile/ui/data/use-active-locale'
+import { useEntitlementRefresh } from '@/mobile/ui/data/use-billing'
 import { useToday, type TodayOverview } from '@/mobile/ui/data/use-today'
 import { showInfoToast } from '@/mobile/ui/ds/surfaces'
 import { isWorkoutOpen } from '@/mobile/ui/navigation/routes'
@@ -50,7 +51,7 @@ export const LifecycleObserver = (): null => {
       },
     })
   )
-  const { mutate: refreshEntitlement } = useMutation(api.billing.refreshEntitlement.mutationOptions(NO_ERROR_TOAST))
+  const { mutate: refreshEntitlement } = useEntitlementRefresh()
   const observeState = useEffectEvent((): Observation => ({ time: clock.getTime(), today }))
 
   useEffect(() => billing.subscribeToChanges(() => refreshEntitlement()), [billing, refreshEntitlement])

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import type { CountMode } from '@/mobile/domain/counting/rep-counter'
+import type { CountMode, HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import { formatHeardText } from '@/mobile/text/voice-text'
 import { getCountModeContents } from '@/mobile/ui/components/count-mode/count-modes'
 import { useCheckOfferDismissal } from '@/mobile/ui/components/count-mode/counting-check-offer'
@@ -22,7 +22,6 @@ import {
   selectSuggestedMode,
   type CheckState,
 } from '@/mobile/workout/reduce-counting-check'
-import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 
 import { CameraPanel } from './camera-panel'
 import { getFailureText } from './failure-text'

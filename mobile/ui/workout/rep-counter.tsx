@@ -16,13 +16,14 @@ import { BarTrack } from '@/mobile/ui/ds/surfaces'
 import { FittedNumeral, Footnote, Numeral } from '@/mobile/ui/ds/typography'
 import {
   selectCountMode,
+  selectIsRecordBeaten,
+  selectIsTargetReached,
   selectRepCount,
   selectRepsToBeat,
   selectTargetReps,
   type WorkoutState,
 } from '@/mobile/workout/workout-state'
 
-import { selectIsRecordBeaten, selectIsTargetReached } from './counter-selectors'
 import { TouchSurface } from './touch-surface'
 import { useRepMotion } from './use-rep-motion'
 import { useWorkout, useWorkoutState } from './workout-context'

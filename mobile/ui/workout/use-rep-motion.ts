@@ -5,9 +5,14 @@ import { DURATIONS_MS } from '@/mobile/theme/tokens'
 import { useReducedMotion } from '@/mobile/ui/ds/layout'
 import { createTiming, useAnimatedValue, usePulse } from '@/mobile/ui/ds/motion'
 import { runAfterFrame } from '@/mobile/workout/runtime/run-after-frame'
-import { selectRepCount, type WorkoutState } from '@/mobile/workout/workout-state'
+import {
+  selectIsRecordBeaten,
+  selectIsTargetReached,
+  selectRepCount,
+  selectTargetFraction,
+  type WorkoutState,
+} from '@/mobile/workout/workout-state'
 
-import { selectIsRecordBeaten, selectIsTargetReached, selectTargetFraction } from './counter-selectors'
 import { useWorkout } from './workout-context'
 
 const REP_PEAK_SCALE = 1.04

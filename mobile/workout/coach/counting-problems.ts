@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro'
 
 import type { CameraHint } from '@/mobile/domain/counting/camera/camera-hint'
+import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 
-import type { HandsFreeMode, SourceStatus } from '../runtime/messages'
+import type { SourceStatus } from '../runtime/messages'
 
 const TRACKING_TIMEOUT_MS = 10_000
 /** Longer than the motion counter reports a single rejected movement, such as lying down. */

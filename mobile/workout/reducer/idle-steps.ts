@@ -1,8 +1,8 @@
+import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import { getAutoFinishDelays } from '@/mobile/domain/session/auto-finish'
 
 import { detectProblem } from '../coach/counting-problems'
 import { MAX_PROMPT_COUNT, MAX_SILENCE_MS } from '../coach/feedback'
-import type { HandsFreeMode } from '../runtime/messages'
 import { INITIAL_IDLE_STATE, selectCountMode, selectIsSetRunning } from '../workout-state'
 import { finishSet } from './session-steps'
 import { notifyCoach, updateState, type Step } from './step'

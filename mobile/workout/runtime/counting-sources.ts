@@ -2,11 +2,12 @@ import type { TrackedJoints } from '@/mobile/domain/counting/camera/body'
 import { createCameraCounter } from '@/mobile/domain/counting/camera/camera-counter'
 import type { PoseFrame } from '@/mobile/domain/counting/counter-inputs'
 import { createMotionCounter } from '@/mobile/domain/counting/motion/motion-counter'
+import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import type { Services } from '@/mobile/services/services'
 import { startVoiceSession } from '@/mobile/services/speech-recognizer/voice-session'
 import { getActiveLocale } from '@/mobile/text/active-locale'
 
-import type { DeviceEvent, HandsFreeMode } from './messages'
+import type { DeviceEvent } from './messages'
 
 export type SourceServices = Pick<Services, 'accelerometer' | 'speechRecognizer'>
 

@@ -1,4 +1,6 @@
-import type { Effect, HandsFreeMode, SourceStatus, SpeechKind, Transition, Visibility } from './messages'
+import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
+
+import type { Effect, SourceStatus, SpeechKind, Transition, Visibility } from './messages'
 
 export const TICK_INTERVAL_MS = 100
 

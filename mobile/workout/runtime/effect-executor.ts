@@ -1,11 +1,12 @@
 import { match } from 'ts-pattern'
 
 import type { ApiClient } from '@/mobile/api/open-api'
+import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import type { Services } from '@/mobile/services/services'
 
 import { createCommandOutbox } from './command-outbox'
 import { SOURCE_STARTERS, type CountingSource, type FrameProcessor, type SourceServices } from './counting-sources'
-import type { DeviceEvent, Effect, HandsFreeMode } from './messages'
+import type { DeviceEvent, Effect } from './messages'
 import { runAfterFrame } from './run-after-frame'
 import { createSpeechOutput, type SpeechServices } from './speech-output'
 

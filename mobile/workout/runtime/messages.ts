@@ -1,12 +1,10 @@
 import type { CameraHint } from '@/mobile/domain/counting/camera/camera-hint'
-import type { CountMode } from '@/mobile/domain/counting/rep-counter'
+import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import type { VoiceCommand } from '@/mobile/domain/counting/voice/voice-language'
 import type { Session } from '@/mobile/domain/session/session'
 import type { SessionCommand } from '@/mobile/domain/session/session.commands'
 import type { CountingFailure } from '@/mobile/services/counting-failure'
 import type { FeedbackCue } from '@/mobile/services/feedback-cue'
-
-export type HandsFreeMode = Exclude<CountMode, 'tap'>
 
 /** `closed`: the screen is not mounted, or another one covers it. */
 export type Visibility = 'foreground' | 'background' | 'closed'

@@ -1,17 +1,16 @@
 import { t } from '@lingui/core/macro'
-import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
 import { MutationDialog } from '@/mobile/ui/components/mutation-dialog'
 import { useApi } from '@/mobile/ui/data/api-context'
-import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
+import { useEntitlementRefresh } from '@/mobile/ui/data/use-billing'
 import { Paragraph } from '@/mobile/ui/ds/typography'
 
 export const DeleteAllDialog = (callbacks: { onClose: () => void; onDone?: () => void }): ReactElement => {
   const api = useApi()
   const { displayName } = useServices().healthStore
-  const entitlement = useMutation(api.billing.refreshEntitlement.mutationOptions(NO_ERROR_TOAST))
+  const entitlement = useEntitlementRefresh()
   return (
     <MutationDialog
       title={t`Delete all data?`}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import type { ProductId } from '@/mobile/domain/entitlement/entitlement'
 import { getProductTexts } from '@/mobile/text/product-text'
 import { MutationError } from '@/mobile/ui/components/query-gate'
-import type { RestoreResult } from '@/mobile/ui/data/use-restore-purchases'
+import type { RestoreResult } from '@/mobile/ui/data/use-billing'
 import { InfoBanner } from '@/mobile/ui/ds/surfaces'
 
 export const PendingPurchaseBanner = ({ productId }: { productId: ProductId }): ReactElement => (

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 
-import { COUNT_MODES, type CountMode } from '@/mobile/domain/counting/rep-counter'
+import { COUNT_MODES, type CountMode, type HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
 import { LinkButton } from '@/mobile/ui/ds/buttons'
 import { RadioGroup } from '@/mobile/ui/ds/controls'
@@ -9,7 +9,6 @@ import { Stack } from '@/mobile/ui/ds/layout'
 import { IllustrationFrame } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Overline } from '@/mobile/ui/ds/typography'
 import { useRootNavigation } from '@/mobile/ui/navigation/routes'
-import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 
 import { getCountModeContents } from './count-modes'
 import { CountingCheckOffer } from './counting-check-offer'

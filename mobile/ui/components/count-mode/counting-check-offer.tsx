@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro'
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react'
 
+import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import { useFlag } from '@/mobile/ui/data/use-flag'
 import { InfoBanner } from '@/mobile/ui/ds/surfaces'
-import type { HandsFreeMode } from '@/mobile/workout/runtime/messages'
 
 const useOfferFlag = (mode: HandsFreeMode): ReturnType<typeof useFlag> => useFlag(`${mode}CheckOffered`)
 
