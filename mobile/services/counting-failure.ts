@@ -1,4 +1,4 @@
-/** Why a hands-free source stopped for good. The source has released its hardware when it reports one. */
+/** Why a hands-free source stopped permanently. The source has released its hardware when it reports one. */
 export type CountingFailure =
   | 'microphoneDenied'
   | 'speechConsentRequired'

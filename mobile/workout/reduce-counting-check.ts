@@ -112,9 +112,9 @@ const checkProgress = (state: CheckState, now: number): Update => {
   if (ready && state.isReadinessPending && state.source.isTracking && !problem) {
     return { changes: { ...changes, isReadinessPending: false }, ...saySentences('instruction', ready) }
   }
-  const isSilenceOver = now - changes.silenceStartTime >= MAX_SILENCE_MS
-  if (state.promptCount === MAX_PROMPT_COUNT) return isSilenceOver ? failCheck(state, null) : { changes }
-  if (!isSilenceOver && (!problem || problem === state.problem)) return { changes }
+  const hasSilenceTimedOut = now - changes.silenceStartTime >= MAX_SILENCE_MS
+  if (state.promptCount === MAX_PROMPT_COUNT) return hasSilenceTimedOut ? failCheck(state, null) : { changes }
+  if (!hasSilenceTimedOut && (!problem || problem === state.problem)) return { changes }
   const isReadinessPending = state.repCount === 0 && problem !== null
   return {
     changes: { ...changes, promptCount: state.promptCount + 1, silenceStartTime: null, isReadinessPending },
@@ -138,7 +138,7 @@ const decideUpdate = (state: CheckState, event: DeviceEvent, now: number): Updat
     .with({ type: 'SpeechEnded' }, () => ({ changes: { speechKind: null } }))
     .with({ type: 'SourceReported' }, ({ status }) => (state.outcome ? {} : applySourceReport(state, status)))
     .with({ type: 'SourceFailed' }, ({ failure }) => (state.outcome ? {} : failCheck(state, failure)))
-    .with({ type: 'CommandHeard' }, { type: 'WriteFailed' }, { type: 'WritesDrained' }, () => ({}))
+    .with({ type: 'CommandRecognized' }, { type: 'WriteFailed' }, { type: 'WritesDrained' }, () => ({}))
     .exhaustive()
 
 /** Three practice reps in one hands-free mode. It has no session, so nothing can be stored. */

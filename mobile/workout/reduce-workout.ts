@@ -35,7 +35,7 @@ const applyEvent = (step: Step, event: WorkoutEvent): Step => {
     .with({ type: 'CounterTouched' }, () => touchCounter(step))
     .with({ type: 'Ticked' }, () => (state.visibility === 'foreground' ? checkRelock(checkDeadlines(step)) : step))
     .with({ type: 'SourceReported' }, ({ status }) => applySourceReport(step, status))
-    .with({ type: 'CommandHeard' }, ({ command }) => applyVoiceCommand(step, command))
+    .with({ type: 'CommandRecognized' }, ({ command }) => applyVoiceCommand(step, command))
     .with({ type: 'SourceFailed' }, ({ failure }) => applySourceFailure(step, failure))
     .with({ type: 'SpeechEnded' }, () => updateState(step, { speechKind: null }))
     .with({ type: 'VisibilityChanged' }, ({ visibility }) => changeVisibility(step, visibility))

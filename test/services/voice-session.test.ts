@@ -220,7 +220,7 @@ describe('status', () => {
     vi.runAllTimers()
     speakText(IDLE_PROMPT)
     appendWords('your at seven say done or keep going', 500)
-    expect([...new Set(results.map(({ heardText }) => heardText))]).toEqual(['seven', 'so', 'so hard'])
+    expect([...new Set(results.map(({ recognizedText }) => recognizedText))]).toEqual(['seven', 'so', 'so hard'])
   })
 
   it('counts each rejected number once, and neither a repeat nor talk, until the next rep', () => {

@@ -40,7 +40,10 @@ const actionArbitrary = fc.oneof(
   withWeight(3, createEventArbitrary('OpenDialog', { dialogType: dialogArbitrary })),
   withWeight(3, createEventArbitrary('CorrectionSaved', { reps: fc.nat(20) })),
   withWeight(5, createEventArbitrary('CountModeChosen', { countMode: fc.constantFrom(...COUNT_MODES) })),
-  withWeight(8, createEventArbitrary('CommandHeard', { command: fc.constantFrom('done', 'undo', 'skip', 'moreTime') })),
+  withWeight(
+    8,
+    createEventArbitrary('CommandRecognized', { command: fc.constantFrom('done', 'undo', 'skip', 'moreTime') })
+  ),
   withWeight(1, createEventArbitrary('SourceFailed', { failure: fc.constant('sensorUnavailable') })),
   withWeight(2, createEventArbitrary('VisibilityChanged', { visibility: fc.constantFrom('background', 'closed') })),
   withWeight(10, createEventArbitrary('VisibilityChanged', { visibility: fc.constant('foreground') }))
@@ -96,7 +99,8 @@ const createSimulator = ({ kind, countMode, settings }) => {
       if (!isPaused) addReps(1)
     }
     if (event.type === 'UndoPressed') addReps(-1)
-    if (event.type === 'CommandHeard' && event.command === 'undo' && resources.source?.mode === 'voice') addReps(-1)
+    if (event.type === 'CommandRecognized' && event.command === 'undo' && resources.source?.mode === 'voice')
+      addReps(-1)
     if (event.type === 'CorrectionSaved' && dialog?.type === 'changeSet') expectedReps[dialog.setIndex] = event.reps
     if (event.type === 'SourceReported' && resources.source) {
       addReps((event.status.repCount ?? resources.source.repCount) - resources.source.repCount)
@@ -116,7 +120,7 @@ const createSimulator = ({ kind, countMode, settings }) => {
     const storedReps = getSetReps(storedSession)
     if (expectedReps.some((reps, index) => reps !== (storedReps[index] ?? 0))) expect(storedReps).toEqual(expectedReps)
 
-    const isRequested = ['FinishPressed', 'QuitConfirmed', 'CommandHeard'].includes(event.type)
+    const isRequested = ['FinishPressed', 'QuitConfirmed', 'CommandRecognized'].includes(event.type)
     if (isSetRunning(previous.session) && !isSetRunning(state.session) && !isRequested) {
       tally.autoFinishCount += 1
       const { actualReps, targetReps } = state.session.sets[previous.session.currentSetIndex]

@@ -33,7 +33,7 @@ describe('commands', () => {
     expect(workout.speech.at(-1)).toBe('Back to 6.')
     await workout.sayPhrases('seven', 'almost done', 'skip', 'more time')
     expect(workout.getSession().rest).toBeNull()
-    expect(workout.getState().source.heardText).toBe('more time')
+    expect(workout.getState().source.recognizedText).toBe('more time')
     await workout.sayPhrases('done')
     expect(workout.speech.at(-1)).toMatch(/^7 reps\. Rest\./)
   })

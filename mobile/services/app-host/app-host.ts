@@ -1,7 +1,7 @@
 export type AppHost = {
   version: string
   generateUuid: () => string
-  /** Opens the app's page in the system settings, where a refused permission can be granted. */
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
   openSystemSettings: () => void
   hideSplashScreen: () => void
   /** Runs `task` once the screen has had time to settle. The returned function cancels it. */

@@ -16,7 +16,7 @@ export type HealthStore = {
   displayName: string
   /** Prompts where the system allows it. */
   requestAccess: () => Promise<HealthAccess>
-  /** Opens the system page where a refused access can be granted. */
+  /** Opens the system page where a denied access can be granted. */
   openSettings: () => Promise<void>
   /** Upserts by `sessionId` and resolves to the sample id. Never prompts; rejects when access is missing. */
   writeWorkout: (workout: HealthWorkout) => Promise<string>

@@ -9,7 +9,7 @@ import { resetStackToScreen, useRootNavigation } from '@/mobile/ui/navigation/ro
 import { useApi } from './api-context'
 import { NO_ERROR_TOAST } from './query-client'
 
-/** Opens the workout, or the paywall when the API refuses a plan session for lack of Pro. */
+/** Opens the workout, or the paywall when the API rejects with `proRequired`. */
 export const useStartSession = (): { startSession: (request: SessionRequest) => void; isStarting: boolean } => {
   const navigation = useRootNavigation()
   const { mutate, isPending } = useMutation(

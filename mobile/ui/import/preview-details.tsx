@@ -15,7 +15,7 @@ import type { ImportFlow, PreviewStep } from './use-import-flow'
 
 export type PreviewProps = { flow: ImportFlow; step: PreviewStep }
 
-export const IncludedCard = ({ flow, step: { source, answers } }: PreviewProps): ReactElement => {
+export const AnswersCard = ({ flow, step: { source, answers } }: PreviewProps): ReactElement => {
   const now = useToday().computedAt
   return (
     <Card>
@@ -36,7 +36,7 @@ export const IncludedCard = ({ flow, step: { source, answers } }: PreviewProps):
   )
 }
 
-export const ExcludedCard = ({ flow, step }: PreviewProps): ReactElement => {
+export const SkippedRowsCard = ({ flow, step }: PreviewProps): ReactElement => {
   const rowsByReason = useMemo(() => groupItems(step.skippedRows, ({ reason }) => reason), [step.skippedRows])
   const { isTransposed } = step.source.table
   return (

@@ -12,7 +12,7 @@ import { Footnote, Heading, Paragraph } from '@/mobile/ui/ds/typography'
 
 import { ChoiceList } from './choice-list'
 import { getFormatNames } from './import-text'
-import { ExcludedCard, IncludedCard, type PreviewProps } from './preview-details'
+import { AnswersCard, SkippedRowsCard, type PreviewProps } from './preview-details'
 import { SummaryCard } from './summary-card'
 
 const getOverlapTexts = (): Record<OverlapChoice, { label: string; describeReps: (reps: number) => string }> => ({
@@ -100,8 +100,8 @@ export const PreviewPage = ({ flow, step }: PreviewProps): ReactElement => {
           />
         </Stack>
       )}
-      <IncludedCard flow={flow} step={step} />
-      <ExcludedCard flow={flow} step={step} />
+      <AnswersCard flow={flow} step={step} />
+      <SkippedRowsCard flow={flow} step={step} />
       <Footnote>{t`Imported workouts count for your totals, charts and level. Your plan, streak and best set stay as they are.`}</Footnote>
     </Page>
   )

@@ -13,7 +13,7 @@ import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
 import { LegalLinks } from './legal-links'
 import { PurchaseForm } from './purchase-form'
 
-/** A subscriber's way to Lifetime. Neither store lets an app cancel a subscription, so it leads to their settings. */
+/** Sells Lifetime to a subscriber. No app store lets an app cancel a subscription, so this links to their settings. */
 export const LifetimeScreen = ({ navigation }: RootScreenProps<'Lifetime'>): ReactElement => {
   const { product, proStatus } = useToday().access
   const { isSubscriptionRenewing } = useBillingStatus()

@@ -37,10 +37,10 @@ const getLabelPlacement = (
     : { x: `${centerPercent}%`, textAnchor: 'middle' }
 }
 
-type BarsProps = { report: PeriodReport; maxReps: number; labelledIndex: number; selectedIndex: number | null }
+type BarsProps = { report: PeriodReport; maxReps: number; labeledIndex: number; selectedIndex: number | null }
 
-/** A week labels every bar that has reps; longer periods label only the bar at `labelledIndex`. */
-const Bars = ({ report, maxReps, labelledIndex, selectedIndex }: BarsProps): ReactElement => {
+/** A week labels every bar that has reps; longer periods label only the bar at `labeledIndex`. */
+const Bars = ({ report, maxReps, labeledIndex, selectedIndex }: BarsProps): ReactElement => {
   const palette = usePalette()
   const { buckets } = report
   const { formatTick, maxTickCount } = getBucketFormat(report)
@@ -75,7 +75,7 @@ const Bars = ({ report, maxReps, labelledIndex, selectedIndex }: BarsProps): Rea
       })}
       {buckets.map(({ date, reps }, index) => {
         const center = (index + 0.5) * slotPercent
-        const valueText = index === labelledIndex || (report.type === 'week' && reps > 0) ? formatNumber(reps) : null
+        const valueText = index === labeledIndex || (report.type === 'week' && reps > 0) ? formatNumber(reps) : null
         // A label that is wider than its slot stays above the highest bar.
         const valueY = BASELINE_Y - (report.type === 'week' ? getBarHeight(reps, maxReps) : MAX_BAR_HEIGHT) - 6
         const tickText = index % tickStep === 0 ? formatTick(parseLocalDate(date)) : null
@@ -119,7 +119,7 @@ export const RepsChart = ({ report }: { report: PeriodReport }): ReactElement =>
           <Bars
             report={report}
             maxReps={maxReps}
-            labelledIndex={selectedIndex ?? peakIndex}
+            labeledIndex={selectedIndex ?? peakIndex}
             selectedIndex={selectedIndex}
           />
         </FadeIn>

@@ -12,7 +12,7 @@ import { useNavigatorOptions } from './use-navigator-options'
 
 const { Navigator, Screen } = createNativeStackNavigator<Record<'Recovery' | 'Restore', undefined>>()
 
-/** Takes the place of the app's screens, none of which can be trusted to work. */
+/** Replaces `RootNavigator`, whose screens need a readable database. */
 export const RecoveryNavigator = (props: RecoveryProps): ReactElement => {
   const client = useApiClient()
   const { containerProps, screenOptions } = useNavigatorOptions()

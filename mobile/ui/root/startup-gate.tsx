@@ -26,7 +26,7 @@ const AppScreens = memo(() => (
   </>
 ))
 
-/** Loads the fonts and the data, then shows the app, or the way out of a database that fails. */
+/** Loads the fonts and the data, then shows the app, or the recovery or failure screen after an error. */
 export const StartupGate = ({ damageStore }: Pick<Api, 'damageStore'>): ReactElement => {
   const [areFontsLoaded, fontError] = useFonts({ Saira_400Regular, Saira_600SemiBold, SairaCondensed_700Bold })
   const { isLoaded, theme, error, reopenData } = useDataStatus(damageStore)

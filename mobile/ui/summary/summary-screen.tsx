@@ -36,13 +36,13 @@ const SummaryContent = ({ report, offer, question }: SummaryContentProps): React
   const { plan, bestSetReps, forecast } = useToday()
   const { displayName } = useServices().healthStore
   const { isTest } = getKindRules(session)
-  const hasOutlook = forecast.status !== 'goalReached' && (isTest || highlights[0]?.type === 'bestSet')
+  const showsNextMilestone = forecast.status !== 'goalReached' && (isTest || highlights[0]?.type === 'bestSet')
   // An answered effort question stays, so that the answer can be changed.
   const hasEffortQuestion = question === 'effort' || (session.effort !== null && canRateEffort(session, plan))
   return (
     <>
       <ResultCards report={report}>
-        {hasOutlook && (
+        {showsNextMilestone && (
           <Stack gap="sm">
             <NextMilestone bestSetReps={bestSetReps} isFirst={session.kind === 'initialTest'} />
             {isTest && <ForecastFigures forecast={forecast} />}

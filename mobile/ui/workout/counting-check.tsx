@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import type { CountMode, HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
-import { formatHeardText } from '@/mobile/text/voice-text'
+import { formatRecognizedText } from '@/mobile/text/voice-text'
 import { getCountModeContents } from '@/mobile/ui/components/count-mode/count-modes'
 import { useCheckOfferDismissal } from '@/mobile/ui/components/count-mode/counting-check-offer'
 import { useServices } from '@/mobile/ui/data/services-context'
@@ -55,7 +55,7 @@ const CheckNotice = ({ outcome, problem, countingFailure }: CheckState): ReactEl
 const describeSource = ({ mode, source }: CheckState): string => {
   const { waitingHint, trackingHint } = getCountModeContents()[mode]
   if (!source.isTracking) return waitingHint
-  return source.heardText ? formatHeardText(source.heardText) : trackingHint
+  return source.recognizedText ? formatRecognizedText(source.recognizedText) : trackingHint
 }
 
 type CheckAttemptProps = {
@@ -124,7 +124,7 @@ type CountingCheckProps = {
 export const CountingCheck = ({ initialMode, onClose }: CountingCheckProps): ReactElement => {
   const updateSettings = useUpdateSettings()
   const [{ mode, failedModes }, setAttempt] = useState({ mode: initialMode, failedModes: [] as HandsFreeMode[] })
-  const keepMode = (countMode: CountMode): void => {
+  const confirmMode = (countMode: CountMode): void => {
     if (countMode !== initialMode) updateSettings({ defaultCountMode: countMode })
     onClose(countMode)
   }
@@ -134,10 +134,10 @@ export const CountingCheck = ({ initialMode, onClose }: CountingCheckProps): Rea
       mode={mode}
       failedModes={failedModes}
       onRetry={next =>
-        next === 'tap' ? keepMode(next) : setAttempt({ mode: next, failedModes: [...failedModes, mode] })
+        next === 'tap' ? confirmMode(next) : setAttempt({ mode: next, failedModes: [...failedModes, mode] })
       }
-      onDone={() => keepMode(mode)}
-      onCancel={() => keepMode(initialMode)}
+      onDone={() => confirmMode(mode)}
+      onCancel={() => confirmMode(initialMode)}
     />
   )
 }

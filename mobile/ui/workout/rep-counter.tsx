@@ -6,7 +6,7 @@ import { match } from 'ts-pattern'
 import { GOAL_REPS } from '@/mobile/domain/plan/plan'
 import { isOnLastSet } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
-import { formatHeardText } from '@/mobile/text/voice-text'
+import { formatRecognizedText } from '@/mobile/text/voice-text'
 import { usePalette } from '@/mobile/theme/palette-context'
 import { RADII, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { getCountModeContents } from '@/mobile/ui/components/count-mode/count-modes'
@@ -49,24 +49,25 @@ const useTargetText = (): string | null => {
     .exhaustive()
 }
 
-type Hint = 'paused' | 'finishImminent' | 'heard' | 'minimumReached' | 'targetReached' | 'trackingHint' | 'waitingHint'
+type Hint =
+  'paused' | 'finishImminent' | 'recognizedText' | 'minimumReached' | 'targetReached' | 'trackingHint' | 'waitingHint'
 
 const selectHint = (state: WorkoutState): Hint => {
-  const { isTracking, heardText } = state.source
+  const { isTracking, recognizedText } = state.source
   if (state.isPaused) return 'paused'
   if (state.isFinishImminent) return 'finishImminent'
-  if (isTracking && heardText) return 'heard'
+  if (isTracking && recognizedText) return 'recognizedText'
   if (selectIsTargetReached(state)) return isOnLastSet(state.session) ? 'minimumReached' : 'targetReached'
   return isTracking ? 'trackingHint' : 'waitingHint'
 }
 
 const useHintText = (): string => {
   const countMode = useWorkoutState(selectCountMode)
-  const heardText = useWorkoutState(({ source }) => source.heardText)
+  const recognizedText = useWorkoutState(({ source }) => source.recognizedText)
   return match(useWorkoutState(selectHint))
     .with('paused', () => t`Not counting`)
     .with('finishImminent', () => t`Keep going, or the set ends`)
-    .with('heard', () => formatHeardText(heardText))
+    .with('recognizedText', () => formatRecognizedText(recognizedText))
     .with('minimumReached', () => t`Keep going if you can`)
     .with('targetReached', () => t`Target reached`)
     .otherwise(modeHint => getCountModeContents()[countMode][modeHint])

@@ -8,7 +8,7 @@ import { getElementAt } from '@/mobile/domain/arrays'
 import { REST_EXTENSION_SECONDS } from '@/mobile/domain/session/session.commands'
 import { formatMinutesAndSeconds } from '@/mobile/text/duration-text'
 import { formatSetTargets } from '@/mobile/text/plan-text'
-import { formatHeardText, getActiveCommandWords } from '@/mobile/text/voice-text'
+import { formatRecognizedText, getActiveCommandWords } from '@/mobile/text/voice-text'
 import { DURATIONS_MS, MAX_CONTENT_WIDTH, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { BorderedButton, Touchable } from '@/mobile/ui/ds/buttons'
 import { Stack } from '@/mobile/ui/ds/layout'
@@ -52,13 +52,13 @@ const Countdown = (): ReactElement | null => {
 
 const VoiceHint = (): ReactElement | null => {
   const isCountingByVoice = useWorkoutState(state => selectCountMode(state) === 'voice')
-  const heardText = useWorkoutState(({ source }) => source.heardText)
+  const recognizedText = useWorkoutState(({ source }) => source.recognizedText)
   if (!isCountingByVoice) return null
   const { skip, moreTime } = getActiveCommandWords()
   return (
     <View>
       <Footnote isCentered>{t`Say “${skip}” or “${moreTime}”`}</Footnote>
-      {heardText !== '' && <Footnote isCentered>{formatHeardText(heardText)}</Footnote>}
+      {recognizedText !== '' && <Footnote isCentered>{formatRecognizedText(recognizedText)}</Footnote>}
     </View>
   )
 }

@@ -9,7 +9,7 @@ const TRACKING_TIMEOUT_MS = 10_000
 /** Longer than the motion counter reports a single rejected movement, such as lying down. */
 const REJECTED_MOVEMENT_TIMEOUT_MS = 8000
 
-/** Why a running source does not count, although the trainee can put it right. */
+/** Why a running source does not count. The trainee can correct each cause. */
 export type CountingProblem = CameraHint | 'notListening' | 'phoneNotStill' | 'movementRejected'
 
 const TRACKING_PROBLEMS: Record<HandsFreeMode, CountingProblem> = {

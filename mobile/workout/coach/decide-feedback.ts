@@ -63,8 +63,12 @@ const describeCount = (state: WorkoutState): Sentence =>
 
 const listSetSentences = (state: WorkoutState): Sentence[] => {
   const repsToBeat = selectRepsToBeat(state)
-  const isBestAhead = repsToBeat !== null && repsToBeat >= selectRepCount(state)
-  return [`${describeCurrentSet(state.session)}.`, isBestAhead && t`Your best is ${repsToBeat}.`, describeCount(state)]
+  const isRecordUnbeaten = repsToBeat !== null && repsToBeat >= selectRepCount(state)
+  return [
+    `${describeCurrentSet(state.session)}.`,
+    isRecordUnbeaten && t`Your best is ${repsToBeat}.`,
+    describeCount(state),
+  ]
 }
 
 const listModeSentences = (state: WorkoutState): Sentence[] => {

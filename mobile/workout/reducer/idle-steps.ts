@@ -9,7 +9,7 @@ import { notifyCoach, updateState, type Step } from './step'
 
 const NOT_WAITING_STATE = { ...INITIAL_IDLE_STATE, sourceFaultStartTime: null, problem: null }
 
-/** Every prompt counts towards the pause, so no fault can keep the sensors on and the app talking for ever. */
+/** Every prompt counts towards the pause, so no fault can keep the sensors on and speech running indefinitely. */
 export const promptTrainee = (step: Step, type: 'ReminderDue' | 'FinishImminent' | 'NumbersRejected'): Step => {
   const { promptCount } = step.state
   if (promptCount >= MAX_PROMPT_COUNT) return step

@@ -17,7 +17,7 @@ import { INITIAL_SOURCE_STATUS } from '../runtime/devices'
 import { INITIAL_IDLE_STATE, selectCountMode, selectIsSetRunning, selectRepCount } from '../workout-state'
 import { addEffect, notifyCoach, updateState, type Step } from './step'
 
-/** Starts the wait for a rep afresh, and announces it with `coachEvent`. During a rest there is none to start. */
+/** Restarts the wait for a rep, and announces it with `coachEvent`. During a rest there is none to start. */
 const restartCounting = (step: Step, coachEvent: CoachEvent): Step => {
   const { state } = step
   if (!selectIsSetRunning(state)) return step
@@ -86,15 +86,15 @@ export const recordCount = (step: Step, reps: number): Step => {
   return runCommand(step, { type: 'recordCount', setIndex, reps, countMode: selectCountMode(state) })
 }
 
-/** Ending the last set of a plan day at 0 reps fails the day for good, so the first request only asks. */
+/** Ending the last set of a plan day at 0 reps fails the day permanently, so the first request opens a dialog. */
 export const finishSet = (step: Step): Step => {
   const { state } = step
   const { session, settings, dialog } = state
   if (!selectIsSetRunning(state)) return step
   const isEmptyFinish = getKindRules(session).isPlanWorkout && isOnLastSet(session) && selectRepCount(state) === 0
   if (isEmptyFinish && dialog?.type !== 'emptyFinish') {
-    const asked = updateState(step, { ...INITIAL_IDLE_STATE, dialog: { type: 'emptyFinish' } })
-    return notifyCoach(asked, { type: 'EmptyFinishRequested' })
+    const confirming = updateState(step, { ...INITIAL_IDLE_STATE, dialog: { type: 'emptyFinish' } })
+    return notifyCoach(confirming, { type: 'EmptyFinishRequested' })
   }
   return runCommand(step, { type: 'finishSet', setIndex: session.currentSetIndex, restSeconds: settings.restSeconds })
 }

@@ -30,15 +30,15 @@ const serializeResult = (session: Session): string =>
   [session.status, session.currentSetIndex, ...getSetReps(session)].join()
 
 /**
- * Sends writes in order, after the frame that shows their result, and retries a failed one until it succeeds. A refused
- * write is skipped, and stays reported as a failure until later writes have brought the database up to date.
+ * Sends writes in order, after the frame that shows their result, and retries a failed one until it succeeds. A write with
+ * a permanent error is skipped, and stays reported as a failure until later writes have brought the database up to date.
  */
 export const createCommandOutbox = (client: ApiClient, sendEvent: (event: DeviceEvent) => void): CommandOutbox => {
   const writes: Write[] = []
   let timer: ReturnType<typeof setTimeout> | undefined
   let isFlushing = false
   let latestFlush = Promise.resolve()
-  let refusal: unknown = null
+  let permanentError: unknown = null
 
   const sendWrite = async ({ command, occurredAt, expectedSession }: Write): Promise<void> => {
     const sessionId = expectedSession.id
@@ -46,12 +46,12 @@ export const createCommandOutbox = (client: ApiClient, sendEvent: (event: Device
       await (command.type === 'recordCount'
         ? client.workout.recordCount.mutate({ sessionId, occurredAt, ...command })
         : client.workout.sendCommand.mutate({ sessionId, occurredAt, command }))
-      if (refusal === null) return
+      if (permanentError === null) return
       const storedSession = await client.workout.getSession.query({ sessionId })
-      if (serializeResult(storedSession) === serializeResult(expectedSession)) refusal = null
+      if (serializeResult(storedSession) === serializeResult(expectedSession)) permanentError = null
     } catch (error) {
       if (!PERMANENT_ERROR_CODES.includes(findAppError(error)?.code)) throw error
-      refusal = error
+      permanentError = error
     }
   }
 
@@ -63,8 +63,8 @@ export const createCommandOutbox = (client: ApiClient, sendEvent: (event: Device
         writes.shift()
       }
       pendingOutboxes.delete(outbox)
-      if (refusal === null) sendEvent({ type: 'WritesDrained' })
-      else sendEvent({ type: 'WriteFailed', saveFailure: { error: refusal, isRetrying: false } })
+      if (permanentError === null) sendEvent({ type: 'WritesDrained' })
+      else sendEvent({ type: 'WriteFailed', saveFailure: { error: permanentError, isRetrying: false } })
     } catch (error) {
       // `discardWrites` ran while this write was in flight.
       if (writes.length === 0) return

@@ -33,7 +33,7 @@ const startVoiceSource: SourceStarter = (startRepCount, sendEvent, { speechRecog
   const { stopListening, ...session } = startVoiceSession(speechRecognizer, getActiveLocale(), startRepCount, {
     onResult: ({ command, ...status }) => {
       sendEvent({ type: 'SourceReported', status })
-      if (command) sendEvent({ type: 'CommandHeard', command })
+      if (command) sendEvent({ type: 'CommandRecognized', command })
     },
     onListeningChange: isTracking => sendEvent({ type: 'SourceReported', status: { isTracking } }),
     onFailure: failure => sendEvent({ type: 'SourceFailed', failure }),

@@ -28,7 +28,7 @@ export const INITIAL_SOURCE_STATUS: SourceStatus = {
   repCount: 0,
   isTracking: false,
   isProvisional: false,
-  heardText: '',
+  recognizedText: '',
   rejectedNumberCount: 0,
   isRejectingMovement: false,
   cameraHint: null,

@@ -28,7 +28,7 @@ export type SourceStatus = {
   isTracking: boolean
   /** The count rests on a partial result that the recognizer can still revise. */
   isProvisional: boolean
-  heardText: string
+  recognizedText: string
   /** Numbers rejected since the last rep. */
   rejectedNumberCount: number
   isRejectingMovement: boolean
@@ -38,7 +38,7 @@ export type SourceStatus = {
 /** `expectedSession` is the result of `command` on the workout's own copy of the session. */
 export type Write = { command: SessionCommand; occurredAt: number; expectedSession: Session }
 
-/** `isRetrying` is false for a refusal, which no retry can change. */
+/** `isRetrying` is false for a permanent error. */
 export type SaveFailure = { error: unknown; isRetrying: boolean }
 
 export type Effect =
@@ -64,7 +64,7 @@ export type DeviceEvent =
   | { type: 'Ticked' }
   | { type: 'SpeechEnded' }
   | { type: 'SourceReported'; status: Partial<SourceStatus> }
-  | { type: 'CommandHeard'; command: VoiceCommand }
+  | { type: 'CommandRecognized'; command: VoiceCommand }
   | { type: 'SourceFailed'; failure: CountingFailure }
   | { type: 'WriteFailed'; saveFailure: SaveFailure }
   | { type: 'WritesDrained' }

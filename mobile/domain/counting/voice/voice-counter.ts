@@ -30,7 +30,7 @@ export type VoiceResult = {
   /** Set in one result for each time that the command is said alone. */
   command: VoiceCommand | null
   /** The end of the trainee's latest phrase; empty before the first. */
-  heardText: string
+  recognizedText: string
   /** The numbers that were said alone and rejected since the latest rep. */
   rejectedNumberCount: number
 }
@@ -90,7 +90,7 @@ export const createVoiceCounter = (
   let utteranceIndex: number | null = null
   let changedAtMs = 0
   /** The states before and after the open phrase. */
-  let committed = { state: createDecoderState(startRepCount, 0), heardText: '' }
+  let committed = { state: createDecoderState(startRepCount, 0), recognizedText: '' }
   let current = committed
   /** `committed` before the latest phrase, if that was one number, which the final result can still retract. */
   let beforeLoneNumber: typeof committed | null = null
@@ -104,7 +104,7 @@ export const createVoiceCounter = (
 
   const getHeardText = (reply: readonly AttributedToken[], repCount: number): string => {
     const firstToken = reply.find(({ speaker, meaning }) => speaker === 'trainee' || meaning.key === String(repCount))
-    return firstToken ? window.transcript.slice(firstToken.offset).trim() : committed.heardText
+    return firstToken ? window.transcript.slice(firstToken.offset).trim() : committed.recognizedText
   }
 
   const commitPhrase = (result: typeof committed): void => {
@@ -125,7 +125,7 @@ export const createVoiceCounter = (
     if (state.repCount === committed.state.repCount)
       state = decodeMisheardPhrase(state, reply, wasRecognizedAsNext, lexicon)
     const previous = committed
-    commitPhrase({ state: startPhrase(state), heardText: getHeardText(reply, state.repCount) })
+    commitPhrase({ state: startPhrase(state), recognizedText: getHeardText(reply, state.repCount) })
     if (isLoneToken(tokens, 'number')) beforeLoneNumber = previous
   }
 
@@ -167,7 +167,7 @@ export const createVoiceCounter = (
     const tokens = readOpenPhrase(0)
     const state = decodeTokens(committed.state, tokens, { tokenCount: tokens.length, isSettled: false }, lexicon)
     wasRecognizedAsNext ||= isLoneToken(tokens, 'next') && state.repCount > committed.state.repCount
-    current = { state, heardText: getHeardText(getReply(tokens), state.repCount) }
+    current = { state, recognizedText: getHeardText(getReply(tokens), state.repCount) }
   }
 
   const processInput = (event: TranscriptEvent): number => {
@@ -201,7 +201,7 @@ export const createVoiceCounter = (
       repCount: current.state.repCount,
       isProvisional: current.state.repCount !== committed.state.repCount,
       command: commandQueue.shift() ?? null,
-      heardText: current.heardText,
+      recognizedText: current.recognizedText,
       rejectedNumberCount: current.state.rejectedNumberCount,
     }),
   }

@@ -3,7 +3,7 @@ import { Accelerometer as AccelerometerSensor } from 'expo-sensors'
 import type { CrashReporter } from '../../crash-reporter/crash-reporter'
 import type { Accelerometer } from '../accelerometer'
 
-// Android 12+ honours this interval only because the manifest declares HIGH_SAMPLING_RATE_SENSORS.
+// Android 12+ honors this interval only because the manifest declares HIGH_SAMPLING_RATE_SENSORS.
 const UPDATE_INTERVAL_MS = 40
 /** The library reports no error when the sensor fails to start, so the absence of samples is the only signal. */
 const FIRST_SAMPLE_TIMEOUT_MS = 5000

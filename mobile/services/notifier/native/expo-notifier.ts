@@ -25,7 +25,7 @@ export const createExpoNotifier = (): Notifier => {
 
   return {
     getPermissionStatus: async () => {
-      // Android 13 reports `status: 'denied'` before the first prompt; only `canAskAgain` distinguishes a refusal.
+      // Android 13 reports `status: 'denied'` before the first prompt; only `canAskAgain` distinguishes a denial by the user.
       const { granted, canAskAgain } = await getPermissionsAsync()
       if (granted) return 'granted'
       return canAskAgain ? 'undetermined' : 'denied'

@@ -33,7 +33,7 @@ const VisionPreview = ({ crashReporter, onFrame, onFailure }: VisionPreviewProps
   }, [onFrame])
   const reportFrame = useCallback((frame: PoseFrame) => onFrameRef.current?.(frame), [])
 
-  // Memoised, because the parent may render on every frame.
+  // Memoized, because the parent may render on every frame.
   return useMemo(
     () =>
       feed === null || typeof feed === 'string' ? null : (

@@ -38,7 +38,7 @@ const saveAudioCategory = (crashReporter: CrashReporter): (() => void) => {
     try {
       ExpoSpeechRecognitionModule.setCategoryIOS(category)
     } catch (error) {
-      // iOS can refuse during a call. The recording category also mixes and plays through the speaker.
+      // `setCategoryIOS` can throw during a call. The recording category also mixes and plays through the speaker.
       crashReporter.reportError(error, 'speechRecognizer.restoreAudioCategory')
     }
   }
@@ -90,7 +90,7 @@ const startListening = (
     if (isFinal) utteranceIndex++
   }
 
-  /** Restarts one recognizer until the session is released (null) or that recognizer has failed for good. */
+  /** Restarts one recognizer until the session is released (null) or that recognizer has failed permanently. */
   const runTasks = async (locale: string, isOnDevice: boolean): Promise<CountingFailure | null> => {
     const options = createRecognitionOptions(locale, request.hintPhrases, isOnDevice)
     const decideRestart = createRestartPolicy()

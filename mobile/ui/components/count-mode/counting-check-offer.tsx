@@ -7,19 +7,19 @@ import { InfoBanner } from '@/mobile/ui/ds/surfaces'
 
 const useOfferFlag = (mode: HandsFreeMode): ReturnType<typeof useFlag> => useFlag(`${mode}CheckOffered`)
 
-/** Withdraws the offer for `mode` for good, once `hasUsedMode` is true. */
+/** Dismisses the offer for `mode` permanently once `hasUsedMode` is true. */
 export const useCheckOfferDismissal = (mode: HandsFreeMode, hasUsedMode: boolean): void => {
   const { isSet, setFlag } = useOfferFlag(mode)
-  const withdrawOffer = useEffectEvent(setFlag)
+  const dismissOffer = useEffectEvent(setFlag)
   useEffect(() => {
-    if (hasUsedMode && isSet === false) withdrawOffer()
+    if (hasUsedMode && isSet === false) dismissOffer()
   }, [hasUsedMode, isSet])
 }
 
 /** `onStart` is null while the touch lock is on. */
 type CountingCheckOfferProps = PropsWithChildren<{ mode: HandsFreeMode; onStart: (() => void) | null }>
 
-/** The offer for a mode that is new to the trainee, and `children` after that. It never stands in the way of a set. */
+/** The offer for a mode that is new to the trainee, and `children` after that. It never blocks a set. */
 export const CountingCheckOffer = ({ mode, onStart, children }: CountingCheckOfferProps): ReactNode => {
   const { isSet, setFlag } = useOfferFlag(mode)
   if (isSet !== false) return isSet && children
