@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
-import { ExportRow, RestoreRows } from '@/mobile/ui/components/backup/backup-rows'
 import { DeleteAllDialog } from '@/mobile/ui/components/backup/delete-all-dialog'
 import { HealthAccessError } from '@/mobile/ui/components/health/health-access-error'
 import { SettingsSection } from '@/mobile/ui/components/settings-section'
@@ -12,6 +11,8 @@ import { useHealthOptIn } from '@/mobile/ui/data/use-health-opt-in'
 import { useSettings } from '@/mobile/ui/data/use-settings'
 import { ActionRow, ToggleRow } from '@/mobile/ui/ds/controls'
 import { useRootNavigation } from '@/mobile/ui/navigation/routes'
+
+import { ExportRow, RestoreRows } from './backup-rows'
 
 const HealthSyncToggle = (): ReactElement => {
   const { displayName } = useServices().healthStore
