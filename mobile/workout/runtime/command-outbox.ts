@@ -30,8 +30,8 @@ const serializeResult = (session: Session): string =>
   [session.status, session.currentSetIndex, ...getSetReps(session)].join()
 
 /**
- * Sends writes in order, after the frame that shows their result, and retries a failed one until it succeeds. A write with
- * a permanent error is skipped, and stays reported as a failure until later writes have brought the database up to date.
+ * Sends writes in order, after the frame that shows their result, and retries a failed one until it succeeds. A write
+ * with a permanent error is skipped, and is reported as failed until later writes have brought the database up to date.
  */
 export const createCommandOutbox = (client: ApiClient, sendEvent: (event: DeviceEvent) => void): CommandOutbox => {
   const writes: Write[] = []
