@@ -21,7 +21,7 @@ export const i18n = setupI18n({ locale: SOURCE_LANGUAGE, messages: { [SOURCE_LAN
 i18n.setMessagesCompiler(compileOnce)
 
 /** Returns the text of a `msg` descriptor in the active language. */
-export const translate = (descriptor: MessageDescriptor): string => replaceMissingGlyphs(i18n._(descriptor))
+const translate = (descriptor: MessageDescriptor): string => replaceMissingGlyphs(i18n._(descriptor))
 
 /**
  * The object that expanded macros call: `runtimeConfigModule` in lingui.config.ts.

@@ -25,7 +25,7 @@ export type SkipReason = (typeof SKIP_REASONS)[number]
 export const isFaultReason = (reason: SkipReason): boolean => FAULT_REASONS.some(faultReason => faultReason === reason)
 
 /** `cell` is the value at fault, or empty. After `unreadableReps`, the row's other rep cells are still imported. */
-export type SkippedRow = { rowNumber: number; reason: SkipReason; cell: string }
+type SkippedRow = { rowNumber: number; reason: SkipReason; cell: string }
 
 export type Extraction = { workouts: FileWorkout[]; skippedRows: SkippedRow[] }
 

@@ -1,4 +1,4 @@
-import { parseRepsCell } from './reps-cell'
+import type { parseRepsCell } from './reps-cell'
 import type { ColumnRole } from './vocabulary'
 
 /** `headings` are normalized. `repCells` holds the distinct, non-empty values of the columns that may hold reps. */

@@ -6,7 +6,7 @@ import { findNewMilestone } from './milestones'
 import { getSessionGains, type EarlierTotals } from './session-gains'
 
 /** A milestone is a record that reaches one, and the goal is the last milestone. */
-export type BestSetHighlight = {
+type BestSetHighlight = {
   type: 'bestSet'
   reps: number
   /** 0 when the very first set reaches the goal. */
@@ -14,7 +14,7 @@ export type BestSetHighlight = {
   milestoneReps: number | null
 }
 
-export type AwardHighlight = { type: 'badge'; code: BadgeCode } | { type: 'level'; level: number }
+type AwardHighlight = { type: 'badge'; code: BadgeCode } | { type: 'level'; level: number }
 
 export type Highlight = BestSetHighlight | AwardHighlight
 

@@ -11,7 +11,7 @@ import { LinkButton, Touchable } from '@/mobile/ui/ds/buttons'
 import { Fill, Row, Stack } from '@/mobile/ui/ds/layout'
 import { Emphasis, Footnote, Icon } from '@/mobile/ui/ds/typography'
 
-export type Choice = { label: string; description: string; isChecked: boolean; onPress: () => void }
+type Choice = { label: string; description: string; isChecked: boolean; onPress: () => void }
 
 export type ChoiceListProps = { label: string; role: 'radio' | 'checkbox'; choices: Choice[] }
 

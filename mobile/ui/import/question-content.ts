@@ -7,7 +7,7 @@ import { formatFullDate } from '@/mobile/text/locale-format'
 import { formatCell, formatColumnName, formatExerciseName } from './import-text'
 
 /** `changes` are the answers that a press on the option gives. */
-export type AnswerOption = { label: string; description: string; isChecked: boolean; changes: Partial<ImportAnswers> }
+type AnswerOption = { label: string; description: string; isChecked: boolean; changes: Partial<ImportAnswers> }
 
 type QuestionContent = {
   title: string

@@ -26,7 +26,7 @@ export type QuestionStep = Draft & { name: 'question'; question: ImportQuestion;
 export type PreviewStep = Draft & Extraction & { name: 'preview'; comparison: ApiOutputs['import']['previewImport'] }
 export type StoredImport = WorkoutSummary & { importId: string }
 
-export type ImportStep =
+type ImportStep =
   | QuestionStep
   | PreviewStep
   | { name: 'noSitUps'; source: ImportSource }

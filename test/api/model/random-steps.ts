@@ -14,7 +14,6 @@ import {
   isPassed,
   removeSession,
   type ModelSession,
-  type TraineeModel,
 } from './trainee-model'
 
 const TIME_ZONES = ['UTC', 'America/New_York', 'America/Santiago', 'Asia/Kathmandu', 'Pacific/Kiritimati', 'Etc/GMT+12']
