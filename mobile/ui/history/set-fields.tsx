@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import { MAX_REPS_PER_SET } from '@/mobile/domain/counting/rep-counter'
 import { MAX_WORKOUT_REPS, pastWorkoutSchema } from '@/mobile/domain/import/past-workout'
@@ -39,7 +38,7 @@ export const SetFields = ({ fields, showsErrors, onChange, onSubmit }: SetFields
           <Fill>
             <Emphasis>{t`Set ${{ setNumber: index + 1 }}`}</Emphasis>
           </Fill>
-          <View style={styles.field}>
+          <Fill>
             <NumberField
               label={t({
                 message: `Set ${{ setNumber: index + 1 }} reps`,
@@ -49,7 +48,7 @@ export const SetFields = ({ fields, showsErrors, onChange, onSubmit }: SetFields
               onChangeText={text => onChange(fields.map(other => (other === field ? { ...field, text } : other)))}
               onSubmit={onSubmit}
             />
-          </View>
+          </Fill>
           <IconButton
             glyph={X}
             label={t`Remove set ${{ setNumber: index + 1 }}`}
@@ -75,5 +74,3 @@ export const SetFields = ({ fields, showsErrors, onChange, onSubmit }: SetFields
     />
   </>
 )
-
-const styles = StyleSheet.create({ field: { flex: 2 } })
