@@ -14,5 +14,6 @@ export const getSessionStatus = ({
   if (status === 'inProgress') return { label: t`Under way`, color: 'accentText' }
   if (status === 'abandoned') return { label: t`Abandoned`, color: 'textMuted' }
   if (!getKindRules({ kind }).isPlanWorkout) return { label: t`Completed`, color: 'success' }
-  return passed ? { label: t`Passed`, color: 'success' } : { label: t`Not passed`, color: 'accentText' }
+  if (!passed) return { label: t`Not passed`, color: 'accentText' }
+  return { label: t({ message: 'Passed', context: 'session' }), color: 'success' }
 }

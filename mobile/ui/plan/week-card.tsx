@@ -14,7 +14,7 @@ import { Card } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Heading, Overline, Paragraph } from '@/mobile/ui/ds/typography'
 
 const getStatusStyles = (): Record<DayStatus, { label: string; textColor: ColorToken; markerColor: ColorToken }> => ({
-  passed: { label: t`Passed`, textColor: 'success', markerColor: 'success' },
+  passed: { label: t({ message: 'Passed', context: 'plan day' }), textColor: 'success', markerColor: 'success' },
   skipped: {
     label: t({ message: 'Not needed', comment: 'A plan day that the trainee started beyond.' }),
     textColor: 'textMuted',
@@ -32,8 +32,10 @@ const listSetTexts = (planDay: TimelineDay): string[] => {
 }
 
 const DayRow = ({ planDay, column }: { planDay: TimelineDay; column: number }): ReactElement => {
-  const { label, textColor, markerColor } = getStatusStyles()[planDay.status]
-  const statusText = planDay.column === column ? label : `${t`Passed`} · ${formatColumn(planDay.column)}`
+  const statusStyles = getStatusStyles()
+  const { label, textColor, markerColor } = statusStyles[planDay.status]
+  const statusText =
+    planDay.column === column ? label : `${statusStyles.passed.label} · ${formatColumn(planDay.column)}`
   const setTexts = listSetTexts(planDay)
   return (
     <View

@@ -14,7 +14,7 @@ const UndoButton = (): ReactElement => {
   const isDisabled = useWorkoutState(state => selectRepCount(state) === 0)
   return (
     <BorderedButton
-      label={t({ message: 'Undo', comment: 'Button that removes one rep. At most 10 characters.' })}
+      label={t({ message: 'Undo', context: 'rep', comment: 'Button that removes one rep. At most 10 characters.' })}
       isDisabled={isDisabled}
       onPress={() => sendEvent({ type: 'UndoPressed' })}
     />

@@ -37,7 +37,7 @@ export const TestBriefing = ({ kind, onBack }: TestBriefingProps): ReactElement 
           <FormIllustration />
         </IllustrationFrame>
         <RichParagraph
-          text={t`Do **as many sit-ups in a row as you can**. Stop when you can’t do another with good form. Any result is fine, even 0. Any result is fine, even 0.`}
+          text={t`Do **as many sit-ups in a row as you can**. Stop when you can’t do another with good form. Any result is fine, even 0.`}
         />
       </HeroCard>
       <Card>
