@@ -17,20 +17,23 @@ import { expectHeading, expectRepCount, expectText, getText } from './support/pa
 
 const DEVICE_TAGS = { en: 'en-GB', es: 'es-MX', de: 'de-DE', fr: 'fr-FR', 'pt-BR': 'pt-BR' }
 
-const speakPhrases = (page, phrases) =>
-  page.evaluate(texts => texts.forEach(text => window.upfoldDev.simulatedRecognizer.emitTranscript(text)), phrases)
+const REP_INTERVAL_MS = 2000
 
-const countAloud = (page, language, repCount) =>
-  speakPhrases(
-    page,
-    Array.from({ length: repCount }, (_, index) => VOICE_LANGUAGES[language].spellNumber(index + 1)[0])
-  )
+const speakPhrase = (page, phrase) =>
+  page.evaluate(text => window.upfoldDev.simulatedRecognizer.emitTranscript(text), phrase)
+
+const countAloud = async (page, language, repCount) => {
+  for (let value = 1; value <= repCount; value += 1) {
+    await waitStill(page, REP_INTERVAL_MS)
+    await speakPhrase(page, VOICE_LANGUAGES[language].spellNumber(value)[0])
+  }
+}
 
 const finishLastSet = async (page, language, repCount) => {
   await countAloud(page, language, repCount)
   await expectRepCount(page, repCount)
   await waitStill(page, 2000)
-  await speakPhrases(page, [getCommandWords(language).done])
+  await speakPhrase(page, getCommandWords(language).done)
   await page.clock.resume()
 }
 
@@ -59,8 +62,7 @@ for (const [language, locale] of Object.entries(DEVICE_TAGS)) {
         await waitThroughRest(page)
       }
       await finishLastSet(page, language, 31)
-      // The summary waits until the reps, which arrived in bursts, are all stored.
-      await expect(page.getByRole('group', { name: /, 77$/ })).toBeVisible({ timeout: 120_000 })
+      await expect(page.getByRole('group', { name: /, 77$/ })).toBeVisible()
 
       expect(await getSpeechTags(page)).toEqual([locale])
       if (language !== 'en') expect(await listEnglishTexts(page, language)).toEqual([])
