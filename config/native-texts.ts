@@ -49,7 +49,7 @@ export const WIDGET_MESSAGES = {
 export const getNativeCatalogPath = (language: Language): string =>
   path.join(__dirname, 'native-catalogs', `${language}.json`)
 
-/** Reads the file that `npm run i18n` compiles from the language's catalogue. */
+/** Reads the file that `npm run i18n` compiles from the language's catalog. */
 export const translateNativeMessage = ({ id, message }: NativeMessage, language: Language): string =>
   language === SOURCE_LANGUAGE
     ? message

@@ -2,7 +2,7 @@ import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/conf
 
 /**
  * On a right-to-left Android phone, React Native would mirror the layout but not the SVG charts. iOS mirrors only an app
- * that has a right-to-left localisation.
+ * that has a right-to-left localization.
  */
 export const withLeftToRightLayout: ConfigPlugin = config =>
   withAndroidManifest(config, modConfig => {

@@ -6,7 +6,7 @@ import { translateNativeMessage, USAGE_MESSAGES, WIDGET_MESSAGES, type NativeMes
 const translateMessages = (messages: Record<string, NativeMessage>, language: Language): Record<string, string> =>
   Object.fromEntries(Object.values(messages).map(message => [message.id, translateNativeMessage(message, language)]))
 
-/** An Xcode string catalogue. SwiftUI looks a widget's name and description up by their English text. */
+/** An Xcode string catalog. SwiftUI looks a widget's name and description up by their English text. */
 export const buildWidgetStringCatalog = (): string => {
   const strings = Object.values(WIDGET_MESSAGES).map(message => {
     const localizations = LANGUAGES.map(language => [

@@ -89,7 +89,7 @@ export const createDevEnvironment = (): DevEnvironment => {
         startListening: (listener, request) => getRecognizer().startListening(listener, request),
         getTimestampMs: () => getRecognizer().getTimestampMs(),
         canDownloadModel: () => getRecognizer().canDownloadModel(),
-        downloadModel: locale => getRecognizer().downloadModel(locale),
+        downloadModel: locales => getRecognizer().downloadModel(locales),
       },
       sqlDriver: createBrowserSqlDriver(),
       wakeLock: expoWakeLock,

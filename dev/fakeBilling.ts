@@ -46,7 +46,7 @@ const getRenewalTime = ({ product, purchasedAt }: Purchase, now: number): number
   return renewalTime
 }
 
-/** The store's side of billing. `accountCell` outlives the app's own data, as a store account does. */
+/** Stands in for the App Store or Google Play. `accountCell` outlives the app's own data, as an account there does. */
 export const createFakeBilling = (
   clock: Clock,
   accountCell: StorageCell<BillingAccount> = createMemoryCell(EMPTY_BILLING_ACCOUNT)

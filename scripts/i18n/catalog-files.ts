@@ -10,10 +10,11 @@ type Catalog = Awaited<ReturnType<typeof getCatalogs>>[number]
 const TARGET_LANGUAGES: Language[] = LANGUAGES.filter(language => language !== SOURCE_LANGUAGE)
 const NATIVE_IDS = Object.values({ ...USAGE_MESSAGES, ...WIDGET_MESSAGES }).map(({ id }) => id)
 
-/** No argument selects every language that has a catalogue. */
+/** No argument selects every language that has a catalog. */
 export const parseLanguages = (args: string[]): Language[] => {
   const languages = TARGET_LANGUAGES.filter(language => args.length === 0 || args.includes(language))
-  if (languages.length < args.length) throw new Error(`each argument must be one of ${TARGET_LANGUAGES.join(', ')}`)
+  if (languages.length < args.length)
+    throw new Error(`languages are ${args.join(', ')}, expected distinct values of ${TARGET_LANGUAGES.join(', ')}`)
   return languages
 }
 

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs'
 import { compileCatalog, openCatalog, parseLanguages } from './catalog-files'
 import { findTranslationFault } from './translation-faults'
 
-/** Fails for a catalogue that is stale, uncompiled, incomplete or inconsistent with the source. It writes nothing. */
+/** Fails for a catalog that is stale, uncompiled, incomplete or inconsistent with the source. It writes nothing. */
 const checkCatalogs = async (args: string[]): Promise<void> => {
   const catalog = await openCatalog()
   const sourceEntries = await catalog.collect()
@@ -20,7 +20,7 @@ const checkCatalogs = async (args: string[]): Promise<void> => {
     const isCompiled = Object.entries(compileCatalog(language, entries)).every(
       ([filePath, content]) => readFileSync(filePath, 'utf8') === content
     )
-    if (!isExtracted || !isCompiled) faults.push('the catalogue is stale; run `npm run i18n`')
+    if (!isExtracted || !isCompiled) faults.push('the catalog is stale; run `npm run i18n`')
     for (const fault of faults) console.error(`${language}: ${fault}`)
     console.log(`${language}: ${sourceIds.length} messages, ${faults.length} faults`)
     if (faults.length > 0) process.exitCode = 1

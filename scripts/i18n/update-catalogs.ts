@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs'
 
 import { compileCatalog, openCatalog, parseLanguages } from './catalog-files'
 
-/** Extracts the source's messages into the catalogues that `args` names, and compiles these. */
+/** Extracts the source's messages into the catalogs that `args` names, and compiles these. */
 const updateCatalogs = async (args: string[]): Promise<void> => {
   const languages = parseLanguages(args)
   const catalog = await openCatalog()

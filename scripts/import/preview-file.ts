@@ -3,7 +3,7 @@ import { summarizeWorkouts, type WorkoutSummary } from '@/mobile/domain/import/f
 import { ImportError } from '@/mobile/domain/import/import-error'
 import { mayHoldSitUps, readImportSource, type ImportFile } from '@/mobile/domain/import/import-source'
 
-/** `notes` name the cause of a refusal, the open questions, and the rows that may hide sit-ups. */
+/** `notes` name the cause of a rejection, the open questions, and the rows that may hide sit-ups. */
 type FilePreview = WorkoutSummary & { importStatus: 'imported' | 'ambiguous' | 'refused'; notes: string[] }
 
 const MAX_ROW_NOTES = 10

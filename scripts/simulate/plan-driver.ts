@@ -9,7 +9,7 @@ import { recommendOffer } from '@/mobile/domain/recommendation/recommend-offer'
 import { getBestSetReps, type Session } from '@/mobile/domain/session/session'
 
 export type PlanDriver = Pick<HistoryBuilder, 'getPlan' | 'addChoice' | 'createBackup'> & {
-  /** Throws when the domain refuses `request`, for example during the cooldown. */
+  /** Throws when the domain rejects `request`, for example during the cooldown. */
   runSession: (request: SessionRequest, setReps: number[], now: number, effort?: Effort) => Session
   getForecast: () => Forecast
   getOffer: (now: number) => Offer | null

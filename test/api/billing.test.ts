@@ -25,7 +25,7 @@ it('rejects a fourth workout without Pro, but not a test or the history', async 
   expect(await listProducts()).toEqual(await app.billing.getProducts())
 })
 
-it('buys once on a double press against a slow store, and unlocks the plan', async () => {
+it('buys once on a double press against slow billing, and unlocks the plan', async () => {
   app.billing.setMode('slow')
   const purchases = Promise.all([app.buyPro(), app.buyPro()])
   expect(await getProStatus()).toBe('none')
@@ -60,7 +60,7 @@ it.each([
   expect(await getProStatus()).toBe(mode === 'pending' ? 'active' : 'none')
 })
 
-it('keeps Pro on day 6 without the store, and asks to confirm it on day 8', async () => {
+it('keeps Pro on day 6 with billing unreachable, and asks to confirm it on day 8', async () => {
   await app.buyPro()
   app.billing.setMode('unreachable')
   app.clock.advanceTime({ days: 6 })
@@ -76,7 +76,7 @@ it('keeps Pro on day 6 without the store, and asks to confirm it on day 8', asyn
   expect(await getProStatus()).toBe('active')
 })
 
-it('times out on a store that never answers', async () => {
+it('times out on a billing call that never settles', async () => {
   suspendNextCall(app.billing, 'getProducts')
   const errorCode = getErrorCode(listProducts())
   await vi.advanceTimersByTimeAsync(60_000)
@@ -86,7 +86,7 @@ it('times out on a store that never answers', async () => {
 it.each([
   { method: 'restore', sendRequest: restorePurchases, timeoutMs: 30_000 },
   { method: 'purchase', sendRequest: () => app.buyPro(), timeoutMs: 300_000 },
-] as const)('times out on $method, and still saves its late answer', async ({ method, sendRequest, timeoutMs }) => {
+] as const)('times out on $method, and still saves its late response', async ({ method, sendRequest, timeoutMs }) => {
   app.billing.grantProduct('lifetime')
   const { suspended, resumeCall } = suspendNextCall(app.billing, method)
   const errorCode = getErrorCode(sendRequest())
@@ -120,13 +120,16 @@ it.each([
   { method: 'getEntitlement', sendRequest: refreshEntitlement, isSubscribed: false },
   { method: 'getEntitlement', sendRequest: refreshEntitlement, isSubscribed: true },
   { method: 'restore', sendRequest: restorePurchases, isSubscribed: false },
-] as const)('keeps a purchase made before a late answer to $method', async ({ method, sendRequest, isSubscribed }) => {
-  if (isSubscribed) app.billing.grantProduct('monthly')
-  const { suspended, resumeCall } = suspendNextCall(app.billing, method, 'afterEffect')
-  const request = sendRequest()
-  await suspended
-  await app.buyPro()
-  resumeCall()
-  await request
-  expect((await app.getOverview()).access).toMatchObject({ proStatus: 'active', product: 'lifetime' })
-})
+] as const)(
+  'keeps a purchase made before a late response to $method',
+  async ({ method, sendRequest, isSubscribed }) => {
+    if (isSubscribed) app.billing.grantProduct('monthly')
+    const { suspended, resumeCall } = suspendNextCall(app.billing, method, 'afterEffect')
+    const request = sendRequest()
+    await suspended
+    await app.buyPro()
+    resumeCall()
+    await request
+    expect((await app.getOverview()).access).toMatchObject({ proStatus: 'active', product: 'lifetime' })
+  }
+)

@@ -87,7 +87,7 @@ describe.each([
 })
 
 describe(adapter.displayName, () => {
-  it('is unavailable on a device without the store', async () => {
+  it('is unavailable on a device without a health store', async () => {
     healthDatabase.isAvailable = false
     expect(await adapter.requestAccess()).toBe('unavailable')
   })
@@ -115,7 +115,7 @@ describe(adapter.displayName, () => {
   }
 
   if (Platform.OS === 'android') {
-    it('does not start the settings activity when the store is not installed', async () => {
+    it('does not start the settings activity when Health Connect is not installed', async () => {
       healthDatabase.isAvailable = false
       await expect(adapter.openSettings()).rejects.toThrow('SERVICE_UNAVAILABLE')
     })

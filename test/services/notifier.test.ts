@@ -51,7 +51,7 @@ describe.each([
     expect(await notifier.getPermissionStatus()).toBe('granted')
   })
 
-  it('reports a refused prompt, and still resolves schedule', async () => {
+  it('reports a denied permission, and still resolves schedule', async () => {
     const { notifier, denyPermission } = createHarness()
     denyPermission()
     expect(await notifier.requestPermission()).toBe('denied')

@@ -207,7 +207,7 @@ describe('expoSpeechRecognizer errors', () => {
 
   it.each([
     [
-      'no recogniser is installed',
+      'no recognizer is installed',
       'recognizerUnavailable',
       () => {
         platform.OS = 'android'

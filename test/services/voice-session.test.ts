@@ -148,7 +148,7 @@ describe('the app’s own speech', () => {
     [0, 'Say skip, or more time.', 'say skip or more time'],
   ] as const
 
-  it.each(ECHOES)('at %i, "%s" heard as "%s" has no effect and hides no number', (repCount, prompt, echo) => {
+  it.each(ECHOES)('at %i, "%s" recognized as "%s" has no effect and hides no number', (repCount, prompt, echo) => {
     for (const echoDelayMs of [400, 1400, 6000]) {
       for (const reply of [null, ENGLISH.spellNumber(repCount + 1)[0], String(repCount + 1)]) {
         const { speakText, appendWords, getOutcome } = startSession(repCount)
@@ -159,15 +159,15 @@ describe('the app’s own speech', () => {
     }
   })
 
-  it('never counts or commands, whichever of its words are lost or misheard', () => {
-    const errorsArbitrary = fc.array(fc.constantFrom('none', 'lost', 'misheard'), { minLength: 8, maxLength: 8 })
+  it('never counts or commands, whichever of its words are lost or misrecognized', () => {
+    const errorsArbitrary = fc.array(fc.constantFrom('none', 'lost', 'misrecognized'), { minLength: 8, maxLength: 8 })
     fc.assert(
       fc.property(fc.constantFrom(...ECHOES), errorsArbitrary, fc.nat(1000), ([repCount, prompt], errors, delayMs) => {
         const { speakText, appendWords, getOutcome } = startSession(repCount)
         speakText(prompt)
         vi.advanceTimersByTime(delayMs)
         prompt.split(' ').forEach((word, index) => {
-          appendWords({ none: word, lost: '', misheard: 'thing' }[errors[index] ?? 'none'], WORD_DURATION_MS)
+          appendWords({ none: word, lost: '', misrecognized: 'thing' }[errors[index] ?? 'none'], WORD_DURATION_MS)
         })
         expect(getOutcome()).toEqual({ repCount, maxRepCount: repCount, commands: [] })
       }),
@@ -182,7 +182,7 @@ describe('the app’s own speech', () => {
     expect(getOutcome().commands).toEqual([])
   })
 
-  it('takes the same word for the trainee’s once its echo has been heard', () => {
+  it('takes the same word for the trainee’s once its echo has been recognized', () => {
     const { speakText, appendWords, getOutcome } = startSession(7)
     speakText('Keep going, or say done.')
     appendWords('keep going or say done done', 500)

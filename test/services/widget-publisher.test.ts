@@ -79,7 +79,7 @@ describe.each([
     expect(await getLabel()).toMatch(expectedLabel)
   })
 
-  it('shows the invitation after a null snapshot', async () => {
+  it('shows the empty state after a null snapshot', async () => {
     const { publisher, getLabel } = createHarness()
     await publisher.publishSnapshot(DONE_SNAPSHOT)
     await publisher.publishSnapshot(null)

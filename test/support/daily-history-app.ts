@@ -14,7 +14,7 @@ export const createDailyBackupText = (sessionCount: number) => {
   return JSON.stringify(builder.createBackup(HISTORY_END_TIME))
 }
 
-/** A trainee with Pro and `sessionCount` daily sessions, whose next day is unlocked. */
+/** A trainee with Pro and `sessionCount` daily sessions, whose cooldown has ended. */
 export const openDailyHistoryApp = async (sessionCount: number) => {
   const app = await openTestApp()
   app.clock.setTime(HISTORY_END_TIME)

@@ -160,7 +160,7 @@ export const ROUTER_PROCEDURES = appRouter._def.procedures as unknown as Record<
 
 export const isMutation = (path: string) => ROUTER_PROCEDURES[path]?._def.type === 'mutation'
 
-/** At least one successful request for every procedure, for a trainee with Pro whose next day is unlocked. */
+/** At least one successful request for every procedure, for a trainee with Pro whose cooldown has ended. */
 export const PROCEDURE_CASES = Object.entries(CASES).flatMap(([path, variants]) =>
   typeof variants === 'function'
     ? [{ path, name: path, prepareCase: variants }]

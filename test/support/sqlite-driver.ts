@@ -28,7 +28,7 @@ const runStatement = (connection: Sqlite.Database, query: string, params: SqlVal
   return []
 }
 
-/** Like SQLite's backup API, it refuses a damaged header and copies any other page as it is. */
+/** Like SQLite's backup API, it rejects a damaged header and copies any other page as it is. */
 const readPages = (connection: Sqlite.Database) => {
   connection.pragma('schema_version')
   return connection.serialize()

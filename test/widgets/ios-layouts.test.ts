@@ -72,7 +72,7 @@ describe.each([{ isDev: false }, { isDev: true }])('TodayWidget with isDev $isDe
     expect(getTexts(await renderEntry(entryIndex)).join('|')).toBe(expectedText)
   })
 
-  it('renders the invitation, without the week in the small family', async () => {
+  it('renders the empty state, without the week in the small family', async () => {
     const root = await renderEntry(0, { widgetFamily: 'systemSmall' }, null)
     expect(getTexts(root).join('|')).toBe('UPFOLD|200 SIT-UPS|Tap to start|0|week streak')
   })

@@ -18,9 +18,9 @@ const TICK_MS = 500
 const SPEECH_MS_PER_CHARACTER = 60
 const MAX_SILENCE_MS = 20_000
 
-const withWeight = <Value>(value: number, arbitrary: fc.Arbitrary<Value>) => ({ weight: value, arbitrary })
+const withWeight = <Value>(weight: number, arbitrary: fc.Arbitrary<Value>) => ({ weight, arbitrary })
 const createEventArbitrary = (type: string, fields = {}) => fc.record({ type: fc.constant(type), ...fields })
-const pickEvent = (...types: string[]) => fc.constantFrom(...types).map(type => ({ type }))
+const createTypeArbitrary = (...types: string[]) => fc.constantFrom(...types).map(type => ({ type }))
 
 const dialogArbitrary = fc.constantFrom('quit', 'countMode', 'changeSet')
 const statusArbitrary = fc.oneof(
@@ -34,9 +34,15 @@ const actionArbitrary = fc.oneof(
   withWeight(40, createEventArbitrary('SourceCounted', { repCountChange: fc.constantFrom(1, 1, 1, 2, 6, -1) })),
   withWeight(40, createEventArbitrary('Wait', { durationMs: fc.constantFrom(500, 1000, 5000, 9500, 16_000, 40_000) })),
   withWeight(30, createEventArbitrary('SourceReported', { status: statusArbitrary })),
-  withWeight(15, pickEvent('CounterTouched', 'CounterTouched', 'UndoPressed', 'SkipPressed', 'TouchUnlocked')),
-  withWeight(12, pickEvent('FinishPressed', 'ExtendPressed', 'ResumePressed', 'BackPressed', 'ReopenPressed')),
-  withWeight(6, pickEvent('DialogClosed')),
+  withWeight(
+    15,
+    createTypeArbitrary('CounterTouched', 'CounterTouched', 'UndoPressed', 'SkipPressed', 'TouchUnlocked')
+  ),
+  withWeight(
+    12,
+    createTypeArbitrary('FinishPressed', 'ExtendPressed', 'ResumePressed', 'BackPressed', 'ReopenPressed')
+  ),
+  withWeight(6, createTypeArbitrary('DialogClosed')),
   withWeight(3, createEventArbitrary('OpenDialog', { dialogType: dialogArbitrary })),
   withWeight(3, createEventArbitrary('CorrectionSaved', { reps: fc.nat(20) })),
   withWeight(5, createEventArbitrary('CountModeChosen', { countMode: fc.constantFrom(...COUNT_MODES) })),
@@ -54,10 +60,10 @@ const scenarioArbitrary = fc.record({
   countMode: fc.constantFrom(...COUNT_MODES),
   settings: fc.record({ speechEnabled: fc.boolean(), spokenReps: fc.constantFrom(...SPOKEN_REPS_OPTIONS) }),
   actions: fc.array(actionArbitrary, { maxLength: 120, size: 'max' }),
-  ending: fc.constantFrom('walkAway', 'quit', 'close'),
+  ending: fc.constantFrom('idle', 'quit', 'close'),
 })
 
-/** Plays the executor's part from the effects alone, and checks every transition against its own count of the reps. */
+/** Simulates the executor from the effects alone, and checks every transition against its own count of the reps. */
 const createSimulator = ({ kind, countMode, settings }) => {
   const emptySession = createTestSession(kind)
   let storedSession = { ...emptySession, sets: emptySession.sets.map(set => ({ ...set, countMode })) }
@@ -69,7 +75,7 @@ const createSimulator = ({ kind, countMode, settings }) => {
   const expectedReps = getSetReps(storedSession)
   const resources = { source: null, isTicking: false, isAudioOpen: false, isScreenAwake: false }
   const times = { now: 0, lastTouch: -Infinity, lastSound: 0, speechEnd: Infinity }
-  const tally = { autoFinishCount: 0, pauseCount: 0 }
+  const counts = { autoFinishCount: 0, pauseCount: 0 }
 
   const executeEffect = (effect: Effect) => {
     if (effect.type === 'startSource') resources.source = { ...effect, isTracking: false }
@@ -122,14 +128,14 @@ const createSimulator = ({ kind, countMode, settings }) => {
 
     const isRequested = ['FinishPressed', 'QuitConfirmed', 'CommandRecognized'].includes(event.type)
     if (isSetRunning(previous.session) && !isSetRunning(state.session) && !isRequested) {
-      tally.autoFinishCount += 1
+      counts.autoFinishCount += 1
       const { actualReps, targetReps } = state.session.sets[previous.session.currentSetIndex]
       const isForLackOfReps = state.session.rest === null || actualReps < targetReps
       expect([source?.isTracking, previous.visibility, actualReps > 0]).toEqual([true, 'foreground', true])
       if (isForLackOfReps) expect(source.cameraHint || source.isRejectingMovement).toBeFalsy()
     }
 
-    if (state.isPaused && !previous.isPaused) tally.pauseCount += 1
+    if (state.isPaused && !previous.isPaused) counts.pauseCount += 1
     const isStopped = state.isPaused || state.visibility === 'closed' || state.session.status !== 'inProgress'
     if (isStopped && (resources.source || resources.isTicking)) expect.fail(`${event.type} left a resource running`)
 
@@ -162,18 +168,18 @@ const createSimulator = ({ kind, countMode, settings }) => {
     sendEvent({ type: 'DialogOpened', dialog: { type: action.dialogType, setIndex: currentSetIndex - 1 } })
   }
 
-  return { resources, tally, runAction, sendEvent, waitMs, getSessions: () => [state.session, storedSession] }
+  return { resources, counts, runAction, sendEvent, waitMs, getSessions: () => [state.session, storedSession] }
 }
 
 it('loses no rep, ends no set without tracking, is never silent for 20 s and leaves nothing running', () => {
-  const tallies = []
+  const countsByRun = []
   const property = fc.property(scenarioArbitrary, ({ actions, ending, ...setup }) => {
-    const { resources, tally, runAction, sendEvent, waitMs, getSessions } = createSimulator(setup)
+    const { resources, counts, runAction, sendEvent, waitMs, getSessions } = createSimulator(setup)
     sendEvent({ type: 'VisibilityChanged', visibility: 'foreground' })
     actions.forEach(runAction)
     sendEvent({ type: 'VisibilityChanged', visibility: 'foreground' })
     if (ending === 'quit') sendEvent({ type: 'QuitConfirmed' })
-    if (ending === 'walkAway') {
+    if (ending === 'idle') {
       waitMs(300_000)
       expect(resources.source).toBeNull()
     }
@@ -181,11 +187,11 @@ it('loses no rep, ends no set without tracking, is never silent for 20 s and lea
     expect(resources).toEqual({ source: null, isTicking: false, isAudioOpen: false, isScreenAwake: false })
     const [session, storedSession] = getSessions()
     expect(storedSession).toEqual(session)
-    tallies.push(tally)
+    countsByRun.push(counts)
   })
   fc.assert(property, { seed: SEED, numRuns: RUN_COUNT })
-  expect(tallies.filter(({ autoFinishCount }) => autoFinishCount > 0).length).toBeGreaterThan(RUN_COUNT / 5)
-  expect(tallies.filter(({ pauseCount }) => pauseCount > 0).length).toBeGreaterThan(RUN_COUNT / 5)
+  expect(countsByRun.filter(({ autoFinishCount }) => autoFinishCount > 0).length).toBeGreaterThan(RUN_COUNT / 5)
+  expect(countsByRun.filter(({ pauseCount }) => pauseCount > 0).length).toBeGreaterThan(RUN_COUNT / 5)
 })
 
 it('keeps a source that awaits its permission when Android reports the dialog as the background', () => {

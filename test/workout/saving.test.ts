@@ -19,9 +19,9 @@ it('does not report a session that no longer exists as saved', async () => {
   expect(workout.getExitReason()).toBe('discarded')
 })
 
-it('reports a refused write until a later one has brought the database up to date', async () => {
+it('reports a rejected write until a later one has brought the database up to date', async () => {
   const workout = await startWorkout()
-  // The API refuses a time that is not an integer.
+  // The API rejects a time that is not an integer.
   vi.spyOn(workout.services.clock, 'getTime').mockReturnValueOnce(Date.now() + 0.5)
   workout.touchCounter()
   await workout.waitMs(100)

@@ -96,26 +96,26 @@ describe('reps', () => {
     expectRepCount([LYING, ...createSitUpSegments(6, options), LYING], 6)
   })
 
-  it('counts tired reps with long pauses at the top and the bottom', () => {
-    const tiredReps = createSitUpSegments(3, {
+  it('counts fatigued reps with long pauses at the top and the bottom', () => {
+    const fatiguedReps = createSitUpSegments(3, {
       movementMs: 5000,
       amplitudeDegrees: 60,
       topPauseMs: 8000,
       bottomPauseMs: 30_000,
     })
-    expectRepCount([LYING, ...createSitUpSegments(3), ...tiredReps], 6, anySensorArbitrary)
+    expectRepCount([LYING, ...createSitUpSegments(3), ...fatiguedReps], 6, anySensorArbitrary)
   })
 
   it.each([
     { amplitudeDegrees: 75, movementMs: 3000, topPauseMs: 2000 },
     { amplitudeDegrees: 55, movementMs: 4000, topPauseMs: 1000 },
     { amplitudeDegrees: 70, movementMs: 7000, topPauseMs: 4000 },
-  ])('counts one tired last rep: %o', options => {
+  ])('counts one fatigued last rep: %o', options => {
     expectRepCount([LYING, ...createSitUpSegments(5), ...createSitUpSegments(1, options)], 6)
   })
 
   it('follows a set that gets slower and shorter with every rep', () => {
-    const fadingReps = [1, 2, 3, 4, 5].flatMap(step =>
+    const decliningReps = [1, 2, 3, 4, 5].flatMap(step =>
       createSitUpSegments(1, {
         amplitudeDegrees: 80 - 6 * step,
         movementMs: 2000 + 500 * step,
@@ -123,7 +123,7 @@ describe('reps', () => {
         bottomPauseMs: 1500 * step,
       })
     )
-    expectRepCount([LYING, ...createSitUpSegments(5), ...fadingReps], 10)
+    expectRepCount([LYING, ...createSitUpSegments(5), ...decliningReps], 10)
   })
 
   it.each([5000, 25_000])('counts a rep with %i ms of rest at the top once the set goes on', topPauseMs => {

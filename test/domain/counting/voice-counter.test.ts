@@ -132,7 +132,7 @@ describe('resynchronization', () => {
     expect(countFinals(0, ['thirteen', 'fourteen', 'fifteen', 'one'], 20_000)).toEqual([0, 0, 0, 1])
   })
 
-  it('accepts a number that accounts for the misheard phrases before it', () => {
+  it('accepts a number that accounts for the misrecognized phrases before it', () => {
     expect(countFinals(2, ['three', 'whoa', 'fine', 'the thing', 'seven'])).toEqual([3, 3, 3, 3, 7])
     expect(countFinals(2, ['three', 'whoa', 'fine', 'the thing', 'eight'])).toEqual([3, 3, 3, 3, 3])
   })

@@ -43,18 +43,18 @@ const countThroughRemark = (language, remark, { startRepCount, firstRepAtMs, rep
       .split(/[ -]/)
       .map((word, index) => ({ word, timestampMs: repAtMs + index * TRAINEE_WORD_INTERVAL_MS }))
     const echoWords = repNumber === 1 && echo !== 'none' ? remarkWords : []
-    const heardWords = [
+    const recognizedWords = [
       ...echoWords.filter(({ timestampMs }) => timestampMs < repAtMs),
       ...numberWords,
       ...echoWords.filter(({ timestampMs }) => echo === 'unmasked' && timestampMs > numberWords.at(-1).timestampMs),
     ]
-    for (const { word, timestampMs } of heardWords) {
+    for (const { word, timestampMs } of recognizedWords) {
       transcript += ` ${word}`
       counter.processInput({ timestampMs, utteranceIndex, transcript, isFinal: false })
     }
     if (isGrowing) counter.settlePhrase()
     else {
-      const timestampMs = heardWords.at(-1).timestampMs + TRAINEE_WORD_INTERVAL_MS
+      const timestampMs = recognizedWords.at(-1).timestampMs + TRAINEE_WORD_INTERVAL_MS
       counter.processInput({ timestampMs, utteranceIndex: utteranceIndex++, transcript, isFinal: true })
       transcript = ''
     }

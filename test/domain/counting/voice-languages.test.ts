@@ -137,12 +137,12 @@ describe.each(STYLES)('%s as %s', (language, _, spellNumber) => {
   })
 
   it.each([1, 2])('follows every second number from %i', firstValue => {
-    const heardValues = values.filter(value => value % 2 === firstValue % 2)
+    const recognizedValues = values.filter(value => value % 2 === firstValue % 2)
     expectCounts(
       language,
       0,
-      heardValues.map(value => spellNumber(value)),
-      heardValues
+      recognizedValues.map(value => spellNumber(value)),
+      recognizedValues
     )
   })
 })
@@ -250,7 +250,7 @@ describe('the app’s own speech', () => {
     ['fr', 79, 'Ton record est de 80.', 'ton record est de quatre vingts'],
     ['pt-BR', 8, 'Novo recorde!', 'nove recorde'],
     ['pt-BR', 7, 'Diga “terminei” ou continue.', 'terminei'],
-  ])('in %s at %i, "%s" heard as "%s" has no effect and hides no reply', (...parameters) => {
+  ])('in %s at %i, "%s" recognized as "%s" has no effect and hides no reply', (...parameters) => {
     expectIgnoredEcho(false, ...parameters)
   })
 
@@ -262,7 +262,7 @@ describe('the app’s own speech', () => {
     ['en', 8, 'Neuer Rekord!', 'nine ten'],
     ['en', 7, 'Llevas 7. Di «done» o sigue.', 'done'],
     ['es', 30, 'Keep going when you’re ready.', 'qui going buen llore di'],
-  ])('counting in %s at %i, the foreign "%s" heard as "%s" has no effect and hides no reply', (...parameters) => {
+  ])('counting in %s at %i, the foreign "%s" recognized as "%s" has no effect and hides no reply', (...parameters) => {
     expectIgnoredEcho(true, ...parameters)
   })
 

@@ -24,7 +24,7 @@ it.each([
   expect(getAccess(MONTHLY, 3, dayCount * millisecondsInDay)).toMatchObject(expected)
 })
 
-it('is expired when the store says so', () => {
+it('is expired when the entitlement is not active', () => {
   expect(getAccess({ ...MONTHLY, active: false }, 3, 0)).toMatchObject({
     proStatus: 'expired',
     canStartPlanSession: false,

@@ -40,7 +40,7 @@ const VARIANTS = {
 describe.each(FIXTURES)('%s', (fileName, formatName, sessionCount, totalReps, firstDate, lastDate) => {
   const text = readImportFixture(fileName)
 
-  it(`is recognised as ${formatName}`, async () => {
+  it(`is recognized as ${formatName}`, async () => {
     expect((await readText(text)).source.layout.format.name).toBe(formatName)
   })
 

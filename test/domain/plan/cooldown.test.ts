@@ -8,7 +8,7 @@ it.each([
   ['2027-01-09T18:00', '2027-01-10T18:00'],
   ['2027-03-13T18:00', '2027-03-14T19:00'],
   ['2027-11-06T18:00', '2027-11-07T17:00'],
-])('locks from %s until %s', (endedAt, expectedEnd) => {
+])('lasts from %s until %s', (endedAt, expectedEnd) => {
   const endsAt = Date.parse(endedAt) + COOLDOWN_DURATION_MS
   const midnight = Date.parse(`${expectedEnd.slice(0, 10)}T00:00`)
   expect(getCooldown(endsAt, midnight - 1)).toEqual({ status: 'done', endsAt: Date.parse(expectedEnd) })
@@ -20,6 +20,6 @@ it.each([
 it.each([
   ['18:04:00', '18:04'],
   ['18:04:01', '18:05'],
-])('rounds the unlock time %s to %s', (endTime, expectedTime) => {
+])('rounds the end time %s to %s', (endTime, expectedTime) => {
   expect(getReadyTime(Date.parse(`2027-01-09T${endTime}`))).toBe(Date.parse(`2027-01-09T${expectedTime}`))
 })

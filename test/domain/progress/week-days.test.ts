@@ -21,13 +21,13 @@ it.each<[string, number, Partial<Parameters<typeof listWeekDays>[0]>, string]>([
   ['plans no more days than remain', 7, {}, '......P'],
   ['does not count reps outside a workout', 2, { dayTotals: [createTotals(1, 0)] }, 'a.P.P.P'],
   [
-    'plans a day on which the lock ends',
+    'plans a day on which the cooldown ends',
     3,
     { dayTotals: [createTotals(2)], cooldownEndsAt: getTime(3, 20) },
     '.DP.P..',
   ],
   [
-    'skips a day that is locked throughout',
+    'skips a day that the cooldown covers',
     3,
     { dayTotals: [createTotals(2)], cooldownEndsAt: getTime(4, 0) },
     '.D..P.P',

@@ -51,7 +51,7 @@ export const speechModule = Object.assign(new globalThis.expo.NativeModule(), {
   },
 })
 
-/** A phone on which the trainee refuses the microphone. */
+/** A phone on which the trainee denies the microphone permission. */
 export const speechRecognitionModule = Object.assign(new globalThis.expo.NativeModule(), {
   isRecognitionAvailable: () => true,
   supportsOnDeviceRecognition: () => true,

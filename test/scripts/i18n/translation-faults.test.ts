@@ -22,6 +22,6 @@ it.each([
   ['{count, plural, one {# Wdh.} other {# Wdh.}} am {date}', 'delimiters'],
   ["**{count, plural, one {# rép.} other {# rép.}}** l'{date}", 'straight quote'],
   ['**{count, plural, one {# Wdh.} other {# Wdh.}}** am {date} ✓', 'fonts lack'],
-])('refuses "%s" with "%s"', (translation, expectedFault) => {
+])('rejects "%s" with "%s"', (translation, expectedFault) => {
   expect(findTranslationFault(MESSAGE, translation)).toContain(expectedFault)
 })

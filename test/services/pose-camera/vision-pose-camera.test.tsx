@@ -248,7 +248,7 @@ describe('session', () => {
   it.each([
     ['ios', 'left'],
     ['android', 'right'],
-  ])('turns the preview anticlockwise with a phone whose rotation is locked, on %s', (os, deviceOrientation) => {
+  ])('turns the preview counterclockwise with a phone whose rotation is locked, on %s', (os, deviceOrientation) => {
     mocks.Platform.OS = os
     act(() => getCameraProps().onUIRotationChanged({ left: 90, right: -90 }[deviceOrientation]))
     expect(getCameraProps().style.transform).toEqual([{ rotate: '-90deg' }])

@@ -49,7 +49,7 @@ describe('a rep', () => {
     ])
   })
 
-  it('is no record in a first test, but 200 has its moment', () => {
+  it('is no record in a first test, where only the goal has remarks', () => {
     expect(listRemarks(createTestSession('initialTest'), 201, { records: { bestSetReps: 0 } })).toEqual([
       '197. Just three to the goal.',
       '200 in a row! You did it!',

@@ -14,7 +14,7 @@ const DEBOUNCE_DURATION_MS = 3000
 /** The hints that can explain why no trainee is tracked at all. */
 const SETUP_HINTS: readonly CameraHint[] = ['tooDark', 'tooClose', 'tooFar']
 
-/** The frames since counting was last in order, or since the hint was last chosen. */
+/** The frames since counting was last reliable, or since the hint was last chosen. */
 type Period = { durationMs: number; trackedMs: number; durationsByDiagnosis: Map<CameraHint, number> }
 
 const startPeriod = (): Period => ({ durationMs: 0, trackedMs: 0, durationsByDiagnosis: new Map() })
@@ -31,7 +31,7 @@ type CountingOutcome = { trackedBody: Body | null; hasCounted: boolean }
 type HintMonitor = (frame: PoseFrame, observation: Observation, outcome: CountingOutcome) => CameraHint | null
 
 /**
- * Counting is in order while the trainee rests in view, or makes reps that count and that most frames show. After
+ * Counting is reliable while the trainee rests in view, or makes reps that count and that most frames show. After
  * `HINT_TIMEOUT_MS` of anything else, the most frequent diagnosis of that period becomes the hint.
  */
 export const createHintMonitor = (): HintMonitor => {
@@ -71,9 +71,9 @@ export const createHintMonitor = (): HintMonitor => {
     if (trackedBody) period.trackedMs += intervalMs
 
     // An end-on trainee is hidden for much of each rep.
-    const isWellSeen = trackedBody?.isEndOn || period.trackedMs >= period.durationMs / 2
-    const isInOrder = detectRest(trackedBody, intervalMs) || (hasCounted && isWellSeen)
-    if (isInOrder || hasArrived) {
+    const isMostlyTracked = trackedBody?.isEndOn || period.trackedMs >= period.durationMs / 2
+    const isReliable = detectRest(trackedBody, intervalMs) || (hasCounted && isMostlyTracked)
+    if (isReliable || hasArrived) {
       hint = null
       period = startPeriod()
     } else if (period.durationMs >= HINT_TIMEOUT_MS) {

@@ -134,8 +134,8 @@ export const createMotionCounter = (startRepCount: number): MotionCounter => {
     return repCount
   }
 
-  const setRepCount = (count: number): void => {
-    repCount = count
+  const setRepCount = (nextRepCount: number): void => {
+    repCount = nextRepCount
     discardUnconfirmedCycles()
     if (!alternative) return
     alternative.firstCycle = null

@@ -81,7 +81,7 @@ const keepsTempo = (cycle: TiltCycle, { durationMs }: SetProfile): boolean =>
   cycle.durationMs <= Math.max(durationMs / SIMILAR_RATIO, durationMs + MIN_REST_MS)
 
 /**
- * Only a tired rep takes much longer than the set's others, and it rises more slowly than they do. Getting up and
+ * Only a fatigued rep takes much longer than the set's others, and it rises more slowly than they do. Getting up and
  * tilting the phone to read it rise as quickly as a rep, and then stay up.
  */
 const continuesSet = (cycle: TiltCycle, profile: SetProfile): boolean => {

@@ -1,3 +1,4 @@
+import { getElementAt } from '../../arrays'
 import { clampReps } from '../rep-counter'
 import { MAX_RECOGNITION_DELAY_MS, type AttributedToken } from './echo-filter'
 import type { Lexicon } from './lexicon'
@@ -9,7 +10,7 @@ const MIN_REP_INTERVAL_MS = 800
 const MAX_FIRST_COUNT = 6
 /** A run of this many ascending numbers resynchronizes even when it arrives in one result. */
 const CONCLUSIVE_RUN_LENGTH = 3
-/** Breath, or one misheard number, is transcribed as up to this many words; more is a sentence. */
+/** Breath, or one misrecognized number, is transcribed as up to this many words; more is a sentence. */
 const MAX_NOISE_WORD_COUNT = 2
 
 type DecoderState = {
@@ -18,12 +19,12 @@ type DecoderState = {
   /** Whether a spoken number or "next" has counted in this set. */
   hasCounted: boolean
   /** The latest number outside a sentence, whether or not it counted. */
-  previousNumber: { value: number; heardAtMs: number; runLength: number } | null
+  previousNumber: { value: number; recognizedAtMs: number; runLength: number } | null
   /** The other words since the phrase's latest number. */
   otherWordCount: number
   /** Whether the phrase has had another word since its latest count. */
   followsOtherWord: boolean
-  /** The short phrases since the latest count. Each may be a misheard number. */
+  /** The short phrases since the latest count. Each may be a misrecognized number. */
   missedPhraseCount: number
   rejectedNumberCount: number
 }
@@ -39,10 +40,10 @@ export const createDecoderState = (repCount: number, countedAtMs: number): Decod
   rejectedNumberCount: 0,
 })
 
-const acceptCount = (value: number, heardAtMs: number): DecoderState => ({
-  ...createDecoderState(clampReps(value), heardAtMs),
+const acceptCount = (value: number, recognizedAtMs: number): DecoderState => ({
+  ...createDecoderState(clampReps(value), recognizedAtMs),
   hasCounted: true,
-  previousNumber: { value, heardAtMs, runLength: 1 },
+  previousNumber: { value, recognizedAtMs, runLength: 1 },
 })
 
 export const startPhrase = (state: DecoderState): DecoderState => ({
@@ -91,10 +92,10 @@ const findRunPredecessor = (
   return step > 0 && step <= maxStep ? previousNumber : null
 }
 
-/** Whether the trainee can have advanced to `value` between the latest count and `heardAtMs`. */
-const isReachable = ({ repCount, countedAtMs }: DecoderState, value: number, heardAtMs: number): boolean =>
+/** Whether the trainee can have advanced to `value` between the latest count and `recognizedAtMs`. */
+const isReachable = ({ repCount, countedAtMs }: DecoderState, value: number, recognizedAtMs: number): boolean =>
   value > repCount &&
-  (value - repCount) * MIN_REP_INTERVAL_MS <= heardAtMs - countedAtMs &&
+  (value - repCount) * MIN_REP_INTERVAL_MS <= recognizedAtMs - countedAtMs &&
   (repCount > 0 || value <= MAX_FIRST_COUNT)
 
 /**
@@ -103,7 +104,7 @@ const isReachable = ({ repCount, countedAtMs }: DecoderState, value: number, hea
  */
 const resynchronizeCount = (
   state: DecoderState,
-  { meaning, isExact, heardAtMs }: AttributedToken,
+  { meaning, isExact, recognizedAtMs }: AttributedToken,
   { isAlone, isOpen }: TokenContext
 ): DecoderState => {
   const { repCount } = state
@@ -113,22 +114,22 @@ const resynchronizeCount = (
   if (followsSentence || (isOpen && !isLiteral)) return { ...state, otherWordCount: 0 }
 
   const predecessor = findRunPredecessor(state, value, { isAlone, isOpen })
-  if (predecessor && value === repCount + 1) return acceptCount(value, heardAtMs)
+  if (predecessor && value === repCount + 1) return acceptCount(value, recognizedAtMs)
 
   const runLength = (predecessor?.runLength ?? 0) + 1
   const isSettledAlone = isAlone && !isOpen
-  const isSpokenSeparately = predecessor !== null && heardAtMs - predecessor.heardAtMs >= MIN_SEPARATION_MS
+  const isSpokenSeparately = predecessor !== null && recognizedAtMs - predecessor.recognizedAtMs >= MIN_SEPARATION_MS
   const isConclusiveRun = isAlone && runLength >= CONCLUSIVE_RUN_LENGTH
   const matchesMissedPhrases = isSettledAlone && isLiteral && value === repCount + state.missedPhraseCount + 1
-  if ((isSpokenSeparately || isConclusiveRun || matchesMissedPhrases) && isReachable(state, value, heardAtMs)) {
-    return acceptCount(value, heardAtMs)
+  if ((isSpokenSeparately || isConclusiveRun || matchesMissedPhrases) && isReachable(state, value, recognizedAtMs)) {
+    return acceptCount(value, recognizedAtMs)
   }
 
   const isRejected = isSettledAlone && isExact && value !== repCount
   return {
     ...state,
     otherWordCount: 0,
-    previousNumber: value > repCount ? { value, heardAtMs, runLength } : state.previousNumber,
+    previousNumber: value > repCount ? { value, recognizedAtMs, runLength } : state.previousNumber,
     rejectedNumberCount: state.rejectedNumberCount + (isRejected ? 1 : 0),
   }
 }
@@ -144,9 +145,8 @@ const decodeToken = (
   isOpen: boolean,
   lexicon: Lexicon
 ): DecoderState => {
-  const token = tokens[index]
-  if (!token) throw new RangeError(`index ${index} is outside ${tokens.length} tokens`)
-  const { meaning, isExact, heardAtMs, speaker } = token
+  const token = getElementAt(tokens, index)
+  const { meaning, isExact, recognizedAtMs, speaker } = token
   if (speaker === 'app') return startPhrase(state)
   if (!isCountToken(token) || isQuantity(tokens, index)) return recordOtherWord(state)
 
@@ -163,13 +163,14 @@ const decodeToken = (
   const isOrdinaryWord = !isAlone && (meaning.kind === 'next' || !isExact)
   if (isPossibleEcho || isOrdinaryWord) return recordOtherWord(state)
 
-  if (isExpected && isAlone) return acceptCount(value, heardAtMs)
+  if (isExpected && isAlone) return acceptCount(value, recognizedAtMs)
   if (!isOpen) {
     // A sentence can end in a count once the trainee has begun counting, or in reply to the app.
     const isCountAwaited = state.hasCounted || tokens.some(other => other.speaker !== 'trainee')
-    if (isExpected && endsSentence && isCountAwaited) return acceptCount(value, heardAtMs)
-    if (isAlone && resemblesNextNumber(value, state.repCount, lexicon)) return acceptCount(expectedValue, heardAtMs)
-    if (isAlone && isExact && value === state.repCount + MAX_STEP) return acceptCount(value, heardAtMs)
+    if (isExpected && endsSentence && isCountAwaited) return acceptCount(value, recognizedAtMs)
+    if (isAlone && resemblesNextNumber(value, state.repCount, lexicon))
+      return acceptCount(expectedValue, recognizedAtMs)
+    if (isAlone && isExact && value === state.repCount + MAX_STEP) return acceptCount(value, recognizedAtMs)
   }
   return resynchronizeCount(state, token, { isAlone, isOpen })
 }
@@ -214,11 +215,11 @@ const isHalfRecognized = ([first, second]: readonly AttributedToken[], value: nu
 }
 
 /**
- * Decodes a settled phrase that counted nothing. A short one may be a misheard count. It is a rep when half of it is
- * the expected number, or when it had been recognized as "next", which no later number could recover. Otherwise it is
- * remembered, so that the next recognized number can account for it.
+ * Decodes a settled phrase that counted nothing. A short one may be a misrecognized count. It is a rep when half of it
+ * is the expected number, or when it had been recognized as "next", which no later number could recover. Otherwise it
+ * adds to `missedPhraseCount`, so that the next recognized number can account for it.
  */
-export const decodeMisheardPhrase = (
+export const decodeMisrecognizedPhrase = (
   state: DecoderState,
   tokens: readonly AttributedToken[],
   wasRecognizedAsNext: boolean,
@@ -231,11 +232,12 @@ export const decodeMisheardPhrase = (
 
   // Sooner after a count, the phrase may be the rest of that number, or a screen reader that repeats it.
   const followsCount =
-    state.previousNumber?.value === state.repCount && first.heardAtMs - state.countedAtMs > MAX_RECOGNITION_DELAY_MS
+    state.previousNumber?.value === state.repCount &&
+    first.recognizedAtMs - state.countedAtMs > MAX_RECOGNITION_DELAY_MS
   const isRep =
     (wasRecognizedAsNext && tokens.length === 1) ||
     (followsCount && isHalfRecognized(tokens, state.repCount + 1, lexicon))
   return isRep
-    ? acceptCount(state.repCount + 1, first.heardAtMs)
+    ? acceptCount(state.repCount + 1, first.recognizedAtMs)
     : { ...state, missedPhraseCount: state.missedPhraseCount + 1 }
 }

@@ -35,7 +35,7 @@ export const readLeadingDigits = (
     prefix => isJoined && startsRun(prefix, [1]),
     // It goes on in short forms. Two digits alone are more likely one number.
     prefix => resemblesNext(prefix) && (isContinuation || (digits.length > 2 && startsRun(prefix, [1]))),
-    // It goes on after a misheard number.
+    // It goes on after a misrecognized number.
     prefix => precedesValue(prefix, referenceValue + MAX_STEP) && (isContinuation || resemblesNext(prefix)),
   ]
   const prefixes = [3, 2, 1].map(digitCount => digits.slice(0, digitCount)).filter(isValidCount)

@@ -1,16 +1,16 @@
 import { getElementAt } from '../../arrays'
 import type { Lexicon, Meaning } from './lexicon'
 import { readTokens } from './tokenizer'
-import { MIN_SEPARATION_MS, type HeardToken } from './utterance-window'
+import { MIN_SEPARATION_MS, type RecognizedToken } from './utterance-window'
 
 /** A recognizer delivers a word, and stops revising it, within this time. */
 export const MAX_RECOGNITION_DELAY_MS = 1500
 
 /**
- * 'app': a word of the app's speech. 'uncertain': heard during that speech but not part of its text, so it is either
- * the trainee or a misrecognition.
+ * 'app': a word of the app's speech. 'uncertain': recognized during that speech but not part of its text, so it is
+ * either the trainee or a misrecognition.
  */
-export type AttributedToken = HeardToken & { speaker: 'trainee' | 'app' | 'uncertain' }
+export type AttributedToken = RecognizedToken & { speaker: 'trainee' | 'app' | 'uncertain' }
 
 /** `endedAtMs` is Infinity while the app is speaking. */
 type SpeechInterval = { startedAtMs: number; endedAtMs: number }
@@ -23,7 +23,7 @@ type EchoFilter = {
   /** Returns the function to call when the utterance ends. */
   beginAppSpeech: (text: string, startedAtMs: number) => (endedAtMs: number) => void
   /** Attributes the tokens of a phrase. The app's words among the first `committedCount` never match again. */
-  attributeTokens: (tokens: readonly HeardToken[], committedCount: number) => AttributedToken[]
+  attributeTokens: (tokens: readonly RecognizedToken[], committedCount: number) => AttributedToken[]
 }
 
 const isWithinInterval = (timestampMs: number, { startedAtMs, endedAtMs }: SpeechInterval, marginMs: number): boolean =>
@@ -33,10 +33,10 @@ const estimateWordEndMs = ({ utterance: { startedAtMs, endedAtMs, wordCount }, w
   startedAtMs + ((endedAtMs - startedAtMs) * (wordIndex + 1)) / wordCount
 
 /** The index after the tokens that spell `word` from `startIndex` on, if they do. "12" may have been split into 1 and 2. */
-const findWordEnd = ({ meaning }: AppWord, tokens: readonly HeardToken[], startIndex: number): number | null => {
+const findWordEnd = ({ meaning }: AppWord, tokens: readonly RecognizedToken[], startIndex: number): number | null => {
   let key = ''
   for (let index = startIndex; index < tokens.length && meaning.key.startsWith(key); index++) {
-    key += tokens[index]?.meaning.key
+    key += getElementAt(tokens, index).meaning.key
     if (key === meaning.key) return index + 1
   }
   return null
@@ -47,7 +47,7 @@ const findWordEnd = ({ meaning }: AppWord, tokens: readonly HeardToken[], startI
  * after the last of those.
  */
 const identifySpeaker = (
-  { heardAtMs }: HeardToken,
+  { recognizedAtMs }: RecognizedToken,
   index: number,
   matchedWords: readonly (AppWord | undefined)[],
   pendingWords: readonly AppWord[]
@@ -55,7 +55,7 @@ const identifySpeaker = (
   if (matchedWords[index]) return 'app'
 
   // Before an echoed word, the token is a misrecognized echo if the text has a word missing at its position.
-  const wordAfter = matchedWords.slice(index).find(word => word && heardAtMs > word.utterance.startedAtMs)
+  const wordAfter = matchedWords.slice(index).find(word => word && recognizedAtMs > word.utterance.startedAtMs)
   if (wordAfter) {
     const wordBefore = matchedWords.slice(0, index).findLast(word => word?.utterance === wordAfter.utterance)
     const replacesWord = wordAfter.wordIndex > (wordBefore?.wordIndex ?? -1) + 1
@@ -64,22 +64,22 @@ const identifySpeaker = (
 
   const adjacentWord = matchedWords[index - 1]
   const interruptsEcho = adjacentWord && adjacentWord.wordIndex < adjacentWord.utterance.wordCount - 1
-  const isDuringSpeech = pendingWords.some(({ utterance }) => isWithinInterval(heardAtMs, utterance, 0))
+  const isDuringSpeech = pendingWords.some(({ utterance }) => isWithinInterval(recognizedAtMs, utterance, 0))
   return interruptsEcho || isDuringSpeech ? 'uncertain' : 'trainee'
 }
 
-/** Aligns what the recognizer hears with what the app has said, in order and each word once. */
+/** Aligns the transcript with what the app has said, in order and each word once. */
 export const createTextEchoFilter = (lexicon: Lexicon): EchoFilter => {
-  let unheardWords: AppWord[] = []
+  let unmatchedWords: AppWord[] = []
   /** The app's word that the latest committed token matched. */
   let previousWord: AppWord | undefined
 
   const beginAppSpeech: EchoFilter['beginAppSpeech'] = (text, startedAtMs) => {
     const tokens = readTokens(text, 0, null, lexicon)
     const utterance = { startedAtMs, endedAtMs: Infinity, wordCount: tokens.length }
-    // On headphones nothing is heard, so older words are dropped once their echo is overdue.
-    const previousUtterance = unheardWords.at(-1)?.utterance
-    unheardWords = unheardWords
+    // Headphones give no echo, so older words are dropped once their echo is overdue.
+    const previousUtterance = unmatchedWords.at(-1)?.utterance
+    unmatchedWords = unmatchedWords
       .filter(
         word => word.utterance === previousUtterance || startedAtMs < estimateWordEndMs(word) + MAX_RECOGNITION_DELAY_MS
       )
@@ -90,26 +90,30 @@ export const createTextEchoFilter = (lexicon: Lexicon): EchoFilter => {
   }
 
   /** A word matches while its echo is due, and at any later time beside another word of its utterance. */
-  const findMatch = (tokens: readonly HeardToken[], tokenIndex: number, lastWordIndex: number): WordMatch | null => {
-    const { meaning, heardAtMs } = getElementAt(tokens, tokenIndex)
-    for (const [wordIndex, word] of unheardWords.entries()) {
-      if (wordIndex <= lastWordIndex || heardAtMs <= word.utterance.startedAtMs) continue
+  const findMatch = (
+    tokens: readonly RecognizedToken[],
+    tokenIndex: number,
+    lastWordIndex: number
+  ): WordMatch | null => {
+    const { meaning, recognizedAtMs } = getElementAt(tokens, tokenIndex)
+    for (const [wordIndex, word] of unmatchedWords.entries()) {
+      if (wordIndex <= lastWordIndex || recognizedAtMs <= word.utterance.startedAtMs) continue
       const endIndex = findWordEnd(word, tokens, tokenIndex)
       if (endIndex === null) continue
-      const isDue = heardAtMs < estimateWordEndMs(word) + MAX_RECOGNITION_DELAY_MS
-      const lastMatchedWord = wordIndex === 0 ? previousWord : unheardWords[lastWordIndex]
+      const isDue = recognizedAtMs < estimateWordEndMs(word) + MAX_RECOGNITION_DELAY_MS
+      const lastMatchedWord = wordIndex === 0 ? previousWord : unmatchedWords[lastWordIndex]
       const continuesEcho = word.utterance === lastMatchedWord?.utterance
       const nextMeaning = tokens[endIndex]?.meaning
       // Two numbers in a row are also what the trainee says.
       const isNumberPair = meaning.kind === 'number' && nextMeaning?.kind === 'number'
-      const startsEcho = nextMeaning && !isNumberPair && nextMeaning.key === unheardWords[wordIndex + 1]?.meaning.key
+      const startsEcho = nextMeaning && !isNumberPair && nextMeaning.key === unmatchedWords[wordIndex + 1]?.meaning.key
       if (isDue || continuesEcho || startsEcho) return { wordIndex, endIndex }
     }
     return null
   }
 
-  /** For each token, the index in `unheardWords` of the word that it echoes, or -1. */
-  const findWordIndexes = (tokens: readonly HeardToken[]): number[] => {
+  /** For each token, the index in `unmatchedWords` of the word that it echoes, or -1. */
+  const findWordIndexes = (tokens: readonly RecognizedToken[]): number[] => {
     const wordIndexes = tokens.map(() => -1)
     let lastWordIndex = -1
     let tokenIndex = 0
@@ -126,15 +130,15 @@ export const createTextEchoFilter = (lexicon: Lexicon): EchoFilter => {
 
   const attributeTokens: EchoFilter['attributeTokens'] = (tokens, committedCount) => {
     const wordIndexes = findWordIndexes(tokens)
-    const matchedWords = wordIndexes.map(index => unheardWords[index])
-    const pendingWords = unheardWords.slice(Math.max(-1, ...wordIndexes) + 1)
+    const matchedWords = wordIndexes.map(index => unmatchedWords[index])
+    const pendingWords = unmatchedWords.slice(Math.max(-1, ...wordIndexes) + 1)
     const attributedTokens = tokens.map((token, index) => ({
       ...token,
       speaker: identifySpeaker(token, index, matchedWords, pendingWords),
     }))
     if (committedCount > 0) {
       previousWord = matchedWords[committedCount - 1]
-      unheardWords = unheardWords.slice(Math.max(...wordIndexes.slice(0, committedCount)) + 1)
+      unmatchedWords = unmatchedWords.slice(Math.max(...wordIndexes.slice(0, committedCount)) + 1)
     }
     return attributedTokens
   }
@@ -144,18 +148,22 @@ export const createTextEchoFilter = (lexicon: Lexicon): EchoFilter => {
 
 /**
  * For speech in another language than the recognizer's, whose echo is transcribed as arbitrary words: a French
- * recognizer writes "sept" for "set". Only the time at which a token is heard can attribute it.
+ * recognizer writes "sept" for "set". Only the time at which a token is recognized can attribute it.
  */
 export const createTimingEchoFilter = (): EchoFilter => {
   const intervals: SpeechInterval[] = []
 
-  const isDuringSpeech = ({ heardAtMs }: HeardToken, marginMs: number): boolean =>
-    intervals.some(interval => isWithinInterval(heardAtMs, interval, marginMs))
+  const isDuringSpeech = ({ recognizedAtMs }: RecognizedToken, marginMs: number): boolean =>
+    intervals.some(interval => isWithinInterval(recognizedAtMs, interval, marginMs))
 
-  const attributeToken = (token: HeardToken, index: number, tokens: readonly HeardToken[]): AttributedToken => {
+  const attributeToken = (
+    token: RecognizedToken,
+    index: number,
+    tokens: readonly RecognizedToken[]
+  ): AttributedToken => {
     if (!isDuringSpeech(token, MAX_RECOGNITION_DELAY_MS)) return { ...token, speaker: 'trainee' }
     const isIsolated = [tokens[index - 1], tokens[index + 1]].every(
-      neighbor => !neighbor || Math.abs(neighbor.heardAtMs - token.heardAtMs) >= MIN_SEPARATION_MS
+      neighbor => !neighbor || Math.abs(neighbor.recognizedAtMs - token.recognizedAtMs) >= MIN_SEPARATION_MS
     )
     const isPossibleReply = isIsolated && !isDuringSpeech(token, MIN_SEPARATION_MS)
     return { ...token, speaker: isPossibleReply ? 'uncertain' : 'app' }

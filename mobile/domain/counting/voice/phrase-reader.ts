@@ -1,3 +1,4 @@
+import { getElementAt } from '../../arrays'
 import type { Lexicon, Meaning } from './lexicon'
 import { expandShortForm } from './number-forms'
 
@@ -15,7 +16,7 @@ const findReadings = (words: readonly string[], startIndex: number, lexicon: Lex
   let phrase = ''
   let isExact = true
   for (let index = startIndex; index < words.length; index++) {
-    const word = words[index] ?? ''
+    const word = getElementAt(words, index)
     const isLiteral = lexicon.phrasePrefixes.has(phrase + word)
     const homophonePhrase = phrase + (lexicon.homophones.get(word) ?? word)
     const literalMeaning = lexicon.meanings.get(phrase + word)
@@ -73,7 +74,7 @@ export const readPhrase = (
   const expectedValue = referenceValue + 1
   const readings = findReadings(words, startIndex, lexicon)
   const longestReading = readings.pop() ?? {
-    meaning: { kind: 'word', key: words[startIndex] ?? '', value: 0 },
+    meaning: { kind: 'word', key: getElementAt(words, startIndex), value: 0 },
     isExact: true,
     endIndex: startIndex + 1,
   }

@@ -9,15 +9,15 @@ const WINDOW_TOKEN_COUNT = 6
 /** The characters before the window that are compared to detect a rewrite of earlier text. */
 const ANCHOR_LENGTH = 12
 
-/** `heardAtMs` is the time of the first result that had a token at this index. */
-export type HeardToken = Token & { heardAtMs: number }
+/** `recognizedAtMs` is the time of the first result that had a token at this index. */
+export type RecognizedToken = Token & { recognizedAtMs: number }
 
 /** The tail of an utterance. Text before `offset` is not read again unless the recognizer rewrites it. */
 export type UtteranceWindow = {
   transcript: string
   offset: number
-  tokens: readonly HeardToken[]
-  /** The leading `tokens` that have been decoded for good. The others are the open phrase. */
+  tokens: readonly RecognizedToken[]
+  /** The leading `tokens` that are never decoded again. The others are the open phrase. */
   committedCount: number
   /** The utterance's tokens before `offset`. */
   droppedCount: number
@@ -78,7 +78,7 @@ export const reviseWindow = (
   const committedCount = findCommittedCount(window, revisedTokens)
   const tokens = revisedTokens.map((token, index) => ({
     ...token,
-    heardAtMs: window.tokens[index + window.committedCount - committedCount]?.heardAtMs ?? timestampMs,
+    recognizedAtMs: window.tokens[index + window.committedCount - committedCount]?.recognizedAtMs ?? timestampMs,
   }))
   return { ...aligned, transcript, tokens, committedCount }
 }

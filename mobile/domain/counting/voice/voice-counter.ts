@@ -1,6 +1,6 @@
 import type { TranscriptEvent } from '../counter-inputs'
 import type { RepCounter } from '../rep-counter'
-import { createDecoderState, decodeMisheardPhrase, decodeTokens, startPhrase } from './count-decoder'
+import { createDecoderState, decodeMisrecognizedPhrase, decodeTokens, startPhrase } from './count-decoder'
 import {
   createTextEchoFilter,
   createTimingEchoFilter,
@@ -102,7 +102,7 @@ export const createVoiceCounter = (
   const readOpenPhrase = (committedCount: number): AttributedToken[] =>
     attributeTokens(window.tokens.slice(window.committedCount), committedCount)
 
-  const getHeardText = (reply: readonly AttributedToken[], repCount: number): string => {
+  const getRecognizedText = (reply: readonly AttributedToken[], repCount: number): string => {
     const firstToken = reply.find(({ speaker, meaning }) => speaker === 'trainee' || meaning.key === String(repCount))
     return firstToken ? window.transcript.slice(firstToken.offset).trim() : committed.recognizedText
   }
@@ -123,9 +123,9 @@ export const createVoiceCounter = (
     if (command) commandQueue.push(command)
     let state = decodeTokens(committed.state, tokens, { tokenCount, isSettled: true }, lexicon)
     if (state.repCount === committed.state.repCount)
-      state = decodeMisheardPhrase(state, reply, wasRecognizedAsNext, lexicon)
+      state = decodeMisrecognizedPhrase(state, reply, wasRecognizedAsNext, lexicon)
     const previous = committed
-    commitPhrase({ state: startPhrase(state), recognizedText: getHeardText(reply, state.repCount) })
+    commitPhrase({ state: startPhrase(state), recognizedText: getRecognizedText(reply, state.repCount) })
     if (isLoneToken(tokens, 'number')) beforeLoneNumber = previous
   }
 
@@ -167,7 +167,7 @@ export const createVoiceCounter = (
     const tokens = readOpenPhrase(0)
     const state = decodeTokens(committed.state, tokens, { tokenCount: tokens.length, isSettled: false }, lexicon)
     wasRecognizedAsNext ||= isLoneToken(tokens, 'next') && state.repCount > committed.state.repCount
-    current = { state, recognizedText: getHeardText(getReply(tokens), state.repCount) }
+    current = { state, recognizedText: getRecognizedText(getReply(tokens), state.repCount) }
   }
 
   const processInput = (event: TranscriptEvent): number => {

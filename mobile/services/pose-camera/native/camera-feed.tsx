@@ -41,7 +41,7 @@ export const CameraFeed = ({ resources, crashReporter, onFrame, onFailure }: Cam
   })
 
   // Frames follow gravity. When the interface does not, the picture is rotated to stay under the drawn keypoints.
-  // VisionCamera calls an anticlockwise turn of the phone `left` on iOS and `right` on Android.
+  // VisionCamera calls a counterclockwise turn of the phone `left` on iOS and `right` on Android.
   const rotationDegrees = Platform.OS === 'ios' ? -uiRotationDegrees : uiRotationDegrees
   const previewStyle = {
     ...(uiRotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width }),
