@@ -1,5 +1,7 @@
 import type { AccelerationSample } from '@/mobile/domain/counting/counter-inputs'
 
+import { toRadians } from './angles'
+
 const GRAVITY_METERS_PER_SECOND_SQUARED = 9.81
 const HIP_TO_PHONE_METERS = 0.3
 
@@ -21,8 +23,6 @@ export const createSitUpSegments = (
     createLyingSegment(bottomPauseMs),
   ])
 
-const convertToRadians = (degrees: number): number => (degrees * Math.PI) / 180
-
 /**
  * The readings of a phone on the chest, screen up and top toward the head: gravity plus the tangential, centripetal
  * and vertical acceleration of a rigid torso. The torso starts at the tilt of the first segment.
@@ -32,11 +32,11 @@ export const generateMotionSamples = (
   { startTimestampMs = 0, sampleRateHz = 25 } = {}
 ): AccelerationSample[] => {
   const samples: AccelerationSample[] = []
-  let startTilt = convertToRadians(segments[0]?.tiltDegrees ?? 0)
+  let startTilt = toRadians(segments[0]?.tiltDegrees ?? 0)
   let segmentStartMs = startTimestampMs
   let timestampMs = startTimestampMs + 1000 / sampleRateHz
   for (const { durationMs, tiltDegrees, liftMeters = 0 } of segments) {
-    const tiltChange = convertToRadians(tiltDegrees) - startTilt
+    const tiltChange = toRadians(tiltDegrees) - startTilt
     const phaseRate = (Math.PI * 1000) / durationMs
     for (; timestampMs <= segmentStartMs + durationMs; timestampMs += 1000 / sampleRateHz) {
       const phase = (Math.PI * (timestampMs - segmentStartMs)) / durationMs

@@ -2,6 +2,8 @@ import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand'
 
 import { LEFT_JOINT_INDEX, type Keypoint, type PoseFrame } from '@/mobile/domain/counting/counter-inputs'
 
+import { toRadians } from './angles'
+
 const FRAME_WIDTH = 640
 const FRAME_HEIGHT = 480
 const FLOOR_Y = 400
@@ -49,8 +51,6 @@ export type SitUpOptions = { repDurationMs?: number; peakDegrees?: number; lying
 export const LYING_STANCE: Stance = { hipX: 0, hipY: 0, torso: 0, thigh: 135, shin: 225, arm: 170, facing: 1 }
 
 type Point = readonly [x: number, y: number]
-
-const toRadians = (degrees: number): number => (degrees * Math.PI) / 180
 
 const translatePoint = ([x, y]: Point, degrees: number, distance: number): Point => [
   x + distance * Math.cos(toRadians(degrees)),

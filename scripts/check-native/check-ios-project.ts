@@ -7,10 +7,8 @@ import { IOSConfig } from 'expo/config-plugins'
 import { LAYOUT_THEME } from '@/mobile/widgets/ios/layout-theme'
 import widgetNames from '@/mobile/widgets/widget-names.json'
 
-import { IOS_USAGE_TEXT_PATTERNS, type BuildVariant } from './expectations'
+import { IOS_USAGE_TEXT_PATTERNS, WIDGET_TARGET_NAME, type BuildVariant } from './expectations'
 import { checkLinkedModules, findLinkedModules } from './linked-modules'
-
-const WIDGET_TARGET_NAME = 'ExpoWidgetsTarget'
 
 const readText = (...segments: string[]): string => readFileSync(path.join(...segments), 'utf8')
 const readPlist = (...segments: string[]): Record<string, unknown> => ({ ...plist.parse(readText(...segments)) })

@@ -8,6 +8,8 @@ import { translateNativeMessage, USAGE_MESSAGES, WIDGET_MESSAGES } from '@/confi
 import { LANGUAGES } from '@/mobile/domain/settings/languages'
 import widgetNames from '@/mobile/widgets/widget-names.json'
 
+import { WIDGET_TARGET_NAME } from './expectations'
+
 const assertFileIncludes = (filePath: string, expectedText: string): void =>
   assert.ok(readFileSync(filePath, 'utf8').includes(expectedText), `${filePath} does not contain ${expectedText}`)
 
@@ -22,7 +24,7 @@ const checkIosTranslations = (projectDirectory: string): void => {
     }
   }
 
-  const widgetDirectory = path.join(projectDirectory, 'ios/ExpoWidgetsTarget')
+  const widgetDirectory = path.join(projectDirectory, 'ios', WIDGET_TARGET_NAME)
   const { strings } = JSON.parse(readFileSync(path.join(widgetDirectory, 'Localizable.xcstrings'), 'utf8'))
   for (const message of [WIDGET_MESSAGES.todayLabel, WIDGET_MESSAGES.weekDescription]) {
     assertFileIncludes(path.join(widgetDirectory, `${widgetNames.ios}.swift`), `("${message.message}")`)

@@ -2,6 +2,8 @@ export const PLATFORMS = ['ios', 'android'] as const
 
 export type Platform = (typeof PLATFORMS)[number]
 
+export const WIDGET_TARGET_NAME = 'ExpoWidgetsTarget'
+
 export type BuildVariant = { appVariant: 'development' | 'production'; appId: string; hasFirebase: boolean }
 
 export const BUILD_VARIANTS: BuildVariant[] = [

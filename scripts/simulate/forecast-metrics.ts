@@ -1,6 +1,6 @@
 import { FORECAST_HORIZON_WEEKS, type Forecast } from '@/mobile/domain/progress/forecast'
 
-import { getPercentile } from '../percentile'
+import { getMedian } from '../percentile'
 
 /** `week` is the week of the simulation in which the forecast was made. */
 export type ForecastRecord = Forecast & { week: number }
@@ -26,10 +26,7 @@ export const computeForecastMetrics = (outcomes: readonly ForecastOutcome[]): Fo
   })
   return {
     forecastRate: scores.length / outcomes.filter(({ forecast }) => forecast).length,
-    forecastMedianError: getPercentile(
-      scores.map(({ error }) => error),
-      50
-    ),
+    forecastMedianError: getMedian(scores.map(({ error }) => error)),
     forecastCoverage: scores.filter(({ isCovered }) => isCovered).length / scores.length,
   }
 }

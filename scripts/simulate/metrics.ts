@@ -1,6 +1,6 @@
 import { sumValues } from '@/mobile/domain/arrays'
 
-import { getPercentile } from '../percentile'
+import { getMedian, getPercentile } from '../percentile'
 import { computeForecastMetrics, type ForecastMetrics } from './forecast-metrics'
 import type { Outcome } from './simulate-trainee'
 import { SESSIONS_PER_WEEK } from './trainee-model'
@@ -64,7 +64,7 @@ export const computeMetrics = (outcomes: readonly Omit<Outcome, 'trainee'>[]): M
     blockedTraineeCount: infeasibleRunLengths.filter(runLength => runLength >= BLOCKED_RUN_LENGTH).length,
     maxInfeasibleRunLength: Math.max(...infeasibleRunLengths),
     goalRate: goalWeeks.filter(Number.isFinite).length / outcomes.length,
-    medianWeeksToGoal: getPercentile(goalWeeks, 50),
+    medianWeeksToGoal: getMedian(goalWeeks),
     meanPeakExertion: sumValues(allAttempts.map(({ peakExertion }) => peakExertion)) / allAttempts.length,
     testsPerSession: sumValues(outcomes.map(({ testCount }) => testCount)) / allAttempts.length,
     planOffersPerSession: sumValues(outcomes.map(({ planOfferCount }) => planOfferCount)) / allAttempts.length,

@@ -38,10 +38,14 @@ describe('the latest copy', () => {
   it('blocks no query or write while it is being saved', async () => {
     const app = await openPlacedApp()
     const { openInMemory } = app.sqlDriver
-    const saveAs = vi.fn(() => new Promise<void>(() => {}))
-    app.sqlDriver.openInMemory = async source => ({ ...(await openInMemory(source)), saveAs })
-    void app.waitUntilIdle()
-    await vi.waitFor(() => expect(saveAs).toHaveBeenCalled(), 20_000)
+    await new Promise<void>(resolve => {
+      const saveAs = () => {
+        resolve()
+        return new Promise<void>(() => {})
+      }
+      app.sqlDriver.openInMemory = async source => ({ ...(await openInMemory(source)), saveAs })
+      void app.waitUntilIdle()
+    })
     await app.performWorkout()
     expect(await app.listHistory()).toHaveLength(2)
   })

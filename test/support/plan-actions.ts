@@ -11,10 +11,12 @@ const SCENARIO_TIME = '2027-01-07T18:00'
 
 /** A trainee with Pro in the dev scenario `name`. */
 export const openScenarioApp = async (name: string) => {
+  const scenario = SCENARIOS[name]
+  if (!scenario) throw new Error(`name "${name}" is not a key of SCENARIOS`)
   const app = await openTestApp()
   app.clock.setTime(SCENARIO_TIME)
   const builder = createHistoryBuilder(randomUUID)
-  for (const runStep of SCENARIOS[name]?.steps ?? []) runStep(builder, app.clock.getTime())
+  for (const runStep of scenario.steps) runStep(builder, app.clock.getTime())
   await app.restoreBackup(JSON.stringify(builder.createBackup(app.clock.getTime())))
   await app.buyPro()
   return app

@@ -2,9 +2,9 @@ import { INITIAL_PLAN, type PlanState } from '@/mobile/domain/plan/plan-state'
 import { createSession, type Session, type SessionKind } from '@/mobile/domain/session/session'
 import { executeSessionCommand, type SessionCommand } from '@/mobile/domain/session/session.commands'
 
-type TimedCommand = [secondsFromStart: number, command: SessionCommand]
+import { START_TIME } from './test-clock'
 
-export const START_TIME = Date.parse('2027-01-04T09:00Z')
+type TimedCommand = [secondsFromStart: number, command: SessionCommand]
 
 const generateUuid = (): string => crypto.randomUUID()
 

@@ -7,8 +7,9 @@ import { createPoseFrame, generateSitUpFrames, LYING_STANCE, projectStance } fro
 import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import type { AccelerationListener } from '@/mobile/services/accelerometer/accelerometer'
 import type { FrameProcessor } from '@/mobile/workout/runtime/counting-sources'
+import { START_TIME } from '@/test/support/test-clock'
 
-const SPEECH_MS_PER_CHARACTER = 60
+export const SPEECH_MS_PER_CHARACTER = 60
 const STEP_MS = 100
 const SAMPLES_PER_STEP = 2
 const LYING_KEYPOINTS = projectStance(LYING_STANCE)
@@ -95,7 +96,7 @@ export const createFakeDevices = (processFrame: FrameProcessor) => {
   }
 }
 
-export const installFakeTimers = (now = Date.now()) => {
+export const installFakeTimers = (now = START_TIME) => {
   vi.useFakeTimers({ now })
   vi.stubGlobal('requestAnimationFrame', (callback: () => void) => setTimeout(callback, 16))
 }

@@ -9,13 +9,15 @@ import { reduceWorkout } from '@/mobile/workout/reduce-workout'
 import type { Effect } from '@/mobile/workout/runtime/messages'
 import type { WorkoutEvent } from '@/mobile/workout/workout-events'
 import { createWorkoutState, selectCountMode } from '@/mobile/workout/workout-state'
-import { createTestSession, START_TIME } from '@/test/support/session-builders'
+import { createTestSession } from '@/test/support/session-builders'
+import { START_TIME } from '@/test/support/test-clock'
+
+import { SPEECH_MS_PER_CHARACTER } from './fake-devices'
 
 const SEED = Number(process.env.FUZZ_SEED ?? 13)
 const RUN_COUNT = Number(process.env.FUZZ_RUN_COUNT ?? 300)
 /** Coarser than the real ticker, which makes the timeouts no easier to keep. */
 const TICK_MS = 500
-const SPEECH_MS_PER_CHARACTER = 60
 const MAX_SILENCE_MS = 20_000
 
 const withWeight = <Value>(weight: number, arbitrary: fc.Arbitrary<Value>) => ({ weight, arbitrary })

@@ -112,7 +112,7 @@ it('stays at 20 when "one more" follows "twenty" in the same transcript', async 
     workout.recognizer.emitTranscript(transcript, index === 2)
     return workout.getRepCount()
   })
-  expect(counts.slice(1)).toEqual([20, 20])
+  expect(counts).toEqual([20, 20, 20])
 })
 
 it.each([

@@ -6,6 +6,7 @@ import type { TranscriptEvent } from '@/mobile/domain/counting/counter-inputs'
 import { ENGLISH } from '@/mobile/domain/counting/voice/languages/english'
 import { createVoiceCounter } from '@/mobile/domain/counting/voice/voice-counter'
 import { getHintPhrases } from '@/mobile/domain/counting/voice/voice-language'
+import { createRange } from '@/test/support/ranges'
 
 const PARAMETERS = { seed: 1, numRuns: 150 }
 
@@ -27,9 +28,6 @@ const FORMATS = {
 }
 type Format = keyof typeof FORMATS
 const FORMAT_NAMES = Object.keys(FORMATS) as Format[]
-
-const createRange = (first: number, last: number) =>
-  Array.from({ length: last - first + 1 }, (_, index) => first + index)
 
 /** One partial result per word, and a final result after every `utteranceLength` numbers. */
 const generateEvents = (

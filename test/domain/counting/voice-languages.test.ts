@@ -4,6 +4,7 @@ import { getCommandWords, VOICE_LANGUAGES } from '@/mobile/domain/counting/voice
 import { normalizeText } from '@/mobile/domain/counting/voice/lexicon'
 import { createVoiceCounter } from '@/mobile/domain/counting/voice/voice-counter'
 import { getHintPhrases, listRecognizerLocales } from '@/mobile/domain/counting/voice/voice-language'
+import { createRange } from '@/test/support/ranges'
 
 import {
   spellBelgianFrench,
@@ -16,9 +17,6 @@ import {
 
 const SPELLERS = { es: spellSpanish, de: spellGerman, fr: spellFrench, 'pt-BR': spellPortuguese }
 const WORD_INTERVAL_MS = 200
-
-const createRange = (first: number, last: number) =>
-  Array.from({ length: last - first + 1 }, (_, index) => first + index)
 
 const removeAccents = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '')
 

@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs'
-
 import { extractWorkouts } from '@/mobile/domain/import/extract-workouts'
 import { readImportSource } from '@/mobile/domain/import/import-source'
+import { readFixture } from '@/test/support/fixtures'
 
 export const READ_TIME = Date.UTC(2027, 0, 4, 12)
 
@@ -11,8 +10,7 @@ export const createImportFile = (text, fileName = 'log.csv') => ({
   readText: async () => text,
 })
 
-export const readImportFixture = fileName =>
-  readFileSync(new URL(`../../fixtures/import/${fileName}`, import.meta.url), 'utf8')
+export const readImportFixture = fileName => readFixture(`import/${fileName}`).toString()
 
 /** Runs the reader with `answers` over the suggested ones. */
 export const readText = async (text, { fileName, answers, now = READ_TIME } = {}) => {

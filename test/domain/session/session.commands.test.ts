@@ -8,8 +8,8 @@ import {
   createTestSession,
   finishSets,
   runCommands,
-  START_TIME,
 } from '@/test/support/session-builders'
+import { START_TIME } from '@/test/support/test-clock'
 
 const CHECK_DEADLINES: SessionCommand = { type: 'checkDeadlines' }
 

@@ -5,7 +5,5 @@ export const asyncStorageMock = {
     getItem: async (key: string) => storedItems.get(key) ?? null,
     setItem: async (key: string, value: string) => void storedItems.set(key, value),
     removeItem: async (key: string) => void storedItems.delete(key),
-    getAllKeys: async () => [...storedItems.keys()],
-    multiRemove: async (keys: string[]) => keys.forEach(key => storedItems.delete(key)),
   },
 }

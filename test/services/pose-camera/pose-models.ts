@@ -22,3 +22,7 @@ export const createLandmarkerOutputs = (keypoints: readonly Keypoint[] | null, h
     heatmaps: new Float32Array(64 * 64 * 39).fill(heatmapLogit),
   }
 }
+
+/** Rotates `keypoints` by 180° in a 640 × 480 frame. */
+export const invertKeypoints = (keypoints: readonly Keypoint[]) =>
+  keypoints.map(([x, y, score]): Keypoint => [640 - x, 480 - y, score])

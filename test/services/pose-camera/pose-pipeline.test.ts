@@ -5,7 +5,7 @@ import { createCameraCounter } from '@/mobile/domain/counting/camera/camera-coun
 import { createPipelineState, estimatePose } from '@/mobile/services/pose-camera/blazepose/pose-pipeline'
 
 import { GETTING_DOWN, LYING, moveTo, OTHER_MOVEMENTS } from '../../domain/counting/camera-movements'
-import { createDetectorOutputs, createLandmarkerOutputs } from './pose-models'
+import { createDetectorOutputs, createLandmarkerOutputs, invertKeypoints } from './pose-models'
 
 const createImage = (level: number, width = 640, height = 480) => ({
   pixels: new Uint8Array(width * height * 3).fill(level),
@@ -16,8 +16,6 @@ const createImage = (level: number, width = 640, height = 480) => ({
 })
 const BRIGHT_IMAGE = createImage(230)
 const LYING_KEYPOINTS = projectStance(LYING_STANCE)
-
-const invertKeypoints = keypoints => keypoints.map(([x, y, score]) => [640 - x, 480 - y, score])
 
 /** The models are replaced by ones that find `keypoints`. */
 const runPipeline = (

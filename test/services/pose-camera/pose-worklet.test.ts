@@ -5,7 +5,7 @@ import { expect, it, vi } from 'vitest'
 
 import { LYING_STANCE, projectStance } from '@/dev/synthetic-pose'
 
-import { createDetectorOutputs, createLandmarkerOutputs } from './pose-models'
+import { createDetectorOutputs, createLandmarkerOutputs, invertKeypoints } from './pose-models'
 
 /** Compiles the frame processor with the app's Babel configuration, which gives each worklet its source and closure. */
 const compileFrameProcessor = async (scheduleOnRN: unknown) => {
@@ -51,13 +51,12 @@ const createModel = ({ coordinates, scores, heatmaps = scores }) => ({
 
 it('the whole pipeline runs from its serialized form, and turns an upside-down frame upright', async () => {
   const uprightKeypoints = projectStance(LYING_STANCE)
-  const invertedKeypoints = uprightKeypoints.map(([x, y, score]) => [640 - x, 480 - y, score])
   const resizedFrame = { getPixelBuffer: () => new ArrayBuffer(640 * 640 * 3), dispose: vi.fn() }
   const resources = {
     resizer: { resize: vi.fn(() => resizedFrame) },
     models: {
       detector: createModel(createDetectorOutputs()),
-      landmarker: createModel(createLandmarkerOutputs(invertedKeypoints)),
+      landmarker: createModel(createLandmarkerOutputs(invertKeypoints(uprightKeypoints))),
     },
   }
   const onFrame = vi.fn()
