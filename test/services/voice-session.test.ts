@@ -204,6 +204,22 @@ describe('the app’s own speech', () => {
     expect(getOutcome().repCount).toBe(8)
   })
 
+  it.each([
+    [26, 'New record!', 'twenty seven record', 27],
+    [14, 'Now keep going!', 'now fifteen going', 15],
+    [30, 'New record, and a milestone!', 'new 31 milestone', 31],
+    [23, 'Just three to a record.', 'just twenty four a record', 24],
+    [26, 'New record!', 'twenty eight record', 26],
+    [31, 'Just three to a record.', 'just 32 a record', 31],
+    [12, 'You’re at 12. Keep going.', 'you’re at thirteen keep going', 12],
+    [8, 'Now keep going!', 'nine keep going', 8],
+  ])('at %i, "%s" with a number in place of a word, "%s", gives %i', (repCount, prompt, transcript, expectedCount) => {
+    const { speakText, appendWords, getOutcome } = startSession(repCount)
+    speakText(prompt)
+    appendWords(transcript, WORD_DURATION_MS)
+    expect(getOutcome()).toMatchObject({ repCount: expectedCount, maxRepCount: expectedCount })
+  })
+
   it('keeps the rep that the app answers with the same number', () => {
     const { speakText, appendWords, getOutcome } = startSession(2)
     appendWords('three')

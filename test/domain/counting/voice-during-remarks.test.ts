@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest'
 
 import { VOICE_LANGUAGES } from '@/mobile/domain/counting/voice/languages/registry'
+import { getLexicon } from '@/mobile/domain/counting/voice/lexicon'
+import { readTokens } from '@/mobile/domain/counting/voice/tokenizer'
 import { createVoiceCounter } from '@/mobile/domain/counting/voice/voice-counter'
 import { LANGUAGES } from '@/mobile/domain/settings/languages'
 import { readCatalogEntries } from '@/test/support/catalog-texts'
@@ -64,9 +66,14 @@ const countThroughRemark = (language, remark, { startRepCount, firstRepAtMs, rep
 
 describe.each(LANGUAGES)('compound numbers in %s', language => {
   it.each(listRemarks(language))('count during and just after "%s"', remark => {
+    const remarkKeys = readTokens(remark, 0, null, getLexicon(VOICE_LANGUAGES[language]))
+      .filter(({ isExact }) => isExact)
+      .map(({ meaning }) => meaning.key)
     for (const stream of STREAMS) {
-      // A number inside the echo can be a misrecognized word of it, so its rep may count only with the next number.
-      const expectedFirstCount = stream.echo === 'unmasked' ? expect.toBeOneOf([0, 1]) : 1
+      // 23 can be a misrecognition of the remark's "three", so such a number may count only with the next one.
+      const isAmbiguous =
+        stream.echo === 'unmasked' && remarkKeys.some(key => String(stream.startRepCount + 1).includes(key))
+      const expectedFirstCount = isAmbiguous ? expect.toBeOneOf([0, 1]) : 1
       expect(countThroughRemark(language, remark, stream), JSON.stringify(stream)).toEqual([expectedFirstCount, 2, 3])
     }
   })

@@ -1,10 +1,12 @@
 import { getElementAt } from '../../arrays'
 import type { Lexicon, Meaning } from './lexicon'
-import { readTokens } from './tokenizer'
+import { readTokens, type Token } from './tokenizer'
 import { MIN_SEPARATION_MS, type RecognizedToken } from './utterance-window'
 
 /** A recognizer delivers a word, and stops revising it, within this time. */
 export const MAX_RECOGNITION_DELAY_MS = 1500
+/** Numbers up to this are short words, which a recognizer can write for another word: "eight" for "at". */
+const MAX_SHORT_NUMBER = 12
 
 /**
  * 'app': a word of the app's speech. 'uncertain': recognized during that speech but not part of its text, so it is
@@ -14,7 +16,7 @@ export type AttributedToken = RecognizedToken & { speaker: 'trainee' | 'app' | '
 
 /** `endedAtMs` is Infinity while the app is speaking. */
 type SpeechInterval = { startedAtMs: number; endedAtMs: number }
-type AppUtterance = SpeechInterval & { wordCount: number }
+type AppUtterance = SpeechInterval & { tokens: readonly Token[] }
 type AppWord = { meaning: Meaning; utterance: AppUtterance; wordIndex: number }
 /** `endIndex` is the index after the last token of the match. */
 type WordMatch = { wordIndex: number; endIndex: number }
@@ -29,8 +31,8 @@ type EchoFilter = {
 const isWithinInterval = (timestampMs: number, { startedAtMs, endedAtMs }: SpeechInterval, marginMs: number): boolean =>
   timestampMs > startedAtMs && timestampMs <= endedAtMs + marginMs
 
-const estimateWordEndMs = ({ utterance: { startedAtMs, endedAtMs, wordCount }, wordIndex }: AppWord): number =>
-  startedAtMs + ((endedAtMs - startedAtMs) * (wordIndex + 1)) / wordCount
+const estimateWordEndMs = ({ utterance: { startedAtMs, endedAtMs, tokens }, wordIndex }: AppWord): number =>
+  startedAtMs + ((endedAtMs - startedAtMs) * (wordIndex + 1)) / tokens.length
 
 /** The index after the tokens that spell `word` from `startIndex` on, if they do. "12" may have been split into 1 and 2. */
 const findWordEnd = ({ meaning }: AppWord, tokens: readonly RecognizedToken[], startIndex: number): number | null => {
@@ -42,28 +44,36 @@ const findWordEnd = ({ meaning }: AppWord, tokens: readonly RecognizedToken[], s
   return null
 }
 
+/** A long number can be a misrecognition only of a `spoken` number that has several digits, or is one of its digits. */
+const isPossibleMisrecognition = ({ meaning, isExact }: RecognizedToken, spoken: Token): boolean => {
+  if (!isExact || meaning.value <= MAX_SHORT_NUMBER) return true
+  const { kind, key } = spoken.meaning
+  return spoken.isExact && kind === 'number' && (key.length > 1 || meaning.key.includes(key))
+}
+
 /**
  * `matchedWords` holds, for each token of the phrase, the app's word that it echoes. `pendingWords` are the app's words
  * after the last of those.
  */
 const identifySpeaker = (
-  { recognizedAtMs }: RecognizedToken,
+  token: RecognizedToken,
   index: number,
   matchedWords: readonly (AppWord | undefined)[],
   pendingWords: readonly AppWord[]
 ): AttributedToken['speaker'] => {
   if (matchedWords[index]) return 'app'
+  const { recognizedAtMs } = token
 
-  // Before an echoed word, the token is a misrecognized echo if the text has a word missing at its position.
+  // Before an echoed word, the token is an echo too if it can be a misrecognition of a word missing at its position.
   const wordAfter = matchedWords.slice(index).find(word => word && recognizedAtMs > word.utterance.startedAtMs)
   if (wordAfter) {
     const wordBefore = matchedWords.slice(0, index).findLast(word => word?.utterance === wordAfter.utterance)
-    const replacesWord = wordAfter.wordIndex > (wordBefore?.wordIndex ?? -1) + 1
-    return replacesWord ? 'app' : 'uncertain'
+    const missingTokens = wordAfter.utterance.tokens.slice((wordBefore?.wordIndex ?? -1) + 1, wordAfter.wordIndex)
+    return missingTokens.some(spoken => isPossibleMisrecognition(token, spoken)) ? 'app' : 'uncertain'
   }
 
   const adjacentWord = matchedWords[index - 1]
-  const interruptsEcho = adjacentWord && adjacentWord.wordIndex < adjacentWord.utterance.wordCount - 1
+  const interruptsEcho = adjacentWord && adjacentWord.wordIndex < adjacentWord.utterance.tokens.length - 1
   const isDuringSpeech = pendingWords.some(({ utterance }) => isWithinInterval(recognizedAtMs, utterance, 0))
   return interruptsEcho || isDuringSpeech ? 'uncertain' : 'trainee'
 }
@@ -76,7 +86,7 @@ export const createTextEchoFilter = (lexicon: Lexicon): EchoFilter => {
 
   const beginAppSpeech: EchoFilter['beginAppSpeech'] = (text, startedAtMs) => {
     const tokens = readTokens(text, 0, null, lexicon)
-    const utterance = { startedAtMs, endedAtMs: Infinity, wordCount: tokens.length }
+    const utterance = { startedAtMs, endedAtMs: Infinity, tokens }
     // Headphones give no echo, so older words are dropped once their echo is overdue.
     const previousUtterance = unmatchedWords.at(-1)?.utterance
     unmatchedWords = unmatchedWords
