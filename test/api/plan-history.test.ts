@@ -186,3 +186,11 @@ it('lists the days passed before a promotion as passed, with the sets that they 
     { status: 'upcoming', column: 3 },
   ])
 })
+
+it('keeps the best set and the forecast through a promotion', async () => {
+  const app = await openScenarioApp('week-ended')
+  await app.enterTest(55, 'weekEndTest')
+  const { forecast } = await app.getOverview()
+  await answerOffer(app, 'move')
+  expect(await app.getOverview()).toMatchObject({ plan: { column: 3 }, bestSetReps: 55, forecast })
+})

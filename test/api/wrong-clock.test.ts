@@ -43,6 +43,14 @@ describe.each([1, 30, 8760])('after one launch with the clock %i h behind', offs
   })
 })
 
+it('keeps the cooldown and the entitlement after one launch with the clock a year ahead', async () => {
+  const app = await openAppInCooldown()
+  const expectedOverview = await app.getOverview()
+  await relaunchWithOffset(app, 8760)
+  await relaunchWithOffset(app, -8760)
+  expect(await app.getOverview()).toEqual(expectedOverview)
+})
+
 it('limits the cooldown to 24 h and the entitlement cache to 7 days while the clock stays a year behind', async () => {
   const app = await openAppInCooldown()
   await relaunchWithOffset(app, -8760)

@@ -91,6 +91,21 @@ describe('a set that the trainee may still be working on', () => {
     expect(workout.speech.at(-1)).toBe('You’re in view. You’re at 14.')
   })
 
+  it.each([
+    ['tooDark', 'Turn on a light.'],
+    ['tooClose', 'Move the phone further away.'],
+    ['tooFar', 'Move the phone closer.'],
+    ['otherPerson', 'Keep other people out of the picture.'],
+    ['lowFrameRate', 'Go a little slower.'],
+    ['endOnView', 'Move the phone to your side.'],
+    ['movementNotCounted', 'Lie all the way back, then sit up higher.'],
+  ] as const)('says the advice for the camera hint %s at once', async (cameraHint, expectedAdvice) => {
+    const workout = await startWorkout({ countMode: 'camera', setReps: MAX_SET_REPS })
+    workout.sendEvent({ type: 'SourceReported', status: { cameraHint } })
+    expect(workout.getState().problem).toBe(cameraHint)
+    expect([workout.sounds.at(-1), workout.speech.at(-1)]).toEqual(['warning', expect.stringContaining(expectedAdvice)])
+  })
+
   it('pauses instead of ending while the recognizer is down', async () => {
     const workout = await startWorkout({ countMode: 'voice', setReps: MAX_SET_REPS })
     workout.recognizer.setListening(false)
