@@ -1,27 +1,30 @@
 import { sql } from 'drizzle-orm'
 
 import { FORECAST_SESSION_COUNT } from '@/mobile/domain/progress/forecast'
-import type { Session } from '@/mobile/domain/session/session'
-import type { StoredSession } from '@/mobile/domain/session/stored-session'
+import type { SessionResult } from '@/mobile/domain/progress/trend'
 
 import type { Transaction } from './database'
-import { IS_COUNTED_RESULT } from './schema'
-import { listNewestSessions } from './session.dao'
+import { buildJsonObject } from './json-rows'
+import { IS_COUNTED_RESULT, sessions } from './schema'
 
-/** One index seek for each of `types` skips any number of other sessions. */
-const listNewestResults = (transaction: Transaction, types: Session['type'][]): Promise<StoredSession[]> => {
-  const subqueries = types.map(
+const RESULT_JSON = buildJsonObject({ kind: sessions.kind, passed: sessions.passed, startedAt: sessions.startedAt })
+
+/**
+ * The input of `computeForecast`, in creation order. Each session type has its own index seek and limit, so that extra
+ * sets displace no workout or test.
+ */
+export const listForecastSessions = async (transaction: Transaction): Promise<SessionResult[]> => {
+  const subqueries = ['plan', 'test', 'extra'].map(
     type => sql`select * from (
       select sequence from sessions indexed by sessions_results
       where ${IS_COUNTED_RESULT} and type = ${type} order by sequence desc limit ${FORECAST_SESSION_COUNT})`
   )
-  const condition = sql`sequence in (${sql.join(subqueries, sql` union all `)})`
-  return listNewestSessions(transaction, condition, FORECAST_SESSION_COUNT)
-}
-
-/** The input of `computeForecast`. Extra sets have their own limit, so that they displace no workout or test. */
-export const listForecastSessions = async (transaction: Transaction): Promise<Session[]> => {
-  const results = await listNewestResults(transaction, ['plan', 'test'])
-  const extraSets = await listNewestResults(transaction, ['extra'])
-  return [...results, ...extraSets].sort((first, second) => first.sequence - second.sequence)
+  const rows = await transaction.values<[string]>(sql`
+    select json_group_array(json_insert(${RESULT_JSON}, '$.sets', json((
+      select json_group_array(json_object('actualReps', actual_reps))
+      from (select actual_reps from set_records where session_id = results.id order by set_index)
+    )))) from (
+      select * from sessions where sequence in (${sql.join(subqueries, sql` union all `)}) order by sequence
+    ) as results`)
+  return rows.flatMap(([json]) => JSON.parse(json) as SessionResult[])
 }

@@ -4,6 +4,7 @@ import type { FirstAttainment } from '@/mobile/domain/progress/record-chain'
 import type { LocalDate, MonthKey } from '@/mobile/domain/time/local-date'
 
 import type { Transaction } from './database'
+import { buildJsonObject } from './json-rows'
 import { IS_COMPLETED, sessions } from './schema'
 import type { SessionRow } from './session-rows'
 
@@ -28,7 +29,7 @@ export type HistoryCursor = Pick<SessionRow, 'localDate' | 'startedAt' | 'sequen
 const hasDatePrefix = (prefix: string | SQL): SQL => sql`local_date between ${prefix} and ${prefix} || '~'`
 
 /** The newest `limit` entries before `cursor`. Keyset paging keeps the cost independent of the history's length. */
-export const listHistoryEntries = (
+export const listHistoryEntries = async (
   transaction: Transaction,
   { cursor, localDate, monthKey }: { cursor?: HistoryCursor | null; localDate?: LocalDate; monthKey?: MonthKey },
   limit: number
@@ -36,12 +37,13 @@ export const listHistoryEntries = (
   const sortKey = sql`(${sessions.localDate}, ${sessions.startedAt}, ${sessions.sequence})`
   const datePrefix = localDate ?? monthKey
   const isBeforeCursor = cursor && sql`${sortKey} < (${cursor.localDate}, ${cursor.startedAt}, ${cursor.sequence})`
-  return transaction
-    .select(ENTRY_COLUMNS)
+  const rows = await transaction
+    .select({ json: buildJsonObject(ENTRY_COLUMNS) })
     .from(sessions)
     .where(and(isBeforeCursor ?? undefined, datePrefix ? hasDatePrefix(datePrefix) : undefined))
     .orderBy(desc(sessions.localDate), desc(sessions.startedAt), desc(sessions.sequence))
     .limit(limit)
+  return rows.map(({ json }) => JSON.parse(json) as HistoryEntry)
 }
 
 /** Takes three index seeks for each distinct best set, however long the history is. */

@@ -1,8 +1,7 @@
 import { GOAL_REPS } from '../plan/plan'
-import type { Session } from '../session/session'
 import { getKindRules } from '../session/session-kinds'
 import { findNextMilestone } from './milestones'
-import { fitTrend, REPS_OFFSET, type Trend } from './trend'
+import { fitTrend, REPS_OFFSET, type SessionResult, type Trend } from './trend'
 
 /** About ten weeks of workouts and tests. */
 export const FORECAST_SESSION_COUNT = 40
@@ -65,7 +64,7 @@ const projectTarget = (reps: number, currentReps: number, rate: number, rateDevi
 }
 
 /** The last `FORECAST_SESSION_COUNT` workouts and tests, and the extra sets since the first of them. */
-const selectRecentSessions = (sessions: readonly Session[]): readonly Session[] => {
+const selectRecentSessions = (sessions: readonly SessionResult[]): readonly SessionResult[] => {
   const [firstSession] = sessions
     .filter(session => getKindRules(session).type !== 'extra')
     .slice(-FORECAST_SESSION_COUNT)
@@ -73,7 +72,7 @@ const selectRecentSessions = (sessions: readonly Session[]): readonly Session[] 
 }
 
 /** `sessions` are completed, counted by the app and in creation order. */
-export const computeForecast = (sessions: readonly Session[], bestSetReps: number): Forecast => {
+export const computeForecast = (sessions: readonly SessionResult[], bestSetReps: number): Forecast => {
   const milestoneReps = findNextMilestone(bestSetReps)
   if (milestoneReps === null) return { status: 'goalReached' }
   const trend = fitTrend(selectRecentSessions(sessions))

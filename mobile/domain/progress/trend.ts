@@ -2,7 +2,7 @@ import { millisecondsInWeek } from 'date-fns/constants'
 
 import { sumValues } from '../arrays'
 import { estimateTestReps } from '../plan/plan'
-import { getSetReps, type Session } from '../session/session'
+import type { Session, SetRecord } from '../session/session'
 import { getKindRules } from '../session/session-kinds'
 
 /** Growth is measured on `log(reps + REPS_OFFSET)`, so that one rep is not a large share of a result near 0. */
@@ -14,6 +14,8 @@ const WORKOUT_DEVIATION = 0.14
 
 /** A passed workout below this share of the latest test was too easy to show the maximum. */
 const MIN_WORKOUT_SHARE = 0.6
+
+export type SessionResult = Pick<Session, 'kind' | 'passed' | 'startedAt'> & { sets: Pick<SetRecord, 'actualReps'>[] }
 
 type Observation = { week: number; logReps: number; isTest: boolean }
 
@@ -29,7 +31,7 @@ export type Trend = {
 }
 
 /** A gap counts as at most one week, so that neither a break nor a wrong clock reads as slow progress. */
-const listObservations = (sessions: readonly Session[]): Observation[] => {
+const listObservations = (sessions: readonly SessionResult[]): Observation[] => {
   let week = 0
   let latestTestReps = 0
   let bestReps = 0
@@ -37,7 +39,7 @@ const listObservations = (sessions: readonly Session[]): Observation[] => {
     const gapMs = session.startedAt - (sessions[index - 1] ?? session).startedAt
     week += Math.min(1, Math.max(0, gapMs / millisecondsInWeek))
     const { isTest, isPlanWorkout } = getKindRules(session)
-    const reps = estimateTestReps(getSetReps(session))
+    const reps = estimateTestReps(session.sets.map(({ actualReps }) => actualReps))
     const isSubmaximal = isPlanWorkout
       ? session.passed && reps < MIN_WORKOUT_SHARE * latestTestReps
       : !isTest && reps <= bestReps
@@ -67,7 +69,7 @@ const fitSeries = (series: readonly Observation[], deviation: number): SeriesFit
  * A weighted least-squares line through `sessions`, which are completed, counted live and in creation order. Tests and
  * workouts share its slope, and each have their own level. Null when there is no result.
  */
-export const fitTrend = (sessions: readonly Session[]): Trend | null => {
+export const fitTrend = (sessions: readonly SessionResult[]): Trend | null => {
   const observations = listObservations(sessions)
   const lastWeek = observations.at(-1)?.week
   if (lastWeek === undefined) return null
