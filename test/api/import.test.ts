@@ -80,7 +80,7 @@ describe('import', () => {
     const app = await openPlacedApp()
     const tables = await app.dumpTables()
     const text = createSheet(
-      ...Array.from({ length: 3400 }, (_, day) => `${toLocalDate(new Date(2010, 0, day))},100x100`)
+      ...Array.from({ length: 3600 }, (_, day) => `${toLocalDate(new Date(2010, 0, day))},100x100`)
     )
     expect(await getErrorCode(previewCsv(app, text))).toBe('historyFull')
     expect(await getErrorCode(importCsv(app, text))).toBe('historyFull')

@@ -6,8 +6,8 @@ export type HistorySize = { sessionCount: number; setCount: number }
 const SESSION_BYTES = 600
 const SET_BYTES = 130
 
-/** The rest is left for training after the import: about ten years of daily sessions. */
-const MAX_IMPORTED_SHARE = 0.9
+/** The rest is left for training after the import: about five years of daily sessions. */
+const MAX_IMPORTED_SHARE = 0.95
 
 export const estimateBackupBytes = ({ sessionCount, setCount }: HistorySize): number =>
   sessionCount * SESSION_BYTES + setCount * SET_BYTES
