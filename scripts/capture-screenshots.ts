@@ -8,17 +8,17 @@ import { SCREEN_STATES, showScreenState } from './browser/screen-states'
 import { startStaticServer } from './browser/static-server'
 
 const README_FILE_NAMES = [
-  'today-ready-dark',
+  'today-pro-dark',
   'workout-dark',
   'rest-dark',
-  'summary-dark',
+  'summary-milestone-dark',
+  'onboarding-counting-light',
   'plan-light',
   'progress-light',
-  'history-light',
-  'settings-light',
+  'history-calendar-light',
 ]
-/** Outlasts the double-press guard and a dialog's fade. */
-const SETTLE_DELAY_MS = 700
+/** Outlasts the press guard, a dialog's fade and a celebration. */
+const SETTLE_DELAY_MS = 1300
 
 /** Without `--output-dir`, rewrites the README's screenshots. With it, captures the named states, or all, in both themes. */
 const captureScreenshots = async (): Promise<void> => {

@@ -20,6 +20,6 @@ export const describeReadyTime = ({ endsAt }: Cooldown, now: number): string => 
   const readyTime = getReadyTime(endsAt)
   const time = formatTime(readyTime)
   return differenceInCalendarDays(readyTime, now) === 0
-    ? t`Your next session opens today at ${time}.`
-    : t`Your next session opens ${{ weekday: formatWeekday(readyTime) }} at ${time}.`
+    ? t`Your next workout opens today at ${time}.`
+    : t`Your next workout opens ${{ weekday: formatWeekday(readyTime) }} at ${time}.`
 }

@@ -23,6 +23,14 @@ export const getProductTexts = (): Record<ProductId, { name: string; terms: stri
   },
 })
 
+/** What the store charges for `productId`, and how often. `price` is in the store's format. */
+export const describeCharge = (productId: ProductId, price: string): string =>
+  ({
+    monthly: t`${price} a month, until you cancel`,
+    yearly: t`${price} a year, until you cancel`,
+    lifetime: t`${price}, paid once`,
+  })[productId]
+
 export const describeYearlyValue = (
   yearly: Price,
   monthly: Price | undefined

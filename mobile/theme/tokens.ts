@@ -22,6 +22,9 @@ export const TEXT_SIZES = {
   hero: { fontSize: 60, lineHeight: 72 },
 } as const
 
+/** The most that the system's text size enlarges a text with `isScaleCapped`. */
+export const CAPPED_FONT_SCALE = 1.4
+
 export const DURATIONS_MS = { stagger: 60, rep: 140, enter: 280, grow: 700, celebrate: 1100 } as const
 
 export const MIN_TARGET_SIZE = 48

@@ -64,6 +64,8 @@ test('canceled, refused and pending purchases grant nothing until one is approve
   await openPaywall(page, 'cancel')
   await pressButton(page, 'Buy Yearly')
   await expectText(page, 'The purchase was cancelled')
+  await expect(getText(page, 'The purchase was cancelled')).toBeInViewport({ ratio: 1 })
+  await expect(getButton(page, 'Buy Yearly')).toBeInViewport({ ratio: 1 })
   await setBillingMode(page, 'refused')
   await pressButton(page, 'Buy Yearly')
   await expectText(page, 'The store declined the purchase')

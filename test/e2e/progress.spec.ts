@@ -19,6 +19,9 @@ test('a beginner sees the gain of twelve weeks on Progress and on the paywall wi
   await openTab(page, 'Today')
   await pressButton(page, 'Start')
   await expectInViewport(getButton(page, 'Buy Yearly'))
+  await expectInViewport(getText(page, '$14.99 a year, until you cancel'))
+  await expectInViewport(getButton(page, 'Restore purchases'))
+  await expectInViewport(page.getByRole('radio', { name: /^Lifetime/ }))
   await expectInViewport(gain)
   await expectInViewport(page.getByRole('group', { name: /^Time to 200, / }))
   await expect(page.getByRole('radio', { checked: true })).toHaveAccessibleName(

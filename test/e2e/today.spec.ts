@@ -33,6 +33,16 @@ test('Today has one gold button and one row of sets, with an offer and after it'
   expect(await listGoldButtonLabels(page)).toEqual(['Start'])
 })
 
+test('a rest day offers an extra set without scrolling', async ({ page }) => {
+  await openScenario(page, 'rest-day')
+  await expectAboveFold(getButton(page, 'Extra set'))
+})
+
+test('a test below the best set names the set that the next milestone is measured from', async ({ page }) => {
+  await showScreenState(page, SCREEN_STATES['summary-other-column'])
+  await expectAboveFold(getText(page, 'Your best set is still 25.'))
+})
+
 test('a running rest counts down on Today', async ({ page }) => {
   await showScreenState(page, SCREEN_STATES['today-resting'])
   await expect(page.getByRole('timer')).toHaveAccessibleName(/^Rest, \d+ seconds left/)
@@ -55,7 +65,11 @@ test('the first result shows its number once, with the milestone, the estimate a
 
 test('the first workout asks for training days, then for health, and Today plans those days', async ({ page }) => {
   await showScreenState(page, SCREEN_STATES.summary)
-  await expectAboveFold(getHeading(page, 'When will you train?'))
+  await expectAboveFold(getButton(page, 'Remind me'))
+  const dayOffsets = await page
+    .getByRole('checkbox')
+    .evaluateAll(days => days.map(day => day.getBoundingClientRect().top))
+  expect(dayOffsets).toEqual(Array(7).fill(dayOffsets[0]))
   await expect(getButton(page, 'Turn on sync')).toHaveCount(0)
   await page.getByRole('checkbox', { name: 'Saturday' }).click()
   await pressButton(page, 'Remind me')

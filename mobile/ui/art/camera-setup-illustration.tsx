@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
 import { G } from 'react-native-svg'
 
-import { IllustrationCanvas } from './canvas'
+import { FittedCanvas, IllustrationCanvas } from './canvas'
 import { Figure } from './figure'
 import { createPolylinePath } from './geometry'
 import { MatScene } from './mat-scene'
@@ -16,8 +16,8 @@ const [[, KNEE]] = POSE.legs
 const KEYPOINTS = [SHOULDER, HIP, KNEE]
 const SKELETON_PATH = createPolylinePath(KEYPOINTS)
 
-export const CameraSetupIllustration = (): ReactElement => (
-  <IllustrationCanvas>
+const CameraSetupScene = (): ReactElement => (
+  <>
     <FilledPath
       path="M62 6H258Q264 6 264 12V100Q264 105 259 108L170 166H150L61 108Q56 105 56 100V12Q56 6 62 6Z"
       color="accentSurface"
@@ -52,5 +52,18 @@ export const CameraSetupIllustration = (): ReactElement => (
       fontSize={20}
       color="text"
     />
+  </>
+)
+
+export const CameraSetupIllustration = (): ReactElement => (
+  <IllustrationCanvas>
+    <CameraSetupScene />
   </IllustrationCanvas>
+)
+
+/** Fits its parent, without the empty margins at the sides. */
+export const FittedCameraSetupIllustration = (): ReactElement => (
+  <FittedCanvas viewBox="52 0 216 200">
+    <CameraSetupScene />
+  </FittedCanvas>
 )

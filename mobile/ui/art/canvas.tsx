@@ -24,6 +24,11 @@ export const IllustrationCanvas = ({ children }: { children: ReactNode }): React
   </DecorativeCanvas>
 )
 
+/** Scales the part within `viewBox` to fit its parent. */
+export const FittedCanvas = (props: Omit<DecorativeCanvasProps, 'style'>): ReactElement => (
+  <DecorativeCanvas {...props} style={StyleSheet.absoluteFill} />
+)
+
 type RotatingLayerProps = { disc: Disc; angle: string | Animated.AnimatedInterpolation<string>; children: ReactNode }
 
 /**

@@ -2,6 +2,8 @@ import { usePreventRemove } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { match } from 'ts-pattern'
 
+import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
+
 import { DonePage } from './done-page'
 import { NoSitUpsPage } from './no-sit-ups-page'
 import { PreviewPage } from './preview-page'
@@ -11,7 +13,7 @@ import { SkippedRowsPage } from './skipped-rows-page'
 import { StartPage } from './start-page'
 import { useImportFlow } from './use-import-flow'
 
-export const ImportScreen = (): ReactElement => {
+export const ImportScreen = ({ navigation }: RootScreenProps<'Import'>): ReactElement => {
   const flow = useImportFlow()
   const { step, progress } = flow
   const hasEarlierStep = step !== undefined && step.name !== 'done'
@@ -19,7 +21,8 @@ export const ImportScreen = (): ReactElement => {
     if (!flow.isBusy) flow.closeStep()
   })
 
-  if (progress) return <ProgressPage {...progress} />
+  // Reading a file can stall, as on a cloud drive. Before the first step, leaving loses nothing.
+  if (progress) return <ProgressPage {...progress} onBack={step ? undefined : navigation.goBack} />
   if (!step) return <StartPage flow={flow} />
   return match(step)
     .with({ name: 'noSitUps' }, ({ source }) => <NoSitUpsPage flow={flow} source={source} />)

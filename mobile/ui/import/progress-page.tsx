@@ -15,9 +15,9 @@ const getTaskTexts = (): Record<TaskProgress['task'], { label: string; note: str
   },
 })
 
-export const ProgressPage = ({ task, fraction }: TaskProgress): ReactElement => (
+export const ProgressPage = ({ task, fraction, onBack }: TaskProgress & { onBack?: () => void }): ReactElement => (
   <Page>
-    <PageHeader title={t`Import history`} subtitle={getTaskTexts()[task].label} />
+    <PageHeader title={t`Import history`} subtitle={getTaskTexts()[task].label} onBack={onBack} />
     <Card>
       <HeroNumeral aria-hidden>{Math.floor(fraction * 100)}%</HeroNumeral>
       <ProgressBar fraction={fraction} label={getTaskTexts()[task].label} />

@@ -1,21 +1,18 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
-import { SpreadRow, Stack } from '@/mobile/ui/ds/layout'
+import { SpreadRow, Stack, useWindowClass } from '@/mobile/ui/ds/layout'
 import { Divider, HeroCard, IllustrationFrame } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Icon, Overline, RichParagraph, Title } from '@/mobile/ui/ds/typography'
 
 import type { IntroContent } from './intro-content'
 
-/** The smallest window, at the default text size, in which a card with the larger title needs no scrolling. */
-const LARGE_TITLE_WINDOW = { width: 375, height: 800 }
-
-const IntroTitle = ({ title }: { title: string }): ReactElement => {
-  const { width, height, fontScale } = useWindowDimensions()
-  const isLarge = width >= fontScale * LARGE_TITLE_WINDOW.width && height >= fontScale * LARGE_TITLE_WINDOW.height
-  return <Title style={isLarge && TEXT_SIZES.display}>{title}</Title>
-}
+const IntroTitle = ({ title }: { title: string }): ReactElement => (
+  <Title isScaleCapped style={useWindowClass() === 'large' && TEXT_SIZES.display}>
+    {title}
+  </Title>
+)
 
 export const IntroCard = ({ Illustration, title, subtitle, body, features }: IntroContent): ReactElement => (
   <HeroCard style={styles.card}>

@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
 import { BestSetGain } from '@/mobile/ui/components/progress/best-set-gain'
 import { ForecastFigures } from '@/mobile/ui/components/progress/forecast-figures'
@@ -16,8 +17,10 @@ export const AchievementCard = (): ReactElement => {
   const metrics = useQuery(useApi().progress.getAchievements.queryOptions()).data?.metrics
   return (
     <HeroCard>
-      <BestSetGain bestSetReps={bestSetReps} initialTestReps={plan.initialTestReps} />
-      <MilestoneTrack bestSetReps={bestSetReps} />
+      <View>
+        <BestSetGain bestSetReps={bestSetReps} initialTestReps={plan.initialTestReps} />
+        <MilestoneTrack bestSetReps={bestSetReps} />
+      </View>
       {metrics && metrics.planSessionCount > 0 && (
         <RichParagraph
           text={t`So far: **${plural({ workoutCount: metrics.planSessionCount }, { one: '# workout', other: '# workouts' })}** and **${plural({ reps: metrics.totalReps }, { one: '# rep', other: '# reps' })}**.`}

@@ -1,17 +1,38 @@
 import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 
+import { GoalIllustration } from '@/mobile/ui/art/goal-illustration'
 import { RenewalBanner } from '@/mobile/ui/components/billing/billing-banners'
 import { useBillingStatus, useManageSubscription } from '@/mobile/ui/data/use-billing'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
-import { Page, PageHeader } from '@/mobile/ui/ds/layout'
-import { InfoBanner, SuccessBanner } from '@/mobile/ui/ds/surfaces'
-import { Paragraph } from '@/mobile/ui/ds/typography'
+import { Page, PageHeader, Stack } from '@/mobile/ui/ds/layout'
+import { HeroCard, IllustrationFrame, InfoBanner, useAnnouncement } from '@/mobile/ui/ds/surfaces'
+import { LargeHeading, Paragraph } from '@/mobile/ui/ds/typography'
 import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
 
-import { LegalLinks } from './legal-links'
-import { PurchaseForm } from './purchase-form'
+import { AchievementCard } from './achievement-card'
+import { PurchasePage } from './purchase-page'
+
+const OwnershipCard = (): ReactElement => {
+  const title = t`Lifetime is yours`
+  const message = t`Pro stays active for good.`
+  useAnnouncement(`${title}. ${message}`)
+  return (
+    <HeroCard style={styles.ownership}>
+      <IllustrationFrame>
+        <GoalIllustration />
+      </IllustrationFrame>
+      <Stack gap="xs" role="status">
+        <LargeHeading isCentered color="accentText">
+          {title}
+        </LargeHeading>
+        <Paragraph isCentered>{message}</Paragraph>
+      </Stack>
+    </HeroCard>
+  )
+}
 
 /** Sells Lifetime to a subscriber. No app store lets an app cancel a subscription, so this links to their settings. */
 export const LifetimeScreen = ({ navigation }: RootScreenProps<'Lifetime'>): ReactElement => {
@@ -23,25 +44,30 @@ export const LifetimeScreen = ({ navigation }: RootScreenProps<'Lifetime'>): Rea
   if (product === 'lifetime' && proStatus !== 'expired') {
     const DoneButton = isSubscriptionRenewing ? LinkButton : FilledButton
     return (
-      <Page>
+      <Page
+        footer={
+          <>
+            {isSubscriptionRenewing && <FilledButton {...manageProps} />}
+            <DoneButton label={t`Done`} onPress={navigation.goBack} />
+          </>
+        }
+      >
         {header}
-        <SuccessBanner title={t`Lifetime is yours`} message={t`Pro stays active for good.`} />
         {isSubscriptionRenewing && <RenewalBanner />}
-        {isSubscriptionRenewing && <FilledButton {...manageProps} />}
-        <DoneButton label={t`Done`} onPress={navigation.goBack} />
+        <OwnershipCard />
       </Page>
     )
   }
   return (
-    <Page>
+    <PurchasePage productIds={['lifetime']} terms={t`Pay once and keep Pro, with nothing to renew.`}>
       {header}
-      <Paragraph>{t`Pay once and keep Pro, with nothing to renew.`}</Paragraph>
       <InfoBanner
         title={t`Lifetime doesn’t cancel your subscription`}
         message={t`Only you can cancel it, in the store. Upfold takes you there after the purchase.`}
       />
-      <PurchaseForm productIds={['lifetime']} />
-      <LegalLinks />
-    </Page>
+      <AchievementCard />
+    </PurchasePage>
   )
 }
+
+const styles = StyleSheet.create({ ownership: { flexGrow: 1, justifyContent: 'center' } })

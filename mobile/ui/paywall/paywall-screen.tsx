@@ -10,13 +10,12 @@ import { useToday } from '@/mobile/ui/data/use-today'
 import { LinkButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { SuccessBanner } from '@/mobile/ui/ds/surfaces'
-import { Footnote, RichParagraph } from '@/mobile/ui/ds/typography'
+import { RichParagraph } from '@/mobile/ui/ds/typography'
 import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
 
 import { AchievementCard } from './achievement-card'
 import { ConfirmPurchasePage } from './confirm-purchase-page'
-import { LegalLinks } from './legal-links'
-import { PurchaseForm } from './purchase-form'
+import { PurchasePage } from './purchase-page'
 
 export const PaywallScreen = ({ route, navigation }: RootScreenProps<'Paywall'>): ReactElement => {
   const { proStatus } = useToday().access
@@ -32,24 +31,27 @@ export const PaywallScreen = ({ route, navigation }: RootScreenProps<'Paywall'>)
   }, [proStatus])
 
   if (proStatus === 'unconfirmed') return <ConfirmPurchasePage onBack={navigation.goBack} />
-  return (
-    <Page>
+  const introduction = (
+    <>
       <PageHeader
         title="Upfold Pro"
         subtitle={proStatus === 'expired' ? t`Your subscription has ended` : t`Keep the plan going`}
         onBack={navigation.goBack}
+        action={<LinkButton keepsCase label={t`Restore purchases`} isBusy={isRestoring} onPress={restorePurchases} />}
       />
+      <RestoreOutcome {...restoreResult} />
       <AchievementCard />
       <RichParagraph text={t`Pro unlocks **every workout on the way to 200**. History, stats and tests stay free.`} />
-      {proStatus === 'active' ? (
-        <SuccessBanner message={t`Pro is active.`} />
-      ) : (
-        <PurchaseForm productIds={PRODUCT_IDS} />
-      )}
-      <LinkButton label={t`Restore purchases`} isBusy={isRestoring} onPress={restorePurchases} />
-      <RestoreOutcome {...restoreResult} />
-      <Footnote>{getRenewalTerms()}</Footnote>
-      <LegalLinks />
+    </>
+  )
+  return proStatus === 'active' ? (
+    <Page>
+      {introduction}
+      <SuccessBanner message={t`Pro is active.`} />
     </Page>
+  ) : (
+    <PurchasePage productIds={PRODUCT_IDS} terms={getRenewalTerms()}>
+      {introduction}
+    </PurchasePage>
   )
 }

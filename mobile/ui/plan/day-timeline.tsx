@@ -96,7 +96,7 @@ const useStyles = createStyleHook(palette => ({
     borderRadius: RADII.pill,
   },
   finished: { marginTop: (MIN_TARGET_SIZE - NODE_SIZE) / 2, backgroundColor: palette.success },
-  current: { borderWidth: 3, borderColor: palette.accentGraphic },
+  current: { borderWidth: 2, borderColor: palette.accentGraphic, backgroundColor: palette.accent },
   upcoming: { backgroundColor: palette.track },
   line: { flex: 1, width: 2, backgroundColor: palette.track },
 }))

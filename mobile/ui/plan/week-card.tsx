@@ -1,14 +1,15 @@
 import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { GOAL_REPS, isGoalDay } from '@/mobile/domain/plan/plan'
 import type { DayStatus, TimelineDay } from '@/mobile/domain/plan/timeline'
 import { formatColumn, formatSetTargets } from '@/mobile/text/plan-text'
 import { formatPlanDay } from '@/mobile/text/session-text'
+import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { usePalette } from '@/mobile/theme/palette-context'
 import type { ColorToken } from '@/mobile/theme/palettes'
-import { SPACING } from '@/mobile/theme/tokens'
+import { RADII, SPACING } from '@/mobile/theme/tokens'
 import { SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { Card } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Heading, Overline, Paragraph } from '@/mobile/ui/ds/typography'
@@ -20,7 +21,7 @@ const getStatusStyles = (): Record<DayStatus, { label: string; textColor: ColorT
     textColor: 'textMuted',
     markerColor: 'outline',
   },
-  current: { label: t`Up next`, textColor: 'accentText', markerColor: 'accentGraphic' },
+  current: { label: t`Up next`, textColor: 'onAccent', markerColor: 'accent' },
   upcoming: { label: t`Later`, textColor: 'textMuted', markerColor: 'track' },
 })
 
@@ -32,6 +33,7 @@ const listSetTexts = (planDay: TimelineDay): string[] => {
 }
 
 const DayRow = ({ planDay, column }: { planDay: TimelineDay; column: number }): ReactElement => {
+  const styles = useStyles()
   const statusStyles = getStatusStyles()
   const { label, textColor, markerColor } = statusStyles[planDay.status]
   const statusText =
@@ -46,7 +48,11 @@ const DayRow = ({ planDay, column }: { planDay: TimelineDay; column: number }): 
     >
       <SpreadRow>
         <Emphasis>{t`Day ${{ day: planDay.day }}`}</Emphasis>
-        {planDay.status !== 'upcoming' && <Overline color={textColor}>{statusText}</Overline>}
+        {planDay.status !== 'upcoming' && (
+          <View style={[styles.status, planDay.status === 'current' && styles.currentStatus]}>
+            <Overline color={textColor}>{statusText}</Overline>
+          </View>
+        )}
       </SpreadRow>
       {setTexts.length > 0 && (
         <Paragraph color={planDay.status === 'current' ? 'text' : 'textMuted'}>{setTexts.join(' · ')}</Paragraph>
@@ -71,4 +77,14 @@ export const WeekCard = ({ week, column, days, color }: WeekCardProps): ReactEle
   </Stack>
 )
 
-const styles = StyleSheet.create({ day: { paddingLeft: SPACING.md, borderLeftWidth: 3 } })
+const useStyles = createStyleHook(palette => ({
+  day: { paddingLeft: SPACING.md, borderLeftWidth: 3 },
+  status: { maxWidth: '100%' },
+  currentStatus: {
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: palette.accentGraphic,
+    backgroundColor: palette.accent,
+  },
+}))

@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native'
 import { MAX_REST_SECONDS, MIN_REST_SECONDS } from '@/mobile/domain/settings/settings'
 import { formatMinutesAndSeconds } from '@/mobile/text/duration-text'
 import { usePalette } from '@/mobile/theme/palette-context'
-import { MIN_TARGET_SIZE } from '@/mobile/theme/tokens'
+import { MIN_TARGET_SIZE, SPACING } from '@/mobile/theme/tokens'
 import { Stepper } from '@/mobile/ui/ds/controls'
 import { SpreadRow } from '@/mobile/ui/ds/layout'
 import { usePressGuard } from '@/mobile/ui/ds/press-guard'
+import { FillBar } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Numeral } from '@/mobile/ui/ds/typography'
 
 const STEP_SECONDS = 5
@@ -43,6 +44,14 @@ export const RestLengthControl = ({
       >
         {/* A disabled native slider is dimmed, so the guard only keeps touches from it. */}
         <View ref={sliderRef} collapsable={false} aria-disabled={isGuarded} style={isGuarded && styles.guarded}>
+          {/* The native track cannot have an edge, so this bar replaces it. */}
+          <View style={styles.track}>
+            <FillBar
+              fraction={(seconds - MIN_REST_SECONDS) / (MAX_REST_SECONDS - MIN_REST_SECONDS)}
+              durationMs={0}
+              height={8}
+            />
+          </View>
           <Slider
             accessibilityLabel={t`Rest length`}
             accessibilityValue={{ text: plural(seconds, { one: '# second', other: '# seconds' }) }}
@@ -55,8 +64,8 @@ export const RestLengthControl = ({
             // A screen reader changes the value without sliding.
             onValueChange={draggedSeconds === null ? commitSeconds : setDraggedSeconds}
             onSlidingComplete={commitSeconds}
-            minimumTrackTintColor={palette.accentGraphic}
-            maximumTrackTintColor={palette.outline}
+            minimumTrackTintColor="transparent"
+            maximumTrackTintColor="transparent"
             thumbTintColor={palette.accentGraphic}
             style={styles.slider}
           />
@@ -66,4 +75,8 @@ export const RestLengthControl = ({
   )
 }
 
-const styles = StyleSheet.create({ slider: { minHeight: MIN_TARGET_SIZE }, guarded: { pointerEvents: 'box-only' } })
+const styles = StyleSheet.create({
+  track: { position: 'absolute', top: 0, bottom: 0, left: SPACING.md, right: SPACING.md, justifyContent: 'center' },
+  slider: { minHeight: MIN_TARGET_SIZE },
+  guarded: { pointerEvents: 'box-only' },
+})

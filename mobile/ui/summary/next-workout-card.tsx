@@ -4,13 +4,13 @@ import type { ReactElement } from 'react'
 
 import type { Session } from '@/mobile/domain/session/session'
 import { describeReadyTime } from '@/mobile/text/cooldown-text'
-import { formatColumnRange, formatPlanTitle, getColumnName } from '@/mobile/text/plan-text'
+import { formatColumnRange, getColumnName } from '@/mobile/text/plan-text'
 import { AccessNote } from '@/mobile/ui/components/billing/access-note'
 import { NextSets } from '@/mobile/ui/components/plan/next-sets'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { Row, Stack } from '@/mobile/ui/ds/layout'
 import { Card, Divider } from '@/mobile/ui/ds/surfaces'
-import { Emphasis, Footnote, Heading, Icon } from '@/mobile/ui/ds/typography'
+import { Footnote, Heading, Icon } from '@/mobile/ui/ds/typography'
 
 const Placement = ({ column }: { column: number }): ReactElement => (
   <Stack gap="xs">
@@ -35,19 +35,6 @@ const StartTime = (): ReactElement => {
       )}
       {!access.canStartPlanSession && <AccessNote />}
     </>
-  )
-}
-
-/** Omits the sets, so that a question below it starts above the fold. */
-export const CompactNextWorkoutCard = (): ReactElement => {
-  const planDay = formatPlanTitle(useToday().plan)
-  return (
-    <Card>
-      <Stack gap="xs">
-        <Emphasis>{t`Up next: ${planDay}`}</Emphasis>
-        <StartTime />
-      </Stack>
-    </Card>
   )
 }
 

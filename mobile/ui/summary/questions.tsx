@@ -1,9 +1,12 @@
 import { t } from '@lingui/core/macro'
 import { useMutation } from '@tanstack/react-query'
+import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { EFFORTS, type Effort } from '@/mobile/domain/plan/fitted-sets'
 import type { Session } from '@/mobile/domain/session/session'
+import { SPACING } from '@/mobile/theme/tokens'
 import { HealthAccessError } from '@/mobile/ui/components/health/health-access-error'
 import { ReminderTime, ReminderTimeStepper, TrainingDayPicker } from '@/mobile/ui/components/plan/training-schedule'
 import { useApi } from '@/mobile/ui/data/api-context'
@@ -12,8 +15,9 @@ import { useFlag } from '@/mobile/ui/data/use-flag'
 import { useHealthOptIn } from '@/mobile/ui/data/use-health-opt-in'
 import { useNotificationPermission } from '@/mobile/ui/data/use-notification-permission'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
-import { BorderedButton, LinkButton } from '@/mobile/ui/ds/buttons'
+import { BorderedButton, IconButton, LinkButton } from '@/mobile/ui/ds/buttons'
 import { RadioGroup } from '@/mobile/ui/ds/controls'
+import { Fill, Row, Stack, WrappingColumns } from '@/mobile/ui/ds/layout'
 import { Card, HighlightCard } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Heading, Paragraph } from '@/mobile/ui/ds/typography'
 
@@ -46,18 +50,32 @@ export const ScheduleQuestion = (): ReactElement => {
   const { setFlag: markAnswered } = useFlag('scheduleOfferAnswered')
   return (
     <HighlightCard>
-      <Heading>{t`When will you train?`}</Heading>
-      <TrainingDayPicker />
-      <Footnote>{t`Three days a week build your streak.`}</Footnote>
-      <ReminderTimeStepper stepMinutes={REMINDER_STEP_MINUTES}>
-        <ReminderTime />
-      </ReminderTimeStepper>
-      <BorderedButton
-        label={t`Remind me`}
-        isDisabled={reminderWeekdays.length === 0}
-        onPress={() => requestPermission(() => updateSettings({ remindersEnabled: true }))}
-      />
-      <LinkButton label={t`No reminder`} onPress={markAnswered} />
+      <Stack gap="sm">
+        <Row>
+          <Fill>
+            <Heading isScaleCapped>{t`When will you train?`}</Heading>
+            <Footnote>{t`Three days a week build your streak.`}</Footnote>
+          </Fill>
+          <View style={styles.dismiss}>
+            <IconButton glyph={X} label={t`No reminder`} onPress={markAnswered} />
+          </View>
+        </Row>
+        <TrainingDayPicker />
+        <Row gap="sm" style={styles.reminder}>
+          <View style={styles.time}>
+            <ReminderTimeStepper stepMinutes={REMINDER_STEP_MINUTES}>
+              <ReminderTime />
+            </ReminderTimeStepper>
+          </View>
+          <View style={styles.confirmation}>
+            <BorderedButton
+              label={t`Remind me`}
+              isDisabled={reminderWeekdays.length === 0}
+              onPress={() => requestPermission(() => updateSettings({ remindersEnabled: true }))}
+            />
+          </View>
+        </Row>
+      </Stack>
     </HighlightCard>
   )
 }
@@ -71,8 +89,17 @@ export const HealthQuestion = ({ session }: { session: Session }): ReactElement 
       <Heading>{t`Save to ${displayName}?`}</Heading>
       <Paragraph>{t`Upfold can add this workout and the next ones, with their time and reps.`}</Paragraph>
       <HealthAccessError error={accessError} />
-      <BorderedButton label={t`Turn on sync`} isBusy={isPending} onPress={() => enableSync(session.id)} />
-      <LinkButton label={t`Not now`} onPress={markAnswered} />
+      <WrappingColumns>
+        <BorderedButton label={t`Turn on sync`} isBusy={isPending} onPress={() => enableSync(session.id)} />
+        <LinkButton label={t`Not now`} onPress={markAnswered} />
+      </WrappingColumns>
     </HighlightCard>
   )
 }
+
+const styles = StyleSheet.create({
+  dismiss: { alignSelf: 'flex-start', margin: -SPACING.md },
+  reminder: { flexWrap: 'wrap' },
+  time: { flexGrow: 1, flexBasis: 200, marginLeft: -SPACING.sm },
+  confirmation: { flexGrow: 1, maxWidth: '100%' },
+})

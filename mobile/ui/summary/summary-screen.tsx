@@ -1,9 +1,10 @@
 import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
 import { canHaveHealthSample } from '@/mobile/domain/health/health-span'
 import type { Offer } from '@/mobile/domain/recommendation/offer'
-import type { Session } from '@/mobile/domain/session/session'
+import { getTotalReps, type Session } from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { canRateEffort, type SummaryQuestion } from '@/mobile/domain/session/summary-question'
 import { formatSessionTitle } from '@/mobile/text/session-text'
@@ -18,10 +19,10 @@ import { useSessionReport, type SessionReport } from '@/mobile/ui/data/use-sessi
 import { useToday } from '@/mobile/ui/data/use-today'
 import { BorderedButton, FilledButton, LinkButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader, Stack } from '@/mobile/ui/ds/layout'
-import { Footnote } from '@/mobile/ui/ds/typography'
+import { Footnote, Paragraph } from '@/mobile/ui/ds/typography'
 import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
 
-import { CompactNextWorkoutCard, NextWorkoutCard } from './next-workout-card'
+import { NextWorkoutCard } from './next-workout-card'
 import { EffortQuestion, HealthQuestion, ScheduleQuestion } from './questions'
 import { useDueQuestion } from './use-due-question'
 
@@ -44,7 +45,12 @@ const SummaryContent = ({ report, offer, question }: SummaryContentProps): React
       <ResultCards report={report}>
         {showsNextMilestone && (
           <Stack gap="sm">
-            <NextMilestone bestSetReps={bestSetReps} isFirst={session.kind === 'initialTest'} />
+            <View>
+              {isTest && getTotalReps(session) < bestSetReps && (
+                <Paragraph>{t`Your best set is still ${bestSetReps}.`}</Paragraph>
+              )}
+              <NextMilestone bestSetReps={bestSetReps} isFirst={session.kind === 'initialTest'} />
+            </View>
             {isTest && <ForecastFigures forecast={forecast} />}
           </Stack>
         )}
@@ -52,13 +58,9 @@ const SummaryContent = ({ report, offer, question }: SummaryContentProps): React
       {offer && <OfferCard key={offer.key} offer={offer} hasSetChips />}
       <SingleSetAwardsCard report={report} />
       {hasEffortQuestion && <EffortQuestion session={session} />}
-      {question && !hasEffortQuestion ? (
-        <CompactNextWorkoutCard />
-      ) : (
-        <NextWorkoutCard session={session} hasOffer={offer !== null} />
-      )}
       {question === 'schedule' && <ScheduleQuestion />}
       {question === 'health' && <HealthQuestion session={session} />}
+      <NextWorkoutCard session={session} hasOffer={offer !== null} />
       <HealthStatus session={session} />
       {question !== 'health' && session.health.state === 'off' && canHaveHealthSample(session) && (
         <Footnote isCentered>{t`${displayName} sync is off. You can turn it on in Settings.`}</Footnote>

@@ -3,11 +3,13 @@ import { millisecondsInMinute, minutesInHour } from 'date-fns/constants'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import MoonStar from 'lucide-react-native/icons/moon-star'
 import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { COOLDOWN_DURATION_MS, type Cooldown } from '@/mobile/domain/plan/cooldown'
 import { describeReadyTime, formatCooldownTitle } from '@/mobile/text/cooldown-text'
 import { AccessNote } from '@/mobile/ui/components/billing/access-note'
 import { NextSets } from '@/mobile/ui/components/plan/next-sets'
+import { BorderedButton } from '@/mobile/ui/ds/buttons'
 import { Row, SpreadRow, Stack } from '@/mobile/ui/ds/layout'
 import { Card, Divider, FillBar } from '@/mobile/ui/ds/surfaces'
 import { Emphasis, Footnote, Heading, Icon, LargeHeading, RichParagraph } from '@/mobile/ui/ds/typography'
@@ -37,7 +39,7 @@ const RestDayStatus = ({ cooldown, now }: CooldownProps): ReactElement => {
   return (
     <Stack gap="sm">
       <SpreadRow>
-        <Row gap="sm">
+        <Row gap="sm" style={styles.title}>
           <Icon glyph={MoonStar} color="accentGraphic" size={26} />
           <LargeHeading>{formatCooldownTitle(cooldown, now)}</LargeHeading>
         </Row>
@@ -54,7 +56,11 @@ const RestDayStatus = ({ cooldown, now }: CooldownProps): ReactElement => {
   )
 }
 
-export const CooldownCard = ({ cooldown, now }: CooldownProps): ReactElement => {
+export const CooldownCard = ({
+  cooldown,
+  now,
+  onExtraSetPress,
+}: CooldownProps & { onExtraSetPress: () => void }): ReactElement => {
   const Status = cooldown.status === 'done' ? DoneStatus : RestDayStatus
   return (
     <Card>
@@ -62,6 +68,9 @@ export const CooldownCard = ({ cooldown, now }: CooldownProps): ReactElement => 
       <Divider />
       <NextSets />
       <AccessNote />
+      <BorderedButton label={t`Extra set`} onPress={onExtraSetPress} />
     </Card>
   )
 }
+
+const styles = StyleSheet.create({ title: { maxWidth: '100%' } })

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro'
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { CelebrationIllustration } from '@/mobile/ui/art/celebration-illustration'
 import { AccessNote } from '@/mobile/ui/components/billing/access-note'
@@ -7,11 +8,10 @@ import { NextSets } from '@/mobile/ui/components/plan/next-sets'
 import { useStartSession } from '@/mobile/ui/data/use-start-session'
 import type { TodayOverview } from '@/mobile/ui/data/use-today'
 import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
-import { Fill, Row } from '@/mobile/ui/ds/layout'
+import { Row } from '@/mobile/ui/ds/layout'
 import { Card, IllustrationFrame } from '@/mobile/ui/ds/surfaces'
 import { Footnote, LargeHeading, RichParagraph } from '@/mobile/ui/ds/typography'
 
-import { CooldownCard } from './cooldown-card'
 import { CountModeButton } from './count-mode-button'
 import { ResumeCard } from './resume-card'
 
@@ -35,10 +35,10 @@ const StartCard = ({ today }: { today: TodayOverview }): ReactElement => {
       {today.failureCount > 0 && !today.offer && (
         <Footnote>{t`Same day again. Repeating a day is a normal part of the plan.`}</Footnote>
       )}
-      <Row gap="sm">
-        <Fill>
+      <Row gap="sm" style={styles.actions}>
+        <View style={styles.start}>
           <StartButton label={t`Start`} isBusy={isStarting} onPress={() => startSession('plan')} />
-        </Fill>
+        </View>
         <CountModeButton />
       </Row>
       <AccessNote />
@@ -48,10 +48,10 @@ const StartCard = ({ today }: { today: TodayOverview }): ReactElement => {
 
 export const SessionCard = ({ today }: { today: TodayOverview }): ReactElement => {
   if (today.activeSession) return <ResumeCard session={today.activeSession} />
-  if (today.plan.phase === 'complete') return <PlanCompleteCard />
-  return today.cooldown ? (
-    <CooldownCard cooldown={today.cooldown} now={today.computedAt} />
-  ) : (
-    <StartCard today={today} />
-  )
+  return today.plan.phase === 'complete' ? <PlanCompleteCard /> : <StartCard today={today} />
 }
+
+const styles = StyleSheet.create({
+  actions: { flexWrap: 'wrap', justifyContent: 'center' },
+  start: { flexGrow: 1, maxWidth: '100%' },
+})

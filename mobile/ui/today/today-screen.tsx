@@ -8,16 +8,20 @@ import { BestSetGain } from '@/mobile/ui/components/progress/best-set-gain'
 import { ForecastFigures } from '@/mobile/ui/components/progress/forecast-figures'
 import { NextMilestone } from '@/mobile/ui/components/progress/next-milestone'
 import { useToday } from '@/mobile/ui/data/use-today'
+import { ActionRow } from '@/mobile/ui/ds/controls'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
-import { HeroCard } from '@/mobile/ui/ds/surfaces'
+import { Card, HeroCard } from '@/mobile/ui/ds/surfaces'
 
-import { ExtraSetCard } from './extra-set-card'
+import { CooldownCard } from './cooldown-card'
 import { SessionCard } from './session-card'
+import { useExtraSet } from './use-extra-set'
 import { WeekCard } from './week-card'
 
 export const TodayScreen = (): ReactElement => {
   const today = useToday()
   const { plan, offer, bestSetReps } = today
+  const { openExtraSet, extraSetDialog } = useExtraSet()
+  const shownCooldown = today.activeSession || plan.phase === 'complete' ? null : today.cooldown
   const offerCard = offer && <OfferCard key={offer.key} offer={offer} />
   // An offer that changes the next workout comes before Start; any other follows the day's status.
   const isOfferFirst = plan.phase !== 'complete' && !today.cooldown
@@ -25,7 +29,11 @@ export const TodayScreen = (): ReactElement => {
     <Page>
       <PageHeader title={t`Today`} subtitle={formatFullDate(today.computedAt)} />
       {isOfferFirst && offerCard}
-      <SessionCard today={today} />
+      {shownCooldown ? (
+        <CooldownCard cooldown={shownCooldown} now={today.computedAt} onExtraSetPress={openExtraSet} />
+      ) : (
+        <SessionCard today={today} />
+      )}
       {!isOfferFirst && offerCard}
       <WeekCard today={today} />
       <HeroCard>
@@ -35,7 +43,16 @@ export const TodayScreen = (): ReactElement => {
         </View>
         <ForecastFigures forecast={today.forecast} />
       </HeroCard>
-      <ExtraSetCard />
+      {!shownCooldown && (
+        <Card>
+          <ActionRow
+            label={t`Extra set`}
+            description={t`Any number of reps, outside your plan`}
+            onPress={openExtraSet}
+          />
+        </Card>
+      )}
+      {extraSetDialog}
     </Page>
   )
 }

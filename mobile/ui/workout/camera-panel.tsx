@@ -9,7 +9,7 @@ import type { CountingFailure } from '@/mobile/services/counting-failure'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { usePalette } from '@/mobile/theme/palette-context'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
-import { CameraSetupIllustration } from '@/mobile/ui/art/camera-setup-illustration'
+import { FittedCameraSetupIllustration } from '@/mobile/ui/art/camera-setup-illustration'
 import { useServices } from '@/mobile/ui/data/services-context'
 import type { Runtime } from '@/mobile/workout/runtime/runtime'
 
@@ -68,11 +68,13 @@ export const CameraPanel = ({ runtime: { processFrame, sendEvent }, isTracking }
       aria-label={isTracking ? t`Camera preview, in view` : t`Camera preview, not in view`}
       style={styles.panel}
     >
-      <Preview onFrame={handleFrame} onFailure={handleFailure} />
-      {skeleton && <SkeletonOverlay {...skeleton} />}
+      <View style={styles.preview}>
+        <Preview onFrame={handleFrame} onFailure={handleFailure} />
+        {skeleton && <SkeletonOverlay {...skeleton} />}
+      </View>
       {!isTracking && (
         <View style={styles.setup}>
-          <CameraSetupIllustration />
+          <FittedCameraSetupIllustration />
         </View>
       )}
     </View>
@@ -82,16 +84,12 @@ export const CameraPanel = ({ runtime: { processFrame, sendEvent }, isTracking }
 const useStyles = createStyleHook(palette => ({
   panel: {
     flex: 1,
+    flexDirection: 'row',
     overflow: 'hidden',
     borderRadius: RADII.card,
     backgroundColor: palette.card,
   },
-  setup: {
-    position: 'absolute',
-    right: SPACING.sm,
-    bottom: SPACING.sm,
-    width: 128,
-    borderRadius: RADII.control,
-    backgroundColor: palette.background,
-  },
+  preview: { flex: 1, backgroundColor: palette.border },
+  // Beside the preview, all of which the trainee needs in order to aim the phone.
+  setup: { flex: 1.25, margin: SPACING.sm },
 }))

@@ -11,7 +11,7 @@ import { useServices } from '@/mobile/ui/data/services-context'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
 import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
 import { EqualColumns, Page, PageHeader } from '@/mobile/ui/ds/layout'
-import { Card, ErrorBanner, IllustrationFrame, InfoBanner, SegmentBar, SuccessBanner } from '@/mobile/ui/ds/surfaces'
+import { Card, ErrorBanner, IllustrationFrame, SegmentBar, SuccessBanner } from '@/mobile/ui/ds/surfaces'
 import { Footnote, HeroNumeral, Paragraph } from '@/mobile/ui/ds/typography'
 import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
 import { describeProblem, getProblemText } from '@/mobile/workout/coach/counting-problems'
@@ -24,6 +24,7 @@ import {
 } from '@/mobile/workout/reduce-counting-check'
 
 import { CameraPanel } from './camera-panel'
+import { CountingBanner } from './counting-banner'
 import { getFailureText } from './failure-text'
 import { SpeechConsentDialog } from './speech-consent-dialog'
 import { useRuntime, useVisibilityEvents } from './use-runtime'
@@ -49,7 +50,7 @@ const CheckNotice = ({ outcome, problem, countingFailure }: CheckState): ReactEl
     const message = problem ? describeProblem(problem) : t`Upfold didn’t count all three reps.`
     return <ErrorBanner title={t`That didn’t work`} message={message} />
   }
-  return problem && <InfoBanner title={getProblemText(problem).title} message={getProblemText(problem).advice} />
+  return problem && <CountingBanner title={getProblemText(problem).title} message={getProblemText(problem).advice} />
 }
 
 const describeSource = ({ mode, source }: CheckState): string => {

@@ -82,7 +82,7 @@ const RecordLabel = ({ isOnlyTarget }: { isOnlyTarget: boolean }): ReactElement 
   if (repsToBeat === null) return null
   const color = isOnlyTarget ? 'accentText' : 'textMuted'
   return (
-    <Numeral color={isBeaten ? 'success' : color} style={isOnlyTarget ? styles.target : styles.record}>
+    <Numeral isScaleCapped color={isBeaten ? 'success' : color} style={isOnlyTarget ? styles.target : styles.record}>
       {isBeaten
         ? t`New record`
         : t({ message: `Beat ${repsToBeat}`, comment: 'Imperative: do more than this best set.' })}
@@ -142,7 +142,7 @@ export const RepCounter = (): ReactElement => {
         <BarTrack fraction={targetFraction} color={isTargetReached ? 'success' : 'accent'} height={20} />
         <SpreadRow style={styles.targets}>
           {targetText !== null && (
-            <Numeral color={isTargetReached ? 'success' : 'accentText'} style={styles.target}>
+            <Numeral isScaleCapped color={isTargetReached ? 'success' : 'accentText'} style={styles.target}>
               {targetText}
             </Numeral>
           )}

@@ -93,12 +93,14 @@ export const RestView = (): ReactElement => {
     <WorkoutStage
       leftButton={
         <BorderedButton
+          isCondensed
           label={t({ message: 'Skip', comment: 'Button that ends a rest early. At most 12 characters.' })}
           onPress={() => sendEvent({ type: 'SkipPressed' })}
         />
       }
       rightButton={
         <BorderedButton
+          isCondensed
           keepsCase
           label={t`+${{ seconds: REST_EXTENSION_SECONDS }} s`}
           onPress={() => sendEvent({ type: 'ExtendPressed' })}
@@ -109,7 +111,7 @@ export const RestView = (): ReactElement => {
         <FadeIn style={styles.timerCard}>
           <HeroCard style={styles.timerCard}>
             <Countdown />
-            <Numeral isCentered style={styles.next}>{t`Next set: ${nextTarget}`}</Numeral>
+            <Numeral isCentered isScaleCapped style={styles.next}>{t`Next set: ${nextTarget}`}</Numeral>
           </HeroCard>
         </FadeIn>
         <Stack gap="xs" style={styles.details}>

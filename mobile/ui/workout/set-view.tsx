@@ -14,6 +14,7 @@ const UndoButton = (): ReactElement => {
   const isDisabled = useWorkoutState(state => selectRepCount(state) === 0)
   return (
     <BorderedButton
+      isCondensed
       label={t({ message: 'Undo', context: 'rep', comment: 'Button that removes one rep. At most 10 characters.' })}
       isDisabled={isDisabled}
       onPress={() => sendEvent({ type: 'UndoPressed' })}
@@ -25,6 +26,7 @@ const FinishButton = (): ReactElement => {
   const { sendEvent } = useWorkout()
   return (
     <FilledButton
+      isCondensed
       label={useWorkoutState(({ session }) => (getKindRules(session).isTest ? t`Finish test` : t`Finish set`))}
       isBusy={useWorkoutState(({ session }) => session.status !== 'inProgress')}
       onPress={() => sendEvent({ type: 'FinishPressed' })}

@@ -31,7 +31,7 @@ export const FigureArea = ({ children }: PropsWithChildren): ReactElement => {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // Tall enough for the target and a two-line hint at 200% text; notices and the camera preview shrink first.
-  figure: { flex: 1, minHeight: 220 },
+  // Tall enough for the count, the target and a two-line hint at 200% text; notices and the camera preview shrink first.
+  figure: { flex: 1, minHeight: 240 },
   landscapeFigure: { position: 'absolute', top: SPACING.md, bottom: SPACING.md, left: 0 },
 })

@@ -7,10 +7,11 @@ import { describeError } from '@/mobile/text/error-text'
 import { SPACING } from '@/mobile/theme/tokens'
 import { CountingCheckOffer, useCheckOfferDismissal } from '@/mobile/ui/components/count-mode/counting-check-offer'
 import { useServices } from '@/mobile/ui/data/services-context'
-import { ErrorBanner, InfoBanner } from '@/mobile/ui/ds/surfaces'
+import { ErrorBanner } from '@/mobile/ui/ds/surfaces'
 import { getProblemText } from '@/mobile/workout/coach/counting-problems'
 import { selectCountMode, selectIsSetRunning, selectIsTouchLocked } from '@/mobile/workout/workout-state'
 
+import { CountingBanner } from './counting-banner'
 import { getFailureText } from './failure-text'
 import { SpeechConsentDialog } from './speech-consent-dialog'
 import { useWorkout, useWorkoutState } from './workout-context'
@@ -67,7 +68,7 @@ const HandsFreeNotice = ({ mode }: { mode: HandsFreeMode }): ReactElement | null
 
   if (isPaused) {
     return (
-      <InfoBanner
+      <CountingBanner
         title={t`Paused`}
         message={isTouchLocked ? t`Your reps are kept. Unlock the screen to carry on.` : t`Your reps are kept.`}
         action={isTouchLocked ? undefined : { label: t`Carry on`, onPress: () => sendEvent({ type: 'ResumePressed' }) }}
@@ -77,7 +78,7 @@ const HandsFreeNotice = ({ mode }: { mode: HandsFreeMode }): ReactElement | null
   if (problem) {
     const chooseTap = (): void => sendEvent({ type: 'CountModeChosen', countMode: 'tap' })
     return (
-      <InfoBanner
+      <CountingBanner
         title={getProblemText(problem).title}
         message={getProblemText(problem).advice}
         action={isTouchLocked ? undefined : { label: t`Count by tap`, onPress: chooseTap }}

@@ -61,7 +61,7 @@ export const WorkoutTopBar = (): ReactElement => {
           onPress={() => sendEvent({ type: 'DialogOpened', dialog: { type: 'quit' } })}
         />
         <Fill>
-          <Title isCentered style={styles.title}>
+          <Title isCentered isScaleCapped style={styles.title}>
             {title}
           </Title>
         </Fill>

@@ -15,6 +15,7 @@ export const TODAY_STATES: Record<string, ScreenState> = {
     page => page.goto('/')
   ),
   'today-gain': defineState('beginner-week-12', 'since your first test'),
+  'today-pro': defineState('beginner-with-pro', 'since your first test'),
   'today-lost-streak': defineState('week-3', 'Your longest streak', page => advanceClock(page, 5 * 24 * 3_600_000)),
   'today-trial-used': defineState('trial-used', 'always free'),
   'today-done': defineState('done', 'next session tomorrow'),

@@ -1,14 +1,16 @@
 import { expect } from '@playwright/test'
 
+import { CAPPED_FONT_SCALE } from '@/mobile/theme/tokens'
+
 export const TABLET = { width: 820, height: 1180 }
 export const LANDSCAPE = { width: 568, height: 320 }
 export const SMALL_PHONE = { width: 320, height: 568 }
 
 /**
  * Runs in the page. Scales text as a phone's text size would: the fitted numerals and the charts opt out of it, and
- * the tab labels limit it. Returns a function that restores the sizes.
+ * the tab labels and capped texts limit it. Returns a function that restores the sizes.
  */
-const scaleText = scale => {
+const scaleText = ({ scale, cappedScale }) => {
   const elements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input')].filter(
     element => !element.closest('svg, [role="timer"], [data-testid="rep-count"]')
   )
@@ -17,14 +19,15 @@ const scaleText = scale => {
   )
   const inlineSizes = elements.map(({ style: { fontSize, lineHeight } }) => ({ fontSize, lineHeight }))
   elements.forEach((element, index) => {
-    const factor = element.closest('[role="tab"]') ? 1.15 : scale
+    const textScale = element.closest('[data-testid="scale-capped-text"]') ? Math.min(scale, cappedScale) : scale
+    const factor = element.closest('[role="tab"]') ? 1.15 : textScale
     const [fontSize, lineHeight] = sizes[index].map(size => `${size * factor}px`)
     Object.assign(element.style, { fontSize, lineHeight })
   })
   return () => elements.forEach((element, index) => Object.assign(element.style, inlineSizes[index]))
 }
 
-/** Runs in the page. Lists clipped, split and overlapping words, and controls that are cut off or under 48 px. */
+/** Runs in the page. Lists clipped, split and overlapping words, cut-off controls, and controls or a count under 48 px. */
 export const findLayoutFaults = () => {
   const root = document.querySelector('[aria-modal="true"]') ?? document.getElementById('root')
   const isShown = element => element.checkVisibility() && !element.closest('[aria-hidden="true"], svg')
@@ -85,13 +88,18 @@ export const findLayoutFaults = () => {
     if (box.width < minWidth - 0.5 || box.height < 47.5) faults.push(`small control: ${name}`)
     if (isClipped(box, control.parentElement)) faults.push(`clipped control: ${name}`)
   }
+  const countElement = root.querySelector('[data-testid="rep-count"]')
+  if (countElement && isShown(countElement) && parseFloat(getComputedStyle(countElement).fontSize) < 48) {
+    faults.push(`small count: ${getComputedStyle(countElement).fontSize}`)
+  }
   return faults
 }
 
 /** Leaves the page at `viewport`, with its text at the normal size. */
 export const expectNoLayoutFaults = async (page, viewport, textScale = 1) => {
   await page.setViewportSize(viewport)
-  const restoreHandle = textScale > 1 ? await page.evaluateHandle(scaleText, textScale) : null
+  const restoreHandle =
+    textScale > 1 ? await page.evaluateHandle(scaleText, { scale: textScale, cappedScale: CAPPED_FONT_SCALE }) : null
   // React Native applies a new size over several frames, and the layout in between can pass by accident.
   await page.evaluate(async () => {
     for (let frameIndex = 0; frameIndex < 8; frameIndex += 1) await new Promise(requestAnimationFrame)

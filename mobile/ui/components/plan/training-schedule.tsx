@@ -3,31 +3,24 @@ import { minutesInDay, minutesInHour } from 'date-fns/constants'
 import type { PropsWithChildren, ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { formatShortWeekday, formatTime, formatWeekday } from '@/mobile/text/locale-format'
+import { formatTime } from '@/mobile/text/locale-format'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
-import { MultiSelectGroup, Stepper } from '@/mobile/ui/ds/controls'
+import { Stepper } from '@/mobile/ui/ds/controls'
 import { SpreadRow } from '@/mobile/ui/ds/layout'
 import { Emphasis, Footnote, Numeral } from '@/mobile/ui/ds/typography'
 
-const MINUTE_STEP = 5
+import { WeekdayPicker } from './weekday-picker'
 
-/** 1 January 2024 was a Monday, so its day of the month is the ISO weekday. */
-const createSampleDate = (weekday: number, minuteOfDay = 0): Date => new Date(2024, 0, weekday, 0, minuteOfDay)
+const MINUTE_STEP = 5
 
 /** The weekdays that Today shows as planned, and on which reminders come. */
 export const TrainingDayPicker = (): ReactElement => {
   const { reminderWeekdays } = useSettings()
   const updateSettings = useUpdateSettings()
-  const weekdayOptions = [1, 2, 3, 4, 5, 6, 7].map(value => ({
-    value,
-    label: formatShortWeekday(createSampleDate(value)),
-    spokenLabel: formatWeekday(createSampleDate(value)),
-  }))
   return (
     <>
-      <MultiSelectGroup
+      <WeekdayPicker
         label={t`Training days`}
-        options={weekdayOptions}
         value={reminderWeekdays}
         onChange={weekdays => updateSettings({ reminderWeekdays: weekdays })}
       />
@@ -40,7 +33,7 @@ export const TrainingDayPicker = (): ReactElement => {
 
 export const ReminderTime = (): ReactElement => (
   <Numeral isCentered accessibilityLiveRegion="polite" color="accentText">
-    {formatTime(createSampleDate(1, useSettings().reminderMinuteOfDay))}
+    {formatTime(new Date(2024, 0, 1, 0, useSettings().reminderMinuteOfDay))}
   </Numeral>
 )
 

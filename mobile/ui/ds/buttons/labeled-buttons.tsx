@@ -4,9 +4,9 @@ import { ActivityIndicator, type ViewStyle } from 'react-native'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { usePalette } from '@/mobile/theme/palette-context'
 import type { ColorToken, Palette } from '@/mobile/theme/palettes'
-import { RADII, SPACING } from '@/mobile/theme/tokens'
+import { RADII, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 
-import { ButtonLabel } from '../typography'
+import { ButtonLabel, Numeral } from '../typography'
 import { Touchable } from './touchable'
 
 type ButtonProps = {
@@ -19,6 +19,8 @@ type ButtonProps = {
   isBusy?: boolean
   /** For a minor action, or a label with a unit symbol, which must not be uppercased. */
   keepsCase?: boolean
+  /** A taller, narrower label, which fits half of a small screen at any text size. */
+  isCondensed?: boolean
 }
 
 type Button = (props: ButtonProps) => ReactElement
@@ -26,6 +28,7 @@ type Button = (props: ButtonProps) => ReactElement
 const createButton = (labelColor: ColorToken, getSurfaceStyle: (palette: Palette) => ViewStyle): Button => {
   const useStyles = createStyleHook(palette => ({
     surface: {
+      maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.sm,
@@ -33,23 +36,30 @@ const createButton = (labelColor: ColorToken, getSurfaceStyle: (palette: Palette
       borderRadius: RADII.control,
       ...getSurfaceStyle(palette),
     },
+    condensedSurface: { padding: SPACING.xs },
     originalCase: { textTransform: 'none', letterSpacing: 0 },
   }))
-  return function Button({ label, spokenLabel, onPress, isDisabled, isBusy, keepsCase }) {
+  return function Button({ label, spokenLabel, onPress, isDisabled, isBusy, keepsCase, isCondensed }) {
     const styles = useStyles()
     const palette = usePalette()
+    const Label = isCondensed ? Numeral : ButtonLabel
     return (
       <Touchable
         aria-label={spokenLabel ?? label}
         aria-busy={isBusy}
         disabled={isDisabled || isBusy}
         onPress={() => onPress()}
-        style={styles.surface}
+        style={[styles.surface, isCondensed && styles.condensedSurface]}
       >
         {isBusy && <ActivityIndicator aria-hidden color={palette[labelColor]} />}
-        <ButtonLabel color={labelColor} isCentered style={keepsCase && styles.originalCase}>
+        <Label
+          color={labelColor}
+          isCentered
+          isScaleCapped={isCondensed}
+          style={[isCondensed && TEXT_SIZES.heading, keepsCase && styles.originalCase]}
+        >
           {label}
-        </ButtonLabel>
+        </Label>
       </Touchable>
     )
   }

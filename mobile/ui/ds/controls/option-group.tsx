@@ -10,21 +10,21 @@ import { Footnote, Icon } from '../typography'
 
 type Option<Value> = { value: Value; label: string; spokenLabel?: string; glyph?: LucideIcon }
 
-type GroupProps<Value, Selection> = {
+type RadioGroupProps<Value> = {
   label: string
   options: readonly Option<Value>[]
-  value: Selection
-  onChange: (value: Selection) => void
+  value: Value
+  onChange: (value: Value) => void
 }
 
-type OptionChipProps = { option: Option<unknown>; role: 'radio' | 'checkbox'; isChecked: boolean; onPress: () => void }
+type OptionChipProps = { option: Option<unknown>; isChecked: boolean; onPress: () => void }
 
-const OptionChip = ({ option, role, isChecked, onPress }: OptionChipProps): ReactElement => {
+const OptionChip = ({ option, isChecked, onPress }: OptionChipProps): ReactElement => {
   const styles = useStyles()
   const color = isChecked ? 'accentText' : 'textMuted'
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-label={option.spokenLabel ?? option.label}
       aria-checked={isChecked}
       onPress={onPress}
@@ -38,44 +38,18 @@ const OptionChip = ({ option, role, isChecked, onPress }: OptionChipProps): Reac
   )
 }
 
-export const RadioGroup = <Value,>({ label, options, value, onChange }: GroupProps<Value, Value>): ReactElement => (
+export const RadioGroup = <Value,>({ label, options, value, onChange }: RadioGroupProps<Value>): ReactElement => (
   <View role="radiogroup" aria-label={label} style={useStyles().group}>
     {options.map(option => (
       <OptionChip
         key={String(option.value)}
         option={option}
-        role="radio"
         isChecked={option.value === value}
         onPress={() => onChange(option.value)}
       />
     ))}
   </View>
 )
-
-export const MultiSelectGroup = <Value,>({
-  label,
-  options,
-  value,
-  onChange,
-}: GroupProps<Value, Value[]>): ReactElement => {
-  const toggleOption = (toggled: Value): void =>
-    onChange(
-      options.map(option => option.value).filter(candidate => value.includes(candidate) !== (candidate === toggled))
-    )
-  return (
-    <View role="group" aria-label={label} style={useStyles().group}>
-      {options.map(option => (
-        <OptionChip
-          key={String(option.value)}
-          option={option}
-          role="checkbox"
-          isChecked={value.includes(option.value)}
-          onPress={() => toggleOption(option.value)}
-        />
-      ))}
-    </View>
-  )
-}
 
 const useStyles = createStyleHook(palette => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },

@@ -8,7 +8,7 @@ import type { ColorToken } from '@/mobile/theme/palettes'
 import { RADII } from '@/mobile/theme/tokens'
 
 import { Touchable } from '../buttons'
-import { Fill, Row } from '../layout'
+import { Fill, Row, SpreadRow, useWindowClass } from '../layout'
 import { Emphasis, Footnote, Icon } from '../typography'
 
 type RowTextProps = { label: string; description?: string; color?: ColorToken }
@@ -43,6 +43,12 @@ type ToggleRowProps = RowTextProps & { value: boolean; onChange: (value: boolean
 /** The whole row is the switch, which makes the target as wide as the screen. */
 export const ToggleRow = ({ value, onChange, ...text }: ToggleRowProps): ReactElement => {
   const styles = useStyles()
+  const isNarrow = useWindowClass() === 'narrow'
+  const track = (
+    <View style={[styles.track, value && styles.checkedTrack]}>
+      <View style={[styles.thumb, value && styles.checkedThumb]} />
+    </View>
+  )
   return (
     <Touchable
       role="switch"
@@ -51,12 +57,20 @@ export const ToggleRow = ({ value, onChange, ...text }: ToggleRowProps): ReactEl
       accessibilityHint={text.description}
       onPress={() => onChange(!value)}
     >
-      <Row>
-        <RowText {...text} />
-        <View style={[styles.track, value && styles.checkedTrack]}>
-          <View style={[styles.thumb, value && styles.checkedThumb]} />
-        </View>
-      </Row>
+      {isNarrow ? (
+        <>
+          <SpreadRow>
+            <Emphasis color={text.color}>{text.label}</Emphasis>
+            {track}
+          </SpreadRow>
+          {text.description !== undefined && <Footnote>{text.description}</Footnote>}
+        </>
+      ) : (
+        <Row>
+          <RowText {...text} />
+          {track}
+        </Row>
+      )}
     </Touchable>
   )
 }

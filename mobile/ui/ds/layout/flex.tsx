@@ -25,8 +25,17 @@ export const EqualColumns = ({ children }: PropsWithChildren): ReactElement => (
   <Row>{Children.map(children, child => child && <Fill>{child}</Fill>)}</Row>
 )
 
+/** Its children grow to fill each line, and one that does not fit at its natural width starts the next. */
+export const WrappingColumns = ({ children }: PropsWithChildren): ReactElement => (
+  <Row gap="sm" style={styles.wrapping}>
+    {Children.map(children, child => child && <View style={styles.growing}>{child}</View>)}
+  </Row>
+)
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   spread: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
+  wrapping: { flexWrap: 'wrap' },
+  growing: { flexGrow: 1, maxWidth: '100%' },
   fill: { flex: 1, minWidth: 0 },
 })

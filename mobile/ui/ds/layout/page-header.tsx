@@ -8,18 +8,25 @@ import { RADII, SPACING } from '@/mobile/theme/tokens'
 
 import { IconButton } from '../buttons'
 import { Overline, Title } from '../typography'
-import { Row } from './flex'
+import { Row, SpreadRow } from './flex'
 
-export type PageHeaderProps = { title: string; subtitle: string; onBack?: () => void }
+export type PageHeaderProps = {
+  title: string
+  subtitle: string
+  onBack?: () => void
+  /** A link opposite Back. */
+  action?: ReactElement
+}
 
-export const PageHeader = ({ title, subtitle, onBack }: PageHeaderProps): ReactElement => {
+export const PageHeader = ({ title, subtitle, onBack, action }: PageHeaderProps): ReactElement => {
   const styles = useStyles()
   return (
     <View style={styles.header}>
       {onBack && (
-        <View style={styles.back}>
+        <SpreadRow style={styles.navigation}>
           <IconButton glyph={ArrowLeft} label={t`Back`} onPress={onBack} />
-        </View>
+          {action}
+        </SpreadRow>
       )}
       <Row gap="sm">
         <View style={styles.marker} />
@@ -32,6 +39,6 @@ export const PageHeader = ({ title, subtitle, onBack }: PageHeaderProps): ReactE
 
 const useStyles = createStyleHook(palette => ({
   header: { gap: 2, paddingBottom: SPACING.sm, borderBottomWidth: 1, borderBottomColor: palette.accent },
-  back: { alignSelf: 'flex-start', marginLeft: -SPACING.md, marginTop: -SPACING.md },
+  navigation: { marginLeft: -SPACING.md, marginRight: -SPACING.sm, marginTop: -SPACING.md },
   marker: { width: 3, height: 20, borderRadius: RADII.control, backgroundColor: palette.accent },
 }))

@@ -9,10 +9,10 @@ import { StyleSheet, View } from 'react-native'
 
 import { usePalette } from '@/mobile/theme/palette-context'
 import type { ColorToken } from '@/mobile/theme/palettes'
-import { RADII, SPACING } from '@/mobile/theme/tokens'
+import { MIN_TARGET_SIZE, RADII, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 
 import { IconButton, LinkButton } from '../buttons'
-import { Fill } from '../layout'
+import { Fill, useWindowClass } from '../layout'
 import { Emphasis, Footnote, Icon } from '../typography'
 import { useAnnouncement } from './use-announcement'
 
@@ -30,11 +30,15 @@ type BannerStyle = { role: 'alert' | 'status'; glyph: LucideIcon; iconColor: Col
 const createBanner = ({ role, glyph, iconColor, surfaceColor }: BannerStyle): Banner =>
   function Banner({ title, message, action, onDismiss }) {
     useAnnouncement([title, message].filter(Boolean).join('. '))
+    // In a narrow window, long words need the icon's width.
+    const hasIcon = useWindowClass() !== 'narrow'
     return (
       <View role={role} collapsable={false} style={[styles.banner, { backgroundColor: usePalette()[surfaceColor] }]}>
-        <View style={title !== undefined && styles.titleIcon}>
-          <Icon glyph={glyph} color={iconColor} />
-        </View>
+        {hasIcon && (
+          <View style={title !== undefined && styles.titleIcon}>
+            <Icon glyph={glyph} color={iconColor} />
+          </View>
+        )}
         <Fill>
           {title !== undefined && <Emphasis>{title}</Emphasis>}
           <Footnote color="text">{message}</Footnote>
@@ -77,7 +81,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: SPACING.md,
-    padding: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    // A banner of one line is as tall as a target.
+    paddingVertical: (MIN_TARGET_SIZE - TEXT_SIZES.small.lineHeight) / 2,
     borderRadius: RADII.card,
   },
   titleIcon: { paddingTop: 2 },

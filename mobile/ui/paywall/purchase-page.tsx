@@ -1,15 +1,18 @@
 import { t } from '@lingui/core/macro'
-import { useState, type ReactElement } from 'react'
+import { useState, type PropsWithChildren, type ReactElement } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
 
 import type { ProductId } from '@/mobile/domain/entitlement/entitlement'
-import { getProductTexts } from '@/mobile/text/product-text'
+import { describeCharge, getProductTexts } from '@/mobile/text/product-text'
 import { PendingPurchaseBanner } from '@/mobile/ui/components/billing/billing-banners'
 import { MutationError } from '@/mobile/ui/components/query-gate'
 import { useBillingStatus } from '@/mobile/ui/data/use-billing'
 import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
-import { Stack } from '@/mobile/ui/ds/layout'
+import { Page, Stack } from '@/mobile/ui/ds/layout'
 import { ErrorBanner, InfoBanner, Spinner } from '@/mobile/ui/ds/surfaces'
+import { Footnote } from '@/mobile/ui/ds/typography'
 
+import { LegalLinks } from './legal-links'
 import { ProductOption } from './product-option'
 import { useProducts } from './use-products'
 import { usePurchase, type PurchaseAttempt } from './use-purchase'
@@ -25,7 +28,10 @@ const PurchaseOutcome = ({ attempt }: { attempt: PurchaseAttempt }): ReactElemen
   return <MutationError error={attempt.error} />
 }
 
-export const PurchaseForm = ({ productIds }: { productIds: readonly ProductId[] }): ReactElement => {
+type PurchasePageProps = PropsWithChildren<{ productIds: readonly ProductId[]; terms: string }>
+
+/** `children`, the products and `terms` scroll. Buy stays in view, with its price and the last attempt's outcome. */
+export const PurchasePage = ({ productIds, terms, children }: PurchasePageProps): ReactElement => {
   const products = useProducts(productIds)
   const { attempt, dismissAttempt, buyProduct } = usePurchase()
   const { pendingProduct } = useBillingStatus()
@@ -35,6 +41,7 @@ export const PurchaseForm = ({ productIds }: { productIds: readonly ProductId[] 
   const productId = isBuying
     ? attempt.variables?.productId
     : (products.data?.find(({ id }) => id === selectedId) ?? products.data?.[0])?.id
+  const selectedProduct = products.data?.find(({ id }) => id === productId)
   // The App Store never reports a declined request, so waiting must not be the only option.
   const isWaiting = pendingProduct !== null && !arePricesRequested && !isBuying
 
@@ -47,19 +54,34 @@ export const PurchaseForm = ({ productIds }: { productIds: readonly ProductId[] 
     if (productId) buyProduct(productId)
   }
 
-  const outcome = attempt && <PurchaseOutcome attempt={attempt} />
-  if (isWaiting) {
-    return (
-      <>
-        <PendingPurchaseBanner productId={pendingProduct} />
-        {outcome}
-        <BorderedButton label={t`Show prices`} onPress={() => setPricesRequested(true)} />
-      </>
-    )
-  }
-  return (
+  const hasOutcome =
+    attempt && (attempt.status === 'error' || attempt.data === 'cancelled' || attempt.data === 'refused')
+  const footer = (
     <>
-      {pendingProduct && <PendingPurchaseBanner productId={pendingProduct} />}
+      {hasOutcome && (
+        <ScrollView tabIndex={0} style={styles.outcome}>
+          <PurchaseOutcome attempt={attempt} />
+        </ScrollView>
+      )}
+      {!isWaiting && selectedProduct && (
+        <Footnote isCentered color="text">
+          {describeCharge(selectedProduct.id, selectedProduct.formattedPrice)}
+        </Footnote>
+      )}
+      {isWaiting ? (
+        <BorderedButton label={t`Show prices`} onPress={() => setPricesRequested(true)} />
+      ) : (
+        <FilledButton
+          label={productId ? getProductTexts()[productId].buyLabel : t`Buy`}
+          isDisabled={!productId}
+          isBusy={isBuying}
+          onPress={buySelection}
+        />
+      )}
+    </>
+  )
+  const productList = (
+    <>
       {products.isPending && <Spinner label={t`Loading prices`} />}
       {products.isError && (
         <ErrorBanner
@@ -82,13 +104,20 @@ export const PurchaseForm = ({ productIds }: { productIds: readonly ProductId[] 
           ))}
         </Stack>
       )}
-      {outcome}
-      <FilledButton
-        label={productId ? getProductTexts()[productId].buyLabel : t`Buy`}
-        isDisabled={!productId}
-        isBusy={isBuying}
-        onPress={buySelection}
-      />
     </>
   )
+  return (
+    <Page footer={footer}>
+      {children}
+      {pendingProduct && <PendingPurchaseBanner productId={pendingProduct} />}
+      {!isWaiting && productList}
+      <Footnote>{terms}</Footnote>
+      <LegalLinks />
+    </Page>
+  )
 }
+
+const styles = StyleSheet.create({
+  // At a large text size, an unbounded message would leave the page no height.
+  outcome: { flexGrow: 0, maxHeight: 140 },
+})
