@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
   dismiss: { alignSelf: 'flex-start', margin: -SPACING.md },
   reminder: { flexWrap: 'wrap' },
   time: { flexGrow: 1, flexBasis: 200, marginLeft: -SPACING.sm },
-  confirmation: { flexGrow: 1, maxWidth: '100%' },
+  confirmation: { flexGrow: 4, maxWidth: '100%' },
 })

@@ -36,7 +36,7 @@ const createButton = (labelColor: ColorToken, getSurfaceStyle: (palette: Palette
       borderRadius: RADII.control,
       ...getSurfaceStyle(palette),
     },
-    condensedSurface: { padding: SPACING.xs },
+    condensedSurface: { paddingVertical: SPACING.xs },
     originalCase: { textTransform: 'none', letterSpacing: 0 },
   }))
   return function Button({ label, spokenLabel, onPress, isDisabled, isBusy, keepsCase, isCondensed }) {
@@ -65,7 +65,7 @@ const createButton = (labelColor: ColorToken, getSurfaceStyle: (palette: Palette
   }
 }
 
-const BLOCK_STYLE = { minHeight: 52, borderWidth: 1 }
+const BLOCK_STYLE = { minHeight: 52, borderWidth: 1, paddingHorizontal: SPACING.xs }
 
 export const FilledButton = createButton('onAccent', ({ accent }) => ({
   ...BLOCK_STYLE,
