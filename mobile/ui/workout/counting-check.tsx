@@ -10,7 +10,7 @@ import { useCheckOfferDismissal } from '@/mobile/ui/components/count-mode/counti
 import { useServices } from '@/mobile/ui/data/services-context'
 import { useSettings, useUpdateSettings } from '@/mobile/ui/data/use-settings'
 import { BorderedButton, FilledButton } from '@/mobile/ui/ds/buttons'
-import { EqualColumns, Page, PageHeader } from '@/mobile/ui/ds/layout'
+import { Page, PageHeader, WrappingColumns } from '@/mobile/ui/ds/layout'
 import { Card, ErrorBanner, IllustrationFrame, SegmentBar, SuccessBanner } from '@/mobile/ui/ds/surfaces'
 import { Footnote, HeroNumeral, Paragraph } from '@/mobile/ui/ds/typography'
 import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
@@ -79,10 +79,10 @@ const CheckAttempt = ({ mode, failedModes, onRetry, onDone, onCancel }: CheckAtt
   const footers = {
     passed: <FilledButton label={t`Done`} onPress={onDone} />,
     failed: (
-      <EqualColumns>
+      <WrappingColumns>
         <BorderedButton label={t`Try again`} onPress={() => onRetry(mode)} />
         <FilledButton label={getSuggestionLabel(suggestedMode)} onPress={() => onRetry(suggestedMode)} />
-      </EqualColumns>
+      </WrappingColumns>
     ),
   }
   return (
