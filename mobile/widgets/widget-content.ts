@@ -46,14 +46,14 @@ const describeCooldown = (isDone: boolean, cooldownEndsAt: number): StatusConten
     ? {
         ...createTodayStatus(
           t({ message: 'DONE', comment: 'Widget headline. At most 9 characters.' }),
-          t`Today is done. Next session ${weekday} at ${time}`,
+          t`Today is done. Next workout ${weekday} at ${time}`,
           detail
         ),
         isDone,
       }
     : createTodayStatus(
         t({ message: 'REST DAY', comment: 'Widget headline. At most 9 characters.' }),
-        t`Rest day. Next session ${weekday} at ${time}`,
+        t`Rest day. Next workout ${weekday} at ${time}`,
         detail
       )
 }
@@ -64,7 +64,7 @@ const describeStatus = ({ status, cooldownEndsAt, startsAt }: WidgetEntry): Stat
     .with('ready', () =>
       createTodayStatus(
         t({ message: 'READY', comment: 'Widget headline. At most 9 characters.' }),
-        t`Your session is ready`,
+        t`Your workout is ready`,
         t({ message: 'Time for sit-ups', comment: 'Widget caption. At most 20 characters.' })
       )
     )

@@ -68,10 +68,10 @@ describe.each([
   ['stand-in', createFakeHarness],
 ])('WidgetPublisher contract: %s', (_name, createHarness) => {
   it.each([
-    ['2027-01-10T18:00', /Today is done\. Next session Monday at 6:00\sPM\. Streak, 3 weeks\. This week, 1,240 reps/],
+    ['2027-01-10T18:00', /Today is done\. Next workout Monday at 6:00\sPM\. Streak, 3 weeks\. This week, 1,240 reps/],
     ['2027-01-11T00:00', /Rest day\. .* Streak, 3 weeks\. This week, 0 reps, 0 of 3 sessions/],
-    ['2027-01-11T18:00', /Your session is ready\. Streak, 3 weeks/],
-    ['2027-01-18T00:00', /Your session is ready\. Streak, 0 weeks/],
+    ['2027-01-11T18:00', /Your workout is ready\. Streak, 3 weeks/],
+    ['2027-01-18T00:00', /Your workout is ready\. Streak, 0 weeks/],
   ])('shows the entry for %s', async (time, expectedLabel) => {
     const { publisher, getLabel } = createHarness()
     await publisher.publishSnapshot(DONE_SNAPSHOT)

@@ -81,7 +81,7 @@ describe.each([{ isDev: false }, { isDev: true }])('TodayWidget with isDev $isDe
     const root = await renderEntry(-1, { widgetFamily: 'systemSmall' })
     expect(findModifier(root, 'widgetURL')).toMatchObject({ url: 'upfold://today' })
     expect(findModifier(root, 'accessibilityLabel')).toMatchObject({
-      label: 'Upfold. Your session is ready. Streak, 0 weeks.',
+      label: 'Upfold. Your workout is ready. Streak, 0 weeks.',
     })
   })
 
