@@ -10,4 +10,4 @@ export const getCountingLanguageName = (): string => getLanguageName(getActiveLo
 export const getActiveCommandWords = (): ReturnType<typeof getCommandWords> =>
   getCommandWords(getActiveLocale().countingLanguage)
 
-export const formatRecognizedText = (recognizedText: string): string => t`Heard “${{ heardText: recognizedText }}”`
+export const formatRecognizedText = (recognizedText: string): string => t`Heard “${recognizedText}”`

@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock'
 import type { ReactElement } from 'react'
 
 import type { Session } from '@/mobile/domain/session/session'
+import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { describeReadyTime } from '@/mobile/text/cooldown-text'
 import { formatColumnRange, getColumnName } from '@/mobile/text/plan-text'
 import { AccessNote } from '@/mobile/ui/components/billing/access-note'
@@ -43,7 +44,7 @@ type NextWorkoutCardProps = { session: Session; hasOffer: boolean }
 
 export const NextWorkoutCard = ({ session, hasOffer }: NextWorkoutCardProps): ReactElement | null => {
   const { plan } = useToday()
-  const hasPlacement = session.kind === 'initialTest' && plan.phase === 'training' && !plan.isFitted
+  const hasPlacement = getKindRules(session).testEffect === 'place' && plan.phase === 'training' && !plan.isFitted
   if (hasOffer && !hasPlacement) return null
   return (
     <Card>

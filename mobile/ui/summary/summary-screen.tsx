@@ -49,7 +49,7 @@ const SummaryContent = ({ report, offer, question }: SummaryContentProps): React
               {isTest && getTotalReps(session) < bestSetReps && (
                 <Paragraph>{t`Your best set is still ${bestSetReps}.`}</Paragraph>
               )}
-              <NextMilestone bestSetReps={bestSetReps} isFirst={session.kind === 'initialTest'} />
+              <NextMilestone bestSetReps={bestSetReps} isFirst={getKindRules(session).testEffect === 'place'} />
             </View>
             {isTest && <ForecastFigures forecast={forecast} />}
           </Stack>
@@ -82,7 +82,7 @@ export const SummaryScreen = ({ route, navigation }: RootScreenProps<'Summary'>)
       <QueryGate query={query}>
         {report => <SummaryContent report={report} offer={dueOffer} question={question} />}
       </QueryGate>
-      {session?.kind === 'weekEndTest' && (
+      {session && getKindRules(session).testEffect === 'adjust' && (
         <LinkButton
           label={t`Test again`}
           onPress={() => navigation.navigate('TestBriefing', { kind: 'weekEndTest' })}

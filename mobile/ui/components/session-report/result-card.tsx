@@ -93,7 +93,7 @@ const SingleSetResult = ({ report }: ReportProps): ReactElement => {
   const { session, highlights } = report
   const record = highlights.find(({ type }) => type === 'bestSet')
   const recordText = record && describeHighlight(record)
-  const isPlacement = session.kind === 'initialTest' && session.status === 'completed'
+  const isPlacement = getKindRules(session).testEffect === 'place' && session.status === 'completed'
   const status = getSessionStatus(session)
   return (
     <Stack gap="xs">
