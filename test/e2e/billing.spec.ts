@@ -134,7 +134,8 @@ test('a subscriber who deletes all data offline and restores a backup gets Pro b
   await openTab(page, 'Today')
   await pressButton(page, 'Start')
   await expectText(page, 'Prices unavailable')
-  await setBillingMode(page, 'success')
+  // Reconnecting before the press would let a pending refetch restore Pro by itself.
+  await page.evaluate(() => addEventListener('pointerdown', () => window.upfoldDev.services.billing.setMode('success')))
   await pressButton(page, 'Retry')
   await expectHeading(page, 'Set 1 of 5')
   expect(await page.evaluate(() => window.upfoldDev.services.billing.getPurchaseCallCount())).toBe(0)
