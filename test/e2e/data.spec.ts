@@ -134,9 +134,9 @@ test.describe('in German', () => {
 
   test('dates, times and numbers follow the locale', async ({ page }) => {
     await openScenario(page, 'done')
-    await expectText(page, /opens Freitag at 17:5\d\./)
+    await expectText(page, /Freitag ab 17:5\d /)
     await openTab(page, 'Progress')
-    await expectImage(page, 'Donnerstag, 88 reps')
-    await expectImage(page, '1.000 total reps, locked, 88 of 1.000')
+    await expectImage(page, 'Donnerstag, 88 Reps')
+    await expectImage(page, '1.000 Reps gesamt, gesperrt, 88 von 1.000')
   })
 })

@@ -31,7 +31,9 @@ const returnHome = page =>
     const controls = await listControls(page)
     const [exitControl] = EXIT_PATTERNS.flatMap(pattern => controls.filter(({ label }) => pattern.test(label)))
     if (exitControl) await pressControl(page, exitControl)
-    await expect(page.getByRole('heading', { level: 1 })).toHaveText(/^(Today|200 sit-ups in a row)$/, { timeout: 500 })
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(/^(Today|200 sit-ups\sin a row)$/, {
+      timeout: 500,
+    })
   }).toPass({ intervals: [100], timeout: 60_000 })
 
 const stepArbitrary = fc.record({
