@@ -135,7 +135,7 @@ test.describe('in German', () => {
   test('dates, times and numbers follow the locale', async ({ page }) => {
     await openScenario(page, 'done')
     await expectText(page, /Freitag ab 17:5\d /)
-    await openTab(page, 'Progress')
+    await openTab(page, 'Erfolge')
     await expectImage(page, 'Donnerstag, 88 Reps')
     await expectImage(page, '1.000 Reps gesamt, gesperrt, 88 von 1.000')
   })
