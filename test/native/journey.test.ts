@@ -107,7 +107,7 @@ test('a corrected session stays one workout in the health store', async () => {
 
 test('a workout that is unmounted and mounted again still saves a rep, with the screen kept on', async () => {
   jest.setSystemTime(Date.now() + 25 * 3_600_000)
-  await advanceTime(2000)
+  await advanceTime(4000)
   await pressButton('Start')
   await tapReps(3)
   expect(screen.UNSAFE_getAllByType('RNSScreen').at(-1).props.gestureEnabled).toBe(false)

@@ -16,10 +16,15 @@ export type PeriodState = {
 
 export const usePeriodReport = (): PeriodState => {
   const [selection, setSelection] = useState<PeriodSelection>({ type: 'week', periodsAgo: 0 })
-  const query = useQuery({
-    ...useApi().progress.getPeriod.queryOptions(selection),
-    placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+  const { getPeriod } = useApi().progress
+  const subscribed = useIsFocused()
+  const query = useQuery({ ...getPeriod.queryOptions(selection), placeholderData: keepPreviousData, subscribed })
+  // Only this period's cost grows with the history, so it is prefetched after the selected one.
+  useQuery({
+    ...getPeriod.queryOptions({ type: 'allTime', periodsAgo: 0 }),
+    enabled: query.isSuccess && !query.isFetching,
+    notifyOnChangeProps: [],
+    subscribed,
   })
   return { selection, setSelection, query }
 }

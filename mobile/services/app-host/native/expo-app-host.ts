@@ -7,7 +7,8 @@ import { Linking } from 'react-native'
 import { runBestEffort } from '../../best-effort'
 import type { AppHost } from '../app-host'
 
-const IDLE_DELAY_MS = 1500
+/** Longer than the usual interval between two presses, such as opening a dialog and confirming it. */
+const IDLE_DELAY_MS = 3000
 
 const version = Constants.expoConfig?.version
 if (version === undefined) throw new Error('The embedded app config has no `version`')
