@@ -1,4 +1,4 @@
-import { and, desc, sql, type SQL } from 'drizzle-orm'
+import { and, desc, sql } from 'drizzle-orm'
 
 import type { FirstAttainment } from '@/mobile/domain/progress/record-chain'
 import type { LocalDate, MonthKey } from '@/mobile/domain/time/local-date'
@@ -7,6 +7,7 @@ import type { Transaction } from './database'
 import { buildJsonObject } from './json-rows'
 import { IS_COMPLETED, sessions } from './schema'
 import type { SessionRow } from './session-rows'
+import { hasDatePrefix } from './sql-fragments'
 
 const ENTRY_COLUMNS = {
   id: sessions.id,
@@ -24,9 +25,6 @@ const ENTRY_COLUMNS = {
 
 export type HistoryEntry = Pick<SessionRow, keyof typeof ENTRY_COLUMNS>
 export type HistoryCursor = Pick<SessionRow, 'localDate' | 'startedAt' | 'sequence'>
-
-/** "~" sorts after every character of a date. */
-const hasDatePrefix = (prefix: string | SQL): SQL => sql`local_date between ${prefix} and ${prefix} || '~'`
 
 /** The newest `limit` entries before `cursor`. Keyset paging keeps the cost independent of the history's length. */
 export const listHistoryEntries = async (

@@ -5,16 +5,15 @@ import { getColumnDays, pickPosition } from '@/mobile/domain/plan/plan'
 import { getTestId, type PlanChoice } from '@/mobile/domain/plan/plan-choice'
 import { RECENT_ACTIVITY_COUNT } from '@/mobile/domain/plan/plan.events'
 import type { PassedDay } from '@/mobile/domain/plan/timeline'
-import type { Session } from '@/mobile/domain/session/session'
 
 import { listChoices } from './choice.dao'
 import type { Transaction } from './database'
 import { HAS_GOAL_SET, IS_COUNTED_RESULT, IS_PASSED, IS_PASSED_DAY } from './schema'
 import { listNewestSessions } from './session.dao'
+import { buildUnionAll, RESULT_TYPES } from './sql-fragments'
 
 /** A later pass does not supersede these. */
 const LASTING_CHOICE_TYPES: PlanChoice['type'][] = ['placement', 'reset', 'maintain', 'baseline']
-const RESULT_TYPES: Session['type'][] = ['plan', 'test', 'extra']
 /** Bounds the work for a trainee who goes on for years without a pass, for example with extra sets alone. */
 const MAX_RESULTS_PER_TYPE = 60
 
@@ -56,11 +55,7 @@ export const getPlanHistory = async (transaction: Transaction, excludedSequence 
     from json_each(${JSON.stringify([0, ...lastingSequences])})`
   const testsOfChoices = sql`
     select sequence from sessions where id in (select value from json_each(${JSON.stringify(choices.map(getTestId))}))`
-  const subqueries = [newestDayPass, ...recentResults, firstGoalSets, testsOfChoices]
-  const sequences = sql.join(
-    subqueries.map(subquery => sql`select * from (${subquery})`),
-    sql` union all `
-  )
+  const sequences = buildUnionAll([newestDayPass, ...recentResults, firstGoalSets, testsOfChoices])
   return { choices, sessions: await listNewestSessions(transaction, sql`sequence in (${sequences})`) }
 }
 

@@ -7,6 +7,7 @@ import type { LocalDate } from '@/mobile/domain/time/local-date'
 
 import type { Transaction } from './database'
 import { IS_COMPLETED, IS_COMPLETED_PLAN, sessions } from './schema'
+import { hasDatePrefix } from './sql-fragments'
 
 // Reps and the best set include every stored rep; the counts include completed sessions only.
 const TOTALS_COLUMNS = {
@@ -52,9 +53,9 @@ export const countPlanSessions = (transaction: Transaction): Promise<number> =>
 export const listBucketReps = async (transaction: Transaction, period: Period): Promise<DatedReps[]> => {
   const keyLength = BUCKET_KEY_LENGTHS[period.bucketUnit]
   const bucketKeys = period.bucketStartDates.map(date => date.slice(0, keyLength))
-  // One index range for each bucket, which needs no sort. "~" sorts after every character of a date.
+  // One index range for each bucket, which needs no sort.
   const rows = await transaction.values<[number]>(sql`
-    select (select coalesce(sum(total_reps), 0) from sessions where local_date between value and value || '~')
+    select (select coalesce(sum(total_reps), 0) from sessions where ${hasDatePrefix(sql`value`)})
     from json_each(${JSON.stringify(bucketKeys)}) order by key`)
   return period.bucketStartDates.map((date, index) => ({ date, reps: getElementAt(rows, index)[0] }))
 }
