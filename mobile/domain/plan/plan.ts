@@ -45,7 +45,9 @@ export const getDayIndex = ({ week, day }: Position): number => (week - 1) * DAY
 export const isSamePosition = (first: Position, second: Position): boolean =>
   first.column === second.column && getDayIndex(first) === getDayIndex(second)
 
-export const getColumnDays = (column: number): PlanDay[] => planDays.filter(planDay => planDay.column === column)
+const DAYS_BY_COLUMN = COLUMNS.map(column => planDays.filter(planDay => planDay.column === column))
+
+export const getColumnDays = (column: number): readonly PlanDay[] => DAYS_BY_COLUMN[column - 1] ?? []
 
 export const getTableSets = (position: Position, isMaintenance = false): readonly number[] =>
   isMaintenance ? MAINTENANCE_SETS : getElementAt(getColumnDays(position.column), getDayIndex(position)).sets
