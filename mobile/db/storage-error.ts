@@ -1,4 +1,4 @@
-import { AppError, findAppError, type ErrorCode } from '@/mobile/domain/app-error'
+import { AppError, getErrorCode, type ErrorCode } from '@/mobile/domain/app-error'
 
 // expo-sqlite reports SQLite's result only as text.
 const ERROR_PATTERNS: [ErrorCode, RegExp][] = [
@@ -11,7 +11,7 @@ export const throwStorageError = (cause: unknown): never => {
   throw new AppError(code, `SQLite call failed with "${code}"`, { cause })
 }
 
-export const isCorruptionError = (error: unknown): boolean => findAppError(error)?.code === 'databaseCorrupt'
+export const isCorruptionError = (error: unknown): boolean => getErrorCode(error) === 'databaseCorrupt'
 
 /** A rejection handler that turns `databaseCorrupt` into null, and rethrows any other error. */
 export const ignoreCorruption = (error: unknown): null => {

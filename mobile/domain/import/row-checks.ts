@@ -13,8 +13,8 @@ export const isSetCountUnclear = (rows: SourceRow[], { columns }: Table, layout:
     const setCountIndex = layout.setCountIndexes.get(index)
     if (setCountIndex === undefined) return false
     if (columns[setCountIndex]?.movement !== movement) return true
-    const sitUpRows = rows.filter(row => row.exercise?.match !== 'none' && Number(getCell(row, setCountIndex)) > 0)
     const getSetCount = (row: SourceRow): number => Number(getCell(row, setCountIndex))
+    const sitUpRows = rows.filter(row => row.exercise?.match !== 'none' && getSetCount(row) > 0)
     const successorCount = sitUpRows.filter((row, rowIndex) => {
       const previous = sitUpRows[rowIndex - 1]
       const isSameGroup = previous?.dateCell === row.dateCell && previous.exercise === row.exercise

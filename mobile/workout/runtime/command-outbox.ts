@@ -1,5 +1,5 @@
 import type { ApiClient } from '@/mobile/api/open-api'
-import { findAppError, type ErrorCode } from '@/mobile/domain/app-error'
+import { getErrorCode, type ErrorCode } from '@/mobile/domain/app-error'
 import { getSetReps, type Session } from '@/mobile/domain/session/session'
 
 import type { DeviceEvent, Write } from './messages'
@@ -7,7 +7,7 @@ import { runAfterFrame } from './run-after-frame'
 
 const RETRY_DELAY_MS = 2000
 
-const PERMANENT_ERROR_CODES: (ErrorCode | undefined)[] = ['sessionNotFound', 'invalidInput']
+const PERMANENT_ERROR_CODES: ErrorCode[] = ['sessionNotFound', 'invalidInput']
 
 type CommandOutbox = {
   enqueueWrite: (write: Write) => void
@@ -50,7 +50,7 @@ export const createCommandOutbox = (client: ApiClient, sendEvent: (event: Device
       const storedSession = await client.workout.getSession.query({ sessionId })
       if (serializeResult(storedSession) === serializeResult(expectedSession)) permanentError = null
     } catch (error) {
-      if (!PERMANENT_ERROR_CODES.includes(findAppError(error)?.code)) throw error
+      if (!PERMANENT_ERROR_CODES.includes(getErrorCode(error))) throw error
       permanentError = error
     }
   }
