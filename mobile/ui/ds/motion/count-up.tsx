@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native'
 import { DURATIONS_MS, SPACING } from '@/mobile/theme/tokens'
 
 import { useReducedMotion } from '../layout'
-import { HeroNumeral, type StyledText, type StyledTextProps } from '../typography'
+import { HeroNumeral, type StyledTextProps } from '../typography'
 import { createTiming, useAnimatedValue } from './animated-values'
 
-type DigitsProps = { value: number; initialValue: number; formatValue: (value: number) => string }
+type DigitsProps = { value: number; initialValue: number; onEnd: () => void }
 
 /** A component of its own, so that a step renders only a string and schedules no layout check. */
-const RunningDigits = ({ value, initialValue, formatValue, onEnd }: DigitsProps & { onEnd: () => void }): string => {
+const RunningDigits = ({ value, initialValue, onEnd }: DigitsProps): string => {
   const animatedValue = useAnimatedValue(initialValue)
   const [shownValue, setShownValue] = useState(initialValue)
   const showStep = useEffectEvent((stepValue: number) => (stepValue === value ? onEnd() : setShownValue(stepValue)))
@@ -23,36 +23,28 @@ const RunningDigits = ({ value, initialValue, formatValue, onEnd }: DigitsProps 
       animation.stop()
     }
   }, [animatedValue, value])
-  return formatValue(shownValue)
+  return String(shownValue)
 }
 
-type CountUpProps = Partial<DigitsProps> &
-  Pick<StyledTextProps, 'color' | 'isCentered' | 'style'> & { value: number; textComponent?: StyledText }
+type CountUpProps = Pick<StyledTextProps, 'color'> & { value: number; initialValue?: number }
 
 /**
  * Counts from `initialValue` to the integer `value` when it mounts. The final text is there from the start, transparent:
  * it fixes the layout, and a screen reader finds only that.
  */
-export const CountUp = ({
-  value,
-  initialValue = 0,
-  formatValue = String,
-  textComponent: TextComponent = HeroNumeral,
-  style,
-  ...textProps
-}: CountUpProps): ReactElement => {
+export const CountUp = ({ value, initialValue = 0, color }: CountUpProps): ReactElement => {
   const isMotionReduced = useReducedMotion()
   const [isCounting, setIsCounting] = useState(!isMotionReduced && value !== initialValue)
   return (
     <View style={styles.container}>
-      <TextComponent {...textProps} style={[style, isCounting && styles.transparent]}>
-        {formatValue(value)}
-      </TextComponent>
+      <HeroNumeral color={color} style={isCounting && styles.transparent}>
+        {value}
+      </HeroNumeral>
       {isCounting && (
-        <View aria-hidden style={[styles.overlay, textProps.isCentered && styles.centeredOverlay]}>
-          <TextComponent {...textProps} style={style}>
-            <RunningDigits {...{ value, initialValue, formatValue }} onEnd={() => setIsCounting(false)} />
-          </TextComponent>
+        <View aria-hidden style={styles.overlay}>
+          <HeroNumeral color={color}>
+            <RunningDigits value={value} initialValue={initialValue} onEnd={() => setIsCounting(false)} />
+          </HeroNumeral>
         </View>
       )}
     </View>
@@ -64,5 +56,4 @@ const styles = StyleSheet.create({
   transparent: { color: 'transparent' },
   // Digits differ in width, so an intermediate value can be wider than the final one.
   overlay: { position: 'absolute', top: 0, left: 0, right: -SPACING.page, pointerEvents: 'none' },
-  centeredOverlay: { left: -SPACING.page },
 })

@@ -48,7 +48,7 @@ export const FillBar = ({
   return <BarTrack fraction={animatedFraction} {...styleProps} />
 }
 
-export const ProgressBar = ({ fraction, initialFraction, label }: FractionProps & { label: string }): ReactElement => (
+export const ProgressBar = ({ fraction, label }: { fraction: number; label: string }): ReactElement => (
   <View
     accessible
     role="progressbar"
@@ -57,7 +57,7 @@ export const ProgressBar = ({ fraction, initialFraction, label }: FractionProps 
     aria-valuemax={100}
     aria-valuenow={Math.floor(fraction * 100)}
   >
-    <FillBar fraction={fraction} initialFraction={initialFraction} height={10} />
+    <FillBar fraction={fraction} height={10} />
   </View>
 )
 

@@ -3,22 +3,14 @@ import type { ReactElement } from 'react'
 import { Fill, Row } from '../layout'
 import { FillBar } from './progress-bar'
 
-type SegmentBarProps = { segmentCount: number; filledCount: number; initialFilledCount?: number }
+type SegmentBarProps = { segmentCount: number; filledCount: number }
 
-/** Decorative: the text beside it gives the same figures. Segments after `initialFilledCount` fill when it mounts. */
-export const SegmentBar = ({
-  segmentCount,
-  filledCount,
-  initialFilledCount = filledCount,
-}: SegmentBarProps): ReactElement => (
+/** Decorative: the text beside it gives the same figures. */
+export const SegmentBar = ({ segmentCount, filledCount }: SegmentBarProps): ReactElement => (
   <Row gap="xs">
     {Array.from({ length: segmentCount }, (_, index) => (
       <Fill key={index}>
-        <FillBar
-          fraction={Number(index < filledCount)}
-          initialFraction={Number(index < initialFilledCount)}
-          height={8}
-        />
+        <FillBar fraction={Number(index < filledCount)} height={8} />
       </Fill>
     ))}
   </Row>

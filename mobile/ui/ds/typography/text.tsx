@@ -14,7 +14,7 @@ export type StyledTextProps = TextProps & {
   /** For text of 22 px or more, whose words would outgrow a small screen at the system's largest text sizes. */
   isScaleCapped?: boolean
 }
-export type StyledText = (props: StyledTextProps) => ReactElement
+type StyledText = (props: StyledTextProps) => ReactElement
 
 const CAPPED_SCALE_PROPS = { maxFontSizeMultiplier: CAPPED_FONT_SCALE, testID: 'scale-capped-text' }
 
