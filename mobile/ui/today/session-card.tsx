@@ -32,7 +32,7 @@ const StartCard = ({ today }: { today: TodayOverview }): ReactElement => {
   return (
     <Card>
       <NextSets isDue />
-      {today.failureCount > 0 && !today.offer && (
+      {today.plan.failureCount > 0 && !today.offer && (
         <Footnote>{t`Same day again. Repeating a day is a normal part of the plan.`}</Footnote>
       )}
       <Row gap="sm" style={styles.actions}>
