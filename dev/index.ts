@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo'
 import { createApp } from '@/mobile/app'
 
 import { BareButtonPage } from './bare-button-page'
+import { emulatePhoneInput } from './browser-input'
 import { createDevEnvironment } from './dev-environment'
 import { showOpenFailurePage } from './open-failure-page'
 import { mountDevPanel } from './panel/dev-panel'
@@ -12,6 +13,7 @@ const startApp = async (): Promise<void> => {
   const url = new URL(location.href)
   if (url.searchParams.has('bare-button')) return registerRootComponent(BareButtonPage)
 
+  emulatePhoneInput()
   const environment = createDevEnvironment()
   // The end-to-end tests and the benchmarks drive the stand-ins through this global.
   window.upfoldDev = environment

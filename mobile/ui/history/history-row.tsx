@@ -76,6 +76,5 @@ const useStyles = createStyleHook(palette => ({
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.card,
-    userSelect: 'none',
   },
 }))

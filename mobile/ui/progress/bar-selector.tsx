@@ -48,5 +48,5 @@ export const BarSelector = ({ labels, onSelect }: BarSelectorProps): ReactElemen
 
 const styles = StyleSheet.create({
   slots: { flexDirection: 'row' },
-  slot: { flex: 1, cursor: 'pointer', userSelect: 'none' },
+  slot: { flex: 1, cursor: 'pointer' },
 })

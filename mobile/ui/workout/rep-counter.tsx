@@ -155,7 +155,7 @@ export const RepCounter = (): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  counter: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  counter: { flex: 1 },
   content: { flex: 1, paddingHorizontal: SPACING.xl },
   flash: {
     position: 'absolute',

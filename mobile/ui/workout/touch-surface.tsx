@@ -1,11 +1,8 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react'
-import { Pressable, StyleSheet, View, type GestureResponderEvent, type PressableProps } from 'react-native'
+import { Pressable, StyleSheet, View, type PressableProps } from 'react-native'
 
 import { useServices } from '@/mobile/ui/data/services-context'
 import { usePressGuard } from '@/mobile/ui/ds/press-guard'
-
-/** A mouse or a touch also ends in a click, which must not count as an activation. The declarations omit `onClick`. */
-const CLICK_BLOCKER = { onClick: (event: GestureResponderEvent) => event.stopPropagation() }
 
 type TouchSurfaceProps = PropsWithChildren<Pick<PressableProps, 'aria-label' | 'style' | 'testID'>> & {
   onActivate: () => void
@@ -41,7 +38,6 @@ export const TouchSurface = ({
       <View
         onStartShouldSetResponder={() => true}
         onResponderStart={activatesOnTouchDown ? handleActivation : undefined}
-        {...CLICK_BLOCKER}
         style={styles.surface}
       >
         {children}
@@ -50,4 +46,4 @@ export const TouchSurface = ({
   )
 }
 
-const styles = StyleSheet.create({ surface: { flexGrow: 1, flexShrink: 1, userSelect: 'none' } })
+const styles = StyleSheet.create({ surface: { flexGrow: 1, flexShrink: 1 } })

@@ -60,7 +60,7 @@ export const Pager = ({ pageIndex, onPageChange, children }: PagerProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  viewport: { flexGrow: 1, marginHorizontal: -SPACING.xl, overflow: 'hidden', userSelect: 'none' },
+  viewport: { flexGrow: 1, marginHorizontal: -SPACING.xl, overflow: 'hidden' },
   track: { flexGrow: 1, flexDirection: 'row' },
   page: { width: '100%', paddingHorizontal: SPACING.xl },
 })

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react'
-import { Animated, Easing, Platform } from 'react-native'
+import { Animated, Easing } from 'react-native'
 
 import { DURATIONS_MS } from '@/mobile/theme/tokens'
 
@@ -10,7 +10,7 @@ type TimingOptions = Partial<Pick<Animated.TimingAnimationConfig, 'duration' | '
 export const useAnimatedValue = (initialValue: number): Animated.Value =>
   useState(() => new Animated.Value(initialValue))[0]
 
-/** Eases out. A phone runs it on the native driver, which animates only transforms and opacity. */
+/** Eases out, by default on the native driver, which animates only transforms and opacity. */
 export const createTiming = (
   value: Animated.Value,
   toValue: number,
@@ -21,7 +21,7 @@ export const createTiming = (
     duration,
     easing: Easing.out(Easing.cubic),
     isInteraction: false,
-    useNativeDriver: Platform.OS !== 'web',
+    useNativeDriver: true,
     ...options,
   })
 

@@ -1,6 +1,6 @@
 import type { Bounds } from './guard-registry'
 
-/** The part of the DOM that both React Native's host views and a browser's elements implement. */
+/** The layout properties of React Native's DOM node API, which every host view has. */
 export type LayoutElement = Record<
   'offsetLeft' | 'offsetTop' | 'offsetWidth' | 'offsetHeight' | 'scrollTop' | 'scrollHeight' | 'clientHeight',
   number

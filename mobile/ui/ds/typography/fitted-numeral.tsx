@@ -43,6 +43,5 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.display,
     fontVariant: ['tabular-nums'],
     textAlign: 'center',
-    userSelect: 'none',
   },
 })
