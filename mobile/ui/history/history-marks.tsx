@@ -14,9 +14,12 @@ export const getHistoryMarks = (): Record<HistoryMark, { glyph: LucideIcon; labe
   test: { glyph: Gauge, label: t({ message: 'Test', comment: 'Noun: one set of as many reps as possible.' }) },
 })
 
-export const LabeledMark = ({ mark }: { mark: HistoryMark }): ReactElement => (
-  <Row gap="xs">
-    <Icon glyph={getHistoryMarks()[mark].glyph} color="accentText" size={14} />
-    <Overline color="accentText">{getHistoryMarks()[mark].label}</Overline>
-  </Row>
-)
+export const LabeledMark = ({ mark }: { mark: HistoryMark }): ReactElement => {
+  const { glyph, label } = getHistoryMarks()[mark]
+  return (
+    <Row gap="xs">
+      <Icon glyph={glyph} color="accentText" size={14} />
+      <Overline color="accentText">{label}</Overline>
+    </Row>
+  )
+}

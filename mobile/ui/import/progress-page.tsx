@@ -15,13 +15,16 @@ const getTaskTexts = (): Record<TaskProgress['task'], { label: string; note: str
   },
 })
 
-export const ProgressPage = ({ task, fraction, onBack }: TaskProgress & { onBack?: () => void }): ReactElement => (
-  <Page>
-    <PageHeader title={t`Import history`} subtitle={getTaskTexts()[task].label} onBack={onBack} />
-    <Card>
-      <HeroNumeral aria-hidden>{Math.floor(fraction * 100)}%</HeroNumeral>
-      <ProgressBar fraction={fraction} label={getTaskTexts()[task].label} />
-      <Footnote>{getTaskTexts()[task].note}</Footnote>
-    </Card>
-  </Page>
-)
+export const ProgressPage = ({ task, fraction, onBack }: TaskProgress & { onBack?: () => void }): ReactElement => {
+  const { label, note } = getTaskTexts()[task]
+  return (
+    <Page>
+      <PageHeader title={t`Import history`} subtitle={label} onBack={onBack} />
+      <Card>
+        <HeroNumeral aria-hidden>{Math.floor(fraction * 100)}%</HeroNumeral>
+        <ProgressBar fraction={fraction} label={label} />
+        <Footnote>{note}</Footnote>
+      </Card>
+    </Page>
+  )
+}

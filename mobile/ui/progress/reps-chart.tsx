@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactElement } from 'react'
+import { Fragment, useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Rect } from 'react-native-svg'
 
@@ -106,6 +106,7 @@ export const RepsChart = ({ report }: { report: PeriodReport }): ReactElement =>
   const selectedBucket = selectedIndex === null ? undefined : buckets[selectedIndex]
   const maxReps = Math.max(1, ...buckets.map(({ reps }) => reps))
   const peakIndex = buckets.findIndex(({ reps }) => reps === maxReps)
+  const barLabels = useMemo(() => report.buckets.map(bucket => describeBucket(report, bucket)), [report])
   return (
     <Stack gap="sm">
       <Footnote
@@ -123,7 +124,7 @@ export const RepsChart = ({ report }: { report: PeriodReport }): ReactElement =>
             selectedIndex={selectedIndex}
           />
         </FadeIn>
-        <BarSelector labels={buckets.map(bucket => describeBucket(report, bucket))} onSelect={setSelectedIndex} />
+        <BarSelector labels={barLabels} onSelect={setSelectedIndex} />
       </View>
     </Stack>
   )

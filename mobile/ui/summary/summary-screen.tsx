@@ -36,7 +36,7 @@ const SummaryContent = ({ report, offer, question }: SummaryContentProps): React
   const { session, highlights } = report
   const { plan, bestSetReps, forecast } = useToday()
   const { displayName } = useServices().healthStore
-  const { isTest } = getKindRules(session)
+  const { isTest, testEffect } = getKindRules(session)
   const showsNextMilestone = forecast.status !== 'goalReached' && (isTest || highlights[0]?.type === 'bestSet')
   // An answered effort question stays, so that the answer can be changed.
   const hasEffortQuestion = question === 'effort' || (session.effort !== null && canRateEffort(session, plan))
@@ -49,7 +49,7 @@ const SummaryContent = ({ report, offer, question }: SummaryContentProps): React
               {isTest && getTotalReps(session) < bestSetReps && (
                 <Paragraph>{t`Your best set is still ${bestSetReps}.`}</Paragraph>
               )}
-              <NextMilestone bestSetReps={bestSetReps} isFirst={getKindRules(session).testEffect === 'place'} />
+              <NextMilestone bestSetReps={bestSetReps} isFirst={testEffect === 'place'} />
             </View>
             {isTest && <ForecastFigures forecast={forecast} />}
           </Stack>

@@ -50,7 +50,9 @@ const CheckNotice = ({ outcome, problem, countingFailure }: CheckState): ReactEl
     const message = problem ? describeProblem(problem) : t`Upfold didn’t count all three reps.`
     return <ErrorBanner title={t`That didn’t work`} message={message} />
   }
-  return problem && <CountingBanner title={getProblemText(problem).title} message={getProblemText(problem).advice} />
+  if (!problem) return null
+  const { title, advice } = getProblemText(problem)
+  return <CountingBanner title={title} message={advice} />
 }
 
 const describeSource = ({ mode, source }: CheckState): string => {

@@ -24,10 +24,11 @@ const UndoButton = (): ReactElement => {
 
 const FinishButton = (): ReactElement => {
   const { sendEvent } = useWorkout()
+  const isTest = useWorkoutState(({ session }) => getKindRules(session).isTest)
   return (
     <FilledButton
       isCondensed
-      label={useWorkoutState(({ session }) => (getKindRules(session).isTest ? t`Finish test` : t`Finish set`))}
+      label={isTest ? t`Finish test` : t`Finish set`}
       isBusy={useWorkoutState(({ session }) => session.status !== 'inProgress')}
       onPress={() => sendEvent({ type: 'FinishPressed' })}
     />

@@ -76,11 +76,12 @@ const HandsFreeNotice = ({ mode }: { mode: HandsFreeMode }): ReactElement | null
     )
   }
   if (problem) {
+    const { title, advice } = getProblemText(problem)
     const chooseTap = (): void => sendEvent({ type: 'CountModeChosen', countMode: 'tap' })
     return (
       <CountingBanner
-        title={getProblemText(problem).title}
-        message={getProblemText(problem).advice}
+        title={title}
+        message={advice}
         action={isTouchLocked ? undefined : { label: t`Count by tap`, onPress: chooseTap }}
       />
     )

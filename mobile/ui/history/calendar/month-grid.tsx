@@ -30,13 +30,14 @@ export const MonthGrid = ({ monthStart, today, days, selectedDate, onSelectDate 
   const renderDate = (date: Date): ReactElement => {
     const localDate = toLocalDate(date)
     if (date.getMonth() !== monthStart.getMonth()) return <Fill key={localDate} />
+    const day = days.find(calendarDay => calendarDay.localDate === localDate)
     return (
       <DayCell
         key={localDate}
         date={date}
-        day={days.find(day => day.localDate === localDate)}
+        day={day}
         isToday={localDate === today}
-        isFuture={localDate > today && !days.some(day => day.localDate === localDate)}
+        isFuture={localDate > today && !day}
         isSelected={localDate === selectedDate}
         onPress={() => onSelectDate(localDate)}
       />
