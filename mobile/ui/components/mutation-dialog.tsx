@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react'
 import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { DestructiveDialog } from '@/mobile/ui/ds/modals'
 
-import { MutationError } from './query-gate'
+import { MutationError } from './mutation-error'
 
 type MutationDialogProps<Data, Failure, Variables, Context> = PropsWithChildren<{
   title: string

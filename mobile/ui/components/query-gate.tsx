@@ -34,7 +34,3 @@ export const QueryGate = <Data,>({ query, children }: QueryGateProps<Data>): Rea
     </>
   )
 }
-
-/** For a mutation with `NO_ERROR_TOAST`. A toast would be hidden behind a dialog. */
-export const MutationError = ({ error }: { error: unknown }): ReactNode =>
-  Boolean(error) && <ErrorBanner message={describeError(error)} />

@@ -9,7 +9,7 @@ import { Dialog } from '@/mobile/ui/ds/modals'
 import { ErrorBanner } from '@/mobile/ui/ds/surfaces'
 import { Paragraph } from '@/mobile/ui/ds/typography'
 
-import { MutationError } from './query-gate'
+import { MutationError } from './mutation-error'
 
 type RepEntryDialogProps = {
   title: string

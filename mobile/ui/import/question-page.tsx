@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro'
 import { useState, type ReactElement } from 'react'
 
 import type { ImportAnswers } from '@/mobile/domain/import/import-source'
-import { MutationError } from '@/mobile/ui/components/query-gate'
+import { MutationError } from '@/mobile/ui/components/mutation-error'
 import { useToday } from '@/mobile/ui/data/use-today'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement } from 'react'
 
-import { MutationError } from '@/mobile/ui/components/query-gate'
+import { MutationError } from '@/mobile/ui/components/mutation-error'
 import { useEntitlementRefresh } from '@/mobile/ui/data/use-billing'
 import { FilledButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 
 import { PhoneSetupScreen } from '@/mobile/ui/backup/phone-setup-screen'
 import { RestoreScreen } from '@/mobile/ui/backup/restore-screen'
+import { TestBriefing } from '@/mobile/ui/components/test-briefing/test-briefing'
 import { useActiveLocale } from '@/mobile/ui/data/use-active-locale'
 import { FormGuideScreen } from '@/mobile/ui/form-guide/form-guide-screen'
 import { AddWorkoutScreen, EditWorkoutScreen } from '@/mobile/ui/history/past-workout-screens'
@@ -14,7 +15,6 @@ import { navigationRef, type RootParamList } from '@/mobile/ui/navigation/routes
 import { LifetimeScreen } from '@/mobile/ui/paywall/lifetime-screen'
 import { PaywallScreen } from '@/mobile/ui/paywall/paywall-screen'
 import { SummaryScreen } from '@/mobile/ui/summary/summary-screen'
-import { TestBriefingScreen } from '@/mobile/ui/test-briefing/test-briefing-screen'
 import { CountingCheckScreen } from '@/mobile/ui/workout/counting-check'
 import { WorkoutScreen } from '@/mobile/ui/workout/workout-screen'
 
@@ -32,7 +32,9 @@ export const RootNavigator = (): ReactElement => {
     <NavigationContainer {...containerProps} ref={navigationRef} linking={linking}>
       <Navigator screenOptions={screenOptions}>
         <Screen name="Home">{createScreenRenderer(HomeScreen)}</Screen>
-        <Screen name="TestBriefing">{createScreenRenderer(TestBriefingScreen)}</Screen>
+        <Screen name="TestBriefing">
+          {({ route, navigation }) => <TestBriefing kind={route.params.kind} onBack={navigation.goBack} />}
+        </Screen>
         {/* On iOS, an edge swipe that the quit dialog interrupts can freeze the stack. */}
         <Screen name="Workout" options={{ gestureEnabled: false }}>
           {createScreenRenderer(WorkoutScreen)}

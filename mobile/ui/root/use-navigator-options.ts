@@ -5,7 +5,7 @@ import { useContext } from 'react'
 import { ColorSchemeContext } from '@/mobile/theme/palette-context'
 import { PALETTES } from '@/mobile/theme/palettes'
 import { useServices } from '@/mobile/ui/data/services-context'
-import { useReducedMotion } from '@/mobile/ui/ds/layout'
+import { useReducedMotion } from '@/mobile/ui/ds/motion'
 
 const NAVIGATION_THEMES = {
   dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.background } },

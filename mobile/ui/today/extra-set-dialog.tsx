@@ -5,7 +5,7 @@ import type { ReactElement } from 'react'
 import { getTotalReps } from '@/mobile/domain/session/session'
 import { formatSessionTitle } from '@/mobile/text/session-text'
 import { DefaultCountModePicker } from '@/mobile/ui/components/count-mode/count-mode-picker'
-import { MutationError } from '@/mobile/ui/components/query-gate'
+import { MutationError } from '@/mobile/ui/components/mutation-error'
 import { useApiClient } from '@/mobile/ui/data/api-context'
 import { NO_ERROR_TOAST } from '@/mobile/ui/data/query-client'
 import { useServices } from '@/mobile/ui/data/services-context'
@@ -16,18 +16,18 @@ import { InfoBanner } from '@/mobile/ui/ds/surfaces'
 import { Paragraph } from '@/mobile/ui/ds/typography'
 import { resetStackToScreen } from '@/mobile/ui/navigation/routes'
 
-/** Only one session runs at a time, so starting ends `runningSession`. */
-type ExtraSetDialogProps = { runningSession: TodayOverview['activeSession']; onClose: () => void }
+/** Only one session runs at a time, so starting ends `sessionToQuit`. */
+type ExtraSetDialogProps = { sessionToQuit: TodayOverview['activeSession']; onClose: () => void }
 
-export const ExtraSetDialog = ({ runningSession, onClose }: ExtraSetDialogProps): ReactElement => {
+export const ExtraSetDialog = ({ sessionToQuit, onClose }: ExtraSetDialogProps): ReactElement => {
   const { workout } = useApiClient()
   const { clock } = useServices()
   const { mutate, isPending, error } = useMutation({
     ...NO_ERROR_TOAST,
     mutationFn: async () => {
-      if (runningSession) {
+      if (sessionToQuit) {
         await workout.sendCommand.mutate({
-          sessionId: runningSession.id,
+          sessionId: sessionToQuit.id,
           occurredAt: clock.getTime(),
           command: { type: 'quit' },
         })
@@ -39,16 +39,16 @@ export const ExtraSetDialog = ({ runningSession, onClose }: ExtraSetDialogProps)
       resetStackToScreen('Workout', params)
     },
   })
-  const StartButton = runningSession ? DangerButton : FilledButton
+  const StartButton = sessionToQuit ? DangerButton : FilledButton
   return (
     <Dialog title={t`Extra set`} onClose={onClose}>
       <Paragraph>{t`One set, as many or as few as you like. It’s free, and it counts for your totals and your best set.`}</Paragraph>
       <DefaultCountModePicker />
-      {runningSession && (
+      {sessionToQuit && (
         <InfoBanner
-          title={t`${{ sessionTitle: formatSessionTitle(runningSession) }} is under way`}
+          title={t`${{ sessionTitle: formatSessionTitle(sessionToQuit) }} is under way`}
           message={plural(
-            { reps: getTotalReps(runningSession) },
+            { reps: getTotalReps(sessionToQuit) },
             {
               one: 'An extra set ends it early. Your history keeps its # rep.',
               other: 'An extra set ends it early. Your history keeps its # reps.',
@@ -58,7 +58,7 @@ export const ExtraSetDialog = ({ runningSession, onClose }: ExtraSetDialogProps)
       )}
       <MutationError error={error} />
       <StartButton
-        label={runningSession ? t`End it and start` : t`Start extra set`}
+        label={sessionToQuit ? t`End it and start` : t`Start extra set`}
         isBusy={isPending}
         onPress={mutate}
       />

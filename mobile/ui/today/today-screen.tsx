@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro'
-import type { ReactElement } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { formatFullDate } from '@/mobile/text/locale-format'
@@ -11,17 +12,24 @@ import { useToday } from '@/mobile/ui/data/use-today'
 import { ActionRow } from '@/mobile/ui/ds/controls'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { Card, HeroCard } from '@/mobile/ui/ds/surfaces'
+import { resetStackToScreen } from '@/mobile/ui/navigation/routes'
 
 import { CooldownCard } from './cooldown-card'
+import { ExtraSetDialog } from './extra-set-dialog'
 import { SessionCard } from './session-card'
-import { useExtraSet } from './use-extra-set'
 import { WeekCard } from './week-card'
 
 export const TodayScreen = (): ReactElement => {
   const today = useToday()
-  const { plan, offer, bestSetReps } = today
-  const { openExtraSet, extraSetDialog } = useExtraSet()
-  const shownCooldown = today.activeSession || plan.phase === 'complete' ? null : today.cooldown
+  const { plan, offer, activeSession, bestSetReps } = today
+  const [isExtraSetDialogOpen, setIsExtraSetDialogOpen] = useState(false)
+  // The dialog can open the counting check, which it would cover while mounted.
+  const isFocused = useIsFocused()
+  const isExtraSetActive = activeSession?.kind === 'extraSet'
+  const openExtraSet = (): void =>
+    isExtraSetActive ? resetStackToScreen('Workout', { sessionId: activeSession.id }) : setIsExtraSetDialogOpen(true)
+
+  const shownCooldown = activeSession || plan.phase === 'complete' ? null : today.cooldown
   const offerCard = offer && <OfferCard key={offer.key} offer={offer} />
   // An offer that changes the next workout comes before Start; any other follows the day's status.
   const isOfferFirst = plan.phase !== 'complete' && !today.cooldown
@@ -52,7 +60,12 @@ export const TodayScreen = (): ReactElement => {
           />
         </Card>
       )}
-      {extraSetDialog}
+      {isExtraSetDialogOpen && isFocused && (
+        <ExtraSetDialog
+          sessionToQuit={isExtraSetActive ? null : activeSession}
+          onClose={() => setIsExtraSetDialogOpen(false)}
+        />
+      )}
     </Page>
   )
 }

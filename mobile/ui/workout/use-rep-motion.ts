@@ -2,8 +2,7 @@ import { useEffect } from 'react'
 import { Easing, type Animated } from 'react-native'
 
 import { DURATIONS_MS } from '@/mobile/theme/tokens'
-import { useReducedMotion } from '@/mobile/ui/ds/layout'
-import { createTiming, useAnimatedValue, usePulse } from '@/mobile/ui/ds/motion'
+import { createTiming, useAnimatedValue, usePulse, useReducedMotion } from '@/mobile/ui/ds/motion'
 import { runAfterFrame } from '@/mobile/workout/runtime/run-after-frame'
 import {
   selectIsRecordBeaten,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 
 import type { ProductId } from '@/mobile/domain/entitlement/entitlement'
 import { getProductTexts } from '@/mobile/text/product-text'
-import { MutationError } from '@/mobile/ui/components/query-gate'
+import { MutationError } from '@/mobile/ui/components/mutation-error'
 import type { RestoreResult } from '@/mobile/ui/data/use-billing'
 import { InfoBanner } from '@/mobile/ui/ds/surfaces'
 

@@ -1,6 +1,6 @@
 export * from './number-field'
-export * from './option-group'
 export * from './pager'
+export * from './radio-group'
 export * from './rows'
 export * from './stepper'
 export { SwipeList } from './swipe-list'

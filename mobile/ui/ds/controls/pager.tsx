@@ -3,8 +3,7 @@ import { Animated, PanResponder, StyleSheet, View, type PanResponderGestureState
 
 import { SPACING } from '@/mobile/theme/tokens'
 
-import { useReducedMotion } from '../layout'
-import { createTiming, useAnimatedTransition } from '../motion'
+import { createTiming, useAnimatedTransition, useReducedMotion } from '../motion'
 import { isHorizontalSwipe, SWIPE_TRIGGER_DISTANCE } from './swipe-gesture'
 
 /** A flick counts as the distance that it would cover in this time. */

@@ -1,5 +1,4 @@
 export * from './flex'
 export * from './page'
 export * from './page-header'
-export * from './use-reduced-motion'
 export * from './use-window-class'

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { RADII, SPACING } from '@/mobile/theme/tokens'
 
-import { useReducedMotion } from '../layout'
+import { useReducedMotion } from '../motion'
 import { ModalLayer, scheduleLayoutCheck } from '../press-guard'
 import { Heading } from '../typography'
 import { WindowShownContext } from './use-auto-focus'

@@ -3,7 +3,7 @@ import { Animated, Easing } from 'react-native'
 
 import { DURATIONS_MS } from '@/mobile/theme/tokens'
 
-import { useReducedMotion } from '../layout'
+import { useReducedMotion } from './use-reduced-motion'
 
 type TimingOptions = Partial<Pick<Animated.TimingAnimationConfig, 'duration' | 'delay' | 'easing' | 'useNativeDriver'>>
 

@@ -4,8 +4,8 @@ import { Animated, View } from 'react-native'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { DURATIONS_MS } from '@/mobile/theme/tokens'
 
-import { useReducedMotion } from '../layout'
 import { createTiming, useAnimatedValue } from './animated-values'
+import { useReducedMotion } from './use-reduced-motion'
 
 const DEFAULT_RADIUS = 96
 const PARTICLE_COUNT = 18

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native'
 
 import { DURATIONS_MS, SPACING } from '@/mobile/theme/tokens'
 
-import { useReducedMotion } from '../layout'
 import { HeroNumeral, type StyledTextProps } from '../typography'
 import { createTiming, useAnimatedValue } from './animated-values'
+import { useReducedMotion } from './use-reduced-motion'
 
 type DigitsProps = { value: number; initialValue: number; onEnd: () => void }
 

@@ -3,8 +3,8 @@ import { Animated, type ViewProps } from 'react-native'
 
 import { DURATIONS_MS } from '@/mobile/theme/tokens'
 
-import { useReducedMotion } from '../layout'
 import { createTiming, useAnimatedValue } from './animated-values'
+import { useReducedMotion } from './use-reduced-motion'
 
 type PulseControl = { scale: Animated.Value; startPulse: (peakScale: number, durationMs: number) => void }
 

@@ -5,7 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message'
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
 
-import { useReducedMotion } from '../layout'
+import { useReducedMotion } from '../motion'
 import { guardTopEdge } from '../press-guard'
 import { ErrorBanner, InfoBanner, SuccessBanner } from './banners'
 
