@@ -9,7 +9,8 @@ import { formatWeekdayAndDate } from '@/mobile/text/locale-format'
 import { getSessionStatus } from '@/mobile/text/session-status'
 import { formatReps, formatSessionTitle } from '@/mobile/text/session-text'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { RADII, SPACING } from '@/mobile/theme/tokens'
+import { getCardStyle } from '@/mobile/theme/shared-styles'
+import { SPACING } from '@/mobile/theme/tokens'
 import { useActiveLocale } from '@/mobile/ui/data/use-active-locale'
 import { Touchable } from '@/mobile/ui/ds/buttons'
 import { SwipeToDelete } from '@/mobile/ui/ds/controls'
@@ -69,12 +70,5 @@ export const HistoryRow = memo(({ onDelete, ...entry }: HistoryRowProps) => {
 const useStyles = createStyleHook(palette => ({
   item: { paddingTop: SPACING.sm },
   group: { maxWidth: '100%' },
-  row: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.lg,
-    borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
-  },
+  row: { ...getCardStyle(palette), padding: SPACING.lg },
 }))

@@ -6,7 +6,8 @@ import SquareCheck from 'lucide-react-native/icons/square-check'
 import { useState, type ReactElement } from 'react'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { RADII, SPACING } from '@/mobile/theme/tokens'
+import { getCardStyle } from '@/mobile/theme/shared-styles'
+import { SPACING } from '@/mobile/theme/tokens'
 import { LinkButton, Touchable } from '@/mobile/ui/ds/buttons'
 import { Fill, Row, Stack } from '@/mobile/ui/ds/layout'
 import { Emphasis, Footnote, Icon } from '@/mobile/ui/ds/typography'
@@ -53,12 +54,6 @@ export const ChoiceList = ({ label, role, choices }: ChoiceListProps): ReactElem
 }
 
 const useStyles = createStyleHook(palette => ({
-  choice: {
-    padding: SPACING.md,
-    borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
-  },
+  choice: { ...getCardStyle(palette), padding: SPACING.md },
   checkedChoice: { borderColor: palette.accentGraphic, backgroundColor: palette.accentSurface },
 }))

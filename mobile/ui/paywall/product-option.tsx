@@ -6,10 +6,10 @@ import { View } from 'react-native'
 import type { Product } from '@/mobile/services/billing/billing'
 import { describeYearlyValue, getProductTexts } from '@/mobile/text/product-text'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { FONT_FAMILIES, RADII, SPACING } from '@/mobile/theme/tokens'
+import { RADII, SPACING } from '@/mobile/theme/tokens'
 import { Touchable } from '@/mobile/ui/ds/buttons'
 import { Fill, Row, SpreadRow } from '@/mobile/ui/ds/layout'
-import { Footnote, Icon, Numeral } from '@/mobile/ui/ds/typography'
+import { Footnote, Icon, Numeral, StrongFootnote } from '@/mobile/ui/ds/typography'
 
 type ProductOptionProps = {
   product: Product
@@ -54,9 +54,7 @@ export const ProductOption = ({
           </SpreadRow>
           {valueText?.saving && (
             <View style={styles.saving}>
-              <Footnote color="onAccent" style={styles.savingText}>
-                {valueText.saving}
-              </Footnote>
+              <StrongFootnote color="onAccent">{valueText.saving}</StrongFootnote>
             </View>
           )}
         </Fill>
@@ -83,6 +81,5 @@ const useStyles = createStyleHook(palette => ({
     borderRadius: RADII.control,
     backgroundColor: palette.accent,
   },
-  savingText: { fontFamily: FONT_FAMILIES.strong },
   selectedOption: { borderColor: palette.accentGraphic, backgroundColor: palette.accentSurface },
 }))

@@ -10,7 +10,8 @@ import type { ReactElement } from 'react'
 import { Platform, View } from 'react-native'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { FONT_FAMILIES, MAX_CONTENT_WIDTH, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
+import { CONTENT_COLUMN_STYLE } from '@/mobile/theme/shared-styles'
+import { FONT_FAMILIES, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { Touchable } from '@/mobile/ui/ds/buttons'
 import { Icon, Overline } from '@/mobile/ui/ds/typography'
 import type { TabParamList } from '@/mobile/ui/navigation/routes'
@@ -70,7 +71,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = createStyleHook(palette => ({
   bar: { borderTopWidth: 1, borderTopColor: palette.border, backgroundColor: palette.background },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  tabs: { ...CONTENT_COLUMN_STYLE, flexDirection: 'row' },
   tab: {
     flex: 1,
     alignItems: 'center',

@@ -9,7 +9,8 @@ import { REST_EXTENSION_SECONDS } from '@/mobile/domain/session/session.commands
 import { formatMinutesAndSeconds } from '@/mobile/text/duration-text'
 import { formatSetTargets } from '@/mobile/text/plan-text'
 import { formatRecognizedText, getActiveCommandWords } from '@/mobile/text/voice-text'
-import { DURATIONS_MS, MAX_CONTENT_WIDTH, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
+import { CONTENT_COLUMN_STYLE } from '@/mobile/theme/shared-styles'
+import { DURATIONS_MS, SPACING, TEXT_SIZES } from '@/mobile/theme/tokens'
 import { BorderedButton, Touchable } from '@/mobile/ui/ds/buttons'
 import { Stack } from '@/mobile/ui/ds/layout'
 import { Celebration, FadeIn, Pulse } from '@/mobile/ui/ds/motion'
@@ -129,7 +130,7 @@ const styles = StyleSheet.create({
   timerCard: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.xl },
   countdown: { flexGrow: 1, minHeight: 130 },
-  details: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  details: CONTENT_COLUMN_STYLE,
   next: TEXT_SIZES.large,
   finishedSet: {
     alignSelf: 'center',

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
+import { CONTENT_COLUMN_STYLE } from '@/mobile/theme/shared-styles'
+import { SPACING } from '@/mobile/theme/tokens'
 import { EqualColumns } from '@/mobile/ui/ds/layout'
 import { ModalLayer } from '@/mobile/ui/ds/press-guard'
 import { selectIsTouchLocked } from '@/mobile/workout/workout-state'
@@ -33,10 +34,8 @@ export const WorkoutStage = ({ leftButton, rightButton, children }: WorkoutStage
 
 const styles = StyleSheet.create({
   controls: {
+    ...CONTENT_COLUMN_STYLE,
     marginTop: 'auto',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
     paddingHorizontal: SPACING.xl,
     // The gap ignores touches, so a blind tap at the counter's edge presses nothing.
     paddingTop: SPACING.xxl,

@@ -3,9 +3,9 @@ import { View } from 'react-native'
 
 import { formatWeekday, formatWeekdayInitial } from '@/mobile/text/locale-format'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { FONT_FAMILIES, MIN_TARGET_SIZE, RADII } from '@/mobile/theme/tokens'
+import { MIN_TARGET_SIZE, RADII } from '@/mobile/theme/tokens'
 import { Touchable } from '@/mobile/ui/ds/buttons'
-import { Footnote } from '@/mobile/ui/ds/typography'
+import { StrongFootnote } from '@/mobile/ui/ds/typography'
 
 const WORKDAYS = [1, 2, 3, 4, 5]
 const WEEKEND_DAYS = [6, 7]
@@ -35,9 +35,7 @@ export const WeekdayPicker = ({ label, value, onChange }: WeekdayPickerProps): R
         style={styles.day}
       >
         <View style={[styles.mark, isChecked && styles.checkedMark]}>
-          <Footnote color={isChecked ? 'onAccent' : 'textMuted'} style={styles.initial}>
-            {formatWeekdayInitial(date)}
-          </Footnote>
+          <StrongFootnote color={isChecked ? 'onAccent' : 'textMuted'}>{formatWeekdayInitial(date)}</StrongFootnote>
         </View>
       </Touchable>
     )
@@ -70,5 +68,4 @@ const useStyles = createStyleHook(palette => ({
     borderColor: palette.outline,
   },
   checkedMark: { borderColor: palette.accentGraphic, backgroundColor: palette.accent },
-  initial: { fontFamily: FONT_FAMILIES.strong },
 }))

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { FONT_FAMILIES, RADII, SPACING } from '@/mobile/theme/tokens'
+import { RADII, SPACING } from '@/mobile/theme/tokens'
 
 import { Touchable } from '../buttons'
-import { Footnote, Icon } from '../typography'
+import { Icon, StrongFootnote } from '../typography'
 
-type Option<Value> = { value: Value; label: string; spokenLabel?: string; glyph?: LucideIcon }
+type Option<Value> = { value: Value; label: string; glyph?: LucideIcon }
 
 type RadioGroupProps<Value> = {
   label: string
@@ -25,15 +25,13 @@ const OptionChip = ({ option, isChecked, onPress }: OptionChipProps): ReactEleme
   return (
     <Touchable
       role="radio"
-      aria-label={option.spokenLabel ?? option.label}
+      aria-label={option.label}
       aria-checked={isChecked}
       onPress={onPress}
       style={[styles.chip, isChecked && styles.checkedChip]}
     >
       {option.glyph && <Icon glyph={option.glyph} color={color} />}
-      <Footnote color={color} style={styles.label}>
-        {option.label}
-      </Footnote>
+      <StrongFootnote color={color}>{option.label}</StrongFootnote>
     </Touchable>
   )
 }
@@ -65,5 +63,4 @@ const useStyles = createStyleHook(palette => ({
     borderColor: palette.track,
   },
   checkedChip: { borderColor: palette.accentGraphic, backgroundColor: palette.accentSurface },
-  label: { fontFamily: FONT_FAMILIES.strong },
 }))

@@ -4,7 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { MAX_CONTENT_WIDTH, SPACING } from '@/mobile/theme/tokens'
+import { CONTENT_COLUMN_STYLE } from '@/mobile/theme/shared-styles'
+import { SPACING } from '@/mobile/theme/tokens'
 
 import { scheduleLayoutCheck } from '../press-guard'
 
@@ -44,7 +45,7 @@ export const Page = ({ children, footer }: PropsWithChildren<{ footer?: ReactNod
 }
 
 export const pageStyles = StyleSheet.create({
-  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', padding: SPACING.xl },
+  column: { ...CONTENT_COLUMN_STYLE, padding: SPACING.xl },
 })
 
 const useStyles = createStyleHook(palette => ({

@@ -3,7 +3,8 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { RADII, SPACING } from '@/mobile/theme/tokens'
+import { getCardStyle } from '@/mobile/theme/shared-styles'
+import { SPACING } from '@/mobile/theme/tokens'
 
 import { useReducedMotion } from '../motion'
 import { ModalLayer, scheduleLayoutCheck } from '../press-guard'
@@ -56,14 +57,6 @@ const useStyles = createStyleHook(palette => ({
     paddingHorizontal: SPACING.lg,
     backgroundColor: palette.scrim,
   },
-  panel: {
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: 420,
-    borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
-  },
+  panel: { ...getCardStyle(palette), flexShrink: 1, width: '100%', maxWidth: 420 },
   content: { gap: SPACING.md, padding: SPACING.xl },
 }))

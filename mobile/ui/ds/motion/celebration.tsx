@@ -7,7 +7,8 @@ import { DURATIONS_MS } from '@/mobile/theme/tokens'
 import { createTiming, useAnimatedValue } from './animated-values'
 import { useReducedMotion } from './use-reduced-motion'
 
-const DEFAULT_RADIUS = 96
+/** Below this radius, the particles shrink in proportion. */
+const FULL_SCALE_RADIUS = 96
 const PARTICLE_COUNT = 18
 const PARTICLES = Array.from({ length: PARTICLE_COUNT }, (_, index) => ({
   angle: `${(360 * index) / PARTICLE_COUNT}deg`,
@@ -15,10 +16,7 @@ const PARTICLES = Array.from({ length: PARTICLE_COUNT }, (_, index) => ({
 }))
 
 /** Scales its children in once, inside a burst of particles that travel `radius` points from their center. */
-export const Celebration = ({
-  children,
-  radius = DEFAULT_RADIUS,
-}: PropsWithChildren<{ radius?: number }>): ReactElement => {
+export const Celebration = ({ children, radius }: PropsWithChildren<{ radius: number }>): ReactElement => {
   const styles = useStyles()
   const [isRunning, setIsRunning] = useState(!useReducedMotion())
   const progress = useAnimatedValue(isRunning ? 0 : 1)
@@ -40,7 +38,7 @@ export const Celebration = ({
             const transform = [
               { rotate: angle },
               { translateX: progress.interpolate({ inputRange: [0, 1], outputRange }) },
-              { scale: Math.min(1, radius / DEFAULT_RADIUS) },
+              { scale: Math.min(1, radius / FULL_SCALE_RADIUS) },
             ]
             return (
               <Animated.View

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native'
 
 import { DURATIONS_MS, SPACING } from '@/mobile/theme/tokens'
 
-import { HeroNumeral, type StyledTextProps } from '../typography'
+import { HeroNumeral } from '../typography'
 import { createTiming, useAnimatedValue } from './animated-values'
 import { useReducedMotion } from './use-reduced-motion'
 
-type DigitsProps = { value: number; initialValue: number; onEnd: () => void }
+type CountUpProps = { value: number; initialValue: number }
 
 /** A component of its own, so that a step renders only a string and schedules no layout check. */
-const RunningDigits = ({ value, initialValue, onEnd }: DigitsProps): string => {
+const RunningDigits = ({ value, initialValue, onEnd }: CountUpProps & { onEnd: () => void }): string => {
   const animatedValue = useAnimatedValue(initialValue)
   const [shownValue, setShownValue] = useState(initialValue)
   const showStep = useEffectEvent((stepValue: number) => (stepValue === value ? onEnd() : setShownValue(stepValue)))
@@ -26,23 +26,19 @@ const RunningDigits = ({ value, initialValue, onEnd }: DigitsProps): string => {
   return String(shownValue)
 }
 
-type CountUpProps = Pick<StyledTextProps, 'color'> & { value: number; initialValue?: number }
-
 /**
  * Counts from `initialValue` to the integer `value` when it mounts. The final text is there from the start, transparent:
  * it fixes the layout, and a screen reader finds only that.
  */
-export const CountUp = ({ value, initialValue = 0, color }: CountUpProps): ReactElement => {
+export const CountUp = ({ value, initialValue }: CountUpProps): ReactElement => {
   const isMotionReduced = useReducedMotion()
   const [isCounting, setIsCounting] = useState(!isMotionReduced && value !== initialValue)
   return (
     <View style={styles.container}>
-      <HeroNumeral color={color} style={isCounting && styles.transparent}>
-        {value}
-      </HeroNumeral>
+      <HeroNumeral style={isCounting && styles.transparent}>{value}</HeroNumeral>
       {isCounting && (
         <View aria-hidden style={styles.overlay}>
-          <HeroNumeral color={color}>
+          <HeroNumeral>
             <RunningDigits value={value} initialValue={initialValue} onEnd={() => setIsCounting(false)} />
           </HeroNumeral>
         </View>

@@ -23,10 +23,10 @@ export const usePulse = (): PulseControl => {
   return { scale, startPulse }
 }
 
-type PulseProps = ViewProps & { trigger: unknown; peakScale?: number }
+type PulseProps = ViewProps & { trigger: unknown; peakScale: number }
 
 /** Pulses once whenever `trigger` changes, and not when it mounts. */
-export const Pulse = ({ trigger, peakScale = 1.15, style, ...viewProps }: PulseProps): ReactElement => {
+export const Pulse = ({ trigger, peakScale, style, ...viewProps }: PulseProps): ReactElement => {
   const { scale, startPulse } = usePulse()
   const previousTriggerRef = useRef(trigger)
   useEffect(() => {

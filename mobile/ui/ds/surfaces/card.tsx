@@ -3,7 +3,8 @@ import { View, type ViewProps } from 'react-native'
 
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
 import { ColorSchemeContext } from '@/mobile/theme/palette-context'
-import { RADII, SPACING } from '@/mobile/theme/tokens'
+import { getCardStyle } from '@/mobile/theme/shared-styles'
+import { SPACING } from '@/mobile/theme/tokens'
 
 type CardProps = Pick<ViewProps, 'children' | 'style'>
 
@@ -27,14 +28,7 @@ export const HeroCard = (props: CardProps): ReactElement => (
 export const Divider = (): ReactElement => <View style={useStyles().divider} />
 
 const useStyles = createStyleHook(palette => ({
-  card: {
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
-  },
+  card: { ...getCardStyle(palette), gap: SPACING.md, padding: SPACING.lg },
   highlight: { borderColor: palette.accent },
   divider: { height: 1, backgroundColor: palette.border },
 }))

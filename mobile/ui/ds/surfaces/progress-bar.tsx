@@ -10,16 +10,10 @@ import { useAnimatedTransition } from '../motion'
 
 const EDGE_WIDTH = 1
 
-/** The bar grows from `initialFraction` when it mounts, and follows each change of `fraction`. */
-type FractionProps = { fraction: number; initialFraction?: number }
-type BarStyleProps = { color?: ColorToken; height: number }
+type BarTrackProps = { fraction: Animated.Value; color: ColorToken; height: number }
 
 /** Decorative. It fills by a transform, so a change costs no layout. `fraction` is between 0 and 1. */
-export const BarTrack = ({
-  fraction,
-  color = 'accent',
-  height,
-}: BarStyleProps & { fraction: Animated.Value }): ReactElement => {
+export const BarTrack = ({ fraction, color, height }: BarTrackProps): ReactElement => {
   const styles = useStyles()
   const palette = usePalette()
   const transform = [{ scaleX: fraction }]
@@ -34,18 +28,20 @@ export const BarTrack = ({
   )
 }
 
-/** Decorative: the text beside it gives the same figure. */
+type FillBarProps = { fraction: number; initialFraction?: number; durationMs?: number; height: number }
+
+/** Decorative. It grows from `initialFraction` when it mounts, and follows each change of `fraction`. */
 export const FillBar = ({
   fraction,
   initialFraction = fraction,
   durationMs = DURATIONS_MS.grow,
-  ...styleProps
-}: FractionProps & BarStyleProps & { durationMs?: number }): ReactElement => {
+  height,
+}: FillBarProps): ReactElement => {
   const animatedFraction = useAnimatedTransition(Math.min(1, fraction), {
     initialValue: Math.min(1, initialFraction),
     durationMs,
   })
-  return <BarTrack fraction={animatedFraction} {...styleProps} />
+  return <BarTrack fraction={animatedFraction} color="accent" height={height} />
 }
 
 export const ProgressBar = ({ fraction, label }: { fraction: number; label: string }): ReactElement => (

@@ -51,3 +51,4 @@ export const ButtonLabel = createTextComponent({ ...SPACED_STYLE, ...TEXT_SIZES.
 export const Paragraph = createTextComponent({ fontFamily: FONT_FAMILIES.body, ...TEXT_SIZES.body }, 'text')
 export const Emphasis = createTextComponent({ fontFamily: FONT_FAMILIES.strong, ...TEXT_SIZES.body }, 'text')
 export const Footnote = createTextComponent({ fontFamily: FONT_FAMILIES.body, ...TEXT_SIZES.small }, 'textMuted')
+export const StrongFootnote = createTextComponent({ fontFamily: FONT_FAMILIES.strong, ...TEXT_SIZES.small }, 'text')

@@ -18,7 +18,8 @@ import { MIN_WORKOUT_DATE } from '@/mobile/domain/import/past-workout'
 import { parseLocalDate, toLocalDate, toMonthKey, type MonthKey } from '@/mobile/domain/time/local-date'
 import { formatMonthAndYear } from '@/mobile/text/locale-format'
 import { createStyleHook } from '@/mobile/theme/create-style-hook'
-import { MIN_TARGET_SIZE, RADII, SPACING } from '@/mobile/theme/tokens'
+import { getCardStyle } from '@/mobile/theme/shared-styles'
+import { MIN_TARGET_SIZE, SPACING } from '@/mobile/theme/tokens'
 import { QueryFallback } from '@/mobile/ui/components/query-gate'
 import { useApi } from '@/mobile/ui/data/api-context'
 import { useToday } from '@/mobile/ui/data/use-today'
@@ -96,13 +97,7 @@ export const MonthCalendar = ({ onMonthChange, ...selection }: MonthCalendarProp
 }
 
 const useStyles = createStyleHook(palette => ({
-  card: {
-    padding: SPACING.xs,
-    borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
-  },
+  card: { ...getCardStyle(palette), padding: SPACING.xs },
   fullWidthCard: {
     marginHorizontal: -SPACING.xl,
     paddingHorizontal: 0,
