@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants'
+
 import { getActiveLocale } from './active-locale'
 import { replaceMissingGlyphs } from './missing-glyphs'
 
@@ -29,7 +31,7 @@ const createTimeFormatter = (options: Intl.DateTimeFormatOptions): TimeFormatter
   const formatUtc = createFormatter(formatTag => new Intl.DateTimeFormat(formatTag, { ...options, timeZone: 'UTC' }))
   return time => {
     const date = new Date(time)
-    return formatUtc(date.getTime() - date.getTimezoneOffset() * 60_000)
+    return formatUtc(date.getTime() - date.getTimezoneOffset() * millisecondsInMinute)
   }
 }
 

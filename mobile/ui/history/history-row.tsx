@@ -30,18 +30,16 @@ export const HistoryRow = memo(({ onDelete, ...entry }: HistoryRowProps) => {
   const navigation = useRootNavigation()
   const sessionId = entry.id
   const requestDeletion = useCallback(() => onDelete(sessionId), [onDelete, sessionId])
-  const date = parseLocalDate(entry.localDate)
   const status = getSessionStatus(entry)
-  const [title, dateText, repsText] = [
-    formatSessionTitle(entry),
-    formatWeekdayAndDate(date),
-    formatReps(entry.totalReps),
-  ]
+  const title = formatSessionTitle(entry)
+  const dateText = formatWeekdayAndDate(parseLocalDate(entry.localDate))
+  const repsText = formatReps(entry.totalReps)
+  const labels = [title, repsText, dateText, status.label, entry.isRecord && getHistoryMarks().record.label]
   return (
     <View style={styles.item}>
       <SwipeToDelete onDelete={requestDeletion}>
         <Touchable
-          aria-label={`${title}, ${repsText}, ${dateText}, ${status.label}${entry.isRecord ? `, ${getHistoryMarks().record.label}` : ''}`}
+          aria-label={labels.filter(Boolean).join(', ')}
           accessibilityActions={[{ name: 'delete', label: t`Delete` }]}
           onAccessibilityAction={requestDeletion}
           onPress={() => navigation.navigate('SessionDetail', { sessionId })}

@@ -56,15 +56,14 @@ export const SetFields = ({ fields, showsErrors, onChange, onSubmit }: SetFields
             onPress={() => onChange(fields.filter(other => other !== field))}
           />
         </Row>
-        {isFieldInvalid(field)
-          ? showsErrors && (
-              <Footnote role="alert" color="danger">
-                {t`Enter a whole number from 1 to ${{ maxReps: formatNumber(MAX_WORKOUT_REPS) }}.`}
-              </Footnote>
-            )
-          : Number(field.text) > MAX_REPS_PER_SET && (
-              <Footnote>{t`This is saved as sets of up to ${MAX_REPS_PER_SET}.`}</Footnote>
-            )}
+        {showsErrors && isFieldInvalid(field) && (
+          <Footnote role="alert" color="danger">
+            {t`Enter a whole number from 1 to ${{ maxReps: formatNumber(MAX_WORKOUT_REPS) }}.`}
+          </Footnote>
+        )}
+        {Number(field.text) > MAX_REPS_PER_SET && !isFieldInvalid(field) && (
+          <Footnote>{t`This is saved as sets of up to ${MAX_REPS_PER_SET}.`}</Footnote>
+        )}
       </Stack>
     ))}
     <BorderedButton

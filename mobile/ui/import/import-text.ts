@@ -5,6 +5,7 @@ import type { SkipReason } from '@/mobile/domain/import/extract-workouts'
 import type { FileFormat } from '@/mobile/domain/import/file-formats'
 import type { WorkoutSummary } from '@/mobile/domain/import/file-workout'
 import { ImportError, MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from '@/mobile/domain/import/import-error'
+import type { ImportSource } from '@/mobile/domain/import/import-source'
 import { MAX_WORKOUT_REPS } from '@/mobile/domain/import/past-workout'
 import type { Exercise } from '@/mobile/domain/import/source-rows'
 import type { Column } from '@/mobile/domain/import/table'
@@ -13,7 +14,7 @@ import { describeError } from '@/mobile/text/error-text'
 import { formatDate } from '@/mobile/text/locale-format'
 import { formatReps } from '@/mobile/text/session-text'
 
-export const getFormatNames = (): Record<FileFormat['name'], string> => ({
+const getFormatNames = (): Record<FileFormat['name'], string> => ({
   upfold: t`Upfold export`,
   strong: t`Strong export`,
   hevy: t`Hevy export`,
@@ -21,6 +22,8 @@ export const getFormatNames = (): Record<FileFormat['name'], string> => ({
   loop: t`Loop Habit Tracker export`,
   spreadsheet: t`Spreadsheet`,
 })
+
+export const getFormatName = ({ layout }: ImportSource): string => getFormatNames()[layout.format.name]
 
 export const getSkipReasonNames = (): Record<SkipReason, string> => ({
   unreadableReps: t`Not a clear number of reps`,

@@ -7,7 +7,7 @@ import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { ErrorBanner } from '@/mobile/ui/ds/surfaces'
 import { Paragraph } from '@/mobile/ui/ds/typography'
 
-import { getFormatNames } from './import-text'
+import { getFormatName } from './import-text'
 import type { ImportFlow } from './use-import-flow'
 
 export const NoSitUpsPage = ({ flow, source }: { flow: ImportFlow; source: ImportSource }): ReactElement => {
@@ -22,11 +22,7 @@ export const NoSitUpsPage = ({ flow, source }: { flow: ImportFlow; source: Impor
     })
   return (
     <Page footer={<FilledButton label={t`Choose another file`} isBusy={flow.isBusy} onPress={flow.pickFile} />}>
-      <PageHeader
-        title={t`Import history`}
-        subtitle={getFormatNames()[source.layout.format.name]}
-        onBack={flow.closeStep}
-      />
+      <PageHeader title={t`Import history`} subtitle={getFormatName(source)} onBack={flow.closeStep} />
       <ErrorBanner
         title={t`No sit-ups found`}
         message={t`Nothing in this file is named as plain sit-ups or crunches. Nothing was changed.`}

@@ -11,7 +11,7 @@ import { ErrorBanner, InfoBanner } from '@/mobile/ui/ds/surfaces'
 import { Footnote, Heading, Paragraph } from '@/mobile/ui/ds/typography'
 
 import { ChoiceList } from './choice-list'
-import { getFormatNames } from './import-text'
+import { getFormatName } from './import-text'
 import { AnswersCard, SkippedRowsCard, type PreviewProps } from './preview-details'
 import { SummaryCard } from './summary-card'
 
@@ -48,11 +48,7 @@ export const PreviewPage = ({ flow, step }: PreviewProps): ReactElement => {
 
   return (
     <Page footer={renderFooter()}>
-      <PageHeader
-        title={t`Preview`}
-        subtitle={getFormatNames()[step.source.layout.format.name]}
-        onBack={flow.closeStep}
-      />
+      <PageHeader title={t`Preview`} subtitle={getFormatName(step.source)} onBack={flow.closeStep} />
       <MutationError error={flow.error} />
       {fileSummary.sessionCount === 0 ? (
         <ErrorBanner

@@ -89,13 +89,8 @@ export const useImportFlow = (): ImportFlow => {
     const readText = (): Promise<string> => file.readText().catch(rethrowAs('fileUnreadable'))
     const source = await readImportSource({ ...file, readText }, scaleProgress(onProgress, 0, 0.5))
     if (!mayHoldSitUps(source)) return [{ name: 'noSitUps', source }]
-    return [
-      await loadNextStep(
-        { source, answers: source.defaultAnswers },
-        source.questions,
-        scaleProgress(onProgress, 0.5, 1)
-      ),
-    ]
+    const draft = { source, answers: source.defaultAnswers }
+    return [await loadNextStep(draft, source.questions, scaleProgress(onProgress, 0.5, 1))]
   }
 
   const showSteps = (nextSteps: ImportStep[]): void => {
@@ -111,27 +106,19 @@ export const useImportFlow = (): ImportFlow => {
     pickFile: () => runTask(readPickedFile),
     openStep: step => showSteps([...steps, step]),
     closeStep: () => showSteps(steps.slice(0, -1)),
-    submitAnswers: (step, answers) =>
+    submitAnswers: ({ source, laterQuestions }, answers) =>
       runTask(async () => {
-        const nextStep = await loadNextStep(
-          { source: step.source, answers },
-          step.laterQuestions,
-          trackProgress('reading')
-        )
+        const nextStep = await loadNextStep({ source, answers }, laterQuestions, trackProgress('reading'))
         // An answer that was changed from the preview replaces that preview.
         const previewIndex = steps.findIndex(({ name }) => name === 'preview')
         return [...(previewIndex >= 0 ? steps.slice(0, previewIndex) : steps), nextStep]
       }),
     saveWorkouts: ({ workouts }, overlapChoice) =>
       runTask(async () => {
-        const request = {
-          importId: appHost.generateUuid(),
-          workouts,
-          overlapChoice,
-          onProgress: trackProgress('storing'),
-        }
-        const summary = await client.import.importWorkouts.mutate(request)
-        return [{ name: 'done', storedImport: { ...summary, importId: request.importId } }]
+        const importId = appHost.generateUuid()
+        const onProgress = trackProgress('storing')
+        const summary = await client.import.importWorkouts.mutate({ importId, workouts, overlapChoice, onProgress })
+        return [{ name: 'done', storedImport: { ...summary, importId } }]
       }),
   }
 }

@@ -3,6 +3,7 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import type { ProductId } from '@/mobile/domain/entitlement/entitlement'
+import type { Product } from '@/mobile/services/billing/billing'
 import { describeCharge, getProductTexts } from '@/mobile/text/product-text'
 import { PendingPurchaseBanner } from '@/mobile/ui/components/billing/billing-banners'
 import { MutationError } from '@/mobile/ui/components/mutation-error'
@@ -17,7 +18,8 @@ import { ProductOption } from './product-option'
 import { useProducts } from './use-products'
 import { usePurchase, type PurchaseAttempt } from './use-purchase'
 
-const PurchaseOutcome = ({ attempt }: { attempt: PurchaseAttempt }): ReactElement => {
+/** Null unless `attempt` has failed or was canceled. */
+const renderOutcomeBanner = (attempt: PurchaseAttempt): ReactElement | null => {
   if (attempt.data === 'cancelled')
     return <InfoBanner message={t`The purchase was cancelled. You haven’t been charged.`} />
   if (attempt.data === 'refused') {
@@ -25,7 +27,7 @@ const PurchaseOutcome = ({ attempt }: { attempt: PurchaseAttempt }): ReactElemen
       <ErrorBanner title={t`The store declined the purchase`} message={t`Check your payment method and try again.`} />
     )
   }
-  return <MutationError error={attempt.error} />
+  return attempt.status === 'error' ? <MutationError error={attempt.error} /> : null
 }
 
 type PurchasePageProps = PropsWithChildren<{ productIds: readonly ProductId[]; terms: string }>
@@ -36,12 +38,11 @@ export const PurchasePage = ({ productIds, terms, children }: PurchasePageProps)
   const { attempt, dismissAttempt, buyProduct } = usePurchase()
   const { pendingProduct } = useBillingStatus()
   const [selectedId, setSelectedId] = useState(attempt?.variables?.productId ?? 'yearly')
-  const [arePricesRequested, setPricesRequested] = useState(false)
+  const [arePricesRequested, setArePricesRequested] = useState(false)
+  const findProduct = (id?: ProductId): Product | undefined => products.data?.find(product => product.id === id)
   const isBuying = attempt?.status === 'pending'
-  const productId = isBuying
-    ? attempt.variables?.productId
-    : (products.data?.find(({ id }) => id === selectedId) ?? products.data?.[0])?.id
-  const selectedProduct = products.data?.find(({ id }) => id === productId)
+  const productId = isBuying ? attempt.variables?.productId : (findProduct(selectedId) ?? products.data?.[0])?.id
+  const selectedProduct = findProduct(productId)
   // The App Store never reports a declined request, so waiting must not be the only option.
   const isWaiting = pendingProduct !== null && !arePricesRequested && !isBuying
 
@@ -50,17 +51,16 @@ export const PurchasePage = ({ productIds, terms, children }: PurchasePageProps)
     setSelectedId(id)
   }
   const buySelection = (): void => {
-    setPricesRequested(false)
+    setArePricesRequested(false)
     if (productId) buyProduct(productId)
   }
 
-  const hasOutcome =
-    attempt && (attempt.status === 'error' || attempt.data === 'cancelled' || attempt.data === 'refused')
+  const outcomeBanner = attempt && renderOutcomeBanner(attempt)
   const footer = (
     <>
-      {hasOutcome && (
+      {outcomeBanner && (
         <ScrollView tabIndex={0} style={styles.outcome}>
-          <PurchaseOutcome attempt={attempt} />
+          {outcomeBanner}
         </ScrollView>
       )}
       {!isWaiting && selectedProduct && (
@@ -69,7 +69,7 @@ export const PurchasePage = ({ productIds, terms, children }: PurchasePageProps)
         </Footnote>
       )}
       {isWaiting ? (
-        <BorderedButton label={t`Show prices`} onPress={() => setPricesRequested(true)} />
+        <BorderedButton label={t`Show prices`} onPress={() => setArePricesRequested(true)} />
       ) : (
         <FilledButton
           label={productId ? getProductTexts()[productId].buyLabel : t`Buy`}
@@ -96,7 +96,7 @@ export const PurchasePage = ({ productIds, terms, children }: PurchasePageProps)
             <ProductOption
               key={product.id}
               product={product}
-              monthlyProduct={products.data.find(({ id }) => id === 'monthly')}
+              monthlyProduct={findProduct('monthly')}
               isSelected={product.id === productId}
               isLocked={isBuying}
               onSelect={() => selectProduct(product.id)}

@@ -29,10 +29,10 @@ const ChangeLabel = ({ change }: { change: number }): ReactElement => {
   )
 }
 
+type TotalKey = keyof PeriodReport['totals']
+
 /** In these totals, 0 means that the period has no value to compare. */
 const OPTIONAL_TOTAL_KEYS: TotalKey[] = ['bestSetReps', 'averageReps']
-
-type TotalKey = keyof PeriodReport['totals']
 
 export const PeriodTotals = ({ report: { totals, comparison } }: { report: PeriodReport }): ReactElement => {
   const renderTotal = (key: TotalKey, label: string, color?: ColorToken): ReactElement => {

@@ -32,9 +32,11 @@ export const StartupGate = ({ damageStore }: Pick<Api, 'damageStore'>): ReactEle
   const { isLoaded, theme, error, reopenData } = useDataStatus(damageStore)
   useLocaleSync()
   useActiveLocale()
+  const isLoadingFonts = !areFontsLoaded && !fontError
+  const isLoadingData = !isLoaded && !error
 
   const renderContent = (): ReactElement => {
-    if (!(areFontsLoaded || fontError) || !(isLoaded || error)) {
+    if (isLoadingFonts || isLoadingData) {
       return (
         <PageFrame>
           <Spinner label={t`Opening Upfold`} />

@@ -10,6 +10,8 @@ import { Icon } from '../typography'
 import { isHorizontalSwipe, SWIPE_TRIGGER_DISTANCE } from './swipe-gesture'
 import { SwipeChangeContext } from './swipe-list'
 
+const RESET_DURATION_MS = 160
+
 /** Calls `onDelete` after a swipe to the left. `onDelete` must keep its identity during the gesture. */
 export const SwipeToDelete = ({ onDelete, children }: PropsWithChildren<{ onDelete: () => void }>): ReactElement => {
   const styles = useStyles()
@@ -24,10 +26,9 @@ export const SwipeToDelete = ({ onDelete, children }: PropsWithChildren<{ onDele
   }, [isSwiping, onSwipeChange])
 
   const { panHandlers } = useMemo(() => {
+    const duration = isMotionReduced ? 0 : RESET_DURATION_MS
     const resetPosition = (): void =>
-      Animated.timing(translateX, { toValue: 0, duration: isMotionReduced ? 0 : 160, useNativeDriver: false }).start(
-        () => setIsSwiping(false)
-      )
+      Animated.timing(translateX, { toValue: 0, duration, useNativeDriver: false }).start(() => setIsSwiping(false))
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_, gesture) => gesture.dx < 0 && isHorizontalSwipe(gesture),
       onPanResponderGrant: () => setIsSwiping(true),

@@ -38,6 +38,7 @@ export const useCoverCheck = (): (() => boolean) => {
   useEffect(() => navigation?.addListener('focus', scheduleLayoutCheck), [navigation])
   return () => {
     const topLayer = [...mountedLayers].filter(layer => layer.isScreenFocused()).pop()
-    return topLayer ? topLayer !== ownLayer : !ownLayer && navigation?.isFocused() === false
+    if (topLayer) return topLayer !== ownLayer
+    return !ownLayer && navigation?.isFocused() === false
   }
 }

@@ -39,6 +39,7 @@ export const DayCell = ({ date, day, isToday, isFuture, isSelected, onPress }: D
     mark => !!mark
   )
   const labels = [formatFullDate(date), day && formatReps(day.totalReps), ...marks.map(({ label }) => label)]
+  const dateColor = day ? 'text' : 'textMuted'
   const accentColor = isSelected ? 'onAccent' : 'accentText'
   return (
     <Touchable
@@ -50,7 +51,7 @@ export const DayCell = ({ date, day, isToday, isFuture, isSelected, onPress }: D
       style={styles.target}
     >
       <View style={[styles.cell, day && styles.trained, isToday && styles.today, isSelected && styles.selected]}>
-        <Footnote color={isSelected ? 'onAccent' : day ? 'text' : 'textMuted'}>{date.getDate()}</Footnote>
+        <Footnote color={isSelected ? 'onAccent' : dateColor}>{date.getDate()}</Footnote>
         {day && (
           <Footnote color={accentColor} style={styles.reps}>
             {formatCellReps(day.totalReps)}
