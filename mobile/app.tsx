@@ -18,7 +18,7 @@ import { StartupGate } from './ui/root/startup-gate'
  * activity, and all mounts share `services` and one API.
  */
 export const createApp = (services: Services): ComponentType => {
-  // Each step knows more than the one before: the device, the saved copy of the settings, and then the database.
+  // Each locale source overrides the previous one: the device, the saved language settings, and then the database.
   applyDeviceLocale(services.localeSource)
   void applySavedLanguageSettings(services.localeSource)
   const { client, damageStore } = openApi(services)

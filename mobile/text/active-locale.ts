@@ -12,7 +12,7 @@ import frenchCatalog from './catalogs/fr.json'
 import portugueseCatalog from './catalogs/pt-BR.json'
 import { i18n } from './translator'
 
-/** `npm run i18n` compiles each catalogue to JSON text, which is parsed only when its language is activated. */
+/** `npm run i18n` compiles each catalog to JSON text, which is parsed only when its language is activated. */
 const CATALOGS: Record<Language, string> = {
   en: '{}',
   es: spanishCatalog,

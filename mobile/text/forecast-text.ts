@@ -24,7 +24,7 @@ export const formatForecastRange = ({ minWeeks, maxWeeks }: TargetForecast): str
     : plural(maxCount, { one: `${minCount}–# month`, other: `${minCount}–# months` })
 }
 
-/** What the forecast rests on, or why there is none. */
+/** The basis of the forecast, or why there is none. */
 export const describeForecastBasis = (forecast: Forecast): string =>
   match(forecast)
     .with({ status: 'goalReached' }, () => t`You have done 200 in a row.`)

@@ -23,7 +23,7 @@ export const getProductTexts = (): Record<ProductId, { name: string; terms: stri
   },
 })
 
-/** What the store charges for `productId`, and how often. `price` is in the store's format. */
+/** What `productId` costs, and how often. `price` is formatted by the billing service. */
 export const describeCharge = (productId: ProductId, price: string): string =>
   ({
     monthly: t`${price} a month, until you cancel`,

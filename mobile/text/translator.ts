@@ -16,7 +16,7 @@ const compileOnce = (message: string): CompiledMessage => {
   return compiledMessage
 }
 
-/** The English stays in the bundle where it is used and is compiled on first use, so it needs no catalogue. */
+/** English messages stay at their call sites and are compiled on first use, so they need no catalog. */
 export const i18n = setupI18n({ locale: SOURCE_LANGUAGE, messages: { [SOURCE_LANGUAGE]: {} } })
 i18n.setMessagesCompiler(compileOnce)
 

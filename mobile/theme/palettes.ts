@@ -30,7 +30,7 @@ const DARK_PALETTE = {
 export type ColorToken = keyof typeof DARK_PALETTE
 export type Palette = Record<ColorToken, string>
 
-/** A gold that is dark enough for a light ground is brown. Here gold is only a fill, and accented text and strokes are ink. */
+/** Gold lacks contrast on a light background, so it is only a fill here. Accented text and strokes are near-black. */
 const LIGHT_PALETTE: Palette = {
   background: '#f4f3ef',
   card: '#ffffff',

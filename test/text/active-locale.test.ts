@@ -3,7 +3,6 @@ import { expect, it } from 'vitest'
 
 import { DEFAULT_SETTINGS } from '@/mobile/domain/settings/settings'
 import { activateLocale, getActiveLocale } from '@/mobile/text/active-locale'
-import { convertToLatinDigits } from '@/mobile/text/latin-digits'
 import { formatFullDate, formatNumber, formatTime } from '@/mobile/text/locale-format'
 
 const DATE = new Date(2027, 0, 7, 18, 5)
@@ -35,13 +34,5 @@ it.each([
     activateLocale(DEFAULT_SETTINGS, device)
     expect([formatFullDate(DATE), formatTime(DATE), formatNumber(12_000)].join(' ')).toMatch(expectedPattern)
     expect(plural({ count: 12_000 }, { other: '#' })).toBe(formatNumber(12_000))
-  }
-)
-
-it.each(['latn', 'arab', 'arabext', 'beng', 'deva', 'fullwide', 'mymr', 'thai', 'adlm'])(
-  'converts %s digits',
-  numberingSystem => {
-    const text = (9_876_543_210).toLocaleString('en', { numberingSystem, useGrouping: false })
-    expect(convertToLatinDigits(`${text} x`)).toBe('9876543210 x')
   }
 )

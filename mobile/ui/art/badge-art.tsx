@@ -8,14 +8,14 @@ import { SquareCanvas } from './canvas'
 import { FilledPath, Label, StrokedPath } from './primitives'
 
 const EARNED_COLORS = { plate: 'accent', emblem: 'onAccent', caption: 'onAccent' } as const
-const LOCKED_COLORS = { plate: 'track', emblem: 'outline', caption: 'textMuted' } as const
+const UNEARNED_COLORS = { plate: 'track', emblem: 'outline', caption: 'textMuted' } as const
 const CENTER = BADGE_VIEW_BOX_SIZE / 2
 
 type BadgeArtProps = { code: BadgeCode; isEarned: boolean; size: number }
 
 export const BadgeArt = ({ code, isEarned, size }: BadgeArtProps): ReactElement => {
   const { platePath, emblemPath, caption } = BADGE_DESIGNS[code]
-  const colors = isEarned ? EARNED_COLORS : LOCKED_COLORS
+  const colors = isEarned ? EARNED_COLORS : UNEARNED_COLORS
   return (
     <SquareCanvas size={size} viewBoxSize={BADGE_VIEW_BOX_SIZE}>
       <G transform={`translate(${CENTER} ${CENTER})`}>

@@ -9,7 +9,7 @@ import { describeError } from '@/mobile/text/error-text'
 import { BackupCard } from '@/mobile/ui/components/backup/backup-card'
 import { useApiClient } from '@/mobile/ui/data/api-context'
 import { MANUAL_QUERY } from '@/mobile/ui/data/query-client'
-import { selectionStore, useRestoreFlow } from '@/mobile/ui/data/use-restore-flow'
+import { restoreSelectionStore, useRestoreFlow } from '@/mobile/ui/data/use-restore-flow'
 import { DangerButton, FilledButton } from '@/mobile/ui/ds/buttons'
 import { Page, PageHeader } from '@/mobile/ui/ds/layout'
 import { ErrorBanner, showSuccessToast, Spinner } from '@/mobile/ui/ds/surfaces'
@@ -33,9 +33,9 @@ export const RestorePage = ({ safetyNote, restoreSource, onRestored }: RestorePa
   const client = useApiClient()
   const navigation = useRootNavigation()
   const { pickBackup, isPicking } = useRestoreFlow()
-  const { source, selectionNumber } = useStore(selectionStore)
+  const { source, selectionNumber } = useStore(restoreSelectionStore)
   // Releases the parsed file.
-  useEffect(() => () => selectionStore.setState({ source: null }), [])
+  useEffect(() => () => restoreSelectionStore.setState({ source: null }), [])
 
   const { data: preview, error } = useQuery({
     queryKey: ['restorePreview', selectionNumber],

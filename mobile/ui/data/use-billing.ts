@@ -38,7 +38,7 @@ export const useBillingStatus = (): BillingStatus => {
   return data ?? EMPTY_BILLING_STATUS
 }
 
-/** The props of a button or row that opens the store's subscription settings. */
+/** The props of a button or row that opens the billing service's subscription settings. */
 export const useManageSubscription = (): { label: string; isBusy: boolean; onPress: () => void } => {
   const { billing } = useServices()
   const { mutate, isPending } = useMutation({

@@ -14,12 +14,12 @@ export const useInlineMutation = <Data, Failure, Variables, Context>(
 ): UseMutationResult<Data, Failure, Variables, Context> => {
   const mutation = useMutation({ ...options, ...NO_ERROR_TOAST })
   const isFocused = useIsFocused()
-  const dropOutcome = useEffectEvent(() => {
+  const resetOutcome = useEffectEvent(() => {
     if (mutation.isSuccess || mutation.isError) mutation.reset()
   })
   useLayoutEffect(() => {
-    if (!isFocused) dropOutcome()
+    if (!isFocused) resetOutcome()
   }, [isFocused])
-  useLayoutEffect(() => dropOutcome(), [stateKey])
+  useLayoutEffect(() => resetOutcome(), [stateKey])
   return mutation
 }

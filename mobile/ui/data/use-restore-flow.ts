@@ -10,7 +10,7 @@ import { useServices } from './services-context'
 type Selection = { source: RestoreSource | null; selectionNumber: number }
 
 /** What the Restore screen shows. A picked file is not serializable, so it cannot be a route parameter. */
-export const selectionStore = createStore<Selection>(() => ({ source: null, selectionNumber: 0 }))
+export const restoreSelectionStore = createStore<Selection>(() => ({ source: null, selectionNumber: 0 }))
 
 type RestoreFlow = { previewSource: (source: RestoreSource) => void; pickBackup: () => void; isPicking: boolean }
 
@@ -18,7 +18,7 @@ export const useRestoreFlow = (): RestoreFlow => {
   const { fileExchange } = useServices()
   const navigation = useRootNavigation()
   const previewSource = (source: RestoreSource): void => {
-    selectionStore.setState(({ selectionNumber }) => ({ source, selectionNumber: selectionNumber + 1 }))
+    restoreSelectionStore.setState(({ selectionNumber }) => ({ source, selectionNumber: selectionNumber + 1 }))
     navigation.navigate('Restore')
   }
   const { mutate, isPending } = useMutation({

@@ -43,7 +43,7 @@ type SessionListProps = {
 }
 
 export const SessionList = ({ filter, header, emptyState }: SessionListProps): ReactElement => {
-  const [deletedSessionId, setDeletedSessionId] = useState<string | null>(null)
+  const [sessionIdToDelete, setSessionIdToDelete] = useState<string | null>(null)
   const query = useInfiniteQuery({
     ...useApi().history.listSessions.infiniteQueryOptions(filter ?? {}, { getNextPageParam: page => page.nextCursor }),
     subscribed: useIsFocused(),
@@ -62,7 +62,7 @@ export const SessionList = ({ filter, header, emptyState }: SessionListProps): R
                 <Footnote>{formatMonthTotals(monthTotals)}</Footnote>
               </SpreadRow>
             )}
-            <HistoryRow {...entry} onDelete={setDeletedSessionId} />
+            <HistoryRow {...entry} onDelete={setSessionIdToDelete} />
           </>
         )}
         initialNumToRender={6}
@@ -78,8 +78,8 @@ export const SessionList = ({ filter, header, emptyState }: SessionListProps): R
           ) : null
         }
       />
-      {deletedSessionId !== null && (
-        <DeleteSessionDialog sessionId={deletedSessionId} onClose={() => setDeletedSessionId(null)} />
+      {sessionIdToDelete !== null && (
+        <DeleteSessionDialog sessionId={sessionIdToDelete} onClose={() => setSessionIdToDelete(null)} />
       )}
     </>
   )

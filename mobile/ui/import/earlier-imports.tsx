@@ -17,7 +17,7 @@ import type { StoredImport } from './use-import-flow'
 
 export const EarlierImports = (): ReactElement | null => {
   const query = useQuery(useApi().import.listImports.queryOptions())
-  const [undoneImport, setUndoneImport] = useState<StoredImport | null>(null)
+  const [importToUndo, setImportToUndo] = useState<StoredImport | null>(null)
   if (query.isPending) return null
   return (
     <>
@@ -36,7 +36,7 @@ export const EarlierImports = (): ReactElement | null => {
                   <LinkButton
                     label={t({ message: 'Undo', context: 'import' })}
                     spokenLabel={t`Undo the import of ${{ workoutsAndReps: formatImportSize(storedImport) }}`}
-                    onPress={() => setUndoneImport(storedImport)}
+                    onPress={() => setImportToUndo(storedImport)}
                   />
                 </SpreadRow>
               ))}
@@ -44,7 +44,7 @@ export const EarlierImports = (): ReactElement | null => {
           )
         }
       </QueryGate>
-      {undoneImport && <UndoImportDialog storedImport={undoneImport} onClose={() => setUndoneImport(null)} />}
+      {importToUndo && <UndoImportDialog storedImport={importToUndo} onClose={() => setImportToUndo(null)} />}
     </>
   )
 }

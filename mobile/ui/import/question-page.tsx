@@ -18,7 +18,7 @@ export const QuestionPage = ({ flow, step }: { flow: ImportFlow; step: QuestionS
   const answers = { ...step.answers, ...changes }
   const choices = listOptions(step.source, answers, useToday().computedAt).map(option => ({
     ...option,
-    // A preselected reading would be a guess that one press confirms unread.
+    // No radio option is preselected: the default answer is a guess, which one press would confirm.
     isChecked: option.isChecked && (role === 'checkbox' || changes !== null),
     onPress: () => setChanges(option.changes),
   }))

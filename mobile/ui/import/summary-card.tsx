@@ -27,5 +27,5 @@ export const SummaryCard = ({ label, summary }: { label: string; summary: Workou
   </HighlightCard>
 )
 
-// Years of reps have six digits.
+// Smaller than the default, to fit a total of six digits.
 const styles = StyleSheet.create({ total: TEXT_SIZES.display })

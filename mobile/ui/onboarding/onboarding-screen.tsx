@@ -80,7 +80,7 @@ const IntroPage = ({ cardIndex, onStepChange }: IntroPageProps): ReactElement =>
 export const OnboardingScreen = (): ReactElement => {
   const cardCount = getIntroCards().length
   const introFlag = useFlag('introSeen')
-  const [chosenStepIndex, setStepIndex] = useState<number | null>(null)
+  const [chosenStepIndex, setChosenStepIndex] = useState<number | null>(null)
   const stepIndex = chosenStepIndex ?? (introFlag.isSet ? cardCount : 0)
   const markIntroSeen = useEffectEvent(() => introFlag.setFlag())
   useEffect(() => {
@@ -88,9 +88,9 @@ export const OnboardingScreen = (): ReactElement => {
   }, [cardCount, chosenStepIndex])
 
   return stepIndex === cardCount ? (
-    <TestBriefing kind="initialTest" onBack={() => setStepIndex(stepIndex - 1)} />
+    <TestBriefing kind="initialTest" onBack={() => setChosenStepIndex(stepIndex - 1)} />
   ) : (
-    <IntroPage cardIndex={stepIndex} onStepChange={setStepIndex} />
+    <IntroPage cardIndex={stepIndex} onStepChange={setChosenStepIndex} />
   )
 }
 

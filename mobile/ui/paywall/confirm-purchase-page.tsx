@@ -11,7 +11,7 @@ import { Footnote, Icon, Paragraph } from '@/mobile/ui/ds/typography'
 
 import { AchievementCard } from './achievement-card'
 
-/** Shown instead of the prices to a buyer whose cached entitlement has run out. */
+/** Shown instead of the prices to a buyer whose cached entitlement has expired. */
 export const ConfirmPurchasePage = ({ onBack }: { onBack: () => void }): ReactElement => {
   const refresh = useEntitlementRefresh()
   return (

@@ -22,7 +22,7 @@ export const PaywallScreen = ({ route, navigation }: RootScreenProps<'Paywall'>)
   const { startSession } = useStartSession()
   const { restorePurchases, isRestoring, restoreResult } = useRestorePurchases()
 
-  // Pro can arrive by a purchase, a restore or a later store check.
+  // Pro can become active through a purchase, a restore or a later entitlement refresh.
   const leavePaywall = useEffectEvent(() =>
     route.params.intent === 'workout' ? startSession('plan') : navigation.goBack()
   )

@@ -16,7 +16,7 @@ type ProductOptionProps = {
   /** The base of Yearly's saving. */
   monthlyProduct: Product | undefined
   isSelected: boolean
-  isLocked: boolean
+  isDisabled: boolean
   onSelect: () => void
 }
 
@@ -24,7 +24,7 @@ export const ProductOption = ({
   product,
   monthlyProduct,
   isSelected,
-  isLocked,
+  isDisabled,
   onSelect,
 }: ProductOptionProps): ReactElement => {
   const styles = useStyles()
@@ -37,7 +37,7 @@ export const ProductOption = ({
       aria-label={[name, product.formattedPrice, terms, valueText?.monthlyCost, valueText?.saving]
         .filter(Boolean)
         .join(', ')}
-      disabled={isLocked}
+      disabled={isDisabled}
       onPress={onSelect}
       style={[styles.option, isSelected && styles.selectedOption]}
     >

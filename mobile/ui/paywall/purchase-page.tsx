@@ -98,7 +98,7 @@ export const PurchasePage = ({ productIds, terms, children }: PurchasePageProps)
               product={product}
               monthlyProduct={findProduct('monthly')}
               isSelected={product.id === productId}
-              isLocked={isBuying}
+              isDisabled={isBuying}
               onSelect={() => selectProduct(product.id)}
             />
           ))}

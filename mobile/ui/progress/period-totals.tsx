@@ -12,7 +12,7 @@ import { Footnote, Icon } from '@/mobile/ui/ds/typography'
 
 import { describeComparison, type PeriodReport } from './period-text'
 
-/** A decrease is muted, not red: a lighter week is no fault. */
+/** A decrease is not an error, so it takes `textMuted` instead of `danger`. */
 const ChangeLabel = ({ change }: { change: number }): ReactElement => {
   if (change === 0) return <Footnote>{t`No change`}</Footnote>
   const color = change > 0 ? 'success' : 'textMuted'

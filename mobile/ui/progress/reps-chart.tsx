@@ -21,7 +21,7 @@ const MIN_BAR_HEIGHT = 3
 const BAR_WIDTH_FRACTION = 0.64
 const UNSELECTED_OPACITY = 0.25
 /** A label centered nearer than this to an edge, in percent of the width, is aligned to that edge instead. */
-const EDGE_MARGIN_PER_CHARACTER = 1.5
+const EDGE_MARGIN_PERCENT_PER_CHARACTER = 1.5
 
 const getBarHeight = (reps: number, maxReps: number): number =>
   Math.max(MIN_BAR_HEIGHT, (reps / maxReps) * MAX_BAR_HEIGHT)
@@ -30,7 +30,7 @@ const getLabelPlacement = (
   centerPercent: number,
   text: string
 ): { x: string; textAnchor: 'start' | 'middle' | 'end' } => {
-  const margin = text.length * EDGE_MARGIN_PER_CHARACTER
+  const margin = text.length * EDGE_MARGIN_PERCENT_PER_CHARACTER
   if (centerPercent < margin) return { x: '0%', textAnchor: 'start' }
   return centerPercent > 100 - margin
     ? { x: '100%', textAnchor: 'end' }

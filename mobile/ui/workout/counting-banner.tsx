@@ -11,7 +11,7 @@ import { Emphasis, Numeral } from '@/mobile/ui/ds/typography'
 
 type CountingBannerProps = { title: string; message: string; action?: { label: string; onPress: () => void } }
 
-/** Says why reps are not being counted, to a trainee two meters away. It is ink on gold in both themes. */
+/** Says why reps are not being counted, to a trainee two meters away. Its text is dark on gold in both themes. */
 export const CountingBanner = ({ title, message, action }: CountingBannerProps): ReactElement => {
   const styles = useStyles()
   const isLarge = useWindowClass() === 'large'

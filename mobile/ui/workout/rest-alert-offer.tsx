@@ -7,7 +7,7 @@ import { useFlag } from '@/mobile/ui/data/use-flag'
 import { useNotificationPermission } from '@/mobile/ui/data/use-notification-permission'
 import { InfoBanner } from '@/mobile/ui/ds/surfaces'
 
-/** Asks for notifications during a rest, where their use is plain, and then for exact alarms where they need it. */
+/** Requests the notification permission during a rest, and then the exact alarm permission if the platform has one. */
 export const RestAlertOffer = (): ReactElement | null => {
   const { openExactAlarmSettings } = useServices().notifier
   const { status, requestPermission } = useNotificationPermission()

@@ -46,7 +46,7 @@ const ModelDownloadOffer = ({ onReady }: Pick<SpeechConsentDialogProps, 'onReady
   )
 }
 
-/** Answers the failure 'speechConsentRequired'. */
+/** Handles the counting failure 'speechConsentRequired'. */
 export const SpeechConsentDialog = ({ onReady, onClose }: SpeechConsentDialogProps): ReactElement => {
   const canDownloadModel = useServices().speechRecognizer.canDownloadModel()
   const consent = useNetworkSpeechConsent()

@@ -10,7 +10,7 @@ import { resetStackToScreen, useRootNavigation } from '@/mobile/ui/navigation/ro
 
 import { useWorkout, useWorkoutState } from './workout-context'
 
-/** Turns every way back into a request to quit, and leaves the screen once the closed session is stored. */
+/** Turns every back navigation into a request to quit, and leaves the screen once the closed session is stored. */
 export const useWorkoutExit = (): void => {
   const navigation = useRootNavigation()
   const queryClient = useQueryClient()

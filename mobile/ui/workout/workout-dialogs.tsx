@@ -15,7 +15,7 @@ import { useWorkout, useWorkoutState } from './workout-context'
 
 type DialogProps = { onClose: () => void }
 
-/** Confirms quitting a running session, or giving up on a closed one that cannot be stored. */
+/** Confirms quitting a running session, or discarding a closed one that cannot be stored. */
 const ExitDialog = ({ onClose }: DialogProps): ReactElement | null => {
   const { sendEvent } = useWorkout()
   const isInProgress = useWorkoutState(({ session }) => session.status === 'inProgress')

@@ -93,6 +93,6 @@ export const WorkoutScreen = ({ route, navigation }: RootScreenProps<'Workout'>)
 }
 
 const styles = StyleSheet.create({
-  // The preview gives up all of its height before a notice loses any.
+  // The preview shrinks to zero height before a notice shrinks.
   camera: { flexBasis: 260, flexShrink: 1000, marginHorizontal: SPACING.xl, marginVertical: SPACING.xs },
 })

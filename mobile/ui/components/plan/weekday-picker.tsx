@@ -11,7 +11,7 @@ const WORKDAYS = [1, 2, 3, 4, 5]
 const WEEKEND_DAYS = [6, 7]
 const MARK_SIZE = 38
 /** How far the targets reach into the card's padding, so that seven fit on a screen of 390 px. */
-const OVERHANG = 10
+const PADDING_OVERLAP = 10
 
 /** `value` holds ISO weekdays in ascending order. */
 type WeekdayPickerProps = { label: string; value: number[]; onChange: (weekdays: number[]) => void }
@@ -49,7 +49,7 @@ export const WeekdayPicker = ({ label, value, onChange }: WeekdayPickerProps): R
 }
 
 const useStyles = createStyleHook(palette => ({
-  week: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -OVERHANG },
+  week: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -PADDING_OVERLAP },
   workdays: { flexDirection: 'row', flexGrow: WORKDAYS.length, flexBasis: WORKDAYS.length * MIN_TARGET_SIZE },
   weekend: {
     flexDirection: 'row',

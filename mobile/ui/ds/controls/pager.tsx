@@ -13,7 +13,7 @@ const OVERSCROLL_FACTOR = 0.3
 
 type PagerProps = PropsWithChildren<{
   pageIndex: number
-  /** A swipe past the last page reports the page count. It must keep its identity during the gesture. */
+  /** A swipe past the last page reports the page count. The function must keep its identity during the gesture. */
   onPageChange: (pageIndex: number) => void
 }>
 

@@ -13,7 +13,7 @@ import { WindowShownContext } from './use-auto-focus'
 
 type DialogProps = PropsWithChildren<{ title: string; onClose: () => void }>
 
-/** Visible while mounted. `onClose` answers Android back, the screen reader's escape gesture and the Escape key. */
+/** Visible while mounted. `onClose` handles Android back, the screen reader's escape gesture and the Escape key. */
 export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement => {
   const styles = useStyles()
   const { top, bottom } = useSafeAreaInsets()

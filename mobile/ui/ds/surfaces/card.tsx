@@ -12,7 +12,7 @@ export const Card = ({ children, style }: CardProps): ReactElement => (
   <View style={[useStyles().card, style]}>{children}</View>
 )
 
-/** A card that asks for a decision or celebrates. */
+/** A card with an accent border, for a decision or a result. */
 export const HighlightCard = ({ children }: PropsWithChildren): ReactElement => {
   const styles = useStyles()
   return <View style={[styles.card, styles.highlight]}>{children}</View>

@@ -54,7 +54,7 @@ test.each([
   ['moves down', { top: 410, bottom: 462 }],
   ['grows to the left', { left: 0 }],
   ['grows to the right', { right: 390 }],
-  ['slides down because the end of the scrolled content went away', { scrollOffset: 100, maxScrollOffset: 100 }],
+  ['moves down because content that is scrolled to its end shrinks', { scrollOffset: 100, maxScrollOffset: 100 }],
 ])('a control that %s is guarded', async (_, changes) => {
   const control = await mountEnabledControl()
   await control.setBounds(changes)
@@ -65,14 +65,14 @@ test.each([
   ['shrinks', { top: 430 }],
   ['shifts by a rounding error', { top: 401, bottom: 453 }],
   ['is scrolled', { scrollOffset: 300 }],
-  ['stays above content that went away off screen', { maxScrollOffset: 100 }],
+  ['stays in position while off-screen content is removed', { maxScrollOffset: 100 }],
 ])('a control that %s is not guarded', async (_, changes) => {
   const control = await mountEnabledControl()
   await control.setBounds(changes)
   expect(control.acceptPress()).toBe(true)
 })
 
-test('a move spares only the control that took the last press', async () => {
+test('a move guards every control except the last one pressed', async () => {
   const registry = createGuardRegistry()
   const controls = [await mountEnabledControl(registry), await mountEnabledControl(registry)]
   for (const control of controls) control.acceptPress()
@@ -80,7 +80,7 @@ test('a move spares only the control that took the last press', async () => {
   expect(controls.map(control => control.acceptPress())).toEqual([false, true])
 })
 
-test('a toast that goes away guards only the controls that it covered', async () => {
+test('guardTopEdge guards only the controls that are visible within the given height', async () => {
   const registry = createGuardRegistry()
   const controls = []
   for (const scrollOffset of [0, 380, 500]) {
