@@ -8,7 +8,7 @@ export const createRecognitionOptions = (
   lang: locale,
   continuous: true,
   interimResults: true,
-  // The web module concatenates all alternatives of a partial result into one transcript.
+  // Only the first alternative is read. The default is 5.
   maxAlternatives: 1,
   requiresOnDeviceRecognition: isOnDevice,
   addsPunctuation: false,

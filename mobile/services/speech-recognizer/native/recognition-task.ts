@@ -2,9 +2,9 @@ import { ExpoSpeechRecognitionModule, type ExpoSpeechRecognitionOptions } from '
 
 import type { TaskOutcome } from './restart-policy'
 
-/** Long enough to answer a browser's permission prompt, which opens only when the task starts. */
+/** The library has no timeout for a recognition service that emits neither `start` nor `error`. */
 const START_TIMEOUT_MS = 15_000
-/** One iOS error path emits no `end`, and neither does aborting an idle browser recognizer. */
+/** Bounds the wait for `end` after an error or an abort. iOS emits none when it cannot create its recognizer. */
 const END_TIMEOUT_MS = 1000
 
 type TaskListener = { onStart: () => void; onResult: (transcript: string, isFinal: boolean) => void }

@@ -6,13 +6,13 @@ import type { WakeLock } from '../wake-lock'
 
 const TAG = 'upfold'
 
-/** Keeps a deactivation from overtaking an activation. */
+/** Serializes the native calls, so that a deactivation cannot finish before an earlier activation. */
 const enqueueTask = pLimit(1)
 let holderCount = 0
 
 /**
- * Android flags the window only while the library holds no tag, and cannot drop a tag once the activity is destroyed.
- * The tag is therefore dropped before each activation. In a browser that rejects when the tag is not held.
+ * On Android, a deactivation rejects and keeps the tag while there is no activity, and an activation sets the window's
+ * flag only if no tag is held. The tag is therefore deactivated before each activation.
  */
 const applyHolderCount = async (): Promise<void> => {
   await deactivateKeepAwake(TAG).catch(() => {})
