@@ -15,7 +15,10 @@ const isMicrophoneDenied = async (): Promise<boolean> => {
   }
 }
 
-/** The app's adapter. Its library reports a granted permission on the web, so this asks for it before the consent. */
+/**
+ * Wraps the production adapter, whose library always reports a granted permission in a browser. The microphone is
+ * therefore requested here before 'speechConsentRequired' is reported.
+ */
 export const createBrowserSpeechRecognizer = (
   services: Pick<Services, 'crashReporter' | 'flagStorage'>
 ): SpeechRecognizer => {

@@ -1,9 +1,5 @@
 import type { FlagStorage } from '@/mobile/services/flag-storage/flag-storage'
-import type {
-  RecognitionRequest,
-  SpeechListener,
-  SpeechRecognizer,
-} from '@/mobile/services/speech-recognizer/speech-recognizer'
+import type { RecognitionListener, SpeechRecognizer } from '@/mobile/services/speech-recognizer/speech-recognizer'
 
 import { createFakeCountingSource, type FakeSourceControls } from './fake-counting-source'
 import { createMemoryCell, type StorageCell } from './storage-cell'
@@ -23,22 +19,19 @@ export type ModelState = (typeof MODEL_STATES)[number]
 
 export type FakeSpeechRecognizer = SpeechRecognizer &
   FakeSourceControls & {
-    /** Advances the clock by the time of speaking and emits a result, which revises the previous one unless that was final. */
+    /** Advances `getTimestampMs` and emits a result, which revises the previous one unless that was final. */
     emitTranscript: (transcript: string, isFinal?: boolean) => void
-    /** Reports that the recognizer is down and retrying (false), or has recovered (true). */
+    /** Reports that the recognizer waits to retry (false), or has recovered (true). */
     setListening: (isListening: boolean) => void
     /** Applies to every language whose model has not been downloaded since it was set. */
     modelState: StorageCell<ModelState>
-    /** The latest request to listen; null before the first. */
-    getRequest: () => RecognitionRequest | null
   }
 
 /** Without a `flagStorage`, the network recognizer is never allowed. */
 export const createFakeSpeechRecognizer = (flagStorage?: FlagStorage): FakeSpeechRecognizer => {
-  const { attachListener, getListener, ...controls } = createFakeCountingSource<SpeechListener>()
+  const { attachListener, getListener, ...controls } = createFakeCountingSource<RecognitionListener>()
   const modelState = createMemoryCell<ModelState>('installed')
   const downloadedLocales = new Set<string>()
-  let latestRequest: RecognitionRequest | null = null
   let clockOffsetMs = 0
   let utteranceIndex = -1
   let isUtteranceOpen = false
@@ -54,7 +47,6 @@ export const createFakeSpeechRecognizer = (flagStorage?: FlagStorage): FakeSpeec
         modelState.setValue(value)
       },
     },
-    getRequest: () => latestRequest,
     getTimestampMs,
     canDownloadModel: () => modelState.getValue() !== 'unsupported',
     downloadModel: async ([locale]) => {
@@ -64,7 +56,6 @@ export const createFakeSpeechRecognizer = (flagStorage?: FlagStorage): FakeSpeec
       return 'installed'
     },
     startListening: (listener, request) => {
-      latestRequest = request
       isUtteranceOpen = false
       const reportStart = async (): Promise<void> => {
         const hasModel =

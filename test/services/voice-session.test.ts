@@ -4,7 +4,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 import { createFakeSpeechRecognizer } from '@/dev/fake-speech-recognizer'
 import { ENGLISH } from '@/mobile/domain/counting/voice/languages/english'
 import type { VoiceResult } from '@/mobile/domain/counting/voice/voice-counter'
-import type { SpeechListener } from '@/mobile/services/speech-recognizer/speech-recognizer'
+import type { RecognitionListener } from '@/mobile/services/speech-recognizer/speech-recognizer'
 import { startVoiceSession } from '@/mobile/services/speech-recognizer/voice-session'
 
 const ENGLISH_LOCALE = { language: 'en', countingLanguage: 'en', recognitionTag: 'en-US' }
@@ -17,12 +17,12 @@ afterEach(() => void vi.useRealTimers())
 /** A session whose recognizer runs on the fake timers alone. */
 const startSession = (startRepCount: number, locale = ENGLISH_LOCALE) => {
   const results: VoiceResult[] = []
-  let onTranscript: SpeechListener['onTranscript']
+  let onTranscript: RecognitionListener['onTranscript']
   let utteranceIndex = 0
   let transcript = ''
   const recognizer = {
     ...createFakeSpeechRecognizer(),
-    startListening: vi.fn((listener: SpeechListener) => {
+    startListening: vi.fn((listener: RecognitionListener) => {
       onTranscript = listener.onTranscript
       return () => undefined
     }),
@@ -61,7 +61,7 @@ const startSession = (startRepCount: number, locale = ENGLISH_LOCALE) => {
   }
 }
 
-it('listens in the counting language, and ignores the echo of the interface’s', () => {
+it('listens in the counting language, and ignores an echo in the interface language', () => {
   const locale = { language: 'en', countingLanguage: 'fr', recognitionTag: 'fr-CA' }
   const { recognizer, speakText, emitFinal, results } = startSession(6, locale)
   expect(recognizer.startListening).toHaveBeenCalledWith(expect.anything(), {
@@ -125,7 +125,7 @@ describe('commands', () => {
     expect(getOutcome()).toMatchObject({ repCount: 7, commands: ['undo'] })
   })
 
-  it('leaves no timer once it has stopped', () => {
+  it('leaves no timer after stopListening', () => {
     const { emitPartial, stopListening } = startSession(5)
     emitPartial('done')
     stopListening()
@@ -159,7 +159,7 @@ describe('the app’s own speech', () => {
     }
   })
 
-  it('never counts or commands, whichever of its words are lost or misrecognized', () => {
+  it('yields no rep or command, whichever of its words are lost or misrecognized', () => {
     const errorsArbitrary = fc.array(fc.constantFrom('none', 'lost', 'misrecognized'), { minLength: 8, maxLength: 8 })
     fc.assert(
       fc.property(fc.constantFrom(...ECHOES), errorsArbitrary, fc.nat(1000), ([repCount, prompt], errors, delayMs) => {
@@ -175,14 +175,14 @@ describe('the app’s own speech', () => {
     )
   })
 
-  it('follows an echo that arrives late and in pieces', () => {
+  it('ignores a delayed echo that is split over several final results', () => {
     const { speakText, emitFinal, getOutcome } = startSession(7)
     speakText(IDLE_PROMPT)
     for (const text of ['you’re at 7', 'say', 'done', 'or keep going']) emitFinal(text)
     expect(getOutcome().commands).toEqual([])
   })
 
-  it('takes the same word for the trainee’s once its echo has been recognized', () => {
+  it('accepts a command word that follows its own echo', () => {
     const { speakText, appendWords, getOutcome } = startSession(7)
     speakText('Keep going, or say done.')
     appendWords('keep going or say done done', 500)
@@ -220,7 +220,7 @@ describe('the app’s own speech', () => {
     expect(getOutcome()).toMatchObject({ repCount: expectedCount, maxRepCount: expectedCount })
   })
 
-  it('keeps the rep that the app answers with the same number', () => {
+  it('keeps a rep when the next echo contains the same number', () => {
     const { speakText, appendWords, getOutcome } = startSession(2)
     appendWords('three')
     speakText('Three to go.')
@@ -239,7 +239,7 @@ describe('status', () => {
     expect([...new Set(results.map(({ recognizedText }) => recognizedText))]).toEqual(['seven', 'so', 'so hard'])
   })
 
-  it('counts each rejected number once, and neither a repeat nor talk, until the next rep', () => {
+  it('counts each rejected number once, and neither a repeated number nor one inside a sentence, until the next rep', () => {
     const { emitPartial, emitFinal, results } = startSession(0)
     const rejectedCounts = ['thirteen', 'fourteen', 'about fifty people', 'one', 'one'].map(text => {
       emitPartial(text)
@@ -249,7 +249,7 @@ describe('status', () => {
     expect(rejectedCounts).toEqual([1, 2, 2, 0, 0])
   })
 
-  it('reports a count as provisional until its partial result has stood for 1.5 s', () => {
+  it('reports a count as provisional until its partial result has been unchanged for 1.5 s', () => {
     const { emitPartial, results } = startSession(5)
     emitPartial('six')
     vi.advanceTimersByTime(1499)

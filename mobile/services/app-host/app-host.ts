@@ -4,7 +4,7 @@ export type AppHost = {
   /** Opens the app's page in the system settings, where a denied permission can be granted. */
   openSystemSettings: () => void
   hideSplashScreen: () => void
-  /** Runs `task` once the screen has had time to settle. The returned function cancels it. */
+  /** Runs `task` after a delay, so that it does not compete with the next press. The returned function cancels it. */
   scheduleIdleTask: (task: () => Promise<void>) => () => void
   /** Restarts the app if the device's time zone has changed since launch. */
   applyTimeZoneChange: () => void

@@ -1,7 +1,7 @@
 import type { BillingEntitlement, ProductId } from '@/mobile/domain/entitlement/entitlement'
 import type { Price } from '@/mobile/domain/entitlement/yearly-value'
 
-/** `formattedPrice` is the store's own text, for display only. */
+/** `formattedPrice` comes from the App Store or Google Play, and is for display only. */
 export type Product = Price & { id: ProductId; formattedPrice: string }
 
 /** `pending` is a purchase that awaits approval or payment, such as Ask to Buy. */
@@ -11,21 +11,21 @@ export type PurchaseResult =
 export type BillingStatus = {
   /** The product of a purchase that is still `pending`. */
   pendingProduct: ProductId | null
-  /** Can be true beside a lifetime entitlement, since buying one cancels nothing. */
+  /** Can be true with a lifetime entitlement, since buying one cancels nothing. */
   isSubscriptionRenewing: boolean
 }
 
 export const EMPTY_BILLING_STATUS: BillingStatus = { pendingProduct: null, isSubscriptionRenewing: false }
 
-/** Every call to the store rejects when it is unreachable. */
+/** A call that needs the App Store or Google Play rejects when that is unreachable. */
 export type Billing = {
   getProducts: () => Promise<Product[]>
   purchase: (product: ProductId) => Promise<PurchaseResult>
   restore: () => Promise<BillingEntitlement>
   getEntitlement: () => Promise<BillingEntitlement>
   openSubscriptionSettings: () => Promise<void>
-  /** Answers from the device, without a network. */
+  /** Reads the device's own state, and needs no network. */
   getStatus: () => Promise<BillingStatus>
-  /** Calls `listener` when a purchase changes outside `purchase`, as on approval. Returns the function that unsubscribes. */
+  /** Calls `listener` on a change outside `purchase`, such as an approval. The returned function unsubscribes. */
   subscribeToChanges: (listener: () => void) => () => void
 }

@@ -12,7 +12,7 @@ export type HealthWorkout = {
 export type HealthAccess = 'granted' | 'denied' | 'unavailable'
 
 export type HealthStore = {
-  /** The store's name as users know it. */
+  /** The translated name of the platform's health app. */
   displayName: string
   /** Prompts where the system allows it. */
   requestAccess: () => Promise<HealthAccess>
@@ -20,6 +20,6 @@ export type HealthStore = {
   openSettings: () => Promise<void>
   /** Upserts by `sessionId` and resolves to the sample id. Never prompts; rejects when access is missing. */
   writeWorkout: (workout: HealthWorkout) => Promise<string>
-  /** Resolves also when the store has no sample for `sessionId`. Never prompts. */
+  /** Also resolves when there is no sample for `sessionId`. Never prompts. */
   removeWorkout: (sessionId: string) => Promise<void>
 }

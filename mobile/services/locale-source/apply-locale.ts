@@ -4,7 +4,7 @@ import { activateLocale } from '@/mobile/text/active-locale'
 import { runBestEffort } from '../best-effort'
 import type { LocaleSource } from './locale-source'
 
-/** The screens and Android's widget task can share a process, and so share this. */
+/** Module state, because the screens and Android's widget task can run in one process. */
 let knownSettings: LanguageSettings | undefined
 
 export const applyDeviceLocale = (source: LocaleSource): void =>
@@ -17,7 +17,10 @@ export const applyLanguageSettings = (source: LocaleSource, settings: LanguageSe
   runBestEffort(() => source.saveSettings(settings))
 }
 
-/** For code that cannot read the database. It never overrides the database's settings, and never rejects for the copy. */
+/**
+ * Applies the copy of the settings in `source`, for code that cannot read the database. Settings from the database take
+ * precedence, and a copy that fails to load is ignored.
+ */
 export const applySavedLanguageSettings = async (source: LocaleSource): Promise<void> => {
   const savedSettings = await source.loadSettings().catch(() => undefined)
   knownSettings ??= savedSettings

@@ -4,7 +4,7 @@ export type ScreenReader = {
   isEnabled: () => boolean
   /** Replaces the current announcement. */
   announceText: (text: string) => void
-  /** Says `text` after the current announcement. */
+  /** Announces `text` after the current announcement. */
   enqueueAnnouncement: (text: string) => void
   focusView: (view: View) => void
 }

@@ -2,10 +2,10 @@ import type { TranscriptEvent } from '@/mobile/domain/counting/counter-inputs'
 
 import type { CountingFailure } from '../counting-failure'
 
-export type SpeechListener = {
+export type RecognitionListener = {
   /** `utteranceIndex` increases across the recognizer's restarts. */
   onTranscript: (event: TranscriptEvent) => void
-  /** True once audio is being recognized; false while the recognizer is down and retrying. */
+  /** True once audio is being recognized; false while the recognizer waits to retry. */
   onListeningChange: (isListening: boolean) => void
   onFailure: (failure: CountingFailure) => void
 }
@@ -24,7 +24,7 @@ export type SpeechRecognizer = {
    * Requests permission, then listens and restarts until the returned function releases the microphone. Audio stays on
    * the device unless the flag 'networkSpeechAllowed' is set; without it or a model, fails with 'speechConsentRequired'.
    */
-  startListening: (listener: SpeechListener, request: RecognitionRequest) => () => void
+  startListening: (listener: RecognitionListener, request: RecognitionRequest) => () => void
   /** The current time on the clock of `TranscriptEvent.timestampMs`. */
   getTimestampMs: () => number
   canDownloadModel: () => boolean

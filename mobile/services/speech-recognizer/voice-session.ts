@@ -3,9 +3,9 @@ import { createVoiceCounter, type VoiceResult } from '@/mobile/domain/counting/v
 import { getHintPhrases, listRecognizerLocales } from '@/mobile/domain/counting/voice/voice-language'
 import type { ResolvedLocale } from '@/mobile/domain/settings/resolve-locale'
 
-import type { RecognitionRequest, SpeechListener, SpeechRecognizer } from './speech-recognizer'
+import type { RecognitionListener, RecognitionRequest, SpeechRecognizer } from './speech-recognizer'
 
-type VoiceSessionListener = Omit<SpeechListener, 'onTranscript'> & { onResult: (result: VoiceResult) => void }
+type VoiceSessionListener = Omit<RecognitionListener, 'onTranscript'> & { onResult: (result: VoiceResult) => void }
 
 type VoiceLocale = Pick<ResolvedLocale, 'language' | 'countingLanguage' | 'recognitionTag'>
 
@@ -50,7 +50,7 @@ export const startVoiceSession = (
     emitResult()
   }
 
-  const onTranscript: SpeechListener['onTranscript'] = event => {
+  const onTranscript: RecognitionListener['onTranscript'] = event => {
     counter.processInput({ ...event, timestampMs: event.timestampMs - startedAtMs })
     emitResult()
   }

@@ -20,12 +20,12 @@ const MIN_LEAD_TIME_MS = 2000
 const roundUpToSecond = (time: number): number => Math.ceil(time / 1000) * 1000
 
 export const createExpoNotifier = (): Notifier => {
-  // Keeps a `cancel` from overtaking an earlier `schedule`.
+  // Serializes the native calls, so that a `cancel` cannot finish before an earlier `schedule`.
   const enqueueTask = pLimit(1)
 
   return {
     getPermissionStatus: async () => {
-      // Android 13 reports `status: 'denied'` before the first prompt; only `canAskAgain` distinguishes a denial by the user.
+      // Android 13 reports `status: 'denied'` before the first prompt, so only `canAskAgain` identifies a denial.
       const { granted, canAskAgain } = await getPermissionsAsync()
       if (granted) return 'granted'
       return canAskAgain ? 'undetermined' : 'denied'

@@ -33,11 +33,11 @@ const SOURCES: Record<SoundName, AudioSource> = {
 }
 
 /** Longer than every sound, so that the cue which ends a workout is not cut off. */
-const RELEASE_DELAY_MS = 2000
+const UNLOAD_DELAY_MS = 2000
 
 const players = new Map<SoundName, AudioPlayer>()
 let holderCount = 0
-let releaseTimer: ReturnType<typeof setTimeout> | undefined
+let unloadTimer: ReturnType<typeof setTimeout> | undefined
 
 export const getPlayer = (name: SoundName): AudioPlayer => {
   // Without `keepAudioSessionActive`, the end of a sound deactivates the iOS session and stops the microphone.
@@ -47,7 +47,7 @@ export const getPlayer = (name: SoundName): AudioPlayer => {
 }
 
 /** `remove` only unregisters a player from the module; `release` frees its decoder and its Android media session. */
-const releasePlayers = (): void => {
+const unloadPlayers = (): void => {
   for (const player of players.values()) {
     runBestEffort(() => {
       player.remove()
@@ -57,18 +57,18 @@ const releasePlayers = (): void => {
   players.clear()
 }
 
-const rescheduleRelease = (): void => {
-  clearTimeout(releaseTimer)
-  if (holderCount === 0) releaseTimer = setTimeout(releasePlayers, RELEASE_DELAY_MS)
+const rescheduleUnload = (): void => {
+  clearTimeout(unloadTimer)
+  if (holderCount === 0) unloadTimer = setTimeout(unloadPlayers, UNLOAD_DELAY_MS)
 }
 
 /** Keeps the players loaded until the returned function is called. */
 export const retainPlayers = (): (() => void) => {
   holderCount++
-  rescheduleRelease()
+  rescheduleUnload()
   return () => {
     holderCount--
-    rescheduleRelease()
+    rescheduleUnload()
   }
 }
 
@@ -83,7 +83,7 @@ export const expoSoundPlayer: SoundPlayer = {
     return retainPlayers()
   },
   playSound: cue => {
-    rescheduleRelease()
+    rescheduleUnload()
     runBestEffort(async () => {
       const player = getPlayer(cue)
       await player.seekTo(0)

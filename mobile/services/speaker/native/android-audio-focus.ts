@@ -4,10 +4,10 @@ import pLimit from 'p-limit'
 import { runBestEffort } from '../../best-effort'
 import { getPlayer, retainPlayers, setInterruptionMode } from '../../sound-player/native/expo-sound-player'
 
-const enqueueChange = pLimit(1)
+const enqueueTask = pLimit(1)
 let holderCount = 0
 
-/** expo-audio reads the mode only in `play`, so the cues mix with the music again while the focus is held. */
+/** `play` requests the focus, and a change of mode keeps it. The mode is restored so that no later cue requests it. */
 const requestFocus = async (): Promise<void> => {
   await setInterruptionMode('duckOthers')
   try {
@@ -30,13 +30,13 @@ const abandonFocus = async (): Promise<void> => {
 
 /**
  * Lowers other apps' audio until the returned function is called. expo-speech requests no audio focus on Android, and
- * expo-audio holds it only while a player plays, so a silent loop plays beside the speech.
+ * expo-audio holds it only while a player plays, so a silent loop plays during the speech.
  */
 export const acquireAudioFocus = (): (() => void) => {
   const releasePlayers = retainPlayers()
-  if (++holderCount === 1) runBestEffort(() => enqueueChange(requestFocus))
+  if (++holderCount === 1) runBestEffort(() => enqueueTask(requestFocus))
   return () => {
-    if (--holderCount === 0) runBestEffort(() => enqueueChange(abandonFocus))
+    if (--holderCount === 0) runBestEffort(() => enqueueTask(abandonFocus))
     releasePlayers()
   }
 }

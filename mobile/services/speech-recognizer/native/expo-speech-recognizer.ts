@@ -4,7 +4,7 @@ import { Platform } from 'react-native'
 import type { CountingFailure } from '../../counting-failure'
 import type { CrashReporter } from '../../crash-reporter/crash-reporter'
 import type { FlagStorage } from '../../flag-storage/flag-storage'
-import type { RecognitionRequest, SpeechListener, SpeechRecognizer } from '../speech-recognizer'
+import type { RecognitionListener, RecognitionRequest, SpeechRecognizer } from '../speech-recognizer'
 import { createRecognitionOptions } from './recognition-options'
 import { startRecognitionTask, type RecognitionTask } from './recognition-task'
 import { createRestartPolicy, getPermanentFailure } from './restart-policy'
@@ -13,18 +13,21 @@ type Dependencies = { crashReporter: CrashReporter; flagStorage: FlagStorage }
 
 const ANDROID_13_API_LEVEL = 33
 
-// Shared by all sessions: the native recognizer is a singleton, and a counter outlives a trip to the background.
+// Shared by all sessions, because the native recognizer is a singleton.
 let utteranceIndex = 0
 let previousSession: { releaseRecognizer: () => void; completion: Promise<unknown> } | null = null
 
+/** Android 12 also reports support, but there the library treats `requiresOnDeviceRecognition` as a preference. */
+const hasAndroidOnDeviceRecognizer = (): boolean =>
+  Platform.OS === 'android' &&
+  Platform.Version >= ANDROID_13_API_LEVEL &&
+  ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()
+
 /**
- * Whether a task with `requiresOnDeviceRecognition` either keeps the audio on the device or fails. On iOS, our patch of
- * the library makes it so. Android 12 reports on-device support, but there the library treats the option as a preference.
+ * Whether a task with `requiresOnDeviceRecognition` either keeps the audio on the device or fails. On iOS, the
+ * library's file in `patches/` guarantees that.
  */
-const canRequireOnDeviceRecognition = (): boolean =>
-  Platform.OS === 'android'
-    ? Platform.Version >= ANDROID_13_API_LEVEL && ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()
-    : Platform.OS === 'ios'
+const canRequireOnDeviceRecognition = (): boolean => Platform.OS === 'ios' || hasAndroidOnDeviceRecognizer()
 
 /** On iOS the library's availability checks test the phone's language, so only `start` can report a failure. */
 const hasRecognizer = (): boolean =>
@@ -38,7 +41,7 @@ const saveAudioCategory = (crashReporter: CrashReporter): (() => void) => {
     try {
       ExpoSpeechRecognitionModule.setCategoryIOS(category)
     } catch (error) {
-      // `setCategoryIOS` can throw during a call. The recording category also mixes and plays through the speaker.
+      // `setCategoryIOS` can throw during a phone call. The recording category also mixes and plays through the speaker.
       crashReporter.reportError(error, 'speechRecognizer.restoreAudioCategory')
     }
   }
@@ -54,7 +57,7 @@ const isUnavailable = (failure: CountingFailure | null): boolean =>
   failure === 'recognizerUnavailable' || failure === 'languageUnavailable'
 
 const startListening = (
-  listener: SpeechListener,
+  listener: RecognitionListener,
   request: RecognitionRequest,
   { crashReporter, flagStorage }: Dependencies
 ): (() => void) => {
@@ -157,7 +160,7 @@ const startListening = (
 export const createExpoSpeechRecognizer = (dependencies: Dependencies): SpeechRecognizer => ({
   startListening: (listener, request) => startListening(listener, request, dependencies),
   getTimestampMs: () => performance.now(),
-  canDownloadModel: () => Platform.OS === 'android' && canRequireOnDeviceRecognition(),
+  canDownloadModel: hasAndroidOnDeviceRecognizer,
   downloadModel: async locales => {
     try {
       const { locales: supportedLocales } = await ExpoSpeechRecognitionModule.getSupportedLocales({})

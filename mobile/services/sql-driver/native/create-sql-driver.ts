@@ -41,9 +41,11 @@ export const createSqlDriver = (files: DatabaseFiles): SqlDriver => {
     openInMemory: async source => {
       const database = await openDatabaseFile(':memory:')
       try {
-        if (source === 'live')
+        if (source === 'live') {
           await backupDatabaseAsync({ sourceDatabase: await openLiveFile(), destDatabase: database })
-        else if (source) await files.loadCopy(source, database)
+        } else if (source) {
+          await files.loadCopy(source, database)
+        }
       } catch (error) {
         await database.closeAsync()
         throw error

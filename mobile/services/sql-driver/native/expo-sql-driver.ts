@@ -14,7 +14,10 @@ const COPY_FILE_NAMES: Record<CopyName, string> = {
   earlierCopy: `${FILE_PREFIX}earlier-copy.db`,
 }
 
-/** The database comes first: SQLite discards a journal that has none, but cannot roll back without its journal. */
+/**
+ * The database precedes its journal, in case the process ends between the two operations on them: SQLite discards a
+ * journal with no database, but cannot roll back a database with no journal.
+ */
 const listDatabaseFiles = (fileName: string): File[] =>
   [fileName, `${fileName}-journal`]
     .map(name => new File(Paths.document, DIRECTORY_NAME, name))
