@@ -8,7 +8,7 @@ type ActivityPhase = {
   /** Shown large where there is no countdown. */
   figure: string
   detail: string
-  /** Epoch milliseconds between which the system ticks. */
+  /** The range, in epoch milliseconds, of a timer that the system updates by itself. */
   countdown?: { startedAt: number; endsAt: number }
 }
 

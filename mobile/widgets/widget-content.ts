@@ -27,55 +27,50 @@ const describeEmptyState = (): StatusContent => ({
   label: t`Open the app to start your way to 200 sit-ups`,
 })
 
-const createTodayStatus = (headline: string, label: string, detail: string): StatusContent => ({
-  title: t`TODAY`,
-  headline,
-  detail,
-  isDone: false,
-  label,
-})
-
 const describeCooldown = (isDone: boolean, cooldownEndsAt: number): StatusContent => {
   const readyTime = getReadyTime(cooldownEndsAt)
-  const [weekday, time] = [formatWeekday(readyTime), formatTime(readyTime)]
-  const detail = t({
-    message: `Next ${{ weekday: formatShortWeekday(readyTime) }} ${time}`,
-    comment: 'Widget caption: when the next workout opens. One word of at most 5 characters.',
-  })
-  return isDone
-    ? {
-        ...createTodayStatus(
-          t({ message: 'DONE', comment: 'Widget headline. At most 9 characters.' }),
-          t`Today is done. Next workout ${weekday} at ${time}`,
-          detail
-        ),
-        isDone,
-      }
-    : createTodayStatus(
-        t({ message: 'REST DAY', comment: 'Widget headline. At most 9 characters.' }),
-        t`Rest day. Next workout ${weekday} at ${time}`,
-        detail
-      )
+  const weekday = formatWeekday(readyTime)
+  const time = formatTime(readyTime)
+  return {
+    title: t`TODAY`,
+    headline: isDone
+      ? t({ message: 'DONE', comment: 'Widget headline. At most 9 characters.' })
+      : t({ message: 'REST DAY', comment: 'Widget headline. At most 9 characters.' }),
+    detail: t({
+      message: `Next ${{ weekday: formatShortWeekday(readyTime) }} ${time}`,
+      comment: 'Widget caption: when the next workout opens. One word of at most 5 characters.',
+    }),
+    isDone,
+    label: isDone
+      ? t`Today is done. Next workout ${weekday} at ${time}`
+      : t`Rest day. Next workout ${weekday} at ${time}`,
+  }
 }
 
 const describeStatus = ({ status, cooldownEndsAt, startsAt }: WidgetEntry): StatusContent =>
   match(status)
     .with('done', 'restDay', () => describeCooldown(status === 'done', cooldownEndsAt ?? startsAt))
-    .with('ready', () =>
-      createTodayStatus(
-        t({ message: 'READY', comment: 'Widget headline. At most 9 characters.' }),
-        t`Your workout is ready`,
-        t({ message: 'Time for sit-ups', comment: 'Widget caption. At most 20 characters.' })
-      )
-    )
-    .with('proRequired', () =>
-      createTodayStatus(
-        t({ message: 'PAUSED', comment: 'Widget headline. At most 9 characters.' }),
-        t`The plan continues with Pro`,
-        t({ message: 'Continue with Pro', comment: 'Widget caption. At most 20 characters.' })
-      )
-    )
-    .with('planComplete', () => ({ ...createTodayStatus('200!', t`Plan complete`, t`Plan complete`), isDone: true }))
+    .with('ready', () => ({
+      title: t`TODAY`,
+      headline: t({ message: 'READY', comment: 'Widget headline. At most 9 characters.' }),
+      detail: t({ message: 'Time for sit-ups', comment: 'Widget caption. At most 20 characters.' }),
+      isDone: false,
+      label: t`Your workout is ready`,
+    }))
+    .with('proRequired', () => ({
+      title: t`TODAY`,
+      headline: t({ message: 'PAUSED', comment: 'Widget headline. At most 9 characters.' }),
+      detail: t({ message: 'Continue with Pro', comment: 'Widget caption. At most 20 characters.' }),
+      isDone: false,
+      label: t`The plan continues with Pro`,
+    }))
+    .with('planComplete', () => ({
+      title: t`TODAY`,
+      headline: '200!',
+      detail: t`Plan complete`,
+      isDone: true,
+      label: t`Plan complete`,
+    }))
     .with('testRequired', describeEmptyState)
     .exhaustive()
 

@@ -33,6 +33,7 @@ const ACCENT_BAR_WIDTH = 3
 const CAPTION_FONT_SIZE = 12
 const MAX_HEADLINE_FONT_SIZE = 44
 const MIN_HEADLINE_FONT_SIZE = 14
+const MAX_STREAK_FONT_SIZE = 30
 /** An upper bound on the mean advance of the display font's capitals and digits, in em. */
 const DISPLAY_GLYPH_WIDTH = 0.48
 /** The display font's empty space above and below a line, in em. */
@@ -115,7 +116,11 @@ export const TodayWidget = ({ content, size, colorScheme, width, height }: Today
         <FlexWidget style={{ width: 'match_parent' }}>
           <FlexWidget style={{ width: 'match_parent', height: 1, backgroundColor: colors.accent }} />
           <FlexWidget style={{ ...ROW_STYLE, marginTop: padding / 2, flexGap: SPACING.sm }}>
-            <Figure text={streak.figure} color={colors.accentText} fontSize={Math.min(fontSize, 30)} />
+            <Figure
+              text={streak.figure}
+              color={colors.accentText}
+              fontSize={Math.min(fontSize, MAX_STREAK_FONT_SIZE)}
+            />
             <Caption text={streak.caption} color={colors.textMuted} maxLines={maxLines} />
           </FlexWidget>
         </FlexWidget>
