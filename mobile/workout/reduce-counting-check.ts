@@ -5,7 +5,7 @@ import type { CountMode, HandsFreeMode } from '@/mobile/domain/counting/rep-coun
 import type { Settings } from '@/mobile/domain/settings/settings'
 import type { CountingFailure } from '@/mobile/services/counting-failure'
 
-import { describeProblem, detectProblem, type ProblemState } from './coach/counting-problems'
+import { describeProblem, detectProblem, INITIAL_PROBLEM_STATE, type ProblemState } from './coach/counting-problems'
 import { applyFeedback, MAX_PROMPT_COUNT, MAX_SILENCE_MS, saySentences, type Feedback } from './coach/feedback'
 import {
   INITIAL_DEVICE_STATE,
@@ -18,24 +18,26 @@ import type { DeviceEvent, Reducer, SourceStatus } from './runtime/messages'
 
 export const CHECK_REP_COUNT = 3
 
-/** In the order in which they depend least on the room. */
+/** Ordered from the least to the most dependent on the surroundings. */
 const FALLBACK_MODES: HandsFreeMode[] = ['motion', 'voice', 'camera']
 
-const getModeSentences = (): Record<HandsFreeMode, { placement: string; ready: string | null; reminder: string }> => ({
+type ModeSentences = { placement: string; ready: string | null; idlePrompt: string }
+
+const getModeSentences = (): Record<HandsFreeMode, ModeSentences> => ({
   voice: {
     placement: t`Put the phone near your head. Do three sit-ups, and count each of them out loud.`,
     ready: null,
-    reminder: t`Say each number clearly, close to the phone.`,
+    idlePrompt: t`Say each number clearly, close to the phone.`,
   },
   camera: {
     placement: t`Stand the phone on the floor, two metres to your side. Then lie down.`,
     ready: t`You’re in view. Do three sit-ups.`,
-    reminder: t`Lie all the way back, then sit all the way up.`,
+    idlePrompt: t`Lie all the way back, then sit all the way up.`,
   },
   motion: {
     placement: t`Lie down, hold the phone flat on your chest, and keep still.`,
     ready: t`Ready. Do three sit-ups.`,
-    reminder: t`Keep the phone on your chest, sit all the way up, and lie back.`,
+    idlePrompt: t`Keep the phone on your chest, sit all the way up, and lie back.`,
   },
 })
 
@@ -63,9 +65,8 @@ export type CheckState = CheckInput &
 export const createCheckState = (input: CheckInput): CheckState => ({
   ...input,
   ...INITIAL_DEVICE_STATE,
+  ...INITIAL_PROBLEM_STATE,
   repCount: 0,
-  sourceFaultStartTime: null,
-  problem: null,
   isReadinessPending: true,
   silenceStartTime: null,
   promptCount: 0,
@@ -106,7 +107,7 @@ const applySourceReport = (state: CheckState, status: Partial<SourceStatus>): Up
 
 const checkProgress = (state: CheckState, now: number): Update => {
   if (state.speechKind !== null) return { changes: { silenceStartTime: null } }
-  const { ready, reminder } = getModeSentences()[state.mode]
+  const { ready, idlePrompt } = getModeSentences()[state.mode]
   const changes = { ...detectProblem(state.mode, state, now), silenceStartTime: state.silenceStartTime ?? now }
   const { problem } = changes
   if (ready && state.isReadinessPending && state.source.isTracking && !problem) {
@@ -114,11 +115,12 @@ const checkProgress = (state: CheckState, now: number): Update => {
   }
   const hasSilenceTimedOut = now - changes.silenceStartTime >= MAX_SILENCE_MS
   if (state.promptCount === MAX_PROMPT_COUNT) return hasSilenceTimedOut ? failCheck(state, null) : { changes }
-  if (!hasSilenceTimedOut && (!problem || problem === state.problem)) return { changes }
+  const isNewProblem = problem !== null && problem !== state.problem
+  if (!hasSilenceTimedOut && !isNewProblem) return { changes }
   const isReadinessPending = state.repCount === 0 && problem !== null
   return {
     changes: { ...changes, promptCount: state.promptCount + 1, silenceStartTime: null, isReadinessPending },
-    ...saySentences('instruction', problem ? describeProblem(problem) : reminder),
+    ...saySentences('instruction', problem ? describeProblem(problem) : idlePrompt),
   }
 }
 
@@ -126,8 +128,8 @@ const decideUpdate = (state: CheckState, event: DeviceEvent, now: number): Updat
   match(event)
     .returnType<Update>()
     .with({ type: 'VisibilityChanged' }, ({ visibility }) => {
-      const changes = { visibility, silenceStartTime: null, sourceFaultStartTime: null }
       if (visibility === state.visibility) return {}
+      const changes = { visibility, silenceStartTime: null, sourceFaultStartTime: null }
       if (visibility === 'closed') return { changes, utterance: null }
       const isStarting = visibility === 'foreground' && !state.outcome
       return isStarting

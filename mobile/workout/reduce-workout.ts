@@ -75,7 +75,7 @@ export const reduceWorkout: Reducer<WorkoutState, WorkoutEvent> = (state, event)
   const { context } = event
   const applied = applyEvent({ state, context, coachEvents: [], effects: [] }, event)
   const step = syncSourceCount(superviseSet(applied), state)
-  // Speech never queues, so of two utterances for one event the later is said.
+  // Speech never queues, so the last utterance for an event replaces any earlier one.
   const feedback = step.coachEvents.reduce<Feedback>(
     (merged, coachEvent) => ({ ...merged, ...decideFeedback(step.state, coachEvent, context.isScreenReaderEnabled) }),
     {}

@@ -13,7 +13,7 @@ import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import type { Settings } from '@/mobile/domain/settings/settings'
 import type { CountingFailure } from '@/mobile/services/counting-failure'
 
-import type { ProblemState } from './coach/counting-problems'
+import { INITIAL_PROBLEM_STATE, type ProblemState } from './coach/counting-problems'
 import { INITIAL_DEVICE_STATE, type DeviceState } from './runtime/devices'
 import type { SaveFailure } from './runtime/messages'
 
@@ -26,7 +26,7 @@ export type WorkoutDialog =
 
 /** The wait for the next hands-free rep. Times are monotonic, and null while their timeout is not running. */
 type IdleState = {
-  /** Since when nothing has kept the set from ending by itself. */
+  /** The start of the timeout after which the set ends by itself. */
   idleStartTime: number | null
   /** The last rep, prompt or end of an announcement. */
   silenceStartTime: number | null
@@ -56,12 +56,13 @@ export type WorkoutState = WorkoutInput &
     hasCountedRep: boolean
     /** The last rep came from a partial result, which the recognizer can revise even after it has settled. */
     isProvisional: boolean
+    /** Monotonic. */
     lastTapTime: number
     /** The trainee has yet to hear that the source is tracking. */
     isReadinessPending: boolean
-    /** The camera has neither seen the trainee nor raised a hint since the phone was last in the hand. */
+    /** No tracking, rep or problem since the last resume or mode change. Camera mode ignores touches meanwhile. */
     isPlacingPhone: boolean
-    /** Three prompts went unanswered. */
+    /** `MAX_PROMPT_COUNT` prompts were followed by no rep. */
     isPaused: boolean
     /** The monotonic time at which the touch lock of motion mode returns, or null while it is on. */
     relockTime: number | null
@@ -79,12 +80,11 @@ export const createWorkoutState = (input: WorkoutInput): WorkoutState => ({
   ...input,
   ...INITIAL_DEVICE_STATE,
   ...INITIAL_IDLE_STATE,
+  ...INITIAL_PROBLEM_STATE,
   restSecondsLeft: null,
   hasCountedRep: false,
   isProvisional: false,
   lastTapTime: -Infinity,
-  sourceFaultStartTime: null,
-  problem: null,
   isReadinessPending: false,
   isPlacingPhone: true,
   isPaused: false,
@@ -102,8 +102,10 @@ export const selectRepCount = ({ session }: WorkoutInput): number => getCurrentS
 export const selectIsSetRunning = ({ session }: WorkoutInput): boolean => isSetRunning(session)
 
 /** The best set before the current one, or 0 for a trainee with no earlier session. */
-export const selectBestSetReps = ({ session, records }: WorkoutInput): number =>
-  records.bestSetReps && Math.max(records.bestSetReps, ...getSetReps(session).slice(0, session.currentSetIndex))
+export const selectBestSetReps = ({ session, records }: WorkoutInput): number => {
+  if (records.bestSetReps === 0) return 0
+  return Math.max(records.bestSetReps, ...getSetReps(session).slice(0, session.currentSetIndex))
+}
 
 /** The number to beat in a max set or a test, and otherwise null. */
 export const selectRepsToBeat = (state: WorkoutInput): number | null =>

@@ -43,19 +43,22 @@ export const describeProblem = (problem: CountingProblem): string => {
 }
 
 export type ProblemState = {
-  /** Since when the source has not been tracking, or has been rejecting movement. */
+  /** The monotonic time at which the source stopped tracking, or started to reject movement. */
   sourceFaultStartTime: number | null
   problem: CountingProblem | null
 }
 
-/** The camera debounces its own hints. Any other fault of the source becomes a problem once it has lasted. */
+export const INITIAL_PROBLEM_STATE: ProblemState = { sourceFaultStartTime: null, problem: null }
+
+/** The camera debounces its own hints. Any other fault of the source becomes a problem after its timeout. */
 export const detectProblem = (
   mode: HandsFreeMode,
   { source, ...previous }: ProblemState & { source: SourceStatus },
   now: number
 ): ProblemState => {
-  if (source.isTracking && !source.isRejectingMovement)
+  if (source.isTracking && !source.isRejectingMovement) {
     return { sourceFaultStartTime: null, problem: source.cameraHint }
+  }
   const sourceFaultStartTime = previous.sourceFaultStartTime ?? now
   const timeoutMs = source.isTracking ? REJECTED_MOVEMENT_TIMEOUT_MS : TRACKING_TIMEOUT_MS
   const fault = source.isTracking ? 'movementRejected' : TRACKING_PROBLEMS[mode]

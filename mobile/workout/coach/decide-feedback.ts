@@ -18,7 +18,7 @@ import { listResultSentences } from './result-sentences'
 const REST_NOTICE_SECONDS = 10
 export const REST_COUNTDOWN_SECONDS = 3
 
-/** What has happened that the trainee should hear of. */
+/** An event that can cause feedback. */
 export type CoachEvent =
   | { type: 'CountChanged'; previousCount: number }
   /** The screen was opened, or has returned from the background or a pause, during a set. */
@@ -34,7 +34,7 @@ export type CoachEvent =
   | { type: 'SourceReady' }
   | { type: 'NumbersRejected' }
   /** A problem has arisen, or nothing has been counted or said for a while. */
-  | { type: 'ReminderDue' }
+  | { type: 'PromptDue' }
   | { type: 'FinishImminent' }
   | { type: 'EmptyFinishRequested' }
   | { type: 'Paused' }
@@ -86,22 +86,23 @@ const announceReadiness = (state: WorkoutState): Feedback => ({
   ),
 })
 
-const describeReminder = (state: WorkoutState): Sentence[] => {
+const listPromptSentences = (state: WorkoutState): Sentence[] => {
   if (state.problem) return [describeProblem(state.problem)]
   if (state.dialog) return [t`There’s a question on the screen.`]
   if (selectRepCount(state) > 0) return [describeCount(state), t`Keep going when you’re ready.`]
   return [isCountingByVoice(state) ? t`Count out loud when you’re ready.` : t`Start when you’re ready.`]
 }
 
-const describeImminentFinish = (state: WorkoutState): Sentence[] => {
+const listFinishWarningSentences = (state: WorkoutState): Sentence[] => {
   const { session } = state
   const { setFormat, isTest } = getKindRules(session)
   // A max set ends 4 s after its warning, which leaves no time for the count.
   if (setFormat === 'assigned' && isOnLastSet(session) && hasReachedTarget(getCurrentSet(session))) {
     return [t`Keep going, or the set ends.`]
   }
-  if (isCountingByVoice(state))
+  if (isCountingByVoice(state)) {
     return [describeCount(state), t`Say “${{ done: getActiveCommandWords().done }}”, or keep going.`]
+  }
   return [
     describeCount(state),
     isTest ? t`Keep going, or wait to end the test.` : t`Keep going, or wait to end the set.`,
@@ -165,13 +166,13 @@ export const decideFeedback = (state: WorkoutState, event: CoachEvent, isScreenR
     .with({ type: 'NumbersRejected' }, () =>
       saySentences('instruction', describeCount(state) || t`Count from one in each set.`)
     )
-    .with({ type: 'ReminderDue' }, () => ({
+    .with({ type: 'PromptDue' }, () => ({
       cue: state.problem || !state.settings.speechEnabled ? 'warning' : undefined,
-      ...saySentences(state.problem ? 'priority' : 'instruction', ...describeReminder(state)),
+      ...saySentences(state.problem ? 'priority' : 'instruction', ...listPromptSentences(state)),
     }))
     .with({ type: 'FinishImminent' }, () => ({
       cue: 'warning',
-      ...saySentences('instruction', ...describeImminentFinish(state)),
+      ...saySentences('instruction', ...listFinishWarningSentences(state)),
     }))
     .with({ type: 'EmptyFinishRequested' }, () =>
       isCountingByVoice(state)

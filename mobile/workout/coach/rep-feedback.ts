@@ -9,7 +9,8 @@ import type { FeedbackCue } from '@/mobile/services/feedback-cue'
 import { selectBestSetReps, selectCountMode, selectRepCount, type WorkoutState } from '../workout-state'
 import { saySentences, type Feedback } from './feedback'
 
-const LAST_REP_COUNT = 3
+/** The texts of the remarks spell this number out. */
+const REMARK_LEAD_REPS = 3
 /** In a shorter set, "last three" would come with the first rep. */
 const MIN_REPS_FOR_LAST_REPS_REMARK = 5
 
@@ -26,7 +27,7 @@ const findRemark = (state: WorkoutState, previousCount: number): Remark | null =
   const isLastSet = isOnLastSet(state.session)
   const hasReached = (reps: number): boolean => previousCount < reps && reps <= repCount
   const isApproaching = (reps: number): boolean =>
-    reps >= MIN_REPS_FOR_LAST_REPS_REMARK && repCount === reps - LAST_REP_COUNT
+    reps >= MIN_REPS_FOR_LAST_REPS_REMARK && repCount === reps - REMARK_LEAD_REPS
 
   // In a first test every rep would be a record.
   if (bestSetReps > 0) {
@@ -66,11 +67,10 @@ export const decideRepFeedback = (
     countMode === 'voice' || isScreenReaderEnabled || (countMode !== 'tap' && remark?.text === null)
   const isNumberDue = Math.floor(repCount / interval) !== Math.floor(previousCount / interval)
   const isNumberSpoken = canSpeak && speechEnabled && isNumberDue && !isNumberRedundant
-  const remarkText = canSpeak && remark && remark.text
   const cue = remark?.cue ?? (isRep && !isNumberSpoken ? 'rep' : undefined)
   const feedback = { cue, haptic: cue ?? 'rep', isDeferred }
-  if (remarkText) {
-    return { ...feedback, ...saySentences('instruction', isNumberSpoken && `${repCount}.`, remarkText) }
+  if (canSpeak && remark?.text) {
+    return { ...feedback, ...saySentences('instruction', isNumberSpoken && `${repCount}.`, remark.text) }
   }
   return isNumberSpoken ? { ...feedback, ...saySentences('count', String(repCount)) } : feedback
 }

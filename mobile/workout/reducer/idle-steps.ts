@@ -1,16 +1,19 @@
 import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import { getAutoFinishDelays } from '@/mobile/domain/session/auto-finish'
 
-import { detectProblem } from '../coach/counting-problems'
+import { detectProblem, INITIAL_PROBLEM_STATE } from '../coach/counting-problems'
 import { MAX_PROMPT_COUNT, MAX_SILENCE_MS } from '../coach/feedback'
 import { INITIAL_IDLE_STATE, selectCountMode, selectIsSetRunning } from '../workout-state'
 import { finishSet } from './session-steps'
 import { notifyCoach, updateState, type Step } from './step'
 
-const NOT_WAITING_STATE = { ...INITIAL_IDLE_STATE, sourceFaultStartTime: null, problem: null }
+const NOT_WAITING_STATE = { ...INITIAL_IDLE_STATE, ...INITIAL_PROBLEM_STATE }
 
-/** Every prompt counts towards the pause, so no fault can keep the sensors on and speech running indefinitely. */
-export const promptTrainee = (step: Step, type: 'ReminderDue' | 'FinishImminent' | 'NumbersRejected'): Step => {
+/** Clears the timeout after which the set ends by itself, and its warning. */
+export const resetAutoFinish = (step: Step): Step => updateState(step, { idleStartTime: null, isFinishImminent: false })
+
+/** Every prompt counts toward the pause, so no fault can keep the sensors on and speech running indefinitely. */
+export const promptTrainee = (step: Step, type: 'PromptDue' | 'FinishImminent' | 'NumbersRejected'): Step => {
   const { promptCount } = step.state
   if (promptCount >= MAX_PROMPT_COUNT) return step
   const prompted = updateState(step, {
@@ -26,7 +29,7 @@ const checkSource = (step: Step, mode: HandsFreeMode): Step => {
   const { state, context } = step
   const { sourceFaultStartTime, problem } = detectProblem(mode, state, context.monotonicTime)
   const checked = updateState(step, { sourceFaultStartTime, problem, isPlacingPhone: state.isPlacingPhone && !problem })
-  if (problem) return problem === state.problem ? checked : promptTrainee(checked, 'ReminderDue')
+  if (problem) return problem === state.problem ? checked : promptTrainee(checked, 'PromptDue')
   if (!state.isReadinessPending || !state.source.isTracking) return checked
   const ready = updateState(checked, { isReadinessPending: false, silenceStartTime: context.monotonicTime })
   return notifyCoach(ready, { type: 'SourceReady' })
@@ -37,7 +40,7 @@ const checkAutoFinish = (step: Step): Step => {
   const isMissingReps = source.cameraHint !== null || source.isRejectingMovement
   const countingState = { isTracking: source.isTracking, isProvisional, isMissingReps, hasCountedRep }
   const delays = dialog ? null : getAutoFinishDelays(session, countingState)
-  if (!delays) return updateState(step, { idleStartTime: null, isFinishImminent: false })
+  if (!delays) return resetAutoFinish(step)
 
   const now = step.context.monotonicTime
   const idleStartTime = step.state.idleStartTime ?? now
@@ -54,7 +57,7 @@ const checkSilence = (step: Step): Step => {
   const { promptCount, isFinishImminent } = step.state
   const silenceStartTime = step.state.silenceStartTime ?? now
   if (isFinishImminent || now - silenceStartTime < MAX_SILENCE_MS) return updateState(step, { silenceStartTime })
-  if (promptCount < MAX_PROMPT_COUNT) return promptTrainee(step, 'ReminderDue')
+  if (promptCount < MAX_PROMPT_COUNT) return promptTrainee(step, 'PromptDue')
   return notifyCoach(updateState(step, { ...NOT_WAITING_STATE, isPaused: true }), { type: 'Paused' })
 }
 
@@ -67,7 +70,7 @@ export const superviseSet = (step: Step): Step => {
   }
   // The timeouts start when the announcement ends.
   if (state.speechKind === 'announcement') return updateState(step, { idleStartTime: null, silenceStartTime: null })
-  // What the source has to say waits for the next event, so that it does not replace the reaction to this one.
+  // A prompt from `checkSource` would replace this event's own feedback, so that check waits for the next event.
   const next = checkAutoFinish(step.coachEvents.length > 0 ? step : checkSource(step, mode))
   return selectIsSetRunning(next.state) ? checkSilence(next) : updateState(next, NOT_WAITING_STATE)
 }

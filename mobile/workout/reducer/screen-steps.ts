@@ -4,6 +4,7 @@ import type { SessionCommand } from '@/mobile/domain/session/session.commands'
 
 import type { Visibility } from '../runtime/messages'
 import { selectCountMode, selectIsTouchLocked, selectRepCount, type WorkoutDialog } from '../workout-state'
+import { resetAutoFinish } from './idle-steps'
 import { recordCount, runCommand } from './session-steps'
 import { addEffect, notifyCoach, updateState, type Step } from './step'
 
@@ -14,7 +15,7 @@ export const resumeFromPause = (step: Step): Step => (step.state.isPaused ? runC
 export const changeVisibility = (step: Step, visibility: Visibility): Step => {
   if (visibility === step.state.visibility) return step
   const changed = updateState(step, { visibility })
-  // Timers stop in the background, so pending writes go out at once.
+  // Timers stop in the background, so pending writes are sent at once.
   return visibility === 'foreground'
     ? runCommand(changed, { type: 'resume' })
     : addEffect(changed, { type: 'flushWrites' })
@@ -37,7 +38,7 @@ const scheduleRelock = (step: Step): Step => {
 }
 
 export const unlockTouch = (step: Step): Step => {
-  const unlocked = updateState(scheduleRelock(resumeFromPause(step)), { idleStartTime: null, isFinishImminent: false })
+  const unlocked = resetAutoFinish(scheduleRelock(resumeFromPause(step)))
   return notifyCoach(unlocked, { type: 'Unlocked' })
 }
 

@@ -12,23 +12,23 @@ import {
 } from '@/mobile/domain/session/session.commands'
 import type { SessionEvent } from '@/mobile/domain/session/session.events'
 
+import { INITIAL_PROBLEM_STATE } from '../coach/counting-problems'
 import type { CoachEvent } from '../coach/decide-feedback'
 import { INITIAL_SOURCE_STATUS } from '../runtime/devices'
 import { INITIAL_IDLE_STATE, selectCountMode, selectIsSetRunning, selectRepCount } from '../workout-state'
 import { addEffect, notifyCoach, updateState, type Step } from './step'
 
-/** Restarts the wait for a rep, and announces it with `coachEvent`. During a rest there is none to start. */
+/** Restarts the wait for a rep, and announces it with `coachEvent`. Does nothing during a rest. */
 const restartCounting = (step: Step, coachEvent: CoachEvent): Step => {
   const { state } = step
   if (!selectIsSetRunning(state)) return step
   const restarted = updateState(step, {
     ...INITIAL_IDLE_STATE,
+    ...INITIAL_PROBLEM_STATE,
     hasCountedRep: false,
     isPaused: false,
-    // The microphone opens as the announcement ends, so that is its signal to start.
+    // Voice mode announces no readiness, because the microphone opens when the announcement ends.
     isReadinessPending: selectCountMode(state) !== 'voice' && !state.source.isTracking,
-    sourceFaultStartTime: null,
-    problem: null,
     relockTime: null,
   })
   return notifyCoach(restarted, coachEvent)
@@ -39,7 +39,7 @@ const applyCountChange = (step: Step, previousCount: number): Step => {
   const isRep = selectRepCount(step.state) > previousCount
   const changed = updateState(step, {
     ...INITIAL_IDLE_STATE,
-    // A decrease can be silent.
+    // A decrease can have no audible feedback, so it does not reset the silence timeout.
     silenceStartTime: isRep ? null : silenceStartTime,
     hasCountedRep: hasCountedRep || isRep,
     isProvisional: source.isProvisional,

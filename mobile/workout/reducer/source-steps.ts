@@ -8,7 +8,7 @@ import { REST_COUNTDOWN_SECONDS } from '../coach/decide-feedback'
 import { mergeChanges, TICK_INTERVAL_MS, type DeviceRequest } from '../runtime/devices'
 import type { SourceStatus } from '../runtime/messages'
 import { selectCountMode, selectIsSetRunning, selectRepCount, type WorkoutState } from '../workout-state'
-import { promptTrainee } from './idle-steps'
+import { promptTrainee, resetAutoFinish } from './idle-steps'
 import { changeCountMode, extendRest, finishSet, recordCount, skipRest } from './session-steps'
 import { addEffect, notifyCoach, updateState, type Step } from './step'
 
@@ -29,7 +29,7 @@ const IN_POSITION_STATE = {
 const applyRejectedNumbers = (step: Step, previousCount: number): Step => {
   const { rejectedNumberCount } = step.state.source
   if (rejectedNumberCount <= previousCount) return step
-  const postponed = updateState(step, { idleStartTime: null, isFinishImminent: false })
+  const postponed = resetAutoFinish(step)
   const countPrompts = (count: number): number => Math.floor(count / REJECTED_NUMBERS_PER_PROMPT)
   const isPromptDue = countPrompts(rejectedNumberCount) > countPrompts(previousCount)
   return isPromptDue ? promptTrainee(postponed, 'NumbersRejected') : postponed

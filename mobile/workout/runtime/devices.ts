@@ -42,7 +42,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   speechKind: null,
 }
 
-/** Returns `target` itself when `changes` holds no new value, so that the store notifies nobody. */
+/** Returns `target` itself when `changes` holds no new value, so that the store notifies no subscriber. */
 export const mergeChanges = <Target extends object>(target: Target, changes: Partial<Target>): Target => {
   for (const key in changes) if (changes[key] !== target[key]) return { ...target, ...changes }
   return target

@@ -24,7 +24,7 @@ export type Utterance = { kind: SpeechKind; text: string }
 /** What the running source last reported. */
 export type SourceStatus = {
   repCount: number
-  /** The source hears or sees the trainee. */
+  /** The source is ready to count: the recognizer listens, a body is in view, or the phone has lain still. */
   isTracking: boolean
   /** The count rests on a partial result that the recognizer can still revise. */
   isProvisional: boolean
