@@ -47,8 +47,9 @@ export const createBrowserSqlDriver = (): BrowserSqlDriver => {
       const { executeSql } = await sqlDriver.openConnection()
       return {
         executeSql: async (query, params) => {
-          if (fault.getValue() === 'full' && /^(insert|update|delete|drop)/.test(query))
+          if (fault.getValue() === 'full' && /^(insert|update|delete|drop)/.test(query)) {
             throw new Error('database or disk is full')
+          }
           if (fault.getValue() === 'failing' && query !== 'rollback') throw new Error('disk I/O error')
           return executeSql(query, params)
         },

@@ -4,7 +4,7 @@ import { systemClock } from '@/mobile/services/clock/native/system-clock'
 import { createBrowserCell } from './storage-cell'
 
 export type DevClock = Clock & {
-  /** Lets `durationMs` pass at once. A negative value sets the wall clock back. */
+  /** Adds `durationMs` to both clocks. A negative value changes only the wall clock. */
   advanceTime: (durationMs: number) => void
   setTime: (time: number) => void
 }

@@ -5,7 +5,7 @@ import { asyncFlagStorage } from '@/mobile/services/flag-storage/native/async-fl
 import type { Services } from '@/mobile/services/services'
 import type { SpeechRecognizer } from '@/mobile/services/speech-recognizer/speech-recognizer'
 import { expoWakeLock } from '@/mobile/services/wake-lock/native/expo-wake-lock'
-import { createFakeNotifier } from '@/test/fakeNotifier'
+import { createFakeNotifier, type FakeNotifier } from '@/test/fakeNotifier'
 
 import { browserPoseCamera } from './browser-camera/browser-pose-camera'
 import { browserFileExchange } from './browser-file-exchange'
@@ -15,12 +15,12 @@ import { createBrowserSqlDriver, type BrowserSqlDriver } from './browser-sql-dri
 import { createCueRecorder, type CueRecorder } from './cue-recorder'
 import { createDevClock, type DevClock } from './dev-clock'
 import { createFakeAccelerometer, type FakeAccelerometer } from './fake-accelerometer'
-import { createFakeCrashReporter } from './fake-crash-reporter'
-import { createFakeHealthStore } from './fake-health-store'
-import { createFakeLiveActivity } from './fake-live-activity'
+import { createFakeCrashReporter, type FakeCrashReporter } from './fake-crash-reporter'
+import { createFakeHealthStore, type FakeHealthStore } from './fake-health-store'
+import { createFakeLiveActivity, type FakeLiveActivity } from './fake-live-activity'
 import { createFakePoseCamera, type FakePoseCamera } from './fake-pose-camera'
 import { createFakeSpeechRecognizer, type FakeSpeechRecognizer } from './fake-speech-recognizer'
-import { createFakeWidgetPublisher } from './fake-widget-publisher'
+import { createFakeWidgetPublisher, type FakeWidgetPublisher } from './fake-widget-publisher'
 import { createFakeBilling, EMPTY_BILLING_ACCOUNT, type FakeBilling } from './fakeBilling'
 import { createBrowserCell, type StorageCell } from './storage-cell'
 
@@ -28,12 +28,12 @@ type StandIns = {
   accelerometer: FakeAccelerometer
   billing: FakeBilling
   clock: DevClock
-  crashReporter: ReturnType<typeof createFakeCrashReporter>
-  healthStore: ReturnType<typeof createFakeHealthStore>
-  liveActivity: ReturnType<typeof createFakeLiveActivity>
-  notifier: ReturnType<typeof createFakeNotifier>
+  crashReporter: FakeCrashReporter
+  healthStore: FakeHealthStore
+  liveActivity: FakeLiveActivity
+  notifier: FakeNotifier
   sqlDriver: BrowserSqlDriver
-  widgetPublisher: ReturnType<typeof createFakeWidgetPublisher>
+  widgetPublisher: FakeWidgetPublisher
 }
 
 export const INPUT_SOURCES = ['browser', 'simulated'] as const

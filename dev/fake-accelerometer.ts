@@ -5,8 +5,8 @@ import { createLyingSegment, createSitUpSegments, generateMotionSamples, type Mo
 
 export type FakeAccelerometer = Accelerometer &
   FakeSourceControls & {
-    /** Synchronously emits the samples of `repCount` sit-ups, with virtual timestamps. */
-    performSitUps: (repCount: number) => void
+    /** Synchronously emits the samples of `reps` sit-ups, with virtual timestamps. */
+    performSitUps: (reps: number) => void
   }
 
 const LYING_STILL = createLyingSegment(1000)
@@ -27,6 +27,6 @@ export const createFakeAccelerometer = (): FakeAccelerometer => {
   return {
     ...controls,
     startSampling: listener => attachListener(listener, () => emitSegments([LYING_STILL])),
-    performSitUps: repCount => emitSegments([LYING_STILL, ...createSitUpSegments(repCount)]),
+    performSitUps: reps => emitSegments([LYING_STILL, ...createSitUpSegments(reps)]),
   }
 }

@@ -19,6 +19,8 @@ export const createFakeCountingSource = <
   let subscription: { listener: Listener } | null = null
   let currentFailure: CountingFailure | null = null
 
+  const getListener = (): Listener | null => (subscription && !currentFailure ? subscription.listener : null)
+
   const reportFailure = (): void => {
     if (!subscription || !currentFailure) return
     const { listener } = subscription
@@ -39,11 +41,11 @@ export const createFakeCountingSource = <
         if (subscription === ownSubscription) subscription = null
       }
     },
-    getListener: () => (subscription && !currentFailure ? subscription.listener : null),
+    getListener,
     setFailure: failure => {
       currentFailure = failure
       reportFailure()
     },
-    isActive: () => subscription !== null && currentFailure === null,
+    isActive: () => getListener() !== null,
   }
 }

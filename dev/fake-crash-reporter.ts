@@ -1,7 +1,7 @@
 import { sanitizeError, type CrashReport } from '@/mobile/services/crash-reporter/crash-report'
 import type { CrashReporter } from '@/mobile/services/crash-reporter/crash-reporter'
 
-type FakeCrashReporter = CrashReporter & { getReports: () => CrashReport[] }
+export type FakeCrashReporter = CrashReporter & { getReports: () => CrashReport[] }
 
 export const createFakeCrashReporter = (): FakeCrashReporter => {
   const reports: CrashReport[] = []

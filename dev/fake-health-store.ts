@@ -2,7 +2,7 @@ import type { HealthStore, HealthWorkout } from '@/mobile/services/health-store/
 
 import { createFaultInjector, type FaultControls } from './fault-injector'
 
-type FakeHealthStore = HealthStore & FaultControls & { getSamples: () => HealthWorkout[] }
+export type FakeHealthStore = HealthStore & FaultControls & { getSamples: () => HealthWorkout[] }
 
 export const createFakeHealthStore = (): FakeHealthStore => {
   const { controls, runCall, runProtectedCall } = createFaultInjector('HealthStore')

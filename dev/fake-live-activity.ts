@@ -3,7 +3,7 @@ import type { LiveActivity } from '@/mobile/services/live-activity/live-activity
 
 import { createFaultInjector, type FaultControls } from './fault-injector'
 
-type FakeLiveActivity = LiveActivity &
+export type FakeLiveActivity = LiveActivity &
   FaultControls & {
     getActivity: () => LiveActivityState | null
     /** The number of successful `showActivity` calls. */

@@ -10,15 +10,15 @@ import { createPoseFrame, generateSitUpFrames, LYING_STANCE, projectStance } fro
 
 export type FakePoseCamera = PoseCamera &
   FakeSourceControls & {
-    /** Synchronously emits the frames of `repCount` sit-ups. All timestamps are virtual. */
-    performSitUps: (repCount: number) => void
+    /** Synchronously emits the frames of `reps` sit-ups. All timestamps are virtual. */
+    performSitUps: (reps: number) => void
     setBodyVisible: (isVisible: boolean) => void
     /** Dark frames show no body. */
     setDark: (isDark: boolean) => void
   }
 
 export const createFakePoseCamera = (): FakePoseCamera => {
-  const { attachListener, getListener, setFailure, isActive } = createFakeCountingSource<PosePreviewProps>()
+  const { attachListener, getListener, ...controls } = createFakeCountingSource<PosePreviewProps>()
   let isBodyVisible = true
   let isDark = false
   let nextTimestampMs = 0
@@ -51,15 +51,14 @@ export const createFakePoseCamera = (): FakePoseCamera => {
   }
 
   return {
+    ...controls,
     Preview,
-    performSitUps: repCount => generateSitUpFrames(repCount, { startMs: nextTimestampMs }).forEach(emitFrame),
+    performSitUps: reps => generateSitUpFrames(reps, { startMs: nextTimestampMs }).forEach(emitFrame),
     setBodyVisible: isVisible => {
       isBodyVisible = isVisible
     },
     setDark: nextIsDark => {
       isDark = nextIsDark
     },
-    setFailure,
-    isActive,
   }
 }

@@ -4,7 +4,7 @@ import type { WidgetPublisher } from '@/mobile/services/widget-publisher/widget-
 
 import { createFaultInjector, type FaultControls } from './fault-injector'
 
-type FakeWidgetPublisher = WidgetPublisher &
+export type FakeWidgetPublisher = WidgetPublisher &
   FaultControls & { getSnapshot: () => WidgetSnapshot | null; getEntries: () => WidgetEntry[] }
 
 export const createFakeWidgetPublisher = (): FakeWidgetPublisher => {

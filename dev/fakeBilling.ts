@@ -24,7 +24,7 @@ export type FakeBilling = Billing & {
   grantProduct: (product: ProductId) => void
   approvePendingPurchase: () => void
   declinePendingPurchase: () => void
-  /** Ends the subscription, also one that runs beside Lifetime. */
+  /** Ends the subscription. A lifetime purchase stays active. */
   expireSubscription: () => void
   resetAccount: () => void
 }

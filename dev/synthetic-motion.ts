@@ -13,10 +13,10 @@ type SitUpOptions = { movementMs?: number; amplitudeDegrees?: number; topPauseMs
 export const createLyingSegment = (durationMs: number): MotionSegment => ({ durationMs, tiltDegrees: 0 })
 
 export const createSitUpSegments = (
-  repCount: number,
+  reps: number,
   { movementMs = 2000, amplitudeDegrees = 80, topPauseMs = 0, bottomPauseMs = 400 }: SitUpOptions = {}
 ): MotionSegment[] =>
-  Array.from({ length: repCount }).flatMap(() => [
+  Array.from({ length: reps }).flatMap(() => [
     { durationMs: movementMs / 2, tiltDegrees: amplitudeDegrees },
     { durationMs: topPauseMs, tiltDegrees: amplitudeDegrees },
     createLyingSegment(movementMs / 2),
@@ -32,13 +32,14 @@ export const generateMotionSamples = (
   { startTimestampMs = 0, sampleRateHz = 25 } = {}
 ): AccelerationSample[] => {
   const samples: AccelerationSample[] = []
+  const sampleIntervalMs = 1000 / sampleRateHz
   let startTilt = toRadians(segments[0]?.tiltDegrees ?? 0)
   let segmentStartMs = startTimestampMs
-  let timestampMs = startTimestampMs + 1000 / sampleRateHz
+  let timestampMs = startTimestampMs + sampleIntervalMs
   for (const { durationMs, tiltDegrees, liftMeters = 0 } of segments) {
     const tiltChange = toRadians(tiltDegrees) - startTilt
     const phaseRate = (Math.PI * 1000) / durationMs
-    for (; timestampMs <= segmentStartMs + durationMs; timestampMs += 1000 / sampleRateHz) {
+    for (; timestampMs <= segmentStartMs + durationMs; timestampMs += sampleIntervalMs) {
       const phase = (Math.PI * (timestampMs - segmentStartMs)) / durationMs
       const tilt = startTilt + (tiltChange * (1 - Math.cos(phase))) / 2
       const tiltRate = (tiltChange * phaseRate * Math.sin(phase)) / 2

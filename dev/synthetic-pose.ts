@@ -131,20 +131,20 @@ export const generatePoseFrames = (keyframes: readonly Keyframe[], options: Capt
   return frames
 }
 
-/** The keyframes of `repCount` sit-ups, each with a short pause lying. They must follow a lying keyframe. */
+/** The keyframes of `reps` sit-ups, each with a short pause lying. They must follow a lying keyframe. */
 export const createSitUpKeyframes = (
-  repCount: number,
+  reps: number,
   { repDurationMs = 2000, peakDegrees = 85, lyingStance = LYING_STANCE }: SitUpOptions = {}
 ): Keyframe[] =>
-  Array.from({ length: repCount }, () => [
+  Array.from({ length: reps }, () => [
     { stance: { ...lyingStance, torso: peakDegrees }, durationMs: 0.45 * repDurationMs },
     { stance: lyingStance, durationMs: 0.45 * repDurationMs },
     { stance: lyingStance, durationMs: 0.1 * repDurationMs },
   ]).flat()
 
-/** A trainee who lies for a second, then does `repCount` sit-ups. */
-export const generateSitUpFrames = (repCount: number, options: SitUpOptions & CaptureOptions = {}): PoseFrame[] =>
+/** A trainee who lies for a second, then does `reps` sit-ups. */
+export const generateSitUpFrames = (reps: number, options: SitUpOptions & CaptureOptions = {}): PoseFrame[] =>
   generatePoseFrames(
-    [{ stance: options.lyingStance ?? LYING_STANCE, durationMs: 1000 }, ...createSitUpKeyframes(repCount, options)],
+    [{ stance: options.lyingStance ?? LYING_STANCE, durationMs: 1000 }, ...createSitUpKeyframes(reps, options)],
     options
   )

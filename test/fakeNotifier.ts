@@ -7,7 +7,7 @@ type PendingNotification = { id: string; at: number; text: NotificationText; cha
 type NotifierCall =
   { method: 'requestPermission' } | ({ method: 'schedule' } & PendingNotification) | { method: 'cancel'; id: string }
 
-type FakeNotifier = Notifier &
+export type FakeNotifier = Notifier &
   FaultControls & {
     /** Every `requestPermission`, `schedule` and `cancel` call in order, including those that failed. */
     getCalls: () => NotifierCall[]

@@ -9,8 +9,8 @@ const Preview = ({ onFrame, onFailure }: PosePreviewProps): ReactElement => {
   const reportFrame = useEffectEvent(onFrame)
   const reportFailure = useEffectEvent(onFailure)
   useEffect(() => {
-    if (videoRef.current)
-      return startWebcamSession(videoRef.current, { onFrame: reportFrame, onFailure: reportFailure })
+    if (!videoRef.current) return
+    return startWebcamSession(videoRef.current, { onFrame: reportFrame, onFailure: reportFailure })
   }, [])
 
   return <video ref={videoRef} style={videoStyle} aria-hidden muted playsInline />

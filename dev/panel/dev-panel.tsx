@@ -32,7 +32,7 @@ const DevPanel = ({ environment, container }: DevPanelProps): ReactElement | nul
   }, [container])
   if (renderCount === 0) return null
 
-  const account = billing.getAccount()
+  const { mode, purchase } = billing.getAccount()
   return (
     <div onClick={refreshPanel} onChange={refreshPanel}>
       <PanelSection title="Scenario">
@@ -66,18 +66,12 @@ const DevPanel = ({ environment, container }: DevPanelProps): ReactElement | nul
       </PanelSection>
       <CountingSection {...environment} />
       <PanelSection title="Billing">
-        <SelectField label="Store answer" values={BILLING_MODES} value={account.mode} onChange={billing.setMode} />
+        <SelectField label="Store answer" values={BILLING_MODES} value={mode} onChange={billing.setMode} />
         <button onClick={billing.approvePendingPurchase}>Approve pending</button>
         <button onClick={billing.declinePendingPurchase}>Decline pending</button>
         <button onClick={billing.expireSubscription}>Expire</button>
         <button onClick={billing.resetAccount}>New account</button>
-        <LineList
-          lines={
-            account.purchase
-              ? [`owned: ${account.purchase.product}${account.purchase.isExpired ? ' (expired)' : ''}`]
-              : []
-          }
-        />
+        <LineList lines={purchase ? [`owned: ${purchase.product}${purchase.isExpired ? ' (expired)' : ''}`] : []} />
       </PanelSection>
       <IntegrationSections {...environment} />
     </div>
