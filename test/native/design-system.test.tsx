@@ -18,7 +18,7 @@ const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durati
 const findHostView = propName =>
   screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && propName in props).at(-1)
 
-test('a button is disabled when new and around a dialog, and always by a boolean, which Android needs', async () => {
+test('a button is disabled for 500 ms after it mounts or a dialog closes, and `disabled` is always a boolean', async () => {
   const onPress = jest.fn()
   const Screen = ({ hasDialog = false }) => (
     <>
@@ -76,7 +76,7 @@ test('a dialog focuses its empty field once it is shown, and closes on the escap
   expect(onClose).toHaveBeenCalledTimes(1)
 })
 
-test('a heading takes 34 px, and on iOS its line is as tall as the font’s own', () => {
+test('a heading is 34 px high, and on iOS has the font’s natural line height', () => {
   render(<Title>Été</Title>)
   const { lineHeight, marginTop = 0, marginBottom = 0 } = StyleSheet.flatten(screen.root.props.style)
   expect(lineHeight).toBeCloseTo(isIos ? 28 * 1.574 : 34)

@@ -61,16 +61,16 @@ test('a new install that taps 25 reps in the test starts in column 2', async () 
   expectHeading('Week 1 · Day 1')
 })
 
-test('Week 1 Day 1 runs to its summary, and then releases the device', async () => {
+test('Week 1 Day 1 runs to its summary, and then releases every device resource', async () => {
   await pressButton('Start')
-  for (const [setIndex, repCount] of DAY_ONE_SETS.entries()) {
+  for (const [setIndex, reps] of DAY_ONE_SETS.entries()) {
     if (setIndex > 0) {
       expect([...notifications.pending]).toContainEqual(expect.stringContaining('rest'))
       await pressButton('Skip')
     }
     expectHeading(`Set ${setIndex + 1} of 5`)
-    await tapReps(repCount)
-    expectRepCount(repCount)
+    await tapReps(reps)
+    expectRepCount(reps)
     expect([activity.isScreenKeptOn, getLiveActivityCount()]).toEqual([true, 1])
     await pressButton('Finish set')
   }
@@ -125,7 +125,7 @@ test('a workout that is unmounted and mounted again still saves a rep, with the 
   expect([activity.isScreenKeptOn, getLiveActivityCount()]).toEqual([true, 1])
 })
 
-test('a file whose header is lost is set aside, and the automatic copy takes its place', async () => {
+test('a file with a zeroed header is set aside, and the automatic copy replaces it', async () => {
   const [{ id: sessionId }] = queryDatabase('select id from sessions order by started_at')
   zeroDatabaseHeader()
   await openTab('History')

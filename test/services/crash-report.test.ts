@@ -30,7 +30,7 @@ const createDatabaseError = () => {
   )
 }
 
-const inputSchema = z.record(z.string(), z.number().max(300, { error: issue => `${issue.input} is too large` }))
+const inputSchema = z.record(z.string(), z.number().max(300))
 const INVALID_INPUT = { [SESSION_ID]: REP_COUNT }
 
 const createProcedureError = () => {

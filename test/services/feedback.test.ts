@@ -100,7 +100,7 @@ describe('an utterance', () => {
   it.each([
     { name: 'never calls back', speakText: () => {} },
     { name: 'throws', speakText: throwUnavailable },
-  ])('resolves and restores the music when the engine $name', async ({ speakText }) => {
+  ])('resolves and releases the audio focus when the engine $name', async ({ speakText }) => {
     const { startUtterance } = await loadAdapters('android')
     vi.mocked(speak).mockImplementation(speakText)
     const onResolved = startUtterance(true)

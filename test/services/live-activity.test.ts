@@ -4,8 +4,8 @@ import { createFakeLiveActivity } from '@/dev/fake-live-activity'
 import { createAndroidLiveActivity } from '@/mobile/services/live-activity/native/android-live-activity'
 import { createIosLiveActivity } from '@/mobile/services/live-activity/native/ios-live-activity'
 import { buildActivityContent } from '@/mobile/widgets/activity-content'
+import { REST, REST_STATE, SET_STATE, SUNDAY_EVENING } from '@/test/widgets/fixtures'
 
-import { REST, REST_STATE, SET_STATE, SUNDAY_EVENING } from '../widgets/fixtures'
 import {
   notificationCenter,
   notificationsMock,
@@ -15,7 +15,7 @@ import {
 import { createCodedError, resetWidgetKit, widgetKit, widgetsMock } from './mocks/expo-widgets'
 import { reactNativeMock } from './mocks/react-native'
 
-vi.mock('react-native', () => ({ Platform: { OS: 'android' } }))
+vi.mock('react-native', async () => (await import('./mocks/react-native')).reactNativeMock)
 vi.mock('expo-notifications', async () => (await import('./mocks/expo-notifications')).notificationsMock)
 vi.mock('expo-widgets', async () => (await import('./mocks/expo-widgets')).widgetsMock)
 vi.mock('@expo/ui/swift-ui', () => ({}))
@@ -128,7 +128,7 @@ describe('createIosLiveActivity', () => {
     await expect(createIosLiveActivity().showActivity(SET_STATE)).rejects.toBe(widgetKit.startError)
   })
 
-  it('keeps the encoded state under the 4 KB limit of ActivityKit', async () => {
+  it('encodes a state in under 3,000 bytes, where ActivityKit allows 4 KB', async () => {
     await createIosLiveActivity().showActivity(REST_STATE)
     const encodedState = JSON.stringify({ props: JSON.stringify(widgetKit.activities[0]?.props) })
     expect(Buffer.byteLength(encodedState)).toBeLessThan(3000)

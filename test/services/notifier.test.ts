@@ -3,9 +3,9 @@ import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest'
 import { DEFAULT_SETTINGS } from '@/mobile/domain/settings/settings'
 import { createExpoNotifier } from '@/mobile/services/notifier/native/expo-notifier'
 import { activateLocale } from '@/mobile/text/active-locale'
+import { createFakeNotifier } from '@/test/fakeNotifier'
 import { getTranslationPattern } from '@/test/support/catalog-texts'
 
-import { createFakeNotifier } from '../fakeNotifier'
 import { notificationCenter, notificationsMock, resetNotificationCenter } from './mocks/expo-notifications'
 import { reactNativeMock } from './mocks/react-native'
 

@@ -8,8 +8,8 @@ import {
 } from '@/mobile/services/widget-publisher/native/android-widget-publisher'
 import { createIosWidgetPublisher } from '@/mobile/services/widget-publisher/native/ios-widget-publisher'
 import { buildWidgetContent } from '@/mobile/widgets/widget-content'
+import { DONE_SNAPSHOT, SUNDAY_EVENING } from '@/test/widgets/fixtures'
 
-import { DONE_SNAPSHOT, SUNDAY_EVENING } from '../widgets/fixtures'
 import { storedItems } from './mocks/async-storage'
 import { resetWidgetKit, widgetKit } from './mocks/expo-widgets'
 import { reactNativeMock } from './mocks/react-native'

@@ -9,7 +9,7 @@ import { buildWidgetContent } from '@/mobile/widgets/widget-content'
 
 import { DONE_SNAPSHOT, SUNDAY_EVENING } from './fixtures'
 
-vi.mock('react-native', async () => (await import('../services/mocks/react-native')).reactNativeMock)
+vi.mock('react-native', async () => (await import('@/test/services/mocks/react-native')).reactNativeMock)
 vi.mock('react-native-android-widget', () => import('react-native-android-widget/src/index.ts'))
 
 type TreeNode = { props: { text?: string; fontSize?: number; backgroundColor?: string }; children: TreeNode[] }
@@ -58,7 +58,7 @@ describe('TodayWidget on Android', () => {
     expect([colors[0], ...colors.slice(-3)]).toEqual([card, accentGraphic, accentGraphic, track])
   })
 
-  it('scales the headline with the widget, and never below 12 dp', () => {
+  it('scales the headline with the widget, and never below 14 dp', () => {
     const fontSizes = [0, 110, 180].map(
       side => renderWidget({ size: 'small', width: side, height: side }).find(({ text }) => text === 'DONE')?.fontSize
     )

@@ -4,8 +4,8 @@ import type { LiveActivityState } from '@/mobile/domain/widget/live-activity-sta
 import { createIosLiveActivity } from '@/mobile/services/live-activity/native/ios-live-activity'
 import { createIosWidgetPublisher } from '@/mobile/services/widget-publisher/native/ios-widget-publisher'
 import { PALETTES } from '@/mobile/theme/palettes'
+import { resetWidgetKit, widgetKit } from '@/test/services/mocks/expo-widgets'
 
-import { resetWidgetKit, widgetKit } from '../services/mocks/expo-widgets'
 import { DONE_SNAPSHOT, REST, REST_STATE, SET_STATE } from './fixtures'
 import {
   compileLayout,
@@ -15,7 +15,7 @@ import {
   type LayoutNode,
 } from './widget-runtime'
 
-vi.mock('expo-widgets', async () => (await import('../services/mocks/expo-widgets')).widgetsMock)
+vi.mock('expo-widgets', async () => (await import('@/test/services/mocks/expo-widgets')).widgetsMock)
 vi.mock('@expo/ui/swift-ui', () => ({}))
 vi.mock('@expo/ui/swift-ui/modifiers', () => ({}))
 

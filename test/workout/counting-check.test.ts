@@ -1,4 +1,4 @@
-import { afterEach, expect, it, vi } from 'vitest'
+import { expect, it, vi } from 'vitest'
 
 import type { ApiClient } from '@/mobile/api/open-api'
 import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
@@ -8,8 +8,6 @@ import { createRuntime } from '@/mobile/workout/runtime/runtime'
 
 import { createFakeDevices, installFakeTimers } from './fake-devices'
 import { HANDS_FREE_MODES } from './workout-harness'
-
-afterEach(() => void vi.useRealTimers())
 
 const startCheck = (mode: HandsFreeMode, failedModes: HandsFreeMode[] = []) => {
   installFakeTimers()
@@ -23,7 +21,7 @@ const startCheck = (mode: HandsFreeMode, failedModes: HandsFreeMode[] = []) => {
   return { ...devices, getState: runtime.store.getState }
 }
 
-it.each(HANDS_FREE_MODES)('helps with placement in %s mode, and passes after three reps', async mode => {
+it.each(HANDS_FREE_MODES)('speaks the placement instruction in %s mode, and passes after three reps', async mode => {
   const check = startCheck(mode)
   await check.waitMs(8000)
   expect(check.speech[0]).toMatch(/phone/)
@@ -35,7 +33,7 @@ it.each(HANDS_FREE_MODES)('helps with placement in %s mode, and passes after thr
   expect(vi.getTimerCount()).toBe(0)
 })
 
-it('says what to change, then suggests another mode', async () => {
+it('speaks the problem while no body is visible, then fails and suggests another mode', async () => {
   const check = startCheck('camera')
   check.status.isBodyVisible = false
   await check.waitMs(10_500)

@@ -1,4 +1,4 @@
-import { vi } from 'vitest'
+import { onTestFinished, vi } from 'vitest'
 
 import { createFakeCountingSource } from '@/dev/fake-counting-source'
 import { createFakeSpeechRecognizer } from '@/dev/fake-speech-recognizer'
@@ -6,6 +6,7 @@ import { createSitUpSegments, generateMotionSamples, type MotionSegment } from '
 import { createPoseFrame, generateSitUpFrames, LYING_STANCE, projectStance } from '@/dev/synthetic-pose'
 import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
 import type { AccelerationListener } from '@/mobile/services/accelerometer/accelerometer'
+import { systemClock } from '@/mobile/services/clock/native/system-clock'
 import type { FrameProcessor } from '@/mobile/workout/runtime/counting-sources'
 import { START_TIME } from '@/test/support/test-clock'
 
@@ -85,7 +86,8 @@ export const createFakeDevices = (processFrame: FrameProcessor) => {
       accelerometer: {
         startSampling: (listener: AccelerationListener) => accelerometer.attachListener(listener, () => {}),
       },
-      clock: { getTime: () => Date.now(), getMonotonicTime: () => performance.now() },
+      // A copy, so that a spy on it lasts for one test.
+      clock: { ...systemClock },
       haptics: { playHaptic: (cue: string) => void output.haptics.push(cue) },
       screenReader: { isEnabled: () => status.isScreenReaderEnabled, announceText: () => {} },
       soundPlayer: { prepareAudio: holdResource, playSound: (cue: string) => void output.sounds.push(cue) },
@@ -98,5 +100,6 @@ export const createFakeDevices = (processFrame: FrameProcessor) => {
 
 export const installFakeTimers = (now = START_TIME) => {
   vi.useFakeTimers({ now })
+  onTestFinished(() => void vi.useRealTimers())
   vi.stubGlobal('requestAnimationFrame', (callback: () => void) => setTimeout(callback, 16))
 }

@@ -2,7 +2,7 @@ import { describe, expect, it, vi } from 'vitest'
 
 import { createSitUpSegments } from '@/dev/synthetic-motion'
 
-import { HANDS_FREE_MODES, startWorkout } from './workout-harness'
+import { HANDS_FREE_MODES, startWorkout, TARGET_REPS } from './workout-harness'
 
 describe.each(HANDS_FREE_MODES)('%s mode', countMode => {
   it.each(['plan', 'initialTest', 'extraSet'] as const)(
@@ -22,7 +22,7 @@ describe.each(HANDS_FREE_MODES)('%s mode', countMode => {
     }
   )
 
-  it('lets a rep cancel the end', async () => {
+  it('restarts the auto-finish timeout on a rep', async () => {
     const workout = await startWorkout({ countMode })
     await workout.performReps(3)
     await workout.waitMs(25_000)
@@ -31,7 +31,7 @@ describe.each(HANDS_FREE_MODES)('%s mode', countMode => {
     expect([workout.getRepCount(), workout.getSession().rest]).toEqual([4, null])
   })
 
-  it('pauses after three prompts with no rep, releases everything, and resumes', async () => {
+  it('pauses after three prompts with no rep, releases its sensor and timers, and resumes', async () => {
     const workout = await startWorkout({ countMode })
     workout.speech.length = 0
     for (let promptCount = 1; promptCount <= 4; promptCount += 1) {
@@ -49,13 +49,13 @@ describe.each(HANDS_FREE_MODES)('%s mode', countMode => {
   })
 
   it('says the count of a resumed max set, and ends it with no further rep', async () => {
-    const workout = await startWorkout({ countMode, setReps: [12, 14, 10, 10, 14] })
+    const workout = await startWorkout({ countMode, setReps: TARGET_REPS })
     expect(workout.speech[0]).toContain('You’re at 14.')
     await workout.waitMs(10_500)
     expect(workout.getExitReason()).toBe('completed')
   })
 
-  it('gives a set that is reopened at its target time for another rep', async () => {
+  it('keeps a set that is reopened at its target open until the next rep', async () => {
     const workout = await startWorkout({ countMode, setReps: [11] })
     await workout.performReps(1)
     await workout.waitMs(2000)
@@ -77,11 +77,9 @@ describe.each(HANDS_FREE_MODES)('%s mode', countMode => {
   })
 })
 
-describe('a set that the trainee may still be working on', () => {
-  const MAX_SET_REPS = [12, 14, 10, 10, 14]
-
-  it('names the problem within 10 s out of view, and gives the count on return', async () => {
-    const workout = await startWorkout({ countMode: 'camera', setReps: MAX_SET_REPS })
+describe('a max set during a source fault or a dialog', () => {
+  it('speaks the problem after 10 s with no body, and the count when tracking resumes', async () => {
+    const workout = await startWorkout({ countMode: 'camera', setReps: TARGET_REPS })
     workout.setBodyVisible(false)
     await workout.waitMs(10_200)
     expect(workout.speech.at(-1)).toMatch(/^The camera can’t see you\./)
@@ -100,14 +98,14 @@ describe('a set that the trainee may still be working on', () => {
     ['endOnView', 'Move the phone to your side.'],
     ['movementNotCounted', 'Lie all the way back, then sit up higher.'],
   ] as const)('says the advice for the camera hint %s at once', async (cameraHint, expectedAdvice) => {
-    const workout = await startWorkout({ countMode: 'camera', setReps: MAX_SET_REPS })
+    const workout = await startWorkout({ countMode: 'camera', setReps: TARGET_REPS })
     workout.sendEvent({ type: 'SourceReported', status: { cameraHint } })
     expect(workout.getState().problem).toBe(cameraHint)
     expect([workout.sounds.at(-1), workout.speech.at(-1)]).toEqual(['warning', expect.stringContaining(expectedAdvice)])
   })
 
-  it('pauses instead of ending while the recognizer is down', async () => {
-    const workout = await startWorkout({ countMode: 'voice', setReps: MAX_SET_REPS })
+  it('pauses instead of ending while the recognizer is not listening', async () => {
+    const workout = await startWorkout({ countMode: 'voice', setReps: TARGET_REPS })
     workout.recognizer.setListening(false)
     await workout.waitMs(60_000)
     expect(workout.speech.filter(text => text.startsWith('The microphone isn’t listening.'))).toHaveLength(3)
@@ -115,14 +113,14 @@ describe('a set that the trainee may still be working on', () => {
   })
 
   it('stays open while numbers are rejected, and says the count', async () => {
-    const workout = await startWorkout({ countMode: 'voice', setReps: MAX_SET_REPS })
+    const workout = await startWorkout({ countMode: 'voice', setReps: TARGET_REPS })
     await workout.sayPhrases('ninety', 'thirty', 'seventy', 'thirty', 'ninety', 'seventy')
     expect(workout.getSession().status).toBe('inProgress')
     expect(workout.speech.at(-1)).toBe('You’re at 14.')
   })
 
-  it('stays open while movement is rejected, and says what to change', async () => {
-    const workout = await startWorkout({ countMode: 'motion', setReps: MAX_SET_REPS })
+  it('stays open while movement is rejected, and speaks the problem', async () => {
+    const workout = await startWorkout({ countMode: 'motion', setReps: TARGET_REPS })
     await workout.performReps(3)
     const halfReps = [25, 34, 25, 34, 25, 34].flatMap(amplitudeDegrees =>
       createSitUpSegments(1, { amplitudeDegrees, movementMs: 600, bottomPauseMs: 1800 })
@@ -132,8 +130,8 @@ describe('a set that the trainee may still be working on', () => {
     expect(workout.speech.at(-1)).toMatch(/^Those aren’t counting\./)
   })
 
-  it('does not end behind a dialog', async () => {
-    const workout = await startWorkout({ countMode: 'voice', setReps: MAX_SET_REPS })
+  it('does not end while a dialog is open', async () => {
+    const workout = await startWorkout({ countMode: 'voice', setReps: TARGET_REPS })
     workout.sendEvent({ type: 'BackPressed' })
     await workout.waitMs(40_000)
     expect(workout.getSession().status).toBe('inProgress')

@@ -16,9 +16,9 @@ import { SPEECH_MS_PER_CHARACTER } from './fake-devices'
 
 const SEED = Number(process.env.FUZZ_SEED ?? 13)
 const RUN_COUNT = Number(process.env.FUZZ_RUN_COUNT ?? 300)
-/** Coarser than the real ticker, which makes the timeouts no easier to keep. */
+/** Longer than the app's tick interval, which can only delay a prompt. */
 const TICK_MS = 500
-const MAX_SILENCE_MS = 20_000
+const SILENCE_LIMIT_MS = 20_000
 
 const withWeight = <Value>(weight: number, arbitrary: fc.Arbitrary<Value>) => ({ weight, arbitrary })
 const createEventArbitrary = (type: string, fields = {}) => fc.record({ type: fc.constant(type), ...fields })
@@ -132,9 +132,9 @@ const createSimulator = ({ kind, countMode, settings }) => {
     if (isSetRunning(previous.session) && !isSetRunning(state.session) && !isRequested) {
       counts.autoFinishCount += 1
       const { actualReps, targetReps } = state.session.sets[previous.session.currentSetIndex]
-      const isForLackOfReps = state.session.rest === null || actualReps < targetReps
+      const isIdleTimeout = state.session.rest === null || actualReps < targetReps
       expect([source?.isTracking, previous.visibility, actualReps > 0]).toEqual([true, 'foreground', true])
-      if (isForLackOfReps) expect(source.cameraHint || source.isRejectingMovement).toBeFalsy()
+      if (isIdleTimeout) expect(source.cameraHint || source.isRejectingMovement).toBeFalsy()
     }
 
     if (state.isPaused && !previous.isPaused) counts.pauseCount += 1
@@ -144,7 +144,7 @@ const createSimulator = ({ kind, countMode, settings }) => {
     const isWaiting =
       !isStopped && previous.visibility === 'foreground' && !previous.isPaused && isSetRunning(state.session)
     if (!isWaiting || selectCountMode(state) === 'tap') times.lastSound = times.now
-    if (times.now - times.lastSound > MAX_SILENCE_MS) expect.fail(`silent for ${times.now - times.lastSound} ms`)
+    if (times.now - times.lastSound > SILENCE_LIMIT_MS) expect.fail(`silent for ${times.now - times.lastSound} ms`)
   }
 
   const waitMs = (durationMs: number) => {

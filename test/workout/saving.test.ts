@@ -2,14 +2,12 @@ import { expect, it, vi } from 'vitest'
 
 import { getBadgeNames } from '@/mobile/text/badge-names'
 import { loadBriefing } from '@/mobile/workout/load-briefing'
+import { openPlacedApp, passDays } from '@/test/support/test-app'
 
-import { openPlacedApp, passDays } from '../support/test-app'
-import { startWorkout } from './workout-harness'
-
-const MAX_SET_REPS = [12, 14, 10, 10, 14]
+import { startWorkout, TARGET_REPS } from './workout-harness'
 
 it('does not report a session that no longer exists as saved', async () => {
-  const workout = await startWorkout({ setReps: MAX_SET_REPS })
+  const workout = await startWorkout({ setReps: TARGET_REPS })
   await workout.app.deleteSession(workout.getSession().id)
   workout.pressFinish()
   await workout.waitMs(15_000)

@@ -24,7 +24,7 @@ it('announces the set, and speaks each rep', async () => {
   expect(workout.sounds).toEqual([])
 })
 
-it('ticks instead of speaking when spoken cues are off', async () => {
+it('plays the rep sound instead of speaking when speechEnabled is false', async () => {
   const workout = await startWorkout({ settings: { speechEnabled: false } })
   await workout.performReps(2)
   await workout.waitMs(100)
@@ -40,7 +40,7 @@ it('never ends a set by itself in tap mode', async () => {
   expect(workout.sounds).toEqual(['targetReached'])
 })
 
-it('counts a rest down and chimes once at its end', async () => {
+it('counts a rest down and plays restEnded once at its end', async () => {
   const workout = await startWorkout({ setReps: [12] })
   workout.pressFinish()
   await workout.waitMs(60_100)
@@ -48,7 +48,7 @@ it('counts a rest down and chimes once at its end', async () => {
   expect(workout.sounds).toEqual(['restEnded'])
 })
 
-it('plays no chime for a rest that ended in the background', async () => {
+it('plays no sound for a rest that ended in the background', async () => {
   const workout = await startWorkout({ setReps: [12] })
   workout.pressFinish()
   workout.setForeground(false)
@@ -155,7 +155,7 @@ it('keeps a mode chosen in a rest across a restart', async () => {
   expect((await workout.restartApp()).getCountMode()).toBe('motion')
 })
 
-it('asks before the last set of a plan day ends at 0 reps, and withdraws the question after a rep', async () => {
+it('opens a dialog before the last set of a plan day ends at 0 reps, and closes it on a rep', async () => {
   const workout = await startWorkout({ countMode: 'camera', setReps: [12, 14, 10, 10, 0] })
   workout.pressFinish()
   expect(workout.getState().dialog).toEqual({ type: 'emptyFinish' })
@@ -184,7 +184,7 @@ describe('a touch in camera mode', () => {
 })
 
 describe('the touch lock', () => {
-  it('ignores the counter and the back gesture, opens with a cue, and returns after 6 s or a rep', async () => {
+  it('ignores the counter and the back gesture, unlocks with a cue, and locks again after 6 s or a rep', async () => {
     const workout = await startWorkout({ countMode: 'motion' })
     workout.touchCounter()
     workout.sendEvent({ type: 'BackPressed' })

@@ -38,7 +38,7 @@ describe('commands', () => {
     expect(workout.speech.at(-1)).toMatch(/^7 reps\. Rest\./)
   })
 
-  it('"more time" extends a rest and "skip" ends it, and nothing else acts in it', async () => {
+  it('"more time" extends a rest and "skip" ends it, and every other phrase is ignored', async () => {
     const workout = await startVoiceWorkout([12])
     await workout.sayPhrases('done')
     await workout.waitMs(10_000)
@@ -86,7 +86,7 @@ describe('the app’s own speech', () => {
   })
 })
 
-it('counts a number at the end of talk, 5.5 s after the last one', async () => {
+it('counts a number at the end of a sentence, 5.5 s after the last one', async () => {
   const workout = await startVoiceWorkout([12, 14, 10, 10, 15])
   await workout.sayPhrases('sixteen')
   await workout.waitMs(3500)
@@ -126,7 +126,7 @@ it.each([
   expect(workout.getRepCount()).toBe(repCount)
 })
 
-it('follows a trainee who counts in tens to 40', async () => {
+it('reaches 40 when the count restarts at one after each ten', async () => {
   const workout = await startVoiceWorkout([0], 'retest')
   await workout.sayPhrases(...['ten', 'twenty', 'thirty', 'forty'].flatMap(tens => [...DIGIT_WORDS, tens]))
   expect(workout.getRepCount()).toBe(40)

@@ -1,4 +1,4 @@
-import { onTestFinished, vi } from 'vitest'
+import { onTestFinished } from 'vitest'
 
 import type { CountMode } from '@/mobile/domain/counting/rep-counter'
 import type { SessionRequest } from '@/mobile/domain/plan/eligibility'
@@ -8,11 +8,13 @@ import { loadBriefing } from '@/mobile/workout/load-briefing'
 import { reduceWorkout } from '@/mobile/workout/reduce-workout'
 import { createRuntime } from '@/mobile/workout/runtime/runtime'
 import { createWorkoutState, selectCountMode, selectRepCount } from '@/mobile/workout/workout-state'
+import { openPlacedApp, openTestApp, type TestApp } from '@/test/support/test-app'
 
-import { openPlacedApp, openTestApp, type TestApp } from '../support/test-app'
 import { createFakeDevices, installFakeTimers } from './fake-devices'
 
 export const HANDS_FREE_MODES = ['voice', 'camera', 'motion'] as const
+/** The sets of the default workout, which follows a first test of 25. */
+export const TARGET_REPS = [12, 14, 10, 10, 14]
 
 /** Runs the stored session as the workout screen does, until its first announcement has ended. */
 const openWorkout = async (app: TestApp, sessionId: string, isBodyVisible: boolean) => {
@@ -89,7 +91,7 @@ type WorkoutOptions = {
   isBodyVisible?: boolean
 }
 
-/** A workout on the real API and fake timers. By default it is 12-14-10-10-14, after a first test of 25. */
+/** A workout on the real API and fake timers. */
 export const startWorkout = async (options: WorkoutOptions = {}) => {
   const { request = 'plan', countMode = 'tap', setReps = [0], settings, isBodyVisible = true } = options
   const app = options.app ?? (await (request === 'initialTest' ? openTestApp() : openPlacedApp()))
@@ -101,7 +103,6 @@ export const startWorkout = async (options: WorkoutOptions = {}) => {
     await app.sendCommand(sessionId, { type: 'recordCount', setIndex, reps, countMode })
   }
   installFakeTimers(app.clock.getTime())
-  onTestFinished(() => void vi.useRealTimers())
   app.clock.getTime = () => Date.now()
   return openWorkout(app, sessionId, isBodyVisible)
 }

@@ -50,11 +50,3 @@ export const speechModule = Object.assign(new globalThis.expo.NativeModule(), {
     setTimeout(() => speechModule.emit('Exponent.speakingDone', { id }), UTTERANCE_DURATION_MS)
   },
 })
-
-/** A phone on which the trainee denies the microphone permission. */
-export const speechRecognitionModule = Object.assign(new globalThis.expo.NativeModule(), {
-  isRecognitionAvailable: () => true,
-  supportsOnDeviceRecognition: () => true,
-  getPermissionsAsync: async () => ({ granted: false }),
-  requestPermissionsAsync: async () => ({ granted: false }),
-})

@@ -60,10 +60,10 @@ export const pressButton = (name: string | RegExp) => pressControl('button', nam
 export const openTab = (name: string) => pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name)
 
 /** A rep counts on touch-down. `userEvent.press` omits that event, and would take the screen reader's path. */
-export const tapReps = async (repCount: number) => {
+export const tapReps = async (reps: number) => {
   await advanceTime()
   const digits = screen.getByTestId('rep-count')
-  for (let tapIndex = 0; tapIndex < repCount; tapIndex++) {
+  for (let tapIndex = 0; tapIndex < reps; tapIndex++) {
     fireEvent(digits, 'responderStart', { nativeEvent: {} })
     await advanceTimers(ACTION_INTERVAL_MS)
   }

@@ -8,7 +8,7 @@ import { version } from '@/package.json'
 
 import { keepAwakeModule, splashScreenModule } from '../modules/activity'
 import { asyncStorageModule } from '../modules/async-storage'
-import { audioModule, speechModule, speechRecognitionModule } from '../modules/audio'
+import { audioModule, speechModule } from '../modules/audio'
 import { fileSystemModule, sandboxDirectory } from '../modules/file-system'
 import { appConfigExtra } from '../modules/firebase'
 import { healthConnectModule, healthKitMethods } from '../modules/health'
@@ -30,7 +30,7 @@ const EXPO_MODULES: Record<string, object | null> = {
   ExpoLocalization: localizationModule,
   ExponentConstants: { executionEnvironment: 'bare', manifest: { version, extra: appConfigExtra } },
   ExpoSpeech: speechModule,
-  ExpoSpeechRecognition: speechRecognitionModule,
+  ExpoSpeechRecognition: {},
   ExpoSplashScreen: splashScreenModule,
   ExpoSQLite: sqliteModule,
   ExpoUpdates: null,

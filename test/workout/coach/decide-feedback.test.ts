@@ -39,7 +39,7 @@ describe('a rep', () => {
     expect(listRemarks(createTestSession(), 12)).toEqual(['9. Last three.'])
   })
 
-  it('leads through the minimum, the record and a milestone in the max set', () => {
+  it('has remarks for the minimum, the record and a milestone in the max set', () => {
     expect(listRemarks(MAX_SET, 31)).toEqual([
       '11. Just three to the minimum.',
       '14. Now keep going!',
@@ -65,7 +65,7 @@ describe('a rep', () => {
     expect(feedback).toMatchObject({ cue: 'record', utterance: { text: '27. New record!' } })
   })
 
-  it('ticks instead of interrupting a priority utterance', () => {
+  it('plays the rep sound instead of interrupting a priority utterance', () => {
     const state = { ...createStateAtRep(MAX_SET, 5), speechKind: 'priority' as const }
     expect(decideFeedback(state, { type: 'CountChanged', previousCount: 4 }, false)).toEqual({
       isDeferred: true,
