@@ -10,6 +10,7 @@ const MAX_SEQUENCE = 2 ** 48
 export const integerSchema = z.number().int().safe()
 /** Epoch milliseconds. */
 export const timeSchema = integerSchema.min(0).max(MAX_TIME)
+export const localDateSchema = z.string().date()
 /** The creation order of sessions and choices. */
 export const sequenceSchema = integerSchema.min(1).max(MAX_SEQUENCE)
 export const idSchema = z.string().uuid()

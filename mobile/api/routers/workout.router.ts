@@ -3,7 +3,8 @@ import { z } from 'zod/v3'
 import { deleteSession, findSessionById } from '@/mobile/db/session.dao'
 import { AppError } from '@/mobile/domain/app-error'
 import { countModeSchema, idSchema, repsSchema, timeSchema } from '@/mobile/domain/schemas'
-import { setIndexSchema, TEST_KINDS } from '@/mobile/domain/session/session'
+import { setIndexSchema } from '@/mobile/domain/session/session'
+import { TEST_KINDS } from '@/mobile/domain/session/session-kinds'
 import { sessionCommandSchema, type SessionCommand } from '@/mobile/domain/session/session.commands'
 
 import { createRouter, transactionProcedure } from '../trpc'
@@ -48,7 +49,7 @@ export const workoutRouter = createRouter({
     .input(commandTargetSchema.extend({ command: sessionCommandSchema }))
     .mutation(({ ctx, input }) => commitCommand(ctx.work, input, input.command)),
 
-  /** `sessionId` is chosen by the caller, so that a double press stores one test. It replaces a running test of `kind`. */
+  /** The caller chooses `sessionId`, so that a double press stores one test. Replaces a running test of `kind`. */
   enterTestResult: transactionProcedure
     .input(z.object({ sessionId: idSchema, kind: z.enum(TEST_KINDS), reps: repsSchema }))
     .mutation(async ({ ctx: { work }, input }) => {

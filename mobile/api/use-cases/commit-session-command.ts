@@ -8,8 +8,7 @@ import { canHaveHealthSample } from '@/mobile/domain/health/health-span'
 import { queueHealthWrite, reviseHealthSync } from '@/mobile/domain/health/health-sync'
 import { decidePlacement } from '@/mobile/domain/plan/plan-choice'
 import { listQualifiedBadges, type BadgeAward } from '@/mobile/domain/progress/badges'
-import { getBestSetReps, getEndTime, type Session } from '@/mobile/domain/session/session'
-import { getKindRules } from '@/mobile/domain/session/session-kinds'
+import { getBestSetReps, getEndTime, isCompletedPlanSession, type Session } from '@/mobile/domain/session/session'
 import { executeSessionCommand, type SessionCommand } from '@/mobile/domain/session/session.commands'
 import type { StoredSession } from '@/mobile/domain/session/stored-session'
 
@@ -25,10 +24,9 @@ const createAward = (session: Session): Omit<BadgeAward, 'badgeCode'> => ({
 const commitClosure = async (work: UnitOfWork, stored: StoredSession, closed: Session): Promise<void> => {
   await updateSession(work.transaction, stored, closed)
   const profile = await loadProfile(work)
-  const { isPlanWorkout } = getKindRules(closed)
-  const isCompleted = closed.status === 'completed'
-  const freeWorkoutsUsed =
-    isCompleted && isPlanWorkout ? consumeFreeWorkout(profile.freeWorkoutsUsed) : profile.freeWorkoutsUsed
+  const freeWorkoutsUsed = isCompletedPlanSession(closed)
+    ? consumeFreeWorkout(profile.freeWorkoutsUsed)
+    : profile.freeWorkoutsUsed
   await saveProfile(work.transaction, { ...profile, freeWorkoutsUsed })
   const placement = decidePlacement(closed)
   if (placement) await appendChoice(work.transaction, placement, getEndTime(closed))
@@ -48,7 +46,7 @@ const commitCorrection = async (work: UnitOfWork, stored: StoredSession, correct
   await saveHealthSync(work.transaction, stored.id, reviseHealthSync(stored.health, work.now))
 }
 
-/** Runs `command` at `occurredAt` and stores its events with all that follows from them. */
+/** Runs `command` at `occurredAt`, and stores the resulting session and every record that depends on it. */
 export const commitSessionCommand = async (
   work: UnitOfWork,
   stored: StoredSession,

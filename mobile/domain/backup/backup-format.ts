@@ -5,7 +5,7 @@ import { FREE_WORKOUT_LIMIT } from '../entitlement/entitlement'
 import { storedChoiceSchema } from '../plan/plan-choice'
 import { badgeAwardSchema } from '../progress/badges'
 import { integerSchema, timeSchema } from '../schemas'
-import { getKindRules } from '../session/session-kinds'
+import { isCompletedPlanSession } from '../session/session'
 import { storedSessionSchema } from '../session/stored-session'
 import { settingsSchema } from '../settings/settings'
 import { findRecordSpans } from './split-json'
@@ -31,9 +31,7 @@ export type Backup = z.infer<typeof backupSchema>
 
 /** A restore never lowers the free count, even from an edited file. */
 export const getRestoredFreeCount = (backup: Backup, localFreeWorkoutsUsed: number): number => {
-  const completedCount = backup.sessions.filter(
-    session => getKindRules(session).isPlanWorkout && session.status === 'completed'
-  ).length
+  const completedCount = backup.sessions.filter(isCompletedPlanSession).length
   return Math.max(localFreeWorkoutsUsed, backup.freeWorkoutsUsed, Math.min(FREE_WORKOUT_LIMIT, completedCount))
 }
 

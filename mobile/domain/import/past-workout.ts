@@ -3,7 +3,7 @@ import { z } from 'zod/v3'
 
 import { sumValues } from '../arrays'
 import { MAX_REPS_PER_SET } from '../counting/rep-counter'
-import { idSchema, integerSchema } from '../schemas'
+import { idSchema, integerSchema, localDateSchema } from '../schemas'
 import { MAX_SETS_PER_SESSION } from '../session/session'
 import type { LocalDate } from '../time/local-date'
 
@@ -14,10 +14,7 @@ export const MAX_WORKOUT_REPS = MAX_SETS_PER_SESSION * MAX_REPS_PER_SET
 /** A workout that the app did not count: typed in, or read from a file. An entry of `setReps` may be a day's total. */
 export const pastWorkoutSchema = z.object({
   id: idSchema,
-  localDate: z
-    .string()
-    .date()
-    .refine(localDate => localDate >= MIN_WORKOUT_DATE),
+  localDate: localDateSchema.refine(localDate => localDate >= MIN_WORKOUT_DATE),
   setReps: z
     .array(integerSchema.positive())
     .min(1)

@@ -16,6 +16,8 @@ export const findPlanBlocker = (plan: PlanState, access: Access): PlanBlocker | 
   return access.canStartPlanSession ? null : 'proRequired'
 }
 
-/** The one rule for Today, Start, reminders and widgets. The cooldown after the last free workout precedes the paywall. */
-export const getAvailability = ({ blocker, cooldownEndsAt }: StartConditions, time: number): Availability =>
-  blocker && blocker !== 'proRequired' ? blocker : (getCooldown(cooldownEndsAt, time)?.status ?? blocker ?? 'ready')
+/** The one rule for Today, Start, reminders and widgets. A running cooldown takes precedence over `proRequired`. */
+export const getAvailability = ({ blocker, cooldownEndsAt }: StartConditions, time: number): Availability => {
+  if (blocker && blocker !== 'proRequired') return blocker
+  return getCooldown(cooldownEndsAt, time)?.status ?? blocker ?? 'ready'
+}

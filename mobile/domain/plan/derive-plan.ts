@@ -1,13 +1,13 @@
 import { match } from 'ts-pattern'
 
-import { getBestSetReps, getEndTime, getSetReps, isRoundEnd, type Session } from '../session/session'
+import { getBestSetReps, getEndTime, getSetReps, getSetTargets, isRoundEnd, type Session } from '../session/session'
 import { getKindRules } from '../session/session-kinds'
 import { COOLDOWN_DURATION_MS } from './cooldown'
 import { fitAfterPass, type Attempt } from './fitted-sets'
 import { DAYS_PER_WEEK, getNextPosition, GOAL_REPS, isGoalDay, pickPosition } from './plan'
 import { getTestId, type StoredChoice } from './plan-choice'
 import { INITIAL_PLAN, type PlanState } from './plan-state'
-import { applyPlanEvents, getNextRound, type PassOutcome, type PlanEvent } from './plan.events'
+import { applyPlanEvents, getNextRound, type DayAfterPass, type PlanEvent } from './plan.events'
 import { isPartialPass } from './version-1'
 
 type SequencedSession = Session & { sequence: number }
@@ -15,12 +15,9 @@ type SequencedSession = Session & { sequence: number }
 /** Sessions and choices share one `sequence`. The order within each array does not matter. */
 export type PlanHistory = { sessions: readonly SequencedSession[]; choices: readonly StoredChoice[] }
 
-const toAttempt = (session: Session): Attempt => ({
-  targets: session.sets.map(({ targetReps }) => targetReps),
-  setReps: getSetReps(session),
-})
+const toAttempt = (session: Session): Attempt => ({ targets: getSetTargets(session), setReps: getSetReps(session) })
 
-const getDayAfterPass = (session: Session): Omit<PassOutcome, 'isFitted' | 'fit' | 'cooldownEndsAt'> => {
+const getDayAfterPass = (session: Session): DayAfterPass => {
   const { id: sessionId, column, week, day, round } = session
   const sameDay = { ...pickPosition(session), round, endedWeek: null }
   if (isPartialPass(session)) return sameDay
@@ -31,18 +28,17 @@ const getDayAfterPass = (session: Session): Omit<PassOutcome, 'isFitted' | 'fit'
   return { ...getNextPosition(session), round, endedWeek: day === DAYS_PER_WEEK ? { sessionId, week, column } : null }
 }
 
-/** Reads nothing but `session`, so no change to an earlier record moves the plan that rests on it. */
-const createPassEvent = (session: SequencedSession): PlanEvent => {
-  const { sequence } = session
-  const outcome = {
+/** Reads nothing but `session`, so no change to an earlier record moves the plan after this pass. */
+const createPassEvent = (session: SequencedSession): PlanEvent => ({
+  type: 'SessionPassed',
+  sequence: session.sequence,
+  outcome: {
     isFitted: session.sizing === 'fitted' || isPartialPass(session),
     fit: fitAfterPass(toAttempt(session), session.estimatedReps, session.effort ?? 'right'),
     cooldownEndsAt: getEndTime(session) + COOLDOWN_DURATION_MS,
-  }
-  return getKindRules(session).isPlanDay
-    ? { type: 'DayPassed', sequence, outcome: { ...outcome, ...getDayAfterPass(session) } }
-    : { type: 'MaintenancePassed', sequence, outcome }
-}
+    ...(getKindRules(session).isPlanDay && getDayAfterPass(session)),
+  },
+})
 
 const createResultEvent = (session: SequencedSession): PlanEvent | null => {
   const { id, sequence, kind } = session
@@ -53,7 +49,7 @@ const createResultEvent = (session: SequencedSession): PlanEvent | null => {
       session.passed
         ? createPassEvent(session)
         : {
-            type: 'SessionMissed',
+            type: 'SessionFailed',
             sequence,
             position: session,
             isRoundEnd: isRoundEnd(session),
@@ -102,15 +98,10 @@ export const listChoiceEvents = (choice: StoredChoice, testReps: number | undefi
 /** The plan that `history` gives. Records apply in creation order; `now` only measures a break. */
 export const derivePlan = ({ sessions, choices }: PlanHistory, now: number): PlanState => {
   const repsById = new Map<string | null, number>(sessions.map(session => [session.id, getBestSetReps(session)]))
-  const plan = [...sessions, ...choices]
+  const events = [...sessions, ...choices]
     .sort((first, second) => first.sequence - second.sequence)
-    .reduce(
-      (state, record) =>
-        applyPlanEvents(
-          state,
-          'sets' in record ? listSessionEvents(record, now) : listChoiceEvents(record, repsById.get(getTestId(record)))
-        ),
-      INITIAL_PLAN
+    .flatMap(record =>
+      'sets' in record ? listSessionEvents(record, now) : listChoiceEvents(record, repsById.get(getTestId(record)))
     )
-  return applyPlanEvents(plan, [{ type: 'TimePassed', time: now }])
+  return applyPlanEvents(INITIAL_PLAN, [...events, { type: 'TimePassed', time: now }])
 }

@@ -1,5 +1,5 @@
 import { AppError } from '../app-error'
-import type { SessionKind, TestKind } from '../session/session'
+import type { SessionKind, TestKind } from '../session/session-kinds'
 import { getAvailability, type StartConditions } from './availability'
 import type { PlanState } from './plan-state'
 

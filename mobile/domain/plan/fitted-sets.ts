@@ -40,9 +40,9 @@ const MAX_STEP_SHARE = 0.1
 const MAX_FIXED_SET_STEP = 3
 const MIN_MAX_SET_STEP = 2
 
-/** A miss leaves the estimate between these shares of the one that its targets imply. */
-const MISS_RETENTION = { min: 0.75, max: 0.94 }
-/** A miss tends to fall on a weak day, so the estimate is taken this far above its reps. */
+/** A failure leaves the estimate between these shares of the one that its targets imply. */
+const FAILURE_RETENTION = { min: 0.75, max: 0.94 }
+/** A failure tends to fall on a weak day, so the estimate is taken this far above its reps. */
 const WEAK_DAY_FACTOR = 1.12
 
 /** Above the gap between weekly sessions. */
@@ -85,7 +85,7 @@ export const getFittedSets = (fit: Fit, format: DayFormat): number[] => {
   return format === 'allOut' ? applyBounds(fit, [getAllOutMinimum(sets)]) : sets
 }
 
-/** A fit that rests on one test alone. */
+/** A fit from one test result alone. */
 export const createFit = (testReps: number): Fit => ({
   estimatedReps: testReps,
   recentBestReps: testReps,
@@ -136,13 +136,13 @@ export const fitAfterPass = ({ targets, setReps }: Attempt, startEstimate: numbe
   }
 }
 
-export const fitAfterMiss = (fit: Fit, { targets, setReps }: Attempt): Fit => {
+export const fitAfterFailure = (fit: Fit, { targets, setReps }: Attempt): Fit => {
   const resultReps = estimateTestReps(setReps)
   const attemptedReps = Math.min(fit.estimatedReps, getImpliedReps(targets))
-  const upperBound = Math.min(Math.max(fit.estimatedReps, resultReps), MISS_RETENTION.max * getImpliedReps(targets))
+  const upperBound = Math.min(Math.max(fit.estimatedReps, resultReps), FAILURE_RETENTION.max * getImpliedReps(targets))
   return {
     estimatedReps: toEstimate(
-      Math.min(upperBound, Math.max(MISS_RETENTION.min * attemptedReps, WEAK_DAY_FACTOR * resultReps))
+      Math.min(upperBound, Math.max(FAILURE_RETENTION.min * attemptedReps, WEAK_DAY_FACTOR * resultReps))
     ),
     recentBestReps: Math.max(fit.recentBestReps, ...setReps),
     minSets: null,
@@ -158,7 +158,7 @@ export const fitAfterWeekEndTest = (fit: Fit, reps: number): Fit => {
   return { ...fit, estimatedReps, recentBestReps: reps, minSets: getFittedSets(fit, 'day') }
 }
 
-/** Refits in one step, but not below the sets of a pass that no miss or break has followed. */
+/** Refits in one step, but not below the sets of a pass that no failure or break has followed. */
 export const fitAfterRetest = ({ estimatedReps, recentBestReps, minSets }: Fit, reps: number): Fit => ({
   ...createFit(reps > recentBestReps ? Math.max(estimatedReps, reps) : reps),
   recentBestReps: Math.max(recentBestReps, reps),

@@ -5,7 +5,7 @@ import {
   createFit,
   fitAfterBreak,
   fitAfterExtraSet,
-  fitAfterMiss,
+  fitAfterFailure,
   fitAfterRetest,
   fitAfterWeekEndTest,
   removeBounds,
@@ -15,18 +15,19 @@ import { getColumnForTest, isSamePosition, type Position } from './plan'
 import { findAbsence, type PlanState, type TestResult } from './plan-state'
 import { applyBaseline, type Baseline } from './version-1'
 
-/** Enough for `findAbsence` to pass over sessions with a wrong date. */
+/** Enough for `findAbsence` to skip sessions with a wrong date. */
 export const RECENT_ACTIVITY_COUNT = 3
 
-/** All of the plan that a pass determines by itself. */
-export type PassOutcome = Position & Pick<PlanState, 'round' | 'isFitted' | 'fit' | 'cooldownEndsAt' | 'endedWeek'>
+export type DayAfterPass = Position & Pick<PlanState, 'round' | 'endedWeek'>
+
+/** All of the plan that a pass determines by itself. A maintenance pass leaves the day unchanged. */
+type PassOutcome = Pick<PlanState, 'isFitted' | 'fit' | 'cooldownEndsAt'> & Partial<DayAfterPass>
 
 export type PlanEvent =
   | { type: 'TimePassed'; time: number }
   | { type: 'SessionEnded'; sessionId: string; endedAt: number }
-  | { type: 'DayPassed'; sequence: number; outcome: PassOutcome }
-  | { type: 'MaintenancePassed'; sequence: number; outcome: Pick<PassOutcome, 'isFitted' | 'fit' | 'cooldownEndsAt'> }
-  | { type: 'SessionMissed'; sequence: number; position: Position; isRoundEnd: boolean; attempt: Attempt }
+  | { type: 'SessionPassed'; sequence: number; outcome: PassOutcome }
+  | { type: 'SessionFailed'; sequence: number; position: Position; isRoundEnd: boolean; attempt: Attempt }
   | { type: 'TestTaken'; test: TestResult }
   | { type: 'ExtraSetDone'; reps: number }
   | { type: 'GoalReached' }
@@ -48,12 +49,12 @@ export const getNextRound = (round: number, allOutReps: number): Position & { ro
 
 const getAnchorChanges = (sequence: number): Partial<PlanState> => ({ anchorSequence: sequence, failureCount: 0 })
 
-const getMissChanges = (
+const getFailureChanges = (
   plan: PlanState,
-  { sequence, position, isRoundEnd, attempt }: Extract<PlanEvent, { type: 'SessionMissed' }>
+  { sequence, position, isRoundEnd, attempt }: Extract<PlanEvent, { type: 'SessionFailed' }>
 ): Partial<PlanState> => {
-  const changes = { fit: fitAfterMiss(plan.fit, attempt), latestTest: null, endedWeek: null }
-  // A correction or a deletion can move the plan away from the day that was missed.
+  const changes = { fit: fitAfterFailure(plan.fit, attempt), latestTest: null, endedWeek: null }
+  // A correction or a deletion can move the plan away from the day that was failed.
   if (!isSamePosition(plan, position)) return changes
   return isRoundEnd
     ? { ...changes, ...getAnchorChanges(sequence), ...getNextRound(plan.round, Math.max(...attempt.setReps)) }
@@ -74,7 +75,7 @@ const getChanges = (plan: PlanState, event: PlanEvent): Partial<PlanState> =>
     .with({ type: 'SessionEnded' }, ({ sessionId, endedAt }) => ({
       recentActivity: [...plan.recentActivity, { sessionId, endedAt }].slice(-RECENT_ACTIVITY_COUNT),
     }))
-    .with({ type: 'DayPassed' }, { type: 'MaintenancePassed' }, ({ sequence, outcome }) => ({
+    .with({ type: 'SessionPassed' }, ({ sequence, outcome }) => ({
       ...getAnchorChanges(sequence),
       latestTest: null,
       endedWeek: null,
@@ -82,7 +83,7 @@ const getChanges = (plan: PlanState, event: PlanEvent): Partial<PlanState> =>
       lastChoiceAt: null,
       ...outcome,
     }))
-    .with({ type: 'SessionMissed' }, missEvent => getMissChanges(plan, missEvent))
+    .with({ type: 'SessionFailed' }, failureEvent => getFailureChanges(plan, failureEvent))
     .with({ type: 'TestTaken' }, ({ test }) => ({ latestTest: test, fit: getFitAfterTest(plan, test) }))
     .with({ type: 'ExtraSetDone' }, ({ reps }) => ({ fit: fitAfterExtraSet(plan.fit, reps) }))
     .with({ type: 'GoalReached' }, () => (plan.phase === 'training' ? { phase: 'complete' } : {}))

@@ -3,7 +3,7 @@ import { match } from 'ts-pattern'
 import { getTableSets, pickPosition, type Position } from '../plan/plan'
 import type { PlanChoice } from '../plan/plan-choice'
 import { getAssignedSets, type PlanState } from '../plan/plan-state'
-import type { TestKind } from '../session/session'
+import type { TestKind } from '../session/session-kinds'
 
 export type MoveChoice = { type: 'move'; position: Position; sets: readonly number[] }
 

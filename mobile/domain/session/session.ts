@@ -6,11 +6,11 @@ import { MAX_REPS_PER_SET, type CountMode } from '../counting/rep-counter'
 import { EFFORTS } from '../plan/fitted-sets'
 import { isGoalDay, pickPosition, positionSchema } from '../plan/plan'
 import { getAssignedSets, type PlanState } from '../plan/plan-state'
-import { countModeSchema, idSchema, integerSchema, repsSchema, timeSchema } from '../schemas'
+import { countModeSchema, idSchema, integerSchema, localDateSchema, repsSchema, timeSchema } from '../schemas'
 import { toLocalDate } from '../time/local-date'
 import { getKindRules, SESSION_KINDS, SESSION_TYPES, type SessionKind } from './session-kinds'
 
-export { TEST_KINDS, type SessionKind, type TestKind } from './session-kinds'
+export { TEST_KINDS, type TestKind } from './session-kinds'
 
 const RESUME_WINDOW_MS = 2 * millisecondsInHour
 
@@ -46,7 +46,7 @@ export const sessionSchema = positionSchema.extend({
   /** Shared by the workouts of one import, and otherwise null. */
   importId: idSchema.nullable(),
   /** The local date at `startedAt`. It never changes with the time zone. */
-  localDate: z.string().date(),
+  localDate: localDateSchema,
   startedAt: timeSchema,
   endedAt: timeSchema.nullable(),
   lastActivityAt: timeSchema,
@@ -101,6 +101,8 @@ export const createSession = (plan: PlanState, { kind, countMode, now, generateU
 
 export const getSetReps = (session: Session): number[] => session.sets.map(({ actualReps }) => actualReps)
 
+export const getSetTargets = (session: Session): number[] => session.sets.map(({ targetReps }) => targetReps)
+
 export const getTotalReps = (session: Session): number => sumValues(getSetReps(session))
 
 /** 0 for a kind whose sets do not count for the best set. */
@@ -118,9 +120,12 @@ export const isOnLastSet = (session: Session): boolean => session.currentSetInde
 
 export const hasReachedTarget = ({ actualReps, targetReps }: SetRecord): boolean => actualReps >= targetReps
 
+export const isCompletedPlanSession = (session: Session): boolean =>
+  getKindRules(session).isPlanWorkout && session.status === 'completed'
+
 /** A completed plan session is passed when every set reached its target. No other kind is passed or failed. */
 export const isPassedPlanSession = (session: Session): boolean =>
-  getKindRules(session).isPlanWorkout && session.status === 'completed' && session.sets.every(hasReachedTarget)
+  isCompletedPlanSession(session) && session.sets.every(hasReachedTarget)
 
 /** Only a test can be completed with 0 reps. */
 export const canBeCompleted = (session: Session): boolean => getKindRules(session).isTest || getTotalReps(session) > 0

@@ -1,7 +1,6 @@
 import { canHaveHealthSample } from '../health/health-span'
 import type { PlanState } from '../plan/plan-state'
-import { hasStoppedAtMinimum, type Session } from './session'
-import { getKindRules } from './session-kinds'
+import { hasStoppedAtMinimum, isCompletedPlanSession, type Session } from './session'
 
 export type SummaryQuestion = 'schedule' | 'effort' | 'health'
 
@@ -18,8 +17,7 @@ export const canRateEffort = (session: Session, plan: PlanState): boolean =>
 
 /** The one unanswered question of a completed workout's summary. A complete plan has its own offer instead. */
 export const findDueQuestion = (session: Session, state: QuestionState): SummaryQuestion | null => {
-  const isCompletedWorkout = getKindRules(session).isPlanWorkout && session.status === 'completed'
-  if (!isCompletedWorkout || state.plan.phase === 'complete') return null
+  if (!isCompletedPlanSession(session) || state.plan.phase === 'complete') return null
   if (state.isFirstWorkout && !state.isScheduleAnswered) return 'schedule'
   if (canRateEffort(session, state.plan) && session.effort === null) return 'effort'
   return !state.isHealthAnswered && canHaveHealthSample(session) ? 'health' : null

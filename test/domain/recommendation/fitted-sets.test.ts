@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 
 import { getElementAt, sumValues } from '@/mobile/domain/arrays'
-import { fitAfterMiss } from '@/mobile/domain/plan/fitted-sets'
+import { fitAfterFailure } from '@/mobile/domain/plan/fitted-sets'
 import { getLoad, GOAL_REPS } from '@/mobile/domain/plan/plan'
 import { getBestSetReps } from '@/mobile/domain/session/session'
 
@@ -125,7 +125,7 @@ it('keeps the sets of a pass after a low retest, and drops to that result after 
   trainee.passDay()
   trainee.takeTest('retest', 20)
   expect(trainee.getSets()).toEqual(passedSets)
-  const fit = fitAfterMiss(trainee.getPlan().fit, { targets: passedSets, setReps: [18, 12, 10, 8, 8] })
+  const fit = fitAfterFailure(trainee.getPlan().fit, { targets: passedSets, setReps: [18, 12, 10, 8, 8] })
   expect(fit.estimatedReps).toBe(20)
 })
 
