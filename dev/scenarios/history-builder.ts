@@ -12,24 +12,25 @@ import {
   createSession,
   getBestSetReps,
   getEndTime,
+  getSetTargets,
   getTotalReps,
+  isCompletedPlanSession,
   type Session,
-  type SessionKind,
 } from '@/mobile/domain/session/session'
-import { getKindRules } from '@/mobile/domain/session/session-kinds'
+import type { SessionKind } from '@/mobile/domain/session/session-kinds'
 import { executeSessionCommand, type SessionCommand } from '@/mobile/domain/session/session.commands'
 import { DEFAULT_SETTINGS, type Settings } from '@/mobile/domain/settings/settings'
 import { getWeekIndex } from '@/mobile/domain/time/local-date'
 
 const REP_DURATION_MS = 2400
 
-type SessionScript = {
+export type SessionScript = {
   kind: SessionKind
   startedAt: number
   /** Maps the targets to the reps done. By default every target is met exactly. */
   getSetReps?: (targets: number[]) => number[]
-  /** What follows the last entry of `getSetReps`. By default its set is finished. */
-  ending?: 'finishSet' | 'quit' | 'none'
+  /** Leaves the last set of `getSetReps` running. */
+  isInProgress?: boolean
   effort?: Effort
 }
 
@@ -41,22 +42,22 @@ export type HistoryBuilder = {
   createBackup: (exportedAt: number) => Backup
 }
 
+/** The reps that meet `targets`, with `extraReps` added to the max set. A negative value fails the day. */
+export const addToMaxSet = (targets: number[], extraReps: number): number[] =>
+  targets.map((reps, index) => (index === targets.length - 1 ? reps + extraReps : reps))
+
 const runScript = (newSession: Session, script: SessionScript, settings: Settings): Session => {
-  const { getSetReps = targets => targets, ending = 'finishSet' } = script
+  const { getSetReps = targets => targets, isInProgress } = script
   const { restSeconds, defaultCountMode: countMode } = settings
   let session = newSession
   const runCommand = (command: SessionCommand, delayMs: number): void => {
-    session = executeSessionCommand(
-      session,
-      command,
-      (session.rest?.endsAt ?? session.lastActivityAt) + delayMs
-    ).session
+    const occurredAt = (session.rest?.endsAt ?? session.lastActivityAt) + delayMs
+    session = executeSessionCommand(session, command, occurredAt).session
   }
-  const setReps = getSetReps(session.sets.map(({ targetReps }) => targetReps))
+  const setReps = getSetReps(getSetTargets(session))
   for (const [setIndex, reps] of setReps.entries()) {
     runCommand({ type: 'recordCount', setIndex, reps, countMode }, Math.min(reps, 120) * REP_DURATION_MS)
-    const type = setIndex < setReps.length - 1 ? 'finishSet' : ending
-    if (type !== 'none') runCommand({ type, setIndex, restSeconds }, 0)
+    if (!isInProgress || setIndex < setReps.length - 1) runCommand({ type: 'finishSet', setIndex, restSeconds }, 0)
   }
   return session
 }
@@ -76,7 +77,7 @@ export const createHistoryBuilder = (generateUuid: () => string): HistoryBuilder
   const awardBadges = (session: Session): void => {
     metrics.totalReps += getTotalReps(session)
     metrics.bestSetReps = Math.max(metrics.bestSetReps, getBestSetReps(session))
-    if (getKindRules(session).isPlanWorkout && session.status === 'completed') {
+    if (isCompletedPlanSession(session)) {
       const weekIndex = getWeekIndex(session.localDate)
       metrics.planSessionCount += 1
       weekSessionCounts.set(weekIndex, (weekSessionCounts.get(weekIndex) ?? 0) + 1)

@@ -9,8 +9,7 @@ import { saveEntitlement } from '@/mobile/db/entitlement.dao'
 import { getElementAt } from '@/mobile/domain/arrays'
 
 import type { DevEnvironment } from '../dev-environment'
-import { createHistoryBuilder } from './history-builder'
-import { SCENARIOS } from './scenarios'
+import { buildScenario } from './scenarios'
 
 const THURSDAY = 4
 
@@ -19,14 +18,11 @@ const THURSDAY = 4
  * 18:00, so that its streak and its cooldown do not depend on when it is loaded.
  */
 export const loadScenario = async (name: string, { services }: DevEnvironment): Promise<void> => {
-  const scenario = SCENARIOS[name]
-  if (!scenario) throw new Error(`scenario "${name}" is not one of ${Object.keys(SCENARIOS).join(', ')}`)
-  const database = createDatabase(services)
+  const historyTime = setHours(setISODay(startOfDay(Date.now()), THURSDAY), 18).getTime()
+  const { backup, ...scenario } = buildScenario(name, historyTime, services.appHost.generateUuid)
   const hasHistory = scenario.steps.length > 0
-  const now = hasHistory ? setHours(setISODay(startOfDay(Date.now()), THURSDAY), 18).getTime() : Date.now()
-  const builder = createHistoryBuilder(services.appHost.generateUuid)
-  for (const runStep of scenario.steps) runStep(builder, now)
-  const backup = builder.createBackup(now)
+  const now = hasHistory ? historyTime : Date.now()
+  const database = createDatabase(services)
 
   services.clock.setTime(now)
   services.billing.resetAccount()

@@ -1,38 +1,34 @@
 import { millisecondsInHour } from 'date-fns/constants'
 
+import type { Backup } from '@/mobile/domain/backup/backup-format'
 import type { ProductId } from '@/mobile/domain/entitlement/entitlement'
-import type { SessionKind } from '@/mobile/domain/session/session'
+import type { SessionKind } from '@/mobile/domain/session/session-kinds'
 
 import { addBeginnerHistory } from './beginner-history'
 import { addDailyHistory, SESSION_COUNTS } from './daily-history'
-import type { HistoryBuilder } from './history-builder'
+import { addToMaxSet, createHistoryBuilder, type HistoryBuilder, type SessionScript } from './history-builder'
 
 /** `now` is a Thursday at 18:00. */
 type ScenarioStep = (builder: HistoryBuilder, now: number) => void
 
-export type Scenario = {
+type Scenario = {
   steps: ScenarioStep[]
   product?: ProductId
   isSubscriptionExpired?: boolean
   opensWorkout?: boolean
 }
 
-type Script = Omit<Parameters<HistoryBuilder['addSession']>[0], 'kind' | 'startedAt'>
-
 const addSession =
-  (kind: SessionKind, hoursAgo: number, script: Script = {}): ScenarioStep =>
+  (kind: SessionKind, hoursAgo: number, script: Omit<SessionScript, 'kind' | 'startedAt'> = {}): ScenarioStep =>
   (builder, now) =>
     builder.addSession({ kind, startedAt: now - hoursAgo * millisecondsInHour, ...script })
 
 const addTest = (reps: number, hoursAgo: number, kind: SessionKind = 'initialTest'): ScenarioStep =>
   addSession(kind, hoursAgo, { getSetReps: () => [reps] })
 
-/** `extraReps` is added to the max set; a negative value fails the day. */
 const addDays = (daysAgoList: number[], extraReps = 0): ScenarioStep[] =>
   daysAgoList.map(daysAgo =>
-    addSession('day', daysAgo * 24.25 + 0.25, {
-      getSetReps: targets => targets.map((reps, index) => (index === targets.length - 1 ? reps + extraReps : reps)),
-    })
+    addSession('day', daysAgo * 24.25 + 0.25, { getSetReps: targets => addToMaxSet(targets, extraReps) })
   )
 
 const moveTo =
@@ -48,16 +44,16 @@ const createDailyScenario = (sessionCount: number): Scenario => ({
 export const SCENARIOS: Record<string, Scenario> = {
   fresh: { steps: [] },
   ready: { steps: [addTest(25, 1)] },
-  resume: { steps: [addTest(25, 1), addSession('day', 0.25, { getSetReps: () => [12, 14, 7], ending: 'none' })] },
+  resume: { steps: [addTest(25, 1), addSession('day', 0.25, { getSetReps: () => [12, 14, 7], isInProgress: true })] },
   'last-set': {
-    steps: [addTest(25, 1), addSession('day', 0.25, { ending: 'none' })],
+    steps: [addTest(25, 1), addSession('day', 0.25, { isInProgress: true })],
     opensWorkout: true,
   },
   'fitted-last-set': {
     steps: [
       addTest(40, 1),
       builder => builder.addChoice({ type: 'fit', isFitted: true }, 0),
-      addSession('day', 0.25, { ending: 'none' }),
+      addSession('day', 0.25, { isInProgress: true }),
     ],
     opensWorkout: true,
   },
@@ -99,11 +95,20 @@ export const SCENARIOS: Record<string, Scenario> = {
   'camera-test': {
     steps: [
       builder => builder.updateSettings({ defaultCountMode: 'camera' }),
-      addSession('initialTest', 0, { getSetReps: () => [0], ending: 'none' }),
+      addSession('initialTest', 0, { getSetReps: () => [0], isInProgress: true }),
     ],
     opensWorkout: true,
   },
   'one-week': createDailyScenario(SESSION_COUNTS.oneWeek),
   'ten-years': createDailyScenario(SESSION_COUNTS.tenYears),
   'hundred-years': createDailyScenario(SESSION_COUNTS.hundredYears),
+}
+
+/** The scenario `name`, with the backup that its steps build at `now`. */
+export const buildScenario = (name: string, now: number, generateUuid: () => string): Scenario & { backup: Backup } => {
+  const scenario = SCENARIOS[name]
+  if (!scenario) throw new Error(`scenario "${name}" is not one of ${Object.keys(SCENARIOS).join(', ')}`)
+  const builder = createHistoryBuilder(generateUuid)
+  for (const runStep of scenario.steps) runStep(builder, now)
+  return { ...scenario, backup: builder.createBackup(now) }
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { createHistoryBuilder } from '@/dev/scenarios/history-builder'
-import { SCENARIOS } from '@/dev/scenarios/scenarios'
+import { buildScenario } from '@/dev/scenarios/scenarios'
 import type { OfferAnswer } from '@/mobile/domain/recommendation/offer'
 
 import { openTestApp, type TestApp } from './test-app'
@@ -11,13 +10,9 @@ const SCENARIO_TIME = '2027-01-07T18:00'
 
 /** A trainee with Pro in the dev scenario `name`. */
 export const openScenarioApp = async (name: string) => {
-  const scenario = SCENARIOS[name]
-  if (!scenario) throw new Error(`name "${name}" is not a key of SCENARIOS`)
   const app = await openTestApp()
   app.clock.setTime(SCENARIO_TIME)
-  const builder = createHistoryBuilder(randomUUID)
-  for (const runStep of scenario.steps) runStep(builder, app.clock.getTime())
-  await app.restoreBackup(JSON.stringify(builder.createBackup(app.clock.getTime())))
+  await app.restoreBackup(JSON.stringify(buildScenario(name, app.clock.getTime(), randomUUID).backup))
   await app.buyPro()
   return app
 }
