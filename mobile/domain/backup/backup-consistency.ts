@@ -44,7 +44,8 @@ export const findSessionConflict = (session: StoredSession): SessionConflict | n
 const isInSequence = (records: readonly { sequence: number }[]): boolean =>
   records.every(({ sequence }, index) => sequence > (records[index - 1]?.sequence ?? 0))
 
-const findCollectionConflict = (
+/** The first contradiction between the records of a backup. `sessionIds` holds the id of each of `sessions`. */
+export const findCollectionConflict = (
   { choices, sessions, badges }: Backup,
   sessionIds: ReadonlySet<string>
 ): CollectionConflict | null => {

@@ -12,7 +12,7 @@ import { upgradeBackupV1 } from './upgrade-backup'
 const FIRST_KEY_PATTERN = /^\{\s*("[^"]*"?|$)/
 const FIRST_KEY_SEARCH_LENGTH = 1000
 
-/** An editor can reorder the keys, so a cut may have removed `format`. */
+/** An editor can reorder the keys, so truncation may have removed `format`. */
 const isBackupFragment = (text: string): boolean => {
   if (text.includes(`"${BACKUP_FORMAT}"`)) return true
   const firstKey = FIRST_KEY_PATTERN.exec(text.slice(0, FIRST_KEY_SEARCH_LENGTH))?.[1]
@@ -20,7 +20,7 @@ const isBackupFragment = (text: string): boolean => {
   return firstKey !== undefined && keys.some(key => `"${key}"`.startsWith(firstKey))
 }
 
-/** Validates one record at a time and stops at the first bad one. zod itself would collect every issue of a file. */
+/** Validates one record at a time and stops at the first invalid one. zod itself would collect every issue of a file. */
 const parseRecords = <Schema extends z.AnyZodObject>(
   schema: Schema,
   { root, resolveValue }: SplitJson
@@ -60,11 +60,9 @@ export const parseBackup = (fileText: string): Backup => {
   try {
     const backup = parseAnyVersion(text)
     const backupFault = findBackupConflict(backup)
-    if (backupFault)
-      throw new AppError('backupInconsistent', `backup fails a consistency check: ${JSON.stringify(backupFault)}`, {
-        backupFault,
-      })
-    return backup
+    if (!backupFault) return backup
+    const message = `backup fails a consistency check: ${JSON.stringify(backupFault)}`
+    throw new AppError('backupInconsistent', message, { backupFault })
   } catch (error) {
     if (!(error instanceof SyntaxError || error instanceof RangeError)) throw error
     // The error is dropped because a SyntaxError's message quotes the file.

@@ -1,12 +1,13 @@
-import { z } from 'zod/v3'
+import type { z } from 'zod/v3'
 
 import { AppError } from '../app-error'
 import { clampReps } from '../counting/rep-counter'
 import { healthSyncSchema, UNSYNCED_HEALTH } from '../health/health-sync'
+import { badgeAwardSchema } from '../progress/badges'
 import { getTotalReps, isPassedPlanSession, MAX_SETS_PER_SESSION, type SetRecord } from '../session/session'
 import { getKindRules } from '../session/session-kinds'
 import { storedSessionSchema, type StoredSession } from '../session/stored-session'
-import { findBackupConflict, findSessionConflict } from './backup-consistency'
+import { findCollectionConflict, findSessionConflict } from './backup-consistency'
 import { backupSchema, type Backup } from './backup-format'
 
 /** A session as it was read, unvalidated, with the total that its row holds apart from its sets. */
@@ -21,7 +22,7 @@ export const isIntactSession = ({ session, storedTotalReps }: SessionRecord): bo
   findSessionConflict(session) === null &&
   getTotalReps(session) === storedTotalReps
 
-/** Replaces each missing or impossible set. The replacements share the reps that the other sets leave of the total. */
+/** Replaces each missing or invalid set. The replacements share the reps that the other sets leave of the total. */
 const rebuildSets = (
   { session, storedTotalReps }: SessionRecord,
   setIndexes: readonly number[],
@@ -69,24 +70,19 @@ export const repairSession = (
 }
 
 /**
- * Drops the impossible elements of every list but `sessions`, which must be valid already. The reader accepts the
- * result; when it would not, this throws `databaseCorrupt`.
+ * Drops invalid badges, and clears a badge's `sessionId` when that session is missing. Each session and choice of
+ * `stored` must be valid already. Throws `databaseCorrupt` when `parseBackup` would reject the result.
  */
-export const repairBackup = ({ sessions, ...fields }: Backup): { backup: Backup; omittedCount: number } => {
-  let omittedCount = 0
-  const entries = Object.entries(fields).map(([key, value]): [string, unknown] => {
-    const fieldSchema = backupSchema.shape[key as keyof Backup]
-    if (!(fieldSchema instanceof z.ZodArray && Array.isArray(value))) return [key, value]
-    const validElements = value.filter(element => matchesSchema(fieldSchema.element, element))
-    omittedCount += value.length - validElements.length
-    return [key, validElements]
-  })
-  const { data, error } = backupSchema.safeParse({ ...Object.fromEntries(entries), sessions: [] })
+export const repairBackup = (stored: Backup): { backup: Backup; omittedCount: number } => {
+  const { sessions } = stored
+  const sessionIds = new Set(sessions.map(({ id }) => id))
+  const badges = stored.badges
+    .filter(badge => matchesSchema(badgeAwardSchema, badge))
+    .map(badge => (badge.sessionId && sessionIds.has(badge.sessionId) ? badge : { ...badge, sessionId: null }))
+  const { data, error } = backupSchema.safeParse({ ...stored, badges, sessions: [] })
   if (!data) throw new AppError('databaseCorrupt', 'stored data does not match the backup schema', { cause: error })
-  const badges = data.badges.map(badge =>
-    sessions.some(({ id }) => id === badge.sessionId) ? badge : { ...badge, sessionId: null }
-  )
-  const backup = { ...data, badges, sessions }
-  if (findBackupConflict(backup)) throw new AppError('databaseCorrupt', 'the stored records fail findBackupConflict')
-  return { backup, omittedCount }
+  const backup = { ...data, sessions }
+  const conflict = sessionIds.size < sessions.length ? 'duplicateId' : findCollectionConflict(backup, sessionIds)
+  if (conflict) throw new AppError('databaseCorrupt', `stored records have the conflict "${conflict}"`)
+  return { backup, omittedCount: stored.badges.length - badges.length }
 }
