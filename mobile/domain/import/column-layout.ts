@@ -4,9 +4,9 @@ import { ImportError } from './import-error'
 import { parseRepsCell } from './reps-cell'
 import { isNamedDateColumn, type Column, type Table } from './table'
 import {
+  isAmbiguousHeading,
   isPersonHeading,
   isTotalLabel,
-  isUnclearHeading,
   matchExerciseName,
   matchTitle,
   normalizeLabel,
@@ -69,8 +69,8 @@ const isMostlyCounts = ({ sampleCells }: Column): boolean =>
 
 /** For a table in which no heading or cell names plain sit-ups: `title` or the trainee has to. */
 const chooseByTitle = (title: string, countColumns: Column[], unnamedChoice: RepColumnChoice): RepColumnChoice => {
-  const unclearColumns = countColumns.filter(({ heading }) => isUnclearHeading(heading))
-  if (unclearColumns.length > 0) return { repColumns: unclearColumns, repColumnMatch: 'possible' }
+  const ambiguousColumns = countColumns.filter(({ heading }) => isAmbiguousHeading(heading))
+  if (ambiguousColumns.length > 0) return { repColumns: ambiguousColumns, repColumnMatch: 'possible' }
 
   const blankColumns = countColumns.filter(({ heading }) => heading === '')
   const choice: RepColumnChoice =

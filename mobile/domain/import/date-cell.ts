@@ -54,7 +54,7 @@ const tokenizeDate = (cell: string): DateTokens | null => {
     token => !CONNECTIVE_PATTERN.test(token)
   )
   const numbers = tokens.filter(isDigits)
-  const endIndex = tokens.map(isDigits).lastIndexOf(true) + 1
+  const endIndex = tokens.findLastIndex(isDigits) + 1
   const [first, second, third] = tokens.slice(Math.max(0, endIndex - 3), endIndex)
   if (!first || !second || !third || numbers.length < 2 || endIndex > 5) return null
   const fields: DateTokens['fields'] = [first, second, third]
@@ -72,7 +72,7 @@ const selectDateFormat = ([first, second, third]: DateTokens['fields'], order: D
 
 export type CellDate = { time: number; hasTimeOfDay: boolean }
 
-/** `order` applies only where the cell leaves it open. `now` gives the century of a two-digit year. */
+/** `order` applies only when `cell` is ambiguous. `now` gives the century of a two-digit year. */
 export const parseDateCell = (cell: string, order: DateOrder, now: number): CellDate | null => {
   const tokens = tokenizeDate(cell)
   if (!tokens) return null
@@ -111,16 +111,16 @@ export const inferDateOrders = (distinctCells: readonly string[]): DateOrderEvid
   const countDistinctFields = (index: number): number => new Set(dates.map(({ fields }) => fields[index])).size
   const hasDayFirstDate = dates.some(({ first }) => first > 12)
   const hasMonthFirstDate = dates.some(({ second }) => second > 12)
-  const openDate = dates.find(({ first, second }) => first !== second && first <= 12 && second <= 12)
+  const ambiguousDate = dates.find(({ first, second }) => first !== second && first <= 12 && second <= 12)
 
   const dateOrders: DateOrderEvidence['dateOrders'] = [
     hasMonthFirstDate && !hasDayFirstDate ? 'monthFirst' : 'dayFirst',
   ]
-  if (hasDayFirstDate === hasMonthFirstDate && (hasDayFirstDate || openDate)) dateOrders.push('monthFirst')
+  if (hasDayFirstDate === hasMonthFirstDate && (hasDayFirstDate || ambiguousDate)) dateOrders.push('monthFirst')
   // In a log, the day changes more often than the year.
   const isTwoDigitPadded = dates.every(({ fields }) => fields.every(field => field.length === 2))
   if (isTwoDigitPadded && !hasMonthFirstDate && countDistinctFields(0) < countDistinctFields(2)) {
     dateOrders.push('yearFirst')
   }
-  return { dateOrders, exampleCell: (openDate ?? dates[0])?.cell ?? '' }
+  return { dateOrders, exampleCell: (ambiguousDate ?? dates[0])?.cell ?? '' }
 }

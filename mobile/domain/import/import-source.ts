@@ -3,7 +3,7 @@ import { parseCsvRows } from './csv-rows'
 import { inferDateOrders, type DateOrder, type DateOrderEvidence } from './date-cell'
 import { assertImportableFile } from './import-error'
 import { scaleProgress, type ProgressListener } from './progress'
-import { getMatchingTotalShare, isSetCountUnclear } from './row-checks'
+import { getMatchingTotalShare, isSetCountAmbiguous } from './row-checks'
 import { resolveRows, type Exercise, type SourceRow } from './source-rows'
 import { findTable, type Table } from './table'
 import type { SitUpMatch } from './vocabulary'
@@ -52,7 +52,7 @@ export const readImportSource = async (file: ImportFile, onProgress?: ProgressLi
   const questions = selectQuestions({
     exerciseKeys: possibleKeys.length > 0,
     repColumnIndexes: layout.repColumnMatch === 'possible' || matchingTotalShare === 0,
-    isSetCountFactor: isSetCountUnclear(rows, table, layout),
+    isSetCountFactor: isSetCountAmbiguous(rows, table, layout),
     dateOrder: evidence.dateOrders.length > 1,
   })
   const { rows: tableRows, ...tableDescription } = table

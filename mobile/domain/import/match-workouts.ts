@@ -8,7 +8,7 @@ import { getNominalStart } from './past-workout'
 
 export type StoredWorkout = Pick<Session, 'id' | 'kind' | 'localDate' | 'startedAt'> & { totalReps: number }
 
-/** For a workout that coincides with a stored one but has other reps: `same` adds only the reps beyond the stored ones. */
+/** For a workout that overlaps a stored one but has other reps: `same` adds only the reps beyond the stored ones. */
 export const OVERLAP_CHOICES = ['same', 'separate'] as const
 export type OverlapChoice = (typeof OVERLAP_CHOICES)[number]
 
@@ -20,23 +20,28 @@ export type WorkoutMatch = {
 }
 
 /** A spreadsheet drops the seconds of a file that was imported before. A gym workout starts well before its sit-ups. */
-const getTimeTolerance = ({ kind }: StoredWorkout): number =>
+const getToleranceMs = ({ kind }: StoredWorkout): number =>
   kind === 'imported' ? millisecondsInMinute : 2 * millisecondsInHour
 
 /** Both are on the same date. */
-const mayCoincide = ({ startedAt }: FileWorkout, stored: StoredWorkout): boolean =>
+const mayOverlap = ({ startedAt }: FileWorkout, stored: StoredWorkout): boolean =>
   startedAt === null ||
   stored.startedAt === getNominalStart(stored.localDate) ||
-  Math.abs(startedAt - stored.startedAt) < getTimeTolerance(stored)
+  Math.abs(startedAt - stored.startedAt) < getToleranceMs(stored)
 
-const dropLeadingReps = (setReps: readonly number[], repCount: number): number[] => {
-  let endOffset = 0
-  return setReps.map(reps => Math.min(reps, (endOffset += reps) - repCount)).filter(reps => reps > 0)
+/** `setReps` without its first `droppedReps` reps. */
+const dropLeadingReps = (setReps: readonly number[], droppedReps: number): number[] => {
+  let cumulativeReps = 0
+  return setReps.flatMap(reps => {
+    cumulativeReps += reps
+    const keptReps = Math.min(reps, cumulativeReps - droppedReps)
+    return keptReps > 0 ? keptReps : []
+  })
 }
 
 /**
  * `storedWorkouts` holds every session with an id or a date of `workouts`. A duplicate has a stored id, or the total of
- * a session that it may coincide with. Each stored rep accounts for at most one rep of the file.
+ * a session that it may overlap. Each stored rep accounts for at most one rep of the file.
  */
 export const matchWorkouts = (
   workouts: readonly FileWorkout[],
@@ -50,7 +55,7 @@ export const matchWorkouts = (
   )
   const listCandidates = (workout: FileWorkout): { unmatchedReps: number }[] =>
     (candidatesByDate.get(workout.localDate) ?? []).filter(
-      ({ stored, unmatchedReps }) => unmatchedReps > 0 && mayCoincide(workout, stored)
+      ({ stored, unmatchedReps }) => unmatchedReps > 0 && mayOverlap(workout, stored)
     )
 
   const separate = workouts.filter(workout => {

@@ -8,7 +8,7 @@ import type { Table } from './table'
 const TOTAL_SAMPLE_ROW_COUNT = 500
 
 /** True beside a column such as "Sit-ups", which may be a total, or when "Sets" counts 1, 2 down the rows of a day. */
-export const isSetCountUnclear = (rows: SourceRow[], { columns }: Table, layout: ColumnLayout): boolean =>
+export const isSetCountAmbiguous = (rows: SourceRow[], { columns }: Table, layout: ColumnLayout): boolean =>
   layout.repColumns.some(({ index, movement }) => {
     const setCountIndex = layout.setCountIndexes.get(index)
     if (setCountIndex === undefined) return false

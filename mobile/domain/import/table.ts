@@ -29,23 +29,29 @@ const SAMPLE_ROW_COUNT = 2000
 const DATE_SAMPLE_COUNT = 30
 const MAX_COLUMN_COUNT = 500
 
-const listFilledCells = ({ cells }: CsvRow): string[] =>
+const listNonEmptyCells = ({ cells }: CsvRow): string[] =>
   cells
     .slice(0, MAX_COLUMN_COUNT)
     .map(cell => cell.trim())
     .filter(Boolean)
 
-const isEvidentDate = (cell: string): boolean => !isNumberList(cell) && isDateCell(cell)
+const isUnambiguousDate = (cell: string): boolean => !isNumberList(cell) && isDateCell(cell)
 
-const hasDate = (row: CsvRow): boolean => listFilledCells(row).some(isEvidentDate)
+type LeadingRow = CsvRow & { hasDate: boolean }
+
+/** The rows that are searched for the header. Parsing dates is slow, so each row is tested once. */
+const listLeadingRows = (rows: CsvRow[]): LeadingRow[] =>
+  rows
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
+    .map(row => ({ ...row, hasDate: listNonEmptyCells(row).some(isUnambiguousDate) }))
 
 /** The index of a row of dates that has only rows without dates below it, or -1. */
-const findDateRowIndex = (firstRows: CsvRow[]): number => {
-  const index = firstRows.map(hasDate).lastIndexOf(true)
-  const row = firstRows[index]
-  if (!row || index === firstRows.length - 1) return -1
-  const cells = listFilledCells(row)
-  const dateCount = cells.filter(isEvidentDate).length
+const findDateRowIndex = (leadingRows: LeadingRow[]): number => {
+  const index = leadingRows.findLastIndex(({ hasDate }) => hasDate)
+  const row = leadingRows[index]
+  if (!row || index === leadingRows.length - 1) return -1
+  const cells = listNonEmptyCells(row)
+  const dateCount = cells.filter(isUnambiguousDate).length
   return dateCount >= 2 && dateCount >= cells.length / 2 ? index : -1
 }
 
@@ -58,13 +64,15 @@ const transposeRows = (rows: CsvRow[]): CsvRow[] =>
   })).filter(({ cells }) => cells.some(Boolean))
 
 /** The row with the most known headings, else the fullest row above the first date, else -1. */
-const findHeaderIndex = (firstRows: CsvRow[]): number => {
-  const rowsAboveDates = firstRows.slice(0, Math.max(0, firstRows.findIndex(hasDate))).reverse()
+const findHeaderIndex = (leadingRows: LeadingRow[]): number => {
+  const firstDateIndex = leadingRows.findIndex(({ hasDate }) => hasDate)
+  const rowsAboveDates = leadingRows.slice(0, Math.max(0, firstDateIndex)).reverse()
+  const undatedRows = leadingRows.filter(({ hasDate }) => !hasDate)
   const header =
-    findBestItem(firstRows, row => (hasDate(row) ? 0 : countKnownHeadings(row.cells) - 1)) ??
-    findBestItem(rowsAboveDates, row => listFilledCells(row).length) ??
-    firstRows.find(row => !hasDate(row) && listFilledCells(row).some(cell => classifyLabel(cell).role === 'date'))
-  return header ? firstRows.indexOf(header) : -1
+    findBestItem(undatedRows, row => countKnownHeadings(row.cells) - 1) ??
+    findBestItem(rowsAboveDates, row => listNonEmptyCells(row).length) ??
+    undatedRows.find(row => listNonEmptyCells(row).some(cell => classifyLabel(cell).role === 'date'))
+  return header ? leadingRows.indexOf(header) : -1
 }
 
 /** Prefixes a repeated heading with its group in the row above, which a merged cell names only in its first column. */
@@ -101,7 +109,7 @@ const findDateColumn = (columns: Column[]): Column => {
   // Sets such as "12/10/10" look like dates. A first column headed "Sit-ups" has the table's title as its heading.
   const otherColumns = columns.filter(({ role, index }) => role !== 'notes' && (role !== 'reps' || index === 0))
   const isMostlyDates = (column: Column): boolean =>
-    2 * countSampleCells(column, isEvidentDate) >= Math.max(1, countSampleCells(column, Boolean))
+    2 * countSampleCells(column, isUnambiguousDate) >= Math.max(1, countSampleCells(column, Boolean))
   const dateColumn = columns.find(isNamedDateColumn) ?? otherColumns.find(isMostlyDates)
   if (dateColumn) return dateColumn
   const lacksYear = otherColumns.some(column => countSampleCells(column, isDateWithoutYear) > 0)
@@ -110,11 +118,11 @@ const findDateColumn = (columns: Column[]): Column => {
 
 /** A header may repeat, as it does for each month. With other headings or another exercise's title, it starts a table. */
 const assertSingleHeader = (header: CsvRow, rows: CsvRow[], dateColumn: Column): void => {
-  const getWords = (row: CsvRow): string => listFilledCells(row).map(normalizeLabel).join()
+  const getWords = (row: CsvRow): string => listNonEmptyCells(row).map(normalizeLabel).join()
   const dateHeading = getCell(header, dateColumn.index)
   const hasSecondTable = rows.some((row, index) => {
     if (dateHeading === '' || getCell(row, dateColumn.index) !== dateHeading) return false
-    const [title = '', ...otherCells] = listFilledCells(rows[index - 1] ?? header)
+    const [title = '', ...otherCells] = listNonEmptyCells(rows[index - 1] ?? header)
     return getWords(row) !== getWords(header) || (otherCells.length === 0 && matchTitle(title) === 'none')
   })
   if (hasSecondTable) throw new ImportError('multipleTables')
@@ -123,11 +131,12 @@ const assertSingleHeader = (header: CsvRow, rows: CsvRow[], dateColumn: Column):
 /** Locates the header and the dates among `fileRows`. Throws an `ImportError` unless they hold one dated table. */
 export const findTable = (fileRows: CsvRow[]): Table => {
   if (fileRows.length === 0) throw new ImportError('emptyFile')
-  const dateRowIndex = findDateRowIndex(fileRows.slice(0, HEADER_SEARCH_ROW_COUNT))
+  const leadingFileRows = listLeadingRows(fileRows)
+  const dateRowIndex = findDateRowIndex(leadingFileRows)
   const isTransposed = dateRowIndex >= 0
   const allRows = isTransposed ? transposeRows(fileRows.slice(dateRowIndex, MAX_COLUMN_COUNT)) : fileRows
 
-  const headerIndex = findHeaderIndex(allRows.slice(0, HEADER_SEARCH_ROW_COUNT))
+  const headerIndex = findHeaderIndex(isTransposed ? listLeadingRows(allRows) : leadingFileRows)
   const header = allRows[headerIndex]
   const rows = allRows.slice(headerIndex + 1)
   if (rows.length === 0) throw new ImportError('headerOnly')
@@ -137,7 +146,7 @@ export const findTable = (fileRows: CsvRow[]): Table => {
   if (header) assertSingleHeader(header, rows, dateColumn)
   const titleRows = fileRows.slice(0, Math.max(0, isTransposed ? dateRowIndex : headerIndex))
   return {
-    title: titleRows.flatMap(listFilledCells).join(' '),
+    title: titleRows.flatMap(listNonEmptyCells).join(' '),
     columns,
     // A row of one cell is a title over a table that has no header.
     headerLength: header && header.cells.length > 1 ? header.cells.length : null,

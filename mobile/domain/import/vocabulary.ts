@@ -88,12 +88,12 @@ export const classifyLabel = (label: string): LabelMeaning => {
 export type SitUpMatch = 'certain' | 'possible' | 'none'
 
 /** Gyms use these names both for the floor exercise and for a machine. */
-const UNCLEAR_NAME_PATTERN = createLabelPattern('(?:abs?|stomach) crunch(?:es)?|curl ?ups?')
+const AMBIGUOUS_NAME_PATTERN = createLabelPattern('(?:abs?|stomach) crunch(?:es)?|curl ?ups?')
 
 export const matchExerciseName = (name: string): SitUpMatch => {
   const { role, movement } = classifyLabel(name)
   if (movement && (role === 'reps' || role === 'setReps')) return 'certain'
-  return UNCLEAR_NAME_PATTERN.test(normalizeLabel(name)) ? 'possible' : 'none'
+  return AMBIGUOUS_NAME_PATTERN.test(normalizeLabel(name)) ? 'possible' : 'none'
 }
 
 const TOTAL_PATTERN = createWordPattern(TOTAL_WORDS)
@@ -106,7 +106,7 @@ const PERSON_PATTERN = createLabelPattern(
 
 export const isPersonHeading = (heading: string): boolean => PERSON_PATTERN.test(normalizeLabel(heading))
 
-export const isUnclearHeading = (heading: string): boolean =>
+export const isAmbiguousHeading = (heading: string): boolean =>
   matchExerciseName(heading) === 'possible' || /^(abs|core|bauch)$/.test(normalizeLabel(heading))
 
 const OTHER_EXERCISE_PATTERN = createWordPattern(
