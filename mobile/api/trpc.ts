@@ -16,7 +16,7 @@ export type ApiContext = ApiRuntime & {
   copies: DeviceCopies
   copyScheduler: CopyScheduler
   effects: DeviceEffects
-  /** The purchase whose store sheet is open; a second press joins it. */
+  /** The purchase in progress. A second request for its product awaits the same `status`. */
   activePurchase: { current: { productId: ProductId; status: Promise<PurchaseResult['status']> } | null }
 }
 

@@ -22,6 +22,7 @@ export const replaceFutureTimes = async (transaction: Transaction, times: number
   const rows = await transaction.select().from(futureTimes)
   const staleTimes = rows.filter(row => !times.includes(row.time) || row.observedAt > now).map(row => row.time)
   if (staleTimes.length > 0) await transaction.delete(futureTimes).where(inArray(futureTimes.time, staleTimes))
-  for (const time of times)
+  for (const time of times) {
     await transaction.insert(futureTimes).values({ time, observedAt: now }).onConflictDoNothing()
+  }
 }

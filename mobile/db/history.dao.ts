@@ -4,7 +4,7 @@ import type { FirstAttainment } from '@/mobile/domain/progress/record-chain'
 import type { LocalDate, MonthKey } from '@/mobile/domain/time/local-date'
 
 import type { Transaction } from './database'
-import { buildJsonObject } from './json-rows'
+import { buildJsonObject, selectJsonArray } from './json-rows'
 import { IS_COMPLETED, sessions } from './schema'
 import type { SessionRow } from './session-rows'
 import { hasDatePrefix } from './sql-fragments'
@@ -45,8 +45,8 @@ export const listHistoryEntries = async (
 }
 
 /** Takes three index seeks for each distinct best set, however long the history is. */
-export const listFirstAttainments = async (transaction: Transaction): Promise<FirstAttainment[]> => {
-  const rows = await transaction.values<[string]>(sql`
+export const listFirstAttainments = (transaction: Transaction): Promise<FirstAttainment[]> => {
+  const query = sql`
     select json_group_array(json_object(
       'reps', reps, 'sequence', (select min(sequence) from sessions where best_set_reps = reps),
       'date', (select local_date from sessions where best_set_reps = reps order by sequence limit 1)
@@ -56,8 +56,8 @@ export const listFirstAttainments = async (transaction: Transaction): Promise<Fi
         union all
         select (select max(best_set_reps) from sessions where best_set_reps < reps) from best_sets where reps > 0
       ) select reps from best_sets where reps > 0
-    )`)
-  return rows.flatMap(([json]) => JSON.parse(json) as FirstAttainment[])
+    )`
+  return selectJsonArray(transaction, query)
 }
 
 /** As in Progress, the reps include every stored rep, and the count includes completed sessions only. */

@@ -6,7 +6,7 @@ import type { Session } from '@/mobile/domain/session/session'
 import type { LocalDate } from '@/mobile/domain/time/local-date'
 
 import type { Transaction } from './database'
-import { buildJsonObject, insertJsonRows } from './json-rows'
+import { buildJsonObject, insertJsonRows, selectJsonArray } from './json-rows'
 import { sessions, setRecords } from './schema'
 import { toSessionColumns, toSetRows } from './session-rows'
 
@@ -14,15 +14,15 @@ const { id, kind, localDate, startedAt, totalReps } = sessions
 const STORED_WORKOUT_JSON = buildJsonObject({ id, kind, localDate, startedAt, totalReps })
 
 /** The sessions that have an id or a date of `workouts`. */
-export const listStoredWorkouts = async (
+export const listStoredWorkouts = (
   transaction: Transaction,
   workouts: readonly Pick<Session, 'id' | 'localDate'>[]
 ): Promise<StoredWorkout[]> => {
-  const rows = await transaction.values<[string]>(sql`
+  const query = sql`
     select json_group_array(${STORED_WORKOUT_JSON}) from ${sessions}
     where ${id} in (select value from json_each(${JSON.stringify(workouts.map(workout => workout.id))}))
-      or ${localDate} in (select value from json_each(${JSON.stringify(workouts.map(workout => workout.localDate))}))`)
-  return rows.flatMap(([json]) => JSON.parse(json) as StoredWorkout[])
+      or ${localDate} in (select value from json_each(${JSON.stringify(workouts.map(workout => workout.localDate))}))`
+  return selectJsonArray(transaction, query)
 }
 
 export const getHistorySize = async (transaction: Transaction): Promise<HistorySize> => ({
@@ -30,8 +30,14 @@ export const getHistorySize = async (transaction: Transaction): Promise<HistoryS
   setCount: await transaction.$count(setRecords),
 })
 
-type StoredImport = Record<'importedAt' | 'sessionCount' | 'totalReps', number> &
-  Record<'firstDate' | 'lastDate', LocalDate> & { importId: string }
+type StoredImport = {
+  importId: string
+  importedAt: number
+  sessionCount: number
+  totalReps: number
+  firstDate: LocalDate
+  lastDate: LocalDate
+}
 
 /** What remains of each import, newest first. An imported session's `lastActivityAt` is the time of its import. */
 export const listImports = async (transaction: Transaction): Promise<StoredImport[]> =>

@@ -16,6 +16,10 @@ export const buildJsonObject = (columns: Record<string, Column>): SQL<string> =>
   return sql<string>`json_object(${sql.raw(members.join())})`
 }
 
+/** Runs a `query` that selects one `json_group_array`, and parses that array. */
+export const selectJsonArray = async <Element>(transaction: Transaction, query: SQL): Promise<Element[]> =>
+  (await transaction.values<[string]>(query)).flatMap(([json]) => JSON.parse(json) as Element[])
+
 /** Inserts `rows` in order, with one statement and one parameter. An omitted value is stored as null. */
 export const insertJsonRows = async <Table extends SQLiteTable>(
   transaction: Transaction,

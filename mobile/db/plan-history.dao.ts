@@ -13,13 +13,13 @@ import { listNewestSessions } from './session.dao'
 import { buildUnionAll, RESULT_TYPES } from './sql-fragments'
 
 /** A later pass does not supersede these. */
-const LASTING_CHOICE_TYPES: PlanChoice['type'][] = ['placement', 'reset', 'maintain', 'baseline']
+const PERMANENT_CHOICE_TYPES: PlanChoice['type'][] = ['placement', 'reset', 'maintain', 'baseline']
 /** Bounds the work for a trainee who goes on for years without a pass, for example with extra sets alone. */
 const MAX_RESULTS_PER_TYPE = 60
 
 /**
  * The records that `derivePlan` needs, each found by an index seek. A pass determines the position and the fit by
- * itself, so of the records before it only the lasting choices and the sets of 200 matter. With `excludedSequence`,
+ * itself, so of the records before it only the permanent choices and the sets of 200 matter. With `excludedSequence`,
  * the history is that after the deletion of this session.
  */
 export const getPlanHistory = async (transaction: Transaction, excludedSequence = 0): Promise<PlanHistory> => {
@@ -31,7 +31,7 @@ export const getPlanHistory = async (transaction: Transaction, excludedSequence 
   const { choices } = await listChoices(
     transaction,
     sql`sequence in (
-      select sequence from plan_choices where type in ${LASTING_CHOICE_TYPES}
+      select sequence from plan_choices where type in ${PERMANENT_CHOICE_TYPES}
       union all select sequence from plan_choices where sequence > coalesce((${newestDayPass}), 0))`
   )
 
@@ -47,12 +47,12 @@ export const getPlanHistory = async (transaction: Transaction, excludedSequence 
       sql`desc limit ${MAX_RESULTS_PER_TYPE}`
     )
   )
-  const lastingSequences = choices.flatMap(({ type, sequence }) =>
-    LASTING_CHOICE_TYPES.includes(type) ? sequence : []
+  const permanentSequences = choices.flatMap(({ type, sequence }) =>
+    PERMANENT_CHOICE_TYPES.includes(type) ? sequence : []
   )
   const firstGoalSets = sql`
     select (${selectSequences('sessions_goal_sets', sql`${HAS_GOAL_SET} and sequence > value`, sql`asc limit 1`)})
-    from json_each(${JSON.stringify([0, ...lastingSequences])})`
+    from json_each(${JSON.stringify([0, ...permanentSequences])})`
   const testsOfChoices = sql`
     select sequence from sessions where id in (select value from json_each(${JSON.stringify(choices.map(getTestId))}))`
   const sequences = buildUnionAll([newestDayPass, ...recentResults, firstGoalSets, testsOfChoices])

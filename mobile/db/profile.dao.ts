@@ -20,7 +20,7 @@ const PROFILE_COLUMNS = {
 
 const storedFreeCountSchema = integerSchema.min(0).max(FREE_WORKOUT_LIMIT).catch(FREE_WORKOUT_LIMIT)
 
-/** An impossible setting becomes its default, and leaves the others as they are. */
+/** An invalid setting becomes its default, and leaves the others as they are. */
 const parseStoredSettings = (row: Record<keyof Settings, unknown>): Settings => {
   const { data, error } = settingsSchema.safeParse(row)
   if (data) return data

@@ -142,7 +142,7 @@ export const badgeAwards = sqliteTable('badge_awards', {
 /** Deleted sessions whose health sample is still to be removed. */
 export const healthRemovals = sqliteTable('health_removals', { sessionId: text('session_id').primaryKey() })
 
-/** At most one row: the store's last answer. */
+/** At most one row: the last response of the billing service. */
 export const entitlement = sqliteTable('entitlement', {
   product: text('product').$type<Entitlement['product']>().notNull(),
   active: integer('active', { mode: 'boolean' }).notNull(),

@@ -6,7 +6,7 @@ import { getWeekIndex } from '@/mobile/domain/time/local-date'
 import type { sessions, setRecords } from './schema'
 
 export type SessionRow = typeof sessions.$inferSelect
-export type SetRecordRow = typeof setRecords.$inferSelect
+type SetRecordRow = typeof setRecords.$inferSelect
 
 type HealthColumns = Pick<SessionRow, 'healthSyncState' | 'healthSampleId' | 'healthVersion'>
 type SessionColumns = Omit<SessionRow, 'sequence' | keyof HealthColumns>

@@ -7,7 +7,7 @@ import type { NewSession, StoredSession } from '@/mobile/domain/session/stored-s
 
 import type { Transaction } from './database'
 import { buildJsonObject, insertJsonRows } from './json-rows'
-import { IS_COMPLETED_PLAN, IS_HEALTH_PENDING, IS_IN_PROGRESS, sessions, setRecords } from './schema'
+import { IS_COMPLETED_PLAN, IS_COUNTED_RESULT, IS_HEALTH_PENDING, IS_IN_PROGRESS, sessions, setRecords } from './schema'
 import { toHealthColumns, toSessionColumns, toSetRows, toStoredSession, type SessionRow } from './session-rows'
 
 /** Sessions per statement, which bounds the size of a message to SQLite. */
@@ -35,7 +35,7 @@ const selectSessions = async (
   })
 }
 
-/** A negative `limit` is none. */
+/** A negative `limit` means no limit. */
 export const listNewestSessions = async (
   transaction: Transaction,
   condition: SQL,
@@ -59,6 +59,15 @@ export const findLastPlanSession = (transaction: Transaction): Promise<StoredSes
 
 export const findHealthPendingSession = (transaction: Transaction): Promise<StoredSession | null> =>
   findNewestSession(transaction, IS_HEALTH_PENDING)
+
+/** The newest completed session of the same type that the app counted before this one. Takes one index seek. */
+export const findPreviousResult = (transaction: Transaction, { id, type }: Session): Promise<StoredSession | null> => {
+  const condition = sql`sequence = (
+    select sequence from sessions indexed by sessions_results
+    where ${IS_COUNTED_RESULT} and type = ${type} and sequence < (select sequence from sessions where id = ${id})
+    order by sequence desc limit 1)`
+  return findNewestSession(transaction, condition)
+}
 
 /** Calls `visitBatch` with every session, in creation order. */
 export const visitSessionRecords = async (

@@ -3,9 +3,11 @@ import { between, count, gte, sql, type SQL } from 'drizzle-orm'
 import { getElementAt } from '@/mobile/domain/arrays'
 import { BUCKET_KEY_LENGTHS, type DateRange, type Period } from '@/mobile/domain/progress/periods'
 import { SESSIONS_PER_STREAK_WEEK } from '@/mobile/domain/progress/streak'
+import type { DayTotals } from '@/mobile/domain/progress/week-days'
 import type { LocalDate } from '@/mobile/domain/time/local-date'
 
 import type { Transaction } from './database'
+import { selectJsonArray } from './json-rows'
 import { IS_COMPLETED, IS_COMPLETED_PLAN, sessions } from './schema'
 import { hasDatePrefix } from './sql-fragments'
 
@@ -22,14 +24,20 @@ export type Totals = Record<keyof typeof TOTALS_COLUMNS, number>
 type RepTotals = Pick<Totals, 'totalReps' | 'bestSetReps'>
 export type DatedReps = { date: LocalDate; reps: number }
 
-export const getRangeTotals = async (transaction: Transaction, { startDate, endDate }: DateRange): Promise<Totals> =>
-  getElementAt(
-    await transaction
-      .select(TOTALS_COLUMNS)
-      .from(sessions)
-      .where(between(sessions.localDate, startDate, endDate)),
-    0
-  )
+const isInRange = ({ startDate, endDate }: DateRange): SQL => between(sessions.localDate, startDate, endDate)
+
+export const getRangeTotals = async (transaction: Transaction, range: DateRange): Promise<Totals> =>
+  getElementAt(await transaction.select(TOTALS_COLUMNS).from(sessions).where(isInRange(range)), 0)
+
+/** One entry for each date of `range` that has a session. */
+export const listDayTotals = (transaction: Transaction, range: DateRange): Promise<DayTotals[]> => {
+  const { planSessionCount: workoutCount, totalReps } = TOTALS_COLUMNS
+  return transaction
+    .select({ localDate: sessions.localDate, workoutCount, totalReps })
+    .from(sessions)
+    .where(isInRange(range))
+    .groupBy(sessions.localDate)
+}
 
 /** As a subquery of its own, `max` reads only the end of the index. */
 const selectRepTotals = async (transaction: Transaction, whereClause?: SQL): Promise<RepTotals> => {
@@ -70,7 +78,7 @@ export const findHistoryRange = async (transaction: Transaction): Promise<DateRa
   return startDate === null || endDate === null ? null : { startDate, endDate }
 }
 
-export const listFullWeekIndexes = async (transaction: Transaction): Promise<number[]> => {
+export const listFullWeekIndexes = (transaction: Transaction): Promise<number[]> => {
   const fullWeeks = transaction
     .select({ weekIndex: sessions.weekIndex })
     .from(sessions)
@@ -78,6 +86,5 @@ export const listFullWeekIndexes = async (transaction: Transaction): Promise<num
     .groupBy(sessions.weekIndex)
     .having(gte(count(), SESSIONS_PER_STREAK_WEEK))
   // One JSON value crosses the native bridge faster than a row per week.
-  const rows = await transaction.values<[string]>(sql`select json_group_array(week_index) from ${fullWeeks}`)
-  return JSON.parse(getElementAt(rows, 0)[0]) as number[]
+  return selectJsonArray(transaction, sql`select json_group_array(week_index) from ${fullWeeks}`)
 }

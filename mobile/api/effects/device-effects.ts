@@ -27,7 +27,7 @@ export const createDeviceEffects = (runtime: ApiRuntime): DeviceEffects => {
 
   const liveActivity = createRunner('effect.liveActivity', () => syncLiveActivity(runtime))
   const healthEffect = createHealthSync(runtime, () => health.requestRun())
-  // The health queue can be long, so it limits each store call instead of the run.
+  // The health queue can be long, so the timeout applies to each `healthStore` call instead of the run.
   const health: EffectRunner = createRunner('effect.health', healthEffect.drainQueues, Infinity)
   const runners = [
     createRunner('effect.restAlert', () => syncRestAlert(runtime)),

@@ -46,7 +46,7 @@ type HealthEffect = {
 
 export const createHealthSync = (runtime: ApiRuntime, requestRun: () => void): HealthEffect => {
   const { services, runUnitOfWork } = runtime
-  /** Sessions whose write has timed out and can still reach the store. */
+  /** Sessions whose write has timed out and can still reach the health store. */
   const unsettledSessions = new Set<StoredSession>()
   const permittedSessionIds = new Set<string>()
   /** A removal is repeated after every mutation, and only its first failure is reported. */

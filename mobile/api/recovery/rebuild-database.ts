@@ -13,7 +13,7 @@ import { loadProfile } from '../use-cases/loaders'
 import { restoreBackup } from '../use-cases/restore-backup'
 import { verifySnapshot, type Storage } from './read-snapshot'
 
-/** The result of `findValue` in the newest file that can still answer it. */
+/** The result of `findValue` for the newest file in which it neither fails nor returns null. */
 const findNewestValue = async <Value>(
   { database }: Storage,
   findValue: (transaction: Transaction) => Promise<Value | null>
@@ -26,7 +26,7 @@ const findNewestValue = async <Value>(
 }
 
 /** Pro, the free count and the health opt-in belong to the device, and outlive its damaged file. */
-const carryDeviceState = async (storage: Storage, work: UnitOfWork): Promise<void> => {
+const copyDeviceState = async (storage: Storage, work: UnitOfWork): Promise<void> => {
   const entitlement = await findNewestValue(storage, findEntitlement)
   if (entitlement) await saveEntitlement(work.transaction, entitlement)
   const deviceState = await findNewestValue(storage, findDeviceState)
@@ -52,7 +52,7 @@ export const rebuildDatabase = async (storage: Storage, backup: Backup, shouldRo
   await database.withSnapshot(hasCopy ? 'latestCopy' : null, async snapshot => {
     await applyMigrations(snapshot.executeSql)
     const work = createUnitOfWork(snapshot.handle, services)
-    await carryDeviceState(storage, work)
+    await copyDeviceState(storage, work)
     await restoreBackup(work, backup)
     await setRotationPending(work.transaction, hasCopy && shouldRotate)
     // There is no live file for a moment, so a copy has to exist by then.

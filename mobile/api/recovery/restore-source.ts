@@ -43,5 +43,11 @@ export const readRestoreSource = async (copies: DeviceCopies, source: RestoreSou
   return backup
 }
 
-export const isLatestCopy = (source: RestoreSource): boolean =>
-  'databaseName' in source && source.databaseName === 'latestCopy'
+export const restoreFromSource = async (
+  copies: DeviceCopies,
+  source: RestoreSource,
+  { isRecovery }: { isRecovery: boolean }
+): Promise<void> => {
+  const isLatestCopy = 'databaseName' in source && source.databaseName === 'latestCopy'
+  await copies.replaceData(await readRestoreSource(copies, source), { isLatestCopy, isRecovery })
+}

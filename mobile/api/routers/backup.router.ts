@@ -4,7 +4,7 @@ import { summarizeBackup } from '@/mobile/domain/backup/backup-summary'
 import { formatSetsCsv } from '@/mobile/domain/backup/sets-csv'
 import { toLocalDate } from '@/mobile/domain/time/local-date'
 
-import { isLatestCopy, readRestoreSource, restoreSourceSchema } from '../recovery/restore-source'
+import { readRestoreSource, restoreFromSource, restoreSourceSchema } from '../recovery/restore-source'
 import { baseProcedure, createRouter } from '../trpc'
 import { loadBackup, loadValidSessions } from '../use-cases/load-backup'
 import { loadRestoreChanges } from '../use-cases/preview-restore'
@@ -41,8 +41,7 @@ export const backupRouter = createRouter({
     return { ...summarizeBackup(backup), changes }
   }),
 
-  restoreBackup: baseProcedure.input(restoreSourceSchema).mutation(async ({ ctx: { copies }, input }) => {
-    const backup = await readRestoreSource(copies, input)
-    await copies.replaceData(backup, { isLatestCopy: isLatestCopy(input), isRecovery: false })
-  }),
+  restoreBackup: baseProcedure
+    .input(restoreSourceSchema)
+    .mutation(({ ctx, input }) => restoreFromSource(ctx.copies, input, { isRecovery: false })),
 })

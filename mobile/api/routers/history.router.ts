@@ -2,13 +2,12 @@ import { z } from 'zod/v3'
 
 import { listBadgeAwards } from '@/mobile/db/badge.dao'
 import { getMonthTotals, listCalendarDays, listFirstAttainments, listHistoryEntries } from '@/mobile/db/history.dao'
-import { findPreviousResult } from '@/mobile/db/recent-activity.dao'
-import { findSessionById } from '@/mobile/db/session.dao'
+import { findPreviousResult, findSessionById } from '@/mobile/db/session.dao'
 import { getTotalsBeforeSession } from '@/mobile/db/statistics.dao'
 import { pastWorkoutSchema } from '@/mobile/domain/import/past-workout'
 import { listRecordSequences } from '@/mobile/domain/progress/record-chain'
 import { getRepChange, listHighlights } from '@/mobile/domain/progress/session-highlights'
-import { idSchema, integerSchema, timeSchema } from '@/mobile/domain/schemas'
+import { idSchema, integerSchema, localDateSchema, timeSchema } from '@/mobile/domain/schemas'
 import { toMonthKey } from '@/mobile/domain/time/local-date'
 
 import { createRouter, transactionProcedure } from '../trpc'
@@ -18,7 +17,7 @@ import { savePastWorkout } from '../use-cases/log-workouts'
 
 const PAGE_SIZE = 30
 
-const cursorSchema = z.object({ localDate: z.string().date(), startedAt: timeSchema, sequence: integerSchema })
+const cursorSchema = z.object({ localDate: localDateSchema, startedAt: timeSchema, sequence: integerSchema })
 const monthKeySchema = z.string().regex(/^\d{4}-\d\d$/)
 const sessionInputSchema = z.object({ sessionId: idSchema })
 
@@ -28,7 +27,7 @@ export const historyRouter = createRouter({
     .input(
       z.object({
         cursor: cursorSchema.nullish(),
-        localDate: z.string().date().optional(),
+        localDate: localDateSchema.optional(),
         monthKey: monthKeySchema.optional(),
       })
     )

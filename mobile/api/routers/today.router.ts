@@ -1,6 +1,5 @@
 import { listForecastSessions } from '@/mobile/db/forecast.dao'
-import { listDayTotals } from '@/mobile/db/recent-activity.dao'
-import { getAllTimeTotals } from '@/mobile/db/statistics.dao'
+import { getAllTimeTotals, listDayTotals } from '@/mobile/db/statistics.dao'
 import { getAvailability } from '@/mobile/domain/plan/availability'
 import { getCooldown } from '@/mobile/domain/plan/cooldown'
 import { estimateMinutes } from '@/mobile/domain/plan/plan'

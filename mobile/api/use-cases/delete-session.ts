@@ -18,7 +18,7 @@ export const commitSessionDeletion = async (work: UnitOfWork, session: StoredSes
   await savePlacementResult(work.transaction, session.id, bestSetReps)
   // Of all badges, only the goal's follows a deletion.
   if (bestSetReps >= GOAL_REPS) await reassignBestSetBadges(work, bestSetReps, GOAL_REPS - 1)
-  // A write that is pending or marked failed can still have reached the store.
+  // A write that is pending or marked failed can still have reached the health store.
   if (session.health.state !== 'off') await insertHealthRemoval(work.transaction, session.id)
 }
 

@@ -6,7 +6,7 @@ const CACHE_LIFETIME_MS = millisecondsInWeek
 export const PRODUCT_IDS = ['monthly', 'yearly', 'lifetime'] as const
 export type ProductId = (typeof PRODUCT_IDS)[number]
 
-/** `active` is the store's verdict. `expiresAt` is informational: null on Android, and past during a grace period. */
+/** Only `active` grants Pro. `expiresAt` is informational: null on Android, and past during a grace period. */
 export type BillingEntitlement = {
   product: ProductId | 'none'
   active: boolean
@@ -16,7 +16,7 @@ export type BillingEntitlement = {
 
 export type Entitlement = BillingEntitlement & { lastCheckedAt: number }
 
-/** `unconfirmed` is a purchase that was active when the store last answered, more than 7 days ago. */
+/** `unconfirmed` is a purchase that was active at the last billing response, more than 7 days ago. */
 type ProStatus = 'active' | 'unconfirmed' | 'expired' | 'none'
 
 export type Access = {

@@ -3,7 +3,7 @@ import { z } from 'zod/v3'
 
 import { integerSchema } from '../schemas'
 
-/** `pending` queues a write. The store upserts by session id, and replaces a sample only for a higher version. */
+/** `pending` queues a write. The health store upserts by session id, and only a higher `version` replaces a sample. */
 export const healthSyncSchema = z.object({
   state: z.enum(['pending', 'synced', 'failed', 'off']),
   sampleId: z.string().nullable(),
@@ -14,7 +14,7 @@ export type HealthSync = z.infer<typeof healthSyncSchema>
 
 export const UNSYNCED_HEALTH: HealthSync = { state: 'off', sampleId: null, version: 1 }
 
-/** The version follows the clock, because a restored session can hold a lower version than the store does. */
+/** The version follows the clock, because a restored session can hold a lower version than its sample does. */
 export const queueHealthWrite = (health: HealthSync, now: number): HealthSync => ({
   ...health,
   state: 'pending',
@@ -32,8 +32,8 @@ type RestoreContext = {
 }
 
 /**
- * The sync state of a session from a backup. This device's own record of the sample wins. Without one, its store may
- * lack the sample: the write is repeated, which cannot duplicate it, or counts as failed until the trainee opts in.
+ * The sync state of a session from a backup. `localRecord` takes precedence. Without one, the health store may lack
+ * the sample: the write is repeated, which cannot duplicate it, or counts as failed until the trainee opts in.
  */
 export const getRestoredHealthSync = (
   backupHealth: HealthSync,
