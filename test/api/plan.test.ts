@@ -35,11 +35,11 @@ it('suggests a retest after two failures, and does not count an abandoned sessio
   const app = await openPlacedApp()
   await app.performWorkout(FAILING_REPS)
   await app.sendCommand(await app.performWorkout([3]), { type: 'quit' })
-  expect(await app.getOverview()).toMatchObject({ failureCount: 1, offer: null })
+  expect(await app.getOverview()).toMatchObject({ plan: { failureCount: 1 }, offer: null })
   await app.performWorkout(FAILING_REPS)
   expect((await app.getOverview()).offer?.choices).toContainEqual({ type: 'test', kind: 'retest' })
   await app.performWorkout()
-  expect((await app.getOverview()).failureCount).toBe(0)
+  expect((await app.getOverview()).plan.failureCount).toBe(0)
 })
 
 it('changes the plan only when an offer is accepted, and once on a double press', async () => {
@@ -85,8 +85,7 @@ it('resets the position and the failure count only', async () => {
   await app.client.plan.resetPlan.mutate()
   expect(await app.dumpTables()).toMatchObject(otherTables)
   expect(await app.getOverview()).toMatchObject({
-    plan: { column: 2, week: 1, day: 1 },
-    failureCount: 0,
+    plan: { column: 2, week: 1, day: 1, failureCount: 0 },
     access: { freeWorkoutsLeft: 1 },
   })
 })

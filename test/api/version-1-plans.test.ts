@@ -19,8 +19,8 @@ const openState = async (name: string) => {
 it.each(Object.keys(STATES))('opens "%s" as it was, from the database and from the backup alike', async name => {
   const { overview, backup } = STATES[name]
   const app = await openState(name)
-  const { lock: cooldown, ...expectedOverview } = overview
-  expect(await app.getOverview()).toMatchObject({ ...expectedOverview, cooldown })
+  const { lock: cooldown, plan, failureCount, ...expectedOverview } = overview
+  expect(await app.getOverview()).toMatchObject({ ...expectedOverview, cooldown, plan: { ...plan, failureCount } })
   expect((await getPlan(app)).isFitted).toBe(backup.plan.scalePercent < 100)
   expect(JSON.parse(await app.exportBackup())).toEqual(parseBackup(JSON.stringify(backup)))
 })
@@ -43,7 +43,7 @@ describe('a pass from version 1', () => {
     const expectedOverview = await app.getOverview()
     const sessionId = getElementAt(await listPassIds(app), -1)
     await app.correctSet(sessionId, 4, 1)
-    expect(await app.getOverview()).toMatchObject({ plan: { day: 2 }, cooldown: null, failureCount: 1 })
+    expect(await app.getOverview()).toMatchObject({ plan: { day: 2, failureCount: 1 }, cooldown: null })
     await app.correctSet(sessionId, 4, 16)
     expect(await app.getOverview()).toEqual(expectedOverview)
   })

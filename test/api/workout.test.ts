@@ -137,9 +137,8 @@ describe('correction', () => {
     await app.correctSet(sessionId, 4, 5)
     await app.waitForEffects()
     expect(await app.getOverview()).toMatchObject({
-      plan: { day: 1 },
+      plan: { day: 1, failureCount: 1 },
       cooldown: null,
-      failureCount: 1,
       weekReps: 76,
       bestSetReps: 25,
     })

@@ -36,7 +36,6 @@ export const todayRouter = createRouter({
       availability: getAvailability(conditions, now),
       cooldown,
       activeSession,
-      failureCount: plan.failureCount,
       offer: activeSession ? null : recommendOffer(plan, now),
       access: conditions.access,
       level: getLevel(totalReps),

@@ -114,7 +114,7 @@ const resetPlan: Step = async state => {
   const session = findRunningSession(model)
   if (session) closeSession(model, session, false, app.clock.getTime())
   for (const earlierSession of model.sessions) earlierSession.isBeforeReset = true
-  expect(await app.getOverview()).toMatchObject({ plan: { week: 1, day: 1, phase: 'training' }, failureCount: 0 })
+  expect(await app.getOverview()).toMatchObject({ plan: { week: 1, day: 1, phase: 'training', failureCount: 0 } })
 }
 
 const setFittedSets: Step = async state => {
