@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test'
 
-import { PHONE_VIEWPORT } from './scripts/browser/app-driver'
-import { getLaunchOptions } from './scripts/browser/chromium'
+import { getLaunchOptions, PHONE_VIEWPORT } from './scripts/browser/chromium'
 
 export default defineConfig({
   testDir: 'test/e2e',

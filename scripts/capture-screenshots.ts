@@ -1,11 +1,10 @@
 import { join } from 'node:path'
 import { parseArgs } from 'node:util'
 
-import { PHONE_VIEWPORT, WEB_BUILD_DIRECTORY } from './browser/app-driver'
-import { launchChromium } from './browser/chromium'
-import { setDeviceLanguage } from './browser/language-driver'
+import { launchChromium, PHONE_VIEWPORT } from './browser/chromium'
+import { setDeviceLanguage } from './browser/device-driver'
 import { SCREEN_STATES, showScreenState } from './browser/screen-states'
-import { startStaticServer } from './browser/static-server'
+import { serveWebBuild } from './browser/static-server'
 
 const README_FILE_NAMES = [
   'today-pro-dark',
@@ -29,7 +28,7 @@ const captureScreenshots = async (): Promise<void> => {
   const outputDirectory = values['output-dir']
   const unknownName = positionals.find(name => !(name in SCREEN_STATES))
   if (unknownName) throw new Error(`state "${unknownName}" is not one of ${Object.keys(SCREEN_STATES).join(', ')}`)
-  const server = await startStaticServer(WEB_BUILD_DIRECTORY)
+  const server = await serveWebBuild()
   const browser = await launchChromium()
   try {
     for (const [stateName, state] of Object.entries(SCREEN_STATES)) {

@@ -1,11 +1,8 @@
-import type { Locator, Page } from '@playwright/test'
-
-import type {} from '@/dev/dev-environment'
+import type { FileChooser, Locator, Page } from '@playwright/test'
 
 import { PRESS_GUARD_MS } from '@/mobile/ui/ds/press-guard/guard-registry'
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 }
-export const WEB_BUILD_DIRECTORY = process.env.WEB_BUILD_DIRECTORY ?? 'dev/dist'
+import { advanceClock } from './device-driver'
 
 const REP_INTERVAL_MS = 2000
 
@@ -19,6 +16,8 @@ export const pressDialogButton = (page: Page, name: string): Promise<void> =>
 
 export const selectOption = (page: Page | Locator, name: string | RegExp): Promise<void> =>
   page.getByRole('radio', { name, exact: true }).click()
+
+export const toggleSwitch = (page: Page, name: string): Promise<void> => page.getByRole('switch', { name }).click()
 
 export const openTab = (page: Page, name: string): Promise<void> => page.getByRole('tab', { name }).click()
 
@@ -37,15 +36,9 @@ export const waitForPressGuard = (page: Page): Promise<unknown> =>
     PRESS_GUARD_MS
   )
 
-export const advanceClock = (page: Page, durationMs: number): Promise<void> =>
-  page.evaluate(duration => window.upfoldDev.services.clock.advanceTime(duration), durationMs)
-
-export const enableSimulatedInput = (page: Page): Promise<void> =>
-  page.evaluate(() => window.upfoldDev.inputSource.setValue('simulated'))
-
 /** Real clicks on the counter. The dev clock supplies the time between them. */
-export const tapReps = async (page: Page, repCount: number): Promise<void> => {
-  for (let tapIndex = 0; tapIndex < repCount; tapIndex += 1) {
+export const tapReps = async (page: Page, reps: number): Promise<void> => {
+  for (let tapIndex = 0; tapIndex < reps; tapIndex += 1) {
     await advanceClock(page, REP_INTERVAL_MS)
     await page.getByTestId('rep-counter').click({ force: tapIndex > 0 })
   }
@@ -53,9 +46,9 @@ export const tapReps = async (page: Page, repCount: number): Promise<void> => {
 
 /** Taps and finishes each set, and skips the rests between them. */
 export const tapSets = async (page: Page, setReps: readonly number[]): Promise<void> => {
-  for (const [setIndex, repCount] of setReps.entries()) {
+  for (const [setIndex, reps] of setReps.entries()) {
     if (setIndex > 0) await pressButton(page, 'Skip')
-    await tapReps(page, repCount)
+    await tapReps(page, reps)
     await pressButton(page, 'Finish set')
   }
 }
@@ -80,12 +73,30 @@ export const passIntroCards = async (page: Page, cardCount = 3): Promise<void> =
   for (let cardIndex = 0; cardIndex < cardCount; cardIndex += 1) await pressButton(page, 'Next')
 }
 
-export const pickBackupFile = async (page: Page, file: string | Buffer): Promise<void> => {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Restore a backup')])
-  await chooser.setFiles(
+const pickFile = async (
+  page: Page,
+  buttonName: string | RegExp,
+  file: Parameters<FileChooser['setFiles']>[0]
+): Promise<void> => {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)])
+  await chooser.setFiles(file)
+}
+
+/** Picks the backup at the path `file`, or a file with that content. */
+export const pickBackupFile = (page: Page, file: string | Buffer): Promise<void> =>
+  pickFile(
+    page,
+    'Restore a backup',
     typeof file === 'string' ? file : { name: 'backup.json', mimeType: 'application/json', buffer: file }
   )
-}
+
+/** On the import screen, picks the fixture called `file`, or a file with that content. */
+export const pickImportFile = (page: Page, file: string | Buffer): Promise<void> =>
+  pickFile(
+    page,
+    /^Choose a(nother)? file$/,
+    typeof file === 'string' ? `test/fixtures/import/${file}` : { name: 'log.csv', mimeType: 'text/csv', buffer: file }
+  )
 
 /** Presses the export button `name` and resolves to the path of the downloaded file. */
 export const downloadExport = async (page: Page, name: string): Promise<string> => {

@@ -1,5 +1,7 @@
-import { chromium, type Browser, type LaunchOptions } from '@playwright/test'
+import { chromium, type Browser, type BrowserContext, type LaunchOptions } from '@playwright/test'
 import which from 'which'
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 }
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 
@@ -36,3 +38,19 @@ export const getLaunchOptions = (args: string[] = []): LaunchOptions => ({
 })
 
 export const launchChromium = (args?: string[]): Promise<Browser> => chromium.launch(getLaunchOptions(args))
+
+/** Launches a Chromium whose webcam loops `videoPath` (`.y4m` or `.mjpeg`) and needs no permission prompt. */
+export const launchWithFakeCamera = (videoPath: string): Promise<Browser> =>
+  launchChromium([
+    '--use-fake-ui-for-media-stream',
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${videoPath}`,
+  ])
+
+/** Launches a Chromium whose profile, and so the app's database, is on disk. Closing the context ends it. */
+export const launchWithProfile = (
+  profileDirectory: string,
+  baseURL: string,
+  launchOptions = getLaunchOptions()
+): Promise<BrowserContext> =>
+  chromium.launchPersistentContext(profileDirectory, { ...launchOptions, baseURL, viewport: PHONE_VIEWPORT })

@@ -15,7 +15,7 @@ import { SUMMARY_STATES } from './states/summary-states'
 import { TODAY_STATES } from './states/today-states'
 import { WORKOUT_STATES } from './states/workout-states'
 
-/** Every screen and dialog, for the screenshots and the accessibility tests. */
+/** Every screen and dialog, for the screenshots and `screen-states.spec.ts`. */
 export const SCREEN_STATES: Record<string, ScreenState> = {
   ...ONBOARDING_STATES,
   ...TODAY_STATES,

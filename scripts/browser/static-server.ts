@@ -14,3 +14,6 @@ export const startStaticServer = async (rootDirectory: string): Promise<StaticSe
     close: () => server.close().closeAllConnections(),
   }
 }
+
+export const serveWebBuild = (): Promise<StaticServer> =>
+  startStaticServer(process.env.WEB_BUILD_DIRECTORY ?? 'dev/dist')

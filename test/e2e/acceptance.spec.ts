@@ -9,8 +9,10 @@ import {
   switchCountMode,
   tapReps,
   tapSets,
+  toggleSwitch,
 } from '@/scripts/browser/app-driver'
 
+import { pauseClock } from './support/controlled-clock'
 import { expect, test } from './support/fixtures'
 import {
   DAY_ONE_SETS,
@@ -22,7 +24,6 @@ import {
   getCues,
   pollPage,
   swipeLeft,
-  toggleSwitch,
 } from './support/page-helpers'
 
 test('acceptance 1: a new install that taps 25 reps starts in column 2', async ({ page }) => {
@@ -44,7 +45,7 @@ test('acceptance 2: two taps within 0.3 s count once', async ({ page }) => {
   await openScenario(page, 'ready')
   await pressButton(page, 'Start')
   await expectRepCount(page, 0)
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000)
+  await pauseClock(page, 10_000)
   const counter = page.getByTestId('rep-counter')
   await counter.click()
   await page.clock.runFor(300)
@@ -60,7 +61,7 @@ test('acceptance 3: after a 60 s rest a sound plays and set 2 starts', async ({ 
   await openScenario(page, 'ready')
   await pressButton(page, 'Start')
   await tapReps(page, 12)
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000)
+  await pauseClock(page, 10_000)
   await pressButton(page, 'Finish set')
   await expect(page.getByRole('timer')).toHaveText('1:00')
   await page.clock.runFor(59_500)

@@ -1,5 +1,4 @@
 import {
-  advanceClock,
   getButton,
   openScenario,
   openTab,
@@ -8,6 +7,7 @@ import {
   pressDialogButton,
   selectOption,
 } from '@/scripts/browser/app-driver'
+import { advanceClock } from '@/scripts/browser/device-driver'
 
 import { expect, test } from './support/fixtures'
 import { expectNoLayoutFaults, SMALL_PHONE } from './support/layout-checks'
@@ -47,8 +47,8 @@ for (const [reducedMotion, isAnimated] of [
 }
 
 test('onboarding, a workout, a deletion and a purchase work by role and label alone', async ({ page }) => {
-  const countReps = async (counterName, repCount) => {
-    for (let rep = 0; rep < repCount; rep += 1) {
+  const countReps = async (counterName, reps) => {
+    for (let rep = 0; rep < reps; rep += 1) {
       await advanceClock(page, 2000)
       await pressButton(page, new RegExp(`^${rep} ${counterName}`))
     }

@@ -1,5 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants'
+
 import {
-  advanceClock,
   downloadExport,
   getButton,
   openScenario,
@@ -10,11 +11,10 @@ import {
   selectOption,
   waitForPressGuard,
 } from '@/scripts/browser/app-driver'
+import { advanceClock, setBillingMode } from '@/scripts/browser/device-driver'
 
 import { expect, test } from './support/fixtures'
-import { expectHeading, expectText, getText, returnToForeground, setBillingMode } from './support/page-helpers'
-
-const DAY_MS = 86_400_000
+import { expectHeading, expectText, getText, returnToForeground } from './support/page-helpers'
 
 const openPaywall = async (page, billingMode) => {
   await openScenario(page, 'trial-used')
@@ -23,7 +23,9 @@ const openPaywall = async (page, billingMode) => {
   await expectHeading(page, 'Upfold Pro')
 }
 
-test('a slow store shows a spinner, locks the choice even after going back, and purchases once', async ({ page }) => {
+test('slow billing shows a spinner, disables the choice even after going back, and purchases once', async ({
+  page,
+}) => {
   await openPaywall(page, 'slow')
   await expect(page.getByRole('progressbar', { name: 'Loading prices' })).toBeVisible()
   await selectOption(page, /^Lifetime/)
@@ -35,23 +37,23 @@ test('a slow store shows a spinner, locks the choice even after going back, and 
     billing.purchase = product => sheet.promise.then(() => purchase(product))
     return sheet
   })
-  const expectLockedChoice = async () => {
+  const expectPurchaseInProgress = async () => {
     await expect(page.getByRole('radio', { name: /^Lifetime/ })).toBeChecked()
     await waitForPressGuard(page)
     await expect(page.getByRole('radio', { name: /^Monthly/ })).toBeDisabled()
     await expect(getButton(page, 'Buy Lifetime')).toHaveAttribute('aria-busy', 'true')
   }
   await getButton(page, 'Buy Lifetime').dblclick()
-  await expectLockedChoice()
+  await expectPurchaseInProgress()
   await pressButton(page, 'Back')
   await pressButton(page, 'Start')
-  await expectLockedChoice()
+  await expectPurchaseInProgress()
   await purchaseSheet.evaluate(sheet => sheet.resolve())
   await expectHeading(page, 'Set 1 of 5')
   expect(await page.evaluate(() => window.upfoldDev.services.billing.getPurchaseCallCount())).toBe(1)
 })
 
-test('an unreachable store disables buying until Retry succeeds', async ({ page }) => {
+test('unreachable billing disables buying until Retry succeeds', async ({ page }) => {
   await openPaywall(page, 'unreachable')
   await expectText(page, 'Prices unavailable')
   await expect(getButton(page, 'Buy')).toBeDisabled()
@@ -83,7 +85,7 @@ test('canceled, refused and pending purchases grant nothing until one is approve
   await expectHeading(page, 'Set 1 of 5')
 })
 
-test('Restore tells no purchase from no connection, and unlocks at once', async ({ page }) => {
+test('Restore distinguishes no purchase from no connection, and grants Pro at once', async ({ page }) => {
   await openScenario(page, 'trial-used')
   await openTab(page, 'Settings')
   await pressButton(page, 'Restore purchases')
@@ -164,7 +166,7 @@ test('after 8 days offline a buyer is asked to connect, not to buy', async ({ pa
   await setBillingMode(page, 'unreachable')
   await page.reload()
   await expectHeading(page, 'Today')
-  await advanceClock(page, 8 * DAY_MS)
+  await advanceClock(page, 8 * millisecondsInDay)
   await pressButton(page, 'Start')
   await expectHeading(page, 'Connect once to confirm your purchase')
   await expect(page.getByRole('radio')).toHaveCount(0)

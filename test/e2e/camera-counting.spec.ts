@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs'
 
 import { openScenario } from '@/scripts/browser/app-driver'
+import { launchWithFakeCamera } from '@/scripts/browser/chromium'
 import { drawTrainee, renderJpegFrames } from '@/scripts/browser/drawn-trainee'
-import { launchWithFakeCamera } from '@/scripts/browser/fake-camera'
 
 import { expect, test } from './support/fixtures'
 

@@ -1,16 +1,9 @@
-import { enableSimulatedInput, openScenario, openTab, passIntroCards, selectOption } from '@/scripts/browser/app-driver'
+import { openScenario, openTab, passIntroCards, selectOption } from '@/scripts/browser/app-driver'
+import { enableSimulatedInput } from '@/scripts/browser/device-driver'
 
-import { installControlledClock, startSession, waitStill, waitThroughRest } from './support/controlled-clock'
+import { fastForwardClock, fastForwardRest, installControlledClock, startSession } from './support/controlled-clock'
 import { expect, test } from './support/fixtures'
-import { expectGroup, expectHeading, expectText, getCues } from './support/page-helpers'
-
-const REP_PERFORMERS = {
-  Voice: repCount => {
-    for (let rep = 1; rep <= repCount; rep += 1) window.upfoldDev.simulatedRecognizer.emitTranscript(String(rep))
-  },
-  Camera: repCount => window.upfoldDev.simulatedCamera.performSitUps(repCount),
-  Chest: repCount => window.upfoldDev.services.accelerometer.performSitUps(repCount),
-}
+import { expectGroup, expectHeading, expectText, getCues, REP_SIMULATORS } from './support/page-helpers'
 
 const startWorkout = async (page, mode) => {
   await openScenario(page, 'ready')
@@ -21,13 +14,11 @@ const startWorkout = async (page, mode) => {
   await startSession(page, 'Start')
 }
 
-const performReps = (page, mode, repCount) => page.evaluate(REP_PERFORMERS[mode], repCount)
-
-const performFullSets = async (page, mode, setReps) => {
-  for (const repCount of setReps) {
-    await performReps(page, mode, repCount)
-    await waitStill(page, 1000)
-    await waitThroughRest(page)
+const simulateFullSets = async (page, mode, setReps) => {
+  for (const reps of setReps) {
+    await REP_SIMULATORS[mode](page, reps)
+    await fastForwardClock(page, 1000)
+    await fastForwardRest(page)
   }
 }
 
@@ -36,15 +27,15 @@ const listInstructions = async page => (await getCues(page, 'speech')).filter(te
 
 test.beforeEach(({ page }) => installControlledClock(page))
 
-for (const mode of Object.keys(REP_PERFORMERS)) {
+for (const [mode, simulateReps] of Object.entries(REP_SIMULATORS)) {
   test(`${mode}: a first test reaches its summary with no touch`, async ({ page }) => {
     await openScenario(page, 'fresh')
     await enableSimulatedInput(page)
     await passIntroCards(page)
     await selectOption(page, mode)
     await startSession(page, 'Start test')
-    await performReps(page, mode, 8)
-    await waitStill(page, 15_000, 15_000)
+    await simulateReps(page, 8)
+    await fastForwardClock(page, 15_000, 15_000)
     await page.clock.resume()
     await expectHeading(page, 'You start in column 1')
     expect((await listInstructions(page)).slice(-2)).toEqual([
@@ -55,12 +46,12 @@ for (const mode of Object.keys(REP_PERFORMERS)) {
 
   test(`${mode}: a failed workout reaches its summary with no touch`, async ({ page }) => {
     await startWorkout(page, mode)
-    await performReps(page, mode, 7)
-    await waitStill(page, 15_000, 15_000)
-    await waitThroughRest(page)
-    await performFullSets(page, mode, [14, 10, 10])
-    await performReps(page, mode, 5)
-    await waitStill(page, 15_000, 15_000)
+    await simulateReps(page, 7)
+    await fastForwardClock(page, 15_000, 15_000)
+    await fastForwardRest(page)
+    await simulateFullSets(page, mode, [14, 10, 10])
+    await simulateReps(page, 5)
+    await fastForwardClock(page, 15_000, 15_000)
     await page.clock.resume()
     await expectHeading(page, 'Not passed')
     await expectGroup(page, 'Total reps, 46')
@@ -71,11 +62,11 @@ for (const mode of Object.keys(REP_PERFORMERS)) {
 
   test(`${mode}: a record workout reaches its summary with no touch`, async ({ page }) => {
     await startWorkout(page, mode)
-    await performFullSets(page, mode, [12, 14, 10, 10])
+    await simulateFullSets(page, mode, [12, 14, 10, 10])
     await expectText(page, 'Beat 25')
-    await performReps(page, mode, 30)
+    await simulateReps(page, 30)
     await expectText(page, 'New record')
-    await waitStill(page, 6000, 4000)
+    await fastForwardClock(page, 6000, 4000)
     await page.clock.resume()
     await expectGroup(page, 'Total reps, 76')
     expect((await listInstructions(page)).slice(-5).map(text => text.replace(/^\d+\. /, ''))).toEqual([

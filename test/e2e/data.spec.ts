@@ -9,10 +9,11 @@ import {
   pressButton,
   pressDialogButton,
   selectOption,
+  toggleSwitch,
 } from '@/scripts/browser/app-driver'
 
 import { expect, test } from './support/fixtures'
-import { expectGroup, expectHeading, expectImage, expectText, pollPage, toggleSwitch } from './support/page-helpers'
+import { expectGroup, expectHeading, expectImage, expectText, pollPage } from './support/page-helpers'
 
 const exportBackup = async page => {
   const filePath = await downloadExport(page, 'Export backup')

@@ -1,5 +1,6 @@
+import { millisecondsInHour } from 'date-fns/constants'
+
 import {
-  advanceClock,
   getButton,
   openScenario,
   openTab,
@@ -7,8 +8,11 @@ import {
   pressDialogButton,
   tapReps,
   tapSets,
+  toggleSwitch,
 } from '@/scripts/browser/app-driver'
+import { advanceClock, setBillingMode, setServiceFault, setStorageFault } from '@/scripts/browser/device-driver'
 
+import { pauseClock } from './support/controlled-clock'
 import { expect, test } from './support/fixtures'
 import {
   DAY_ONE_SETS,
@@ -18,10 +22,6 @@ import {
   expectText,
   pollPage,
   returnToForeground,
-  setBillingMode,
-  setServiceFault,
-  setStorageFault,
-  toggleSwitch,
 } from './support/page-helpers'
 
 test('a full disk keeps the count through the end of the workout, and saves it once there is space', async ({
@@ -41,14 +41,14 @@ test('a full disk keeps the count through the end of the workout, and saves it o
   await expectGroup(page, 'Total reps, 61')
 })
 
-test('a workout that could not be saved for over two hours is still saved whole', async ({ page }) => {
+test('a workout that could not be saved for over two hours is still saved with every rep', async ({ page }) => {
   await page.clock.install()
   await openScenario(page, 'last-set')
   await setStorageFault(page, 'full')
   await tapSets(page, [2])
   await expect(page.getByRole('alert')).toContainText('Not saved yet')
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000)
-  await advanceClock(page, 3 * 3_600_000)
+  await pauseClock(page)
+  await advanceClock(page, 3 * millisecondsInHour)
   await setStorageFault(page, 'none')
   await returnToForeground(page)
   await page.clock.resume()
@@ -108,9 +108,7 @@ for (const faultMode of ['failing', 'hanging']) {
     await toggleSwitch(page, 'Health sync')
     await expect(page.getByRole('switch', { name: 'Health sync' })).toBeChecked()
     await setBillingMode(page, 'unreachable')
-    for (const serviceName of ['healthStore', 'widgetPublisher', 'liveActivity', 'notifier']) {
-      await setServiceFault(page, serviceName, faultMode)
-    }
+    await setServiceFault(page, faultMode)
     await openTab(page, 'Today')
     await pressButton(page, 'Start')
     await tapSets(page, DAY_ONE_SETS)
@@ -128,7 +126,7 @@ test('a failed health write is retried from the detail, and deleting the session
   await openTab(page, 'Settings')
   await toggleSwitch(page, 'Health sync')
   await openTab(page, 'Today')
-  await setServiceFault(page, 'healthStore', 'denied')
+  await setServiceFault(page, 'denied', ['healthStore'])
   await pressButton(page, 'Resume')
   await tapSets(page, [3, 10, 14])
   await expectText(page, 'Not saved to Health')
@@ -137,7 +135,7 @@ test('a failed health write is retried from the detail, and deleting the session
   await pressButton(page, /^Week 1 · Day 1/)
   await pressButton(page, 'Retry')
   await expectText(page, 'isn’t allowed to add workouts')
-  await setServiceFault(page, 'healthStore', 'none')
+  await setServiceFault(page, 'none', ['healthStore'])
   await pressButton(page, 'Retry')
   await expectText(page, /^Saved to Health/)
   expect(await page.evaluate(readSamples)).toMatchObject([{ totalReps: 60 }])

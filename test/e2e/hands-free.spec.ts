@@ -1,15 +1,15 @@
 import {
-  advanceClock,
-  enableSimulatedInput,
   getButton,
   openScenario,
   pressButton,
   selectDefaultCountMode,
   switchCountMode,
   tapReps,
+  tapSets,
 } from '@/scripts/browser/app-driver'
-import { waitForLatestCopy } from '@/scripts/browser/database-driver'
+import { advanceClock, emitTranscript, enableSimulatedInput, waitForLatestCopy } from '@/scripts/browser/device-driver'
 
+import { pauseClock } from './support/controlled-clock'
 import { expect, test } from './support/fixtures'
 import {
   DAY_ONE_SETS,
@@ -19,6 +19,7 @@ import {
   expectText,
   getCues,
   pollPage,
+  REP_SIMULATORS,
   setVisibility,
 } from './support/page-helpers'
 
@@ -30,21 +31,10 @@ const readActiveSources = () => {
   return Object.keys(sources).filter(mode => sources[mode].isActive())
 }
 
-const sayText = (page, transcript, isFinal = true) =>
-  page.evaluate(args => window.upfoldDev.simulatedRecognizer.emitTranscript(...args), [transcript, isFinal])
-
-const REP_PERFORMERS = {
-  Tap: async (page, repCount) => {
-    await tapReps(page, repCount)
-    await pressButton(page, 'Finish set')
-  },
-  Voice: async (page, repCount) => {
-    await sayText(page, `pass me the ${SECRET_WORD}`)
-    for (let rep = 1; rep <= repCount; rep += 1) await sayText(page, String(rep))
-  },
-  Camera: (page, repCount) => page.evaluate(count => window.upfoldDev.simulatedCamera.performSitUps(count), repCount),
-  Chest: (page, repCount) =>
-    page.evaluate(count => window.upfoldDev.services.accelerometer.performSitUps(count), repCount),
+const performSet = async (page, mode, reps) => {
+  if (mode === 'Tap') return tapSets(page, [reps])
+  if (mode === 'Voice') await emitTranscript(page, `pass me the ${SECRET_WORD}`)
+  await REP_SIMULATORS[mode](page, reps)
 }
 
 /** Everything that the origin has stored, with the database files decoded as Latin-1. */
@@ -62,22 +52,22 @@ const readBrowserStorage = async () => {
   return {
     content:
       (await readDirectory(await navigator.storage.getDirectory())) + JSON.stringify([localStorage, sessionStorage]),
-    otherStores: [...(await indexedDB.databases()), ...(await caches.keys())],
+    databasesAndCaches: [...(await indexedDB.databases()), ...(await caches.keys())],
   }
 }
 
-const openMode = async (page, scenario, mode) => {
+const openSetWithPausedClock = async (page, scenario, mode) => {
   await page.clock.install()
   await openScenario(page, scenario)
   await enableSimulatedInput(page)
   if (scenario === 'resume') await pressButton(page, 'Resume')
   await switchCountMode(page, mode)
   await pollPage(page, readActiveSources).toEqual([mode])
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000)
+  await pauseClock(page)
 }
 
-for (const [mode, performReps] of Object.entries(REP_PERFORMERS)) {
-  test(`${mode}: from Start to the summary, with no foreign request and no stored frame or transcript`, async ({
+for (const mode of ['Tap', ...Object.keys(REP_SIMULATORS)]) {
+  test(`${mode}: from Start to the summary, with no cross-origin request and no stored frame or transcript`, async ({
     page,
     context,
     baseURL,
@@ -91,7 +81,7 @@ for (const [mode, performReps] of Object.entries(REP_PERFORMERS)) {
     await enableSimulatedInput(page)
     await selectDefaultCountMode(page, mode)
     await pressButton(page, 'Start')
-    for (const [setIndex, repCount] of DAY_ONE_SETS.entries()) {
+    for (const [setIndex, reps] of DAY_ONE_SETS.entries()) {
       if (setIndex > 0) {
         await expectHeading(page, 'Rest')
         await pollPage(page, readActiveSources).toEqual(mode === 'Voice' ? [mode] : [])
@@ -99,7 +89,7 @@ for (const [mode, performReps] of Object.entries(REP_PERFORMERS)) {
       }
       await expectHeading(page, `Set ${setIndex + 1} of 5`)
       await pollPage(page, readActiveSources).toEqual(mode === 'Tap' ? [] : [mode])
-      await performReps(page, repCount)
+      await performSet(page, mode, reps)
     }
     await expectGroup(page, 'Total reps, 60')
     expect((await getCues(page, 'speech')).at(-1)).toContain('Workout finished. 60 reps. Day passed.')
@@ -107,34 +97,34 @@ for (const [mode, performReps] of Object.entries(REP_PERFORMERS)) {
     expect([...requestOrigins]).toEqual([baseURL])
     // A file cannot be read while a background write changes it.
     await expect(async () => {
-      const { content, otherStores } = await page.evaluate(readBrowserStorage)
+      const { content, databasesAndCaches } = await page.evaluate(readBrowserStorage)
       expect(content).toContain('SQLite format 3')
       expect(content).not.toContain(SECRET_WORD)
       expect(content.length - initialLength).toBeLessThan(10_000)
-      expect(otherStores).toEqual([])
+      expect(databasesAndCaches).toEqual([])
     }).toPass({ timeout: 10_000 })
   })
 }
 
 test('counting continues from the screen after an undo and a change of mode', async ({ page }) => {
-  await openMode(page, 'resume', 'Voice')
-  await sayText(page, 'eight')
+  await openSetWithPausedClock(page, 'resume', 'Voice')
+  await emitTranscript(page, 'eight')
   await pressButton(page, 'Undo')
   await pressButton(page, 'Undo')
-  await sayText(page, 'next')
+  await emitTranscript(page, 'next')
   await expectRepCount(page, 7)
   await page.clock.resume()
   await switchCountMode(page, 'Camera')
   await pollPage(page, readActiveSources).toEqual(['Camera'])
-  await REP_PERFORMERS.Camera(page, 2)
+  await REP_SIMULATORS.Camera(page, 2)
   await expectRepCount(page, 9)
 })
 
 test('the camera says when it is too dark, and with no body for 10 s it offers tap mode on every screen size', async ({
   page,
 }) => {
-  await openMode(page, 'last-set', 'Camera')
-  await REP_PERFORMERS.Camera(page, 1)
+  await openSetWithPausedClock(page, 'last-set', 'Camera')
+  await REP_SIMULATORS.Camera(page, 1)
   await page.evaluate(() => window.upfoldDev.simulatedCamera.setDark(true))
   await page.clock.runFor(9900)
   await expectText(page, 'It’s too dark')
@@ -160,18 +150,18 @@ test('the camera says when it is too dark, and with no body for 10 s it offers t
 })
 
 test('the microphone is released in the background and listens again on return', async ({ page }) => {
-  await openMode(page, 'resume', 'Voice')
+  await openSetWithPausedClock(page, 'resume', 'Voice')
   await setVisibility(page, 'hidden')
   await pollPage(page, readActiveSources).toEqual([])
   await page.clock.resume()
   await setVisibility(page, 'visible')
   await pollPage(page, readActiveSources).toEqual(['Voice'])
-  await sayText(page, 'eight')
+  await emitTranscript(page, 'eight')
   await expectRepCount(page, 8)
 })
 
 test('on the chest, only a full slide or an accessibility action unlocks the screen', async ({ page }) => {
-  await openMode(page, 'resume', 'Chest')
+  await openSetWithPausedClock(page, 'resume', 'Chest')
   const handle = await page.getByTestId('unlock-handle').boundingBox()
   const dragPointer = async (startX, endX, y = handle.y + handle.height / 2) => {
     await page.mouse.move(startX, y)
@@ -215,7 +205,7 @@ test('a counting check is offered once, stores nothing, and leads to a mode that
   await page.evaluate(() => window.upfoldDev.simulatedCamera.setFailure('cameraInUse'))
   await pressButton(page, 'Try Chest')
   await pollPage(page, readActiveSources).toEqual(['Chest'])
-  await REP_PERFORMERS.Chest(page, 3)
+  await REP_SIMULATORS.Chest(page, 3)
   await expectText(page, 'That works')
   await pressButton(page, 'Done')
   await expectText(page, 'Slide to unlock')

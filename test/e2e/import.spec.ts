@@ -1,19 +1,17 @@
 import { createStrongCsv } from '@/scripts/bench/strong-csv'
 import {
   getButton,
-  getHeading,
   openScenario,
   openTab,
+  pickImportFile,
   pressButton,
   pressDialogButton,
   selectOption,
   tapSets,
 } from '@/scripts/browser/app-driver'
-import { pickImportFile } from '@/scripts/browser/import-driver'
 
 import { expect, test } from './support/fixtures'
-
-const getFigure = (page, name) => page.getByRole('group', { name, exact: true })
+import { expectGroup, expectHeading } from './support/page-helpers'
 
 test('an import appears in Progress and History, adds nothing twice, and is undone', async ({ page }) => {
   await openScenario(page, 'ready')
@@ -29,7 +27,7 @@ test('an import appears in Progress and History, adds nothing twice, and is undo
   await expect(getButton(page, /^Imported workout/)).toHaveCount(3)
   await expect(page.getByText('3 sessions · 145 reps')).toBeVisible()
   await openTab(page, 'Progress')
-  await expect(getFigure(page, 'Total reps, 170')).toBeVisible()
+  await expectGroup(page, 'Total reps, 170')
 
   await openTab(page, 'History')
   await pressButton(page, 'Import history')
@@ -43,7 +41,7 @@ test('an import appears in Progress and History, adds nothing twice, and is undo
 
   await expect(getButton(page, / reps, /)).toHaveCount(1)
   await openTab(page, 'Progress')
-  await expect(getFigure(page, 'Total reps, 25')).toBeVisible()
+  await expectGroup(page, 'Total reps, 25')
 })
 
 test('a large file is imported before the first test, with progress on screen', async ({ page }) => {
@@ -57,7 +55,7 @@ test('a large file is imported before the first test, with progress on screen', 
   await pickImportFile(page, Buffer.from(createStrongCsv(5000)))
   await pressButton(page, 'Import 250 workouts')
   await pressButton(page, 'Done')
-  await expect(getHeading(page, '200 sit-ups in a row')).toBeVisible()
+  await expectHeading(page, '200 sit-ups in a row')
   expect(await page.evaluate(() => [...window.progressLabels])).toContain('Adding your workouts')
 })
 
@@ -82,7 +80,7 @@ test('a past workout is added from the calendar, corrected, moved and deleted', 
   await pressButton(page, / 10, \d{4}$/)
   await selectOption(page, / 12, \d{4}$/)
   await pressButton(page, 'Save workout')
-  await expect(getFigure(page, 'Total reps, 15')).toBeVisible()
+  await expectGroup(page, 'Total reps, 15')
   await page.goBack()
 
   await expect(page.getByText('No sessions on this day.')).toBeVisible()
@@ -99,7 +97,7 @@ test('an extra set on a rest day leaves the day as it was', async ({ page }) => 
   await pressButton(page, 'Extra set')
   await pressDialogButton(page, 'Start extra set')
   await tapSets(page, [3])
-  await expect(getFigure(page, 'Reps in a row, 3')).toBeVisible()
+  await expectGroup(page, 'Reps in a row, 3')
   await pressButton(page, 'Done')
   await expect(page.getByText('Rest day')).toBeVisible()
   await expect(page.getByText(freeWorkoutsText)).toBeVisible()

@@ -1,6 +1,5 @@
 import { getCommandWords, VOICE_LANGUAGES } from '@/mobile/domain/counting/voice/languages/registry'
 import {
-  enableSimulatedInput,
   enterReps,
   openScenario,
   openTab,
@@ -8,9 +7,10 @@ import {
   pressButton,
   selectOption,
 } from '@/scripts/browser/app-driver'
+import { emitTranscript, enableSimulatedInput } from '@/scripts/browser/device-driver'
 import { getTranslationPattern } from '@/test/support/catalog-texts'
 
-import { installControlledClock, startSession, waitStill, waitThroughRest } from './support/controlled-clock'
+import { fastForwardClock, fastForwardRest, installControlledClock, startSession } from './support/controlled-clock'
 import { listEnglishTexts, recordShownTexts } from './support/english-words'
 import { expect, test } from './support/fixtures'
 import { expectHeading, expectRepCount, expectText, getText } from './support/page-helpers'
@@ -19,21 +19,18 @@ const DEVICE_TAGS = { en: 'en-GB', es: 'es-MX', de: 'de-DE', fr: 'fr-FR', 'pt-BR
 
 const REP_INTERVAL_MS = 2000
 
-const speakPhrase = (page, phrase) =>
-  page.evaluate(text => window.upfoldDev.simulatedRecognizer.emitTranscript(text), phrase)
-
-const countAloud = async (page, language, repCount) => {
-  for (let value = 1; value <= repCount; value += 1) {
-    await waitStill(page, REP_INTERVAL_MS)
-    await speakPhrase(page, VOICE_LANGUAGES[language].spellNumber(value)[0])
+const countAloud = async (page, language, reps) => {
+  for (let value = 1; value <= reps; value += 1) {
+    await fastForwardClock(page, REP_INTERVAL_MS)
+    await emitTranscript(page, VOICE_LANGUAGES[language].spellNumber(value)[0])
   }
 }
 
-const finishLastSet = async (page, language, repCount) => {
-  await countAloud(page, language, repCount)
-  await expectRepCount(page, repCount)
-  await waitStill(page, 2000)
-  await speakPhrase(page, getCommandWords(language).done)
+const finishLastSet = async (page, language, reps) => {
+  await countAloud(page, language, reps)
+  await expectRepCount(page, reps)
+  await fastForwardClock(page, 2000)
+  await emitTranscript(page, getCommandWords(language).done)
   await page.clock.resume()
 }
 
@@ -56,10 +53,10 @@ for (const [language, locale] of Object.entries(DEVICE_TAGS)) {
       await pressButton(page, translateText('Done'))
 
       await startSession(page, translateText('Start'))
-      for (const repCount of [12, 14, 10, 10]) {
-        await countAloud(page, language, repCount)
-        await waitStill(page, 1000)
-        await waitThroughRest(page)
+      for (const reps of [12, 14, 10, 10]) {
+        await countAloud(page, language, reps)
+        await fastForwardClock(page, 1000)
+        await fastForwardRest(page)
       }
       await finishLastSet(page, language, 31)
       await expect(page.getByRole('group', { name: /, 77$/ })).toBeVisible()

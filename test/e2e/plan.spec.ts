@@ -7,10 +7,11 @@ import {
   pressButton,
   pressDialogButton,
   selectOption,
+  toggleSwitch,
 } from '@/scripts/browser/app-driver'
 
 import { expect, test } from './support/fixtures'
-import { expectGroup, expectHeading, toggleSwitch } from './support/page-helpers'
+import { expectGroup, expectHeading } from './support/page-helpers'
 
 const typeTestResult = async (page, testReps) => {
   await pressButton(page, 'Type my result')

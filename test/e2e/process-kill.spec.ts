@@ -1,22 +1,19 @@
 import { once } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
-import { chromium } from '@playwright/test'
 import fc from 'fast-check'
 
-import { getButton, openScenario, PHONE_VIEWPORT, pressButton } from '@/scripts/browser/app-driver'
-import { getLaunchOptions } from '@/scripts/browser/chromium'
+import { getButton, openScenario, pressButton } from '@/scripts/browser/app-driver'
+import { launchWithProfile } from '@/scripts/browser/chromium'
 
-import { expect, test } from './support/fixtures'
-import { expectHeading } from './support/page-helpers'
+import { expect, FUZZ_SEED, test } from './support/fixtures'
+import { DAY_ONE_SETS, expectHeading } from './support/page-helpers'
 
 const KILL_COUNT = Number(process.env.KILL_COUNT ?? 5)
-const SEED = Number(process.env.FUZZ_SEED ?? 1)
 /** The shortest interval at which taps count, plus a margin. */
 const TAP_INTERVAL_MS = 420
-const SET_TARGETS = [12, 14, 10, 10, 14]
 
 /** Every screen of the workout in order; one press leads from each to the next. */
-const WORKOUT_STATES = SET_TARGETS.flatMap((targetReps, setIndex) => [
+const WORKOUT_STATES = DAY_ONE_SETS.flatMap((targetReps, setIndex) => [
   ...Array.from({ length: targetReps + 1 }, (_, repCount) => ({
     label: `Set ${setIndex + 1} of 5, rep ${repCount}`,
     advance: page =>
@@ -34,12 +31,8 @@ const readStateIndex = async page => {
   return WORKOUT_STATES.findIndex(state => state.label === label)
 }
 
-const launchProfile = async (profileDirectory, baseURL) => {
-  const context = await chromium.launchPersistentContext(profileDirectory, {
-    ...getLaunchOptions(),
-    baseURL,
-    viewport: PHONE_VIEWPORT,
-  })
+const launchBrowser = async (baseURL, launchOptions) => {
+  const context = await launchWithProfile(test.info().outputPath('profile'), baseURL, launchOptions)
   const { processInfo } = await (await context.browser().newBrowserCDPSession()).send('SystemInfo.getProcessInfo')
   const killBrowser = () => {
     const closed = once(context, 'close')
@@ -50,7 +43,7 @@ const launchProfile = async (profileDirectory, baseURL) => {
   return { page: context.pages()[0], killBrowser }
 }
 
-test(`a workout survives ${KILL_COUNT} kills of the browser process`, async ({ baseURL }, testInfo) => {
+test(`a workout survives ${KILL_COUNT} kills of the browser process`, async ({ baseURL, launchOptions }) => {
   test.setTimeout(180_000 + KILL_COUNT * 30_000)
   const killPointsArbitrary = fc.uniqueArray(
     fc.tuple(fc.integer({ min: 1, max: WORKOUT_STATES.length - 1 }), fc.nat(40)),
@@ -60,15 +53,14 @@ test(`a workout survives ${KILL_COUNT} kills of the browser process`, async ({ b
       maxLength: KILL_COUNT,
     }
   )
-  const killDelays = new Map(fc.sample(killPointsArbitrary, { seed: SEED, numRuns: 1, unbiased: true })[0])
-  const profileDirectory = testInfo.outputPath('profile')
+  const killDelays = new Map(fc.sample(killPointsArbitrary, { seed: FUZZ_SEED, numRuns: 1, unbiased: true })[0])
 
-  const setup = await launchProfile(profileDirectory, baseURL)
+  const setup = await launchBrowser(baseURL, launchOptions)
   await openScenario(setup.page, 'ready')
   // A clean exit flushes the dev clock's offset, which is in localStorage.
   await setup.page.context().close()
 
-  let { page, killBrowser } = await launchProfile(profileDirectory, baseURL)
+  let { page, killBrowser } = await launchBrowser(baseURL, launchOptions)
   await page.goto('/')
   await pressButton(page, 'Start')
   let lostPressCount = 0
@@ -81,7 +73,7 @@ test(`a workout survives ${KILL_COUNT} kills of the browser process`, async ({ b
     await sleep(killDelays.get(stateIndex))
     killDelays.delete(stateIndex)
     await killBrowser()
-    ;({ page, killBrowser } = await launchProfile(profileDirectory, baseURL))
+    ;({ page, killBrowser } = await launchBrowser(baseURL, launchOptions))
     await page.goto('/')
     await pressButton(page, 'Resume')
     const resumedIndex = await readStateIndex(page)
@@ -91,7 +83,7 @@ test(`a workout survives ${KILL_COUNT} kills of the browser process`, async ({ b
   }
   expect(killDelays.size).toBe(0)
   await expectHeading(page, 'Passed')
-  for (const [setIndex, reps] of SET_TARGETS.entries()) {
+  for (const [setIndex, reps] of DAY_ONE_SETS.entries()) {
     await expect(getButton(page, new RegExp(`^Set ${setIndex + 1}, ${reps} reps,`))).toBeVisible()
   }
   await page.context().close()

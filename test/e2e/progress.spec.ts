@@ -1,9 +1,7 @@
-import { getButton, openScenario, openTab, PHONE_VIEWPORT, pressButton } from '@/scripts/browser/app-driver'
+import { getButton, openScenario, openTab, pressButton } from '@/scripts/browser/app-driver'
 
 import { expect, test } from './support/fixtures'
 import { expectText, getText } from './support/page-helpers'
-
-test.use({ viewport: PHONE_VIEWPORT })
 
 const expectInViewport = locator => expect(locator).toBeInViewport({ ratio: 1 })
 

@@ -1,14 +1,14 @@
 import fc from 'fast-check'
 
-import { advanceClock, enableSimulatedInput, getButton, openScenario } from '@/scripts/browser/app-driver'
+import { getButton, openScenario } from '@/scripts/browser/app-driver'
+import { advanceClock, enableSimulatedInput } from '@/scripts/browser/device-driver'
 
 import { answerFileChoosers, CONTROL_SELECTOR, listControls } from './support/controls'
-import { expect } from './support/fixtures'
+import { expect, FUZZ_SEED } from './support/fixtures'
 import { test } from './support/fresh-load'
 import { returnToForeground } from './support/page-helpers'
 
 const STEP_COUNT = Number(process.env.TAP_STEP_COUNT ?? 40)
-const SEED = Number(process.env.FUZZ_SEED ?? 1)
 const CLOCK_JUMPS_MS = [30_000, 61_000, 7_300_000, 90_000_000, 1_300_000_000, -90_000_000]
 /** The fresh-load check finds controls by their English labels, and a toast's presence depends on timing. */
 const EXCLUDED_LABELS = ['App language', 'Dismiss']
@@ -54,7 +54,7 @@ for (const [scenarioIndex, scenario] of ['fresh', 'resume', 'trial-used', 'three
     await openScenario(page, scenario)
     await enableSimulatedInput(page)
     for (const { roll, choice, text } of fc.sample(stepArbitrary, {
-      seed: SEED * 10 + scenarioIndex,
+      seed: FUZZ_SEED * 10 + scenarioIndex,
       numRuns: STEP_COUNT,
       unbiased: true,
     })) {

@@ -1,17 +1,20 @@
 import { getButton, openScenario, openTab, pressButton, pressDialogButton, tapReps } from '@/scripts/browser/app-driver'
-import { damageDatabase, waitForLatestCopy } from '@/scripts/browser/database-driver'
+import { damageDatabase, waitForLatestCopy } from '@/scripts/browser/device-driver'
 
 import { expect, test } from './support/fixtures'
 import { expectGroup, expectHeading, expectImage, expectRepCount } from './support/page-helpers'
 
-const listKeptFiles = page =>
+/** The names of the non-empty files beside the latest copy. */
+const listRetainedFiles = page =>
   page.evaluate(async () => {
     const directory = await (await navigator.storage.getDirectory()).getDirectoryHandle('upfold-copies')
     const files = await Array.fromAsync(directory.values(), handle => handle.getFile())
     return files.filter(({ name, size }) => size > 0 && !name.startsWith('latestCopy')).map(({ name }) => name)
   })
 
-test('damage that one screen meets leads to the automatic copy, and sets the file aside', async ({ page }) => {
+test('a damaged table that one screen reads leads to the automatic copy, and the damaged file is retained', async ({
+  page,
+}) => {
   await openScenario(page, 'week-4')
   await waitForLatestCopy(page)
   await damageDatabase(page, 'badge_awards')
@@ -21,7 +24,7 @@ test('damage that one screen meets leads to the automatic copy, and sets the fil
   await pressButton(page, 'Use this copy')
   await pressButton(page, 'Restore')
   await expectImage(page, 'First workout, earned')
-  expect(await listKeptFiles(page)).toContainEqual(expect.stringMatching(/^damaged-/))
+  expect(await listRetainedFiles(page)).toContainEqual(expect.stringMatching(/^damaged-/))
   await page.goto('/')
   await expectHeading(page, 'Week 4 · Day 2')
 })
@@ -45,14 +48,14 @@ test('all data is deleted from the recovery screen, with the copies', async ({ p
   await pressButton(page, 'Start again')
   await pressDialogButton(page, 'Start again')
   await expectHeading(page, '200 sit-ups in a row')
-  await expect(async () => expect(await listKeptFiles(page)).toContain('earlierCopy')).toPass()
+  await expect(async () => expect(await listRetainedFiles(page)).toContain('earlierCopy')).toPass()
 
-  // No read of an empty history meets this index, so only the verification finds the damage.
+  // No read of an empty history uses this index, so only the verification finds the damage.
   await damageDatabase(page, 'sessions_id_unique')
   await page.reload()
   await expect(getButton(page, 'Use the earlier copy')).toBeVisible()
   await pressButton(page, 'Delete all data')
   await pressDialogButton(page, 'Delete all data')
   await expectHeading(page, '200 sit-ups in a row')
-  expect(await listKeptFiles(page)).toEqual([])
+  expect(await listRetainedFiles(page)).toEqual([])
 })

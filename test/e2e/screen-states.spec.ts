@@ -1,15 +1,14 @@
 import fc from 'fast-check'
 
-import { PHONE_VIEWPORT } from '@/scripts/browser/app-driver'
-import { setDeviceLanguage } from '@/scripts/browser/language-driver'
+import { PHONE_VIEWPORT } from '@/scripts/browser/chromium'
+import { setDeviceLanguage } from '@/scripts/browser/device-driver'
 import { SCREEN_STATES } from '@/scripts/browser/screen-states'
 
 import { expectNoAxeViolations } from './support/axe-checks'
 import { expectDoublePressesToActOnce, listControlKeys, openState } from './support/double-press'
-import { expect, test } from './support/fixtures'
+import { expect, FUZZ_SEED, test } from './support/fixtures'
 import { expectNoLayoutFaults, LANDSCAPE, SMALL_PHONE, TABLET } from './support/layout-checks'
 
-const SEED = Number(process.env.FUZZ_SEED ?? 1)
 /** German has the longest words. */
 const LAYOUT_LANGUAGES = (process.env.LAYOUT_LANGUAGES ?? 'de').split(',')
 
@@ -37,7 +36,7 @@ for (const [stateIndex, [stateName, state]] of Object.entries(SCREEN_STATES).ent
     await page.setViewportSize(PHONE_VIEWPORT)
     await page.emulateMedia({ reducedMotion: 'no-preference' })
     const keyArbitrary = fc.constantFrom(...listControlKeys(openedState.controls))
-    const keys = fc.sample(keyArbitrary, { seed: SEED * 1000 + stateIndex, numRuns: 1, unbiased: true })
+    const keys = fc.sample(keyArbitrary, { seed: FUZZ_SEED * 1000 + stateIndex, numRuns: 1, unbiased: true })
     await expectDoublePressesToActOnce(browser, openedState, keys)
   })
 }

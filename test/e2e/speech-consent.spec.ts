@@ -1,10 +1,5 @@
-import {
-  enableSimulatedInput,
-  getButton,
-  openScenario,
-  pressButton,
-  switchCountMode,
-} from '@/scripts/browser/app-driver'
+import { getButton, openScenario, pressButton, switchCountMode } from '@/scripts/browser/app-driver'
+import { enableSimulatedInput } from '@/scripts/browser/device-driver'
 
 import { expect, test } from './support/fixtures'
 import { expectText } from './support/page-helpers'

@@ -1,5 +1,6 @@
+import { millisecondsInHour } from 'date-fns/constants'
+
 import {
-  advanceClock,
   getButton,
   openScenario,
   openTab,
@@ -7,10 +8,11 @@ import {
   pressDialogButton,
   selectOption,
 } from '@/scripts/browser/app-driver'
+import { advanceClock, setStorageFault } from '@/scripts/browser/device-driver'
 
 import { expect } from './support/fixtures'
 import { test } from './support/fresh-load'
-import { expectText, getText, setStorageFault } from './support/page-helpers'
+import { expectText, getText, waitForQueries } from './support/page-helpers'
 
 const TAB_NAMES = ['History', 'Progress', 'Plan', 'Settings', 'Today']
 
@@ -24,7 +26,7 @@ test('after a workout, every tab that was already open shows it', async ({ expec
   await page.goto('/')
   for (const name of TAB_NAMES) {
     await openTab(page, name)
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0)
+    await waitForQueries(page)
   }
   for (const name of ['Resume', 'Finish set', 'Done']) await pressButton(page, name)
   for (const name of TAB_NAMES) {
@@ -42,9 +44,9 @@ test('after a workout, every tab that was already open shows it', async ({ expec
 test('a tab that fails to refresh says that it may be out of date', async ({ page }) => {
   await openScenario(page, 'resume')
   await openTab(page, 'Plan')
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0)
+  await waitForQueries(page)
   await openTab(page, 'Today')
-  await advanceClock(page, 3 * 3_600_000)
+  await advanceClock(page, 3 * millisecondsInHour)
   await expect(getButton(page, 'Start')).toBeEnabled()
   await setStorageFault(page, 'failing')
   await openTab(page, 'Plan')

@@ -1,10 +1,11 @@
-import { advanceClock, getButton, getHeading, openScenario, pressButton } from '@/scripts/browser/app-driver'
+import { getButton, getHeading, openScenario, pressButton } from '@/scripts/browser/app-driver'
+import { advanceClock } from '@/scripts/browser/device-driver'
 import { SCREEN_STATES, showScreenState } from '@/scripts/browser/screen-states'
 
 import { expect, test } from './support/fixtures'
 import { expectHeading, expectImage, getText, pollPage } from './support/page-helpers'
 
-const expectAboveFold = locator => expect(locator).toBeInViewport({ ratio: 0.99 })
+const expectInViewport = locator => expect(locator).toBeInViewport({ ratio: 0.99 })
 
 const listGoldButtonLabels = page =>
   page
@@ -19,9 +20,9 @@ test('Today shows a beginner’s gain, next milestone and estimate without scrol
   await openScenario(page, 'beginner-week-12')
   expect(page.viewportSize()).toEqual({ width: 390, height: 844 })
   for (const name of ['Best set, 20 of 200', '15 more than your first test', 'Time to 200']) {
-    await expectAboveFold(page.getByRole('group', { name }))
+    await expectInViewport(page.getByRole('group', { name }))
   }
-  await expectAboveFold(getText(page, '10 more to your next milestone, 30.'))
+  await expectInViewport(getText(page, '10 more to your next milestone, 30.'))
 })
 
 test('Today has one gold button and one row of sets, with an offer and after it', async ({ page }) => {
@@ -35,12 +36,12 @@ test('Today has one gold button and one row of sets, with an offer and after it'
 
 test('a rest day offers an extra set without scrolling', async ({ page }) => {
   await openScenario(page, 'rest-day')
-  await expectAboveFold(getButton(page, 'Extra set'))
+  await expectInViewport(getButton(page, 'Extra set'))
 })
 
 test('a test below the best set names the set that the next milestone is measured from', async ({ page }) => {
   await showScreenState(page, SCREEN_STATES['summary-other-column'])
-  await expectAboveFold(getText(page, 'Your best set is still 25.'))
+  await expectInViewport(getText(page, 'Your best set is still 25.'))
 })
 
 test('a running rest counts down on Today', async ({ page }) => {
@@ -57,15 +58,15 @@ test('the first result shows its number once, with the milestone, the estimate a
 }) => {
   await showScreenState(page, SCREEN_STATES['summary-first-offer'])
   await expect(getText(page, /(^| )4\b(?!–)/)).toHaveCount(1)
-  await expectAboveFold(getText(page, 'Your first milestone is 10 in a row.'))
-  await expectAboveFold(page.getByRole('group', { name: 'Time to 200' }))
-  await expectAboveFold(getButton(page, 'Keep my plan'))
+  await expectInViewport(getText(page, 'Your first milestone is 10 in a row.'))
+  await expectInViewport(page.getByRole('group', { name: 'Time to 200' }))
+  await expectInViewport(getButton(page, 'Keep my plan'))
   expect(await listGoldButtonLabels(page)).toEqual(['Fit the sets to me'])
 })
 
 test('the first workout asks for training days, then for health, and Today plans those days', async ({ page }) => {
   await showScreenState(page, SCREEN_STATES.summary)
-  await expectAboveFold(getButton(page, 'Remind me'))
+  await expectInViewport(getButton(page, 'Remind me'))
   const dayOffsets = await page
     .getByRole('checkbox')
     .evaluateAll(days => days.map(day => day.getBoundingClientRect().top))

@@ -1,5 +1,6 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants'
+
 import {
-  advanceClock,
   enterReps,
   getButton,
   openScenario,
@@ -10,6 +11,7 @@ import {
   tapReps,
   tapSets,
 } from '@/scripts/browser/app-driver'
+import { advanceClock } from '@/scripts/browser/device-driver'
 
 import { expect, test } from './support/fixtures'
 import {
@@ -21,9 +23,6 @@ import {
   pollPage,
   setVisibility,
 } from './support/page-helpers'
-
-const MINUTE_MS = 60_000
-const HOUR_MS = 60 * MINUTE_MS
 
 const readPendingAlerts = () => window.upfoldDev.services.notifier.getPending()
 
@@ -86,17 +85,17 @@ test('a counted test of 0 is a valid result', async ({ page }) => {
 
 test('Today moves from done to rest day to ready while the app stays open', async ({ page }) => {
   await openScenario(page, 'done')
-  await advanceClock(page, 7 * HOUR_MS)
+  await advanceClock(page, 7 * millisecondsInHour)
   await expectText(page, 'Rest day')
   await expectText(page, /opens today at 5:5\d/)
   await expect(getButton(page, 'Start')).toHaveCount(0)
-  await advanceClock(page, 17 * HOUR_MS)
+  await advanceClock(page, 17 * millisecondsInHour)
   await expect(getButton(page, 'Start')).toBeEnabled()
 })
 
 test('a session left for over two hours is abandoned with its reps', async ({ page }) => {
   await openScenario(page, 'resume')
-  await advanceClock(page, 121 * MINUTE_MS)
+  await advanceClock(page, 121 * millisecondsInMinute)
   await expectText(page, '3 free workouts left')
   await openTab(page, 'History')
   await expect(getButton(page, /33 reps.*Abandoned/)).toBeVisible()
@@ -136,7 +135,7 @@ test('a rest keeps its deadline in the background and plays no late chime', asyn
   await setVisibility(page, 'visible')
   await expectRestSeconds(page, 30)
   await setVisibility(page, 'hidden')
-  await advanceClock(page, MINUTE_MS)
+  await advanceClock(page, millisecondsInMinute)
   await setVisibility(page, 'visible')
   await expectHeading(page, 'Set 4 of 5')
   expect(await getCues(page, 'sound')).not.toContain('restEnded')
@@ -167,7 +166,7 @@ test('notification permission is asked for on Rest, not at launch', async ({ pag
 test('a correction that outlasts the rest is still saved', async ({ page }) => {
   await openThirdRest(page)
   await pressButton(page, 'Set 3: 7 reps. Change')
-  await advanceClock(page, MINUTE_MS)
+  await advanceClock(page, millisecondsInMinute)
   await expectRepCount(page, 0)
   await enterReps(page, 10)
   await tapSets(page, [10, 14])
@@ -198,7 +197,7 @@ test('with a screen reader the app does not speak, and a rest is announced at 10
   await pressButton(page, 'Resume')
   await expect(page.getByTestId('rep-count')).toHaveAttribute('aria-live', 'polite')
   await tapSets(page, [3])
-  await page.clock.runFor(MINUTE_MS)
+  await page.clock.runFor(millisecondsInMinute)
   await expectHeading(page, 'Set 4 of 5')
   expect(await getCues(page, 'speech')).toEqual([])
   expect(await getCues(page, 'screenReader')).toEqual([

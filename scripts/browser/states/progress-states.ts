@@ -1,15 +1,15 @@
-import { pickImportFile } from '../import-driver'
 import {
-  chooseOption,
-  clickButton,
   defineState,
-  evaluateInPage,
-  showTab,
+  openTab,
+  pickImportFile,
+  pressButton,
+  selectOption,
+  setStorageFault,
   type ScreenState,
   type Step,
 } from './state-steps'
 
-const openProgress = showTab('Progress')
+const openProgress = openTab('Progress')
 
 const scrollToPeriod: Step = page =>
   page.getByRole('radiogroup', { name: 'Period' }).evaluate(group => group.scrollIntoView())
@@ -28,29 +28,24 @@ export const PROGRESS_STATES: Record<string, ScreenState> = {
   'progress-imported': defineState(
     'test-0',
     'count for the totals below',
-    showTab('History'),
-    clickButton('Import history'),
-    page => pickImportFile(page, 'strong-ios.csv'),
-    clickButton('Import 3 workouts'),
-    clickButton('Done'),
+    openTab('History'),
+    pressButton('Import history'),
+    pickImportFile('strong-ios.csv'),
+    pressButton('Import 3 workouts'),
+    pressButton('Done'),
     openProgress
   ),
-  'progress-week': defineState('week-3', 'Last week', openProgress, clickButton('Previous week'), scrollToPeriod),
+  'progress-week': defineState('week-3', 'Last week', openProgress, pressButton('Previous week'), scrollToPeriod),
   'progress-month': defineState(
     'beginner-week-12',
     'Badges',
     openProgress,
-    chooseOption('Month'),
-    clickButton('Previous month'),
+    selectOption('Month'),
+    pressButton('Previous month'),
     scrollToPeriod,
     pressLastBar
   ),
-  'progress-year': defineState('week-4', 'Badges', openProgress, chooseOption('Year'), scrollToPeriod),
-  'progress-all-time': defineState('week-4', 'Badges', openProgress, chooseOption('All time'), scrollToPeriod),
-  'progress-error': defineState(
-    'ready',
-    'couldn’t be loaded',
-    evaluateInPage(() => window.upfoldDev.services.sqlDriver.fault.setValue('failing')),
-    openProgress
-  ),
+  'progress-year': defineState('week-4', 'Badges', openProgress, selectOption('Year'), scrollToPeriod),
+  'progress-all-time': defineState('week-4', 'Badges', openProgress, selectOption('All time'), scrollToPeriod),
+  'progress-error': defineState('ready', 'couldn’t be loaded', setStorageFault('failing'), openProgress),
 }

@@ -1,19 +1,26 @@
 import type { ModelState } from '@/dev/fake-speech-recognizer'
 
-import { enableSimulatedInput } from '../app-driver'
-import { clickButton, defineState, switchMode, type ScreenState, type Step } from './state-steps'
+import {
+  defineState,
+  enableSimulatedInput,
+  pressButton,
+  setRecognizerModelState,
+  switchCountMode,
+  type ScreenState,
+  type Step,
+} from './state-steps'
 
 const defineConsentState = (modelState: ModelState, readyText: string, ...steps: Step[]): ScreenState =>
   defineState(
     'last-set',
     readyText,
     enableSimulatedInput,
-    page => page.evaluate(value => window.upfoldDev.simulatedRecognizer.modelState.setValue(value), modelState),
-    switchMode('Voice'),
+    setRecognizerModelState(modelState),
+    switchCountMode('Voice'),
     ...steps
   )
 
-const downloadModel = clickButton('Download speech pack')
+const downloadModel = pressButton('Download speech pack')
 
 export const SPEECH_CONSENT_STATES: Record<string, ScreenState> = {
   'speech-consent': defineConsentState('unsupported', 'Count by voice online?'),

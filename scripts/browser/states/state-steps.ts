@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 
-import { enterReps, openTab, passIntroCards, pressButton, selectOption, switchCountMode, tapReps } from '../app-driver'
+import * as app from '../app-driver'
+import * as device from '../device-driver'
 
 export type Step = (page: Page) => Promise<unknown>
 
@@ -13,22 +14,37 @@ export const defineState = (scenario: string, readyText: string, ...steps: Step[
   steps,
 })
 
+/** Turns a driver function into a factory of steps: `pressButton('Done')` is `page => app.pressButton(page, 'Done')`. */
 const bindStep =
   <Argument>(action: (page: Page, argument: Argument) => Promise<unknown>) =>
   (argument: Argument): Step =>
   page =>
     action(page, argument)
 
-export const clickButton = bindStep<string | RegExp>(pressButton)
-export const chooseOption = bindStep<string>(selectOption)
-export const showTab = bindStep(openTab)
-export const tapCounter = bindStep(tapReps)
-export const passCards = bindStep<number>(passIntroCards)
-export const switchMode = bindStep(switchCountMode)
-export const typeReps = bindStep(enterReps)
-export const evaluateInPage = bindStep<() => void>((page, pageFunction) => page.evaluate(pageFunction))
+export const enterReps = bindStep(app.enterReps)
+export const openTab = bindStep(app.openTab)
+export const passIntroCards = bindStep(app.passIntroCards)
+export const pickBackupFile = bindStep(app.pickBackupFile)
+export const pickImportFile = bindStep(app.pickImportFile)
+export const pressButton = bindStep(app.pressButton)
+export const pressDialogButton = bindStep(app.pressDialogButton)
+export const selectOption = bindStep(app.selectOption)
+export const switchCountMode = bindStep(app.switchCountMode)
+export const tapReps = bindStep(app.tapReps)
+export const tapSets = bindStep(app.tapSets)
+export const toggleSwitch = bindStep(app.toggleSwitch)
+
+export const advanceClock = bindStep(device.advanceClock)
+export const damageDatabase = bindStep(device.damageDatabase)
+export const emitTranscript = bindStep(device.emitTranscript)
+export const setBillingMode = bindStep(device.setBillingMode)
+export const setRecognizerModelState = bindStep(device.setRecognizerModelState)
+export const setStorageFault = bindStep(device.setStorageFault)
+export const enableSimulatedInput: Step = device.enableSimulatedInput
+export const waitForLatestCopy: Step = device.waitForLatestCopy
+
 export const waitForText = bindStep<string>((page, text) =>
   page.getByText(text).filter({ visible: true }).first().waitFor()
 )
 
-export const openSettings = showTab('Settings')
+export const openSettings = openTab('Settings')

@@ -1,39 +1,60 @@
-import { tapSets } from '../app-driver'
-import { clickButton, defineState, passCards, tapCounter, typeReps, type ScreenState, type Step } from './state-steps'
+import {
+  defineState,
+  enterReps,
+  openSettings,
+  passIntroCards,
+  pressButton,
+  selectOption,
+  tapReps,
+  tapSets,
+  type ScreenState,
+  type Step,
+} from './state-steps'
 
 /** Counts one rep in each set and then corrects it, which is faster than a tap for every rep. */
 const finishWorkout = (setReps: number[]): Step[] => [
-  page =>
-    tapSets(
-      page,
-      setReps.map(() => 1)
-    ),
-  ...setReps.flatMap((reps, index) => [clickButton(new RegExp(`^Set ${index + 1}, `)), typeReps(reps)]),
+  tapSets(setReps.map(() => 1)),
+  ...setReps.flatMap((reps, index) => [pressButton(new RegExp(`^Set ${index + 1}, `)), enterReps(reps)]),
 ]
 
 export const SUMMARY_STATES: Record<string, ScreenState> = {
-  summary: defineState('last-set', 'When will you train?', tapCounter(3), clickButton('Finish set')),
-  'summary-health': defineState('last-set', 'Turn on sync', clickButton('Finish set'), clickButton('No reminder')),
+  summary: defineState('last-set', 'When will you train?', tapReps(3), pressButton('Finish set')),
+  'summary-health': defineState('last-set', 'Turn on sync', pressButton('Finish set'), pressButton('No reminder')),
   'summary-milestone': defineState(
     'week-3',
     'Milestone reached',
-    clickButton('Start'),
+    pressButton('Start'),
     ...finishWorkout([19, 22, 16, 16, 75])
   ),
   'summary-extra-set': defineState(
     'test-4',
     'your old record',
-    clickButton('Extra set'),
-    clickButton('Start extra set'),
-    tapCounter(5),
-    clickButton('Finish set')
+    pressButton('Extra set'),
+    pressButton('Start extra set'),
+    tapReps(5),
+    pressButton('Finish set')
   ),
   'summary-first-offer': defineState(
     'fresh',
     'Build up to it',
-    passCards(3),
-    clickButton('Type my result'),
-    typeReps(4)
+    passIntroCards(3),
+    pressButton('Type my result'),
+    enterReps(4)
   ),
-  'summary-failed': defineState('last-set', 'Not passed', clickButton('Undo'), clickButton('Finish set')),
+  'summary-failed': defineState('last-set', 'Not passed', pressButton('Undo'), pressButton('Finish set')),
+  'summary-other-column': defineState(
+    'ready',
+    'Other sets fit',
+    openSettings,
+    pressButton('Retake test'),
+    pressButton('Type my result'),
+    enterReps(20)
+  ),
+  'summary-effort': defineState(
+    'fitted-last-set',
+    'How did that feel?',
+    pressButton('Finish set'),
+    pressButton('No reminder'),
+    selectOption('Too easy')
+  ),
 }

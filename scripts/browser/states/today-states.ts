@@ -1,22 +1,23 @@
-import { advanceClock } from '../app-driver'
-import { chooseOption, clickButton, defineState, type ScreenState } from './state-steps'
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants'
+
+import { advanceClock, defineState, pressButton, selectOption, type ScreenState } from './state-steps'
 
 export const TODAY_STATES: Record<string, ScreenState> = {
   'today-ready': defineState('week-3', 'Week 3 · Day 2'),
-  'today-camera': defineState('ready', 'two metres', clickButton(/^Counting mode/), chooseOption('Camera')),
+  'today-camera': defineState('ready', 'two metres', pressButton(/^Counting mode/), selectOption('Camera')),
   'today-resume': defineState('resume', 'set 3, rep 7'),
   'today-resting': defineState(
     'resume',
     'Under way',
-    clickButton('Resume'),
-    clickButton('Finish set'),
+    pressButton('Resume'),
+    pressButton('Finish set'),
     // The live activity follows the database, so it shows when the rest is stored.
     page => page.waitForFunction(() => window.upfoldDev.services.liveActivity.getActivity()?.rest),
     page => page.goto('/')
   ),
   'today-gain': defineState('beginner-week-12', 'since your first test'),
   'today-pro': defineState('beginner-with-pro', 'since your first test'),
-  'today-lost-streak': defineState('week-3', 'Your longest streak', page => advanceClock(page, 5 * 24 * 3_600_000)),
+  'today-lost-streak': defineState('week-3', 'Your longest streak', advanceClock(5 * millisecondsInDay)),
   'today-trial-used': defineState('trial-used', 'always free'),
   'today-done': defineState('done', 'next session tomorrow'),
   'today-rest-day': defineState('rest-day', 'Rest day'),
@@ -26,7 +27,10 @@ export const TODAY_STATES: Record<string, ScreenState> = {
   'today-ahead': defineState('test-120', 'ahead of the plan'),
   'today-last-day': defineState('last-day', 'More to build'),
   'today-absence': defineState('long-absence', 'Welcome back'),
-  'today-streak-deadline': defineState('week-3', 'Just enough time', page => advanceClock(page, 40 * 3_600_000)),
+  'today-streak-deadline': defineState('week-3', 'Just enough time', advanceClock(40 * millisecondsInHour)),
   'today-complete': defineState('plan-complete', 'Plan complete'),
-  'today-maintenance': defineState('plan-complete', 'Today’s sets', clickButton('Start maintenance')),
+  'today-maintenance': defineState('plan-complete', 'Today’s sets', pressButton('Start maintenance')),
+  'today-after-break': defineState('beginner-week-12', 'lighter after the break', advanceClock(12 * millisecondsInDay)),
+  'extra-set-dialog': defineState('rest-day', 'Start extra set', pressButton('Extra set')),
+  'extra-set-during-workout': defineState('resume', 'End it and start', pressButton('Extra set')),
 }

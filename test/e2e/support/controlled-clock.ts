@@ -2,7 +2,7 @@ import { pressButton } from '@/scripts/browser/app-driver'
 
 import { expectRepCount } from './page-helpers'
 
-/** Headless Chromium has no voice. This one ends each utterance on the controlled clock. */
+/** Headless Chromium has no speech engine. This one ends each utterance on the controlled clock. */
 const installSpeechEngine = () => {
   window.speechTags = new Set()
   speechSynthesis.speak = utterance => {
@@ -16,17 +16,21 @@ export const installControlledClock = async page => {
   await page.addInitScript(installSpeechEngine)
 }
 
-/** Presses `startLabel`, the last touch of the test. From then on the clock moves only when the test moves it. */
+/** `pauseAt` rejects a time that has passed, so the clock jumps `marginMs` ahead. */
+export const pauseClock = async (page, marginMs = 5000) =>
+  page.clock.pauseAt((await page.evaluate(() => Date.now())) + marginMs)
+
+/** Presses `startLabel`. From then on the clock moves only when the test moves it. */
 export const startSession = async (page, startLabel) => {
   await pressButton(page, startLabel)
   await expectRepCount(page, 0)
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000)
+  await pauseClock(page)
   await page.clock.runFor(500)
 }
 
 /** Jumps over each of `durationsMs`. Every timer that is due fires once after each jump. */
-export const waitStill = async (page, ...durationsMs) => {
+export const fastForwardClock = async (page, ...durationsMs) => {
   for (const durationMs of durationsMs) await page.clock.fastForward(durationMs)
 }
 
-export const waitThroughRest = page => waitStill(page, 50_000, 10_000, 100)
+export const fastForwardRest = page => fastForwardClock(page, 50_000, 10_000, 100)

@@ -1,16 +1,17 @@
 import { test as base, expect } from '@playwright/test'
 
-import { WEB_BUILD_DIRECTORY } from '@/scripts/browser/app-driver'
-import { startStaticServer } from '@/scripts/browser/static-server'
+import { serveWebBuild } from '@/scripts/browser/static-server'
 
 export { expect }
+
+export const FUZZ_SEED = Number(process.env.FUZZ_SEED ?? 1)
 
 /** Serves the web build, and fails any test whose page logs an error. */
 export const test = base.extend({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, use) => {
-      const server = await startStaticServer(WEB_BUILD_DIRECTORY)
+      const server = await serveWebBuild()
       await use(server)
       server.close()
     },

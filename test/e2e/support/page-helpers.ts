@@ -17,6 +17,8 @@ export const expectImage = (page, name) => expect(page.getByRole('img', { name }
 
 export const expectRepCount = (page, repCount) => expect(page.getByTestId('rep-count')).toHaveText(String(repCount))
 
+export const waitForQueries = page => expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0)
+
 /** Polls `readValue` in the page. */
 export const pollPage = (page, readValue) => expect.poll(() => page.evaluate(readValue))
 
@@ -41,16 +43,15 @@ export const returnToForeground = async page => {
   await setVisibility(page, 'visible')
 }
 
-export const setBillingMode = (page, mode) =>
-  page.evaluate(value => window.upfoldDev.services.billing.setMode(value), mode)
-
-export const setStorageFault = (page, fault) =>
-  page.evaluate(value => window.upfoldDev.services.sqlDriver.fault.setValue(value), fault)
-
-export const setServiceFault = (page, serviceName, mode) =>
-  page.evaluate(([name, value]) => window.upfoldDev.services[name].setFaultMode(value), [serviceName, mode])
-
-export const toggleSwitch = (page, name) => page.getByRole('switch', { name }).click()
+/** For each hands-free mode, makes its stand-in produce `reps` reps. Voice counts from 1. */
+export const REP_SIMULATORS = {
+  Voice: (page, reps) =>
+    page.evaluate(count => {
+      for (let rep = 1; rep <= count; rep += 1) window.upfoldDev.simulatedRecognizer.emitTranscript(String(rep))
+    }, reps),
+  Camera: (page, reps) => page.evaluate(count => window.upfoldDev.simulatedCamera.performSitUps(count), reps),
+  Chest: (page, reps) => page.evaluate(count => window.upfoldDev.services.accelerometer.performSitUps(count), reps),
+}
 
 export const swipeLeft = async (page, locator) => {
   await expect(locator).toBeEnabled()
