@@ -88,7 +88,7 @@ describe('restore', () => {
     await expectRejectionWithoutWrites(app, 'proRequired', () => app.startSession())
   })
 
-  it('names the cause of a bad file and changes nothing', async () => {
+  it('rejects an invalid file with its error code, and changes nothing', async () => {
     const app = await openPlacedApp()
     for (const [expectedCode, badText] of [
       ['backupEmpty', ''],
@@ -147,7 +147,7 @@ it('shares no file that the reader would reject for its size', async () => {
   expect(app.fileExchange.sharedFiles).toEqual([])
 })
 
-it('names a failure of the share sheet', async () => {
+it('rejects with shareFailed when shareFile fails', async () => {
   const app = await openPlacedApp()
   vi.spyOn(app.fileExchange, 'shareFile').mockRejectedValue(new Error('shareFile failed'))
   await expectRejectionWithoutWrites(app, 'shareFailed', app.exportBackup)

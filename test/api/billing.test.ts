@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest'
 
 import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { suspendNextCall } from '@/test/support/suspend-call'
-import { getErrorCode, openPlacedApp, passDays, type TestApp } from '@/test/support/test-app'
+import { getRejectionCode, openPlacedApp, passDays, type TestApp } from '@/test/support/test-app'
 
 let app: TestApp
 
@@ -78,7 +78,7 @@ it('keeps Pro on day 6 with billing unreachable, and asks to confirm it on day 8
 
 it('times out on a billing call that never settles', async () => {
   suspendNextCall(app.billing, 'getProducts')
-  const errorCode = getErrorCode(listProducts())
+  const errorCode = getRejectionCode(listProducts())
   await vi.advanceTimersByTimeAsync(60_000)
   expect(await errorCode).toBe('billingUnreachable')
 })
@@ -89,7 +89,7 @@ it.each([
 ] as const)('times out on $method, and still saves its late response', async ({ method, sendRequest, timeoutMs }) => {
   app.billing.grantProduct('lifetime')
   const { suspended, resumeCall } = suspendNextCall(app.billing, method)
-  const errorCode = getErrorCode(sendRequest())
+  const errorCode = getRejectionCode(sendRequest())
   await suspended
   await vi.advanceTimersByTimeAsync(timeoutMs)
   expect(await errorCode).toBe('billingUnreachable')
@@ -99,7 +99,7 @@ it.each([
   expect(await getProStatus()).toBe('active')
 })
 
-it('restores a purchase at once, and says when there is none', async () => {
+it('restores a purchase at once, and returns isRestored false when there is none', async () => {
   expect(await restorePurchases()).toEqual({ isRestored: false })
   app.billing.grantProduct('yearly')
   expect(await restorePurchases()).toEqual({ isRestored: true })

@@ -7,11 +7,12 @@ import {
   cloneApp,
   getRootPageNumber,
   PAGE_SIZE,
-  readContent,
+  readBackupContent,
   zeroPage,
   zeroRootPage,
 } from '@/test/support/damaged-files'
-import { getErrorCode, openPlacedApp, passDays, type TestApp } from '@/test/support/test-app'
+import { createRange } from '@/test/support/ranges'
+import { getRejectionCode, openPlacedApp, passDays, type TestApp } from '@/test/support/test-app'
 
 const restoreFirstSource = async (app: TestApp) => {
   const { databaseName } = getElementAt(await app.client.recovery.listSources.query(), 0)
@@ -26,15 +27,15 @@ const expectIntactFile = (app: TestApp) =>
 describe('a file of about 60 pages', async () => {
   const original = await openDailyHistoryApp(130)
   await original.waitUntilIdle()
-  const [expectedContent, backupText] = [await readContent(original), await original.exportBackup()]
+  const [expectedContent, backupText] = [await readBackupContent(original), await original.exportBackup()]
   const pageCount = original.sqlDriver.connection.serialize().length / PAGE_SIZE
-  const pageNumbers = Array.from({ length: pageCount }, (_, index) => index + 1)
+  const pageNumbers = createRange(1, pageCount)
 
   it('has that size', () => expect(pageCount).toBeGreaterThanOrEqual(55))
 
-  it.each(pageNumbers)('gets its history and Pro back from the copy, with page %i zeroed', async pageNumber => {
+  it.each(pageNumbers)('restores its history and Pro from the copy, with page %i zeroed', async pageNumber => {
     const app = await cloneApp(original, zeroPage(pageNumber))
-    await getErrorCode(app.enterForeground())
+    await getRejectionCode(app.enterForeground())
     await app.waitUntilIdle()
     // Only a free page holds nothing that can be damaged.
     if (app.isDamageReported()) {
@@ -43,7 +44,7 @@ describe('a file of about 60 pages', async () => {
       expect(await restoreFirstSource(app)).toBe('latestCopy')
       expect(app.sqlDriver.setAsideFiles).toEqual([damagedFile])
     }
-    expect(await readContent(app)).toEqual(expectedContent)
+    expect(await readBackupContent(app)).toEqual(expectedContent)
     await app.performWorkout()
     expectIntactFile(app)
   })
@@ -52,7 +53,7 @@ describe('a file of about 60 pages', async () => {
     const restoredApp = await cloneApp(original, zeroPage(pageNumber))
     restoredApp.sqlDriver.copyFiles.clear()
     await restoredApp.restoreBackup(backupText)
-    expect(await readContent(restoredApp)).toEqual(expectedContent)
+    expect(await readBackupContent(restoredApp)).toEqual(expectedContent)
     expectIntactFile(restoredApp)
 
     const erasedApp = await cloneApp(original, zeroPage(pageNumber))
@@ -62,26 +63,26 @@ describe('a file of about 60 pages', async () => {
   })
 })
 
-describe('damage that the launch does not meet', async () => {
+describe('damage that the launch does not read', async () => {
   const original = await openPlacedApp()
   const earlierBytes = original.sqlDriver.connection.serialize()
   await passDays(original, 2)
   await original.waitUntilIdle()
-  const expectedContent = await readContent(original)
+  const expectedContent = await readBackupContent(original)
 
   it.each<[string, string, (app: TestApp) => Promise<unknown>]>([
     ['one screen', 'badge_awards', app => app.getAchievements()],
     ['one write', 'sqlite_autoindex_badge_awards_1', app => app.performWorkout()],
-  ])('is reported as soon as %s meets it', async (_, name, useApp) => {
+  ])('is reported as soon as %s reads it', async (_, name, useApp) => {
     const app = await cloneApp(original, zeroRootPage(name))
     await app.getOverview()
     expect(app.isDamageReported()).toBe(false)
-    expect([await getErrorCode(useApp(app)), app.isDamageReported()]).toEqual(['databaseCorrupt', true])
+    expect([await getRejectionCode(useApp(app)), app.isDamageReported()]).toEqual(['databaseCorrupt', true])
   })
 
-  it('costs no rep of the workout that met it, when only an index is lost', async () => {
+  it('keeps every rep of the workout that detected it, when only an index is damaged', async () => {
     const app = await cloneApp(original, zeroRootPage('sqlite_autoindex_badge_awards_1'))
-    await getErrorCode(app.performWorkout([20, 21, 22, 23, 24]))
+    await getRejectionCode(app.performWorkout([20, 21, 22, 23, 24]))
     expect(await restoreFirstSource(app)).toBe('live')
     const { activeSession } = await app.getOverview()
     expect(activeSession?.sets.map(({ actualReps }) => actualReps)).toEqual([20, 21, 22, 23, 24])
@@ -107,6 +108,6 @@ describe('damage that the launch does not meet', async () => {
     await app.waitUntilIdle()
     expect(app.isDamageReported()).toBe(true)
     expect(await restoreFirstSource(app)).toBe('latestCopy')
-    expect(await readContent(app)).toEqual(expectedContent)
+    expect(await readBackupContent(app)).toEqual(expectedContent)
   })
 })

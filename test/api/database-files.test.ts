@@ -5,12 +5,12 @@ import Sqlite from 'better-sqlite3'
 import { expect, it, onTestFinished } from 'vitest'
 
 import { openApi } from '@/mobile/api/open-api'
-import { readFixture } from '@/test/support/fixtures'
-import { getErrorCode, openTestApp, type TestApp } from '@/test/support/test-app'
+import { readFixture, readFixtureText } from '@/test/support/fixtures'
+import { getRejectionCode, openTestApp, type TestApp } from '@/test/support/test-app'
 import { createTestServices } from '@/test/support/test-services'
 
 const databaseBytes = readFixture('database-v1.sqlite')
-const backupText = readFixture('backup-v1.json').toString()
+const backupText = readFixtureText('backup-v1.json')
 const { version, plan, ...backupContent } = JSON.parse(backupText, (key, value) =>
   key === 'scalePercent' || key === 'positionId' ? undefined : value
 )
@@ -45,7 +45,7 @@ it('opens a version 1 database with every record', async () => {
 })
 
 it('opens a version 2 database and restores a version 2 backup with every record', async () => {
-  const text = readFixture('backup-v2.json').toString()
+  const text = readFixtureText('backup-v2.json')
   const { version, ...expectedContent } = JSON.parse(text)
   const openedApp = await openTestApp({ databaseSource: readFixture('database-v2.sqlite') })
   const restoredApp = await openTestApp()
@@ -77,14 +77,17 @@ it.each([
   ['a damaged header', 'databaseCorrupt', Buffer.from(databaseBytes).fill(0xff, 0, 16)],
   ['damaged pages', 'databaseCorrupt', Buffer.from(databaseBytes).fill(0xff, 1024)],
   ['a truncated database', 'databaseCorrupt', databaseBytes.subarray(0, 5000)],
-])('answers %s with %s and leaves every byte', async (_, expectedCode, bytes) => {
+])('rejects %s with %s and changes no byte', async (_, expectedCode, bytes) => {
   const directory = mkdtempSync(join(tmpdir(), 'upfold-'))
   const filePath = join(directory, 'upfold.db')
   writeFileSync(filePath, bytes)
   const services = createTestServices({ databaseSource: filePath })
   onTestFinished(() => rmSync(directory, { recursive: true }))
   const launchApp = () => openApi(services).client.lifecycle.applyDeadlines.mutate()
-  expect([await getErrorCode(launchApp()), await getErrorCode(launchApp())]).toEqual([expectedCode, expectedCode])
+  expect([await getRejectionCode(launchApp()), await getRejectionCode(launchApp())]).toEqual([
+    expectedCode,
+    expectedCode,
+  ])
   services.sqlDriver.connection.close()
   expect(readFileSync(filePath).equals(bytes)).toBe(true)
   expect(readdirSync(directory)).toEqual(['upfold.db'])

@@ -1,9 +1,9 @@
 import { describe, expect, it, vi } from 'vitest'
 
 import { expectRejectionWithoutWrites } from '@/test/support/assertions'
-import { cloneApp, readContent, zeroPage, zeroRootPage } from '@/test/support/damaged-files'
-import { readFixture } from '@/test/support/fixtures'
-import { getErrorCode, openPlacedApp, openTestApp, passDays, type TestApp } from '@/test/support/test-app'
+import { cloneApp, readBackupContent, zeroPage, zeroRootPage } from '@/test/support/damaged-files'
+import { readFixture, readFixtureText } from '@/test/support/fixtures'
+import { getRejectionCode, openPlacedApp, openTestApp, passDays, type TestApp } from '@/test/support/test-app'
 
 /** A test and `dayCount` workouts, all of them in the latest copy. */
 const openCopiedApp = async (dayCount: number) => {
@@ -78,9 +78,9 @@ describe('the latest copy', () => {
     expect([await listSources(app), app.isDamageReported()]).toEqual([[['latestCopy', 1]], false])
   })
 
-  it('is offered when the live file has vanished', async () => {
+  it('is offered when the live file is missing', async () => {
     const app = await cloneApp(await openCopiedApp(1), () => undefined)
-    expect(await getErrorCode(app.enterForeground())).toBe('databaseCorrupt')
+    expect(await getRejectionCode(app.enterForeground())).toBe('databaseCorrupt')
     await app.waitUntilIdle()
     expect(await listSources(app)).toEqual([['latestCopy', 2]])
   })
@@ -89,27 +89,27 @@ describe('the latest copy', () => {
 describe('the earlier copy', () => {
   it('undoes a restore, up to the last rep before it, and that can be undone too', async () => {
     const app = await openCopiedApp(0)
-    const [text, restoredContent] = [await app.exportBackup(), await readContent(app)]
+    const [text, restoredContent] = [await app.exportBackup(), await readBackupContent(app)]
     await app.enterTest(30)
-    const replacedContent = await readContent(app)
+    const replacedContent = await readBackupContent(app)
     expect(await app.client.backup.getEarlierCopyTime.query()).toBeNull()
     await expectRejectionWithoutWrites(app, 'copyUnreadable', () => restoreEarlierCopy(app))
     await app.restoreBackup(text)
     for (const expectedContent of [replacedContent, restoredContent]) {
       expect(await app.client.backup.getEarlierCopyTime.query()).toBe(app.clock.getTime())
       await restoreEarlierCopy(app)
-      expect(await readContent(app)).toEqual(expectedContent)
+      expect(await readBackupContent(app)).toEqual(expectedContent)
     }
   })
 
   it('is made before a migration, and opens although its schema is older', async () => {
     const app = await openTestApp({ databaseSource: readFixture('database-v1.sqlite') })
-    app.clock.setTime(JSON.parse(readFixture('backup-v1.json').toString()).exportedAt)
-    const expectedContent = await readContent(app)
+    app.clock.setTime(JSON.parse(readFixtureText('backup-v1.json')).exportedAt)
+    const expectedContent = await readBackupContent(app)
     for (const { id } of await app.listHistory()) await app.deleteSession(id)
     await app.waitUntilIdle()
     await restoreEarlierCopy(app)
-    const { sessions, ...otherContent } = await readContent(app)
+    const { sessions, ...otherContent } = await readBackupContent(app)
     expect(expectedContent).toMatchObject({
       ...otherContent,
       sessions: sessions.map(({ health, ...fields }) => fields),
@@ -210,7 +210,7 @@ describe('a kill before any write', async () => {
           .then(() => resolve(false), reject)
       })
       const relaunchedApp = await cloneApp(app)
-      await getErrorCode(relaunchedApp.enterForeground())
+      await getRejectionCode(relaunchedApp.enterForeground())
       await relaunchedApp.waitUntilIdle()
       const sessionCounts = [...new Set((await listSources(relaunchedApp)).map(([, count]) => count))].sort()
       expect(expectedOutcomes.slice(isKilled ? 0 : -1), `write ${killIndex}`).toContainEqual(sessionCounts)

@@ -3,9 +3,6 @@ import { expect, it } from 'vitest'
 import { openScenarioApp } from '@/test/support/plan-actions'
 import { openPlacedApp, passDays, type TestApp } from '@/test/support/test-app'
 
-const performExtraSet = async (app: TestApp, reps: number) =>
-  app.performSets(await app.startSession('extraSet'), [reps])
-
 it.each<[string, (app: TestApp) => Promise<unknown>]>([
   ['ready', app => passDays(app, 2)],
   ['done', app => app.performWorkout()],
@@ -17,7 +14,7 @@ it.each<[string, (app: TestApp) => Promise<unknown>]>([
   await prepareApp(app)
   const { plan, sets, offer, cooldown, streakWeeks, weekSessionCount, weekReps, access } = await app.getOverview()
   const { phase, column, week, day } = plan
-  await performExtraSet(app, 20)
+  await app.performExtraSet(20)
   expect(await app.getOverview()).toMatchObject({
     availability,
     plan: { phase, column, week, day },
@@ -42,6 +39,6 @@ it('counts for the best set, badges, health and the goal, and brings no offer', 
   expect(await app.listEarnedBadges()).toContain('bestSet100')
   expect(app.healthStore.getSamples()).toMatchObject([{ sessionId, totalReps: 100 }])
 
-  await performExtraSet(app, 200)
+  await app.performExtraSet(200)
   expect((await app.getOverview()).plan.phase).toBe('complete')
 })

@@ -7,7 +7,7 @@ import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { createDailyBackupText, openDailyHistoryApp } from '@/test/support/daily-history-app'
 import { isMutation, PROCEDURE_CASES, ROUTER_PROCEDURES } from '@/test/support/procedure-cases'
 import type { TestSqlDriver } from '@/test/support/sqlite-driver'
-import { getErrorCode, openPlacedApp, openTestApp, type TestApp } from '@/test/support/test-app'
+import { getRejectionCode, openPlacedApp, openTestApp, type TestApp } from '@/test/support/test-app'
 import { createTestServices } from '@/test/support/test-services'
 
 const IO_ERROR = { message: 'disk I/O error', code: 'storageFailed' }
@@ -82,7 +82,7 @@ describe('a failure at every statement of a mutation and its effects', () => {
       }
       const runRequest = async (app: TestApp) => {
         uuidCount = 0
-        const errorCode = await getErrorCode(sendRequest(app))
+        const errorCode = await getRejectionCode(sendRequest(app))
         await app.waitForEffects()
         return errorCode
       }
@@ -121,7 +121,7 @@ it.each(ROTATION_OFFSETS)('opens after a fault at any statement of the first lau
     const fault = selectFault(FAULTS, offset + failureIndex)
     const services = createTestServices()
     const removeFault = injectFault(services.sqlDriver, fault, failureIndex)
-    const errorCode = await getErrorCode(openApi(services).client.settings.getSettings.query())
+    const errorCode = await getRejectionCode(openApi(services).client.settings.getSettings.query())
     isReached = removeFault()
     expect(errorCode, `${fault.name} at statement ${failureIndex}`).toBe(isReached ? fault.code : null)
     services.sqlDriver.killProcess()
@@ -148,7 +148,7 @@ describe('a database at its max_page_count', () => {
     const app = await openPlacedApp(10)
     setPageLimit(app.sqlDriver.connection, 1)
     let sessionCount = 1
-    while ((await getErrorCode(app.enterTest(10))) === null) sessionCount += 1
+    while ((await getRejectionCode(app.enterTest(10))) === null) sessionCount += 1
     await expectRejectionWithoutWrites(app, 'storageFull', () => app.enterTest(10))
     expect((await app.getAchievements()).metrics.totalReps).toBe(sessionCount * 10)
     setPageLimit(app.sqlDriver.connection, 100_000)

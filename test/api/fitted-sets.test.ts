@@ -2,6 +2,7 @@ import { expect, it } from 'vitest'
 
 import { sumValues } from '@/mobile/domain/arrays'
 import type { Effort } from '@/mobile/domain/plan/fitted-sets'
+import { getSetTargets } from '@/mobile/domain/session/session'
 import { expectRejectionWithoutWrites } from '@/test/support/assertions'
 import { getPlan, openScenarioApp } from '@/test/support/plan-actions'
 import { openPlacedApp, type TestApp } from '@/test/support/test-app'
@@ -40,7 +41,7 @@ it('shows the same sets in Today, Plan, the workout and History, also after a br
     (await app.client.plan.getPlan.query()).days.findLast(planDay => planDay.status === status)
   expect(await findLastDay('current')).toMatchObject({ sets })
   const { session } = await app.getReport(await app.performWorkout())
-  expect(session.sets.map(({ targetReps }) => targetReps)).toEqual(sets)
+  expect(getSetTargets(session)).toEqual(sets)
   expect(await findLastDay('passed')).toMatchObject({ sets })
 })
 
@@ -66,12 +67,12 @@ it('rejects an effort for a session with the table’s sets', async () => {
   )
 })
 
-it('sees no break before an extra set that a wrong clock dated ten years ahead', async () => {
+it('applies no break before an extra set that a wrong clock dated ten years ahead', async () => {
   const app = await openPlacedApp(60)
   await setFittedSets(app, true)
   const { sets } = await app.getOverview()
   app.clock.advanceTime({ years: 10 })
-  await app.performSets(await app.startSession('extraSet'), [10])
+  await app.performExtraSet(10)
   app.clock.advanceTime({ years: -10 })
   expect((await app.getOverview()).sets).toEqual(sets)
 })

@@ -52,7 +52,7 @@ it('gives each calendar day its reps and marks, and lists the sessions of one da
   const testDate = toLocalDate(app.clock.getTime())
   app.clock.advanceTime({ hours: 24 })
   const localDate = toLocalDate(app.clock.getTime())
-  await app.performSets(await app.startSession('extraSet'), [30])
+  await app.performExtraSet(30)
   await savePastWorkout(app, localDate, [50])
   await savePastWorkout(app, '2026-12-31', [5])
   expect(await app.client.history.listCalendarDays.query({ monthKey: '2027-01' })).toEqual([

@@ -99,6 +99,16 @@ it('pages through sessions with equal start times, newest first, with no empty l
   )
 })
 
+it('compares a workout with the previous workout that remains, never with a test', async () => {
+  const app = await openPlacedApp()
+  const sessionIds: string[] = []
+  for (const lastSetReps of [5, 9, 8]) sessionIds.push(await app.performWorkout([12, 14, 10, 10, lastSetReps]))
+  const listChanges = () => Promise.all(sessionIds.map(async id => (await app.getReport(id)).repChange))
+  expect(await listChanges()).toEqual([null, 4, -1])
+  for (const sessionId of sessionIds.splice(1, 1)) await app.deleteSession(sessionId)
+  expect(await listChanges()).toEqual([null, 3])
+})
+
 describe('deleting a session', () => {
   it('updates the chart, streak and level, and keeps badges, the free count and a later position', async () => {
     const app = await openPlacedApp()

@@ -5,7 +5,7 @@ import { applyMigrations } from '@/mobile/db/migrations'
 import { createExecutor } from '@/mobile/db/sql-executor'
 import { readFixture } from '@/test/support/fixtures'
 import { createSqliteDriver } from '@/test/support/sqlite-driver'
-import { getErrorCode } from '@/test/support/test-app'
+import { getRejectionCode } from '@/test/support/test-app'
 
 const appendMigration = (statements: string[]) => {
   const { journal, migrations } = bundledMigrations
@@ -42,6 +42,6 @@ it('rolls back a migration that leaves sets without their session', async () => 
   const { executeSql } = await openFixture()
   const expectedRows = await executeSql('select * from sessions')
   const migrations = appendMigration(['delete from sessions'])
-  expect(await getErrorCode(applyMigrations(executeSql, { migrations }))).toBe('unexpected')
+  expect(await getRejectionCode(applyMigrations(executeSql, { migrations }))).toBe('unexpected')
   expect(await executeSql('select * from sessions')).toEqual(expectedRows)
 })

@@ -4,10 +4,10 @@ import { expect, it } from 'vitest'
 import { getElementAt } from '@/mobile/domain/arrays'
 import type { Backup } from '@/mobile/domain/backup/backup-format'
 import { derivePlan } from '@/mobile/domain/plan/derive-plan'
-import { actionsArbitrary, runActions, testRepsArbitrary } from '@/test/domain/recommendation/trainee-actions'
-import { createTrainee } from '@/test/domain/recommendation/trainee-fixture'
 import { getPlan } from '@/test/support/plan-actions'
 import { openTestApp, type TestApp } from '@/test/support/test-app'
+import { actionsArbitrary, runActions, testRepsArbitrary } from '@/test/support/trainee-actions'
+import { createTrainee } from '@/test/support/trainee-fixture'
 
 const RUN_OPTIONS = { seed: Number(process.env.FUZZ_SEED ?? 12), numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 20) }
 const TEST_OPTIONS = { timeout: Math.max(60_000, RUN_OPTIONS.numRuns * 1000) }

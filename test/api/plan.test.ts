@@ -1,9 +1,8 @@
 import { expect, it, vi } from 'vitest'
 
 import { expectRejectionWithoutWrites } from '@/test/support/assertions'
-import { FAILING_REPS, openPlacedApp, passDays, type TestApp } from '@/test/support/test-app'
-
-const getOfferKey = async (app: TestApp) => String((await app.getOverview()).offer?.key)
+import { answerOffer, getOfferKey, getPlan } from '@/test/support/plan-actions'
+import { FAILING_REPS, openPlacedApp, passDays } from '@/test/support/test-app'
 
 it.each([
   { testReps: 10, column: 1 },
@@ -14,7 +13,7 @@ it.each([
   await app.buyPro()
   for (let week = 1; week <= 8; week += 1) {
     for (const day of [1, 2, 3]) {
-      expect((await app.getOverview()).plan).toMatchObject({ column, week, day, phase: 'training' })
+      expect(await getPlan(app)).toMatchObject({ column, week, day, phase: 'training' })
       expect(await app.listEarnedBadges()).not.toContain('goal200')
       await app.performWorkout()
       app.clock.advanceTime({ days: day === 3 ? 3 : 2 })
@@ -26,7 +25,7 @@ it.each([
   expect((await app.client.plan.getPlan.query()).days.filter(({ status }) => status === 'passed')).toHaveLength(24)
   await expectRejectionWithoutWrites(app, 'planComplete', () => app.startSession())
 
-  await app.client.plan.answerOffer.mutate({ offerKey: await getOfferKey(app), choiceType: 'maintain' })
+  await answerOffer(app, 'maintain')
   await passDays(app, 3)
   expect(await app.getOverview()).toMatchObject({ plan: { phase: 'maintenance' }, streakWeeks: 9 })
 })
@@ -39,21 +38,21 @@ it('suggests a retest after two failures, and does not count an abandoned sessio
   await app.performWorkout(FAILING_REPS)
   expect((await app.getOverview()).offer?.choices).toContainEqual({ type: 'test', kind: 'retest' })
   await app.performWorkout()
-  expect((await app.getOverview()).plan.failureCount).toBe(0)
+  expect((await getPlan(app)).failureCount).toBe(0)
 })
 
 it('changes the plan only when an offer is accepted, and once on a double press', async () => {
   const app = await openPlacedApp(10)
   await app.enterTest(120)
-  expect((await app.getOverview()).plan).toMatchObject({ column: 1, week: 1 })
+  expect(await getPlan(app)).toMatchObject({ column: 1, week: 1 })
   const offerKey = await getOfferKey(app)
-  const { mutate: answerOffer } = app.client.plan.answerOffer
-  await expectRejectionWithoutWrites(app, 'offerExpired', () => answerOffer({ offerKey: 'stale', choiceType: 'move' }))
-  await expectRejectionWithoutWrites(app, 'invalidInput', () => answerOffer({ offerKey, choiceType: 'maintain' }))
-  await Promise.all([1, 2].map(() => answerOffer({ offerKey, choiceType: 'move' })))
-  expect((await app.getOverview()).plan).toMatchObject({ column: 3, week: 1, day: 1 })
+  const { mutate: sendAnswer } = app.client.plan.answerOffer
+  await expectRejectionWithoutWrites(app, 'offerExpired', () => sendAnswer({ offerKey: 'stale', choiceType: 'move' }))
+  await expectRejectionWithoutWrites(app, 'invalidInput', () => sendAnswer({ offerKey, choiceType: 'maintain' }))
+  await Promise.all([1, 2].map(() => sendAnswer({ offerKey, choiceType: 'move' })))
+  expect(await getPlan(app)).toMatchObject({ column: 3, week: 1, day: 1 })
   await app.startSession()
-  await expectRejectionWithoutWrites(app, 'sessionInProgress', () => answerOffer({ offerKey, choiceType: 'keep' }))
+  await expectRejectionWithoutWrites(app, 'sessionInProgress', () => sendAnswer({ offerKey, choiceType: 'keep' }))
 })
 
 it('moves at most one column however often the end-of-week test is retaken', async () => {
@@ -62,9 +61,8 @@ it('moves at most one column however often the end-of-week test is retaken', asy
   for (const reps of [45, 46]) {
     await app.enterTest(reps, 'weekEndTest')
     const { offer } = await app.getOverview()
-    if (offer?.reason.type === 'columnChange')
-      await app.client.plan.answerOffer.mutate({ offerKey: offer.key, choiceType: 'move' })
-    expect((await app.getOverview()).plan.column).toBe(2)
+    if (offer?.reason.type === 'columnChange') await answerOffer(app, 'move')
+    expect((await getPlan(app)).column).toBe(2)
   }
 })
 
@@ -72,7 +70,7 @@ it('lets the end-of-week test be skipped', async () => {
   const app = await openPlacedApp()
   await passDays(app, 3)
   expect((await app.getOverview()).offer?.reason).toMatchObject({ type: 'weekEnded', week: 1 })
-  await app.client.plan.answerOffer.mutate({ offerKey: await getOfferKey(app), choiceType: 'keep' })
+  await answerOffer(app, 'keep')
   expect(await app.getOverview()).toMatchObject({ offer: null, plan: { column: 2, week: 2, day: 1 } })
 })
 
@@ -98,7 +96,7 @@ it('has a cooldown of 24 elapsed hours across daylight saving', async () => {
   expect((await app.getOverview()).cooldown?.endsAt).toBe(Date.parse('2027-03-14T19:00-04:00'))
 })
 
-it('unlocks 24 h after the clock was set back a year', async () => {
+it('ends the cooldown 24 h after the clock was set back a year', async () => {
   const app = await openPlacedApp()
   await app.performWorkout()
   app.clock.advanceTime({ years: -1 })

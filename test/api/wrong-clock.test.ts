@@ -1,8 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants'
 import { describe, expect, it } from 'vitest'
 
 import { openPlacedApp, passDays } from '@/test/support/test-app'
 
-const DAY_MS = 86_400_000
+const YEAR_HOURS = 365 * 24
 
 /** A Lifetime buyer, offline, who has used the free workouts and has just passed a day. */
 const openAppInCooldown = async () => {
@@ -19,7 +20,7 @@ const relaunchWithOffset = async (app, offsetHours) => {
   await app.relaunchApp()
 }
 
-describe.each([1, 30, 8760])('after one launch with the clock %i h behind', offsetHours => {
+describe.each([1, 30, YEAR_HOURS])('after one launch with the clock %i h behind', offsetHours => {
   it('the cooldown and the entitlement are unchanged', async () => {
     const app = await openAppInCooldown()
     const expectedOverview = await app.getOverview()
@@ -46,15 +47,15 @@ describe.each([1, 30, 8760])('after one launch with the clock %i h behind', offs
 it('keeps the cooldown and the entitlement after one launch with the clock a year ahead', async () => {
   const app = await openAppInCooldown()
   const expectedOverview = await app.getOverview()
-  await relaunchWithOffset(app, 8760)
-  await relaunchWithOffset(app, -8760)
+  await relaunchWithOffset(app, YEAR_HOURS)
+  await relaunchWithOffset(app, -YEAR_HOURS)
   expect(await app.getOverview()).toEqual(expectedOverview)
 })
 
 it('limits the cooldown to 24 h and the entitlement cache to 7 days while the clock stays a year behind', async () => {
   const app = await openAppInCooldown()
-  await relaunchWithOffset(app, -8760)
-  const expectedEndTime = app.clock.getTime() + DAY_MS
+  await relaunchWithOffset(app, -YEAR_HOURS)
+  const expectedEndTime = app.clock.getTime() + millisecondsInDay
   await relaunchWithOffset(app, 23)
   expect((await app.getOverview()).cooldown?.endsAt).toBe(expectedEndTime)
   await relaunchWithOffset(app, 1)
@@ -67,17 +68,17 @@ it('limits the cooldown to 24 h and the entitlement cache to 7 days while the cl
 it('keeps Pro offline after an entitlement check with the clock a year behind', async () => {
   const app = await openPlacedApp()
   await app.buyPro()
-  await relaunchWithOffset(app, -8760)
+  await relaunchWithOffset(app, -YEAR_HOURS)
   await app.client.billing.refreshEntitlement.mutate()
-  await relaunchWithOffset(app, 8760)
+  await relaunchWithOffset(app, YEAR_HOURS)
   expect((await app.getOverview()).access.proStatus).toBe('active')
 })
 
 it('caches the entitlement for 7 days from each check after one with the clock a year ahead', async () => {
   const app = await openPlacedApp()
-  await relaunchWithOffset(app, 8760)
+  await relaunchWithOffset(app, YEAR_HOURS)
   await app.buyPro()
-  await relaunchWithOffset(app, -8760)
+  await relaunchWithOffset(app, -YEAR_HOURS)
   await relaunchWithOffset(app, 6 * 24)
   await app.client.billing.refreshEntitlement.mutate()
   await relaunchWithOffset(app, 6 * 24)

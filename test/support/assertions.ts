@@ -2,7 +2,7 @@ import { expect } from 'vitest'
 
 import type { ErrorCode } from '@/mobile/domain/app-error'
 
-import { getErrorCode, type TestApp } from './test-app'
+import { getRejectionCode, type TestApp } from './test-app'
 
 /** Asserts that `sendRequest` rejects with `expectedCode` and writes nothing. */
 export const expectRejectionWithoutWrites = async (
@@ -11,6 +11,6 @@ export const expectRejectionWithoutWrites = async (
   sendRequest: () => Promise<unknown>
 ) => {
   const tablesBefore = await app.dumpTables()
-  expect(await getErrorCode(sendRequest())).toBe(expectedCode)
+  expect(await getRejectionCode(sendRequest())).toBe(expectedCode)
   expect(await app.dumpTables()).toEqual(tablesBefore)
 }

@@ -24,7 +24,7 @@ export const cloneApp = async (app: TestApp, editFile: (bytes: Buffer) => Buffer
 }
 
 /** Everything that a backup holds, apart from its time. */
-export const readContent = async (app: TestApp) => {
+export const readBackupContent = async (app: TestApp) => {
   const { exportedAt, ...content } = JSON.parse(await app.exportBackup()) as Backup
   return content
 }

@@ -17,8 +17,10 @@ export const openScenarioApp = async (name: string) => {
   return app
 }
 
+export const getOfferKey = async (app: TestApp) => String((await app.getOverview()).offer?.key)
+
 export const answerOffer = async (app: TestApp, choiceType: OfferAnswer['type']) =>
-  app.client.plan.answerOffer.mutate({ offerKey: String((await app.getOverview()).offer?.key), choiceType })
+  app.client.plan.answerOffer.mutate({ offerKey: await getOfferKey(app), choiceType })
 
 export const getPlan = async (app: TestApp) => (await app.getOverview()).plan
 

@@ -4,6 +4,7 @@ import { PERIOD_TYPES } from '@/mobile/domain/progress/periods'
 import { toLocalDate, toMonthKey } from '@/mobile/domain/time/local-date'
 
 import { importCsv, previewCsv, savePastWorkout } from './import-actions'
+import { getOfferKey } from './plan-actions'
 import type { TestApp } from './test-app'
 import { createPickedFile } from './test-services'
 
@@ -109,9 +110,9 @@ const CASES: Record<ProcedurePath, PrepareCase | Record<string, PrepareCase>> = 
     return app => app.client.lifecycle.applyDeadlines.mutate()
   },
   'lifecycle.deleteAllData': () => app => app.client.lifecycle.deleteAllData.mutate(),
-  'plan.answerOffer': async ({ enterTest, getOverview }) => {
-    await enterTest(120)
-    const offerKey = String((await getOverview()).offer?.key)
+  'plan.answerOffer': async preparedApp => {
+    await preparedApp.enterTest(120)
+    const offerKey = await getOfferKey(preparedApp)
     return app => app.client.plan.answerOffer.mutate({ offerKey, choiceType: 'move' })
   },
   'plan.getPlan': () => app => app.client.plan.getPlan.query(),

@@ -2,13 +2,14 @@ import { openApi } from '@/mobile/api/open-api'
 import { findAppError } from '@/mobile/domain/app-error'
 import { getElementAt } from '@/mobile/domain/arrays'
 import type { SessionRequest } from '@/mobile/domain/plan/eligibility'
-import type { TestKind } from '@/mobile/domain/session/session'
+import { getSetTargets } from '@/mobile/domain/session/session'
+import type { TestKind } from '@/mobile/domain/session/session-kinds'
 import type { SessionCommand } from '@/mobile/domain/session/session.commands'
 
 import { createPickedFile, createTestServices, type ServiceOptions } from './test-services'
 
 /** The code with which `request` rejects, or null when it resolves. An untyped error is rethrown. */
-export const getErrorCode = (request: Promise<unknown>) =>
+export const getRejectionCode = (request: Promise<unknown>) =>
   request.then(
     () => null,
     (error: unknown) => findAppError(error)?.code ?? Promise.reject(error)
@@ -20,7 +21,7 @@ export const openTestApp = async (options?: ServiceOptions) => {
   const { clock } = services
   const launchApi = async () => {
     const newApi = openApi(services)
-    await getErrorCode(newApi.client.settings.getSettings.query())
+    await getRejectionCode(newApi.client.settings.getSettings.query())
     return newApi
   }
   let api = await launchApi()
@@ -97,9 +98,10 @@ export const openTestApp = async (options?: ServiceOptions) => {
     /** Without `setReps`, every target is met exactly. */
     performWorkout: async (setReps?: readonly number[]) => {
       const sessionId = await startSession()
-      await performSets(sessionId, setReps ?? (await getSession(sessionId)).sets.map(({ targetReps }) => targetReps))
+      await performSets(sessionId, setReps ?? getSetTargets(await getSession(sessionId)))
       return sessionId
     },
+    performExtraSet: async (reps: number) => performSets(await startSession('extraSet'), [reps]),
     exportBackup: async () => {
       await api.client.backup.exportBackup.mutate()
       return getElementAt(services.fileExchange.sharedFiles.splice(0), -1).content

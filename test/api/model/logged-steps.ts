@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants'
 import { expect } from 'vitest'
 
 import { exportCsv, importCsv, savePastWorkout } from '@/test/support/import-actions'
@@ -10,7 +11,7 @@ type Workout = Pick<ModelSession, 'localDate' | 'setReps'>
 const drawWorkout = (state: RunState): Workout => {
   const daysAgo = state.drawInteger(0, drawElement(state, [7, 500]))
   return {
-    localDate: formatLocalDate(state.app.clock.getTime() - daysAgo * 86_400_000),
+    localDate: formatLocalDate(state.app.clock.getTime() - daysAgo * millisecondsInDay),
     setReps: Array.from({ length: state.drawInteger(1, 7) }, () => Math.max(1, drawReps(state))),
   }
 }

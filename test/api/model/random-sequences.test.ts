@@ -3,7 +3,9 @@ import { expect, it } from 'vitest'
 
 import { verifySnapshot } from '@/mobile/api/recovery/read-snapshot'
 import { withSnapshot } from '@/mobile/db/snapshot'
+import { sumValues } from '@/mobile/domain/arrays'
 import { parseBackup } from '@/mobile/domain/backup/parse-backup'
+import { getTotalReps } from '@/mobile/domain/session/session'
 import { openTestApp } from '@/test/support/test-app'
 
 import { STEP_POOL } from './random-steps'
@@ -41,7 +43,7 @@ const expectStatisticsToMatch = async ({ app, model }: Pick<RunState, 'app' | 'm
     sessionCount,
     averageReps: Math.round(sumReps(completedSessions) / (sessionCount || 1)),
   })
-  expect(buckets.reduce((sum, { reps }) => sum + reps, 0)).toBe(totalReps)
+  expect(sumValues(buckets.map(({ reps }) => reps))).toBe(totalReps)
 }
 
 const expectDeviceToMatch = ({ app, model, expectedSampleReps }: RunState) => {
@@ -68,8 +70,8 @@ const expectDeviceToMatch = ({ app, model, expectedSampleReps }: RunState) => {
 
 const expectBackupToMatch = async ({ app, model }: RunState, shouldRestore: boolean) => {
   const text = await app.exportBackup()
-  const storedRows = parseBackup(text).sessions.map(({ id, status, localDate, passed, sets }) =>
-    [id, status, localDate, passed, sets.reduce((sum, { actualReps }) => sum + actualReps, 0)].join()
+  const storedRows = parseBackup(text).sessions.map(session =>
+    [session.id, session.status, session.localDate, session.passed, getTotalReps(session)].join()
   )
   expect(storedRows).toEqual(
     model.sessions.map(session =>

@@ -1,6 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants'
 import { expect, vi } from 'vitest'
 
-import { getErrorCode } from '@/test/support/test-app'
+import { sumValues } from '@/mobile/domain/arrays'
+import { getRejectionCode } from '@/test/support/test-app'
 
 import { addWorkout, editWorkout, importFile, importOwnExport, undoImport } from './logged-steps'
 import { drawElement, drawReps, pressButton, type RunState, type Step } from './run-state'
@@ -19,7 +21,7 @@ import {
 const TIME_ZONES = ['UTC', 'America/New_York', 'America/Santiago', 'Asia/Kathmandu', 'Pacific/Kiritimati', 'Etc/GMT+12']
 
 const expectSample = (state: RunState, { id, status, setReps }: ModelSession) => {
-  state.expectedSampleReps.set(id, status === 'completed' ? setReps.reduce((sum, reps) => sum + reps) : undefined)
+  state.expectedSampleReps.set(id, status === 'completed' ? sumValues(setReps) : undefined)
 }
 
 const startSession = async (state: RunState) => {
@@ -35,7 +37,7 @@ const startSession = async (state: RunState) => {
     needsPro && 'proRequired',
   ].find(Boolean)
   if (isPlan && rejectionCode) {
-    expect(await getErrorCode(app.startSession())).toBe(rejectionCode)
+    expect(await getRejectionCode(app.startSession())).toBe(rejectionCode)
     return undefined
   }
   const id = await pressButton(state, () => app.startSession(request))
@@ -74,7 +76,8 @@ const performSets: Step = async state => {
   }
   closeSession(model, session, true, app.clock.getTime())
   expectSample(state, session)
-  if (isPassed(session)) expect((await app.getOverview()).cooldown?.endsAt).toBe(app.clock.getTime() + 86_400_000)
+  if (!isPassed(session)) return
+  expect((await app.getOverview()).cooldown?.endsAt).toBe(app.clock.getTime() + millisecondsInDay)
 }
 
 const quitSession: Step = async state => {
@@ -133,7 +136,7 @@ const answerOffer: Step = async state => {
 }
 
 const enterForeground: Step = async ({ app, model }) => {
-  await Promise.all([app.enterForeground(), getErrorCode(app.client.billing.refreshEntitlement.mutate())])
+  await Promise.all([app.enterForeground(), getRejectionCode(app.client.billing.refreshEntitlement.mutate())])
   applyExpiry(model, app.clock.getTime())
 }
 
@@ -199,7 +202,10 @@ const WEIGHTED_STEPS: Record<string, [weight: number, runStep: Step]> = {
   setFittedSets: [8, setFittedSets],
   resetPlan: [6, resetPlan],
   changeServiceFaults: [12, changeServiceFaults],
-  buySubscription: [25, ({ app }) => getErrorCode(app.client.billing.purchaseProduct.mutate({ productId: 'monthly' }))],
+  buySubscription: [
+    25,
+    ({ app }) => getRejectionCode(app.client.billing.purchaseProduct.mutate({ productId: 'monthly' })),
+  ],
   relaunchApp: [12, ({ app }) => app.relaunchApp()],
   exportBackup: [
     10,

@@ -1,7 +1,6 @@
 // A plain restatement of the rules. It imports nothing from the app, so that it cannot share a fault with it.
 
-const HOUR_MS = 3_600_000
-const DAY_MS = 24 * HOUR_MS
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants'
 
 export type ModelSession = {
   id: string
@@ -34,9 +33,10 @@ export const sumReps = (sessions: ModelSession[]) =>
   sessions.flatMap(({ setReps }) => setReps).reduce((sum, reps) => sum + reps, 0)
 
 export const formatLocalDate = (time: number) =>
-  new Date(time - new Date(time).getTimezoneOffset() * 60_000).toISOString().slice(0, 10)
+  new Date(time - new Date(time).getTimezoneOffset() * millisecondsInMinute).toISOString().slice(0, 10)
 
-const getMonday = (localDate: string) => Date.parse(localDate) - ((new Date(localDate).getUTCDay() + 6) % 7) * DAY_MS
+const getMonday = (localDate: string) =>
+  Date.parse(localDate) - ((new Date(localDate).getUTCDay() + 6) % 7) * millisecondsInDay
 
 const isCompletedWorkout = ({ isPlan, status }: ModelSession) => isPlan && status === 'completed'
 
@@ -51,7 +51,7 @@ export const findRunningSession = (model: TraineeModel) => model.sessions.find((
 export const computeStatistics = ({ sessions }: TraineeModel, now: number) => {
   const currentMonday = getMonday(formatLocalDate(now))
   const listWeekSessions = (weeksAgo: number) =>
-    sessions.filter(({ localDate }) => getMonday(localDate) === currentMonday - weeksAgo * 7 * DAY_MS)
+    sessions.filter(({ localDate }) => getMonday(localDate) === currentMonday - weeksAgo * millisecondsInWeek)
   const countWorkouts = (weeksAgo: number) => listWeekSessions(weeksAgo).filter(isCompletedWorkout).length
   let streakWeeks = countWorkouts(0) >= 3 ? 1 : 0
   for (let weeksAgo = 1; countWorkouts(weeksAgo) >= 3; weeksAgo += 1) streakWeeks += 1
@@ -112,5 +112,5 @@ export const applyExpiry = (model: TraineeModel, now: number) => {
   const session = findRunningSession(model)
   if (!session) return
   session.lastActivityAt = Math.min(session.lastActivityAt, now)
-  if (now - session.lastActivityAt > 2 * HOUR_MS) closeSession(model, session, false, now)
+  if (now - session.lastActivityAt > 2 * millisecondsInHour) closeSession(model, session, false, now)
 }

@@ -3,8 +3,9 @@ import { describe, expect, it } from 'vitest'
 
 import { readImportSource } from '@/mobile/domain/import/import-source'
 import { previewFile } from '@/scripts/import/preview-file'
+import { readFixtureText } from '@/test/support/fixtures'
 
-import { createImportFile, READ_TIME, readImportFixture, readText } from './read-text'
+import { createImportFile, READ_TIME, readText } from './read-text'
 
 const FIXTURES = [
   ['strong-ios.csv', 'strong', 3, 145, '2024-05-06', '2024-05-21'],
@@ -38,7 +39,7 @@ const VARIANTS = {
 }
 
 describe.each(FIXTURES)('%s', (fileName, formatName, sessionCount, totalReps, firstDate, lastDate) => {
-  const text = readImportFixture(fileName)
+  const text = readFixtureText(`import/${fileName}`)
 
   it(`is recognized as ${formatName}`, async () => {
     expect((await readText(text)).source.layout.format.name).toBe(formatName)
@@ -57,7 +58,7 @@ describe.each(FIXTURES)('%s', (fileName, formatName, sessionCount, totalReps, fi
 })
 
 it('gives a reason for every row that adds no set', async () => {
-  expect((await readText(readImportFixture('strong-ios.csv'))).skippedRows).toEqual([
+  expect((await readText(readFixtureText('import/strong-ios.csv'))).skippedRows).toEqual([
     { rowNumber: 4, reason: 'notASet', cell: 'Rest Timer' },
     { rowNumber: 5, reason: 'otherExercise', cell: 'Reverse Crunch' },
     { rowNumber: 6, reason: 'otherExercise', cell: 'Deadlift (Barbell)' },
@@ -66,7 +67,7 @@ it('gives a reason for every row that adds no set', async () => {
 })
 
 it("keeps the id, local date and start of a session in Upfold's export", async () => {
-  expect((await readText(readImportFixture('upfold-v1.csv'))).workouts[1]).toEqual({
+  expect((await readText(readFixtureText('import/upfold-v1.csv'))).workouts[1]).toEqual({
     id: '0b9f1c52-6a51-4f0e-9d0b-3f1f6f0a7c02',
     localDate: '2025-01-05',
     startedAt: Date.UTC(2025, 0, 6, 4, 10),
@@ -89,7 +90,7 @@ it('does not read the statuses of a yes-or-no habit as reps', async () => {
 })
 
 it('reads a file of many chunks with quoted line breaks, and reports rising progress', async () => {
-  const [header, ...rows] = Papa.parse(readImportFixture('strong-ios.csv').trim()).data
+  const [header, ...rows] = Papa.parse(readFixtureText('import/strong-ios.csv').trim()).data
   const text = Papa.unparse([header, ...Array(500).fill(rows).flat()])
   const fractions = []
   const source = await readImportSource(createImportFile(text), async fraction => void fractions.push(fraction))

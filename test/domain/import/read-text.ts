@@ -1,6 +1,5 @@
 import { extractWorkouts } from '@/mobile/domain/import/extract-workouts'
 import { readImportSource } from '@/mobile/domain/import/import-source'
-import { readFixture } from '@/test/support/fixtures'
 
 export const READ_TIME = Date.UTC(2027, 0, 4, 12)
 
@@ -9,8 +8,6 @@ export const createImportFile = (text, fileName = 'log.csv') => ({
   sizeBytes: text.length,
   readText: async () => text,
 })
-
-export const readImportFixture = fileName => readFixture(`import/${fileName}`).toString()
 
 /** Runs the reader with `answers` over the suggested ones. */
 export const readText = async (text, { fileName, answers, now = READ_TIME } = {}) => {

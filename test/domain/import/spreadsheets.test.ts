@@ -122,7 +122,7 @@ describe('questions', () => {
   })
 })
 
-it('leaves out each doubtful row with its reason', async () => {
+it('skips each invalid row with its reason', async () => {
   const rows = [
     'Date,Sit-ups,Notes',
     '2024-03-14,20,fine, really',

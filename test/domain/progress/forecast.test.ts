@@ -1,14 +1,13 @@
+import { millisecondsInWeek } from 'date-fns/constants'
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
 
 import { computeForecast } from '@/mobile/domain/progress/forecast'
 
-const WEEK_MS = 604_800_000
-
 const createResult = (kind, week, setReps) => ({
   kind,
   passed: kind === 'day',
-  startedAt: week * WEEK_MS,
+  startedAt: week * millisecondsInWeek,
   sets: setReps.map(actualReps => ({ actualReps })),
 })
 const createWeeklyTests = testReps => testReps.map((reps, week) => createResult('retest', week, [reps]))

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest'
 
 import { KEEP_CHOICE } from '@/mobile/domain/recommendation/offer'
-
-import { createTrainee } from './trainee-fixture'
+import { createTrainee } from '@/test/support/trainee-fixture'
 
 const RETEST_CHOICE = { type: 'test', kind: 'retest' }
 
@@ -26,7 +25,7 @@ describe('offers after an absence', () => {
   it('counts an extra set as a session', () => {
     const trainee = createTrainee(25)
     trainee.advanceDays(10)
-    trainee.doExtraSet(10)
+    trainee.performExtraSet(10)
     trainee.advanceDays(10)
     expect(trainee.getOffer()).toBeNull()
   })

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest'
 
 import { KEEP_CHOICE } from '@/mobile/domain/recommendation/offer'
-
-import { createTrainee } from './trainee-fixture'
+import { createTrainee } from '@/test/support/trainee-fixture'
 
 describe('offers after failures', () => {
   it('offers nothing after one failure, a retest after two and fitted sets after three', () => {

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest'
 
 import { KEEP_CHOICE } from '@/mobile/domain/recommendation/offer'
-
-import { createExpectedMove, createTrainee } from './trainee-fixture'
+import { createExpectedMove, createTrainee } from '@/test/support/trainee-fixture'
 
 const createTraineeOnGoalDay = (column: number, maxSetReps: number) => {
   const trainee = createTrainee(10, { column, week: 8, day: 2 })

@@ -4,9 +4,8 @@ import { describe, expect, it } from 'vitest'
 import { sumValues } from '@/mobile/domain/arrays'
 import { getRequiredReps, pickPosition } from '@/mobile/domain/plan/plan'
 import type { Offer } from '@/mobile/domain/recommendation/offer'
-
-import { actionsArbitrary, positionArbitrary, runActions, testRepsArbitrary } from './trainee-actions'
-import { createTrainee, type Trainee } from './trainee-fixture'
+import { actionsArbitrary, positionArbitrary, runActions, testRepsArbitrary } from '@/test/support/trainee-actions'
+import { createTrainee, type Trainee } from '@/test/support/trainee-fixture'
 
 /** What 1-1-1-1-1 needs. No easier session exists. */
 const MIN_REQUIRED_REPS = 2

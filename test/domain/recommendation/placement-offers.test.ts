@@ -3,8 +3,7 @@ import { describe, expect, it } from 'vitest'
 import { isGoalDay } from '@/mobile/domain/plan/plan'
 import { KEEP_CHOICE } from '@/mobile/domain/recommendation/offer'
 import { createPlanDriver } from '@/scripts/simulate/plan-driver'
-
-import { createTrainee } from './trainee-fixture'
+import { createTrainee } from '@/test/support/trainee-fixture'
 
 describe('offers after the initial test', () => {
   it('offers nothing before the test', () => {

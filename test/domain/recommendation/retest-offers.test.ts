@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest'
 
 import { KEEP_CHOICE } from '@/mobile/domain/recommendation/offer'
-
-import { createExpectedMove, createTrainee } from './trainee-fixture'
+import { createExpectedMove, createTrainee } from '@/test/support/trainee-fixture'
 
 const createTraineeAfterWeek = (column: number, week: number) => {
   const trainee = createTrainee(10, { column, week, day: 3 })
@@ -85,7 +84,7 @@ describe('the end-of-week test', () => {
   })
 })
 
-describe('a retake', () => {
+describe('a retest', () => {
   it.each([
     { column: 1, testReps: 120, expectedChoices: [{ type: 'fit' }, createExpectedMove(3, 3, 1)] },
     { column: 3, testReps: 10, expectedChoices: [createExpectedMove(1, 2, 1)] },

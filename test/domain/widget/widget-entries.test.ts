@@ -1,11 +1,8 @@
+import { millisecondsInHour } from 'date-fns/constants'
 import { describe, expect, it, vi } from 'vitest'
 
 import { buildWidgetEntries, getWidgetEntry } from '@/mobile/domain/widget/widget-entries'
 import type { WidgetSnapshot } from '@/mobile/domain/widget/widget-snapshot'
-
-const HOUR_MS = 3_600_000
-
-const parseTime = (localTime: string) => new Date(localTime).getTime()
 
 const createDoneSnapshot = (localTime: string, overrides: Partial<WidgetSnapshot> = {}): WidgetSnapshot => ({
   streakWeeks: 3,
@@ -13,20 +10,20 @@ const createDoneSnapshot = (localTime: string, overrides: Partial<WidgetSnapshot
   blocker: null,
   weekReps: 180,
   weekSessionCount: 3,
-  cooldownEndsAt: parseTime(localTime) + 24 * HOUR_MS,
-  updatedAt: parseTime(localTime),
+  cooldownEndsAt: Date.parse(localTime) + 24 * millisecondsInHour,
+  updatedAt: Date.parse(localTime),
   ...overrides,
 })
 
 /** Selects an entry as WidgetKit does. */
 const findEntry = (snapshot: WidgetSnapshot, localTime: string) =>
-  buildWidgetEntries(snapshot).findLast(entry => entry.startsAt <= parseTime(localTime))
+  buildWidgetEntries(snapshot).findLast(entry => entry.startsAt <= Date.parse(localTime))
 
 describe('buildWidgetEntries', () => {
   it.each([
     ['2027-01-10T23:59:59', { status: 'done', weekReps: 180, weekSessionCount: 3, streakWeeks: 3 }],
     ['2027-01-11T00:00:00', { status: 'restDay', weekReps: 0, weekSessionCount: 0, streakWeeks: 3 }],
-    ['2027-01-11T17:59:59', { status: 'restDay', cooldownEndsAt: parseTime('2027-01-11T18:00') }],
+    ['2027-01-11T17:59:59', { status: 'restDay', cooldownEndsAt: Date.parse('2027-01-11T18:00') }],
     ['2027-01-11T18:00:00', { status: 'ready', cooldownEndsAt: null, streakWeeks: 3 }],
     ['2027-01-17T23:59:59', { status: 'ready', streakWeeks: 3 }],
     ['2027-01-18T00:00:00', { status: 'ready', streakWeeks: 0 }],
@@ -71,7 +68,11 @@ describe('buildWidgetEntries', () => {
     vi.stubEnv('TZ', timeZone)
     const snapshot = createDoneSnapshot('2027-08-30T07:15')
     const entries = buildWidgetEntries(snapshot)
-    for (let time = snapshot.updatedAt; time < snapshot.updatedAt + 720 * HOUR_MS; time += HOUR_MS) {
+    for (
+      let time = snapshot.updatedAt;
+      time < snapshot.updatedAt + 720 * millisecondsInHour;
+      time += millisecondsInHour
+    ) {
       const entry = entries.findLast(({ startsAt }) => startsAt <= time)
       expect({ ...entry, startsAt: time }).toEqual(getWidgetEntry(snapshot, time))
     }
@@ -80,6 +81,6 @@ describe('buildWidgetEntries', () => {
 
 describe('getWidgetEntry', () => {
   it('keeps the streak when the clock is set back', () => {
-    expect(getWidgetEntry(createDoneSnapshot('2027-01-11T09:00'), parseTime('2026-12-01T09:00')).streakWeeks).toBe(3)
+    expect(getWidgetEntry(createDoneSnapshot('2027-01-11T09:00'), Date.parse('2026-12-01T09:00')).streakWeeks).toBe(3)
   })
 })

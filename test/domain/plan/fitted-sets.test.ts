@@ -5,9 +5,8 @@ import { getElementAt, sumValues } from '@/mobile/domain/arrays'
 import { fitAfterFailure } from '@/mobile/domain/plan/fitted-sets'
 import { getLoad, GOAL_REPS } from '@/mobile/domain/plan/plan'
 import { getBestSetReps } from '@/mobile/domain/session/session'
-
-import { actionsArbitrary, positionArbitrary, runActions, testRepsArbitrary } from './trainee-actions'
-import { createTrainee, type Trainee } from './trainee-fixture'
+import { actionsArbitrary, positionArbitrary, runActions, testRepsArbitrary } from '@/test/support/trainee-actions'
+import { createTrainee, type Trainee } from '@/test/support/trainee-fixture'
 
 const createFittedTrainee = (...args: Parameters<typeof createTrainee>) => {
   const trainee = createTrainee(...args)
@@ -22,7 +21,7 @@ const checkAllTrainees = (checkTrainee: (trainee: Trainee) => void) => {
     fc.property(testRepsArbitrary, positionArbitrary, actionsArbitrary, (testReps, position, actions) => {
       const trainee = createFittedTrainee(testReps, position)
       runActions(trainee, [...actions, () => trainee.addChoice({ type: 'fit', isFitted: true })])
-      trainee.doExtraSet(1)
+      trainee.performExtraSet(1)
       checkTrainee(trainee)
     }),
     { seed: 12, numRuns: 100 }
@@ -56,14 +55,14 @@ describe('after any history', () => {
     })
   })
 
-  it('a miss raises no set, and lowers the total unless the max set is already 1', () => {
+  it('a failure raises no set, and lowers the total unless the max set is already 1', () => {
     checkAllTrainees(trainee => {
-      const missedSets = trainee.getSets()
-      if (missedSets.length === 1) return
+      const failedSets = trainee.getSets()
+      if (failedSets.length === 1) return
       trainee.failDay()
-      const steps = listSteps(missedSets, trainee.getSets())
+      const steps = listSteps(failedSets, trainee.getSets())
       expect(Math.max(...steps)).toBeLessThanOrEqual(0)
-      expect(sumValues(steps)).toBeLessThan(missedSets.at(-1) === 1 ? 1 : 0)
+      expect(sumValues(steps)).toBeLessThan(failedSets.at(-1) === 1 ? 1 : 0)
     })
   })
 
@@ -80,7 +79,7 @@ describe('after any history', () => {
   it('an easy extra set changes neither the sets nor the offer', () => {
     checkAllTrainees(trainee => {
       const expectedState = [trainee.getSets(), trainee.getOffer()]
-      trainee.doExtraSet(1)
+      trainee.performExtraSet(1)
       expect([trainee.getSets(), trainee.getOffer()]).toEqual(expectedState)
     })
   })
@@ -119,7 +118,7 @@ it('keeps the sets of a pass after a weak end-of-week test', () => {
   expect(trainee.getOffer()).toBeNull()
 })
 
-it('keeps the sets of a pass after a low retest, and drops to that result after one miss', () => {
+it('keeps the sets of a pass after a low retest, and drops to that result after one failure', () => {
   const trainee = createFittedTrainee(60)
   const passedSets = trainee.getSets()
   trainee.passDay()
@@ -154,7 +153,7 @@ it.each([
   expect(trainee.getOffer()).toBeNull()
 })
 
-it('loses at most a quarter for a session that was given up', () => {
+it('loses at most a quarter for a session that stops in its first set', () => {
   const trainee = createFittedTrainee(100)
   trainee.recordSets([3, 0, 0, 0, 0])
   expect(trainee.getPlan().fit.estimatedReps).toBeCloseTo(75, 0)
@@ -166,7 +165,7 @@ it('still offers a retest after two failures', () => {
   expect(trainee.getOffer()?.reason).toEqual({ type: 'secondFailure' })
 })
 
-it('eases off from a retest, not from the pass before it', () => {
+it('lowers the sets after a break from the retest, not from the pass before it', () => {
   const trainee = createFittedTrainee(30)
   trainee.passDay()
   trainee.takeTest('retest', 100)

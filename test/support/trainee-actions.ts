@@ -39,7 +39,7 @@ const actionArbitrary = fc.oneof(
   }),
   fc.nat(40).map<Action>(dayCount => trainee => trainee.advanceDays(dayCount)),
   testRepsArbitrary.map<Action>(reps => trainee => trainee.takeTest('retest', reps)),
-  testRepsArbitrary.map<Action>(reps => trainee => trainee.doExtraSet(reps)),
+  testRepsArbitrary.map<Action>(reps => trainee => trainee.performExtraSet(reps)),
   fc
     .constantFrom(
       { type: 'fit', isFitted: true } as const,

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto'
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants'
 
-import { getElementAt } from '@/mobile/domain/arrays'
+import { addToMaxSet } from '@/dev/scenarios/history-builder'
 import type { SessionRequest } from '@/mobile/domain/plan/eligibility'
 import type { Effort } from '@/mobile/domain/plan/fitted-sets'
 import { pickPosition, type Position } from '@/mobile/domain/plan/plan'
 import type { PlanChoice } from '@/mobile/domain/plan/plan-choice'
 import { getAssignedSets } from '@/mobile/domain/plan/plan-state'
 import type { OfferAnswer } from '@/mobile/domain/recommendation/offer'
-import { getEndTime, type TestKind } from '@/mobile/domain/session/session'
+import { getEndTime } from '@/mobile/domain/session/session'
+import type { TestKind } from '@/mobile/domain/session/session-kinds'
 import { createPlanDriver } from '@/scripts/simulate/plan-driver'
 
 export const createExpectedMove = (column: number, week: number, day: number) => ({
@@ -31,7 +32,7 @@ export const createTrainee = (initialTestReps: number, position?: Partial<Positi
   const recordSets = (setReps: number[]) => runSession('plan', setReps, millisecondsInDay)
   const performDay = (extraReps: number, effort?: Effort) => {
     now += millisecondsInDay
-    runSession('plan', getSets().with(-1, getElementAt(getSets(), -1) + extraReps), 0, effort)
+    runSession('plan', addToMaxSet(getSets(), extraReps), 0, effort)
   }
   const takeTest = (kind: TestKind, reps: number) => runSession(kind, [reps], millisecondsInHour)
 
@@ -46,9 +47,9 @@ export const createTrainee = (initialTestReps: number, position?: Partial<Positi
     recordSets,
     takeTest,
     createBackup: () => driver.createBackup(now),
-    doExtraSet: (reps: number) => runSession('extraSet', [reps], 0),
+    performExtraSet: (reps: number) => runSession('extraSet', [reps], 0),
     passDay: (extraReps = 0, effort?: Effort) => performDay(extraReps, effort),
-    /** Misses the final set by one rep, `failureCount` times. */
+    /** Fails the max set by one rep, `failureCount` times. */
     failDay: (failureCount = 1) => {
       for (let index = 0; index < failureCount; index += 1) performDay(-1)
     },

@@ -9,9 +9,9 @@ import { formatSetsCsv } from '@/mobile/domain/backup/sets-csv'
 import { createLoggedSession } from '@/mobile/domain/session/logged-session'
 import { MAX_SETS_PER_SESSION } from '@/mobile/domain/session/session'
 import { describeBackupFault } from '@/mobile/text/backup-fault-text'
-import { readFixture } from '@/test/support/fixtures'
+import { readFixtureText } from '@/test/support/fixtures'
 
-const backup = parseBackup(readFixture('backup-v1.json').toString())
+const backup = parseBackup(readFixtureText('backup-v1.json'))
 const text = JSON.stringify(backup)
 const passedSession = getElementAt(
   backup.sessions.filter(({ passed }) => passed),
@@ -43,7 +43,7 @@ it.each([
   expect(parseBackup(fileText)).toEqual(backup)
 })
 
-it('returns backupTruncated for a cut at any offset', () => {
+it('returns backupTruncated for a file truncated at any offset', () => {
   for (const fullText of [text, JSON.stringify(backup, reverseKeys, 2)]) {
     for (let length = 1; length < fullText.length; length += 1) {
       if (length > 100 && length % 97 !== 0 && fullText[length - 1] !== '}') continue
@@ -58,7 +58,7 @@ it.each([
   ['other malformed JSON', '{"name":"other",}'],
   ['a JSON array', '[1]'],
   ['JSON null', 'null'],
-  ['a database', readFixture('database-v1.sqlite').toString()],
+  ['a database', readFixtureText('database-v1.sqlite')],
   ['binary that starts with a brace', '{\u0000\uFFFD\u0007'],
 ])('returns backupForeign for %s', (_, fileText) => {
   expect(getParseError(fileText)?.code).toBe('backupForeign')
