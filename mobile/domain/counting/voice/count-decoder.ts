@@ -1,8 +1,8 @@
 import { getElementAt } from '../../arrays'
 import { clampReps } from '../rep-counter'
 import { MAX_RECOGNITION_DELAY_MS, type AttributedToken } from './echo-filter'
-import type { Lexicon } from './lexicon'
-import { expandShortForm, MAX_STEP, resemblesNextNumber } from './number-forms'
+import type { Lexicon, Meaning } from './lexicon'
+import { expandShortForm, MAX_STEP, resemblesExpectedNumber } from './number-forms'
 import { MIN_SEPARATION_MS } from './utterance-window'
 
 const MIN_REP_INTERVAL_MS = 800
@@ -12,20 +12,27 @@ const MAX_FIRST_COUNT = 6
 const CONCLUSIVE_RUN_LENGTH = 3
 /** Breath, or one misrecognized number, is transcribed as up to this many words; more is a sentence. */
 const MAX_NOISE_WORD_COUNT = 2
+/** A shorter piece of a number is too common a word, as in "good one". */
+const MIN_FRAGMENT_LENGTH = 4
 
-type DecoderState = {
+/** `runLength` is the length of the run of ascending numbers that ends in `value`. */
+type RecognizedNumber = { value: number; recognizedAtMs: number; runLength: number }
+
+/** An "other word" is a token that is not read as a count. A few of them in a row are a sentence. */
+export type DecoderState = {
   repCount: number
   countedAtMs: number
   /** Whether a spoken number or "next" has counted in this set. */
   hasCounted: boolean
   /** The latest number outside a sentence, whether or not it counted. */
-  previousNumber: { value: number; recognizedAtMs: number; runLength: number } | null
+  previousNumber: RecognizedNumber | null
   /** The other words since the phrase's latest number. */
   otherWordCount: number
   /** Whether the phrase has had another word since its latest count. */
   followsOtherWord: boolean
   /** The short phrases since the latest count. Each may be a misrecognized number. */
   missedPhraseCount: number
+  /** The numbers since the latest count that were said alone and did not count. */
   rejectedNumberCount: number
 }
 
@@ -52,6 +59,7 @@ export const startPhrase = (state: DecoderState): DecoderState => ({
   followsOtherWord: false,
 })
 
+/** A run of numbers continues across noise, but not across a sentence. */
 const recordOtherWord = (state: DecoderState): DecoderState => ({
   ...state,
   previousNumber: state.otherWordCount < MAX_NOISE_WORD_COUNT ? state.previousNumber : null,
@@ -61,8 +69,12 @@ const recordOtherWord = (state: DecoderState): DecoderState => ({
 
 const isCountToken = ({ meaning: { kind } }: AttributedToken): boolean => kind === 'number' || kind === 'next'
 
-const isTraineeToken = (token: AttributedToken | undefined, kind: AttributedToken['meaning']['kind']): boolean =>
+const isNonEchoOfKind = (token: AttributedToken | undefined, kind: Meaning['kind']): boolean =>
   token?.meaning.kind === kind && token.speaker !== 'app'
+
+/** Whether `tokens[index]` is part of a quantity, such as "last one" or "five more". */
+const isQuantity = (tokens: readonly AttributedToken[], index: number): boolean =>
+  isNonEchoOfKind(tokens[index - 1], 'quantityPrefix') || isNonEchoOfKind(tokens[index + 1], 'quantitySuffix')
 
 /** A homophone is an ordinary word when another one follows it, as in "one for me". */
 const precedesOtherWord = (tokens: readonly AttributedToken[], index: number): boolean => {
@@ -84,7 +96,7 @@ const findRunPredecessor = (
   { previousNumber, repCount }: DecoderState,
   value: number,
   { isAlone, isOpen }: TokenContext
-): DecoderState['previousNumber'] => {
+): RecognizedNumber | null => {
   if (!previousNumber) return null
   // From the count itself, a larger step would give short forms and homophones a tolerance.
   const maxStep = isAlone && !isOpen && previousNumber.value !== repCount ? MAX_STEP : 1
@@ -109,21 +121,22 @@ const resynchronizeCount = (
 ): DecoderState => {
   const { repCount } = state
   const value = isAlone ? expandShortForm(meaning.value, repCount) : meaning.value
-  const isLiteral = isExact && value === meaning.value
+  const isExactFullForm = isExact && value === meaning.value
   const followsSentence = state.otherWordCount > MAX_NOISE_WORD_COUNT
-  if (followsSentence || (isOpen && !isLiteral)) return { ...state, otherWordCount: 0 }
+  // An open homophone or short form may be the beginning of other words, so it is no evidence yet.
+  if (followsSentence || (isOpen && !isExactFullForm)) return { ...state, otherWordCount: 0 }
 
   const predecessor = findRunPredecessor(state, value, { isAlone, isOpen })
+  // Only noise separates the expected number from its predecessor.
   if (predecessor && value === repCount + 1) return acceptCount(value, recognizedAtMs)
 
   const runLength = (predecessor?.runLength ?? 0) + 1
   const isSettledAlone = isAlone && !isOpen
   const isSpokenSeparately = predecessor !== null && recognizedAtMs - predecessor.recognizedAtMs >= MIN_SEPARATION_MS
   const isConclusiveRun = isAlone && runLength >= CONCLUSIVE_RUN_LENGTH
-  const matchesMissedPhrases = isSettledAlone && isLiteral && value === repCount + state.missedPhraseCount + 1
-  if ((isSpokenSeparately || isConclusiveRun || matchesMissedPhrases) && isReachable(state, value, recognizedAtMs)) {
-    return acceptCount(value, recognizedAtMs)
-  }
+  const matchesMissedPhrases = isSettledAlone && isExactFullForm && value === repCount + state.missedPhraseCount + 1
+  const hasEvidence = isSpokenSeparately || isConclusiveRun || matchesMissedPhrases
+  if (hasEvidence && isReachable(state, value, recognizedAtMs)) return acceptCount(value, recognizedAtMs)
 
   const isRejected = isSettledAlone && isExact && value !== repCount
   return {
@@ -134,10 +147,7 @@ const resynchronizeCount = (
   }
 }
 
-/** Whether `tokens[index]` is part of a quantity, such as "last one" or "five more". */
-const isQuantity = (tokens: readonly AttributedToken[], index: number): boolean =>
-  isTraineeToken(tokens[index - 1], 'quantityPrefix') || isTraineeToken(tokens[index + 1], 'quantitySuffix')
-
+/** Applies the first rule that matches `tokens[index]`. "Rules" in docs/voice.md has an example of each. */
 const decodeToken = (
   state: DecoderState,
   tokens: readonly AttributedToken[],
@@ -166,11 +176,14 @@ const decodeToken = (
   if (isExpected && isAlone) return acceptCount(value, recognizedAtMs)
   if (!isOpen) {
     // A sentence can end in a count once the trainee has begun counting, or in reply to the app.
-    const isCountAwaited = state.hasCounted || tokens.some(other => other.speaker !== 'trainee')
-    if (isExpected && endsSentence && isCountAwaited) return acceptCount(value, recognizedAtMs)
-    if (isAlone && resemblesNextNumber(value, state.repCount, lexicon))
-      return acceptCount(expectedValue, recognizedAtMs)
-    if (isAlone && isExact && value === state.repCount + MAX_STEP) return acceptCount(value, recognizedAtMs)
+    const canCountInSentence = state.hasCounted || tokens.some(other => other.speaker !== 'trainee')
+    if (isExpected && endsSentence && canCountInSentence) return acceptCount(value, recognizedAtMs)
+
+    const resemblesExpected = isAlone && resemblesExpectedNumber(value, state.repCount, lexicon)
+    if (resemblesExpected) return acceptCount(expectedValue, recognizedAtMs)
+
+    const followsLostNumber = isAlone && isExact && value === state.repCount + MAX_STEP
+    if (followsLostNumber) return acceptCount(value, recognizedAtMs)
   }
   return resynchronizeCount(state, token, { isAlone, isOpen })
 }
@@ -193,15 +206,18 @@ export const decodeTokens = (
   return nextState
 }
 
-/** A shorter piece of a number is too common a word, as in "good one". */
-const MIN_FRAGMENT_LENGTH = 4
+/** A piece of a number that is no phrase itself is known only from the homophones: "teen" and "team" give "teen". */
+const findHomophoneTarget = (word: string, { homophones }: Lexicon): string | undefined => {
+  for (const [homophone, target] of homophones) {
+    if (word === homophone || word === target) return target
+  }
+  return undefined
+}
 
 /** The token as a piece of a number's spelling, or null when it can be none. */
 const getFragment = ({ meaning, isExact }: AttributedToken, lexicon: Lexicon): string | null => {
   const fragment =
-    meaning.kind === 'word'
-      ? [...lexicon.homophones].find(pair => pair.includes(meaning.key))?.[1]
-      : lexicon.spellings[meaning.value]?.[0]
+    meaning.kind === 'word' ? findHomophoneTarget(meaning.key, lexicon) : lexicon.spellings[meaning.value]?.[0]
   return isExact && fragment && fragment.length >= MIN_FRAGMENT_LENGTH ? fragment : null
 }
 
@@ -226,17 +242,17 @@ export const decodeMisrecognizedPhrase = (
   lexicon: Lexicon
 ): DecoderState => {
   const [first] = tokens
-  const isUnderstood = ({ speaker, meaning: { kind, value } }: AttributedToken): boolean =>
-    speaker !== 'trainee' || (kind === 'number' ? value === state.repCount : kind !== 'word')
-  if (!first || tokens.length > MAX_NOISE_WORD_COUNT || tokens.some(isUnderstood)) return state
+  // An echo, a command or a repetition of the count was recognized correctly.
+  const mayBeMisrecognized = ({ speaker, meaning: { kind, value } }: AttributedToken): boolean =>
+    speaker === 'trainee' && (kind === 'word' || (kind === 'number' && value !== state.repCount))
+  if (!first || tokens.length > MAX_NOISE_WORD_COUNT || !tokens.every(mayBeMisrecognized)) return state
 
   // Sooner after a count, the phrase may be the rest of that number, or a screen reader that repeats it.
   const followsCount =
     state.previousNumber?.value === state.repCount &&
     first.recognizedAtMs - state.countedAtMs > MAX_RECOGNITION_DELAY_MS
-  const isRep =
-    (wasRecognizedAsNext && tokens.length === 1) ||
-    (followsCount && isHalfRecognized(tokens, state.repCount + 1, lexicon))
+  const isRevisedNext = wasRecognizedAsNext && tokens.length === 1
+  const isRep = isRevisedNext || (followsCount && isHalfRecognized(tokens, state.repCount + 1, lexicon))
   return isRep
     ? acceptCount(state.repCount + 1, first.recognizedAtMs)
     : { ...state, missedPhraseCount: state.missedPhraseCount + 1 }

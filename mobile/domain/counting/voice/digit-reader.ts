@@ -1,6 +1,15 @@
 import { MAX_REPS_PER_SET } from '../rep-counter'
 import type { Lexicon } from './lexicon'
-import { MAX_STEP, resemblesNextNumber } from './number-forms'
+import { MAX_STEP, resemblesExpectedNumber } from './number-forms'
+
+const isValidCount = (digits: string): boolean => Number(digits) > 0 && Number(digits) <= MAX_REPS_PER_SET
+
+const isWithinStep = (value: number, referenceValue: number, maxStep: number): boolean =>
+  value > 0 && value >= referenceValue && value <= referenceValue + maxStep
+
+/** Whether `value` comes directly after `prefix` in `digits`. A time pads its minutes: "5:06" is 5 and 6. */
+const isFollowedBy = (digits: string, prefix: string, value: number): boolean =>
+  digits.startsWith(String(value), prefix.length) || digits.slice(prefix.length) === `0${value}`
 
 /**
  * Recognizers join consecutive numbers. Returns the digits of the first number in `digits`, or null if they start with
@@ -13,35 +22,34 @@ export const readLeadingDigits = (
   isContinuation: boolean,
   lexicon: Lexicon
 ): string | null => {
-  const isInStep = (text: string, maxStep: number): boolean =>
-    Number(text) > 0 && Number(text) >= referenceValue && Number(text) <= referenceValue + maxStep
-  const isValidCount = (text: string): boolean => Number(text) > 0 && Number(text) <= MAX_REPS_PER_SET
-  if (isInStep(digits, MAX_STEP)) return digits
-
-  // A time pads its minutes: "5:06" is 5 and 6.
-  const precedesValue = (prefix: string, value: number): boolean =>
-    digits.startsWith(String(value), prefix.length) || digits.slice(prefix.length) === `0${value}`
-  const startsRun = (prefix: string, steps: number[]): boolean =>
-    steps.some(step => precedesValue(prefix, Number(prefix) + step))
-  const resemblesNext = (prefix: string): boolean => resemblesNextNumber(Number(prefix), referenceValue, lexicon)
+  if (isWithinStep(Number(digits), referenceValue, MAX_STEP)) return digits
 
   // Digits that could be one count are split only on stronger evidence.
   const isJoined = isContinuation || !isValidCount(digits)
-  const steps = isJoined ? [0, 1, MAX_STEP] : [0, 1]
-  const rules: ((prefix: string) => boolean)[] = [
-    // The count goes on.
-    prefix => isInStep(prefix, Math.max(...steps)) && (isContinuation || startsRun(prefix, steps)),
-    // It goes on after lost numbers.
-    prefix => isJoined && startsRun(prefix, [1]),
-    // It goes on in short forms. Two digits alone are more likely one number.
-    prefix => resemblesNext(prefix) && (isContinuation || (digits.length > 2 && startsRun(prefix, [1]))),
-    // It goes on after a misrecognized number.
-    prefix => precedesValue(prefix, referenceValue + MAX_STEP) && (isContinuation || resemblesNext(prefix)),
-  ]
+  const allowedSteps = isJoined ? [0, 1, MAX_STEP] : [0, 1]
+  const precedesStep = (prefix: string, step: number): boolean => isFollowedBy(digits, prefix, Number(prefix) + step)
+  const resemblesExpected = (prefix: string): boolean =>
+    resemblesExpectedNumber(Number(prefix), referenceValue, lexicon)
+
+  // "2122" after 20.
+  const continuesCount = (prefix: string): boolean =>
+    isWithinStep(Number(prefix), referenceValue, Math.max(...allowedSteps)) &&
+    (isContinuation || allowedSteps.some(step => precedesStep(prefix, step)))
+  // "910" after 6.
+  const followsLostNumbers = (prefix: string): boolean => isJoined && precedesStep(prefix, 1)
+  // "123" after 20. Two digits alone are more likely one number.
+  const isShortForm = (prefix: string): boolean =>
+    resemblesExpected(prefix) && (isContinuation || (digits.length > 2 && precedesStep(prefix, 1)))
+  // "6017" after 15.
+  const isMisrecognizedNumber = (prefix: string): boolean =>
+    isFollowedBy(digits, prefix, referenceValue + MAX_STEP) && (isContinuation || resemblesExpected(prefix))
+
   const prefixes = [3, 2, 1].map(digitCount => digits.slice(0, digitCount)).filter(isValidCount)
-  for (const rule of rules) {
-    const prefix = prefixes.find(rule)
-    if (prefix) return prefix
-  }
-  return isValidCount(digits) ? digits : null
+  return (
+    prefixes.find(continuesCount) ??
+    prefixes.find(followsLostNumbers) ??
+    prefixes.find(isShortForm) ??
+    prefixes.find(isMisrecognizedNumber) ??
+    (isValidCount(digits) ? digits : null)
+  )
 }

@@ -17,22 +17,25 @@ export type AttributedToken = RecognizedToken & { speaker: 'trainee' | 'app' | '
 /** `endedAtMs` is Infinity while the app is speaking. */
 type SpeechInterval = { startedAtMs: number; endedAtMs: number }
 type AppUtterance = SpeechInterval & { tokens: readonly Token[] }
-type AppWord = { meaning: Meaning; utterance: AppUtterance; wordIndex: number }
-/** `endIndex` is the index after the last token of the match. */
+type AppWord = { meaning: Meaning; utterance: AppUtterance; indexInUtterance: number }
+/** `wordIndex` is an index into the unmatched words, and `endIndex` the index after the last token of the match. */
 type WordMatch = { wordIndex: number; endIndex: number }
 
 type EchoFilter = {
   /** Returns the function to call when the utterance ends. */
   beginAppSpeech: (text: string, startedAtMs: number) => (endedAtMs: number) => void
-  /** Attributes the tokens of a phrase. The app's words among the first `committedCount` never match again. */
-  attributeTokens: (tokens: readonly RecognizedToken[], committedCount: number) => AttributedToken[]
+  /** Attributes the tokens of a phrase. The app's words among the first `consumedTokenCount` never match again. */
+  attributeTokens: (tokens: readonly RecognizedToken[], consumedTokenCount: number) => AttributedToken[]
 }
 
 const isWithinInterval = (timestampMs: number, { startedAtMs, endedAtMs }: SpeechInterval, marginMs: number): boolean =>
   timestampMs > startedAtMs && timestampMs <= endedAtMs + marginMs
 
-const estimateWordEndMs = ({ utterance: { startedAtMs, endedAtMs, tokens }, wordIndex }: AppWord): number =>
-  startedAtMs + ((endedAtMs - startedAtMs) * (wordIndex + 1)) / tokens.length
+const estimateWordEndMs = ({ utterance: { startedAtMs, endedAtMs, tokens }, indexInUtterance }: AppWord): number =>
+  startedAtMs + ((endedAtMs - startedAtMs) * (indexInUtterance + 1)) / tokens.length
+
+const isEchoDue = (word: AppWord, timestampMs: number): boolean =>
+  timestampMs < estimateWordEndMs(word) + MAX_RECOGNITION_DELAY_MS
 
 /** The index after the tokens that spell `word` from `startIndex` on, if they do. "12" may have been split into 1 and 2. */
 const findWordEnd = ({ meaning }: AppWord, tokens: readonly RecognizedToken[], startIndex: number): number | null => {
@@ -44,11 +47,11 @@ const findWordEnd = ({ meaning }: AppWord, tokens: readonly RecognizedToken[], s
   return null
 }
 
-/** A long number can be a misrecognition only of a `spoken` number that has several digits, or is one of its digits. */
-const isPossibleMisrecognition = ({ meaning, isExact }: RecognizedToken, spoken: Token): boolean => {
+/** A long number can be a misrecognition only if `appToken` is a number of several digits, or is one of its digits. */
+const isPossibleMisrecognition = ({ meaning, isExact }: RecognizedToken, appToken: Token): boolean => {
   if (!isExact || meaning.value <= MAX_SHORT_NUMBER) return true
-  const { kind, key } = spoken.meaning
-  return spoken.isExact && kind === 'number' && (key.length > 1 || meaning.key.includes(key))
+  const { kind, key } = appToken.meaning
+  return appToken.isExact && kind === 'number' && (key.length > 1 || meaning.key.includes(key))
 }
 
 /**
@@ -68,12 +71,13 @@ const identifySpeaker = (
   const wordAfter = matchedWords.slice(index).find(word => word && recognizedAtMs > word.utterance.startedAtMs)
   if (wordAfter) {
     const wordBefore = matchedWords.slice(0, index).findLast(word => word?.utterance === wordAfter.utterance)
-    const missingTokens = wordAfter.utterance.tokens.slice((wordBefore?.wordIndex ?? -1) + 1, wordAfter.wordIndex)
-    return missingTokens.some(spoken => isPossibleMisrecognition(token, spoken)) ? 'app' : 'uncertain'
+    const firstMissingIndex = wordBefore ? wordBefore.indexInUtterance + 1 : 0
+    const missingTokens = wordAfter.utterance.tokens.slice(firstMissingIndex, wordAfter.indexInUtterance)
+    return missingTokens.some(appToken => isPossibleMisrecognition(token, appToken)) ? 'app' : 'uncertain'
   }
 
   const adjacentWord = matchedWords[index - 1]
-  const interruptsEcho = adjacentWord && adjacentWord.wordIndex < adjacentWord.utterance.tokens.length - 1
+  const interruptsEcho = adjacentWord && adjacentWord.indexInUtterance < adjacentWord.utterance.tokens.length - 1
   const isDuringSpeech = pendingWords.some(({ utterance }) => isWithinInterval(recognizedAtMs, utterance, 0))
   return interruptsEcho || isDuringSpeech ? 'uncertain' : 'trainee'
 }
@@ -81,8 +85,8 @@ const identifySpeaker = (
 /** Aligns the transcript with what the app has said, in order and each word once. */
 export const createTextEchoFilter = (lexicon: Lexicon): EchoFilter => {
   let unmatchedWords: AppWord[] = []
-  /** The app's word that the latest committed token matched. */
-  let previousWord: AppWord | undefined
+  /** The app's word that the latest consumed token matched. */
+  let lastConsumedWord: AppWord | undefined
 
   const beginAppSpeech: EchoFilter['beginAppSpeech'] = (text, startedAtMs) => {
     const tokens = readTokens(text, 0, null, lexicon)
@@ -90,10 +94,8 @@ export const createTextEchoFilter = (lexicon: Lexicon): EchoFilter => {
     // Headphones give no echo, so older words are dropped once their echo is overdue.
     const previousUtterance = unmatchedWords.at(-1)?.utterance
     unmatchedWords = unmatchedWords
-      .filter(
-        word => word.utterance === previousUtterance || startedAtMs < estimateWordEndMs(word) + MAX_RECOGNITION_DELAY_MS
-      )
-      .concat(tokens.map(({ meaning }, wordIndex) => ({ meaning, utterance, wordIndex })))
+      .filter(word => word.utterance === previousUtterance || isEchoDue(word, startedAtMs))
+      .concat(tokens.map(({ meaning }, indexInUtterance) => ({ meaning, utterance, indexInUtterance })))
     return endedAtMs => {
       utterance.endedAtMs = endedAtMs
     }
@@ -110,14 +112,14 @@ export const createTextEchoFilter = (lexicon: Lexicon): EchoFilter => {
       if (wordIndex <= lastWordIndex || recognizedAtMs <= word.utterance.startedAtMs) continue
       const endIndex = findWordEnd(word, tokens, tokenIndex)
       if (endIndex === null) continue
-      const isDue = recognizedAtMs < estimateWordEndMs(word) + MAX_RECOGNITION_DELAY_MS
-      const lastMatchedWord = wordIndex === 0 ? previousWord : unmatchedWords[lastWordIndex]
+
+      const lastMatchedWord = wordIndex === 0 ? lastConsumedWord : unmatchedWords[lastWordIndex]
       const continuesEcho = word.utterance === lastMatchedWord?.utterance
       const nextMeaning = tokens[endIndex]?.meaning
       // Two numbers in a row are also what the trainee says.
       const isNumberPair = meaning.kind === 'number' && nextMeaning?.kind === 'number'
       const startsEcho = nextMeaning && !isNumberPair && nextMeaning.key === unmatchedWords[wordIndex + 1]?.meaning.key
-      if (isDue || continuesEcho || startsEcho) return { wordIndex, endIndex }
+      if (isEchoDue(word, recognizedAtMs) || continuesEcho || startsEcho) return { wordIndex, endIndex }
     }
     return null
   }
@@ -138,7 +140,7 @@ export const createTextEchoFilter = (lexicon: Lexicon): EchoFilter => {
     return wordIndexes
   }
 
-  const attributeTokens: EchoFilter['attributeTokens'] = (tokens, committedCount) => {
+  const attributeTokens: EchoFilter['attributeTokens'] = (tokens, consumedTokenCount) => {
     const wordIndexes = findWordIndexes(tokens)
     const matchedWords = wordIndexes.map(index => unmatchedWords[index])
     const pendingWords = unmatchedWords.slice(Math.max(-1, ...wordIndexes) + 1)
@@ -146,9 +148,9 @@ export const createTextEchoFilter = (lexicon: Lexicon): EchoFilter => {
       ...token,
       speaker: identifySpeaker(token, index, matchedWords, pendingWords),
     }))
-    if (committedCount > 0) {
-      previousWord = matchedWords[committedCount - 1]
-      unmatchedWords = unmatchedWords.slice(Math.max(...wordIndexes.slice(0, committedCount)) + 1)
+    if (consumedTokenCount > 0) {
+      lastConsumedWord = matchedWords[consumedTokenCount - 1]
+      unmatchedWords = unmatchedWords.slice(Math.max(...wordIndexes.slice(0, consumedTokenCount)) + 1)
     }
     return attributedTokens
   }
@@ -172,6 +174,7 @@ export const createTimingEchoFilter = (): EchoFilter => {
     tokens: readonly RecognizedToken[]
   ): AttributedToken => {
     if (!isDuringSpeech(token, MAX_RECOGNITION_DELAY_MS)) return { ...token, speaker: 'trainee' }
+    // An echo is a burst of words, whereas a reply is one word after the app has finished.
     const isIsolated = [tokens[index - 1], tokens[index + 1]].every(
       neighbor => !neighbor || Math.abs(neighbor.recognizedAtMs - token.recognizedAtMs) >= MIN_SEPARATION_MS
     )

@@ -7,9 +7,10 @@ export const MAX_STEP = 2
 export const expandShortForm = (value: number, repCount: number): number => {
   const modulus = value <= 10 ? 10 : 100
   if (value >= 100 || repCount < modulus) return value
+  // Of the numbers that end in `value`, the nearest to the expected number.
   return value + Math.round((repCount + 1 - value) / modulus) * modulus
 }
 
 /** Whether `value` is the number after `repCount`, a short form of it, or a number that recognizers write for it. */
-export const resemblesNextNumber = (value: number, repCount: number, lexicon: Lexicon): boolean =>
+export const resemblesExpectedNumber = (value: number, repCount: number, lexicon: Lexicon): boolean =>
   expandShortForm(value, repCount) === repCount + 1 || lexicon.getSubstituteNumbers(repCount + 1).includes(value)

@@ -17,13 +17,16 @@ const findReadings = (words: readonly string[], startIndex: number, lexicon: Lex
   let isExact = true
   for (let index = startIndex; index < words.length; index++) {
     const word = getElementAt(words, index)
-    const isLiteral = lexicon.phrasePrefixes.has(phrase + word)
+    const exactPhrase = phrase + word
     const homophonePhrase = phrase + (lexicon.homophones.get(word) ?? word)
-    const literalMeaning = lexicon.meanings.get(phrase + word)
-    const meaning = literalMeaning ?? lexicon.meanings.get(homophonePhrase)
-    if (meaning) readings.push({ meaning, isExact: isExact && meaning === literalMeaning, endIndex: index + 1 })
-    phrase = isLiteral ? phrase + word : homophonePhrase
-    isExact &&= isLiteral
+    const exactMeaning = lexicon.meanings.get(exactPhrase)
+    const meaning = exactMeaning ?? lexicon.meanings.get(homophonePhrase)
+    if (meaning) readings.push({ meaning, isExact: isExact && meaning === exactMeaning, endIndex: index + 1 })
+
+    // Longer phrases continue from the word as written if any can, and otherwise from its homophone.
+    const isExactPrefix = lexicon.phrasePrefixes.has(exactPhrase)
+    phrase = isExactPrefix ? exactPhrase : homophonePhrase
+    isExact &&= isExactPrefix
     if (!lexicon.phrasePrefixes.has(phrase)) break
   }
   return readings
@@ -82,9 +85,11 @@ export const readPhrase = (
   const pairStart = shorterNumbers.findLast(reading => startsConsecutivePair(words, reading, referenceValue, lexicon))
   if (pairStart) return pairStart
   if (longestReading.meaning.value === expectedValue) return longestReading
+
   const precedesSeparateNumber = (reading: Reading): boolean => {
     const { value } = reading.meaning
     if (precedesSimilarNumber(words, reading, lexicon)) return true
+    // The trainee repeats a number that has counted, and then says the expected one.
     if (value < expectedValue && findFollowingValues(words, reading, lexicon).includes(expectedValue)) return true
     // Words that all form one number are split only after the expected number.
     const leavesWords = longestReading.endIndex < words.length

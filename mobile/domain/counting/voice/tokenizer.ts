@@ -1,6 +1,6 @@
 import { readLeadingDigits } from './digit-reader'
 import { createNumberMeaning, normalizeText, type Lexicon, type Meaning } from './lexicon'
-import { resemblesNextNumber } from './number-forms'
+import { resemblesExpectedNumber } from './number-forms'
 import { readPhrase } from './phrase-reader'
 
 /** A number, another phrase of the language, or an unknown word. */
@@ -18,6 +18,7 @@ export type Token = {
 // Letters that follow digits directly are an ordinal's ending.
 const LEXEME_PATTERN = /(\d(?:(?:[-:,./]|\) ?)?\d)*)\p{L}*|\p{L}[\p{L}\p{M}'’]*/gu
 const DIGITS_END_PATTERN = /\d(?:[-:,./]|\) ?)?$/
+const MAX_DIGITS_END_LENGTH = '0) '.length
 
 /**
  * Tokenizes `transcript` from `startOffset` on, without fillers. `startValue` is the count before that offset, or null
@@ -35,13 +36,15 @@ export const readTokens = (
   const addToken = (meaning: Meaning, isExact: boolean, offset: number): void => {
     const { kind, value } = meaning
     if (kind !== 'filler') tokens.push({ meaning, isExact, offset, referenceValue })
-    if (kind === 'next' || (kind === 'number' && resemblesNextNumber(value, referenceValue, lexicon))) referenceValue++
+    const addsRep = kind === 'next' || (kind === 'number' && resemblesExpectedNumber(value, referenceValue, lexicon))
+    if (addsRep) referenceValue++
     else if (isExact) referenceValue = Math.max(referenceValue, value)
   }
 
   /** Splits `text`, a run of digits and punctuation at `offset`, into numbers. */
   const addDigitTokens = (text: string, offset: number): void => {
-    let isContinuation = DIGITS_END_PATTERN.test(transcript.substring(offset - 3, offset))
+    // `startOffset` can lie inside a run of digits.
+    let isContinuation = DIGITS_END_PATTERN.test(transcript.substring(offset - MAX_DIGITS_END_LENGTH, offset))
     let unreadDigits = text.replace(/\D/g, '')
     let textIndex = 0
     while (unreadDigits !== '') {
@@ -53,6 +56,7 @@ export const readTokens = (
       addToken(meaning, true, offset + textIndex)
       isContinuation = numberDigits !== null
       unreadDigits = unreadDigits.slice(key.length)
+      // Advances past the punctuation between the digits too.
       for (const digit of key) textIndex = text.indexOf(digit, textIndex) + 1
     }
   }

@@ -18,11 +18,12 @@ export type UtteranceWindow = {
   offset: number
   tokens: readonly RecognizedToken[]
   /** The leading `tokens` that are never decoded again. The others are the open phrase. */
-  committedCount: number
+  committedTokenCount: number
   /** The utterance's tokens before `offset`. */
-  droppedCount: number
-  /** The count at `offset`, and at the start of the utterance. */
+  droppedTokenCount: number
+  /** The `referenceValue` of the token at `offset`. */
   referenceValue: number
+  /** The count at the start of the utterance. */
   startRepCount: number
 }
 
@@ -30,8 +31,8 @@ export const createWindow = (startRepCount: number): UtteranceWindow => ({
   transcript: '',
   offset: 0,
   tokens: [],
-  committedCount: 0,
-  droppedCount: 0,
+  committedTokenCount: 0,
+  droppedTokenCount: 0,
   referenceValue: startRepCount,
   startRepCount,
 })
@@ -39,7 +40,7 @@ export const createWindow = (startRepCount: number): UtteranceWindow => ({
 const isSameToken = (token: Token | undefined, otherToken: Token | undefined): boolean =>
   token?.meaning.key === otherToken?.meaning.key
 
-const getTokenCount = ({ droppedCount, tokens }: UtteranceWindow): number => droppedCount + tokens.length
+const getTokenCount = ({ droppedTokenCount, tokens }: UtteranceWindow): number => droppedTokenCount + tokens.length
 
 /** Whether `revised` starts with all the tokens of `window`. */
 export const isExtension = (window: UtteranceWindow, revised: UtteranceWindow): boolean =>
@@ -48,21 +49,24 @@ export const isExtension = (window: UtteranceWindow, revised: UtteranceWindow): 
 /** Locates the window in a transcript whose earlier text changed. Only this reads a long transcript in full. */
 const realignWindow = (window: UtteranceWindow, transcript: string, lexicon: Lexicon): UtteranceWindow => {
   const tokens = readTokens(transcript, 0, window.startRepCount, lexicon)
-  const droppedCount = Math.min(window.droppedCount, tokens.length - window.tokens.length)
-  const firstToken = tokens[droppedCount]
+  const droppedTokenCount = Math.min(window.droppedTokenCount, tokens.length - window.tokens.length)
+  const firstToken = tokens[droppedTokenCount]
   if (!firstToken) return createWindow(window.startRepCount)
-  return { ...window, droppedCount, offset: firstToken.offset, referenceValue: firstToken.referenceValue }
+  return { ...window, droppedTokenCount, offset: firstToken.offset, referenceValue: firstToken.referenceValue }
 }
 
 /** A revision can move the last committed token, so it is looked up. If it was replaced, its replacement is open. */
-const findCommittedCount = ({ tokens, committedCount }: UtteranceWindow, revisedTokens: readonly Token[]): number => {
-  if (committedCount === 0) return 0
-  const lastIndex = committedCount - 1
+const findCommittedTokenCount = (
+  { tokens, committedTokenCount }: UtteranceWindow,
+  revisedTokens: readonly Token[]
+): number => {
+  if (committedTokenCount === 0) return 0
+  const lastIndex = committedTokenCount - 1
   for (let distance = 0; distance < WINDOW_TOKEN_COUNT; distance++) {
-    if (isSameToken(tokens[lastIndex], revisedTokens[lastIndex + distance])) return committedCount + distance
-    if (isSameToken(tokens[lastIndex], revisedTokens[lastIndex - distance])) return committedCount - distance
+    if (isSameToken(tokens[lastIndex], revisedTokens[lastIndex + distance])) return committedTokenCount + distance
+    if (isSameToken(tokens[lastIndex], revisedTokens[lastIndex - distance])) return committedTokenCount - distance
   }
-  return Math.max(0, Math.min(committedCount, revisedTokens.length) - 1)
+  return Math.max(0, Math.min(committedTokenCount, revisedTokens.length) - 1)
 }
 
 /** Replaces the window's tokens with those of the result. */
@@ -75,28 +79,31 @@ export const reviseWindow = (
   const isAligned = transcript.startsWith(anchor, window.offset - anchor.length)
   const aligned = isAligned ? window : realignWindow(window, transcript, lexicon)
   const revisedTokens = readTokens(transcript, aligned.offset, aligned.referenceValue, lexicon)
-  const committedCount = findCommittedCount(window, revisedTokens)
+  const committedTokenCount = findCommittedTokenCount(window, revisedTokens)
+  // A token keeps the time of the one that it revises, whose index differs if the committed tokens have moved.
+  const indexShift = committedTokenCount - window.committedTokenCount
   const tokens = revisedTokens.map((token, index) => ({
     ...token,
-    recognizedAtMs: window.tokens[index + window.committedCount - committedCount]?.recognizedAtMs ?? timestampMs,
+    recognizedAtMs: window.tokens[index - indexShift]?.recognizedAtMs ?? timestampMs,
   }))
-  return { ...aligned, transcript, tokens, committedCount }
+  return { ...aligned, transcript, tokens, committedTokenCount }
 }
 
 /** The number of leading tokens that `trimWindow` drops. */
-export const getOverflowCount = ({ tokens }: UtteranceWindow): number => Math.max(0, tokens.length - WINDOW_TOKEN_COUNT)
+export const getOverflowTokenCount = ({ tokens }: UtteranceWindow): number =>
+  Math.max(0, tokens.length - WINDOW_TOKEN_COUNT)
 
 /** `repCount` bounds the reference value, which a rejected number may have raised. */
 export const trimWindow = (window: UtteranceWindow, repCount: number): UtteranceWindow => {
-  const overflowCount = getOverflowCount(window)
-  const firstToken = window.tokens[overflowCount]
-  if (overflowCount === 0 || !firstToken) return window
+  const overflowTokenCount = getOverflowTokenCount(window)
+  const firstToken = window.tokens[overflowTokenCount]
+  if (overflowTokenCount === 0 || !firstToken) return window
   return {
     ...window,
     offset: firstToken.offset,
-    tokens: window.tokens.slice(overflowCount),
-    committedCount: Math.max(0, window.committedCount - overflowCount),
-    droppedCount: window.droppedCount + overflowCount,
+    tokens: window.tokens.slice(overflowTokenCount),
+    committedTokenCount: Math.max(0, window.committedTokenCount - overflowTokenCount),
+    droppedTokenCount: window.droppedTokenCount + overflowTokenCount,
     referenceValue: Math.min(repCount, firstToken.referenceValue),
   }
 }
@@ -110,7 +117,9 @@ export const isRepeatedResult = (
 ): boolean => {
   const { tokens } = previous
   if (tokens.length === 0 || !isExtension(previous, revised)) return false
-  if (revised.tokens.length > tokens.length || (isFinal && intervalMs < MIN_SEPARATION_MS)) return true
+  const addsTokens = revised.tokens.length > tokens.length
+  const isDuplicateFinal = isFinal && intervalMs < MIN_SEPARATION_MS
+  if (addsTokens || isDuplicateFinal) return true
   // A trainee says "next" again, or one number again after an undo, but not a whole sequence of numbers.
   return tokens.length > 1 && tokens.some(({ meaning }) => meaning.kind === 'number')
 }
@@ -124,7 +133,8 @@ export const isTranscriptReset = (
 ): boolean => {
   const hasShrunkByHalf = getTokenCount(revised) <= Math.ceil(getTokenCount(previous) / 2)
   if (!hasShrunkByHalf) return false
-  if (isExtension(previous, revised) || revised.transcript.startsWith(previous.transcript)) return false
+  const keepsPrefix = isExtension(previous, revised) || revised.transcript.startsWith(previous.transcript)
+  if (keepsPrefix) return false
   // A short final result corrects the transcript, unless it holds a number that has not counted yet.
   return !isFinal || revised.tokens.some(({ meaning }) => meaning.value > repCount)
 }

@@ -1,6 +1,12 @@
 import type { TranscriptEvent } from '../counter-inputs'
 import type { RepCounter } from '../rep-counter'
-import { createDecoderState, decodeMisrecognizedPhrase, decodeTokens, startPhrase } from './count-decoder'
+import {
+  createDecoderState,
+  decodeMisrecognizedPhrase,
+  decodeTokens,
+  startPhrase,
+  type DecoderState,
+} from './count-decoder'
 import {
   createTextEchoFilter,
   createTimingEchoFilter,
@@ -10,7 +16,7 @@ import {
 import { getLexicon } from './lexicon'
 import {
   createWindow,
-  getOverflowCount,
+  getOverflowTokenCount,
   isExtension,
   isRepeatedResult,
   isTranscriptReset,
@@ -47,6 +53,9 @@ type VoiceCounter = RepCounter<TranscriptEvent> & {
   takeResult: () => VoiceResult
 }
 
+/** What has been decoded up to one token of the transcript. */
+type Checkpoint = { state: DecoderState; recognizedText: string }
+
 const isLoneToken = (tokens: readonly AttributedToken[], kind: 'next' | 'number'): boolean =>
   tokens.length === 1 && tokens[0]?.meaning.kind === kind
 
@@ -62,11 +71,13 @@ const findLoneCommand = (reply: readonly AttributedToken[]): VoiceCommand | unde
 }
 
 const replacesCommittedTokenWithWord = (previous: UtteranceWindow, revised: UtteranceWindow): boolean =>
-  revised.committedCount < previous.committedCount && revised.tokens[revised.committedCount]?.meaning.kind === 'word'
+  revised.committedTokenCount < previous.committedTokenCount &&
+  revised.tokens[revised.committedTokenCount]?.meaning.kind === 'word'
 
 /**
  * Counts spoken numbers and "next", and recognizes commands. Speech is divided into phrases at pauses. The open phrase
- * is decoded again on every result, so its reps can be retracted; a settled phrase is not decoded again.
+ * is decoded again on every result, so its reps can be retracted. It settles at a final result, a pause or a timeout.
+ * Its tokens are then committed: they are not decoded again.
  *
  * Each result passes through four stages:
  * 1. `utterance-window` keeps the end of the transcript that the recognizer can still revise.
@@ -89,74 +100,89 @@ export const createVoiceCounter = (
   let window = createWindow(startRepCount)
   let utteranceIndex: number | null = null
   let changedAtMs = 0
-  /** The states before and after the open phrase. */
-  let committed = { state: createDecoderState(startRepCount, 0), recognizedText: '' }
+  /** Before the open phrase. */
+  let committed: Checkpoint = { state: createDecoderState(startRepCount, 0), recognizedText: '' }
+  /** After the open phrase. */
   let current = committed
   /** `committed` before the latest phrase, if that was one number, which the final result can still retract. */
-  let beforeLoneNumber: typeof committed | null = null
+  let beforeLoneNumber: Checkpoint | null = null
   /** Whether a partial result of the open phrase was a lone "next" that counted. */
   let wasRecognizedAsNext = false
 
-  const getOpenCount = (): number => window.tokens.length - window.committedCount
+  const getOpenTokenCount = (): number => window.tokens.length - window.committedTokenCount
 
-  const readOpenPhrase = (committedCount: number): AttributedToken[] =>
-    attributeTokens(window.tokens.slice(window.committedCount), committedCount)
+  const attributeOpenPhrase = (consumedTokenCount: number): AttributedToken[] =>
+    attributeTokens(window.tokens.slice(window.committedTokenCount), consumedTokenCount)
 
+  /** The transcript from the trainee's first token on. An uncertain token that equals `repCount` is theirs too. */
   const getRecognizedText = (reply: readonly AttributedToken[], repCount: number): string => {
     const firstToken = reply.find(({ speaker, meaning }) => speaker === 'trainee' || meaning.key === String(repCount))
     return firstToken ? window.transcript.slice(firstToken.offset).trim() : committed.recognizedText
   }
 
-  const commitPhrase = (result: typeof committed): void => {
-    current = committed = result
-    window = { ...window, committedCount: window.tokens.length }
+  const commitPhrase = (checkpoint: Checkpoint): void => {
+    committed = checkpoint
+    current = checkpoint
+    window = { ...window, committedTokenCount: window.tokens.length }
     wasRecognizedAsNext = false
     beforeLoneNumber = null
   }
 
   const settlePhrase = (): void => {
-    const tokenCount = getOpenCount()
+    const tokenCount = getOpenTokenCount()
     if (tokenCount === 0) return
-    const tokens = readOpenPhrase(tokenCount)
+    const tokens = attributeOpenPhrase(tokenCount)
     const reply = getReply(tokens)
     const command = findLoneCommand(reply)
     if (command) commandQueue.push(command)
-    let state = decodeTokens(committed.state, tokens, { tokenCount, isSettled: true }, lexicon)
-    if (state.repCount === committed.state.repCount)
+
+    const beforePhrase = committed
+    let state = decodeTokens(beforePhrase.state, tokens, { tokenCount, isSettled: true }, lexicon)
+    if (state.repCount === beforePhrase.state.repCount) {
       state = decodeMisrecognizedPhrase(state, reply, wasRecognizedAsNext, lexicon)
-    const previous = committed
+    }
     commitPhrase({ state: startPhrase(state), recognizedText: getRecognizedText(reply, state.repCount) })
-    if (isLoneToken(tokens, 'number')) beforeLoneNumber = previous
+    if (isLoneToken(tokens, 'number')) beforeLoneNumber = beforePhrase
   }
 
   /** Puts the result into `window`, after settling the open phrase if the result starts a new one. */
   const updateWindow = (event: TranscriptEvent): void => {
     const intervalMs = event.timestampMs - changedAtMs
     if (intervalMs >= MAX_RECOGNITION_DELAY_MS) settlePhrase()
+
     const followsPause = intervalMs >= MIN_PAUSE_MS
     const revised = reviseWindow(window, event, lexicon)
+    // `utteranceIndex` is not enough: recognizers restart a transcript under one index, and repeat it under the next.
     const isNewUtterance =
       event.utteranceIndex === utteranceIndex
         ? followsPause && isTranscriptReset(window, revised, event.isFinal, current.state.repCount)
         : !isRepeatedResult(window, revised, event.isFinal, intervalMs)
     // A recognizer waits for silence before its final result, so the interval before that one shows no pause.
-    const isNewPhrase = followsPause && !event.isFinal && getOpenCount() > 0 && isExtension(window, revised)
-    if (!isNewUtterance && !isNewPhrase) {
-      if (event.isFinal && beforeLoneNumber && replacesCommittedTokenWithWord(window, revised)) {
-        committed = beforeLoneNumber
-      }
-      window = revised
+    const isNewPhrase = followsPause && !event.isFinal && getOpenTokenCount() > 0 && isExtension(window, revised)
+    if (isNewUtterance || isNewPhrase) {
+      // Settling commits more of the window's tokens, which makes `revised` stale.
+      settlePhrase()
+      window = reviseWindow(isNewUtterance ? createWindow(committed.state.repCount) : window, event, lexicon)
       return
     }
-    settlePhrase()
-    window = reviseWindow(isNewUtterance ? createWindow(committed.state.repCount) : window, event, lexicon)
+
+    // The one revision that retracts a settled count: a partial "twelve" whose final result is "shelf".
+    if (event.isFinal && beforeLoneNumber && replacesCommittedTokenWithWord(window, revised)) {
+      committed = beforeLoneNumber
+    }
+    window = revised
   }
 
   /** Commits the tokens that leave the window in a long phrase, which keeps the cost of a result constant. */
   const commitOverflow = (): void => {
-    const tokenCount = getOverflowCount(window) - window.committedCount
+    const tokenCount = getOverflowTokenCount(window) - window.committedTokenCount
     if (tokenCount > 0) {
-      const state = decodeTokens(committed.state, readOpenPhrase(tokenCount), { tokenCount, isSettled: false }, lexicon)
+      const state = decodeTokens(
+        committed.state,
+        attributeOpenPhrase(tokenCount),
+        { tokenCount, isSettled: false },
+        lexicon
+      )
       committed = { ...committed, state }
       beforeLoneNumber = null
     }
@@ -164,7 +190,7 @@ export const createVoiceCounter = (
   }
 
   const decodeOpenPhrase = (): void => {
-    const tokens = readOpenPhrase(0)
+    const tokens = attributeOpenPhrase(0)
     const state = decodeTokens(committed.state, tokens, { tokenCount: tokens.length, isSettled: false }, lexicon)
     wasRecognizedAsNext ||= isLoneToken(tokens, 'next') && state.repCount > committed.state.repCount
     current = { state, recognizedText: getRecognizedText(getReply(tokens), state.repCount) }
@@ -173,7 +199,8 @@ export const createVoiceCounter = (
   const processInput = (event: TranscriptEvent): number => {
     // Recognizers repeat partial results, and end a session with an empty one, which retracts nothing.
     const isUnchanged = event.utteranceIndex === utteranceIndex && event.transcript === window.transcript
-    if (!isUnchanged && /\S/.test(event.transcript)) {
+    const isBlank = !/\S/.test(event.transcript)
+    if (!isUnchanged && !isBlank) {
       updateWindow(event)
       commitOverflow()
       changedAtMs = event.timestampMs
@@ -192,7 +219,7 @@ export const createVoiceCounter = (
     beginAppSpeech,
     settlePhrase,
     getSettleTimeMs: () =>
-      getOpenCount() > 0 || commandQueue.length > 0 ? changedAtMs + MAX_RECOGNITION_DELAY_MS : null,
+      getOpenTokenCount() > 0 || commandQueue.length > 0 ? changedAtMs + MAX_RECOGNITION_DELAY_MS : null,
     setRepCount: repCount => {
       const { hasCounted } = current.state
       commitPhrase({ ...current, state: { ...createDecoderState(repCount, changedAtMs), hasCounted } })
