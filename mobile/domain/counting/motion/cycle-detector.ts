@@ -38,29 +38,36 @@ export type CycleDetector = {
   processGravity: (gravity: Vector, timestampMs: number) => TiltCycle | null
   /** Moves `restDirection` toward a direction that the phone has held. */
   recordRest: (gravity: Vector) => void
+  /** Whether `recordRest` has been called. Until then, only a pause supports `restDirection`. */
   hasRested: () => boolean
+  /** Whether the tilt has reached `MIN_AMPLITUDE_DEGREES` and has not returned yet. */
   isInCycle: () => boolean
   /** When the phone was last near `restDirection`. */
-  getStartTime: () => number
+  getStartedAtMs: () => number
 }
 
 export const createCycleDetector = (initialDirection: Vector, createdAtMs: number): CycleDetector => {
   const restDirection = cloneVector(initialDirection)
-  const peakDirection = cloneVector(initialDirection)
-  const riseDirection = cloneVector(initialDirection)
-  const pathEnd = cloneVector(initialDirection)
-  let amplitudeDegrees = 0
-  let startedAtMs = createdAtMs
-  /** When this cycle's tilt first reached each whole degree, interpolated between samples. */
-  const crossingTimesMs = new Float64Array(181)
+  let hasRested = false
   let previousTimestampMs = createdAtMs
-  let maxDescentDegrees = 0
+
+  // The current cycle.
+  let startedAtMs = createdAtMs
+  let amplitudeDegrees = 0
+  const peakDirection = cloneVector(initialDirection)
+  /** The direction during the rise from which `rotationAxis` is computed. */
+  const riseDirection = cloneVector(initialDirection)
+  /** When the tilt first reached each whole degree from 0 to 180, interpolated between samples. */
+  const crossingTimesMs = new Float64Array(181)
   let weightedAccelerationSum = 0
   let weightSum = 0
   let pathLengthG = 0
-  let hasRested = false
-  /** The largest angle from `peakDirection` since the previous cycle ended; null once the descent is over. */
+  const pathEnd = cloneVector(initialDirection)
+
+  // The descent that remains of the previous cycle.
+  /** The largest angle from `peakDirection` since that cycle ended; null once the descent is over. */
   let descentDegrees: number | null = null
+  let maxDescentDegrees = 0
 
   const resetCycle = (timestampMs: number): void => {
     amplitudeDegrees = weightedAccelerationSum = weightSum = pathLengthG = 0
@@ -70,22 +77,24 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
   /** A cycle ends before the chest is down, so `restDirection` follows the remaining descent to its lowest point. */
   const followDescent = (gravity: Vector): void => {
     if (descentDegrees === null) return
-    const angleDegrees = getAngleDegrees(gravity, peakDirection)
-    if (angleDegrees > maxDescentDegrees) {
+    const degreesFromPeak = getAngleDegrees(gravity, peakDirection)
+    if (degreesFromPeak > maxDescentDegrees) {
       descentDegrees = null
       return
     }
+    if (degreesFromPeak <= descentDegrees) return
     // After a dropout, a sample can be far from the previous peak because it is above it.
-    if (angleDegrees <= descentDegrees || angleDegrees < getAngleDegrees(gravity, restDirection)) return
-    descentDegrees = angleDegrees
+    const isNearerPeakThanRest = degreesFromPeak < getAngleDegrees(gravity, restDirection)
+    if (isNearerPeakThanRest) return
+    descentDegrees = degreesFromPeak
     copyVector(restDirection, gravity)
   }
 
   const isInCycle = (): boolean => amplitudeDegrees >= MIN_AMPLITUDE_DEGREES
 
   /** When the rise passed `amplitudeRatio` of its amplitude. */
-  const getCrossingTime = (amplitudeRatio: number): number =>
-    crossingTimesMs[Math.round(amplitudeDegrees * amplitudeRatio)] ?? startedAtMs
+  const getCrossingTimeMs = (amplitudeRatio: number): number =>
+    crossingTimesMs[Math.round(amplitudeDegrees * amplitudeRatio)] as number
 
   /** Records a tilt above the cycle's amplitude so far. */
   const updatePeak = (gravity: Vector, tiltDegrees: number, timestampMs: number): void => {
@@ -112,6 +121,22 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
     copyVector(pathEnd, gravity)
   }
 
+  const measureCycle = (endedAtMs: number): TiltCycle => {
+    const riseStartMs = getCrossingTimeMs(RETURN_RATIO)
+    const riseEndMs = getCrossingTimeMs(1 - RETURN_RATIO / 2)
+    const amplitudeRadians = (amplitudeDegrees * Math.PI) / 180
+    return {
+      amplitudeDegrees,
+      restDirection: cloneVector(restDirection),
+      rotationAxis: getCrossProduct(restDirection, riseDirection),
+      riseMs: riseEndMs - riseStartMs,
+      durationMs: endedAtMs - riseStartMs,
+      endedAtMs,
+      peakAccelerationG: weightedAccelerationSum / weightSum,
+      pathRatio: pathLengthG / amplitudeRadians,
+    }
+  }
+
   const processGravity = (gravity: Vector, timestampMs: number): TiltCycle | null => {
     followDescent(gravity)
     const tiltDegrees = getAngleDegrees(gravity, restDirection)
@@ -124,19 +149,11 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
       return null
     }
     if (tiltDegrees > amplitudeDegrees * RETURN_RATIO) return null
-    const cycle = {
-      amplitudeDegrees,
-      restDirection: cloneVector(restDirection),
-      rotationAxis: getCrossProduct(restDirection, riseDirection),
-      riseMs: getCrossingTime(1 - RETURN_RATIO / 2) - getCrossingTime(RETURN_RATIO),
-      durationMs: timestampMs - getCrossingTime(RETURN_RATIO),
-      endedAtMs: timestampMs,
-      peakAccelerationG: weightedAccelerationSum / weightSum,
-      pathRatio: pathLengthG / ((amplitudeDegrees * Math.PI) / 180),
-    }
-    // From lying, a much deeper descent is the rise of a rep. From standing, it is the way down to the floor.
-    maxDescentDegrees = isScreenHorizontal(restDirection) ? amplitudeDegrees + MIN_AMPLITUDE_DEGREES : Infinity
+
+    const cycle = measureCycle(timestampMs)
     resetCycle(timestampMs)
+    // From lying, a much deeper descent is the rise of a rep. From standing, it is the way down to the floor.
+    maxDescentDegrees = isScreenHorizontal(restDirection) ? cycle.amplitudeDegrees + MIN_AMPLITUDE_DEGREES : Infinity
     descentDegrees = 0
     followDescent(gravity)
     return cycle
@@ -155,6 +172,6 @@ export const createCycleDetector = (initialDirection: Vector, createdAtMs: numbe
     recordRest,
     hasRested: () => hasRested,
     isInCycle,
-    getStartTime: () => startedAtMs,
+    getStartedAtMs: () => startedAtMs,
   }
 }

@@ -18,6 +18,12 @@ export const isScreenHorizontal = (gravity: Vector): boolean =>
 /** A pause can also be the turning point of a slow movement; a rest is a position that the trainee holds. */
 export type Stillness = 'pause' | 'rest'
 
+const getMinPauseMs = (isHorizontal: boolean, isRepeatedSample: boolean): number => {
+  if (isHorizontal) return MIN_HORIZONTAL_PAUSE_MS
+  // A stalled sensor repeats its last sample, so identical samples take longer to show stillness.
+  return isRepeatedSample ? MIN_REST_MS : MIN_PAUSE_MS
+}
+
 type GravityFilter = {
   /** The low-pass filtered acceleration, updated in place. */
   gravity: Vector
@@ -28,36 +34,33 @@ type GravityFilter = {
 export const createGravityFilter = (): GravityFilter => {
   const gravity = { x: 0, y: 0, z: 0 }
   const stillDirection = cloneVector(gravity)
-  const previousReading = cloneVector(gravity)
+  const previousSample = cloneVector(gravity)
   let previousTimestampMs = -Infinity
   let stillDurationMs = 0
   let stillness: Stillness | null = null
 
   const processSample = (sample: AccelerationSample): Stillness | null => {
     const intervalMs = Math.abs(sample.timestampMs - previousTimestampMs)
-    const isRepeatedReading = getDistance(sample, previousReading) === 0
+    const isRepeatedSample = getDistance(sample, previousSample) === 0
     previousTimestampMs = sample.timestampMs
-    copyVector(previousReading, sample)
+    copyVector(previousSample, sample)
     blendVector(gravity, sample, 1 - Math.exp(-intervalMs / TIME_CONSTANT_MS))
 
     const isHorizontal = isScreenHorizontal(gravity)
     // During a dropout, the phone may have moved.
-    const hasMoved =
-      intervalMs >= MIN_PAUSE_MS ||
-      (!isHorizontal && Math.abs(getMagnitude(gravity) - 1) > STILL_TOLERANCE_G) ||
-      getAngleDegrees(gravity, stillDirection) > STILL_TOLERANCE_DEGREES
-    if (hasMoved) {
+    const followsDropout = intervalMs >= MIN_PAUSE_MS
+    const isAccelerating = !isHorizontal && Math.abs(getMagnitude(gravity) - 1) > STILL_TOLERANCE_G
+    if (followsDropout || isAccelerating || getAngleDegrees(gravity, stillDirection) > STILL_TOLERANCE_DEGREES) {
       copyVector(stillDirection, gravity)
       stillDurationMs = 0
       stillness = null
       return null
     }
+
     stillDurationMs += intervalMs
-    // A stalled sensor repeats its last reading, so identical samples take longer to show stillness.
-    const minPauseMs = isRepeatedReading ? MIN_REST_MS : MIN_PAUSE_MS
     const previousStillness = stillness
     if (stillDurationMs >= MIN_REST_MS) stillness = 'rest'
-    else if (stillDurationMs >= (isHorizontal ? MIN_HORIZONTAL_PAUSE_MS : minPauseMs)) stillness = 'pause'
+    else if (stillDurationMs >= getMinPauseMs(isHorizontal, isRepeatedSample)) stillness = 'pause'
     return stillness === previousStillness ? null : stillness
   }
 

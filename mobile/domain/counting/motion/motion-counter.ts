@@ -23,7 +23,7 @@ type Alternative = {
 }
 
 const hasTimedOut = (detector: CycleDetector, timestampMs: number): boolean =>
-  timestampMs - detector.getStartTime() > MAX_REP_DURATION_MS
+  timestampMs - detector.getStartedAtMs() > MAX_REP_DURATION_MS
 
 /** Whether a newer stillness may replace the alternative: the phone has left it, and no current evidence supports it. */
 const isReplaceable = ({ detector, firstCycle, deferredCycle }: Alternative, timestampMs: number): boolean => {
@@ -34,8 +34,14 @@ const isReplaceable = ({ detector, firstCycle, deferredCycle }: Alternative, tim
 /**
  * Counts a rep when the chest has tilted away from the lying direction and returned to it.
  *
- * The lying direction is where the phone was still. Stillness in the middle of a cycle is either a pause at the top
- * or the real lying direction, so both are tracked until the movement that follows decides between them.
+ * Each sample passes through three stages:
+ * 1. `gravity-filter` estimates the direction of gravity, and reports when the phone becomes still.
+ * 2. `cycle-detector` measures each tilt away from a direction in which the phone was still, and back.
+ * 3. `rep-classifier` decides whether that cycle is a rep.
+ *
+ * The rest direction of `mainDetector` is taken as the lying direction. Stillness in the middle of its cycle is either
+ * a pause at the top or the real lying direction, so `alternative` runs a second detector from there, until the
+ * movement that follows decides between them.
  */
 export const createMotionCounter = (startRepCount: number): MotionCounter => {
   const { gravity, processSample } = createGravityFilter()
@@ -46,7 +52,8 @@ export const createMotionCounter = (startRepCount: number): MotionCounter => {
   let mainDetector: CycleDetector | null = null
   let alternative: Alternative | null = null
 
-  const completeCycle = (cycle: TiltCycle): void => {
+  /** Classifies a cycle of the main detector, which ends the alternative. */
+  const countCycle = (cycle: TiltCycle): void => {
     const addedRepCount = classifyCycle(cycle)
     repCount = clampReps(repCount + (addedRepCount ?? 0))
     rejectedAtMs = addedRepCount === null ? cycle.endedAtMs : -Infinity
@@ -68,9 +75,10 @@ export const createMotionCounter = (startRepCount: number): MotionCounter => {
     }
     if (hasSatUp || isSetEstablished()) return false
 
+    // Either kind of evidence outweighs a direction in which the phone only paused. It takes both to outweigh a rest.
     const isResting = stillness === 'rest'
     const hasBecomeHorizontal = isHorizontal && !wasHorizontal
-    return hasBecomeHorizontal ? isResting || !detector.hasRested() : isResting && !detector.hasRested()
+    return detector.hasRested() ? hasBecomeHorizontal && isResting : hasBecomeHorizontal || isResting
   }
 
   const handleStillness = (stillness: Stillness, timestampMs: number): void => {
@@ -82,7 +90,7 @@ export const createMotionCounter = (startRepCount: number): MotionCounter => {
       if (stillness === 'rest') mainDetector.recordRest(gravity)
       // The phone is still at the main direction again, so the stillness within the deferred cycle was a pause at the top.
       if (alternative?.deferredCycle && !isScreenHorizontal(alternative.detector.restDirection)) {
-        completeCycle(alternative.deferredCycle)
+        countCycle(alternative.deferredCycle)
       }
       return
     }
@@ -93,34 +101,43 @@ export const createMotionCounter = (startRepCount: number): MotionCounter => {
   }
 
   /** A cycle is deferred while the alternative may be the real lying direction. */
-  const advanceMainDetector = (detector: CycleDetector, timestampMs: number): void => {
-    const cycle = detector.processGravity(gravity, timestampMs)
+  const advanceMainDetector = (timestampMs: number): void => {
+    if (!mainDetector) return
+    const cycle = mainDetector.processGravity(gravity, timestampMs)
     if (!cycle) return
-    const isFromLying = isSetEstablished() || isScreenHorizontal(detector.restDirection) || isUpwardSwing(cycle)
-    if (!alternative || isFromLying) completeCycle(cycle)
+    const isFromLying = isSetEstablished() || isScreenHorizontal(mainDetector.restDirection) || isUpwardSwing(cycle)
+    if (!alternative || isFromLying) countCycle(cycle)
     else alternative.deferredCycle ??= cycle
   }
 
-  /** The alternative replaces `detector` at its second cycle, or at its first if other evidence supports it. */
-  const advanceAlternative = (detector: CycleDetector, hypothesis: Alternative, timestampMs: number): void => {
-    const cycle = hypothesis.detector.processGravity(gravity, timestampMs)
+  /** The alternative replaces the main detector at its second cycle, or at its first if other evidence supports it. */
+  const advanceAlternative = (timestampMs: number): void => {
+    if (!mainDetector || !alternative) return
+    const { detector, firstCycle, deferredCycle } = alternative
+    const cycle = detector.processGravity(gravity, timestampMs)
     if (!cycle) return
+    // `countCycle` clears this if the cycle counts.
     rejectedAtMs = timestampMs
-    const { firstCycle, deferredCycle } = hypothesis
-    const isHorizontal = isScreenHorizontal(hypothesis.detector.restDirection)
+
+    const isHorizontal = isScreenHorizontal(detector.restDirection)
     // Measured from its lowest point, a squat looks like a crunch.
-    if ((deferredCycle || !isHorizontal) && cycle.amplitudeDegrees < SIT_UP_DEGREES) {
-      hypothesis.deferredCycle = null
+    const mayBeSquat = cycle.amplitudeDegrees < SIT_UP_DEGREES && (deferredCycle !== null || !isHorizontal)
+    if (mayBeSquat) {
+      alternative.deferredCycle = null
       return
     }
-    const isPreferred = isHorizontal && !isSetEstablished() && !isScreenHorizontal(detector.restDirection)
-    if (!firstCycle && !deferredCycle && !isPreferred) {
-      hypothesis.firstCycle = cycle
+
+    const isOnlyHorizontalDirection = isHorizontal && !isScreenHorizontal(mainDetector.restDirection)
+    const isConfirmed =
+      firstCycle !== null || deferredCycle !== null || (isOnlyHorizontalDirection && !isSetEstablished())
+    if (!isConfirmed) {
+      alternative.firstCycle = cycle
       return
     }
-    mainDetector = hypothesis.detector
-    if (firstCycle) completeCycle(firstCycle)
-    completeCycle(cycle)
+
+    mainDetector = detector
+    if (firstCycle) countCycle(firstCycle)
+    countCycle(cycle)
   }
 
   const processInput = (sample: AccelerationSample): number => {
@@ -128,8 +145,8 @@ export const createMotionCounter = (startRepCount: number): MotionCounter => {
     if (!Number.isFinite(timestampMs + sample.x + sample.y + sample.z)) return repCount
     latestTimestampMs = timestampMs
     const stillness = processSample(sample)
-    if (mainDetector) advanceMainDetector(mainDetector, timestampMs)
-    if (mainDetector && alternative) advanceAlternative(mainDetector, alternative, timestampMs)
+    advanceMainDetector(timestampMs)
+    advanceAlternative(timestampMs)
     if (stillness) handleStillness(stillness, timestampMs)
     return repCount
   }

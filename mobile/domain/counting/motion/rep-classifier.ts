@@ -18,9 +18,10 @@ const MIN_REP_DURATION_MS = 300
 export const MAX_REP_DURATION_MS = 12_000
 /** Without a stay at the top, `durationMs` is at most this multiple of `riseMs`. */
 const MAX_DURATION_PER_RISE = 4
-/** Two ranges or times are equal from the first ratio up, and belong to different movements below the second. */
-const EQUAL_RATIO = 0.8
-const SIMILAR_RATIO = 0.5
+/** Two ranges or times are taken as equal when the smaller is at least this fraction of the larger. */
+const MIN_EQUAL_RATIO = 0.8
+/** Below this fraction, they belong to different movements. */
+const MIN_SIMILAR_RATIO = 0.5
 /** Up to this many reps are withdrawn when the set shows that they were part of getting down. */
 const MAX_WITHDRAWN_REP_COUNT = 2
 
@@ -34,7 +35,10 @@ type SetProfile = Pick<
   periodMs: number
 }
 
-/** Range and duration follow the latest reps. The rise is the mean of all, so that the slow reps at the end of a set stay above it. */
+/**
+ * `amplitudeDegrees` and `durationMs` follow the latest reps. `riseMs` is the mean of all, so that the slow reps at the
+ * end of a set stay above it.
+ */
 const addRepToProfile = (profile: SetProfile | null, rep: TiltCycle): SetProfile => {
   const { amplitudeDegrees, durationMs, riseMs } = profile ?? rep
   const repCount = (profile?.repCount ?? 0) + 1
@@ -52,9 +56,13 @@ const addRepToProfile = (profile: SetProfile | null, rep: TiltCycle): SetProfile
 
 const getRatio = (left: number, right: number): number => Math.min(left, right) / Math.max(left, right)
 
-const getAxisDeviation = (cycle: TiltCycle, other: TiltCycle | SetProfile): number =>
+const getAxisDeviationDegrees = (cycle: TiltCycle, other: TiltCycle | SetProfile): number =>
   getAngleDegrees(cycle.rotationAxis, other.rotationAxis)
 
+const hasSameAxis = (cycle: TiltCycle, other: TiltCycle | SetProfile): boolean =>
+  getAxisDeviationDegrees(cycle, other) <= MAX_DEVIATION_DEGREES
+
+/** From the end of `earlier` to the start of `cycle`. */
 const getGapMs = (earlier: TiltCycle | SetProfile, cycle: TiltCycle): number =>
   cycle.endedAtMs - cycle.durationMs - earlier.endedAtMs
 
@@ -75,42 +83,45 @@ const isFirstSitUp = (cycle: TiltCycle): boolean =>
   cycle.durationMs <= cycle.riseMs * MAX_DURATION_PER_RISE + MIN_REST_MS
 
 const hasFullRange = (cycle: TiltCycle, profile: SetProfile): boolean =>
-  cycle.amplitudeDegrees >= profile.amplitudeDegrees * EQUAL_RATIO
+  cycle.amplitudeDegrees >= profile.amplitudeDegrees * MIN_EQUAL_RATIO
 
-const keepsTempo = (cycle: TiltCycle, { durationMs }: SetProfile): boolean =>
-  cycle.durationMs <= Math.max(durationMs / SIMILAR_RATIO, durationMs + MIN_REST_MS)
+const hasUsualDuration = (cycle: TiltCycle, { durationMs }: SetProfile): boolean =>
+  cycle.durationMs <= Math.max(durationMs / MIN_SIMILAR_RATIO, durationMs + MIN_REST_MS)
 
 /**
  * Only a fatigued rep takes much longer than the set's others, and it rises more slowly than they do. Getting up and
  * tilting the phone to read it rise as quickly as a rep, and then stay up.
  */
-const continuesSet = (cycle: TiltCycle, profile: SetProfile): boolean => {
-  const isSlowRep =
-    cycle.riseMs > profile.riseMs / EQUAL_RATIO &&
-    cycle.durationMs <= MAX_REP_DURATION_MS &&
-    cycle.pathRatio <= MAX_RELAXED_PATH_RATIO
-  const isOnTime = cycle.endedAtMs - profile.endedAtMs <= profile.periodMs / EQUAL_RATIO
-  const isShortRep =
-    cycle.amplitudeDegrees >= profile.amplitudeDegrees * SIMILAR_RATIO &&
-    (isOnTime || cycle.riseMs >= profile.riseMs * EQUAL_RATIO) &&
-    isSmooth(cycle)
-  return (
-    getAxisDeviation(cycle, profile) <= MAX_DEVIATION_DEGREES &&
-    (hasFullRange(cycle, profile) || isShortRep) &&
-    (keepsTempo(cycle, profile) || isSlowRep)
-  )
+const isFatiguedRep = (cycle: TiltCycle, profile: SetProfile): boolean =>
+  cycle.riseMs > profile.riseMs / MIN_EQUAL_RATIO &&
+  cycle.durationMs <= MAX_REP_DURATION_MS &&
+  cycle.pathRatio <= MAX_RELAXED_PATH_RATIO
+
+const risesNoFaster = (cycle: TiltCycle, profile: SetProfile): boolean =>
+  cycle.riseMs >= profile.riseMs * MIN_EQUAL_RATIO
+
+/** Part of the set's range is a rep if it comes at the set's period, or if its rise takes as long as a full one. */
+const isPartialRep = (cycle: TiltCycle, profile: SetProfile): boolean => {
+  const hasSimilarRange = cycle.amplitudeDegrees >= profile.amplitudeDegrees * MIN_SIMILAR_RATIO
+  const isWithinPeriod = cycle.endedAtMs - profile.endedAtMs <= profile.periodMs / MIN_EQUAL_RATIO
+  return hasSimilarRange && isSmooth(cycle) && (isWithinPeriod || risesNoFaster(cycle, profile))
 }
+
+const continuesSet = (cycle: TiltCycle, profile: SetProfile): boolean =>
+  hasSameAxis(cycle, profile) &&
+  (hasFullRange(cycle, profile) || isPartialRep(cycle, profile)) &&
+  (hasUsualDuration(cycle, profile) || isFatiguedRep(cycle, profile))
 
 const isRepetition = (cycle: TiltCycle, earlierCycle: TiltCycle): boolean =>
   hasRepShape(cycle) &&
   hasRepShape(earlierCycle) &&
-  getAxisDeviation(cycle, earlierCycle) <= MAX_DEVIATION_DEGREES &&
-  getRatio(cycle.amplitudeDegrees, earlierCycle.amplitudeDegrees) >= EQUAL_RATIO &&
+  hasSameAxis(cycle, earlierCycle) &&
+  getRatio(cycle.amplitudeDegrees, earlierCycle.amplitudeDegrees) >= MIN_EQUAL_RATIO &&
   getGapMs(earlierCycle, cycle) <= MAX_REP_DURATION_MS
 
 /** Whether `nextRep` shows that what has counted so far was getting down or placing the phone. */
-const isFalseStart = (profile: SetProfile, nextRep: TiltCycle): boolean => {
-  const deviationDegrees = getAxisDeviation(nextRep, profile)
+const shouldWithdrawReps = (profile: SetProfile, nextRep: TiltCycle): boolean => {
+  const deviationDegrees = getAxisDeviationDegrees(nextRep, profile)
   // The opposite axis, soon after, is the same movement measured from its other end, so the reps were real.
   const wasMeasuredFromTop =
     deviationDegrees >= 180 - MAX_DEVIATION_DEGREES && getGapMs(profile, nextRep) <= MAX_REP_DURATION_MS / 2
@@ -119,26 +130,26 @@ const isFalseStart = (profile: SetProfile, nextRep: TiltCycle): boolean => {
   const wasUpright =
     getAngleDegrees(profile.restDirection, nextRep.restDirection) > MAX_DEVIATION_DEGREES &&
     Math.abs(profile.restDirection.z) < Math.abs(nextRep.restDirection.z)
-  const wasFarShorter = profile.amplitudeDegrees < nextRep.amplitudeDegrees * SIMILAR_RATIO
+  const hadFarSmallerRange = profile.amplitudeDegrees < nextRep.amplitudeDegrees * MIN_SIMILAR_RATIO
   // After two equal reps, another axis means that the phone was turned.
   const wasOtherMovement = profile.repCount === 1 && deviationDegrees > MAX_DEVIATION_DEGREES
-  return wasUpright || wasFarShorter || wasOtherMovement
+  return wasUpright || hadFarSmallerRange || wasOtherMovement
 }
 
 /** Whether two cycles of the same shape start a set, or change its range or tempo. */
 const startsNewPattern = (cycle: TiltCycle, earlierCycle: TiltCycle, profile: SetProfile | null): boolean => {
-  if (getRatio(cycle.durationMs, earlierCycle.durationMs) < SIMILAR_RATIO) return false
+  if (getRatio(cycle.durationMs, earlierCycle.durationMs) < MIN_SIMILAR_RATIO) return false
   if (!profile || profile.repCount === 1) return true
-  // A movement that differs in both range and tempo is another look at the phone.
-  return hasFullRange(cycle, profile) || keepsTempo(cycle, profile)
+  // A movement that differs in both range and tempo is the trainee tilting the phone to read it again.
+  return hasFullRange(cycle, profile) || hasUsualDuration(cycle, profile)
 }
 
 /** The reps among `cycle` and the cycle before it, if that one has not counted. */
 const findReps = (cycle: TiltCycle, unconfirmedCycle: TiltCycle | null, profile: SetProfile | null): TiltCycle[] => {
-  const isRep = profile && !isFalseStart(profile, cycle) ? continuesSet(cycle, profile) : isFirstSitUp(cycle)
+  const isRep = profile && !shouldWithdrawReps(profile, cycle) ? continuesSet(cycle, profile) : isFirstSitUp(cycle)
   if (unconfirmedCycle && isRepetition(cycle, unconfirmedCycle)) {
     // The earlier cycle rose no more quickly than a rep, so it was one with a rest at the top.
-    const followsRestAtTop = profile && isRep && unconfirmedCycle.riseMs >= profile.riseMs * EQUAL_RATIO
+    const followsRestAtTop = profile && isRep && risesNoFaster(unconfirmedCycle, profile)
     if (followsRestAtTop || startsNewPattern(cycle, unconfirmedCycle, profile)) return [unconfirmedCycle, cycle]
   }
   return isRep ? [cycle] : []
@@ -147,7 +158,7 @@ const findReps = (cycle: TiltCycle, unconfirmedCycle: TiltCycle | null, profile:
 type RepClassifier = {
   /** Returns the change to the count, or null if `cycle` is rejected. It can confirm or withdraw earlier cycles. */
   classifyCycle: (cycle: TiltCycle) => number | null
-  /** Forgets the cycles that a later one could still confirm or replace. */
+  /** Discards the cycles that a later one could still confirm or replace. */
   discardUnconfirmedCycles: () => void
   /** Whether two reps have shown the lying direction. */
   isSetEstablished: () => boolean
@@ -155,6 +166,7 @@ type RepClassifier = {
 
 export const createRepClassifier = (): RepClassifier => {
   let profile: SetProfile | null = null
+  /** The latest cycle, if it was rejected. It still counts if the next cycle repeats it. */
   let unconfirmedCycle: TiltCycle | null = null
 
   const isSetEstablished = (): boolean => profile !== null && profile.repCount > 1
@@ -164,8 +176,9 @@ export const createRepClassifier = (): RepClassifier => {
     const [firstRep] = reps
     unconfirmedCycle = firstRep ? null : cycle
     if (!firstRep) return null
-    const withdrawnRepCount = profile && isFalseStart(profile, firstRep) ? profile.repCount : 0
-    profile = reps.reduce(addRepToProfile, withdrawnRepCount > 0 ? null : profile)
+    const withdrawnRepCount = profile && shouldWithdrawReps(profile, firstRep) ? profile.repCount : 0
+    if (withdrawnRepCount > 0) profile = null
+    for (const rep of reps) profile = addRepToProfile(profile, rep)
     return reps.length - withdrawnRepCount
   }
 
