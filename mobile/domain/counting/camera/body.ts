@@ -45,12 +45,13 @@ export const extractBody = ({ timestampMs, width, height, keypoints }: PoseFrame
   const knee = findJoint(keypoints, 'knee')
   if (!shoulder || !hip || !knee) return null
 
-  const [leftShoulder = shoulder, rightShoulder = shoulder] = keypoints
+  // A shoulder with a low score is replaced by the mean of both, which is near the other one.
+  const [firstShoulder = shoulder, secondShoulder = shoulder] = keypoints
     .slice(LEFT_JOINT_INDEX.shoulder, LEFT_JOINT_INDEX.shoulder + 2)
     .filter(([, , score]) => score > MIN_JOINT_SCORE)
   const torsoLength = Math.max(
     getDistance(hip, shoulder),
-    TORSO_SHOULDER_WIDTH_RATIO * getDistance(leftShoulder, rightShoulder)
+    TORSO_SHOULDER_WIDTH_RATIO * getDistance(firstShoulder, secondShoulder)
   )
   if (torsoLength < MIN_TORSO_FRAME_RATIO * Math.max(width, height)) return null
 
@@ -59,7 +60,8 @@ export const extractBody = ({ timestampMs, width, height, keypoints }: PoseFrame
     timestampMs,
     joints: { shoulder, hip, knee },
     torsoLength,
-    isEndOn: Math.abs(leftShoulder[0] - rightShoulder[0]) > Math.abs(shoulder[0] - hip[0]) + Math.abs(knee[0] - hip[0]),
+    isEndOn:
+      Math.abs(firstShoulder[0] - secondShoulder[0]) > Math.abs(shoulder[0] - hip[0]) + Math.abs(knee[0] - hip[0]),
     ear: findJoint(keypoints, 'ear'),
     nose: nose && nose[2] > MIN_JOINT_SCORE ? nose : null,
     wrist: findJoint(keypoints, 'wrist'),

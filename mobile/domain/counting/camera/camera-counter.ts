@@ -29,7 +29,7 @@ export const createCameraCounter = (startRepCount: number): CameraCounter => {
   let trackedJoints: TrackedJoints | null = null
   let hint: CameraHint | null = null
   let nowMs = 0
-  let repCount = 0
+  let repCount = clampReps(startRepCount)
 
   const setRepCount = (nextRepCount: number): void => {
     repCount = clampReps(nextRepCount)
@@ -41,10 +41,11 @@ export const createCameraCounter = (startRepCount: number): CameraCounter => {
     return traineeTrack === track
   }
 
+  /** At `MAX_TRACK_COUNT`, evicts the least recently seen track other than the trainee's. */
   const addTrack = (newTrack: BodyTrack): void => {
     if (tracks.length === MAX_TRACK_COUNT) {
-      const lastSeenTimes = tracks.map(track => (track === traineeTrack ? Infinity : track.getLastSeenAtMs()))
-      tracks.splice(lastSeenTimes.indexOf(Math.min(...lastSeenTimes)), 1)
+      const lastSeenTimesMs = tracks.map(track => (track === traineeTrack ? Infinity : track.getLastSeenAtMs()))
+      tracks.splice(lastSeenTimesMs.indexOf(Math.min(...lastSeenTimesMs)), 1)
     }
     tracks.push(newTrack)
   }
@@ -61,7 +62,6 @@ export const createCameraCounter = (startRepCount: number): CameraCounter => {
     return 0
   }
 
-  setRepCount(startRepCount)
   return {
     processInput: frame => {
       nowMs = frame.timestampMs

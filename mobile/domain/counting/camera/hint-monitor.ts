@@ -1,14 +1,13 @@
 import type { PoseFrame } from '../counter-inputs'
 import { getDistance, type Body } from './body'
 import { NO_BODY_TIMEOUT_MS } from './body-track'
-import type { CameraHint } from './camera-hint'
-import { diagnoseFrame } from './frame-diagnosis'
+import { diagnoseFrame, type CameraHint } from './camera-hint'
 import type { Observation } from './frame-observer'
 import { MIN_AMPLITUDE } from './rep-range'
 
 /** Longer than a slow rep, and short enough for the hint to be spoken within 10 s. */
 const HINT_TIMEOUT_MS = 8500
-/** How long a rest, an absence or a low frame rate must last to be one. */
+/** A rest, an absence or a low frame rate is ignored until it has lasted this long. */
 const DEBOUNCE_DURATION_MS = 3000
 
 /** The hints that can explain why no trainee is tracked at all. */
@@ -25,6 +24,10 @@ const selectHint = ({ durationsByDiagnosis }: Period, isTraineePresent: boolean)
   return SETUP_HINTS.find(hint => hint === diagnoses[0]) ?? null
 }
 
+/** A debounce timer: it runs up to `DEBOUNCE_DURATION_MS` while `isActive`, and back down to 0 otherwise. */
+const advanceDebounce = (durationMs: number, isActive: boolean, intervalMs: number): number =>
+  isActive ? Math.min(durationMs + intervalMs, DEBOUNCE_DURATION_MS) : Math.max(durationMs - intervalMs, 0)
+
 /** `trackedBody` is the frame's body if it belongs to a track. */
 type CountingOutcome = { trackedBody: Body | null; hasCounted: boolean }
 
@@ -38,16 +41,15 @@ export const createHintMonitor = (): HintMonitor => {
   let period = startPeriod()
   let hint: CameraHint | null = null
   let traineeBody: Body | null = null
+  /** The body at the latest movement of its shoulders. */
   let restBody: Body | null = null
   let restMs = 0
   let untrackedMs = 0
-  let slowMs = 0
-  let isSlow = false
-
-  const clampDuration = (durationMs: number): number => Math.min(Math.max(durationMs, 0), DEBOUNCE_DURATION_MS)
+  let lowFrameRateMs = 0
+  let isFrameRateLow = false
 
   const detectRest = (body: Body | null, intervalMs: number): boolean => {
-    restMs = clampDuration(restMs + (body ? intervalMs : -intervalMs))
+    restMs = advanceDebounce(restMs, body !== null, intervalMs)
     if (!body) return false
     if (!restBody || getDistance(restBody.joints.shoulder, body.joints.shoulder) > MIN_AMPLITUDE * body.torsoLength) {
       restBody = body
@@ -59,12 +61,15 @@ export const createHintMonitor = (): HintMonitor => {
   return (frame, observation, { trackedBody, hasCounted }) => {
     // A single pause of the camera must not complete any duration.
     const intervalMs = Math.min(observation.intervalMs, DEBOUNCE_DURATION_MS / 2)
-    slowMs = clampDuration(slowMs + (observation.isSlowFrame ? intervalMs : -intervalMs))
-    isSlow = isSlow ? slowMs > 0 : slowMs === DEBOUNCE_DURATION_MS
+    lowFrameRateMs = advanceDebounce(lowFrameRateMs, observation.isSlowFrame, intervalMs)
+    // Hysteresis: it changes only at either end of the timer.
+    isFrameRateLow = isFrameRateLow ? lowFrameRateMs > 0 : lowFrameRateMs === DEBOUNCE_DURATION_MS
 
     const hasArrived = trackedBody !== null && (traineeBody === null || untrackedMs >= HINT_TIMEOUT_MS)
     untrackedMs = trackedBody ? 0 : untrackedMs + intervalMs
+    const isTraineePresent = untrackedMs < DEBOUNCE_DURATION_MS
     traineeBody = trackedBody ?? traineeBody
+
     const diagnosis = diagnoseFrame(frame, observation.body, traineeBody)
     period.durationsByDiagnosis.set(diagnosis, (period.durationsByDiagnosis.get(diagnosis) ?? 0) + intervalMs)
     period.durationMs += intervalMs
@@ -77,11 +82,11 @@ export const createHintMonitor = (): HintMonitor => {
       hint = null
       period = startPeriod()
     } else if (period.durationMs >= HINT_TIMEOUT_MS) {
-      hint = selectHint(period, untrackedMs < DEBOUNCE_DURATION_MS)
+      hint = selectHint(period, isTraineePresent)
       period = startPeriod()
     }
 
     if (untrackedMs >= NO_BODY_TIMEOUT_MS) return hint && SETUP_HINTS.includes(hint) ? hint : 'noBody'
-    return hint ?? (isSlow && untrackedMs < DEBOUNCE_DURATION_MS ? 'lowFrameRate' : null)
+    return hint ?? (isFrameRateLow && isTraineePresent ? 'lowFrameRate' : null)
   }
 }

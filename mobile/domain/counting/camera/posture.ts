@@ -52,17 +52,21 @@ const getBackwardOffset = (posture: Posture, from: Keypoint | null, to: Keypoint
   return (crossProduct * posture.headDirection) / posture.torsoLength ** 2
 }
 
-const isSupportedByArms = (posture: Posture): boolean =>
-  Math.max(getBackwardOffset(posture, posture.joints.shoulder, posture.wrist), -getHeight(posture, posture.wrist)) >
-  MAX_LIMB_OFFSET
+const isSupportedByArms = (posture: Posture): boolean => {
+  const wristBackwardOffset = getBackwardOffset(posture, posture.joints.shoulder, posture.wrist)
+  const wristDepth = -getHeight(posture, posture.wrist)
+  return Math.max(wristBackwardOffset, wristDepth) > MAX_LIMB_OFFSET
+}
 
 /** True for every posture within a sit-up; false when standing, squatting, kneeling or lying the other way round. */
 export const isOnFloor = (posture: Posture): boolean => {
   const { knee, shoulder } = posture.joints
   return (
-    Math.max(-getHeight(posture, knee), getHeadwardOffset(posture, knee)) <= MAX_LIMB_OFFSET &&
-    Math.min(getHeight(posture, posture.ankle), getHeight(posture, shoulder), getHeadwardOffset(posture, shoulder)) >=
-      -MAX_EXTREMITY_OFFSET
+    getHeight(posture, knee) >= -MAX_LIMB_OFFSET &&
+    getHeight(posture, posture.ankle) >= -MAX_EXTREMITY_OFFSET &&
+    getHeight(posture, shoulder) >= -MAX_EXTREMITY_OFFSET &&
+    getHeadwardOffset(posture, knee) <= MAX_LIMB_OFFSET &&
+    getHeadwardOffset(posture, shoulder) >= -MAX_EXTREMITY_OFFSET
   )
 }
 

@@ -3,11 +3,13 @@
 export const MIN_AMPLITUDE = 0.13
 /** A smaller rise counts only as one of a series. */
 export const MIN_SINGLE_AMPLITUDE = 0.25
-/** Less than any movement between the hip angles 130° and 60°, so that movement always counts. */
+/** Less than any movement between the hip angles 130° and 60°, so that movement is always large enough. */
 const FULL_AMPLITUDE = 1.5
 const MIN_RANGE_FRACTION = 0.5
 const TOP_RANGE_FRACTION = 0.8
+/** A first rep below this fraction of the second was a twitch. */
 const TWITCH_RANGE_FRACTION = 0.25
+/** A steady series is this many similar short rises, each within `MAX_STEADY_INTERVAL_MS` of the one before. */
 const STEADY_RISE_COUNT = 3
 const MAX_STEADY_INTERVAL_MS = 6000
 
@@ -33,7 +35,9 @@ export type RepRange = {
 
 export const createRepRange = (): RepRange => {
   let range: number | null = null
+  /** True while `range` comes from one small rep, which may prove to be a twitch. */
   let isProvisional = false
+  /** The short rises in a row that have not counted, with the amplitude and time of the latest. */
   let series = { riseCount: 0, amplitude: 0, timestampMs: 0 }
 
   const replacesFirstRep = (amplitude: number): boolean =>
@@ -55,7 +59,7 @@ export const createRepRange = (): RepRange => {
     },
     addRep: amplitude => {
       const previousRange = replacesFirstRep(amplitude) ? null : range
-      range = ((previousRange ?? amplitude) + amplitude) / 2
+      range = previousRange === null ? amplitude : (previousRange + amplitude) / 2
       isProvisional = previousRange === null && !isComparableAmplitude(amplitude, FULL_AMPLITUDE)
       series.riseCount = 0
     },
