@@ -24,7 +24,7 @@ export type Landmarks = {
   /** The region that fits `keypoints`. */
   region: Region
   /**
-   * From 0 to 1: the heatmaps' support for the face or the shoulders. The pose score and the visibilities are near 1
+   * The heatmaps' mean probability at the face or at the shoulders. The pose score and the visibilities are near 1
    * even when the model has drawn a body on a pair of knees.
    */
   confidence: number
@@ -54,11 +54,11 @@ export const decodeLandmarks = (
     const logit = heatmaps?.[(row * HEATMAP_SIZE + column) * LANDMARK_COUNT + index]
     return logit !== undefined && column >= 0 && column < HEATMAP_SIZE ? toProbability(logit) : 0
   }
-  const getMeanSupport = (indices: number[]): number =>
+  const getMeanProbability = (indices: number[]): number =>
     indices.reduce((sum, index) => sum + readHeatmap(index), 0) / indices.length
   return {
     keypoints,
     region: createBodyRegion(readPoint(HIP_INDEX), readPoint(SCALE_POINT_INDEX)),
-    confidence: Math.max(getMeanSupport(FACE_INDICES), getMeanSupport(SHOULDER_INDICES)),
+    confidence: Math.max(getMeanProbability(FACE_INDICES), getMeanProbability(SHOULDER_INDICES)),
   }
 }

@@ -25,7 +25,7 @@ type InputFormat = {
   /** The value of black; white is 1. */
   minValue: number
   /** The number of image pixels that each input pixel averages. */
-  tapCount: 1 | 4
+  sampleCount: 1 | 4
 }
 
 /** A reusable float32 tensor of shape [1, size, size, 3]. */
@@ -33,7 +33,7 @@ export type InputTensor = InputFormat & {
   values: Float32Array<ArrayBuffer>
   /** `values` as bit patterns: an interpreter copies integers faster than it converts floats. */
   bits: Int32Array
-  /** The normalized value of each sum of `tapCount` bytes, and its bit pattern. */
+  /** The normalized value of each sum of `sampleCount` bytes, and its bit pattern. */
   valuesBySum: Float32Array
   bitsBySum: Int32Array
 }
@@ -41,7 +41,7 @@ export type InputTensor = InputFormat & {
 const createInputTensor = (format: InputFormat): InputTensor => {
   'worklet'
   const values = new Float32Array(format.size * format.size * 3)
-  const valuesBySum = new Float32Array(255 * format.tapCount + 1)
+  const valuesBySum = new Float32Array(255 * format.sampleCount + 1)
   return {
     ...format,
     values,
@@ -55,8 +55,13 @@ const createInputTensor = (format: InputFormat): InputTensor => {
 export const createInputTensors = (): BlazePoseModels<InputTensor> => {
   'worklet'
   return {
-    detector: createInputTensor({ modelName: 'detector', size: DETECTOR_INPUT_SIZE, minValue: -1, tapCount: 4 }),
-    landmarker: createInputTensor({ modelName: 'landmarker', size: LANDMARKER_INPUT_SIZE, minValue: 0, tapCount: 1 }),
+    detector: createInputTensor({ modelName: 'detector', size: DETECTOR_INPUT_SIZE, minValue: -1, sampleCount: 4 }),
+    landmarker: createInputTensor({
+      modelName: 'landmarker',
+      size: LANDMARKER_INPUT_SIZE,
+      minValue: 0,
+      sampleCount: 1,
+    }),
   }
 }
 
@@ -69,7 +74,8 @@ export const readModelOutputs = (
   const [coordinates, scores, heatmaps] = ['Identity', 'Identity_1', 'Identity_3'].map(name =>
     outputNames.includes(name) ? readOutput(outputNames.indexOf(name)) : undefined
   )
-  if (!coordinates || !scores)
+  if (!coordinates || !scores) {
     throw new Error(`outputNames are ${outputNames.join()}, expected Identity and Identity_1`)
+  }
   return { coordinates, scores, heatmaps }
 }

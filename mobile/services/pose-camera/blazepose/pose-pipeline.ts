@@ -64,9 +64,11 @@ export function* estimatePose(
 
   scene.trackedRegion = { ...landmarks.region, score: 0 }
   scene.trackedAtMs = timestampMs
-  scene.uprightEvidence = addUprightEvidence(scene.uprightEvidence, landmarks, landmarks.confidence - MIN_CONFIDENCE)
+  const evidenceWeight = landmarks.confidence - MIN_CONFIDENCE
+  scene.uprightEvidence = addUprightEvidence(scene.uprightEvidence, landmarks, evidenceWeight)
+  const isUpsideDown = scene.uprightEvidence < 0
   const keypoints = landmarks.keypoints.map(([x, y, score]): Keypoint =>
-    scene.uprightEvidence < 0 ? [width - x, height - y, score] : [x, y, score]
+    isUpsideDown ? [width - x, height - y, score] : [x, y, score]
   )
   return { timestampMs, width, height, brightness, keypoints }
 }

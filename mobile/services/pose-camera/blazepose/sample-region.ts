@@ -11,7 +11,10 @@ export type RgbImage = { pixels: Uint8Array; width: number; height: number; byte
  */
 const FIXED_ONE = 65536
 
-/** The first column at which `start + column * step` lies in [0, limit). */
+/**
+ * The first column at which `start + column * step` lies in [0, limit). Negating both `step` and the result gives the
+ * last such column.
+ */
 const getFirstColumn = (start: number, step: number, limit: number): number => {
   'worklet'
   if (step === 0) return start >= 0 && start < limit ? -Infinity : Infinity
@@ -39,7 +42,7 @@ export const getLetterboxRegion = ({ width, height }: RgbImage): Region => {
   return { centerX: width / 2, centerY: height / 2, edgeX: Math.max(width, height), edgeY: 0 }
 }
 
-/** Fills `tensor`, whose `tapCount` is 4, with the letterboxed `image` times `gain`, averaging 2 × 2 pixels for each. */
+/** Fills `tensor`, whose `sampleCount` is 4, with the letterboxed `image` times `gain`, averaging 2 × 2 pixels for each. */
 export const sampleLetterbox = (image: RgbImage, gain: number, tensor: InputTensor): InputTensor => {
   'worklet'
   const { pixels, width, height, bytesPerPixel, bytesPerRow } = image
@@ -74,7 +77,7 @@ export const sampleLetterbox = (image: RgbImage, gain: number, tensor: InputTens
   return tensor
 }
 
-/** Fills `tensor`, whose `tapCount` is 1, with the nearest pixels of `region` times `gain`; black outside the image. */
+/** Fills `tensor`, whose `sampleCount` is 1, with the nearest pixels of `region` times `gain`; black outside the image. */
 export const sampleRegion = (image: RgbImage, region: Region, gain: number, tensor: InputTensor): InputTensor => {
   'worklet'
   const { pixels, bytesPerPixel, bytesPerRow } = image

@@ -38,13 +38,14 @@ export const selectTraineeRegion = (
   timestampMs: number
 ): BodyRegion | null => {
   'worklet'
-  const previous = timestampMs - selection.reclinedAtMs <= SELECTION_TIMEOUT_MS ? selection.reclinedRegion : null
-  const isAtPrevious = ({ centerX, centerY }: Region): boolean =>
-    previous !== null &&
-    Math.hypot(centerX - previous.centerX, centerY - previous.centerY) <= MAX_HIP_DISPLACEMENT * getRegionSize(previous)
-  const previousRegion = regions.find(isAtPrevious)
+  const reclinedRegion = timestampMs - selection.reclinedAtMs <= SELECTION_TIMEOUT_MS ? selection.reclinedRegion : null
+  const isNearReclinedRegion = ({ centerX, centerY }: Region): boolean =>
+    reclinedRegion !== null &&
+    Math.hypot(centerX - reclinedRegion.centerX, centerY - reclinedRegion.centerY) <=
+      MAX_HIP_DISPLACEMENT * getRegionSize(reclinedRegion)
+  const matchingRegion = regions.find(isNearReclinedRegion)
   const bestRegion = regions[0]
-  if (!bestRegion || !isConfident(bestRegion)) return previousRegion ?? null
+  if (!bestRegion || !isConfident(bestRegion)) return matchingRegion ?? null
 
   const isReclinedCandidate = (candidate: BodyRegion): boolean =>
     isConfident(candidate) &&
@@ -52,7 +53,7 @@ export const selectTraineeRegion = (
     getRegionSize(candidate) >= MIN_SIZE_RATIO * getRegionSize(bestRegion)
   const region = isReclined(bestRegion)
     ? bestRegion
-    : (previousRegion ?? regions.find(isReclinedCandidate) ?? bestRegion)
+    : (matchingRegion ?? regions.find(isReclinedCandidate) ?? bestRegion)
 
   if (isConfident(region) && isReclined(region)) {
     selection.reclinedRegion = region

@@ -33,8 +33,8 @@ const getProcessorState = (): ProcessorState => {
   return runtimeGlobal.poseProcessorState
 }
 
-/** The picture within the resizer's output, which is upright and centered between black bars. */
-const getUprightImage = (frame: Frame, pixelBuffer: ArrayBuffer): RgbImage => {
+/** The resizer rotates the picture for `frame.orientation`, and centers it between black bars. */
+const getUnpaddedImage = (frame: Frame, pixelBuffer: ArrayBuffer): RgbImage => {
   'worklet'
   const isSideways = frame.orientation === 'left' || frame.orientation === 'right'
   const scale = MAX_FRAME_SIZE / Math.max(frame.width, frame.height)
@@ -64,7 +64,7 @@ export const createFrameProcessor =
       if (Math.abs(timestampMs - state.processedAtMs) < FRAME_INTERVAL_MS - FRAME_JITTER_MS) return
       state.processedAtMs = timestampMs
       resizedFrame = resizer.resize(frame)
-      const image = getUprightImage(frame, resizedFrame.getPixelBuffer())
+      const image = getUnpaddedImage(frame, resizedFrame.getPixelBuffer())
       const steps = estimatePose(state.pipeline, image, timestampMs)
       let step = steps.next()
       while (!step.done) step = steps.next(runNativeModel(models[step.value.modelName], step.value))
