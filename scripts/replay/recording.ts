@@ -14,8 +14,14 @@ const createTimeSeriesSchema = <Input extends { timestampMs: number }>(
   inputSchema: z.ZodType<Input>
 ): z.ZodType<Input[]> =>
   z.array(inputSchema).superRefine((inputs, context) => {
-    const index = inputs.findIndex((input, index) => input.timestampMs < (inputs[index - 1] ?? input).timestampMs)
-    if (index >= 0) context.addIssue({ code: 'custom', path: [index], message: 'timestampMs must not decrease' })
+    let previousMs = -Infinity
+    for (const [index, { timestampMs }] of inputs.entries()) {
+      if (timestampMs < previousMs) {
+        const message = `timestampMs is ${timestampMs}, expected at least ${previousMs}`
+        return context.addIssue({ code: 'custom', path: [index], message })
+      }
+      previousMs = timestampMs
+    }
   })
 
 const eventSchema = z.object({

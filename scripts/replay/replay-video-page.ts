@@ -21,9 +21,11 @@ export const estimateVideoPoses = async (
   const reader = ((await fetch(url)).body as ReadableStream<Uint8Array>).getReader({ mode: 'byob' })
   const bytesPerRow = width * BYTES_PER_PIXEL
   const frames: PoseFrame[] = []
-  for (let pixels = new Uint8Array(bytesPerRow * height); ;) {
+  let pixels = new Uint8Array(bytesPerRow * height)
+  while (true) {
     const { done: isDone, value } = await reader.read(pixels, { min: pixels.length })
     if (isDone) return frames
+    // `read` detaches `pixels`, and returns the same memory as `value`.
     pixels = value
     const image = { pixels, width, height, bytesPerPixel: BYTES_PER_PIXEL, bytesPerRow }
     frames.push(await estimatePose(image, Math.round((frames.length * 1000) / framesPerSecond)))
