@@ -12,11 +12,12 @@ import {
   type Stance,
 } from '@/dev/synthetic-pose'
 import { createCameraCounter } from '@/mobile/domain/counting/camera/camera-counter'
-import type { Keypoint, PoseFrame } from '@/mobile/domain/counting/counter-inputs'
+import { LEFT_JOINT_INDEX, type Keypoint, type PoseFrame } from '@/mobile/domain/counting/counter-inputs'
 
 import {
   GETTING_DOWN,
   LYING,
+  mapKeypoints,
   moveTo,
   OTHER_MOVEMENTS,
   PRONE,
@@ -24,7 +25,10 @@ import {
   SITTING,
   SQUATTING,
   STANDING,
+  STRAIGHT_LEGS,
 } from './camera-movements'
+
+const { shoulder: SHOULDER_INDEX, hip: HIP_INDEX, knee: KNEE_INDEX } = LEFT_JOINT_INDEX
 
 const SEATED_PARTNER: Stance = { hipX: -2.2, hipY: 0, torso: 85, thigh: 45, shin: -45, arm: -30, facing: -1 }
 const KNEELING_PARTNER: Stance = { hipX: -2, hipY: 0.5, torso: 40, thigh: -35, shin: 180, arm: -80, facing: -1 }
@@ -36,9 +40,6 @@ const countReps = (keyframes: Keyframe[], options?: CaptureOptions) =>
 
 const replaceKeypoints = (frames: PoseFrame[], isReplaced: (index: number) => boolean, keypoints: Keypoint[] | null) =>
   frames.map((frame, index) => (isReplaced(index) ? { ...frame, keypoints } : frame))
-
-const mapKeypoints = (frames: PoseFrame[], transform: (keypoint: Keypoint, index: number) => Keypoint) =>
-  frames.map(frame => ({ ...frame, keypoints: frame.keypoints?.map(transform) ?? null }))
 
 const captureArbitrary = fc.record({
   framesPerSecond: fc.integer({ min: 8, max: 30 }),
@@ -73,8 +74,8 @@ describe('reps', () => {
   })
 
   it('counts sit-ups with straight legs that fold past upright', () => {
-    const lyingStance = { ...LYING_STANCE, thigh: 178, shin: 182 }
-    expectCountFromAnyView([moveTo(lyingStance), ...createSitUpKeyframes(5, { lyingStance, peakDegrees: 125 })], 5)
+    const reps = createSitUpKeyframes(5, { lyingStance: STRAIGHT_LEGS, peakDegrees: 125 })
+    expectCountFromAnyView([moveTo(STRAIGHT_LEGS), ...reps], 5)
   })
 
   it('counts steady crunches', () => {
@@ -167,7 +168,7 @@ describe('movements that are not reps', () => {
   it('ignores a head that lifts while the shoulders stay down', () => {
     const lyingKeypoints = projectStance(LYING_STANCE)
     const frames = mapKeypoints(generateSitUpFrames(5, { peakDegrees: 15 }), (keypoint, index) =>
-      index < 5 ? keypoint : lyingKeypoints[index]
+      index < SHOULDER_INDEX ? keypoint : lyingKeypoints[index]
     )
     expect(processFrames(frames)).toBe(0)
   })
@@ -177,7 +178,7 @@ describe('movements that are not reps', () => {
     expectCountFromAnyView([LYING, ...createSitUpKeyframes(2), ...gettingUpAndDown, LYING], 3)
   })
 
-  it.each([0, 3])('ends on the right count with a twitch after %i reps', precedingRepCount => {
+  it.each([0, 3])('excludes a twitch after %i reps from the final count', precedingRepCount => {
     const twitch = createSitUpKeyframes(1, { peakDegrees: 20, repDurationMs: 1000 })
     const keyframes = [LYING, ...createSitUpKeyframes(precedingRepCount), ...twitch, ...createSitUpKeyframes(3)]
     expect(countReps(keyframes)).toBe(precedingRepCount + 3)
@@ -205,9 +206,9 @@ describe('movements that are not reps', () => {
 
 describe('from the feet or the head', () => {
   /** The model finds nobody while the shoulders are lower than the knees. */
-  const filmFromFloor = (keyframes: Keyframe[]) =>
+  const generateEndOnFrames = (keyframes: Keyframe[]) =>
     generatePoseFrames(keyframes, { yawDegrees: 90, noisePixels: 3 }).map(frame =>
-      frame.keypoints[5][1] > frame.keypoints[13][1] ? { ...frame, keypoints: null } : frame
+      frame.keypoints[SHOULDER_INDEX][1] > frame.keypoints[KNEE_INDEX][1] ? { ...frame, keypoints: null } : frame
     )
 
   // End-on, the keypoints of that push-up are those of a crunch.
@@ -224,19 +225,20 @@ describe('from the feet or the head', () => {
   })
 
   it.each([1100, 1500, 2500, 5000])('counts sit-ups of %i ms whose lower half the knees hide', repDurationMs => {
-    expect(processFrames(filmFromFloor([LYING, ...createSitUpKeyframes(6, { repDurationMs })]))).toBe(6)
+    expect(processFrames(generateEndOnFrames([LYING, ...createSitUpKeyframes(6, { repDurationMs })]))).toBe(6)
   })
 
   it('counts the first of them after getting down in view', () => {
-    expect(processFrames(filmFromFloor([...GETTING_DOWN, ...createSitUpKeyframes(3)]))).toBe(3)
+    expect(processFrames(generateEndOnFrames([...GETTING_DOWN, ...createSitUpKeyframes(3)]))).toBe(3)
   })
 
   it('adds nothing when the trainee leaves the top of the frame and comes down into it again', () => {
     const frames = mapKeypoints(
-      filmFromFloor([LYING, ...createSitUpKeyframes(4, { repDurationMs: 6000 })]),
+      generateEndOnFrames([LYING, ...createSitUpKeyframes(4, { repDurationMs: 6000 })]),
       ([x, y, score]) => [x, y - 250, score]
     )
-    expect(processFrames(replaceKeypoints(frames, index => frames[index].keypoints?.[5][1] < 38, null))).toBe(4)
+    const isAtTopEdge = (index: number) => frames[index].keypoints?.[SHOULDER_INDEX][1] < 38
+    expect(processFrames(replaceKeypoints(frames, isAtTopEdge, null))).toBe(4)
   })
 
   it('adds nothing when the model loses the trainee at the top of each rep, from an angle', () => {
@@ -246,7 +248,7 @@ describe('from the feet or the head', () => {
   })
 
   it('adds nothing when a seated trainee uncovers the lens', () => {
-    const frames = filmFromFloor([moveTo(SITTING, 6000)])
+    const frames = generateEndOnFrames([moveTo(SITTING, 6000)])
     expect(processFrames(replaceKeypoints(frames, index => index > 20 && index < 35, null))).toBe(0)
   })
 })
@@ -300,7 +302,11 @@ describe('state', () => {
     const counter = createCameraCounter(0)
     const keypoints = projectStance(LYING_STANCE)
     processFrames(generatePoseFrames([LYING]), counter)
-    expect(counter.getTrackedJoints()).toEqual({ shoulder: keypoints[5], hip: keypoints[11], knee: keypoints[13] })
+    expect(counter.getTrackedJoints()).toEqual({
+      shoulder: keypoints[SHOULDER_INDEX],
+      hip: keypoints[HIP_INDEX],
+      knee: keypoints[KNEE_INDEX],
+    })
     processFrames(generatePoseFrames([LYING], { startMs: 1000, dropoutRate: 1 }), counter)
     expect(counter.getTrackedJoints()).toBeNull()
   })

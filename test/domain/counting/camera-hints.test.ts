@@ -9,7 +9,17 @@ import {
 } from '@/dev/synthetic-pose'
 import { replayPoseFrames } from '@/scripts/replay/replay-inputs'
 
-import { GETTING_DOWN, HIGH_PLANK, LYING, moveTo, PRONE, repeatMovement, SITTING, STANDING } from './camera-movements'
+import {
+  GETTING_DOWN,
+  HIGH_PLANK,
+  LYING,
+  mapKeypoints,
+  moveTo,
+  PRONE,
+  repeatMovement,
+  SITTING,
+  STANDING,
+} from './camera-movements'
 
 const SIT_UP_FRAMES = generateSitUpFrames(6)
 const PUSH_UPS = repeatMovement(PRONE, HIGH_PLANK)
@@ -17,7 +27,6 @@ const PARTNER_KEYPOINTS = projectStance({ ...SITTING, hipX: -2 })
 
 const editFrames = (getChanges, frames = SIT_UP_FRAMES) =>
   frames.map((frame, index) => ({ ...frame, ...getChanges(frame, index) }))
-const mapKeypoints = transform => editFrames(({ keypoints }) => ({ keypoints: keypoints.map(transform) }))
 const concatenateClips = (...clips) =>
   clips.reduce((frames, clip) => [
     ...frames,
@@ -34,8 +43,12 @@ describe.each([
     'tooDark',
     editFrames(({ keypoints }, index) => ({ keypoints: index % 40 === 5 ? keypoints : null, brightness: 0.2 })),
   ],
-  ['knees outside the frame', 'tooClose', mapKeypoints(([x, y, score]) => [x - 300, y, x < 300 ? 0.1 : score])],
-  ['a distant trainee', 'tooFar', mapKeypoints(([x, y, score]) => [x / 6, y / 6, score])],
+  [
+    'knees outside the frame',
+    'tooClose',
+    mapKeypoints(SIT_UP_FRAMES, ([x, y, score]) => [x - 300, y, x < 300 ? 0.1 : score]),
+  ],
+  ['a distant trainee', 'tooFar', mapKeypoints(SIT_UP_FRAMES, ([x, y, score]) => [x / 6, y / 6, score])],
   [
     'a partner in most frames',
     'otherPerson',

@@ -1,5 +1,7 @@
 import { LYING_STANCE, type Keyframe, type Stance } from '@/dev/synthetic-pose'
+import type { Keypoint, PoseFrame } from '@/mobile/domain/counting/counter-inputs'
 
+export const STRAIGHT_LEGS: Stance = { ...LYING_STANCE, thigh: 178, shin: 182 }
 export const SITTING: Stance = { ...LYING_STANCE, torso: 85 }
 export const STANDING: Stance = { hipX: -0.8, hipY: 1.6, torso: 90, thigh: 270, shin: 270, arm: 270, facing: 1 }
 export const SQUATTING: Stance = { hipX: -0.3, hipY: 0.7, torso: 135, thigh: 180, shin: 295, arm: 180, facing: 1 }
@@ -16,6 +18,9 @@ export const repeatMovement = (from: Partial<Stance>, to: Partial<Stance>) => [
   moveTo(from),
   ...Array.from({ length: 5 }, () => [moveTo(to), moveTo(from)]).flat(),
 ]
+
+export const mapKeypoints = (frames: PoseFrame[], transform: (keypoint: Keypoint, index: number) => Keypoint) =>
+  frames.map(frame => ({ ...frame, keypoints: frame.keypoints?.map(transform) ?? null }))
 
 export const GETTING_DOWN = [moveTo(STANDING), moveTo(SQUATTING), moveTo(SITTING), LYING, LYING]
 

@@ -8,7 +8,7 @@ import { createVoiceCounter } from '@/mobile/domain/counting/voice/voice-counter
 import { getHintPhrases } from '@/mobile/domain/counting/voice/voice-language'
 import { createRange } from '@/test/support/ranges'
 
-const PARAMETERS = { seed: 1, numRuns: 150 }
+const FAST_CHECK_OPTIONS = { seed: 1, numRuns: 150 }
 
 const createSpeller = (getInfix: (remainder: number) => string) => (value: number) => {
   if (value < 100) return toCardinal(value)
@@ -30,19 +30,13 @@ type Format = keyof typeof FORMATS
 const FORMAT_NAMES = Object.keys(FORMATS) as Format[]
 
 /** One partial result per word, and a final result after every `utteranceLength` numbers. */
-const generateEvents = (
-  values: number[],
-  format: Format,
-  intervalMs: number,
-  utteranceLength: number,
-  spellValue: (value: number) => string = FORMATS[format]
-) => {
+const generateEvents = (values: number[], format: Format, intervalMs: number, utteranceLength: number) => {
   const events: TranscriptEvent[] = []
   let transcript = ''
   values.forEach((value, index) => {
     const utteranceIndex = Math.floor(index / utteranceLength)
     let timestampMs = value * intervalMs
-    for (const word of spellValue(value).split(' ')) {
+    for (const word of FORMATS[format](value).split(' ')) {
       transcript += format === 'joinedDigits' ? word : ` ${word}`
       events.push({ timestampMs: (timestampMs += 100), utteranceIndex, transcript, isFinal: false })
     }
@@ -77,7 +71,7 @@ it('ends on the last number without overshoot, at any tempo and segmentation', (
       const counts = events.map(createVoiceCounter(startRepCount, ENGLISH).processInput)
       expect([counts.at(-1), Math.max(...counts)]).toEqual([expected, expected])
     }),
-    PARAMETERS
+    FAST_CHECK_OPTIONS
   )
 })
 
@@ -91,7 +85,7 @@ it('recovers from a dropout of up to 10 numbers', () => {
       const events = generateEvents(values, format, intervalMs, utteranceLength)
       expect(events.map(createVoiceCounter(startRepCount, ENGLISH).processInput).at(-1)).toBe(startRepCount + 20)
     }),
-    PARAMETERS
+    FAST_CHECK_OPTIONS
   )
 })
 
@@ -105,7 +99,7 @@ it('keeps an undone count when the latest result is repeated', () => {
       counter.setRepCount(startRepCount + spokenCount - 1)
       expect(events.slice(-1).map(counter.processInput)).toEqual([startRepCount + spokenCount - 1])
     }),
-    PARAMETERS
+    FAST_CHECK_OPTIONS
   )
 })
 
@@ -128,6 +122,6 @@ it('returns a count from the start count to 300 for arbitrary text', () => {
         expect(createRange(startRepCount, 300)).toContain(repCount)
       })
     }),
-    PARAMETERS
+    FAST_CHECK_OPTIONS
   )
 })

@@ -2,8 +2,9 @@ import { describe, expect, it } from 'vitest'
 
 import { ENGLISH } from '@/mobile/domain/counting/voice/languages/english'
 import { createVoiceCounter } from '@/mobile/domain/counting/voice/voice-counter'
+import { createRange } from '@/test/support/ranges'
 
-const createSpeaker = (startRepCount: number) => {
+const createStream = (startRepCount: number) => {
   const counter = createVoiceCounter(startRepCount, ENGLISH)
   let timestampMs = 0
   let utteranceIndex = 0
@@ -21,12 +22,12 @@ const createSpeaker = (startRepCount: number) => {
 }
 
 const countFinals = (startRepCount: number, transcripts: string[], intervalMs?: number) => {
-  const { emitFinal } = createSpeaker(startRepCount)
+  const { emitFinal } = createStream(startRepCount)
   return transcripts.map(transcript => emitFinal(transcript, intervalMs))
 }
 
 const countPartials = (startRepCount: number, transcripts: string[], intervalMs?: number) => {
-  const { emitPartial } = createSpeaker(startRepCount)
+  const { emitPartial } = createStream(startRepCount)
   return transcripts.map(transcript => emitPartial(transcript, intervalMs))
 }
 
@@ -90,7 +91,7 @@ describe('the expected number', () => {
     expect(countFinals(startRepCount, [transcript])).toEqual([expected])
   })
 
-  it('accepts half of the expected number only when a count is due', () => {
+  it('accepts half of the expected number only more than 1.5 s after a count', () => {
     expect(countFinals(22, ['twenty three', 'twenty floor'])).toEqual([23, 24])
     expect(countFinals(15, ['sixteen', 'several teen'])).toEqual([16, 17])
     expect(countFinals(22, ['twenty three', 'twenty there'], 1000)).toEqual([23, 23])
@@ -154,15 +155,15 @@ describe('counting in tens', () => {
   })
 
   it('reaches 40 in separate results, in one transcript and in joined digits', () => {
-    const digits = WORDS.map((_, index) => (index + 1) % 10 || index + 1)
+    const digits = createRange(1, 40).map(value => value % 10 || value)
     const accumulateParts = (parts: unknown[], separator: string) =>
       parts.map((_, index) => parts.slice(0, index + 1).join(separator))
-    expect(countFinals(0, WORDS)).toEqual(WORDS.map((_, index) => index + 1))
+    expect(countFinals(0, WORDS)).toEqual(createRange(1, 40))
     expect(countPartials(0, accumulateParts(WORDS, ' ')).at(-1)).toBe(40)
     expect(countPartials(0, accumulateParts(digits, '')).at(-1)).toBe(40)
   })
 
-  it('has no ±1, and resynchronizes on two numbers', () => {
+  it('rejects a short form after a lost number, and resynchronizes on the next', () => {
     expect(countFinals(9, ['ten', 'two', 'three'])).toEqual([10, 10, 13])
     expect(countFinals(18, ['nine', 'one', 'two'])).toEqual([19, 19, 22])
   })
@@ -176,7 +177,7 @@ describe('"next"', () => {
   })
 
   it('counts once however many results repeat it', () => {
-    const { emitPartial, emitFinal } = createSpeaker(0)
+    const { emitPartial, emitFinal } = createStream(0)
     const counts = [emitPartial('next'), emitPartial('next'), emitFinal('Next', 500), emitFinal('next', 100)]
     expect(counts).toEqual([1, 1, 1, 1])
   })
@@ -185,8 +186,8 @@ describe('"next"', () => {
     expect(countFinals(2, ['3', '3 next', '3 next', '3 next next'])).toEqual([3, 4, 4, 5])
   })
 
-  it('survives a revision to one other word, but not to a sentence', () => {
-    const { emitPartial, emitFinal } = createSpeaker(0)
+  it('stays counted after a revision to one other word, but not to a sentence', () => {
+    const { emitPartial, emitFinal } = createStream(0)
     expect([emitPartial('next'), emitFinal('mix', 300)]).toEqual([1, 1])
     expect([emitPartial('next'), emitFinal('next song please', 300)]).toEqual([2, 1])
   })
@@ -198,13 +199,13 @@ describe('"next"', () => {
 
 describe('revisions', () => {
   it.each([300, 1200, 2500])('retracts a count whose partial result is revised after %i ms', intervalMs => {
-    const { emitPartial, emitFinal } = createSpeaker(11)
+    const { emitPartial, emitFinal } = createStream(11)
     expect([emitPartial('twelve'), emitFinal('shelf', intervalMs)]).toEqual([12, 11])
     expect(countPartials(5, ['six', 'sixty'], 200)).toEqual([6, 5])
   })
 
   it('keeps the count on an empty final result', () => {
-    const { emitPartial, emitFinal } = createSpeaker(0)
+    const { emitPartial, emitFinal } = createStream(0)
     expect([emitPartial('one'), emitFinal(' ', 300)]).toEqual([1, 1])
   })
 
@@ -218,7 +219,7 @@ describe('revisions', () => {
   })
 })
 
-describe('talk', () => {
+describe('sentences', () => {
   it.each([
     'I have to go to the shop for milk',
     'see you next week',
@@ -227,12 +228,12 @@ describe('talk', () => {
     'it takes one or two tries',
     'the code is one two three four',
   ])('never counts "%s", word by word', sentence => {
-    const { emitPartial, emitFinal } = createSpeaker(0)
+    const { emitPartial, emitFinal } = createStream(0)
     const counts = sentence.split(' ').map((_, index, words) => emitPartial(words.slice(0, index + 1).join(' '), 200))
     expect(Math.max(...counts, emitFinal(sentence, 500))).toBe(0)
   })
 
-  it('counts no quantity, and goes on counting after talk', () => {
+  it('counts no quantity, and counts again after a sentence', () => {
     const transcripts = ['four', 'five more', 'this is really very hard', 'five', 'come on six']
     expect(countFinals(3, transcripts)).toEqual([4, 4, 4, 5, 6])
   })
@@ -261,7 +262,7 @@ describe('talk', () => {
   })
 
   it.each([300, 1200, 2000])('stays at 20 when "one more" follows "twenty" after %i ms', intervalMs => {
-    const { emitPartial, emitFinal } = createSpeaker(19)
+    const { emitPartial, emitFinal } = createStream(19)
     const counts = [emitPartial('twenty'), emitPartial('twenty one', intervalMs), emitPartial('twenty one more', 300)]
     expect([...counts, emitFinal('twenty one more', 500)]).toEqual([20, 20, 20, 20])
   })
@@ -270,35 +271,35 @@ describe('talk', () => {
     expect(countPartials(18, ['19', '19 20', '19 21 more'])).toEqual([19, 20, 20])
   })
 
-  it('separates talk from counting at pauses within one utterance', () => {
+  it('separates a sentence from counts at pauses within one utterance', () => {
     expect(countPartials(0, ['one', 'one this is so hard', 'one this is so hard next'])).toEqual([1, 1, 2])
   })
 })
 
 describe('setRepCount', () => {
   it('does not count consumed words again after an undo', () => {
-    const { emitPartial, setRepCount } = createSpeaker(4)
+    const { emitPartial, setRepCount } = createStream(4)
     emitPartial('five six next')
     setRepCount(6)
     expect([emitPartial('56 next', 300), emitPartial('56 next 7')]).toEqual([6, 7])
   })
 
   it('counts a number that is said again after an undo', () => {
-    const { emitFinal, setRepCount } = createSpeaker(6)
+    const { emitFinal, setRepCount } = createStream(6)
     emitFinal('seven')
     setRepCount(6)
     expect([emitFinal('seven', 100), emitFinal('seven')]).toEqual([6, 7])
   })
 
   it('continues from a tap in the middle of an utterance', () => {
-    const { emitPartial, setRepCount } = createSpeaker(0)
+    const { emitPartial, setRepCount } = createStream(0)
     emitPartial('next next')
     setRepCount(3)
     expect([emitPartial('next next'), emitPartial('next next next')]).toEqual([3, 4])
   })
 
   it('keeps its position in joined digits after the count jumps', () => {
-    const { emitPartial, setRepCount } = createSpeaker(0)
+    const { emitPartial, setRepCount } = createStream(0)
     emitPartial('123 next')
     setRepCount(0)
     expect([emitPartial('123 next'), emitPartial('123 next 1')]).toEqual([0, 1])

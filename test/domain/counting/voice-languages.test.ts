@@ -120,12 +120,7 @@ describe.each(STYLES)('%s as %s', (language, _, spellNumber) => {
   const values = createRange(1, 300)
 
   it('counts 1 to 300 without overshoot', () => {
-    expectCounts(
-      language,
-      0,
-      values.map(value => spellNumber(value)),
-      values
-    )
+    expectCounts(language, 0, values.map(spellNumber), values)
   })
 
   it('counts 1 to 300 without overshoot in one phrase with no pause', () => {
@@ -136,12 +131,7 @@ describe.each(STYLES)('%s as %s', (language, _, spellNumber) => {
 
   it.each([1, 2])('follows every second number from %i', firstValue => {
     const recognizedValues = values.filter(value => value % 2 === firstValue % 2)
-    expectCounts(
-      language,
-      0,
-      recognizedValues.map(value => spellNumber(value)),
-      recognizedValues
-    )
+    expectCounts(language, 0, recognizedValues.map(spellNumber), recognizedValues)
   })
 })
 
@@ -191,7 +181,7 @@ it('counts once when "next" is revised to a synonym after it has settled', () =>
   expect(processInput({ timestampMs: 3000, utteranceIndex: 0, transcript: 'suivante', isFinal: true })).toBe(1)
 })
 
-const TALK = {
+const NON_COUNTING_PHRASES = {
   en: ['one more', 'one to go'],
   es: ['uno más', 'una más', 'queda una', 'un momento', 'dame un segundo', 'casi terminé', 'la siguiente canción'],
   de: ['noch eins', 'nur noch einer', 'ein bisschen', 'eine Sekunde', 'fast geschafft', 'bis nächste Woche'],
@@ -199,7 +189,7 @@ const TALK = {
   'pt-BR': ['mais um', 'só mais uma', 'falta um', 'um pouco', 'uma pausa', 'quase terminei', 'a próxima música'],
 }
 
-describe.each(Object.entries(TALK))('talk in %s', (language, phrases) => {
+describe.each(Object.entries(NON_COUNTING_PHRASES))('non-counting phrases in %s', (language, phrases) => {
   it.each(phrases)('"%s" is no rep and no command where 1 would count', phrase => {
     expect(createStream(language, 0).emitPhrase(phrase)).toMatchObject({ repCount: 0, command: null })
     for (const value of [10, 20, 30, 80, 100]) {

@@ -4,7 +4,7 @@ import { createSitUpKeyframes, generatePoseFrames, LYING_STANCE, projectStance }
 import { createCameraCounter } from '@/mobile/domain/counting/camera/camera-counter'
 import { createPipelineState, estimatePose } from '@/mobile/services/pose-camera/blazepose/pose-pipeline'
 
-import { GETTING_DOWN, LYING, moveTo, OTHER_MOVEMENTS } from '../../domain/counting/camera-movements'
+import { GETTING_DOWN, LYING, moveTo, OTHER_MOVEMENTS, STRAIGHT_LEGS } from '../../domain/counting/camera-movements'
 import { createDetectorOutputs, createLandmarkerOutputs, invertKeypoints } from './pose-models'
 
 const createImage = (level: number, width = 640, height = 480) => ({
@@ -47,12 +47,10 @@ describe.each([
   ['upright', () => false],
   ['upside down', () => true],
 ])('frames that arrive %s', (_, isInverted) => {
-  const lyingStance = { ...LYING_STANCE, thigh: 178, shin: 182 }
-
   it.each([
     ['sit-ups after getting down', [...GETTING_DOWN, ...createSitUpKeyframes(4)]],
     ['crunches', [LYING, ...createSitUpKeyframes(4, { peakDegrees: 25 })]],
-    ['sit-ups with straight legs', [moveTo(lyingStance), ...createSitUpKeyframes(4, { lyingStance })]],
+    ['sit-ups with straight legs', [moveTo(STRAIGHT_LEGS), ...createSitUpKeyframes(4, { lyingStance: STRAIGHT_LEGS })]],
   ])('count %s', (_, keyframes) => {
     expect(countReps(keyframes, isInverted)).toBe(4)
   })
@@ -62,19 +60,19 @@ describe.each([
   })
 })
 
-it('follows frames that turn over during a pause', () => {
+it('keeps counting when the frames are inverted during a pause', () => {
   const keyframes = [LYING, ...createSitUpKeyframes(3), moveTo(LYING_STANCE, 8000), ...createSitUpKeyframes(3)]
   expect(countReps(keyframes, timestampMs => timestampMs > 7000)).toBe(6)
 })
 
-it('forgets the orientation when the phone turns from portrait to landscape', () => {
+it('resets the orientation when the phone turns from portrait to landscape', () => {
   const state = createPipelineState()
   const image = createImage(230, 480, 640)
   for (let index = 0; index < 20; index++) runPipeline(state, { keypoints: invertKeypoints(LYING_KEYPOINTS), image })
   expect(runPipeline(state, { keypoints: LYING_KEYPOINTS }).keypoints[13][1]).toBeCloseTo(LYING_KEYPOINTS[13][1])
 })
 
-it('looks in the region of the last landmarks for 2 s when the detector finds nobody', () => {
+it('reuses the region of the last landmarks for 2 s when the detector finds nobody', () => {
   const state = createPipelineState()
   const runUndetected = timestampMs =>
     runPipeline(state, { keypoints: LYING_KEYPOINTS, timestampMs, detectorLogit: -9 })
@@ -92,7 +90,7 @@ it.each([
   [230, 230 / 255],
   [51, 0.8],
   [5, 40 / 255],
-])('gives the models a frame of level %i at %f', (level, expectedValue) => {
+])('normalizes a pixel level of %i to the input value %f', (level, expectedValue) => {
   const state = createPipelineState()
   const { brightness } = runPipeline(state, { keypoints: LYING_KEYPOINTS, image: createImage(level) })
   expect(brightness).toBe(level / 255)

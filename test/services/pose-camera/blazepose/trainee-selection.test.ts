@@ -16,7 +16,7 @@ describe('selectTraineeRegion', () => {
     expect(selectTraineeRegion(regions, createTraineeSelection(), 0)).toBe(expectedRegion)
   })
 
-  it('stays with a trainee who sits up, for ten seconds', () => {
+  it('selects a trainee who sits up for 10 s after they last lay', () => {
     const selection = createTraineeSelection()
     selectTraineeRegion([PARTNER, LYING_TRAINEE], selection, 0)
     expect(selectTraineeRegion([PARTNER], selection, 500)).toBe(PARTNER)
@@ -34,7 +34,7 @@ describe('selectTraineeRegion', () => {
     expect(selectTraineeRegion([occludedTrainee], selection, 11_000)).toBeNull()
   })
 
-  it('leaves a false detection for a reclined body with a better score', () => {
+  it('replaces a false detection with a reclined body that has a better score', () => {
     const selection = createTraineeSelection()
     const falseDetection = { ...LYING_TRAINEE, centerX: 50 }
     selectTraineeRegion([falseDetection], selection, 0)
