@@ -119,6 +119,22 @@ describe('duplicates', () => {
     expect(await importCsv(app, createFile('08:00:00'))).toMatchObject({ sessionCount: 1, totalReps: 20 })
   })
 
+  it.each([
+    [
+      'a repeated daylight saving hour',
+      'Date,Workout Name,Exercise Name,Reps\n2024-11-03T05:30:00Z,Abs,Crunch,20\n2024-11-03T06:30:00Z,Abs,Crunch,20',
+    ],
+    [
+      'an exported row copied without its session_id',
+      'date,session_id,actual_reps\n2024-11-03,,20\n2024-11-03,20241103-ffff-8fff-8000-000000000020,20',
+    ],
+  ])('gives distinct ids to two equal workouts from %s', async (_, text) => {
+    vi.stubEnv('TZ', 'America/New_York')
+    const app = await openPlacedApp()
+    expect(await importCsv(app, text)).toMatchObject({ sessionCount: 2, totalReps: 40 })
+    expect(await previewCsv(app, text)).toMatchObject({ duplicateCount: 2, overlapCount: 0 })
+  })
+
   it('recognizes a workout that was added by hand', async () => {
     const app = await openPlacedApp()
     await savePastWorkout(app, '2024-05-21', [55])

@@ -151,8 +151,11 @@ export const extractWorkouts = async (
   })
 
   const workouts: FileWorkout[] = []
-  await visitItems([...drafts.values()], scaleProgress(onProgress, 0.9, 1), ({ id, totalReps, ...workout }) => {
-    workouts.push({ ...workout, id: id ?? deriveWorkoutId(workout) })
+  const usedIds = new Set(Array.from(drafts.values(), ({ id }) => id))
+  await visitItems([...drafts.values()], scaleProgress(onProgress, 0.9, 1), ({ id: fileId, totalReps, ...workout }) => {
+    const id = fileId ?? deriveWorkoutId(workout, usedIds)
+    usedIds.add(id)
+    workouts.push({ ...workout, id })
   })
   return { workouts: workouts.sort(compareWorkouts), skippedRows }
 }

@@ -13,11 +13,19 @@ export type FileWorkout = z.infer<typeof fileWorkoutSchema>
 
 /**
  * A version 8 UUID whose digits are the workout's date, wall-clock time and total. A later import derives the same id,
- * and so finds the session even after it was corrected or moved.
+ * and so finds the session even after it was corrected or moved. Two workouts of a file can share those digits, as in
+ * the hour that repeats when daylight saving time ends, so `collisionCount` rises until the id is not in `usedIds`.
  */
-export const deriveWorkoutId = ({ localDate, startedAt, setReps }: Omit<FileWorkout, 'id'>): string => {
+export const deriveWorkoutId = (
+  workout: Omit<FileWorkout, 'id'>,
+  usedIds: ReadonlySet<string | null>,
+  collisionCount = 0
+): string => {
+  const { localDate, startedAt, setReps } = workout
   const timeDigits = startedAt === null ? 'ffff-8fff' : lightFormat(startedAt, 'HHmm-80ss')
-  return `${localDate.replaceAll('-', '')}-${timeDigits}-8000-${String(sumValues(setReps)).padStart(12, '0')}`
+  const totalDigits = String(sumValues(setReps)).padStart(12, '0')
+  const id = `${localDate.replaceAll('-', '')}-${timeDigits}-${8000 + collisionCount}-${totalDigits}`
+  return usedIds.has(id) ? deriveWorkoutId(workout, usedIds, collisionCount + 1) : id
 }
 
 export type WorkoutSummary = {
