@@ -111,7 +111,11 @@ const checkProgress = (state: CheckState, now: number): Update => {
   const changes = { ...detectProblem(state.mode, state, now), silenceStartTime: state.silenceStartTime ?? now }
   const { problem } = changes
   if (ready && state.isReadinessPending && state.source.isTracking && !problem) {
-    return { changes: { ...changes, isReadinessPending: false }, ...saySentences('instruction', ready) }
+    return {
+      changes: { ...changes, isReadinessPending: false },
+      fallbackCue: 'restEnded',
+      ...saySentences('instruction', ready),
+    }
   }
   const hasSilenceTimedOut = now - changes.silenceStartTime >= MAX_SILENCE_MS
   if (state.promptCount === MAX_PROMPT_COUNT) return hasSilenceTimedOut ? failCheck(state, null) : { changes }
@@ -120,6 +124,7 @@ const checkProgress = (state: CheckState, now: number): Update => {
   const isReadinessPending = state.repCount === 0 && problem !== null
   return {
     changes: { ...changes, promptCount: state.promptCount + 1, silenceStartTime: null, isReadinessPending },
+    fallbackCue: 'warning',
     ...saySentences('instruction', problem ? describeProblem(problem) : idlePrompt),
   }
 }

@@ -9,10 +9,10 @@ import { createRuntime } from '@/mobile/workout/runtime/runtime'
 import { createFakeDevices, installFakeTimers } from './fake-devices'
 import { HANDS_FREE_MODES } from './workout-harness'
 
-const startCheck = (mode: HandsFreeMode, failedModes: HandsFreeMode[] = []) => {
+const startCheck = (mode: HandsFreeMode, failedModes: HandsFreeMode[] = [], settings = DEFAULT_SETTINGS) => {
   installFakeTimers()
   const devices = createFakeDevices(frame => runtime.processFrame(frame))
-  const initialState = createCheckState({ mode, failedModes, settings: DEFAULT_SETTINGS })
+  const initialState = createCheckState({ mode, failedModes, settings })
   const runtime = createRuntime(reduceCountingCheck, initialState, {
     services: devices.services,
     client: {} as ApiClient,
@@ -41,6 +41,13 @@ it('speaks the problem while no body is visible, then fails and suggests another
   await check.waitMs(60_000)
   expect(check.speech.at(-1)).toBe('That didn’t work. Try the phone on your chest instead.')
   expect(check.getState()).toMatchObject({ outcome: 'failed', devices: { sourceMode: null } })
+})
+
+it('plays a sound for readiness and for each prompt when speechEnabled is false', async () => {
+  const check = startCheck('motion', [], { ...DEFAULT_SETTINGS, speechEnabled: false })
+  await check.waitMs(50_000)
+  expect(check.speech).toEqual([])
+  expect(check.sounds).toEqual(['restEnded', 'warning', 'warning', 'warning'])
 })
 
 it('suggests tap once every hands-free mode has failed', () => {

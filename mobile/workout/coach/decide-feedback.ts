@@ -77,7 +77,7 @@ const listModeSentences = (state: WorkoutState): Sentence[] => {
 }
 
 const announceReadiness = (state: WorkoutState): Feedback => ({
-  cue: state.settings.speechEnabled ? undefined : 'restEnded',
+  fallbackCue: 'restEnded',
   ...saySentences(
     'instruction',
     getModeSentences()[selectCountMode(state)].ready,
@@ -167,7 +167,8 @@ export const decideFeedback = (state: WorkoutState, event: CoachEvent, isScreenR
       saySentences('instruction', describeCount(state) || t`Count from one in each set.`)
     )
     .with({ type: 'PromptDue' }, () => ({
-      cue: state.problem || !state.settings.speechEnabled ? 'warning' : undefined,
+      cue: state.problem ? 'warning' : undefined,
+      fallbackCue: 'warning',
       ...saySentences(state.problem ? 'priority' : 'instruction', ...listPromptSentences(state)),
     }))
     .with({ type: 'FinishImminent' }, () => ({

@@ -12,6 +12,8 @@ export const MAX_PROMPT_COUNT = 3
 export type Feedback = {
   /** A sound with its haptic. */
   cue?: FeedbackCue
+  /** The `cue` that replaces `utterance` while `speechEnabled` is false. */
+  fallbackCue?: FeedbackCue
   /** A haptic with no sound. */
   haptic?: FeedbackCue
   /** Null stops the current utterance. */
@@ -29,10 +31,12 @@ export const saySentences = (kind: SpeechKind, ...sentences: Sentence[]): Feedba
 
 export const applyFeedback = <State extends DeviceState & { settings: Settings }>(
   state: State,
-  { cue, haptic = cue, utterance, isDeferred = false }: Feedback,
+  feedback: Feedback,
   { isScreenReaderEnabled }: EventContext
 ): Transition<State> => {
   const { soundEnabled, speechEnabled } = state.settings
+  const cue = feedback.cue ?? (speechEnabled ? undefined : feedback.fallbackCue)
+  const { haptic = cue, utterance, isDeferred = false } = feedback
   const effects: Effect[] = []
   if (haptic) effects.push({ type: 'playHaptic', cue: haptic })
   if (cue && soundEnabled) effects.push({ type: 'playSound', cue, isDeferred })
