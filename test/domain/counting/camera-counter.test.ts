@@ -280,6 +280,16 @@ describe('state', () => {
     expect(processFrames(frames.slice(27), counter)).toBe(9)
   })
 
+  it.each([0, 10])('loses no rep after a twitch is undone %i frames after it counted', delayFrameCount => {
+    const twitch = createSitUpKeyframes(1, { peakDegrees: 20, repDurationMs: 1000 })
+    const frames = generatePoseFrames([LYING, ...twitch, LYING, LYING, ...createSitUpKeyframes(3)])
+    const undoIndex = frames.map(createCameraCounter(0).processInput).indexOf(1) + 1 + delayFrameCount
+    const counter = createCameraCounter(0)
+    expect(processFrames(frames.slice(0, undoIndex), counter)).toBe(1)
+    counter.setRepCount(0)
+    expect(processFrames(frames.slice(undoIndex), counter)).toBe(3)
+  })
+
   it('stops at 300', () => {
     expect(processFrames(generateSitUpFrames(305))).toBe(300)
   })

@@ -271,6 +271,14 @@ describe('setRepCount', () => {
     expect(countWithCorrection([LYING, ...createSitUpSegments(3)], 7800, 1)).toBe(2)
   })
 
+  it.each([0, 1, 2])('loses no rep after a false count of 2 is set to %i', remainingRepCount => {
+    const falseReps = createSitUpSegments(2, { amplitudeDegrees: 40 })
+    const reps = createSitUpSegments(5, { amplitudeDegrees: 100 })
+    expect(countWithCorrection([LYING, ...falseReps, createLyingSegment(3000), ...reps], 8000, remainingRepCount)).toBe(
+      5
+    )
+  })
+
   it('does not count lying down when the trainee sat at the start of the set', () => {
     const sitting = createSitUpSegments(1, { topPauseMs: 3000, bottomPauseMs: 1000 })
     expect(countWithCorrection([LYING, ...sitting, ...createSitUpSegments(4), ...STAND_UP], 5000, 0)).toBe(4)

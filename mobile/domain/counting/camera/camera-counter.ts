@@ -32,6 +32,7 @@ export const createCameraCounter = (startRepCount: number): CameraCounter => {
   let repCount = clampReps(startRepCount)
 
   const setRepCount = (nextRepCount: number): void => {
+    if (nextRepCount < repCount) range.markRepUndone()
     repCount = clampReps(nextRepCount)
   }
 

@@ -24,10 +24,13 @@ export type RepRange = {
   /** True when a rise of `amplitude` has reached the usual top, so it can count before the torso stops. */
   isAtTop: (amplitude: number) => boolean
   /**
-   * The reps that a rep of `amplitude` adds. It is 0 when the only rep so far proves to be a twitch, and a first rep
-   * also adds the similar short rises before it.
+   * Returns the reps that a rep of `amplitude` adds. It is 0 when the only rep so far proves to be a twitch and is still
+   * in the count. A first rep also adds the similar short rises before it.
    */
-  getAddedRepCount: (amplitude: number, timestampMs: number) => number
+  countRep: (amplitude: number, timestampMs: number) => number
+  /** Records that the trainee has removed the latest counted rep. */
+  markRepUndone: () => void
+  /** Learns from a counted rep once its cycle has ended. */
   addRep: (amplitude: number) => void
   /** Returns the reps to add: 0, or all of a steady series of short rises, which then becomes the range. */
   addShortRise: (amplitude: number, timestampMs: number) => number
@@ -37,6 +40,7 @@ export const createRepRange = (): RepRange => {
   let range: number | null = null
   /** True while `range` comes from one small rep, which may prove to be a twitch. */
   let isProvisional = false
+  let isLatestRepUndone = false
   /** The short rises in a row that have not counted, with the amplitude and time of the latest. */
   let series = { riseCount: 0, amplitude: 0, timestampMs: 0 }
 
@@ -53,9 +57,14 @@ export const createRepRange = (): RepRange => {
   return {
     isRep: amplitude => (range === null ? amplitude >= MIN_SINGLE_AMPLITUDE : isComparableAmplitude(amplitude, range)),
     isAtTop: amplitude => !isProvisional && amplitude >= (range === null ? FULL_AMPLITUDE : TOP_RANGE_FRACTION * range),
-    getAddedRepCount: (amplitude, timestampMs) => {
+    countRep: (amplitude, timestampMs) => {
+      const isAlreadyInCount = replacesFirstRep(amplitude) && !isLatestRepUndone
+      isLatestRepUndone = false
       if (range === null) return 1 + countSimilarRises(amplitude, timestampMs)
-      return replacesFirstRep(amplitude) ? 0 : 1
+      return isAlreadyInCount ? 0 : 1
+    },
+    markRepUndone: () => {
+      isLatestRepUndone = true
     },
     addRep: amplitude => {
       const previousRange = replacesFirstRep(amplitude) ? null : range

@@ -99,7 +99,7 @@ export const createRiseDetector = (range: RepRange, hasEmerged: boolean): RiseDe
     let addedRepCount = 0
     if (!cycle.isCounted && isRise && hasReachedTop && range.isRep(curlAmplitude)) {
       cycle.isCounted = true
-      addedRepCount = range.getAddedRepCount(curlAmplitude, timestampMs)
+      addedRepCount = range.countRep(curlAmplitude, timestampMs)
     }
     if (hasDescended && isLying(posture)) {
       if (cycle.isCounted) range.addRep(curlAmplitude)

@@ -45,7 +45,7 @@ const isReplaceable = ({ detector, firstCycle, deferredCycle }: Alternative, tim
  */
 export const createMotionCounter = (startRepCount: number): MotionCounter => {
   const { gravity, processSample } = createGravityFilter()
-  const { classifyCycle, discardUnconfirmedCycles, isSetEstablished } = createRepClassifier()
+  const { classifyCycle, applyCorrection, isSetEstablished } = createRepClassifier()
   let repCount = startRepCount
   let rejectedAtMs = -Infinity
   let latestTimestampMs = 0
@@ -152,8 +152,8 @@ export const createMotionCounter = (startRepCount: number): MotionCounter => {
   }
 
   const setRepCount = (nextRepCount: number): void => {
+    applyCorrection(Math.max(0, repCount - nextRepCount))
     repCount = nextRepCount
-    discardUnconfirmedCycles()
     if (!alternative) return
     alternative.firstCycle = null
     if (isSetEstablished()) return

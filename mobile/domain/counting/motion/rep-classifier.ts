@@ -31,6 +31,8 @@ type SetProfile = Pick<
   'amplitudeDegrees' | 'durationMs' | 'riseMs' | 'restDirection' | 'rotationAxis' | 'endedAtMs'
 > & {
   repCount: number
+  /** The part of `repCount` that the trainee has not undone. */
+  countedRepCount: number
   /** The time between the ends of the latest two reps; Infinity after the first. */
   periodMs: number
 }
@@ -51,6 +53,7 @@ const addRepToProfile = (profile: SetProfile | null, rep: TiltCycle): SetProfile
     endedAtMs: rep.endedAtMs,
     periodMs: profile ? rep.endedAtMs - profile.endedAtMs : Infinity,
     repCount,
+    countedRepCount: (profile?.countedRepCount ?? 0) + 1,
   }
 }
 
@@ -158,8 +161,8 @@ const findReps = (cycle: TiltCycle, unconfirmedCycle: TiltCycle | null, profile:
 type RepClassifier = {
   /** Returns the change to the count, or null if `cycle` is rejected. It can confirm or withdraw earlier cycles. */
   classifyCycle: (cycle: TiltCycle) => number | null
-  /** Discards the cycles that a later one could still confirm or replace. */
-  discardUnconfirmedCycles: () => void
+  /** Discards the cycles that a later one could still confirm or replace. Undone reps are never withdrawn again. */
+  applyCorrection: (undoneRepCount: number) => void
   /** Whether two reps have shown the lying direction. */
   isSetEstablished: () => boolean
 }
@@ -176,16 +179,20 @@ export const createRepClassifier = (): RepClassifier => {
     const [firstRep] = reps
     unconfirmedCycle = firstRep ? null : cycle
     if (!firstRep) return null
-    const withdrawnRepCount = profile && shouldWithdrawReps(profile, firstRep) ? profile.repCount : 0
-    if (withdrawnRepCount > 0) profile = null
+    let withdrawnRepCount = 0
+    if (profile && shouldWithdrawReps(profile, firstRep)) {
+      withdrawnRepCount = profile.countedRepCount
+      profile = null
+    }
     for (const rep of reps) profile = addRepToProfile(profile, rep)
     return reps.length - withdrawnRepCount
   }
 
-  const discardUnconfirmedCycles = (): void => {
+  const applyCorrection = (undoneRepCount: number): void => {
     unconfirmedCycle = null
     if (!isSetEstablished()) profile = null
+    if (profile) profile.countedRepCount = Math.max(0, profile.countedRepCount - undoneRepCount)
   }
 
-  return { classifyCycle, discardUnconfirmedCycles, isSetEstablished }
+  return { classifyCycle, applyCorrection, isSetEstablished }
 }
