@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict'
-import { existsSync, readdirSync, readFileSync } from 'node:fs'
+import { existsSync, readdirSync } from 'node:fs'
 import path from 'node:path'
 import { AndroidConfig } from 'expo/config-plugins'
 
@@ -8,6 +8,7 @@ import widgetNames from '@/mobile/widgets/widget-names.json'
 
 import { ANDROID_PERMISSION_USES, MAVEN_PERMISSIONS, type BuildVariant } from './expectations'
 import { checkLinkedModules, findLinkedModules } from './linked-modules'
+import { readText } from './read-file'
 
 type Manifest = AndroidConfig.Manifest.AndroidManifest
 
@@ -38,34 +39,16 @@ const resolveActivities = (manifest: Manifest, actionName: string): (string | un
     .map(({ $ }) => $['android:targetActivity'] ?? $['android:name'])
 }
 
-export const checkAndroidProject = async (projectDirectory: string, variant: BuildVariant): Promise<void> => {
-  const resolvePath = (filePath: string): string => path.join(projectDirectory, 'android', filePath)
-  const readText = (filePath: string): string => readFileSync(resolvePath(filePath), 'utf8')
-
-  const linkedModules = findLinkedModules(projectDirectory, 'android')
-  checkLinkedModules(linkedModules, 'android', variant)
-
-  const appManifest = await readAndroidManifestAsync(resolvePath('app/src/main/AndroidManifest.xml'))
-  const libraryManifests = await Promise.all(
-    linkedModules
-      .map(name => path.join(projectDirectory, 'node_modules', name, 'android/src/main/AndroidManifest.xml'))
-      .filter(existsSync)
-      .map(readAndroidManifestAsync)
-  )
-  assert.deepEqual(mergePermissions([appManifest, ...libraryManifests]), Object.keys(ANDROID_PERMISSION_USES).sort())
-  assert.ok(AndroidConfig.Scheme.hasScheme('upfold', appManifest), 'The manifest has no intent filter for upfold://')
-  assert.equal(getMainApplicationMetaDataValue(appManifest, 'firebase_messaging_auto_init_enabled'), 'false')
-
+const checkPrivacyActivity = (sourceDirectory: string, manifest: Manifest, appId: string): void => {
   for (const actionName of HEALTH_PRIVACY_ACTIONS) {
-    assert.deepEqual(resolveActivities(appManifest, actionName), ['.PrivacyLinkActivity'])
+    assert.deepEqual(resolveActivities(manifest, actionName), ['.PrivacyLinkActivity'])
   }
-  const activitySource = readText(`app/src/main/java/${variant.appId.replaceAll('.', '/')}/PrivacyLinkActivity.kt`)
-  assert.match(activitySource, new RegExp(`^package ${variant.appId}\n.*"upfold://privacy"`, 's'))
+  const activitySource = readText(sourceDirectory, 'java', ...appId.split('.'), 'PrivacyLinkActivity.kt')
+  assert.match(activitySource, new RegExp(`^package ${appId}\n.*"upfold://privacy"`, 's'))
+}
 
-  const { $: attributes, receiver = [], service = [] } = getMainApplicationOrThrow(appManifest)
-  assert.equal(attributes['android:supportsRtl'], 'false')
-  assert.match(String(attributes['tools:replace']), /android:supportsRtl/)
-
+const checkWidgets = (sourceDirectory: string, manifest: Manifest): void => {
+  const { receiver = [], service = [] } = getMainApplicationOrThrow(manifest)
   const names = Object.values(widgetNames.android)
   assert.deepEqual(
     receiver.map(({ $ }) => $['android:name']),
@@ -76,17 +59,42 @@ export const checkAndroidProject = async (projectDirectory: string, variant: Bui
     ['com.reactnativeandroidwidget.RNWidgetCollectionService']
   )
   for (const name of names) {
-    assert.match(
-      readText(`app/src/main/res/xml/widgetprovider_${name.toLowerCase()}.xml`),
-      /updatePeriodMillis="1800000"/
-    )
+    const providerXml = readText(sourceDirectory, `res/xml/widgetprovider_${name.toLowerCase()}.xml`)
+    assert.match(providerXml, /updatePeriodMillis="1800000"/)
   }
   assert.deepEqual(
-    readdirSync(resolvePath('app/src/main/assets/fonts')).sort(),
+    readdirSync(path.join(sourceDirectory, 'assets/fonts')).sort(),
     [FONT_FAMILIES.display, FONT_FAMILIES.strong].map(family => `${family}.ttf`).sort()
   )
+}
 
-  assert.match(readText('gradle.properties'), /^android\.minSdkVersion=26$/m)
-  assert.equal(existsSync(resolvePath('app/google-services.json')), variant.hasFirebase)
-  assert.equal(readText('app/build.gradle').includes('com.google.firebase.crashlytics'), variant.hasFirebase)
+export const checkAndroidProject = async (projectDirectory: string, variant: BuildVariant): Promise<void> => {
+  const androidDirectory = path.join(projectDirectory, 'android')
+  const sourceDirectory = path.join(androidDirectory, 'app/src/main')
+
+  const linkedModules = findLinkedModules(projectDirectory, 'android')
+  checkLinkedModules(linkedModules, 'android', variant)
+
+  const appManifest = await readAndroidManifestAsync(path.join(sourceDirectory, 'AndroidManifest.xml'))
+  const libraryManifests = await Promise.all(
+    linkedModules
+      .map(name => path.join(projectDirectory, 'node_modules', name, 'android/src/main/AndroidManifest.xml'))
+      .filter(existsSync)
+      .map(readAndroidManifestAsync)
+  )
+  assert.deepEqual(mergePermissions([appManifest, ...libraryManifests]), Object.keys(ANDROID_PERMISSION_USES).sort())
+  assert.ok(AndroidConfig.Scheme.hasScheme('upfold', appManifest), 'The manifest has no intent filter for upfold://')
+  assert.equal(getMainApplicationMetaDataValue(appManifest, 'firebase_messaging_auto_init_enabled'), 'false')
+
+  const { $: attributes } = getMainApplicationOrThrow(appManifest)
+  assert.equal(attributes['android:supportsRtl'], 'false')
+  assert.match(String(attributes['tools:replace']), /android:supportsRtl/)
+
+  checkPrivacyActivity(sourceDirectory, appManifest, variant.appId)
+  checkWidgets(sourceDirectory, appManifest)
+
+  const appBuildScript = readText(androidDirectory, 'app/build.gradle')
+  assert.match(readText(androidDirectory, 'gradle.properties'), /^android\.minSdkVersion=26$/m)
+  assert.equal(existsSync(path.join(androidDirectory, 'app/google-services.json')), variant.hasFirebase)
+  assert.equal(appBuildScript.includes('com.google.firebase.crashlytics'), variant.hasFirebase)
 }

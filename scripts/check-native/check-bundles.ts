@@ -4,14 +4,13 @@ import path from 'node:path'
 
 import { runExpoTool } from '../expo-cli'
 import { PLATFORM_MODULES, PLATFORMS, type Platform } from './expectations'
+import { readJson } from './read-file'
 
 type ExportMetadata = { fileMetadata: Record<Platform, { bundle: string; assets: { path: string; ext: string }[] }> }
 
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f'
 
 const formatSize = (byteCount: number): string => `${(byteCount / 1e6).toFixed(2)} MB`
-
-const readJson = <Value>(filePath: string): Value => JSON.parse(readFileSync(filePath, 'utf8'))
 
 const checkSources = (platform: Platform, sourceMapPath: string): void => {
   const { sources } = readJson<{ sources: string[] }>(sourceMapPath)
@@ -33,7 +32,7 @@ const checkSources = (platform: Platform, sourceMapPath: string): void => {
 export const checkBundles = (outputDirectory: string): void => {
   const platformArgs = PLATFORMS.flatMap(platform => ['--platform', platform])
   runExpoTool('cli', ['export', ...platformArgs, '--source-maps', '--output-dir', outputDirectory])
-  const { fileMetadata } = readJson<ExportMetadata>(path.join(outputDirectory, 'metadata.json'))
+  const { fileMetadata } = readJson<ExportMetadata>(outputDirectory, 'metadata.json')
 
   for (const platform of PLATFORMS) {
     const bundlePath = path.join(outputDirectory, fileMetadata[platform].bundle)

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict'
 import { existsSync, readFileSync } from 'node:fs'
 import path from 'node:path'
-import plist from '@expo/plist'
 import { IOSConfig } from 'expo/config-plugins'
 
 import { LAYOUT_THEME } from '@/mobile/widgets/ios/layout-theme'
@@ -9,9 +8,7 @@ import widgetNames from '@/mobile/widgets/widget-names.json'
 
 import { IOS_USAGE_TEXT_PATTERNS, WIDGET_TARGET_NAME, type BuildVariant } from './expectations'
 import { checkLinkedModules, findLinkedModules } from './linked-modules'
-
-const readText = (...segments: string[]): string => readFileSync(path.join(...segments), 'utf8')
-const readPlist = (...segments: string[]): Record<string, unknown> => ({ ...plist.parse(readText(...segments)) })
+import { readPlist, readText } from './read-file'
 
 const getAppGroupEntitlement = (appId: string): object => ({
   'com.apple.security.application-groups': [`group.${appId}`],

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict'
 import { spawnSync } from 'node:child_process'
-import { existsSync, readdirSync, readFileSync } from 'node:fs'
+import { existsSync, readdirSync } from 'node:fs'
 import path from 'node:path'
 
 import { runExpoTool } from '../expo-cli'
 import { PROJECT_ROOT } from '../project-root'
+import { readText } from './read-file'
 
 const PATCH_DIRECTORY = path.join(PROJECT_ROOT, 'patches')
 /** Whitespace is ignored because patch-package inserts LF lines into CRLF files. */
@@ -16,7 +17,7 @@ export const checkPatches = (): void => {
   const sourceBuiltPackages: string[] = configuration?.buildFromSource ?? []
 
   for (const fileName of readdirSync(PATCH_DIRECTORY)) {
-    const patch = readFileSync(path.join(PATCH_DIRECTORY, fileName), 'utf8')
+    const patch = readText(PATCH_DIRECTORY, fileName)
     const { status } = spawnSync('git', REVERSE_CHECK_ARGS, { cwd: PROJECT_ROOT, input: patch })
     assert.equal(status, 0, `${fileName} is not applied to node_modules; run \`npm run postinstall\``)
 

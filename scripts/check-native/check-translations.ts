@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict'
-import { readFileSync } from 'node:fs'
 import path from 'node:path'
-import plist from '@expo/plist'
 import { IOSConfig } from 'expo/config-plugins'
 
 import { translateNativeMessage, USAGE_MESSAGES, WIDGET_MESSAGES } from '@/config/native-texts'
@@ -9,14 +7,14 @@ import { LANGUAGES } from '@/mobile/domain/settings/languages'
 import widgetNames from '@/mobile/widgets/widget-names.json'
 
 import { WIDGET_TARGET_NAME } from './expectations'
+import { readPlist, readText } from './read-file'
 
 const assertFileIncludes = (filePath: string, expectedText: string): void =>
-  assert.ok(readFileSync(filePath, 'utf8').includes(expectedText), `${filePath} does not contain ${expectedText}`)
+  assert.ok(readText(filePath).includes(expectedText), `${filePath} does not contain ${expectedText}`)
 
 const checkIosTranslations = (projectDirectory: string): void => {
   const appDirectory = IOSConfig.Paths.getSourceRoot(projectDirectory)
-  const infoPlist = plist.parse(readFileSync(path.join(appDirectory, 'Info.plist'), 'utf8'))
-  assert.deepEqual(infoPlist.CFBundleLocalizations, LANGUAGES)
+  assert.deepEqual(readPlist(appDirectory, 'Info.plist').CFBundleLocalizations, LANGUAGES)
   for (const language of LANGUAGES) {
     const stringsPath = path.join(appDirectory, `Supporting/${language}.lproj/InfoPlist.strings`)
     for (const message of Object.values(USAGE_MESSAGES)) {
@@ -25,7 +23,7 @@ const checkIosTranslations = (projectDirectory: string): void => {
   }
 
   const widgetDirectory = path.join(projectDirectory, 'ios', WIDGET_TARGET_NAME)
-  const { strings } = JSON.parse(readFileSync(path.join(widgetDirectory, 'Localizable.xcstrings'), 'utf8'))
+  const { strings } = JSON.parse(readText(widgetDirectory, 'Localizable.xcstrings'))
   for (const message of [WIDGET_MESSAGES.todayLabel, WIDGET_MESSAGES.weekDescription]) {
     assertFileIncludes(path.join(widgetDirectory, `${widgetNames.ios}.swift`), `("${message.message}")`)
     for (const language of LANGUAGES) {
