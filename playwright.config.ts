@@ -9,15 +9,20 @@ export default defineConfig({
   // A worker is idle while it waits for the press guard.
   workers: '150%',
   timeout: 240_000,
-  expect: { timeout: 20_000 },
+  // A workout on the controlled clock queues about 80 writes, which a loaded machine takes over 20 s to store.
+  expect: { timeout: 60_000 },
   reporter: 'list',
   use: {
-    // Without a GPU, Chromium would emulate one, which costs more than software compositing.
-    launchOptions: getLaunchOptions(['--disable-gpu']),
+    launchOptions: getLaunchOptions([
+      // Without a GPU, Chromium would emulate one, which costs more than software compositing.
+      '--disable-gpu',
+      // A page lives for seconds, so optimizing its code costs more CPU time than it saves.
+      '--js-flags=--disable-optimizing-compilers',
+    ]),
     viewport: PHONE_VIEWPORT,
     locale: 'en-US',
     timezoneId: 'America/New_York',
-    actionTimeout: 30_000,
+    actionTimeout: 60_000,
     screenshot: 'only-on-failure',
   },
 })

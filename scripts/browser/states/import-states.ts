@@ -1,8 +1,8 @@
 import { defineState, pickImportFile, pressButton, selectOption, type ScreenState, type Step } from './state-steps'
 
-const openImport: Step = page => page.goto('/import')
+const openImportLink: Step = page => page.goto('/import')
 
-const pickFile = (file: string | Buffer): Step[] => [openImport, pickImportFile(file)]
+const pickFile = (file: string | Buffer): Step[] => [pressButton('Import history'), pickImportFile(file)]
 
 const importStrongFile = [...pickFile('strong-ios.csv'), pressButton('Import 3 workouts')]
 const reopenImport = [pressButton('Done'), pressButton('Import history')]
@@ -12,7 +12,13 @@ const stallFileReads: Step = page => page.evaluate('void (Blob.prototype.text = 
 export const IMPORT_STATES: Record<string, ScreenState> = {
   'import-refused': defineState('fresh', 'No dates were found', ...pickFile(Buffer.from('Day,Sit-ups\n1,20'))),
   'import-no-sit-ups': defineState('fresh', 'No sit-ups found', ...pickFile(Buffer.from('Date,Dips\n2024-03-14,9'))),
-  'import-progress': defineState('fresh', 'Reading your file', openImport, stallFileReads, pickImportFile('loop.csv')),
+  'import-progress': defineState(
+    'fresh',
+    'Reading your file',
+    openImportLink,
+    stallFileReads,
+    pickImportFile('loop.csv')
+  ),
   'import-date-question': defineState('fresh', 'Day first', ...pickFile('sheet-sets.csv')),
   'import-exercise-question': defineState('fresh', 'Deadlift', ...pickFile('strong-ios.csv'), pressButton('Exercises')),
   'import-preview': defineState(
