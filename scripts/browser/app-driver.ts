@@ -1,7 +1,5 @@
 import type { FileChooser, Locator, Page } from '@playwright/test'
 
-import { PRESS_GUARD_MS } from '@/mobile/ui/ds/press-guard/guard-registry'
-
 import { advanceClock } from './device-driver'
 
 const REP_INTERVAL_MS = 2000
@@ -28,13 +26,6 @@ export const openScenario = async (page: Page, name: string): Promise<void> => {
   await page.goto(`/?scenario=${name}`)
   await page.getByRole('heading', { level: 1 }).waitFor({ timeout: 300_000 })
 }
-
-/** Resolves once the controls on screen have outlasted the press guard, and have rendered as enabled. */
-export const waitForPressGuard = (page: Page): Promise<unknown> =>
-  page.evaluate(
-    delayMs => new Promise(resolve => setTimeout(() => requestIdleCallback(resolve, { timeout: delayMs }), delayMs)),
-    PRESS_GUARD_MS
-  )
 
 /** Real clicks on the counter. The dev clock supplies the time between them. */
 export const tapReps = async (page: Page, reps: number): Promise<void> => {

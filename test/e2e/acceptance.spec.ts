@@ -24,6 +24,7 @@ import {
   getCues,
   pollPage,
   swipeLeft,
+  waitForPaywallTotals,
 } from './support/page-helpers'
 
 test('acceptance 1: a new install that taps 25 reps starts in column 2', async ({ page }) => {
@@ -104,6 +105,7 @@ test('acceptance 5: the fourth workout opens the paywall with three prices', asy
 test('acceptance 6: buying Lifetime closes the paywall and starts the workout', async ({ page }) => {
   await openScenario(page, 'trial-used')
   await pressButton(page, 'Start')
+  await waitForPaywallTotals(page)
   await selectOption(page, /^Lifetime/)
   await pressButton(page, 'Buy Lifetime')
   await expectHeading(page, 'Set 1 of 5')

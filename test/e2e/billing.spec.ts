@@ -9,12 +9,19 @@ import {
   pressButton,
   pressDialogButton,
   selectOption,
-  waitForPressGuard,
 } from '@/scripts/browser/app-driver'
 import { advanceClock, setBillingMode } from '@/scripts/browser/device-driver'
 
+import { waitForPressGuard } from './support/controls'
 import { expect, test } from './support/fixtures'
-import { expectHeading, expectText, getText, returnToForeground } from './support/page-helpers'
+import {
+  expectHeading,
+  expectText,
+  getText,
+  pressUntilHeading,
+  returnToForeground,
+  waitForPaywallTotals,
+} from './support/page-helpers'
 
 const openPaywall = async (page, billingMode) => {
   await openScenario(page, 'trial-used')
@@ -56,6 +63,8 @@ test('slow billing shows a spinner, disables the choice even after going back, a
 test('unreachable billing disables buying until Retry succeeds', async ({ page }) => {
   await openPaywall(page, 'unreachable')
   await expectText(page, 'Prices unavailable')
+  await waitForPaywallTotals(page)
+  await waitForPressGuard(page)
   await expect(getButton(page, 'Buy')).toBeDisabled()
   await setBillingMode(page, 'success')
   await pressButton(page, 'Retry')
@@ -136,6 +145,7 @@ test('a subscriber who deletes all data offline and restores a backup gets Pro b
   await openTab(page, 'Today')
   await pressButton(page, 'Start')
   await expectText(page, 'Prices unavailable')
+  await waitForPaywallTotals(page)
   // Reconnecting before the press would let a pending refetch restore Pro by itself.
   await page.evaluate(() => addEventListener('pointerdown', () => window.upfoldDev.services.billing.setMode('success')))
   await pressButton(page, 'Retry')
@@ -170,11 +180,8 @@ test('after 8 days offline a buyer is asked to connect, not to buy', async ({ pa
   await pressButton(page, 'Start')
   await expectHeading(page, 'Connect once to confirm your purchase')
   await expect(page.getByRole('radio')).toHaveCount(0)
-  await expect(async () => {
-    await setBillingMode(page, 'success')
-    if (await getButton(page, 'Check now').isVisible()) await getButton(page, 'Check now').click({ timeout: 2000 })
-    await expectHeading(page, 'Set 1 of 5')
-  }).toPass()
+  await setBillingMode(page, 'success')
+  await pressUntilHeading(page, 'Check now', 'Set 1 of 5')
 })
 
 test('an expired subscription returns the paywall and keeps tests free', async ({ page }) => {

@@ -12,6 +12,7 @@ import {
   toggleSwitch,
 } from '@/scripts/browser/app-driver'
 
+import { startPausedRest } from './support/controlled-clock'
 import { expect, test } from './support/fixtures'
 import { expectGroup, expectHeading, expectImage, expectText, pollPage } from './support/page-helpers'
 
@@ -75,9 +76,11 @@ test('the CSV has a header and a row per set', async ({ page }) => {
 })
 
 test('settings survive a reload and reach the workout', async ({ page }) => {
+  await page.clock.install()
   await openScenario(page, 'ready')
   await openTab(page, 'Settings')
   const slider = page.getByRole('slider', { name: 'Rest length' })
+  await expect(slider).toBeEnabled()
   const { width, height } = await slider.boundingBox()
   await slider.click({ position: { x: width - 1, y: height / 2 } })
   await expect(slider).toHaveAttribute('aria-valuenow', '180')
@@ -87,8 +90,8 @@ test('settings survive a reload and reach the workout', async ({ page }) => {
   await pressButton(page, 'Start')
   await expectHeading(page, 'Set 1 of 5')
   await page.reload()
-  await pressButton(page, 'Finish set')
-  await expect(page.getByRole('timer')).toHaveText(/2:([34]\d|5[0-5])/)
+  await startPausedRest(page)
+  await expect(page.getByRole('timer')).toHaveText('2:55')
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(18, 18, 18)')
 })
 

@@ -1,14 +1,8 @@
-import {
-  getButton,
-  openScenario,
-  openTab,
-  pressButton,
-  pressDialogButton,
-  waitForPressGuard,
-} from '@/scripts/browser/app-driver'
+import { getButton, openScenario, openTab, pressButton, pressDialogButton } from '@/scripts/browser/app-driver'
 import { advanceClock } from '@/scripts/browser/device-driver'
 import { SCREEN_STATES } from '@/scripts/browser/screen-states'
 
+import { waitForPressGuard } from './support/controls'
 import { expectDoublePressesToActOnce, listControlKeys, openState } from './support/double-press'
 import { expect, test } from './support/fixtures'
 import { expectHeading, expectRepCount } from './support/page-helpers'

@@ -21,6 +21,7 @@ import {
   expectRepCount,
   expectText,
   pollPage,
+  pressUntilHeading,
   returnToForeground,
 } from './support/page-helpers'
 
@@ -95,10 +96,7 @@ test('a second tab names the cause, and Retry opens the same data once the first
   await expect(secondPage.getByRole('alert')).toContainText('already open in another tab')
   await page.close()
   // The browser releases the closed tab's file handles a moment later.
-  await expect(async () => {
-    await pressButton(secondPage, 'Retry')
-    await expectHeading(secondPage, 'Week 3 · Day 2')
-  }).toPass()
+  await pressUntilHeading(secondPage, 'Retry', 'Week 3 · Day 2')
 })
 
 for (const faultMode of ['failing', 'hanging']) {

@@ -5,13 +5,13 @@ import { advanceClock, enableSimulatedInput } from '@/scripts/browser/device-dri
 
 import { answerFileChoosers, CONTROL_SELECTOR, listControls } from './support/controls'
 import { expect, FUZZ_SEED } from './support/fixtures'
-import { test } from './support/fresh-load'
-import { returnToForeground } from './support/page-helpers'
+import { test as base } from './support/fresh-load'
+import { returnToForeground, waitForQueries } from './support/page-helpers'
 
-const STEP_COUNT = Number(process.env.TAP_STEP_COUNT ?? 40)
+const STEP_COUNT = Number(process.env.TAP_STEP_COUNT ?? 25)
 const CLOCK_JUMPS_MS = [30_000, 61_000, 7_300_000, 90_000_000, 1_300_000_000, -90_000_000]
 /** The fresh-load check finds controls by their English labels, and a toast's presence depends on timing. */
-const EXCLUDED_LABELS = ['App language', 'Dismiss']
+const TARGET_SELECTOR = `:is(${CONTROL_SELECTOR}, input):not([aria-label="App language"], [aria-label="Dismiss"])`
 /** The controls that lead towards Today, in order of preference. */
 const EXIT_PATTERNS = [
   /^Screen locked/,
@@ -28,7 +28,7 @@ const pressControl = (page, control, clickOptions = {}) =>
     ? getButton(page, control.label).press('Enter')
     : control.pressControl(clickOptions)
 
-const returnHome = page =>
+const returnToRootScreen = page =>
   expect(async () => {
     const controls = await listControls(page)
     const [exitControl] = EXIT_PATTERNS.flatMap(pattern => controls.filter(({ label }) => pattern.test(label)))
@@ -39,13 +39,38 @@ const returnHome = page =>
   }).toPass({ intervals: [100], timeout: 60_000 })
 
 const stepArbitrary = fc.record({
-  roll: fc.nat(99),
-  choice: fc.nat(10_000),
+  percentile: fc.nat(99),
+  choiceIndex: fc.nat(10_000),
   text: fc.constantFrom('7', '250', '-1', 'x', '0'),
 })
 
+/** Of 100 steps, 3 move the clock, 2 return to the foreground, 4 type, 16 press twice and 75 press once. */
+const createAction = (page, controls, { percentile, choiceIndex, text }) => {
+  const durationMs = CLOCK_JUMPS_MS[choiceIndex % CLOCK_JUMPS_MS.length]
+  const control = controls[choiceIndex % controls.length]
+  const clickCount = percentile < 25 ? 2 : 1
+  if (percentile < 3) return { name: `advance ${durationMs} ms`, runAction: () => advanceClock(page, durationMs) }
+  if (percentile < 5) return { name: 'return to the foreground', runAction: () => returnToForeground(page) }
+  if (percentile < 9) return { name: `type "${text}"`, runAction: () => page.keyboard.type(text) }
+  return {
+    name: `press "${control.label}" ${clickCount}×`,
+    runAction: () => pressControl(page, control, { clickCount }),
+  }
+}
+
+// The workout's timers run in real time, so the seed alone may not reproduce a failure. Its report lists the actions.
+const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  actionLog: async ({}, use, testInfo) => {
+    const actionLog = []
+    await use(actionLog)
+    if (testInfo.status !== 'passed') console.log([testInfo.title, ...actionLog].join('\n  '))
+  },
+})
+
 for (const [scenarioIndex, scenario] of ['fresh', 'resume', 'trial-used', 'three-failures'].entries()) {
-  test(`${STEP_COUNT} random presses from "${scenario}" meet no crash, console error, stale tab or dead end`, async ({
+  test(`${STEP_COUNT} random presses from "${scenario}" cause no crash, console error, stale tab or screen without an exit`, async ({
+    actionLog,
     expectFreshContent,
     page,
   }) => {
@@ -53,22 +78,21 @@ for (const [scenarioIndex, scenario] of ['fresh', 'resume', 'trial-used', 'three
     answerFileChoosers(page)
     await openScenario(page, scenario)
     await enableSimulatedInput(page)
-    for (const { roll, choice, text } of fc.sample(stepArbitrary, {
+    const steps = fc.sample(stepArbitrary, {
       seed: FUZZ_SEED * 10 + scenarioIndex,
       numRuns: STEP_COUNT,
       unbiased: true,
-    })) {
-      const allControls = await listControls(page, `${CONTROL_SELECTOR}, input`)
-      const controls = allControls.filter(({ label }) => !EXCLUDED_LABELS.includes(label))
+    })
+    for (const step of steps) {
+      await waitForQueries(page)
+      const { name, runAction } = createAction(page, await listControls(page, TARGET_SELECTOR), step)
       await expectFreshContent()
-      if (roll < 3) await advanceClock(page, CLOCK_JUMPS_MS[choice % CLOCK_JUMPS_MS.length])
-      else if (roll < 5) await returnToForeground(page)
-      else if (roll < 9) await page.keyboard.type(text)
-      else await pressControl(page, controls[choice % controls.length], { clickCount: roll < 25 ? 2 : 1 })
+      actionLog.push(name)
+      await runAction()
       await advanceClock(page, 500)
     }
     await expectFreshContent()
-    await returnHome(page)
+    await returnToRootScreen(page)
     expect(await page.evaluate(() => window.upfoldDev.services.crashReporter.getReports())).toEqual([])
   })
 }

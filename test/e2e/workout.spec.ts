@@ -13,6 +13,7 @@ import {
 } from '@/scripts/browser/app-driver'
 import { advanceClock } from '@/scripts/browser/device-driver'
 
+import { startPausedRest } from './support/controlled-clock'
 import { expect, test } from './support/fixtures'
 import {
   expectGroup,
@@ -32,14 +33,6 @@ const openThirdRest = async page => {
   await pressButton(page, 'Finish set')
   await expectHeading(page, 'Rest')
 }
-
-const expectRestSeconds = (page, maxSeconds) =>
-  expect
-    .poll(async () => {
-      const secondsLeft = Number((await page.getByRole('timer').getAttribute('aria-label')).match(/\d+/)[0])
-      return secondsLeft <= maxSeconds && secondsLeft > maxSeconds - 12
-    })
-    .toBe(true)
 
 test('a reload at set 3, rep 7 resumes there, and Today says done after the workout', async ({ page }) => {
   await openScenario(page, 'ready')
@@ -78,6 +71,7 @@ test('a counted test of 0 is a valid result', async ({ page }) => {
   await page.goto('/')
   await passIntroCards(page)
   await pressButton(page, 'Start test')
+  await expect(getButton(page, 'Finish test')).toBeEnabled()
   await expect(getButton(page, 'Undo')).toBeDisabled()
   await pressButton(page, 'Finish test')
   await expectHeading(page, 'You start in column 1')
@@ -129,14 +123,20 @@ test('going back asks first, and Cancel keeps the count', async ({ page }) => {
 })
 
 test('a rest keeps its deadline in the background and plays no late chime', async ({ page }) => {
-  await openThirdRest(page)
+  await page.clock.install()
+  await openScenario(page, 'resume')
+  await pressButton(page, 'Resume')
+  await startPausedRest(page)
+  await expect(page.getByRole('timer')).toHaveText('1:00')
   await setVisibility(page, 'hidden')
   await advanceClock(page, 30_000)
   await setVisibility(page, 'visible')
-  await expectRestSeconds(page, 30)
+  await page.clock.runFor(500)
+  await expect(page.getByRole('timer')).toHaveText('0:30')
   await setVisibility(page, 'hidden')
   await advanceClock(page, millisecondsInMinute)
   await setVisibility(page, 'visible')
+  await page.clock.runFor(500)
   await expectHeading(page, 'Set 4 of 5')
   expect(await getCues(page, 'sound')).not.toContain('restEnded')
 })

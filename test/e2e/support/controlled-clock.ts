@@ -1,4 +1,6 @@
-import { pressButton } from '@/scripts/browser/app-driver'
+import { expect } from '@playwright/test'
+
+import { getButton, pressButton } from '@/scripts/browser/app-driver'
 
 import { expectRepCount } from './page-helpers'
 
@@ -26,6 +28,13 @@ export const startSession = async (page, startLabel) => {
   await expectRepCount(page, 0)
   await pauseClock(page)
   await page.clock.runFor(500)
+}
+
+/** Starts a rest on a paused clock, so that its timer does not depend on the machine's speed. */
+export const startPausedRest = async page => {
+  await expect(getButton(page, 'Finish set')).toBeEnabled()
+  await pauseClock(page)
+  await pressButton(page, 'Finish set')
 }
 
 /** Jumps over each of `durationsMs`. Every timer that is due fires once after each jump. */

@@ -1,11 +1,30 @@
 import { expect } from '@playwright/test'
 
-import { waitForPressGuard } from '@/scripts/browser/app-driver'
+import { PRESS_GUARD_MS } from '@/mobile/ui/ds/press-guard/guard-registry'
 
 /** Everything that acts on a press. A text field only takes the focus. */
 export const CONTROL_SELECTOR = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab']
   .map(role => `[role="${role}"]`)
   .join()
+
+/** Resolves once no control has mounted or become disabled for `PRESS_GUARD_MS`, and the page has rendered since. */
+export const waitForPressGuard = page =>
+  page.evaluate(async delayMs => {
+    const isDisabling = ({ type, target, addedNodes }) =>
+      type === 'attributes'
+        ? target.ariaDisabled === 'true'
+        : [...addedNodes].some(node => node.ariaDisabled || node.querySelector?.('[aria-disabled]'))
+    let deadlineMs = performance.now() + delayMs
+    const observer = new MutationObserver(records => {
+      if (records.some(isDisabling)) deadlineMs = performance.now() + delayMs
+    })
+    observer.observe(document, { subtree: true, childList: true, attributeFilter: ['aria-disabled'] })
+    while (performance.now() < deadlineMs) {
+      await new Promise(resolve => setTimeout(resolve, deadlineMs - performance.now()))
+      await new Promise(resolve => requestIdleCallback(resolve, { timeout: delayMs }))
+    }
+    observer.disconnect()
+  }, PRESS_GUARD_MS)
 
 /** Runs in the page. */
 const findEnabledControls = selector => {

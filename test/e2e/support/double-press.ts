@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test'
 
-import { waitForPressGuard } from '@/scripts/browser/app-driver'
 import { showScreenState } from '@/scripts/browser/screen-states'
 
-import { answerFileChoosers, listControls } from './controls'
+import { answerFileChoosers, listControls, waitForPressGuard } from './controls'
 import { installPressProbe, pressTwice, readScreen } from './press-probe'
 
 export const openState = async (page, state) => {

@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util'
 
-import { getButton, openTab, waitForPressGuard } from '@/scripts/browser/app-driver'
+import { getButton, openTab } from '@/scripts/browser/app-driver'
 
+import { waitForPressGuard } from './controls'
 import { test as base, expect } from './fixtures'
 import { waitForQueries } from './page-helpers'
 
@@ -75,16 +76,22 @@ const findViewControl = (freshPage, freshTab, tab) => {
   return getButton(freshPage, tab.name === 'History' ? `${direction} month` : /^Previous /)
 }
 
-/** Repeats the trainee's choice of view: the checked options, the expanded rows and the period. */
+/** The trainee's choice of view: the checked options, the expanded rows and the period. */
+const getView = ({ activeLabels, periodTitle }) => ({ activeLabels, periodTitle })
+
+/** Goes from the default view to that of `tab`. Resolves to whether they differ. */
 const selectView = async (freshPage, tab) => {
-  if (!TABS_WITH_VIEWS.includes(tab.name)) return
+  if (!TABS_WITH_VIEWS.includes(tab.name)) return false
   await waitForQueries(freshPage)
   const findControl = async () => findViewControl(freshPage, await freshPage.evaluate(readVisibleTab), tab)
+  let hasChanged = false
   while (await findControl()) {
     // The previous press may not have been rendered yet.
     await waitForPressGuard(freshPage)
     await (await findControl())?.click({ timeout: 5000 })
+    hasChanged = true
   }
+  return hasChanged
 }
 
 /** Rounds the clock offset down to 30 s, so that the time that passes with each step does not force a new load. */
@@ -102,22 +109,25 @@ const roundClockOffset = device => ({
  */
 const createFreshLoadCheck = (page, freshPage) => {
   let loadedDevice = null
+  /** By tab name, the views of `freshPage` that are no longer the default. */
+  const changedViews = new Map()
   /** The fresh load of the previous check, unless the tab has been left since. */
   let previousTab = null
 
   const showFreshTab = async tab => {
     const device = await page.evaluate(exportDevice)
     const shownTab = await freshPage.evaluate(readVisibleTab)
-    // `selectView` starts from the default view.
-    const isReusable = isDeepStrictEqual(roundClockOffset(device), loadedDevice) && !TABS_WITH_VIEWS.includes(tab.name)
+    const canSelectView = !changedViews.has(tab.name) || isDeepStrictEqual(changedViews.get(tab.name), getView(tab))
+    const isReusable = canSelectView && isDeepStrictEqual(roundClockOffset(device), loadedDevice)
     loadedDevice = null
     if (!isReusable) {
+      changedViews.clear()
       await freshPage.goto(IDLE_PATH)
       await freshPage.evaluate(importDevice, device)
       await freshPage.goto(`/${tab.name.toLowerCase()}`)
       await freshPage.getByRole('tablist').waitFor()
     } else if (shownTab.name !== tab.name) await openTab(freshPage, tab.name)
-    await selectView(freshPage, tab)
+    if (await selectView(freshPage, tab)) changedViews.set(tab.name, getView(tab))
     return roundClockOffset(device)
   }
 

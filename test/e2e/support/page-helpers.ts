@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test'
 
-import { getHeading } from '@/scripts/browser/app-driver'
+import { getButton, getHeading } from '@/scripts/browser/app-driver'
 
 export const DAY_ONE_SETS = [12, 14, 10, 10, 14]
 
@@ -17,7 +17,17 @@ export const expectImage = (page, name) => expect(page.getByRole('img', { name }
 
 export const expectRepCount = (page, repCount) => expect(page.getByTestId('rep-count')).toHaveText(String(repCount))
 
+/** Presses the button `buttonName` whenever it is visible, until the heading `headingName` is. */
+export const pressUntilHeading = (page, buttonName, headingName) =>
+  expect(async () => {
+    if (await getButton(page, buttonName).isVisible()) await getButton(page, buttonName).click({ timeout: 3000 })
+    await expect(getHeading(page, headingName)).toBeVisible({ timeout: 3000 })
+  }).toPass()
+
 export const waitForQueries = page => expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0)
+
+/** The paywall's totals load last and move the controls below them, whose press guard would drop a press. */
+export const waitForPaywallTotals = page => expectText(page, /^So far/)
 
 /** Polls `readValue` in the page. */
 export const pollPage = (page, readValue) => expect.poll(() => page.evaluate(readValue))
