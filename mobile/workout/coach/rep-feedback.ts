@@ -42,7 +42,11 @@ const findRemark = (state: WorkoutState, previousCount: number): Remark | null =
   if (isApproaching(GOAL_REPS)) return { text: t`Just three to the goal.`, cue }
   if (isLastSet && isApproaching(bestSetReps + 1)) return { text: t`Just three to a record.`, cue }
   if (cue) return { text: isLastSet ? t`Now keep going!` : null, cue }
-  return isApproaching(targetReps) ? { text: isLastSet ? t`Just three to the minimum.` : t`Last three.` } : null
+  if (!isApproaching(targetReps)) return null
+  if (isLastSet) return { text: t`Just three to the minimum.` }
+  // The echo filter would discard the trainee's "three" as the last word of this remark.
+  const endsWithExpectedNumber = selectCountMode(state) === 'voice' && repCount + 1 === REMARK_LEAD_REPS
+  return endsWithExpectedNumber ? null : { text: t`Last three.` }
 }
 
 export const decideRepFeedback = (

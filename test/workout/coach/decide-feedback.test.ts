@@ -5,6 +5,7 @@ import type { Session } from '@/mobile/domain/session/session'
 import { DEFAULT_SETTINGS, type Settings } from '@/mobile/domain/settings/settings'
 import { decideFeedback } from '@/mobile/workout/coach/decide-feedback'
 import { createWorkoutState } from '@/mobile/workout/workout-state'
+import { createRange } from '@/test/support/ranges'
 import { createCountCommand, createTestSession, finishSets, runCommands } from '@/test/support/session-builders'
 
 const RECORDS: TraineeRecords = {
@@ -37,6 +38,21 @@ const listRemarks = (...args: Parameters<typeof listRepUtterances>) =>
 describe('a rep', () => {
   it('has one remark in a set with a target', () => {
     expect(listRemarks(createTestSession(), 12)).toEqual(['9. Last three.'])
+  })
+
+  it.each([
+    ['tap', 5, ['2. Last three.']],
+    ['voice', 5, []],
+    ['voice', 6, ['Last three.']],
+  ])('has, in %s mode with a target of %i, the remarks %j', (countMode, targetReps, expectedRemarks) => {
+    const session = createTestSession()
+    const remarks = createRange(1, targetReps).flatMap(actualReps => {
+      const sets = session.sets.map(set => ({ ...set, countMode, targetReps, actualReps }))
+      const event = { type: 'CountChanged', previousCount: actualReps - 1 } as const
+      const { utterance } = decideFeedback(createState({ ...session, sets }, {}), event, false)
+      return utterance?.kind === 'instruction' ? utterance.text : []
+    })
+    expect(remarks).toEqual(expectedRemarks)
   })
 
   it('has remarks for the minimum, the record and a milestone in the max set', () => {
