@@ -147,7 +147,7 @@ const resynchronizeCount = (
   }
 }
 
-/** Applies the first rule that matches `tokens[index]`. "Rules" in docs/voice.md has an example of each. */
+/** Applies the first rule that matches `tokens[index]`. "Voice" in docs/counting.md has examples. */
 const decodeToken = (
   state: DecoderState,
   tokens: readonly AttributedToken[],
