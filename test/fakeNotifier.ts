@@ -1,6 +1,10 @@
 import { createFaultInjector, type FaultControls } from '@/dev/fault-injector'
-import type { NotificationChannel, NotificationText, Notifier } from '@/mobile/services/notifier/notifier'
-import type { PermissionStatus } from '@/mobile/services/permission-status'
+import type {
+  NotificationChannel,
+  NotificationText,
+  Notifier,
+  PermissionStatus,
+} from '@/mobile/services/notifier/notifier'
 
 type PendingNotification = { id: string; at: number; text: NotificationText; channel: NotificationChannel }
 

@@ -23,7 +23,7 @@ export const describeFit = (plan: PlanState): string | null => {
   if (plan.phase === 'training' && isGoalDay(plan))
     return t`Do as many as you can. Your next round starts from the result.`
   if (plan.fit.easedAfter === 'break') return t`Welcome back. Your sets are lighter after the break.`
-  return plan.fit.easedAfter === 'miss' ? t`Your sets are lighter, to fit your last workout.` : null
+  return plan.fit.easedAfter === 'failure' ? t`Your sets are lighter, to fit your last workout.` : null
 }
 
 export const formatPlanTitle = (plan: PlanState): string =>

@@ -16,7 +16,7 @@ import {
 } from './runtime/devices'
 import type { DeviceEvent, Reducer, SourceStatus } from './runtime/messages'
 
-export const CHECK_REP_COUNT = 3
+export const CHECK_REPS = 3
 
 /** Ordered from the least to the most dependent on the surroundings. */
 const FALLBACK_MODES: HandsFreeMode[] = ['motion', 'voice', 'camera']
@@ -89,11 +89,11 @@ const failCheck = (state: CheckState, countingFailure: CountingFailure | null): 
 
 const applySourceReport = (state: CheckState, status: Partial<SourceStatus>): Update => {
   const source = mergeChanges(state.source, status)
-  const repCount = Math.min(CHECK_REP_COUNT, source.repCount)
+  const repCount = Math.min(CHECK_REPS, source.repCount)
   const reported = { source, repCount, hasSourceReported: true }
   if (repCount <= state.repCount) return { changes: reported }
   const changes = { ...reported, isReadinessPending: false, silenceStartTime: null }
-  if (repCount === CHECK_REP_COUNT) {
+  if (repCount === CHECK_REPS) {
     return {
       changes: { ...changes, outcome: 'passed' },
       cue: 'targetReached',

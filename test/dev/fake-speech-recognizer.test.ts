@@ -8,7 +8,7 @@ it('installs a downloaded model for its own locale only', async () => {
   const startListening = (...locales: [string, ...string[]]) =>
     new Promise(resolve => {
       const listener = { onTranscript: () => {}, onListeningChange: resolve, onFailure: resolve }
-      recognizer.startListening(listener, { locales, hintPhrases: [] })
+      recognizer.startListening(listener, { locales, biasPhrases: [] })
     })
   recognizer.modelState.setValue('downloadSucceeds')
   await recognizer.downloadModel(['de-DE'])

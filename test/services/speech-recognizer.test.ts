@@ -33,7 +33,7 @@ const { emitter, library, platform } = await vi.hoisted(async () => {
 vi.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: library }))
 vi.mock('react-native', () => ({ Platform: platform }))
 
-const REQUEST = { locales: ['en-US'], hintPhrases: [] }
+const REQUEST = { locales: ['en-US'], biasPhrases: [] }
 const reportError = vi.fn()
 const getFlag = vi.fn(async () => true)
 const expoSpeechRecognizer = createExpoSpeechRecognizer({ crashReporter: { reportError }, flagStorage: { getFlag } })
@@ -327,7 +327,7 @@ describe('expoSpeechRecognizer consent', () => {
     for (let index = 1; index < attemptCount; index++) {
       library.start.mockImplementationOnce(() => void setTimeout(() => endTaskWithError('language-not-supported')))
     }
-    const request = { locales: ['es-MX', 'es-US'], hintPhrases: ['uno'] }
+    const request = { locales: ['es-MX', 'es-US'], biasPhrases: ['uno'] }
     const { onListeningChange } = await startListeningSession(expoSpeechRecognizer, request)
     const attempts = [true, false].flatMap(requiresOnDeviceRecognition =>
       request.locales.map(lang => [{ lang, requiresOnDeviceRecognition, contextualStrings: ['uno'] }])

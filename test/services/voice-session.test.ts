@@ -66,7 +66,7 @@ it('listens in the counting language, and ignores an echo in the interface langu
   const { recognizer, speakText, emitFinal, results } = startSession(6, locale)
   expect(recognizer.startListening).toHaveBeenCalledWith(expect.anything(), {
     locales: ['fr-CA', 'fr-FR'],
-    hintPhrases: expect.arrayContaining(['sept', 'quatre-vingt-dix', 'terminé']),
+    biasPhrases: expect.arrayContaining(['sept', 'quatre-vingt-dix', 'terminé']),
   })
   speakText('Last set.')
   emitFinal('sept', 900)

@@ -17,7 +17,7 @@ export type Fit = {
   /** Bounds on each set of the next session. */
   minSets: readonly number[] | null
   maxSets: readonly number[] | null
-  easedAfter: 'miss' | 'break' | null
+  easedAfter: 'failure' | 'break' | null
 }
 
 export type Attempt = { targets: readonly number[]; setReps: readonly number[] }
@@ -147,7 +147,7 @@ export const fitAfterFailure = (fit: Fit, { targets, setReps }: Attempt): Fit =>
     recentBestReps: Math.max(fit.recentBestReps, ...setReps),
     minSets: null,
     maxSets: expandTargets(targets).map((reps, index, { length }) => (index === length - 1 ? reps - 1 : reps)),
-    easedAfter: 'miss',
+    easedAfter: 'failure',
   }
 }
 

@@ -10,8 +10,6 @@ import { countModeSchema, idSchema, integerSchema, localDateSchema, repsSchema, 
 import { toLocalDate } from '../time/local-date'
 import { getKindRules, SESSION_KINDS, SESSION_TYPES, type SessionKind } from './session-kinds'
 
-export { TEST_KINDS, type TestKind } from './session-kinds'
-
 const RESUME_WINDOW_MS = 2 * millisecondsInHour
 
 /** Only an added or imported workout has more sets than a plan day. */

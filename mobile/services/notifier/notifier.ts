@@ -1,4 +1,4 @@
-import type { PermissionStatus } from '../permission-status'
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined'
 
 export type NotificationText = { title: string; body: string }
 

@@ -13,8 +13,8 @@ export type RecognitionListener = {
 /** The BCP 47 tags of one language, in order of preference. */
 type Locales = readonly [string, ...string[]]
 
-/** The recognizer uses the first of `locales` that it supports, and is biased toward `hintPhrases`. */
-export type RecognitionRequest = { locales: Locales; hintPhrases: readonly string[] }
+/** The recognizer uses the first of `locales` that it supports, and is biased toward `biasPhrases`. */
+export type RecognitionRequest = { locales: Locales; biasPhrases: readonly string[] }
 
 /** 'pending': the system has queued the download, or shows a dialog of its own for it. */
 type ModelDownloadStatus = 'installed' | 'pending'

@@ -1,6 +1,6 @@
 import { VOICE_LANGUAGES } from '@/mobile/domain/counting/voice/languages/registry'
 import { createVoiceCounter, type VoiceResult } from '@/mobile/domain/counting/voice/voice-counter'
-import { getHintPhrases, listRecognizerLocales } from '@/mobile/domain/counting/voice/voice-language'
+import { getBiasPhrases, listRecognizerLocales } from '@/mobile/domain/counting/voice/voice-language'
 import type { ResolvedLocale } from '@/mobile/domain/settings/resolve-locale'
 
 import type { RecognitionListener, RecognitionRequest, SpeechRecognizer } from './speech-recognizer'
@@ -19,7 +19,7 @@ export type VoiceSession = {
 
 export const createRecognitionRequest = ({ countingLanguage, recognitionTag }: VoiceLocale): RecognitionRequest => ({
   locales: listRecognizerLocales(VOICE_LANGUAGES[countingLanguage], recognitionTag),
-  hintPhrases: getHintPhrases(VOICE_LANGUAGES[countingLanguage]),
+  biasPhrases: getBiasPhrases(VOICE_LANGUAGES[countingLanguage]),
 })
 
 /** Feeds `recognizer` to a voice counter, and tells the counter when a partial result has stopped changing. */

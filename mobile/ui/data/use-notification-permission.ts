@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 
-import type { PermissionStatus } from '@/mobile/services/permission-status'
+import type { PermissionStatus } from '@/mobile/services/notifier/notifier'
 
 import { useApi } from './api-context'
 import { DEVICE_QUERY } from './query-client'

@@ -2,7 +2,7 @@ import { createNavigationContainerRef, useNavigation, type NavigatorScreenParams
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
 
 import type { HandsFreeMode } from '@/mobile/domain/counting/rep-counter'
-import type { TestKind } from '@/mobile/domain/session/session'
+import type { TestKind } from '@/mobile/domain/session/session-kinds'
 
 export type TabParamList = Record<'Today' | 'Plan' | 'Progress' | 'History' | 'Settings', undefined>
 

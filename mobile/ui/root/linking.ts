@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native'
 
-import { TEST_KINDS } from '@/mobile/domain/session/session'
+import { TEST_KINDS } from '@/mobile/domain/session/session-kinds'
 import { isWorkoutOpen, type RootParamList } from '@/mobile/ui/navigation/routes'
 
 export const linking: LinkingOptions<RootParamList> = {

@@ -16,7 +16,7 @@ import { Footnote, HeroNumeral, Paragraph } from '@/mobile/ui/ds/typography'
 import type { RootScreenProps } from '@/mobile/ui/navigation/routes'
 import { describeProblem, getProblemText } from '@/mobile/workout/coach/counting-problems'
 import {
-  CHECK_REP_COUNT,
+  CHECK_REPS,
   createCheckState,
   reduceCountingCheck,
   selectSuggestedMode,
@@ -93,9 +93,9 @@ const CheckAttempt = ({ mode, failedModes, onRetry, onDone, onCancel }: CheckAtt
       <CheckNotice {...state} />
       <Card>
         <HeroNumeral isCentered aria-live="polite" color={outcome === 'passed' ? 'success' : 'text'}>
-          {t`${repCount} of ${{ targetReps: CHECK_REP_COUNT }}`}
+          {t`${repCount} of ${{ targetReps: CHECK_REPS }}`}
         </HeroNumeral>
-        <SegmentBar segmentCount={CHECK_REP_COUNT} filledCount={repCount} />
+        <SegmentBar segmentCount={CHECK_REPS} filledCount={repCount} />
         {!outcome && <Footnote isCentered>{describeSource(state)}</Footnote>}
       </Card>
       <Paragraph>{instructions}</Paragraph>

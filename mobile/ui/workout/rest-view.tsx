@@ -5,6 +5,7 @@ import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { getElementAt } from '@/mobile/domain/arrays'
+import { getSetTargets } from '@/mobile/domain/session/session'
 import { REST_EXTENSION_SECONDS } from '@/mobile/domain/session/session.commands'
 import { formatMinutesAndSeconds } from '@/mobile/text/duration-text'
 import { formatSetTargets } from '@/mobile/text/plan-text'
@@ -88,8 +89,8 @@ const FinishedSetButton = (): ReactElement => {
 
 export const RestView = (): ReactElement => {
   const { sendEvent } = useWorkout()
-  const { sets, currentSetIndex } = useWorkoutState(state => state.session)
-  const nextTarget = getElementAt(formatSetTargets(sets.map(({ targetReps }) => targetReps)), currentSetIndex)
+  const session = useWorkoutState(state => state.session)
+  const nextTarget = getElementAt(formatSetTargets(getSetTargets(session)), session.currentSetIndex)
   return (
     <WorkoutStage
       leftButton={

@@ -5,7 +5,7 @@ import { expect, it } from 'vitest'
 import type { TranscriptEvent } from '@/mobile/domain/counting/counter-inputs'
 import { ENGLISH } from '@/mobile/domain/counting/voice/languages/english'
 import { createVoiceCounter } from '@/mobile/domain/counting/voice/voice-counter'
-import { getHintPhrases } from '@/mobile/domain/counting/voice/voice-language'
+import { getBiasPhrases } from '@/mobile/domain/counting/voice/voice-language'
 import { createRange } from '@/test/support/ranges'
 
 const FAST_CHECK_OPTIONS = { seed: 1, numRuns: 150 }
@@ -105,7 +105,7 @@ it('keeps an undone count when the latest result is repeated', () => {
 
 it('returns a count from the start count to 300 for arbitrary text', () => {
   const wordArbitrary = fc.oneof(
-    fc.constantFrom(...getHintPhrases(ENGLISH)),
+    fc.constantFrom(...getBiasPhrases(ENGLISH)),
     fc.stringMatching(/^[\d:,.-]+$/),
     fc.string()
   )

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest'
 import { getCommandWords, VOICE_LANGUAGES } from '@/mobile/domain/counting/voice/languages/registry'
 import { normalizeText } from '@/mobile/domain/counting/voice/lexicon'
 import { createVoiceCounter } from '@/mobile/domain/counting/voice/voice-counter'
-import { getHintPhrases, listRecognizerLocales } from '@/mobile/domain/counting/voice/voice-language'
+import { getBiasPhrases, listRecognizerLocales } from '@/mobile/domain/counting/voice/voice-language'
 import { createRange } from '@/test/support/ranges'
 
 import {
@@ -283,7 +283,7 @@ describe.each(Object.entries(VOICE_LANGUAGES))('the data of %s', (languageTag, l
   })
 
   it('stays within the 100 contextual strings that iOS advises', () => {
-    expect(getHintPhrases(language).length).toBeLessThanOrEqual(100)
+    expect(getBiasPhrases(language).length).toBeLessThanOrEqual(100)
   })
 })
 

@@ -1,7 +1,7 @@
 import { compileMessage } from '@lingui/message-utils/compileMessage'
 
 import { VOICE_LANGUAGES } from '@/mobile/domain/counting/voice/languages/registry'
-import { getHintPhrases } from '@/mobile/domain/counting/voice/voice-language'
+import { getBiasPhrases } from '@/mobile/domain/counting/voice/voice-language'
 import { readCatalogEntries } from '@/test/support/catalog-texts'
 
 import { getCues } from './page-helpers'
@@ -56,7 +56,7 @@ export const listEnglishTexts = async (page, language) => {
       ...listMessageTexts(entries.map(entry => entry.translation)),
       ...listDateTexts(language),
       await page.evaluate(() => window.upfoldDev.services.healthStore.displayName),
-      ...getHintPhrases(VOICE_LANGUAGES[language]),
+      ...getBiasPhrases(VOICE_LANGUAGES[language]),
     ])
   )
   const texts = [...(await page.evaluate(() => [...window.shownTexts])), ...(await getCues(page, 'speech'))]

@@ -29,11 +29,11 @@ export type VoiceLanguage = {
 }
 
 /** 1 to 20, and the tens up to 100. */
-const HINT_VALUES = Array.from({ length: 100 }, (_, index) => index + 1).filter(value => value < 20 || value % 10 === 0)
+const BIAS_VALUES = Array.from({ length: 100 }, (_, index) => index + 1).filter(value => value < 20 || value % 10 === 0)
 
 /** The phrases toward which the recognizer is biased. */
-export const getHintPhrases = ({ spellNumber, nextPhrases, commands }: VoiceLanguage): string[] => [
-  ...HINT_VALUES.flatMap(value => spellNumber(value).slice(0, 1)),
+export const getBiasPhrases = ({ spellNumber, nextPhrases, commands }: VoiceLanguage): string[] => [
+  ...BIAS_VALUES.flatMap(value => spellNumber(value).slice(0, 1)),
   ...nextPhrases,
   ...Object.values(commands).flat(),
 ]

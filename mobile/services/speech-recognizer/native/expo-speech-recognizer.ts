@@ -95,7 +95,7 @@ const startListening = (
 
   /** Restarts one recognizer until the session is released (null) or that recognizer has failed permanently. */
   const runTasks = async (locale: string, isOnDevice: boolean): Promise<CountingFailure | null> => {
-    const options = createRecognitionOptions(locale, request.hintPhrases, isOnDevice)
+    const options = createRecognitionOptions(locale, request.biasPhrases, isOnDevice)
     const decideRestart = createRestartPolicy()
     while (!isReleased) {
       utteranceIndex++

@@ -2,7 +2,7 @@ import type { ExpoSpeechRecognitionOptions } from 'expo-speech-recognition'
 
 export const createRecognitionOptions = (
   locale: string,
-  hintPhrases: readonly string[],
+  biasPhrases: readonly string[],
   isOnDevice: boolean
 ): ExpoSpeechRecognitionOptions => ({
   lang: locale,
@@ -12,7 +12,7 @@ export const createRecognitionOptions = (
   maxAlternatives: 1,
   requiresOnDeviceRecognition: isOnDevice,
   addsPunctuation: false,
-  contextualStrings: [...hintPhrases],
+  contextualStrings: [...biasPhrases],
   androidIntentOptions: { EXTRA_LANGUAGE_MODEL: 'web_search' },
   // The default category stops the trainee's music, and the default mode lowers the volume of playback.
   iosCategory: {

@@ -4,7 +4,13 @@ import Timer from 'lucide-react-native/icons/timer'
 import type { PropsWithChildren, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { getTotalReps, hasReachedTarget, isRoundEnd, type Session } from '@/mobile/domain/session/session'
+import {
+  getTotalReps,
+  hasReachedTarget,
+  isCompletedPlanSession,
+  isRoundEnd,
+  type Session,
+} from '@/mobile/domain/session/session'
 import { getKindRules } from '@/mobile/domain/session/session-kinds'
 import { formatMinutesAndSeconds } from '@/mobile/text/duration-text'
 import { getSessionStatus } from '@/mobile/text/session-status'
@@ -65,7 +71,7 @@ const TotalRow = ({ report, label }: ReportProps & { label: string }): ReactElem
 const WorkoutResultCard = ({ report }: ReportProps): ReactElement => {
   const { session } = report
   const status = getSessionStatus(session)
-  const isFailed = getKindRules(session).isPlanWorkout && session.status === 'completed' && !session.passed
+  const isFailed = isCompletedPlanSession(session) && !session.passed
   return (
     <Card>
       <Stack gap="xs">

@@ -19,9 +19,6 @@ import { Touchable } from '@/mobile/ui/ds/buttons'
 import { Row, Stack } from '@/mobile/ui/ds/layout'
 import { Footnote, Icon, Numeral } from '@/mobile/ui/ds/typography'
 
-const getSetName = (session: Session, setIndex: number): string =>
-  getKindRules(session).setFormat === 'open' ? t`Result` : t`Set ${{ setNumber: setIndex + 1 }}`
-
 type CorrectionProps = { session: Session; setIndex: number; onClose: () => void }
 
 const StoredSetCorrection = ({ session, setIndex, onClose }: CorrectionProps): ReactElement => {
@@ -94,7 +91,7 @@ export const SetList = ({ session }: { session: Session }): ReactElement => {
     <Stack gap="sm">
       <View style={styles.tiles}>
         {session.sets.map((set, index) => {
-          const setName = getSetName(session, index)
+          const setName = t`Set ${{ setNumber: index + 1 }}`
           const repsText = formatReps(set.actualReps)
           return (
             <Touchable

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro'
 import { useState, type ReactElement } from 'react'
 
-import type { TestKind } from '@/mobile/domain/session/session'
+import type { TestKind } from '@/mobile/domain/session/session-kinds'
 import { FormIllustration } from '@/mobile/ui/art/form-illustration'
 import { DefaultCountModePicker } from '@/mobile/ui/components/count-mode/count-mode-picker'
 import { useStartSession } from '@/mobile/ui/data/use-start-session'
