@@ -2,7 +2,7 @@ import { join } from 'node:path'
 import { parseArgs } from 'node:util'
 
 import { launchChromium, PHONE_VIEWPORT } from './browser/chromium'
-import { setDeviceLanguage } from './browser/device-driver'
+import { setColorScheme, setDeviceLanguage } from './browser/device-driver'
 import { SCREEN_STATES, showScreenState } from './browser/screen-states'
 import { serveWebBuild } from './browser/static-server'
 
@@ -47,7 +47,7 @@ const captureScreenshots = async (): Promise<void> => {
       await showScreenState(page, state)
       if (values.language) await setDeviceLanguage(page, values.language)
       for (const colorScheme of colorSchemes) {
-        await page.emulateMedia({ colorScheme })
+        await setColorScheme(page, colorScheme)
         await page.waitForTimeout(SETTLE_DELAY_MS)
         await page.screenshot({ path: join(outputDirectory ?? 'docs/screenshots', `${stateName}-${colorScheme}.png`) })
       }

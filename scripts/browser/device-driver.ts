@@ -1,5 +1,5 @@
 // Controls the simulated device through the dev entry's stand-ins. `app-driver.ts` acts as the trainee.
-import type { Page } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 
 import type { DAMAGE_TARGETS, STORAGE_FAULTS } from '@/dev/browser-sql-driver'
 
@@ -11,9 +11,27 @@ import type { FaultMode } from '@/dev/fault-injector'
 
 const POLL_INTERVAL_MS = 200
 const EFFECT_SERVICE_NAMES = ['healthStore', 'liveActivity', 'notifier', 'widgetPublisher'] as const
+const BACKGROUND_PATTERNS = { dark: /^rgb\(\d\d?,/, light: /^rgb\(2\d\d,/ }
 
 export const advanceClock = (page: Page, durationMs: number): Promise<void> =>
   page.evaluate(duration => window.upfoldDev.services.clock.advanceTime(duration), durationMs)
+
+/**
+ * Resolves once the app shows `colorScheme`. Chromium drops the change event when a render reads the media query before
+ * the event is dispatched, so a retry first switches to the other scheme.
+ */
+export const setColorScheme = async (page: Page, colorScheme: 'dark' | 'light'): Promise<void> => {
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme })
+    try {
+      const pattern = BACKGROUND_PATTERNS[colorScheme]
+      await expect(page.locator('main').last()).toHaveCSS('background-color', pattern, { timeout: 10_000 })
+    } catch (error) {
+      await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' })
+      throw error
+    }
+  }).toPass({ intervals: [1000], timeout: 60_000 })
+}
 
 /** Changes the browser's language in a loaded page, which keeps its screen and its open dialog. */
 export const setDeviceLanguage = (page: Page, languageTag: string): Promise<void> =>
