@@ -11,6 +11,7 @@ import {
   tapSets,
   toggleSwitch,
 } from '@/scripts/browser/app-driver'
+import { setColorScheme } from '@/scripts/browser/device-driver'
 
 import { pauseClock } from './support/controlled-clock'
 import { expect, test } from './support/fixtures'
@@ -179,7 +180,7 @@ test('acceptance 11: every screen follows the system into the dark palette', asy
   const expectBackground = color => expect(page.getByRole('main')).toHaveCSS('background-color', color)
   await openScenario(page, 'ready')
   await expectBackground('rgb(244, 243, 239)')
-  await page.emulateMedia({ colorScheme: 'dark' })
+  await setColorScheme(page, 'dark')
   for (const tabName of ['Plan', 'Progress', 'History', 'Settings', 'Today']) {
     await openTab(page, tabName)
     await expect(page.getByRole('heading', { level: 1, name: tabName })).toHaveCSS('color', 'rgb(255, 255, 255)')
