@@ -1,6 +1,6 @@
 import { FORECAST_HORIZON_WEEKS, type Forecast } from '@/mobile/domain/progress/forecast'
 
-import { getMedian } from '../percentile'
+import { getMedian } from '../statistics'
 
 /** `week` is the week of the simulation in which the forecast was made. */
 export type ForecastRecord = Forecast & { week: number }

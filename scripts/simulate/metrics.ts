@@ -1,6 +1,6 @@
 import { sumValues } from '@/mobile/domain/arrays'
 
-import { getMedian, getPercentile } from '../percentile'
+import { getMedian, getPercentile } from '../statistics'
 import { computeForecastMetrics, type ForecastMetrics } from './forecast-metrics'
 import type { Outcome } from './simulate-trainee'
 import { SESSIONS_PER_WEEK } from './trainee-model'

@@ -1,0 +1,14 @@
+import { sumValues } from '@/mobile/domain/arrays'
+
+/** Nearest-rank percentile; NaN when `values` is empty. */
+export const getPercentile = (values: readonly number[], percent: number): number =>
+  Float64Array.from(values).sort()[Math.ceil((values.length * percent) / 100) - 1] ?? NaN
+
+export const getMedian = (values: readonly number[]): number => getPercentile(values, 50)
+
+/** The mean without the lowest and the highest `trimmedFraction` of `values`; NaN when `values` is empty. */
+export const getTrimmedMean = (values: readonly number[], trimmedFraction: number): number => {
+  const trimmedCount = Math.floor(values.length * trimmedFraction)
+  const keptValues = [...values].sort((a, b) => a - b).slice(trimmedCount, values.length - trimmedCount)
+  return sumValues(keptValues) / keptValues.length
+}
