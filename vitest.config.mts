@@ -15,6 +15,7 @@ export default defineConfig({
     include: ['test/**/*.test.{ts,tsx}'],
     exclude: [...defaultExclude, 'test/native/**'],
     env: { TZ: 'UTC' },
+    maxWorkers: '100%',
     unstubEnvs: true,
     testTimeout: 180_000,
   },

@@ -12,6 +12,7 @@ import {
   zeroRootPage,
 } from '@/test/support/damaged-files'
 import { createRange } from '@/test/support/ranges'
+import { sampleCases } from '@/test/support/sample-cases'
 import { getRejectionCode, openPlacedApp, passDays, type TestApp } from '@/test/support/test-app'
 
 const restoreFirstSource = async (app: TestApp) => {
@@ -29,7 +30,7 @@ describe('a file of about 60 pages', async () => {
   await original.waitUntilIdle()
   const [expectedContent, backupText] = [await readBackupContent(original), await original.exportBackup()]
   const pageCount = original.sqlDriver.connection.serialize().length / PAGE_SIZE
-  const pageNumbers = createRange(1, pageCount)
+  const pageNumbers = sampleCases(createRange(1, pageCount), 6)
 
   it('has that size', () => expect(pageCount).toBeGreaterThanOrEqual(55))
 

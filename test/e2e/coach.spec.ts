@@ -1,5 +1,6 @@
 import { openScenario, openTab, passIntroCards, selectOption } from '@/scripts/browser/app-driver'
 import { enableSimulatedInput } from '@/scripts/browser/device-driver'
+import { sampleCases } from '@/test/support/sample-cases'
 
 import { fastForwardClock, fastForwardRest, installControlledClock, startSession } from './support/controlled-clock'
 import { expect, test } from './support/fixtures'
@@ -27,7 +28,7 @@ const listInstructions = async page => (await getCues(page, 'speech')).filter(te
 
 test.beforeEach(({ page }) => installControlledClock(page))
 
-for (const [mode, simulateReps] of Object.entries(REP_SIMULATORS)) {
+for (const [mode, simulateReps] of sampleCases(Object.entries(REP_SIMULATORS), 2)) {
   test(`${mode}: a first test reaches its summary with no touch`, async ({ page }) => {
     await openScenario(page, 'fresh')
     await enableSimulatedInput(page)

@@ -11,6 +11,7 @@ import {
   toggleSwitch,
 } from '@/scripts/browser/app-driver'
 import { advanceClock, setBillingMode, setServiceFault, setStorageFault } from '@/scripts/browser/device-driver'
+import { sampleCases } from '@/test/support/sample-cases'
 
 import { pauseClock } from './support/controlled-clock'
 import { expect, test } from './support/fixtures'
@@ -99,7 +100,7 @@ test('a second tab names the cause, and Retry opens the same data once the first
   await pressUntilHeading(secondPage, 'Retry', 'Week 3 · Day 2')
 })
 
-for (const faultMode of ['failing', 'hanging']) {
+for (const faultMode of sampleCases(['failing', 'hanging'], 2)) {
   test(`a workout is saved with every service ${faultMode}`, async ({ page }) => {
     await openScenario(page, 'ready')
     await openTab(page, 'Settings')

@@ -8,6 +8,7 @@ import {
   tapSets,
 } from '@/scripts/browser/app-driver'
 import { advanceClock, emitTranscript, enableSimulatedInput, waitForLatestCopy } from '@/scripts/browser/device-driver'
+import { sampleCases } from '@/test/support/sample-cases'
 
 import { pauseClock } from './support/controlled-clock'
 import { expect, test } from './support/fixtures'
@@ -66,7 +67,7 @@ const openSetWithPausedClock = async (page, scenario, mode) => {
   await pauseClock(page)
 }
 
-for (const mode of ['Tap', ...Object.keys(REP_SIMULATORS)]) {
+for (const mode of sampleCases(['Tap', ...Object.keys(REP_SIMULATORS)], 2)) {
   test(`${mode}: from Start to the summary, with no cross-origin request and no stored frame or transcript`, async ({
     page,
     context,

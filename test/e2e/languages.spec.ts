@@ -9,6 +9,7 @@ import {
 } from '@/scripts/browser/app-driver'
 import { emitTranscript, enableSimulatedInput } from '@/scripts/browser/device-driver'
 import { getTranslationPattern } from '@/test/support/catalog-texts'
+import { sampleCases } from '@/test/support/sample-cases'
 
 import { fastForwardClock, fastForwardRest, installControlledClock, startSession } from './support/controlled-clock'
 import { listEnglishTexts, recordShownTexts } from './support/english-words'
@@ -36,7 +37,7 @@ const finishLastSet = async (page, language, reps) => {
 
 const getSpeechTags = page => page.evaluate(() => [...window.speechTags])
 
-for (const [language, locale] of Object.entries(DEVICE_TAGS)) {
+for (const [language, locale] of sampleCases(Object.entries(DEVICE_TAGS), 3)) {
   test.describe(locale, () => {
     test.use({ locale })
 

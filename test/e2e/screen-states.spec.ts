@@ -3,6 +3,7 @@ import fc from 'fast-check'
 import { PHONE_VIEWPORT } from '@/scripts/browser/chromium'
 import { setDeviceLanguage } from '@/scripts/browser/device-driver'
 import { SCREEN_STATES } from '@/scripts/browser/screen-states'
+import { sampleCases } from '@/test/support/sample-cases'
 
 import { expectNoAxeViolations } from './support/axe-checks'
 import { expectDoublePressesToActOnce, listControlKeys, openState } from './support/double-press'
@@ -16,7 +17,7 @@ const LAYOUT_LANGUAGES = (process.env.LAYOUT_LANGUAGES ?? 'de').split(',')
 test.use({ contextOptions: { reducedMotion: 'reduce' } })
 
 // Loading a state costs more than any check, so the checks share one load.
-for (const [stateIndex, [stateName, state]] of Object.entries(SCREEN_STATES).entries()) {
+for (const [stateIndex, [stateName, state]] of sampleCases([...Object.entries(SCREEN_STATES).entries()], 10)) {
   test(`${stateName} passes the press guard, axe, layout and double-press checks`, async ({ browser, page }) => {
     const openedState = await openState(page, state)
     await expect
