@@ -76,6 +76,21 @@ const useHintText = (): string => {
 /** The only component that renders in a rep's frame. `useRepMotion` starts in the next. */
 const CountDigits = (): string => String(useWorkoutState(selectRepCount))
 
+const CountNumeral = (): ReactElement => {
+  const digitCount = useWorkoutState(state => String(selectRepCount(state)).length)
+  const isTargetReached = useWorkoutState(selectIsTargetReached)
+  return (
+    <FittedNumeral
+      testID="rep-count"
+      accessibilityLiveRegion="polite"
+      pattern={'0'.repeat(digitCount)}
+      color={isTargetReached ? 'success' : 'text'}
+    >
+      <CountDigits />
+    </FittedNumeral>
+  )
+}
+
 const RecordLabel = ({ isOnlyTarget }: { isOnlyTarget: boolean }): ReactElement | null => {
   const repsToBeat = useWorkoutState(selectRepsToBeat)
   const isBeaten = useWorkoutState(selectIsRecordBeaten)
@@ -87,6 +102,24 @@ const RecordLabel = ({ isOnlyTarget }: { isOnlyTarget: boolean }): ReactElement 
         ? t`New record`
         : t({ message: `Beat ${repsToBeat}`, comment: 'Imperative: do more than this best set.' })}
     </Numeral>
+  )
+}
+
+const TargetProgress = ({ fraction }: { fraction: Animated.Value }): ReactElement => {
+  const isTargetReached = useWorkoutState(selectIsTargetReached)
+  const targetText = useTargetText()
+  return (
+    <>
+      <BarTrack fraction={fraction} color={isTargetReached ? 'success' : 'accent'} height={20} />
+      <SpreadRow style={styles.targets}>
+        {targetText !== null && (
+          <Numeral isScaleCapped color={isTargetReached ? 'success' : 'accentText'} style={styles.target}>
+            {targetText}
+          </Numeral>
+        )}
+        <RecordLabel isOnlyTarget={targetText === null} />
+      </SpreadRow>
+    </>
   )
 }
 
@@ -114,9 +147,6 @@ const useRepAnnouncements = (): void => {
 /** Counts as each finger lands. A screen reader names it by its content: the count, the target and the hint. */
 export const RepCounter = (): ReactElement => {
   const { sendEvent } = useWorkout()
-  const isTargetReached = useWorkoutState(selectIsTargetReached)
-  const targetText = useTargetText()
-  const digitCount = useWorkoutState(state => String(selectRepCount(state)).length)
   const { numeralScale, targetFraction, flashOpacity } = useRepMotion()
   const flashStyle = { opacity: flashOpacity, backgroundColor: usePalette().success }
   useRepAnnouncements()
@@ -130,24 +160,9 @@ export const RepCounter = (): ReactElement => {
       <View style={styles.content}>
         <Animated.View style={[styles.flash, flashStyle]} />
         <Animated.View style={[styles.numeral, { transform: [{ scale: numeralScale }] }]}>
-          <FittedNumeral
-            testID="rep-count"
-            accessibilityLiveRegion="polite"
-            pattern={'0'.repeat(digitCount)}
-            color={isTargetReached ? 'success' : 'text'}
-          >
-            <CountDigits />
-          </FittedNumeral>
+          <CountNumeral />
         </Animated.View>
-        <BarTrack fraction={targetFraction} color={isTargetReached ? 'success' : 'accent'} height={20} />
-        <SpreadRow style={styles.targets}>
-          {targetText !== null && (
-            <Numeral isScaleCapped color={isTargetReached ? 'success' : 'accentText'} style={styles.target}>
-              {targetText}
-            </Numeral>
-          )}
-          <RecordLabel isOnlyTarget={targetText === null} />
-        </SpreadRow>
+        <TargetProgress fraction={targetFraction} />
         <CounterHint />
       </View>
     </TouchSurface>
@@ -156,7 +171,8 @@ export const RepCounter = (): ReactElement => {
 
 const styles = StyleSheet.create({
   counter: { flex: 1 },
-  content: { flex: 1, paddingHorizontal: SPACING.xl },
+  // The hit test of a tap ends at the `TouchSurface`.
+  content: { flex: 1, paddingHorizontal: SPACING.xl, pointerEvents: 'none' },
   flash: {
     position: 'absolute',
     top: 0,
@@ -164,7 +180,6 @@ const styles = StyleSheet.create({
     left: SPACING.sm,
     right: SPACING.sm,
     borderRadius: RADII.card,
-    pointerEvents: 'none',
   },
   numeral: { flex: 1 },
   targets: { marginTop: SPACING.sm, alignItems: 'baseline', justifyContent: 'center', columnGap: SPACING.lg },
