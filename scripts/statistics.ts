@@ -1,4 +1,4 @@
-import { sumValues } from '@/mobile/domain/arrays'
+import { getElementAt, sumValues } from '@/mobile/domain/arrays'
 
 /** Nearest-rank percentile; NaN when `values` is empty. */
 export const getPercentile = (values: readonly number[], percent: number): number =>
@@ -11,4 +11,10 @@ export const getTrimmedMean = (values: readonly number[], trimmedFraction: numbe
   const trimmedCount = Math.floor(values.length * trimmedFraction)
   const keptValues = [...values].sort((a, b) => a - b).slice(trimmedCount, values.length - trimmedCount)
   return sumValues(keptValues) / keptValues.length
+}
+
+/** The pair with the median ratio. Its two values were taken together, so a change in the machine's speed cancels. */
+export const getMedianPair = <Pair extends { measured: number; baseline: number }>(pairs: readonly Pair[]): Pair => {
+  const sortedPairs = [...pairs].sort((a, b) => a.measured / a.baseline - b.measured / b.baseline)
+  return getElementAt(sortedPairs, Math.floor(pairs.length / 2))
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 
-import { getTrimmedMean } from '@/scripts/statistics'
+import { getMedianPair, getTrimmedMean } from '@/scripts/statistics'
 
 describe('getTrimmedMean', () => {
   it('excludes the same number of values at each end, in numeric order', () =>
@@ -8,4 +8,15 @@ describe('getTrimmedMean', () => {
 
   it('keeps every value when trimmedFraction covers less than one', () =>
     expect(getTrimmedMean([10, 20, 60], 1 / 8)).toBe(30))
+})
+
+describe('getMedianPair', () => {
+  it('ignores a round during which the speed of the machine changed', () => {
+    const pairs = [
+      { measured: 30, baseline: 20 },
+      { measured: 20, baseline: 20 },
+      { measured: 33, baseline: 30 },
+    ]
+    expect(getMedianPair(pairs)).toEqual({ measured: 33, baseline: 30 })
+  })
 })
