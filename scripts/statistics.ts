@@ -1,4 +1,4 @@
-import { getElementAt, sumValues } from '@/mobile/domain/arrays'
+import { getElementAt, getMean } from '@/mobile/domain/arrays'
 
 /** Nearest-rank percentile; NaN when `values` is empty. */
 export const getPercentile = (values: readonly number[], percent: number): number =>
@@ -9,8 +9,7 @@ export const getMedian = (values: readonly number[]): number => getPercentile(va
 /** The mean without the lowest and the highest `trimmedFraction` of `values`; NaN when `values` is empty. */
 export const getTrimmedMean = (values: readonly number[], trimmedFraction: number): number => {
   const trimmedCount = Math.floor(values.length * trimmedFraction)
-  const keptValues = [...values].sort((a, b) => a - b).slice(trimmedCount, values.length - trimmedCount)
-  return sumValues(keptValues) / keptValues.length
+  return getMean([...values].sort((a, b) => a - b).slice(trimmedCount, values.length - trimmedCount))
 }
 
 /** The pair with the median ratio. Its two values were taken together, so a change in the machine's speed cancels. */

@@ -1,4 +1,4 @@
-import { sumValues } from '@/mobile/domain/arrays'
+import { getMean, sumValues } from '@/mobile/domain/arrays'
 
 import { getMedian, getPercentile } from '../statistics'
 import { computeForecastMetrics, type ForecastMetrics } from './forecast-metrics'
@@ -65,7 +65,7 @@ export const computeMetrics = (outcomes: readonly Omit<Outcome, 'trainee'>[]): M
     maxInfeasibleRunLength: Math.max(...infeasibleRunLengths),
     goalRate: goalWeeks.filter(Number.isFinite).length / outcomes.length,
     medianWeeksToGoal: getMedian(goalWeeks),
-    meanPeakExertion: sumValues(allAttempts.map(({ peakExertion }) => peakExertion)) / allAttempts.length,
+    meanPeakExertion: getMean(allAttempts.map(({ peakExertion }) => peakExertion)),
     testsPerSession: sumValues(outcomes.map(({ testCount }) => testCount)) / allAttempts.length,
     planOffersPerSession: sumValues(outcomes.map(({ planOfferCount }) => planOfferCount)) / allAttempts.length,
     ...computeForecastMetrics(outcomes),

@@ -1,6 +1,6 @@
 import { millisecondsInWeek } from 'date-fns/constants'
 
-import { sumValues } from '../arrays'
+import { getMean, sumValues } from '../arrays'
 import { estimateTestReps } from '../plan/plan'
 import type { Session, SetRecord } from '../session/session'
 import { getKindRules } from '../session/session-kinds'
@@ -53,8 +53,8 @@ const listObservations = (sessions: readonly SessionResult[]): Observation[] => 
 type SeriesFit = { meanWeek: number; meanLogReps: number; precision: number; covariance: number; recordWeek: number }
 
 const fitSeries = (series: readonly Observation[], deviation: number): SeriesFit => {
-  const meanWeek = sumValues(series.map(({ week }) => week)) / series.length
-  const meanLogReps = sumValues(series.map(({ logReps }) => logReps)) / series.length
+  const meanWeek = getMean(series.map(({ week }) => week))
+  const meanLogReps = getMean(series.map(({ logReps }) => logReps))
   return {
     meanWeek,
     meanLogReps,
